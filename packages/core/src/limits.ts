@@ -1,0 +1,20 @@
+/** Every size, count and rate limit. `docs/limits.md` lists them for users. */
+export const LIMITS = {
+  nameLength: 200,
+  codeLength: 64,
+  textLength: 2000,
+  documentLineCount: 500,
+  quantity: 100_000_000,
+  cartonCm3: 100_000_000,
+  pageSize: 200,
+  jsonBodyBytes: 1024 * 1024,
+  fileBytes: 20 * 1024 * 1024,
+  documentPageCount: 30,
+  signInCodeMinutes: 10,
+  signInCodeAttempts: 5,
+  signInCodesPerEmailPerHour: 10,
+  signInCodesPerIpPerHour: 60,
+  sessionDays: 90,
+  mailRetryCount: 3,
+  idempotencyKeyDays: 90,
+} as const;

@@ -1,0 +1,38 @@
+import Big from "big.js";
+
+/** An exact decimal. Amounts never pass through a JavaScript number. */
+export type Decimal = Big;
+
+/** A decimal as JSON and PostgreSQL carry it: "1234.5". */
+export type DecimalString = string;
+
+/** Use `number` for integers only. */
+export type DecimalSource = Decimal | DecimalString | number;
+
+export const UNIT_PRICE_SCALE = 6;
+
+const ExactDecimal = Big();
+ExactDecimal.DP = 24;
+ExactDecimal.RM = Big.roundHalfUp;
+// Keeps toString and toJSON out of exponent notation.
+ExactDecimal.NE = -100;
+ExactDecimal.PE = 100;
+
+export function toDecimal(value: DecimalSource): Decimal {
+  return new ExactDecimal(value);
+}
+
+export const ZERO = toDecimal(0);
+
+/** The only rounding rule: halves round away from zero. */
+export function roundDecimal(value: DecimalSource, scale: number): Decimal {
+  return toDecimal(value).round(scale);
+}
+
+export function sumDecimals(values: readonly DecimalSource[]): Decimal {
+  return values.reduce<Decimal>((total, value) => total.plus(value), ZERO);
+}
+
+export function applyPercent(value: DecimalSource, percent: DecimalSource): Decimal {
+  return toDecimal(value).times(percent).times("0.01");
+}
