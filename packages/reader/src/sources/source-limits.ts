@@ -1,0 +1,26 @@
+import { LIMITS } from "@iom/core/limits";
+import { DocumentError } from "./document-error";
+
+/** A small file can expand to exhaust memory, so its content is limited as well as its size. */
+export const SOURCE_LIMITS = {
+  fileBytes: LIMITS.fileBytes,
+  workbookInflatedBytes: 2 * LIMITS.fileBytes,
+  sheetRowCount: 10 * LIMITS.documentLineCount,
+  sheetCellCount: 100 * LIMITS.documentLineCount,
+  imagePixelCount: 120_000_000,
+} as const;
+
+export function assertSize(name: keyof typeof SOURCE_LIMITS, size: number): void {
+  if (size > SOURCE_LIMITS[name]) {
+    throw new DocumentError("too_large", `${name} is ${size}; the limit is ${SOURCE_LIMITS[name]}`);
+  }
+}
+
+export function assertPageCount(pageCount: number): void {
+  if (pageCount > LIMITS.documentPageCount) {
+    throw new DocumentError(
+      "too_many_pages",
+      `pageCount is ${pageCount}; the limit is ${LIMITS.documentPageCount}`,
+    );
+  }
+}

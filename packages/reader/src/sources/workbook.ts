@@ -1,0 +1,64 @@
+import { read, utils, type WorkBook, type WorkSheet } from "@e965/xlsx";
+import type { TextPage } from "../positioned-text";
+import { formatCell } from "./cell-text";
+import { DocumentError } from "./document-error";
+import { layOutGrid, type GridCell } from "./grid";
+import { assertPageCount, assertSize, SOURCE_LIMITS } from "./source-limits";
+
+/** Converts an .xlsx or .xls file to one page per visible worksheet that holds text. */
+export function readWorkbook(bytes: Uint8Array): TextPage[] {
+  const workbook = parseWorkbook(bytes);
+  const date1904 = workbook.Workbook?.WBProps?.date1904 ?? false;
+  const grids = listVisibleSheets(workbook)
+    .map((sheet) => listVisibleCells(sheet, { date1904 }))
+    .filter((cells) => cells.length > 0);
+  assertPageCount(grids.length);
+  return grids.map(layOutGrid);
+}
+
+function parseWorkbook(bytes: Uint8Array): WorkBook {
+  try {
+    return read(bytes, {
+      dense: true,
+      cellNF: true,
+      // SheetJS reports hidden rows and columns only with this option.
+      cellStyles: true,
+      cellFormula: false,
+      cellHTML: false,
+      sheetRows: SOURCE_LIMITS.sheetRowCount + 1,
+    });
+  } catch (cause) {
+    const isEncrypted = cause instanceof Error && /password|encrypt/i.test(cause.message);
+    const reason = isEncrypted ? "encrypted" : "unreadable";
+    throw new DocumentError(reason, `The workbook is ${reason}`, { cause });
+  }
+}
+
+function listVisibleSheets(workbook: WorkBook): WorkSheet[] {
+  return workbook.SheetNames.flatMap((name, sheetIndex) => {
+    const sheet = workbook.Sheets[name];
+    return sheet && !workbook.Workbook?.Sheets?.[sheetIndex]?.Hidden ? [sheet] : [];
+  });
+}
+
+function listVisibleCells(sheet: WorkSheet, options: { date1904: boolean }): GridCell[] {
+  const columnSpans = new Map(
+    sheet["!merges"]?.map(({ s: start, e: end }) => [
+      utils.encode_cell(start),
+      end.c - start.c + 1,
+    ]),
+  );
+  const cells: GridCell[] = [];
+  sheet["!data"]?.forEach((row, rowIndex) => {
+    if (sheet["!rows"]?.[rowIndex]?.hidden) return;
+    row.forEach((cell, columnIndex) => {
+      const text = formatCell(cell, options);
+      if (text === "" || sheet["!cols"]?.[columnIndex]?.hidden) return;
+      assertSize("sheetRowCount", rowIndex + 1);
+      const columnSpan = columnSpans.get(utils.encode_cell({ r: rowIndex, c: columnIndex })) ?? 1;
+      cells.push({ rowIndex, columnIndex, columnSpan, text });
+    });
+  });
+  assertSize("sheetCellCount", cells.length);
+  return cells;
+}
