@@ -1,4 +1,5 @@
 import { LIMITS } from "@iom/core/limits";
+import type { TextPage } from "../positioned-text";
 import { DocumentError } from "./document-error";
 
 /** A small file can expand to exhaust memory, so its content is limited as well as its size. */
@@ -22,5 +23,11 @@ export function assertPageCount(pageCount: number): void {
       "too_many_pages",
       `pageCount is ${pageCount}; the limit is ${LIMITS.documentPageCount}`,
     );
+  }
+}
+
+export function assertHasText(pages: TextPage[]): void {
+  if (pages.every(({ boxes }) => boxes.length === 0)) {
+    throw new DocumentError("unreadable", `No text was found on ${pages.length} page(s)`);
   }
 }

@@ -1,8 +1,9 @@
 import { read, utils, type WorkBook, type WorkSheet } from "@e965/xlsx";
 import type { TextPage } from "../positioned-text";
 import { formatCell } from "./cell-text";
-import { DocumentError } from "./document-error";
+import { DocumentError, type DocumentErrorReason } from "./document-error";
 import { layOutGrid, type GridCell } from "./grid";
+import { assertInflatedSize } from "./inflated-size";
 import { assertPageCount, assertSize, SOURCE_LIMITS } from "./source-limits";
 
 /** Converts an .xlsx or .xls file to one page per visible worksheet that holds text. */
@@ -18,8 +19,11 @@ export function readWorkbook(bytes: Uint8Array): TextPage[] {
 
 function parseWorkbook(bytes: Uint8Array): WorkBook {
   try {
+    assertInflatedSize(bytes);
     return read(bytes, {
       dense: true,
+      // In an HTML table saved as .xls, SheetJS would otherwise read "12,50" as 1250.
+      raw: true,
       cellNF: true,
       // SheetJS reports hidden rows and columns only with this option.
       cellStyles: true,
@@ -28,10 +32,18 @@ function parseWorkbook(bytes: Uint8Array): WorkBook {
       sheetRows: SOURCE_LIMITS.sheetRowCount + 1,
     });
   } catch (cause) {
-    const isEncrypted = cause instanceof Error && /password|encrypt/i.test(cause.message);
-    const reason = isEncrypted ? "encrypted" : "unreadable";
-    throw new DocumentError(reason, `The workbook is ${reason}`, { cause });
+    if (cause instanceof DocumentError) throw cause;
+    const message = `The workbook cannot be opened: ${String(cause)}`;
+    throw new DocumentError(classifyFailure(String(cause)), message, { cause });
   }
+}
+
+/** SheetJS throws plain errors, so only their messages tell the causes apart. */
+function classifyFailure(message: string): DocumentErrorReason {
+  if (/password|encrypt/i.test(message)) return "encrypted";
+  if (/unsupported zip|(cannot|could not) find workbook|unknown namespace/i.test(message))
+    return "unsupported_type";
+  return "unreadable";
 }
 
 function listVisibleSheets(workbook: WorkBook): WorkSheet[] {

@@ -1,0 +1,70 @@
+import { detectLines } from "./detect-lines";
+import { sliceBox, type RotatedBox } from "./geometry";
+import type { RgbaImage } from "./image";
+import type { OcrModels } from "./models";
+import { measureLegibility, recognizeLine } from "./recognize-line";
+import { rectifyPage, type RectifiedPage } from "./rectify-page";
+import { splitLine } from "./split-line";
+
+const DETECTION_PROGRESS = 0.25;
+const ORIENTATION_SAMPLE_COUNT = 4;
+/** In line heights: enough characters to tell upright text from inverted text. */
+const ORIENTATION_SAMPLE_LENGTH = 6;
+
+/** Reads a photo or scan at any rotation into an upright page. */
+export async function recognizePage(
+  image: RgbaImage,
+  models: OcrModels,
+  onProgress: (fraction: number) => void,
+): Promise<RectifiedPage> {
+  const detectedLines = await detectLines(image, models.runDetection);
+  // Longest first, so that parallel workers finish together.
+  detectedLines.sort((first, second) => getAspectRatio(second) - getAspectRatio(first));
+  const lines = await orientLines(image, detectedLines, models);
+  onProgress(DETECTION_PROGRESS);
+
+  const totalLength = lines.reduce((sum, line) => sum + getAspectRatio(line), 0);
+  let readLength = 0;
+  const runs = await Promise.all(
+    lines.map(async (line) => {
+      const reading = await recognizeLine(image, line, models);
+      readLength += getAspectRatio(line);
+      const readFraction = Math.min(readLength / totalLength, 1);
+      onProgress(DETECTION_PROGRESS + (1 - DETECTION_PROGRESS) * readFraction);
+      return splitLine(reading);
+    }),
+  );
+  return rectifyPage(runs.flat(), image);
+}
+
+/** Reads a few lines both ways up, and turns every line over if that reads better. */
+async function orientLines(
+  image: RgbaImage,
+  lines: RotatedBox[],
+  models: OcrModels,
+): Promise<RotatedBox[]> {
+  const samples = lines
+    .slice(0, ORIENTATION_SAMPLE_COUNT)
+    .map((line) =>
+      sliceBox(line, 0, Math.min(ORIENTATION_SAMPLE_LENGTH / getAspectRatio(line), 1)),
+    );
+
+  async function scoreSamples(boxes: RotatedBox[]): Promise<number> {
+    const scores = await Promise.all(boxes.map((box) => measureLegibility(image, box, models)));
+    return scores.reduce((sum, score) => sum + score, 0);
+  }
+
+  const [score, invertedScore] = await Promise.all([
+    scoreSamples(samples),
+    scoreSamples(samples.map(invertBox)),
+  ]);
+  return invertedScore > score ? lines.map(invertBox) : lines;
+}
+
+function invertBox(box: RotatedBox): RotatedBox {
+  return { ...box, angle: box.angle + Math.PI };
+}
+
+function getAspectRatio(box: RotatedBox): number {
+  return box.width / box.height;
+}

@@ -1,0 +1,11 @@
+import { TextDecoder } from "@exodus/bytes/encoding.js";
+import { detect } from "chardet";
+import type { TextPage } from "../positioned-text";
+import { readDelimitedText } from "./delimited-text";
+import type { SheetFormat } from "./inspect-file";
+import { readWorkbook } from "./workbook";
+
+export function convertSheets(bytes: Uint8Array, format: SheetFormat): TextPage[] {
+  if (format === "workbook") return readWorkbook(bytes);
+  return [readDelimitedText(new TextDecoder(detect(bytes) ?? "utf-8").decode(bytes))];
+}
