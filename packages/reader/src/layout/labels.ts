@@ -1,0 +1,117 @@
+import { findBest } from "../statistics";
+import { findMatches } from "../text/terms";
+import type { Layout, Row } from "./build-layout";
+import { getBottom, getCenterY, getRight, measureOverlap } from "./geometry";
+import { sliceMatch, sliceSpan, type Span } from "./span";
+
+/** An occurrence of a field's label. */
+export interface Label {
+  row: Row;
+  /** The span that contains the label. */
+  span: Span;
+  /** The matched words, and the text of the span on either side of them. */
+  term: Span;
+  before: Span;
+  after: Span;
+}
+
+/** In line heights. A value is often centred beside a label of two lines. */
+const MAX_BESIDE_OFFSET = 0.85;
+const MAX_GAP_BELOW = 2.2;
+/** Side-by-side blocks interleave their rows, so a neighbour can be several rows away. */
+const MAX_ROW_DISTANCE = 8;
+
+/** Punctuation, a translation in another script or a parenthesis between a label and its value. */
+const LABEL_TAIL = /^(?:[ :.#°=>,/\u0370-\u0E7F\u2E80-\uD7AF-]|\([^)]*\)|\))*/;
+
+export function findLabels(rows: readonly Row[], pattern: RegExp): Label[] {
+  return rows.flatMap((row) =>
+    row.spans.flatMap((span) =>
+      findMatches(span.folded, pattern).map((match) => createLabel(row, span, match)),
+    ),
+  );
+}
+
+function createLabel(row: Row, span: Span, match: RegExpExecArray): Label {
+  const endIndex = match.index + match[0].length;
+  const tailLength = LABEL_TAIL.exec(span.folded.slice(endIndex))?.[0].length ?? 0;
+  return {
+    row,
+    span,
+    term: sliceMatch(span, match),
+    before: sliceSpan(span, 0, match.index),
+    after: sliceSpan(span, endIndex + tailLength),
+  };
+}
+
+/** Where a label's value may be, most likely first: after it, then beside or below it. */
+export function listValueSpans(layout: Layout, label: Label): Span[] {
+  const beside = findSpanBeside(layout, label.row, label.span);
+  const [below] = listSpansBelow(layout, label, 1);
+  const neighbours = isCaption(label, beside, below) ? [below, beside] : [beside, below];
+  return [label.after, ...neighbours]
+    .filter((span) => span !== undefined)
+    .map(removeLeadingColon)
+    .filter((span) => span.text !== "");
+}
+
+/** Whether a label heads a box of a form, rather than starting a line of a list. */
+function isCaption(label: Label, beside: Span | undefined, below: Span | undefined): boolean {
+  if (!beside || !below) return !beside;
+  if (beside.text.startsWith(":") || below.text.endsWith(":")) return false;
+  const hasLargerTextBelow = below.height > 1.12 * Math.max(label.span.height, beside.height);
+  const isBesideDistant = beside.x - getRight(label.span) > 14 * label.span.height;
+  return (hasLargerTextBelow && below.origin === "pdf") || isBesideDistant;
+}
+
+function removeLeadingColon(span: Span): Span {
+  return span.text.startsWith(":") ? sliceSpan(span, 1) : span;
+}
+
+/** The nearest span to the right of `span`, on about the same line. */
+export function findSpanBeside(layout: Layout, row: Row, span: Span): Span | undefined {
+  const getOffset = (other: Span): number => Math.abs(getCenterY(other) - getCenterY(span));
+  // Worksheet cells are aligned at the top, so a value is level with the first line of its label.
+  const maxOffset = (span.origin === "sheet" ? 1.3 : MAX_BESIDE_OFFSET) * span.height;
+  const candidates = layout.rows
+    .slice(Math.max(0, row.index - 2), row.index + 3)
+    .flatMap((other) => (other.pageIndex === row.pageIndex ? other.spans : []))
+    .filter((other) => other.x > getRight(span) - span.height && other.x > span.x)
+    .filter((other) => other.text !== ":" && getOffset(other) < maxOffset);
+  return findBest(candidates, (other) => -other.x - 4 * getOffset(other));
+}
+
+/** The consecutive lines of text under a label. */
+export function listSpansBelow(layout: Layout, label: Label, maxCount: number): Span[] {
+  const { row, span, term } = label;
+  const nextSpan = row.spans[row.spans.indexOf(span) + 1];
+  // A value may be indented past the end of a short label, but not into the next box.
+  const right = Math.min(getRight(span) + 4 * span.height, (nextSpan?.x ?? Infinity) - span.height);
+  const column = { x: span.x, width: Math.max(span.width, right - span.x) };
+
+  const spans: Span[] = [];
+  for (const other of layout.rows.slice(row.index + 1, row.index + MAX_ROW_DISTANCE * maxCount)) {
+    const gap = other.y - getBottom(spans.at(-1) ?? span);
+    const isTooFar = gap > MAX_GAP_BELOW * Math.max(span.height, other.height);
+    if (isTooFar || other.pageIndex !== row.pageIndex || spans.length === maxCount) break;
+
+    const candidates = other.spans.filter((candidate) => measureOverlap(candidate, column) > 0);
+    const nearest = findBest(candidates, (candidate) =>
+      Math.min(0, measureOverlap(candidate, term)),
+    );
+    if (nearest) spans.push(nearest);
+  }
+  return spans;
+}
+
+/** For each label, the first of its possible values that `parseValue` accepts. */
+export function readLabelledValues<Value>(
+  layout: Layout,
+  labels: readonly Label[],
+  parseValue: (span: Span, label: Label) => Value | undefined,
+): Value[] {
+  return labels.flatMap((label) => {
+    const values = listValueSpans(layout, label).map((span) => parseValue(span, label));
+    return values.filter((value) => value !== undefined).slice(0, 1);
+  });
+}

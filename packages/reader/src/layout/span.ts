@@ -1,0 +1,78 @@
+import type { PageRegion, TextPage } from "../positioned-text";
+import { uniteRectangles } from "./geometry";
+
+/** A phrase or a table cell, with where and how reliably it was read. */
+export interface Span extends PageRegion {
+  text: string;
+  /** `text` through `foldText`. Patterns match this. */
+  folded: string;
+  confidence: number;
+  origin: TextPage["origin"];
+}
+
+/** Below this character probability, a recognised field needs a second look. */
+const MIN_CONFIDENCE = 0.6;
+
+export function hasLowConfidence(span: Span): boolean {
+  return span.confidence < MIN_CONFIDENCE;
+}
+
+/** The trimmed part of a span between two character indexes, with an estimated position. */
+export function sliceSpan(span: Span, startIndex: number, endIndex = span.text.length): Span {
+  const start = span.text[startIndex] === " " ? startIndex + 1 : startIndex;
+  const end = Math.max(start, span.text[endIndex - 1] === " " ? endIndex - 1 : endIndex);
+  if (start === 0 && end === span.text.length) return span;
+
+  const text = span.text.slice(start, end);
+  const folded = span.folded.slice(start, end);
+  // A worksheet box is its whole cell, wherever the text lies within it.
+  if (span.origin === "sheet") return { ...span, text, folded };
+
+  const scale = span.width / estimateWidth(span.text);
+  const x = span.x + scale * estimateWidth(span.text.slice(0, start));
+  return { ...span, text, folded, x, width: scale * estimateWidth(text) };
+}
+
+export function sliceMatch(span: Span, match: RegExpExecArray): Span {
+  return sliceSpan(span, match.index, match.index + match[0].length);
+}
+
+/** The first part of a span that `pattern` matches. */
+export function findInSpan(span: Span, pattern: RegExp): Span | undefined {
+  const match = pattern.exec(span.folded);
+  return match ? sliceMatch(span, match) : undefined;
+}
+
+/** The part of a span before the first match of `pattern`, or all of it. */
+export function truncateSpan(span: Span, pattern: RegExp): Span {
+  return sliceSpan(span, 0, pattern.exec(span.folded)?.index);
+}
+
+export function splitWords(span: Span): Span[] {
+  return Array.from(span.text.matchAll(/\S+/g), (match) => sliceMatch(span, match));
+}
+
+export function appendSpan(first: Span, second: Span, separator = " "): Span {
+  return {
+    ...first,
+    ...uniteRectangles(first, second),
+    text: first.text + separator + second.text,
+    folded: first.folded + separator + second.folded,
+    confidence: Math.min(first.confidence, second.confidence),
+  };
+}
+
+export function joinSpans(spans: readonly Span[]): Span | undefined {
+  return spans.length > 0 ? spans.reduce((joined, span) => appendSpan(joined, span)) : undefined;
+}
+
+/** In widths of a digit, for a typical proportional font. */
+function estimateWidth(text: string): number {
+  let width = 0;
+  for (const character of text) {
+    if (" .,:;'/|()-Iijlft".includes(character)) width += 0.55;
+    else if (character >= "\u2E80") width += 1.8;
+    else width += character >= "A" && character <= "Z" ? 1.2 : 1;
+  }
+  return width;
+}

@@ -1,0 +1,84 @@
+import type { Currency } from "@iom/core/money/currency";
+import type { Layout } from "../../layout/build-layout";
+import { getCenterY, getRight, measureOverlap } from "../../layout/geometry";
+import { sliceMatch, type Span } from "../../layout/span";
+import type { PageRegion } from "../../positioned-text";
+import { findBest } from "../../statistics";
+import { CURRENCY_MARK, parseCurrencyMark } from "../../text/currencies";
+import { findMatches } from "../../text/terms";
+import { OWN_PARTY, THIRD_PARTY } from "./bank-vocabulary";
+
+/** Whose account a code belongs to, and in which currency, by the text that leads up to it. */
+export interface BankContext {
+  isThirdParty: boolean;
+  currency: Currency | undefined;
+}
+
+/** In line heights. */
+const MAX_BLOCK_HEIGHT = 9;
+const MAX_LINE_PITCH = 3;
+
+export function readBankContext(layout: Layout, region: PageRegion): BankContext {
+  const lines = listLeadingLines(layout, region);
+  return {
+    isThirdParty:
+      lines.map((line) => namesThirdParty(line, region)).find((verdict) => verdict !== undefined) ??
+      false,
+    currency: lines.map((line) => findNearestCurrency(line, region)).find(Boolean),
+  };
+}
+
+/** The region's own line, then the lines above it in the same block of text. */
+function listLeadingLines(layout: Layout, region: PageRegion): Span[][] {
+  const rows = layout.rows.filter((row) => {
+    const distance = (getCenterY(region) - getCenterY(row)) / region.height;
+    return row.pageIndex === region.pageIndex && distance > -0.5 && distance < MAX_BLOCK_HEIGHT;
+  });
+  const [ownRow, ...rowsAbove] = rows.reverse();
+  if (!ownRow) return [];
+
+  const leadingSpans = ownRow.spans.filter((span) => span.x < getRight(region));
+  const hasInlineLabel = (leadingSpans.at(-1)?.x ?? region.x) < region.x - region.height;
+  const left = leadingSpans.slice(hasInlineLabel ? -1 : -2)[0]?.x ?? region.x;
+  const block = { x: left, width: getRight(region) - left };
+
+  const lines = [ownRow.spans];
+  let previousY = ownRow.y;
+  for (const row of rowsAbove) {
+    const spans = row.spans.filter((span) => measureOverlap(span, block) > 0);
+    if (previousY - row.y > MAX_LINE_PITCH * region.height) break;
+    if (spans.length === 0) continue;
+    lines.push(spans);
+    previousY = row.y;
+  }
+  return lines;
+}
+
+/** Undefined if the line names no party before the region. */
+function namesThirdParty(line: Span[], region: PageRegion): boolean | undefined {
+  const findLastMention = (pattern: RegExp): Span | undefined =>
+    listMentions(line, pattern)
+      .filter((mention) => mention.x <= region.x || mention.y < region.y - region.height / 2)
+      .at(-1);
+  const thirdParty = findLastMention(THIRD_PARTY);
+  const ownParty = findLastMention(OWN_PARTY);
+  if (!thirdParty) return ownParty && false;
+  // "Intermediary bank details" is one phrase, not a change of party.
+  return !ownParty || ownParty.x < getRight(thirdParty) + 2 * region.height;
+}
+
+function findNearestCurrency(line: Span[], region: PageRegion): Currency | undefined {
+  const spansWithoutAmounts = line.filter((span) => !/\d[.,]\d\d(?![\d.])/.test(span.text));
+  const marks = listMentions(spansWithoutAmounts, CURRENCY_MARK);
+  const marksBefore = marks.filter((mark) => mark.x <= region.x);
+  const mark = findBest(marksBefore.length > 0 ? marksBefore : marks, (each) =>
+    measureOverlap(each, region),
+  );
+  return mark && parseCurrencyMark(mark.folded);
+}
+
+function listMentions(spans: Span[], pattern: RegExp): Span[] {
+  return spans.flatMap((span) =>
+    findMatches(span.folded, pattern).map((match) => sliceMatch(span, match)),
+  );
+}

@@ -1,0 +1,40 @@
+import { terms } from "../../text/terms";
+
+const NUMBER = terms`NUMBER, NUMERO, NUMMER, NUM, NO, NR, N°, #`;
+const ACCOUNT = terms`ACCOUNT, ACCT, ACC, A/C, A\.C`;
+const BENEFICIARY = terms`BENEFICIARY(?: S)?, BENEFICIAIRE, BENEFICIARIO, BENEF, BNF`;
+
+export const IBAN_LABEL = terms`IBAN`;
+
+export const SWIFT_LABEL = terms`
+  (?:S W I F T|B I C)(?: (?:SWIFT|BIC))?(?: (?:CODE|ADDRESS|ADD|KODU|ID|${NUMBER}))?, 国际代码
+`;
+
+export const ACCOUNT_LABEL = terms`
+  ${ACCOUNT}(?: ${NUMBER})?(?! (?:NAME|HOLDER|TITLE|WITH|MANAGER)), AC ${NUMBER}, (?:${NUMBER} DE )?COMPTE(?: ${NUMBER})?
+  KONTO(?: ${NUMBER})?, KTO, CUENTA, CONTA(?: CORRENTE)?, CONTO(?: CORRENTE)?, C/C, HESAP NO, REKENING, (?<!CLE )RIB, CLABE
+  TAI KHOAN, 账号, 帐号, 帳號, 口座番号, 계좌번호
+`;
+
+export const BENEFICIARY_LABEL = terms`
+  (?:NAME OF )?${BENEFICIARY}(?: (?:${ACCOUNT} |COMPANY )?NAME)?(?!(?: S)? (?:BANK|${ACCOUNT}|ADD|IBAN|SWIFT|COUNTRY|TEL|DETAILS|INFO|CERT))
+  ${ACCOUNT} (?:NAME|HOLDER(?: S)?(?: NAME)?|TITLE|OWNER), (?:TITLE|NAME) O[FN] ${ACCOUNT}, IN FAVOU?R OF, PAYEE, PAYABLE TO
+  TITULAIRE(?: DU COMPTE)?, A L ORDRE DE, KONTOINHABER, BEGUNSTIGTER, ZAHLUNGSEMPFANGER, INTESTAT(?:O A|ARIO), TITULAR
+  A NOMBRE DE, A FAVOR DE, FAVORECIDO, T\.N\.V, TEN NAME VAN, REKENINGHOUDER, HESAP (?:ADI|SAHIBI), 收款人(?:名称)?(?!账|帐|地), 户名, 受益人, 口座名義, 예금주
+`;
+
+/** Names the beneficiary only among bank details. */
+export const HOLDER_LABEL = terms`^(?:COMPANY(?: NAME)?|NAME|HOLDER|PAY TO)(?= :|$)`;
+
+/** Introduces the details of a bank that the money passes through or comes from. */
+export const THIRD_PARTY = terms`
+  INTERMEDIA\w+, CORRESPOND\w+, CORRISPONDENTE, CORRESPONSAL, KORRESPONDENZ\w*, REIMBURS\w+, COVER BANK, ROUTING BANK
+  (?:PAY|PAYMENT|REMIT|ROUTED?|^) (?:THROUGH|THRU), ^VIA(?= :), MUHABIR, 中转行, 中间行, 代理行
+  (?:BUYER|CUSTOMER|APPLICANT|IMPORTER|CONSIGNEE|CLIENT|YOUR|ISSUING|OPENING)(?: S)? (?:BANK\w*|${ACCOUNT}|IBAN)
+  (?:VS|VOSTRA|VOTRE|IHRE|SU|UW) (?:BANCA|BANQUE|COMPTE|BANK\w*|KONTO|CUENTA|IBAN), (?:CUENTA|COMPTE|BANCA|BANCO|CONTA|IBAN) (?:DEL? |DU |DO )?CLIENTE?
+`;
+
+export const OWN_PARTY = terms`
+  ${BENEFICIARY}, (?:OUR|SELLER S?|EXPORTER S?|RECEIVING|ADVISING) (?:BANK\w*|${ACCOUNT}), ${ACCOUNT} (?:WITH|NAME|HOLDER)
+  (?:FURTHER|FINAL|FOR) CREDIT, IN FAVOU?R, BANK(?:ING)? (?:DETAILS|INFO\w*), (?:NS|NOSTRA|NOTRE|UNSERE) BAN\w+, 收款, 开户
+`;

@@ -1,0 +1,132 @@
+import { countrySpecs, isValidBIC, isValidIBAN } from "ibantools";
+import { confirmReading, createReading, doubtIf, type Reading } from "../../evidence";
+import type { Layout, Row } from "../../layout/build-layout";
+import { findLabels, listSpansBelow, readLabelledValues, type Label } from "../../layout/labels";
+import { joinSpans, sliceMatch, sliceSpan, type Span } from "../../layout/span";
+import { startsWithDate } from "../../text/dates";
+import { keepAlphanumerics, keepDigits } from "../../text/fold-text";
+import { coerceToDigits, coerceToLetters } from "../../text/lookalikes";
+import { findMatches } from "../../text/terms";
+import { ACCOUNT_LABEL, IBAN_LABEL, SWIFT_LABEL } from "./bank-vocabulary";
+
+const IBAN_START = /(?<=^|[^A-Z\d]|IBAN)[A-Z1]{2} ?[\dO]{2}(?=[ .-]?[A-Z\d])/;
+const SWIFT_CODE =
+  /^[A-Z\d]{4}[ -]?[A-Z\d]{2}[ -]?[A-Z\d]{2}(?:[ -]?[A-Z\d]{3}(?![:/]| ?:| [A-Z]))?(?![A-Z\d])|^[A-Z\d]{11}\b/;
+/** Digits in groups, after at most a currency and a short prefix: "USD 045.1.37", "NRA1234". */
+const ACCOUNT_NUMBER =
+  /^(?:(?:FOR |IN )?(?:USD|EURO?|CNY|RMB|GBP|HKD|JPY|US\$)\)?[ :-]*)?((?:(?:NRA|OSA|FTN) ?|[A-Z]{1,3})?\d(?:[\dO]|[ ./-]{1,3}(?=\d))*(?:-?[A-Z]{1,3}\d*\b)?)/;
+
+const ACCOUNT_DIGIT_COUNT = { min: 6, max: 30 };
+/** A SWIFT code has no check digit, so recognition must be all but certain of it. */
+const MIN_SWIFT_CONFIDENCE = 0.9;
+
+export function findIbans(layout: Layout): Reading<string>[] {
+  const isLabelled = layout.rows.some((row) => IBAN_LABEL.test(row.folded));
+  return layout.rows.flatMap((row) => {
+    // The groups of an IBAN may be separate cells.
+    const line = joinSpans(row.spans);
+    if (!line) return [];
+    const ibans = findMatches(line.folded, IBAN_START).flatMap(
+      (match) => readIban(line, match.index, row) ?? [],
+    );
+    return ibans.filter((iban) => isLabelled || !iban.isDoubtful);
+  });
+}
+
+function readIban(line: Span, startIndex: number, row: Row): Reading<string> | undefined {
+  const country = coerceToLetters(line.folded.slice(startIndex, startIndex + 2));
+  const length = countrySpecs[country]?.chars;
+  if (!length) return undefined;
+
+  const rest = line.folded.slice(startIndex);
+  const printed =
+    new RegExp(`^(?:[ .-]?[A-Z\\d]){${length - 2},${length}}\\d*`).exec(rest)?.[0] ?? "";
+  const characters = keepAlphanumerics(printed).slice(2);
+  if (keepDigits(characters).length < length / 2) return undefined;
+
+  const span = locateInRow(row, startIndex, printed.length);
+  const variants = line.origin === "ocr" ? listRepairs(characters) : [characters];
+  const iban = variants.map((variant) => country + variant).find((variant) => isValidIBAN(variant));
+  if (!span) return undefined;
+  return iban
+    ? confirmReading(createReading(iban, span))
+    : doubtIf(true, createReading(country + characters, span));
+}
+
+/** Most countries have only digits after the country code; some have one or four letters first. */
+function listRepairs(characters: string): string[] {
+  const repairs = [0, 1, 4].map(
+    (letterCount) =>
+      coerceToDigits(characters.slice(0, 2)) +
+      coerceToLetters(characters.slice(2, 2 + letterCount)) +
+      coerceToDigits(characters.slice(2 + letterCount)),
+  );
+  return [characters, ...repairs];
+}
+
+/** The part of a row's spans at a character range of the row's text. */
+function locateInRow(row: Row, startIndex: number, length: number): Span | undefined {
+  let offset = 0;
+  const parts = row.spans.map((span) => {
+    const start = startIndex - offset;
+    offset += span.text.length + 1;
+    return sliceSpan(
+      span,
+      Math.max(0, start),
+      Math.max(0, Math.min(span.text.length, start + length)),
+    );
+  });
+  return joinSpans(parts.filter((part) => part.text !== ""));
+}
+
+export function findSwiftCodes(layout: Layout): Reading<string>[] {
+  return readLabelledColumn(layout, findLabels(layout.rows, SWIFT_LABEL), readSwiftCode);
+}
+
+function readSwiftCode(span: Span): Reading<string> | undefined {
+  const match = SWIFT_CODE.exec(span.folded);
+  if (!match) return undefined;
+  const source = sliceMatch(span, match);
+  const printed = keepAlphanumerics(match[0]);
+  const isRecognised = span.origin === "ocr";
+  const code = isRecognised ? coerceToLetters(printed.slice(0, 6)) + printed.slice(6) : printed;
+  if (!isValidBIC(code) || /[a-z]{3}|\d{4}.{4}/.test(source.text)) return undefined;
+
+  // After the country, letters and digits are both valid, so a lookalike cannot be told apart.
+  const isUnverifiable =
+    span.confidence < MIN_SWIFT_CONFIDENCE ||
+    /[O0I1]/.test(code.slice(6, 8)) ||
+    /[OI]/.test(code.slice(8));
+  return doubtIf(isRecognised && (isUnverifiable || code !== printed), createReading(code, source));
+}
+
+export function findAccountNumbers(layout: Layout): Reading<string>[] {
+  return readLabelledColumn(layout, findLabels(layout.rows, ACCOUNT_LABEL), readAccountNumber);
+}
+
+function readAccountNumber(span: Span): Reading<string> | undefined {
+  const match = ACCOUNT_NUMBER.exec(span.folded);
+  const accountNumber = keepAlphanumerics(match?.[1] ?? "");
+  const digitCount = keepDigits(accountNumber).length;
+  const isIban =
+    /^[A-Z]{2}\d/.test(accountNumber) && Boolean(countrySpecs[accountNumber.slice(0, 2)]?.chars);
+  const hasValidLength =
+    digitCount >= ACCOUNT_DIGIT_COUNT.min && digitCount <= ACCOUNT_DIGIT_COUNT.max;
+  if (!match || isIban || !hasValidLength || startsWithDate(span.folded)) return undefined;
+
+  // Nothing can verify a recognised account number, and one wrong digit loses the money.
+  return doubtIf(span.origin === "ocr", createReading(accountNumber, sliceMatch(span, match)));
+}
+
+/** Reads each label's value, and the further values under it where it heads a table's column. */
+function readLabelledColumn(
+  layout: Layout,
+  labels: Label[],
+  readValue: (span: Span) => Reading<string> | undefined,
+): Reading<string>[] {
+  return labels.flatMap((label) => {
+    const [first] = readLabelledValues(layout, [label], readValue);
+    if (!first || first.region.y < label.span.y + label.span.height * 0.9) return first ?? [];
+    return listSpansBelow(layout, label, 5).flatMap((span) => readValue(span) ?? []);
+  });
+}

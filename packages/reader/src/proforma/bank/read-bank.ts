@@ -1,0 +1,114 @@
+import type { Currency } from "@iom/core/money/currency";
+import { createReading, doubtIf, type Reading } from "../../evidence";
+import type { Layout } from "../../layout/build-layout";
+import { findLabels, readLabelledValues } from "../../layout/labels";
+import { sliceSpan, truncateSpan, type Span } from "../../layout/span";
+import type { PageRegion } from "../../positioned-text";
+import { findBest } from "../../statistics";
+import { preferLatinScript } from "../../text/fold-text";
+import { terms } from "../../text/terms";
+import type { ProformaBank } from "../draft";
+import { BANK } from "../terms/party-vocabulary";
+import { truncateName } from "../terms/read-supplier";
+import { readBankContext } from "./bank-context";
+import {
+  ACCOUNT_LABEL,
+  BENEFICIARY_LABEL,
+  HOLDER_LABEL,
+  IBAN_LABEL,
+  SWIFT_LABEL,
+} from "./bank-vocabulary";
+import { findAccountNumbers, findIbans, findSwiftCodes } from "./find-bank-codes";
+
+export type BankReading = Record<keyof ProformaBank, Reading<string> | undefined>;
+
+const BENEFICIARY_END = terms`
+  (?:(?:BENEFICIARY(?: S)?|BANK|USD|EUR) )?(?:${ACCOUNT_LABEL}|${IBAN_LABEL}|${SWIFT_LABEL}|ADDRESS|ADD(?= :))
+  (?:BENEFICIARY(?: S)? )?BANK(?: NAME)?(?= :), (?:AT|WITH|EN|CHEZ|BEI|PRESSO|NO|NA)\s(?:\S+\s){0,3}${BANK}
+`;
+const MAX_CANDIDATE_COUNT = 20;
+/** In line heights. */
+const MAX_HOLDER_DISTANCE = 10;
+
+/** The account to pay in the invoice's currency: never the buyer's or an intermediary's. */
+export function readBank(layout: Layout, currency: Currency | undefined): BankReading {
+  const iban = chooseCode(layout, findIbans(layout), currency);
+  const accountNumber = chooseCode(layout, findAccountNumbers(layout), currency, iban?.region);
+  const accountRegion = (iban ?? accountNumber)?.region;
+  const swiftCodes = findSwiftCodes(layout);
+  const domesticCodes = swiftCodes.filter(({ value }) => iban?.value.startsWith(value.slice(4, 6)));
+  const swift = chooseCode(
+    layout,
+    domesticCodes.length > 0 ? domesticCodes : swiftCodes,
+    currency,
+    accountRegion,
+  );
+  return { beneficiary: readBeneficiary(layout, accountRegion), iban, accountNumber, swift };
+}
+
+/** A choice between codes that the document ranks equally is a guess, and so is doubtful. */
+function chooseCode(
+  layout: Layout,
+  codes: Reading<string>[],
+  currency: Currency | undefined,
+  accountRegion?: PageRegion,
+): Reading<string> | undefined {
+  const ownCodes = codes
+    .slice(0, MAX_CANDIDATE_COUNT)
+    .map((code) => ({ ...code, context: readBankContext(layout, code.region) }))
+    .filter(({ context }) => !context.isThirdParty);
+  const tiers = [
+    ownCodes.filter(({ context }) => currency !== undefined && context.currency === currency),
+    ownCodes.filter(({ context }) => context.currency === undefined),
+    ownCodes,
+  ];
+  const finalists = tiers.find((tier) => tier.length > 0) ?? [];
+  const code = findBest(finalists, ({ region }) =>
+    accountRegion ? -measureDistance(region, accountRegion) : 0,
+  );
+  return (
+    code &&
+    doubtIf(
+      finalists.some(({ value }) => value !== code.value),
+      code,
+    )
+  );
+}
+
+/** In line heights. Regions on different pages are far apart. */
+function measureDistance(first: PageRegion, second: PageRegion): number {
+  if (first.pageIndex !== second.pageIndex) return Number.MAX_SAFE_INTEGER;
+  return (Math.abs(first.y - second.y) + Math.abs(first.x - second.x) / 8) / first.height;
+}
+
+function readBeneficiary(
+  layout: Layout,
+  accountRegion: PageRegion | undefined,
+): Reading<string> | undefined {
+  const getDistance = (span: Span): number =>
+    accountRegion ? measureDistance(span, accountRegion) : 0;
+  const holderLabels = findLabels(layout.rows, HOLDER_LABEL).filter(
+    ({ span }) => accountRegion && getDistance(span) < MAX_HOLDER_DISTANCE,
+  );
+  const [name] = [findLabels(layout.rows, BENEFICIARY_LABEL), holderLabels].flatMap((labels) => {
+    const ownLabels = labels.filter(
+      ({ before }) => !/(?:BANK|ADDRESS|NO\.?) OF( THE)?$/.test(before.folded),
+    );
+    return (
+      findBest(
+        readLabelledValues(layout, ownLabels, extractBeneficiary),
+        (span) => -getDistance(span),
+      ) ?? []
+    );
+  });
+  return name && createReading(preferLatinScript(name.text), name);
+}
+
+function extractBeneficiary(span: Span): Span | undefined {
+  // The label may be repeated in a second language.
+  const label = BENEFICIARY_LABEL.exec(span.folded);
+  const value = label ? sliceSpan(span, label.index + label[0].length) : span;
+  const name = truncateName(truncateSpan(value, BENEFICIARY_END));
+  const isName = /\p{L}{3}/u.test(name.text) && !name.text.endsWith(":") && !BANK.test(name.folded);
+  return isName ? name : undefined;
+}

@@ -1,0 +1,104 @@
+import { computeShare, computeSum, findBest } from "../../statistics";
+import type { Column } from "../../table/columns";
+import { HEADINGS, type ColumnKind } from "../../table/headings";
+import { listCellLines, type Table, type TableRecord } from "../../table/read-tables";
+import type { Span } from "../../layout/span";
+import { terms } from "../../text/terms";
+import type { PricingColumns } from "./pricing-columns";
+
+export interface IdentityColumns {
+  code: Column | undefined;
+  description: Column | undefined;
+}
+
+const BUYER_HEADING = terms`CUSTOMERS?, CUST, BUYERS?, CLIENTE?, YOUR, VOTRE, IHRE, KUNDEN\w*, 客户`;
+const MAX_CODE_LENGTH = 32;
+
+/** How much a heading adds to the case for a column of descriptions. */
+const DESCRIPTION_WEIGHTS: Partial<Record<ColumnKind, number>> = {
+  description: 8,
+  item: 4,
+  detail: 1,
+  code: 1,
+  serial: 1,
+};
+
+export function findIdentityColumns(table: Table, pricing: PricingColumns): IdentityColumns {
+  const listTexts = (column: Column): string[] =>
+    table.records.map((record) =>
+      listTextLines(record, column, pricing)
+        .map((line) => line.folded)
+        .join(" "),
+    );
+  const description = findBest(table.columns, (column) =>
+    scoreDescriptions(column, listTexts(column)),
+  );
+  const otherColumns = table.columns.filter((column) => column !== description);
+  return {
+    description,
+    code: findBest(otherColumns, (column) => scoreCodes(column, listTexts(column))),
+  };
+}
+
+/** A cell without the line's pricing: in two-row records, text and figures share columns. */
+export function listTextLines(
+  record: TableRecord,
+  column: Column | undefined,
+  { quantity, price, amount }: PricingColumns,
+): Span[] {
+  const lines = listCellLines(record, column);
+  if (![quantity, price, amount].includes(column)) return lines;
+  return lines.filter((line) => Math.abs(line.y - record.anchorRow.y) > 0.8 * line.height);
+}
+
+/** "HM-0339T", "TLV 90-640/S" and "8812" are codes; "Bath towel 70x140" is not. */
+export function resemblesCode(foldedText: string): boolean {
+  const words = foldedText.replace(/- /g, "-").split(" ");
+  const isCompact = words.length <= 2 || (words.length === 3 && !/[A-Z]{5}/.test(foldedText));
+  return isCompact && foldedText.length <= MAX_CODE_LENGTH && /\d|[A-Z][-_][A-Z]/.test(foldedText);
+}
+
+function scoreDescriptions(column: Column, texts: string[]): number {
+  const phrases = [...new Set(texts)].filter(
+    (text) => !resemblesCode(text) || /[A-Z]{4}.* /.test(text),
+  );
+  const latinCount = computeSum(
+    phrases.map((text) => text.match(/[A-Z]{3,}/g)?.join("").length ?? 0),
+  );
+  const otherCount = computeSum(phrases.map((text) => text.match(/[^\x20-\u036F]/g)?.length ?? 0));
+  const kind = HEADINGS.description.test(column.heading) ? "description" : column.kind;
+  const weight = kind === undefined ? 1 : (DESCRIPTION_WEIGHTS[kind] ?? 0.05);
+  const score = weight * (latinCount + otherCount / 4);
+  return score > 0 ? score : -Infinity;
+}
+
+function scoreCodes(column: Column, allTexts: string[]): number {
+  const texts = allTexts.filter((text) => text !== "");
+  if (texts.length === 0 || isSerialSequence(texts)) return -Infinity;
+
+  const codeShare = computeShare(texts, resemblesCode);
+  const isNamed = column.kind !== "other" && HEADINGS.code.test(column.heading);
+  if (isNamed) return (BUYER_HEADING.test(column.heading) ? 1 : 4) + codeShare;
+  if (codeShare < 0.6 || texts.length < allTexts.length / 2) return -Infinity;
+
+  const mayHoldCodes =
+    column.kind === "serial" ||
+    (HEADINGS.item.test(column.heading) && !/[X*] ?\d/.test(texts.join()));
+  if (mayHoldCodes && column.kind !== "other" && column.kind !== "weight") return 2 + codeShare;
+  const isAlphanumeric = (text: string): boolean =>
+    /^[A-Z]+[-./ ]?[A-Z\d]*\d|^\d+-\d|^\d{5}/.test(text);
+  return column.kind === undefined && computeShare(texts, isAlphanumeric) > 0.6
+    ? codeShare
+    : -Infinity;
+}
+
+/** 1, 2, 3; or 10, 20, 30; or 1.1, 1.2. */
+function isSerialSequence(texts: string[]): boolean {
+  const serials = texts.map((text) => Number(/^0*(\d{1,4}(?:\.\d{1,2})?)[.)]?$/.exec(text)?.[1]));
+  if (serials.length === 1) return (serials[0] ?? NaN) < 100;
+  const isNextSerial = (serial: number, index: number): boolean => {
+    const step = serial - (serials[index] ?? NaN);
+    return (step > 0 && step <= 2 && serial < 1000) || (step === 10 && serial % 10 === 0);
+  };
+  return computeShare(serials.slice(1), isNextSerial) >= 0.5;
+}

@@ -1,0 +1,181 @@
+import { computeMedian, computeShare, findBest } from "../../statistics";
+import type { Column } from "../../table/columns";
+import { HEADINGS, type ColumnKind } from "../../table/headings";
+import { findProduct } from "../../table/products";
+import {
+  getCell,
+  getFigure,
+  listNumericColumns,
+  type Table,
+  type TableRecord,
+} from "../../table/read-tables";
+import { terms } from "../../text/terms";
+import { CARTON_UNITS } from "../../text/units";
+import { convertToCm3, DIMENSIONS } from "./dimensions";
+import { sampleRecords, type PricingColumns } from "./pricing-columns";
+
+interface CountColumns {
+  /** Units per carton. */
+  pack: Column | undefined;
+  cartons: Column | undefined;
+}
+
+export interface PackingColumns extends CountColumns {
+  /** One column of "L × W × H", or one for each side. */
+  dimensions: Column[];
+  cartonVolume: Column | undefined;
+  lineVolume: Column | undefined;
+}
+
+const CARTON_HEADING = terms`${CARTON_UNITS}, ${HEADINGS.packing}, KARTON\w+, MASTER, OUTER, MEAS\w*`;
+const PRODUCT_HEADING = terms`${HEADINGS.item}, ${HEADINGS.inner}, ${HEADINGS.description}, UNIT, (?:GIFT|COLOU?R) BOX`;
+const SIDE_HEADING = terms`L, W, H, B, D, LENGTH, WIDTH, HEIGHT, DEPTH, LONG, LARG, HAUT, 长, 宽, 高`;
+const LINE_TOTAL_HEADING = terms`TOTAL[E]?, TTL, TOT, T, GESAMT, TOPLAM, 总, 總`;
+const COUNT_KINDS: (ColumnKind | undefined)[] = [
+  undefined,
+  "pack",
+  "cartons",
+  "quantity",
+  "packing",
+  "unit",
+  "amount",
+];
+const VOLUME_KINDS: (ColumnKind | undefined)[] = ["volume", "dimensions"];
+
+const TYPICAL_CARTON_CM3 = 60_000;
+
+export function findPackingColumns(table: Table, pricing: PricingColumns): PackingColumns {
+  const records = sampleRecords(table.records);
+  const columns = listNumericColumns(table).filter(
+    (column) => column !== pricing.price && column !== pricing.amount,
+  );
+  const counts =
+    findCountsByArithmetic(records, columns, pricing.quantity) ??
+    findCountsByHeading(table, pricing);
+  const dimensions = findSizeColumn(table) ?? findSideColumns(columns);
+  const volumes = columns.filter(
+    (column) => !dimensions.includes(column) && isVolumeColumn(records, column),
+  );
+  const isLineVolume = (column: Column): boolean =>
+    holdsLineVolumes(records, column, counts, pricing);
+  return {
+    ...counts,
+    dimensions,
+    cartonVolume: volumes.find((column) => !isLineVolume(column)),
+    lineVolume: volumes.find(isLineVolume),
+  };
+}
+
+export function getFullHeading(column: Column | undefined): string {
+  return column ? `${column.heading} ${column.groupHeading}` : "";
+}
+
+/** Finds pack × cartons = units, where either the cartons or the units are the priced quantity. */
+function findCountsByArithmetic(
+  records: TableRecord[],
+  numericColumns: Column[],
+  quantity: Column | undefined,
+): CountColumns | undefined {
+  const columns = numericColumns.filter(
+    (column) => COUNT_KINDS.includes(column.kind) || column === quantity,
+  );
+  const multipliesOut = (pack: Column, cartons: Column, units: Column): boolean =>
+    new Set([pack, cartons, units]).size === 3 &&
+    (units === quantity || cartons === quantity) &&
+    computeShare(records, (record) =>
+      Boolean(
+        findProduct(getFigure(record, pack), getFigure(record, cartons), getFigure(record, units)),
+      ),
+    ) >= 0.5;
+
+  const candidates = numericColumns.flatMap((pack) =>
+    columns
+      .filter((cartons) => columns.some((units) => multipliesOut(pack, cartons, units)))
+      .map((cartons) => ({ pack, cartons })),
+  );
+  return findBest(candidates, ({ pack, cartons }) => {
+    const headingScore = Number(pack.kind === "pack") + Number(cartons.kind === "cartons");
+    return headingScore + computeRoundShare(records, pack) / 2;
+  });
+}
+
+/** Pack sizes are round numbers far more often than carton counts are. */
+function computeRoundShare(records: TableRecord[], column: Column): number {
+  return computeShare(records, (record) => 7200 % getNumber(record, column) === 0);
+}
+
+function findCountsByHeading(table: Table, { quantity }: PricingColumns): CountColumns {
+  const numericColumns = listNumericColumns(table);
+  const packColumns = [
+    ...table.columns.filter((column) => column.kind === "pack"),
+    ...numericColumns.filter((column) => column.kind === "packing"),
+  ];
+  return {
+    pack: packColumns.find((column) => column !== quantity && !holdsSizes(table.records, column)),
+    cartons: numericColumns.find((column) => column.kind === "cartons"),
+  };
+}
+
+function holdsSizes(records: TableRecord[], column: Column): boolean {
+  return (
+    computeShare(records, (record) => DIMENSIONS.test(getCell(record, column)?.folded ?? "")) >= 0.4
+  );
+}
+
+function findSizeColumn({ columns, records }: Table): Column[] | undefined {
+  const column = columns.find(
+    (candidate) => isCartonHeading(getFullHeading(candidate)) && holdsSizes(records, candidate),
+  );
+  return column && [column];
+}
+
+function findSideColumns(columns: Column[]): Column[] {
+  const isSide = (column: Column): boolean =>
+    column.kind !== "weight" &&
+    (SIDE_HEADING.test(column.heading) || column.kind === "dimensions" || column.heading === "");
+  const triples = columns
+    .map((_, index) => columns.slice(index, index + 3))
+    .filter((triple) => triple.length === 3 && triple.every(isSide));
+  const scoreTriple = (triple: Column[]): number => {
+    const heading = triple.map(getFullHeading).join(" ");
+    const startsWithLength = /^(?:L|长)/.test(triple[0]?.heading ?? "");
+    if (PRODUCT_HEADING.test(heading)) return -Infinity;
+    return isCartonHeading(heading) || startsWithLength ? Number(startsWithLength) : -Infinity;
+  };
+  return findBest(triples, scoreTriple) ?? [];
+}
+
+function isCartonHeading(heading: string): boolean {
+  return CARTON_HEADING.test(heading) && !PRODUCT_HEADING.test(heading);
+}
+
+/** "Meas." heads volumes as well as sizes, and "Size" heads neither: 38, 40, 42. */
+function isVolumeColumn(records: TableRecord[], column: Column): boolean {
+  const hasFractions = records.some((record) => getNumber(record, column) % 1 > 0);
+  const isNamed = column.kind === "volume" || CARTON_HEADING.test(column.heading);
+  return VOLUME_KINDS.includes(column.kind) && isNamed && hasFractions;
+}
+
+/** Unless the heading says so, takes the reading that gives the more plausible carton. */
+function holdsLineVolumes(
+  records: TableRecord[],
+  column: Column,
+  { pack, cartons }: CountColumns,
+  { quantity }: PricingColumns,
+): boolean {
+  if (LINE_TOTAL_HEADING.test(column.heading)) return true;
+  if (CARTON_UNITS.test(column.heading)) return false;
+
+  const preferences = records.map((record) => {
+    const cm3 = convertToCm3(getNumber(record, column), getFullHeading(column));
+    const cartonCount =
+      getNumber(record, cartons) || getNumber(record, quantity) / getNumber(record, pack);
+    // The two readings are equally plausible at the geometric mean.
+    return cm3 / TYPICAL_CARTON_CM3 / Math.sqrt(Number.isFinite(cartonCount) ? cartonCount : 50);
+  });
+  return computeMedian(preferences.filter((preference) => preference > 0)) > 1;
+}
+
+function getNumber(record: TableRecord, column: Column | undefined): number {
+  return Number(getFigure(record, column)?.value);
+}

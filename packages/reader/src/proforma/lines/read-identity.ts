@@ -1,0 +1,133 @@
+import { createReading, type Reading } from "../../evidence";
+import { listSpans } from "../../layout/build-layout";
+import { appendSpan, findInSpan, joinSpans, sliceSpan, type Span } from "../../layout/span";
+import { computeShare, findBest } from "../../statistics";
+import type { TableRecord } from "../../table/read-tables";
+import { hasLatinWord, hasNonLatinScript, preferLatinScript } from "../../text/fold-text";
+import { terms } from "../../text/terms";
+import { UNITS } from "../../text/units";
+import { listTextLines, resemblesCode, type IdentityColumns } from "./identity-columns";
+import { mentionsPacking } from "./packing-text";
+import type { PricingColumns } from "./pricing-columns";
+
+export interface Identity {
+  sku: Reading<string> | undefined;
+  description: Reading<string> | undefined;
+}
+
+interface IdentitySpans {
+  code: Span | undefined;
+  description: Span | undefined;
+}
+
+const CODE_LABEL = terms`
+  (?:ITEM|ART|ARTICLE|ARTIKEL|PART|PRODUCT|MODEL|STYLE|CAT) (?:NO|NR|NUMBER|NUMMER|CODE|#)
+  SKU, REF, REFERENCE, P/N, MODEL, STYLE, (?<!(?:HS|HSN|TARIFF|CUSTOMS|BAR) )CODE?, CODIGO, ART, 货号, 型号
+`;
+const CODE = /^[A-Z\d][A-Z\d./_-]*[A-Z\d]/;
+/** A code that starts a description: "[A-12] Mug", "A12 - Mug". A size such as "500ML" is none. */
+const LEADING_CODE =
+  /^\[[^\]]+\]|^(?=\S*\d)(?:[A-Z][A-Z\d./_-]{2,}|\d{4,}[A-Z]?|\d+[-.][A-Z\d.-]{3,})(?=:? |$)/;
+const TRAILING_CODE = /\((?=\S*\d)[A-Z][A-Z\d./_-]{2,}\)$/;
+
+/** Starts a line that is about the goods' packing or customs, not what they are. */
+const NOTE_LABEL = terms`
+  ^\W*(?:PACK(?:ING|AGING|AGE|ED)?|VERPACKUNG|CONDITIONNEMENT|EMBALAJE|EMBALAGEM|IMBALLO|ORIGINE?) :
+  ^\W*(?:(?:MASTER )?(?:CARTON|CTN|CASE) (?:SIZE|MEAS|DIM\w*|:)|MEAS|KARTONMAS+E?|[GN] W|CBM)
+  ^\W*(?:HS|HSN|HTS|NCM|EAN|GTIN|ZOLLTARIF\w*|(?:CUSTOMS )?TARIFF|COMMODITY CODE|COUNTRY OF ORIGIN|URSPRUNG\w*)
+`;
+const PACKING_WORD = terms`${UNITS}, PER, PAR, POR, PRO, PACK\w*, MASTER, OUTER, INNER, EXPORT, SIZE, MEAS, CUFT, CBM, QTY, POLYBAG, PCB, COLISAGE, VPE`;
+
+/** Takes a whole table, because a code in the descriptions is trusted only if most rows have one. */
+export function readIdentities(
+  records: TableRecord[],
+  columns: IdentityColumns & PricingColumns,
+): Identity[] {
+  const identities = records.map((record) => findIdentitySpans(record, columns));
+  const separated = identities.map(separateCode);
+  const hasInlineCodes = computeShare(separated, ({ code }) => code !== undefined) > 0.6;
+  return (hasInlineCodes ? separated : identities).map(({ code, description }) => ({
+    sku: code && createReading(code.text, code),
+    description: description && createReading(preferLatinScript(description.text), description),
+  }));
+}
+
+function findIdentitySpans(
+  record: TableRecord,
+  columns: IdentityColumns & PricingColumns,
+): IdentitySpans {
+  const codeCell = listTextLines(record, columns.code, columns);
+  const descriptionCell = listTextLines(record, columns.description, columns);
+  const otherLines = listSpans([...record.rowsBelow, ...record.rowsAbove.slice(-1)]);
+
+  const code =
+    joinCodeLines(codeCell) ??
+    findLabelledCode([...descriptionCell, ...listSpans(record.rowsBelow)]);
+  const descriptionLines = descriptionCell.filter((line) => !isNote(line));
+  const spareLines = [...codeCell, ...otherLines].filter(
+    (line) => !isNote(line) && !resemblesCode(line.folded) && hasLatinWord(line.text),
+  );
+  const description =
+    joinSpans(preferLatinLines(descriptionLines)) ??
+    findBest(spareLines, (line) => line.text.length) ??
+    descriptionCell[0];
+  return { code, description };
+}
+
+function preferLatinLines(lines: Span[]): Span[] {
+  const latinLines = lines.filter(
+    (line) => !hasNonLatinScript(line.text) || /[A-Z]{4}/.test(line.folded),
+  );
+  return latinLines.some((line) => hasLatinWord(line.text)) ? latinLines : lines;
+}
+
+/** A code wraps at its hyphens. Any other second line is a barcode or a note. */
+function joinCodeLines(lines: Span[]): Span | undefined {
+  const startIndex = Math.max(
+    0,
+    lines.findIndex((line) => resemblesCode(line.folded) || line.text.endsWith("-")),
+  );
+  let code = lines[startIndex];
+  for (const line of lines.slice(startIndex + 1)) {
+    if (!code || !(/[-/_]$/.test(code.text) || /^[-/]\S/.test(line.text))) break;
+    code = appendSpan(code, line, "");
+  }
+  return code && /[A-Z\d]/.test(code.folded) && code.text.split(" ").length <= 3 ? code : undefined;
+}
+
+function findLabelledCode(lines: Span[]): Span | undefined {
+  for (const line of lines) {
+    const label = CODE_LABEL.exec(line.folded);
+    if (!label) continue;
+    const labelEnd = label.index + label[0].length;
+    const valueStart = labelEnd + line.folded.slice(labelEnd).search(/[^ .:#]|$/);
+    const code = findInSpan(sliceSpan(line, valueStart), CODE);
+    if (code && resemblesCode(code.folded)) return code;
+  }
+  return undefined;
+}
+
+function isNote(line: Span): boolean {
+  const isCodeLine =
+    CODE_LABEL.exec(line.folded)?.index === 0 && findLabelledCode([line]) !== undefined;
+  if (isCodeLine || NOTE_LABEL.test(line.folded)) return true;
+  const words = line.folded.match(/[A-Z]{3,}/g) ?? [];
+  return words.every((word) => PACKING_WORD.test(word)) && mentionsPacking(line.folded);
+}
+
+function separateCode(identity: IdentitySpans): IdentitySpans {
+  const { code, description } = identity;
+  const match =
+    description &&
+    (LEADING_CODE.exec(description.folded) ?? TRAILING_CODE.exec(description.folded));
+  if (code || !match) return identity;
+
+  const endIndex = match.index + match[0].length;
+  const bracketLength = /^[[(]/.test(match[0]) ? 1 : 0;
+  const rest =
+    match.index === 0 ? sliceSpan(description, endIndex) : sliceSpan(description, 0, match.index);
+  return {
+    code: sliceSpan(description, match.index + bracketLength, endIndex - bracketLength),
+    description: rest.text === "" ? undefined : rest,
+  };
+}

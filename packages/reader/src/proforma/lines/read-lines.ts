@@ -1,0 +1,55 @@
+import type { Reading } from "../../evidence";
+import type { Row } from "../../layout/build-layout";
+import { getFigure, type Table, type TableRecord } from "../../table/read-tables";
+import { isTotalRow } from "../../table/row-vocabulary";
+import { SERVICE } from "../totals/amount-vocabulary";
+import { findIdentityColumns } from "./identity-columns";
+import { findPackingColumns } from "./packing-columns";
+import { findPricingColumns, type PricingColumns } from "./pricing-columns";
+import { readIdentities, type Identity } from "./read-identity";
+import { readPacking, type Packing } from "./read-packing";
+import { readPricing, type Pricing } from "./read-pricing";
+import { readUnit } from "./read-unit";
+
+export interface LineReading extends Partial<Identity>, Pricing, Packing {
+  unit: Reading<string> | undefined;
+  /** The rows of the page that the line occupies. */
+  rows: Row[];
+}
+
+/** The goods of one page's table. Its subtotals and charges are left to the totals. */
+export function readLines(wholeTable: Table): LineReading[] {
+  const pricingColumns = findPricingColumns(wholeTable);
+  const records = wholeTable.records.filter((record) => isGoods(record, pricingColumns));
+  const table = { ...wholeTable, records };
+  const columns = {
+    ...pricingColumns,
+    ...findPackingColumns(table, pricingColumns),
+    ...findIdentityColumns(table, pricingColumns),
+  };
+
+  const identities = readIdentities(records, columns);
+  return records.map((record, index) => {
+    const pricing = readPricing(record, columns);
+    const unit = readUnit(record, table, columns);
+    const packing = readPacking({
+      record,
+      columns,
+      unit,
+      quantity: Number(pricing.quantity?.value),
+    });
+    return { ...identities[index], ...pricing, ...packing, unit, rows: record.cellRows };
+  });
+}
+
+function isGoods(record: TableRecord, columns: PricingColumns): boolean {
+  const quantity = getFigure(record, columns.quantity);
+  const price = getFigure(record, columns.price);
+  const amount = getFigure(record, columns.amount);
+  if (amount?.isNegative || quantity?.isPercent || price?.isPercent) return false;
+  if (!(quantity && price) && isTotalRow(record.anchorRow)) return false;
+  if (!quantity) return Boolean(price && amount && price.value !== amount.value);
+
+  const isService = record.cellRows.some((row) => SERVICE.test(row.folded));
+  return Number(quantity.value) > 0 && !(isService && Number(quantity.value) === 1);
+}

@@ -1,0 +1,100 @@
+import type { Layout, Row } from "../../layout/build-layout";
+import { getBottom, getCenterY, getRight } from "../../layout/geometry";
+import { joinSpans, sliceSpan, type Span } from "../../layout/span";
+import { findFigures, type Figure } from "../../table/figures";
+import { CURRENCY_MARK } from "../../text/currencies";
+import { UNITS } from "../../text/units";
+import { classifyAmount, type AmountKind } from "./amount-vocabulary";
+
+/** A sum of money outside the goods lines, with the words that name it. */
+export interface LabelledAmount {
+  label: Span;
+  kind: AmountKind | undefined;
+  figure: Figure;
+  rowIndex: number;
+}
+
+const MAX_LABEL_LENGTH = 140;
+
+export function findLabelledAmounts(layout: Layout, rows: Row[]): LabelledAmount[] {
+  return rows.flatMap((row) => {
+    const amounts = row.spans.flatMap((span) => readAmount(layout, row, span) ?? []);
+    // A total's row also sums cartons and weights, all candidates. A charge is its last figure.
+    return amounts.filter(
+      (amount, index) => isTotal(amount) || amounts[index + 1]?.label.text !== amount.label.text,
+    );
+  });
+}
+
+export function isTotal({ kind }: LabelledAmount): boolean {
+  return kind === "grandTotal" || kind === "total" || kind === "subtotal";
+}
+
+function readAmount(layout: Layout, row: Row, span: Span): LabelledAmount | undefined {
+  const figure = findFigures(span, layout.numberStyle).at(-1);
+  if (!figure || figure.isPercent || figure.unit) return undefined;
+  const endsSpan = figure.endIndex >= span.text.length - 1;
+  const isMoney = Boolean(figure.currencyMark) || (endsSpan && /[.,]\d\d|:/.test(span.text));
+  if (!figure.isStandalone && !isMoney) return undefined;
+
+  const inlineLabel = figure.isStandalone ? undefined : sliceSpan(span, 0, figure.startIndex);
+  const labels = [
+    inlineLabel,
+    ...listLabelsOnLeft(layout, row, span),
+    findLabelAbove(layout, row, span),
+  ]
+    .filter((label) => label !== undefined)
+    .filter(isLabel);
+  const label = inlineLabel && isLabel(inlineLabel) ? inlineLabel : chooseLabel(labels, row);
+  return label && { label, kind: classifyAmount(label.folded), figure, rowIndex: row.index };
+}
+
+/** The nearest known label on the figure's own line, else any text there, else a known caption. */
+function chooseLabel(labels: Span[], row: Row): Span | undefined {
+  const isKnown = (label: Span): boolean => classifyAmount(label.folded) !== undefined;
+  const levelLabels = labels.filter((label) => getBottom(label) > row.y);
+  const [nearest] = levelLabels;
+  if (!nearest) return labels.find(isKnown);
+  const isTotalLabel = (label: Span): boolean => /total/i.test(classifyAmount(label.folded) ?? "");
+  return isKnown(nearest) ? nearest : (levelLabels.find(isTotalLabel) ?? nearest);
+}
+
+function isLabel({ folded }: Span): boolean {
+  const words = folded.match(/[A-Z]{3,}|[^\x20-\u2E7F]+/g) ?? [];
+  const isMeaningful = (word: string): boolean =>
+    classifyAmount(word) !== undefined || !(CURRENCY_MARK.test(word) || UNITS.test(word));
+  return (
+    folded.length <= MAX_LABEL_LENGTH &&
+    !/^[\d(]+[\d.,]* ?\S+$/.test(folded) &&
+    words.some(isMeaningful)
+  );
+}
+
+/** Nearest first. A wrapped label has its lines half a line above and below the figure. */
+function listLabelsOnLeft(layout: Layout, row: Row, span: Span): Span[] {
+  const isOnLeft = (other: Span): boolean => other.x < span.x && isLabel(other);
+  const levelLabels = row.spans.filter(isOnLeft).reverse();
+  const wrappedLines = layout.rows
+    .slice(Math.max(0, row.index - 1), row.index + 2)
+    .filter(
+      (other) => other !== row && Math.abs(getCenterY(other) - getCenterY(row)) < 0.8 * row.height,
+    )
+    .flatMap((other) => other.spans.filter(isOnLeft).slice(-1))
+    .filter((line) => levelLabels.every((label) => line.x > getRight(label)));
+  const wrappedLabel = joinSpans(wrappedLines);
+  return wrappedLabel ? [wrappedLabel, ...levelLabels] : levelLabels;
+}
+
+/** The caption of the box that holds a figure: captions start at the left, figures at the right. */
+function findLabelAbove(layout: Layout, row: Row, span: Span): Span | undefined {
+  const previousSpan = row.spans[row.spans.indexOf(span) - 1];
+  const minX = previousSpan ? getRight(previousSpan) - span.height : span.x - 20 * span.height;
+  return layout.rows
+    .slice(Math.max(0, row.index - 3), row.index)
+    .filter(
+      (other) => other.pageIndex === row.pageIndex && span.y - getBottom(other) < 2 * span.height,
+    )
+    .flatMap((other) => other.spans)
+    .filter((other) => other.x >= minX && other.x < getRight(span))
+    .at(-1);
+}

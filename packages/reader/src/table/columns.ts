@@ -1,0 +1,145 @@
+import { listSpans, type Row } from "../layout/build-layout";
+import {
+  getCenterX,
+  getRight,
+  isOverlapping,
+  measureOverlap,
+  type Extent,
+} from "../layout/geometry";
+import { appendSpan, splitWords, type Span } from "../layout/span";
+import { findBest, sortBy } from "../statistics";
+import { classifyHeading, type ColumnKind } from "./headings";
+
+export interface Column extends Extent {
+  /** The folded text of the column's own heading. */
+  heading: string;
+  /** The folded text of a heading that it shares with its neighbours: "Carton size (mm)". */
+  groupHeading: string;
+  kind: ColumnKind | undefined;
+}
+
+/**
+ * Finds columns as the peaks of the cells' horizontal coverage. A valley separates two peaks if
+ * it is at most half as high as both, so a few cells that span columns do not merge them.
+ */
+export function findColumnExtents(cells: readonly Extent[]): Extent[] {
+  const edges = cells.flatMap((cell) => [
+    { x: cell.x, step: 1 },
+    { x: getRight(cell), step: -1 },
+  ]);
+  const extents: Extent[] = [];
+  let [coverage, peak, left, right] = [0, 0, 0, 0];
+  let valley: number | undefined = 0;
+
+  for (const { x, step } of sortBy(edges, (edge) => edge.x)) {
+    coverage += step;
+    if (valley === undefined) {
+      peak = Math.max(peak, coverage);
+      right = x;
+      if (coverage <= peak / 2) valley = coverage;
+    } else if (coverage <= valley) {
+      valley = coverage;
+      right = x;
+    } else if (coverage >= 2 * valley && (valley === 0 || coverage > valley + 1)) {
+      if (peak > 0) extents.push({ x: left, width: right - left });
+      [left, peak, valley] = [x, coverage, undefined];
+    }
+  }
+  return peak > 0 ? [...extents, { x: left, width: right - left }] : extents;
+}
+
+/** Adds the columns that are empty on the anchor rows, such as descriptions wrapped around them. */
+export function addMissingExtents(extents: Extent[], cells: readonly Extent[]): Extent[] {
+  const outsideCells = cells.filter(
+    (cell) => !extents.some((extent) => isOverlapping(extent, cell)),
+  );
+  return sortBy([...extents, ...findColumnExtents(outsideCells)], (extent) => extent.x);
+}
+
+export function findNearestColumn<Candidate extends Extent>(
+  columns: readonly Candidate[],
+  extent: Extent,
+): Candidate | undefined {
+  return findBest(columns, (column) => measureOverlap(column, extent));
+}
+
+/** Cuts a span that covers several columns at the spaces nearest to their boundaries. */
+export function splitAcrossColumns<Key extends Extent>(
+  span: Span,
+  columns: readonly Key[],
+): Map<Key, Span> {
+  const coveredColumns = columns.filter((column) => isOverlapping(column, span));
+  const isSplittable = coveredColumns.length > 1 && span.origin !== "sheet";
+  const parts = new Map<Key, Span>();
+  for (const part of isSplittable ? splitWords(span) : [span]) {
+    const column = findNearestColumn(isSplittable ? coveredColumns : columns, part);
+    const previous = column && parts.get(column);
+    if (column) parts.set(column, previous ? appendSpan(previous, part) : part);
+  }
+  return parts;
+}
+
+export function nameColumns(extents: Extent[], headerRows: Row[]): Column[] {
+  const headings = new Map(extents.map((extent): [Extent, Span[]] => [extent, []]));
+  const spans = listSpans(headerRows);
+  const groupSpans = spans.filter((span) => isGroupHeading(span, spans, extents));
+  const ownSpans = spans.filter((span) => !groupSpans.includes(span));
+  const isAboveColumn = (span: Span): boolean =>
+    extents.some((extent) => isOverlapping(extent, span));
+
+  for (const span of ownSpans.filter(isAboveColumn)) {
+    for (const [extent, part] of splitAcrossColumns(span, extents))
+      headings.get(extent)?.push(part);
+  }
+  // A heading aligned left may miss figures aligned right. Any other heads an empty column.
+  const unnamedExtents = extents.filter((extent) => headings.get(extent)?.length === 0);
+  for (const span of ownSpans.filter((candidate) => !isAboveColumn(candidate))) {
+    const candidates = listAdjacentExtents(span, extents).filter(
+      (extent) =>
+        unnamedExtents.includes(extent) ||
+        headings.get(extent)?.some((other) => isOverlapping(other, span)),
+    );
+    const extent = findNearestColumn(candidates, span);
+    if (extent) headings.get(extent)?.push(span);
+  }
+
+  return extents.map((extent) => {
+    const heading = joinHeadings(headings.get(extent) ?? []);
+    const groupHeading = joinHeadings(
+      groupSpans.filter((span) => measureOverlap(span, extent) > -span.height),
+    );
+    const kind = classifyHeading(heading) ?? classifyHeading(groupHeading);
+    return { ...extent, heading, groupHeading, kind };
+  });
+}
+
+function isGroupHeading(span: Span, headerSpans: Span[], extents: Extent[]): boolean {
+  if (span.origin === "sheet")
+    return extents.filter((extent) => isOverlapping(extent, span)).length > 1;
+  const spansBelow = headerSpans.filter(
+    (other) => other.y > span.y + span.height / 2 && isOverlapping(other, span),
+  );
+  return spansBelow.some((first) => spansBelow.some((second) => !isOverlapping(first, second)));
+}
+
+function listAdjacentExtents(span: Span, extents: Extent[]): Extent[] {
+  const leftCount = extents.filter((extent) => getCenterX(extent) < getCenterX(span)).length;
+  return extents.slice(Math.max(0, leftCount - 1), leftCount + 1);
+}
+
+function joinHeadings(spans: Span[]): string {
+  return sortBy(spans, (span) => span.y)
+    .map((span) => span.folded)
+    .join(" ");
+}
+
+/** Names the columns of a continuation page that does not repeat the header. */
+export function inheritColumns(extents: Extent[], previousColumns: Column[]): Column[] {
+  return extents.map((extent, index) => {
+    const source =
+      extents.length === previousColumns.length
+        ? previousColumns[index]
+        : findNearestColumn(previousColumns, extent);
+    return { heading: "", groupHeading: "", kind: undefined, ...source, ...extent };
+  });
+}

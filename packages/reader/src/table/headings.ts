@@ -1,0 +1,75 @@
+import { classifyText, terms } from "../text/terms";
+import { CARTON_UNITS, DOZEN_UNITS, UNITS } from "../text/units";
+
+const NUMBER = terms`NO, NR, N°, N, NUM, NUMBER, NUMMER, #`;
+const QUANTITY = terms`
+  Q TY, QNTY, QUANTITY, QUANTITIES, QUANTIT[AE], QUANTIDADE, QUANT, QTE, Q TA, QTDE?, CANTIDAD, CANT
+  MENGE, ANZAHL, AANTAL, ANTAL, MIKTAR, ILOSC, MNOZSTVI, SO LUONG, COUNT, ORDERED, 数量, 數量, 수량
+`;
+
+/** The words that head each kind of column. The first kind that matches wins. */
+export const HEADINGS = {
+  weight: terms`
+    [GN] W, [GN] WT, WEIGHT, WT, POIDS, PESO, GEWICHT, WAGA, AGIRLIK, (?:GROSS|NET) \(?KGS?
+    KGS? ${CARTON_UNITS}, 毛重, 净重, 重量
+  `,
+  volume: terms`CBM, M3, CU FT, CFT, CU M, CUBE, CUBAGE, CUBAGEM, VOL, VOLUMEN?, HACIM, 体积, 體積, 材积, 才数`,
+  dimensions: terms`
+    MEAS, MEASUREMENTS?, DIMENSIONS?, DIMENSION[EI]S?, DIMS?, SIZES?, MEDIDAS?, MISURE, ABMESSUNG(?:EN)?
+    (?:KARTON)?MASS?E?, EBADI?, WYMIARY, AFMETING(?:EN)?, L [X*] [WBL] [X*] H, 箱规, 尺寸, 尺码
+  `,
+  price: terms`
+    (?<!(?:TOTAL|EXT|EXTENDED|LINE|TTL) )(?:U|UNIT)? PRICE, RATE, UNIT (?:COST|VALUE), U P, P U, PRIX(?! TOTAL)
+    PRE(?:ZZO|CIO|CO)(?! TOTAL), (?:EINZEL|STUCK|E)? PREIS, (?:STUKS?)?PRIJS, CENA, FIYATI?, DON GIA, HARGA
+    UNITARIO, UNITAIRE, (?:VALOR|VLR|P) UNIT, EACH, (?:USD|EUR|RMB|CNY|US\$|\$) / ${UNITS}, 单价, 單價, 単価, 단가
+  `,
+  pack: terms`
+    (?:${UNITS}|${QUANTITY}) (?:/|PER|PAR|POR|PRO|JE|X|IN|W) (?:MASTER |OUTER |EXPORT )?${CARTON_UNITS}
+    (?:PCS|SETS|UDS|STK|PZ) ${CARTON_UNITS}, (?:CASE|CARTON|CTN|MASTER) PACK, PER ${CARTON_UNITS}
+    PACK(?:ING)? (?:QTY|RATE|RATIO), OUTER, MASTER, PCB, COLISAGE, VPE, KOLI ICI, 装箱数, 装箱量, 装箱率, 装量, 入数, 입수
+  `,
+  inner: terms`INNER, SPCB, 内盒, 中包`,
+  discount: terms`DISCOUNT, DISC, REMISE, REM, RABATT?, SCONT[OI], SC, DESCUENTO, DESCONTO, DTO, KORTING, ISKONTO, 折扣`,
+  other: terms`
+    HS, HSN, HTS, H S CODE, TARIFF, TARIC, NCM, GTIP, ZOLLTARIF\w*, EAN, UPC, GTIN, BAR CODE, PHOTOS?, PICTURES?
+    IMAGES?, FOTO, MARKS?, REMARKS?, ORIGINE?, DATE, DELIVERY, MOQ, (?:CTN|CARTON|C|CASE) NOS?(?! OF)
+    图片, 唛头, 备注, 海关编码, 箱号
+  `,
+  cartons: terms`
+    ${CARTON_UNITS}, PKGS?, PACKAGES, BULTOS, KARTONY, DOZEN AANTAL, 件数, 箱数
+  `,
+  quantity: terms`
+    ${QUANTITY}, PCS, PIECES, UNITS, SETS, PAIRS, PRS, ${DOZEN_UNITS}, UNIDADES, UDS, STUCK, STUKS, PEZZI, ADET
+  `,
+  amount: terms`
+    AMOUNT, AMT, (?:SUB)?TOTAL[E]?, TOTAAL, VALUE, EXTENSION, EXTENDED, EXT, MONTANT, IMPORT[EO], VALOR[E]?
+    BETRAG, GESAMT\w*, G PREIS, SUMME, (?:NETTO)?WERT, BEDRAG, WARTOSC, TUTARI?, TOPLAM, THANH TIEN, JUMLAH
+    CELKEM, 金额, 金額, 总价, 总值, 总额, 금액
+  `,
+  tax: terms`VAT, TAX, TVA, IVA, MWST, UST, BTW, KDV, [CSI]?GST`,
+  code: terms`
+    (?:ITEM|ART|ARTICLE|ARTIKEL|PART|PRODUCT|CAT|STOCK|MATERIAL|DESIGN|BESTELL) (?:${NUMBER}|ID|CODE)
+    (?:NO|N°) (?:D )?ART\w*, SKU, P N, MODEL[EO]?, STYLE, CODE, CODICE, CODIGO, COD, KOD[EU]?, REF, REFERENCE
+    REFERENCIA, INDEKS, SYMBOL, MA HANG, MA SP, 货号, 貨號, 型号, 型號, 款号, 编号, 编码, 品番, 型番, 품번
+  `,
+  description: terms`
+    DESCRIPTIONS?, DESCR?, DESIGNATION, DESCRIZIONE, DESCRIPCION, DESCRICAO, DESIGNACAO, \w*BEZEICHNUNG
+    BESCHREIBUNG, OMSCHRIJVING, COMMODITY, COMMODITIES, GOODS, NAME, PARTICULARS, LIBELLE, CONCEPTO, NAZWA
+    OPIS, POPIS, CINSI, ACIKLAMA, TEN HANG, 品名, 名称, 名稱, 描述, 품명
+  `,
+  unit: terms`UNIT, UOM, U M, UNITE, UNIDADE?, UNID, UND?, EINHEIT, EINH, ME, EENHEID, BIRIM, J M, DVT, 单位, 單位, 単位`,
+  packing: terms`PACKING, PACKAGING, PACKAGE, PACK, CONDITIONNEMENT, COND, EMBALA(?:JE|GEM), IMBALLO, CONF, VE, 包装`,
+  detail: terms`
+    COLOU?RS?, COULEUR, COLORIS, COLORE, COR, FARBE, RENK, FINISH, SPECIFICATIONS?, SPECS?, COMPOSITION, FABRIC
+    BRAND, 颜色, 规格, 材质
+  `,
+  /** Heads codes, descriptions or serial numbers, depending on the supplier. */
+  item: terms`ITEMS?, ARTICLES?, ART, ARTIKEL, ARTIC[OU]LO, ARTIGO, PRODUCTS?, PRODUIT, PRODUC?T+O, PRODUKT, MATERIAL, 产品`,
+  serial: terms`S N, S[RL]? NO, ${NUMBER}, POS, POSITION, LINE, LN, LP, STT, SIRA, 序号`,
+};
+
+export type ColumnKind = keyof typeof HEADINGS;
+
+export function classifyHeading(foldedText: string): ColumnKind | undefined {
+  return classifyText(foldedText, HEADINGS);
+}

@@ -1,0 +1,52 @@
+import type { DecimalString } from "@iom/core/money/decimal";
+
+export type DecimalMark = "." | ",";
+
+/** How a document writes its numbers. */
+export interface NumberStyle {
+  decimalMark: DecimalMark;
+  /** Whether "3 982" is one number rather than two. */
+  groupsWithSpaces: boolean;
+}
+
+// Groups of two digits are Indian: 1,30,279.60.
+const NUMBER_FORMATS: Record<DecimalMark, RegExp> = {
+  ".": /^(\d+|[1-9]\d{0,2}(?:[,' ]\d{2,3})*[,' ]\d{3})(?:\.(\d+))?$/,
+  ",": /^(\d+|[1-9]\d{0,2}(?:[.' ]\d{3})+)(?:,(\d+))?$/,
+};
+
+/** Text recognition confuses the two marks: "1.175.04". */
+const REPEATED_MARK_FORMAT = /^([1-9]\d{0,2}(?:[.,]\d{2,3})*[.,]\d{3})[.,](\d{1,2})$/;
+
+/** Every value that a printed number can have, the one that suits `decimalMark` first. */
+export function parseNumber(text: string, decimalMark: DecimalMark): DecimalString[] {
+  const otherMark = decimalMark === "." ? "," : ".";
+  const values = [NUMBER_FORMATS[decimalMark], NUMBER_FORMATS[otherMark], REPEATED_MARK_FORMAT]
+    .map((format) => format.exec(text))
+    .filter((match) => match !== null)
+    .map(([, whole = "", fraction]) => whole.replace(/\D/g, "") + (fraction ? `.${fraction}` : ""));
+  return [...new Set(values)];
+}
+
+/** For dimensions, volumes and percentages, which never reach a thousands separator. */
+export function parseMeasure(text: string): number {
+  return Number(text.replace(",", "."));
+}
+
+export function detectNumberStyle(texts: readonly string[]): NumberStyle {
+  const text = texts.join("\n");
+  const countMatches = (pattern: RegExp): number => text.match(pattern)?.length ?? 0;
+
+  const pointCount = countMatches(/(?<![\d.,])\d[\d,]*\.(?:\d{1,2}|\d{4})(?![\d]|[.,]\d)/g);
+  const commaCount = countMatches(/(?<![\d.,])\d[\d.]*,(?:\d{1,2}|\d{4})(?![\d]|[.,]\d)/g);
+  const spacedCount = countMatches(/^\D{0,4}\d{1,3}(?: \d{3})+(?:[.,]\d\d)?\D{0,5}$/gm);
+  const punctuatedCount = countMatches(/\d[.,']\d{3}[.,]\d\d/g);
+  return {
+    decimalMark: commaCount > pointCount ? "," : ".",
+    groupsWithSpaces: spacedCount > punctuatedCount,
+  };
+}
+
+export function countDecimals(value: DecimalString): number {
+  return value.split(".")[1]?.length ?? 0;
+}

@@ -1,0 +1,59 @@
+const SEPARATORS = String.raw`[ .'/_-]{0,3}`;
+
+/** What text recognition returns for a letter, in either case, once folded. */
+const LETTER_LOOKALIKES: Record<string, string> = { I: "[I1L]", L: "[L1I]", O: "[O0]" };
+
+/**
+ * Compiles a vocabulary into a pattern that matches whole words of folded text.
+ *
+ * The template lists regular expressions, separated by ", " or line breaks. Within one, a space
+ * matches any short run of punctuation or none: "A C NO" matches "A/C No" and "ACNO". Character
+ * classes must not contain a space.
+ */
+export function terms(template: TemplateStringsArray, ...vocabularies: RegExp[]): RegExp {
+  const source = template.raw
+    .map((part, index) => compilePart(part) + embedTerms(vocabularies[index]))
+    .join("")
+    .replace(/^\||\|$/g, "");
+  return new RegExp(`${WORD_START}(?:${source})${WORD_END}`);
+}
+
+// A boundary is needed only between two Latin letters: Chinese is written without spaces.
+const WORD_START = "(?!(?<=[A-Z])[A-Z])";
+const WORD_END = WORD_START;
+
+function compilePart(part: string): string {
+  return part
+    .replace(/,?\s*\n\s*|, /g, "|")
+    .replace(/\[[^\]]*\]|[ILO]/g, (token) => LETTER_LOOKALIKES[token] ?? token)
+    .replace(/ /g, SEPARATORS);
+}
+
+/** The source of a vocabulary without its word boundaries, for use inside a larger pattern. */
+export function embedTerms(vocabulary: RegExp | undefined): string {
+  return vocabulary?.source.slice(WORD_START.length, -WORD_END.length) ?? "";
+}
+
+const globalPatterns = new WeakMap<RegExp, RegExp>();
+
+/** Like `matchAll`, which would recompile these long patterns on every call. */
+export function findMatches(text: string, pattern: RegExp): RegExpExecArray[] {
+  const globalPattern = globalPatterns.get(pattern) ?? new RegExp(pattern.source, "g");
+  globalPatterns.set(pattern, globalPattern);
+
+  const matches: RegExpExecArray[] = [];
+  globalPattern.lastIndex = 0;
+  for (let match = globalPattern.exec(text); match?.[0]; match = globalPattern.exec(text)) {
+    matches.push(match);
+  }
+  return matches;
+}
+
+/** The key of the first vocabulary, in declaration order, that matches `foldedText`. */
+export function classifyText<Key extends string>(
+  foldedText: string,
+  vocabularies: Partial<Record<Key, RegExp>>,
+): Key | undefined {
+  const keys = Object.keys(vocabularies) as Key[];
+  return keys.find((key) => vocabularies[key]?.test(foldedText));
+}
