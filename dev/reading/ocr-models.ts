@@ -7,11 +7,15 @@ import { OCR_MODEL_FILES } from "../../apps/client/scripts/ocr-model-files";
 import { createModelRunner } from "../../apps/client/workers/model-runner";
 
 const { detection, recognition, dictionary } = OCR_MODEL_FILES;
+const modelFiles = {
+  detection: await readFile(detection.path),
+  recognition: await readFile(recognition.path),
+};
 
 runtime.env.wasm.numThreads = Math.min(availableParallelism(), MAX_RUNNER_COUNT);
 
 /** The browser's runtime and models, on the runtime's own threads instead of Web Workers. */
 export const ocrModels = createInferencePool(
-  [createModelRunner(runtime, { detection: detection.path, recognition: recognition.path })],
+  [createModelRunner(runtime, modelFiles)],
   parseAlphabet(await readFile(dictionary.path, "utf8")),
 );

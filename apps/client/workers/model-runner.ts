@@ -2,17 +2,17 @@ import type { ModelName, ModelRunner } from "@iom/reader/ocr/inference-pool";
 import { transfer } from "comlink";
 import type * as OnnxRuntime from "onnxruntime-web";
 
-/** The body of an inference worker, in a browser or in Node. */
+export type ModelFiles = Record<ModelName, Uint8Array>;
+
+/** The runtime is passed in because browsers and Node load different builds of it. */
 export function createModelRunner(
   runtime: Pick<typeof OnnxRuntime, "InferenceSession" | "Tensor">,
-  modelLocations: Record<ModelName, string>,
+  modelFiles: ModelFiles,
 ): ModelRunner {
   const sessions: Partial<Record<ModelName, OnnxRuntime.InferenceSession>> = {};
 
   return async (model, input) => {
-    const session = (sessions[model] ??= await runtime.InferenceSession.create(
-      modelLocations[model],
-    ));
+    const session = (sessions[model] ??= await runtime.InferenceSession.create(modelFiles[model]));
     const outputs = await session.run({ x: new runtime.Tensor(input.data, input.dims) });
     const [output] = Object.values(outputs);
     if (!(output?.data instanceof Float32Array)) {

@@ -1,7 +1,7 @@
 import { decodeCharacters, type DecodedCharacter } from "./ctc";
 import { chainTransforms, createBoxTransform, createScaling, type RotatedBox } from "./geometry";
 import { BYTES_PER_PIXEL, warpImage, type RgbaImage } from "./image";
-import { CHANNELS, createInputTensor, type OcrModels } from "./models";
+import { CHANNELS, createInputTensor, type OcrModels, type PlaneFormat } from "./models";
 
 export interface LineReading {
   box: RotatedBox;

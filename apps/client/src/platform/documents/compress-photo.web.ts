@@ -1,0 +1,6 @@
+import { drawReducedImage, encodeJpeg } from "./canvas.web";
+
+/** The bytes of an upright JPEG of limited size. */
+export async function compressPhoto(uri: string): Promise<Uint8Array<ArrayBuffer>> {
+  return encodeJpeg(await drawReducedImage(uri));
+}

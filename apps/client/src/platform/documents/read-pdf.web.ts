@@ -1,0 +1,11 @@
+import { unwrapOutcome } from "@iom/reader/sources/outcome";
+import type { PdfPage } from "@iom/reader/sources/pdf-document";
+import type * as PdfReader from "../../../workers/pdf-reader";
+
+const PDF_READER_URL = "/vendor/pdf-reader.js";
+
+/** Each page's text layer, and the URI of its picture. */
+export async function readPdf(bytes: Uint8Array, signal: AbortSignal): Promise<PdfPage<string>[]> {
+  const reader: typeof PdfReader = await import(/* @metro-ignore */ PDF_READER_URL);
+  return unwrapOutcome(await reader.readPdf(bytes, signal));
+}
