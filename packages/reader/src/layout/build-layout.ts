@@ -1,6 +1,7 @@
 import type { TextBox, TextPage } from "../positioned-text";
 import { computeMedian, sortBy } from "../statistics";
 import { foldText } from "../text/fold-text";
+import { repairLookalikes } from "../text/lookalikes";
 import { detectNumberStyle, type NumberStyle } from "../text/numbers";
 import { getCenterY, getRight, measureOverlap } from "./geometry";
 import { appendSpan, type Span } from "./span";
@@ -26,6 +27,9 @@ export interface Layout {
 /** These bound the work per row. No printed line comes close to either. */
 const MAX_SPAN_LENGTH = 1000;
 const MAX_SPANS_PER_ROW = 60;
+
+/** A recognised box has a margin around its text. */
+const FONT_SIZE_PER_BOX_HEIGHT = 0.8;
 
 /** In line heights. */
 const ROW_TOLERANCE = 0.4;
@@ -56,11 +60,12 @@ export function groupByPage(rows: readonly Row[]): Row[][] {
 }
 
 function convertBox(box: TextBox, origin: TextPage["origin"], pageIndex: number): Span[] {
-  const { x, y, width, height, confidence } = box;
+  const { x, width, confidence } = box;
+  const height = origin === "ocr" ? FONT_SIZE_PER_BOX_HEIGHT * box.height : box.height;
+  const y = getCenterY(box) - height / 2;
   if (!Number.isFinite(x + y + width + height) || width <= 0 || height <= 0) return [];
 
-  const normalized = box.text.normalize("NFKC").slice(0, MAX_SPAN_LENGTH);
-  const boxText = origin === "sheet" ? normalized.replace(/[\s|]+/g, " ") : normalized;
+  const boxText = normalizeText(box.text, origin);
   // Text that draws its own columns is monospaced.
   const characterWidth = width / boxText.length;
   const spans: Span[] = [];
@@ -74,6 +79,13 @@ function convertBox(box: TextBox, origin: TextPage["origin"], pageIndex: number)
     startIndex = separator.index + separator[0].length;
   }
   return spans;
+}
+
+function normalizeText(rawText: string, origin: TextPage["origin"]): string {
+  const text = rawText.slice(0, MAX_SPAN_LENGTH).normalize("NFKC");
+  if (origin === "ocr") return repairLookalikes(text);
+  // A worksheet cell is one cell, whatever it contains.
+  return origin === "sheet" ? text.replace(/[\s|]+/g, " ") : text;
 }
 
 function groupByLine(spans: Span[]): Span[][] {
@@ -122,7 +134,8 @@ function isMonospacedSpace(left: Span, right: Span, gap: number): boolean {
 /** "P R O F O R M A" becomes "PROFORMA". "L W H" is three headings and stays. */
 function removeLetterSpacing(span: Span): Span {
   if (!LETTER_SPACED_TEXT.test(span.text) || /^L (X )?[WB] /.test(span.folded)) return span;
-  return { ...span, text: span.text.replace(/ /g, ""), folded: span.folded.replace(/ /g, "") };
+  const text = span.text.replace(/ /g, "");
+  return { ...span, text, folded: foldText(text), parts: undefined };
 }
 
 function createRow(spans: Span[], index: number): Row {

@@ -1,5 +1,6 @@
+import { createReading, doubtIf, type Reading } from "../evidence";
 import { startsWithDate } from "../text/dates";
-import { sliceSpan, type Span } from "./span";
+import { removePrefix, sliceSpan, type Span } from "./span";
 
 /** The second language of a label: "/ Invoice No:". */
 const LABEL_TRANSLATION = /^(?:[A-Z.' /]+: ?|[A-Z ]* (?:NO|NR|N°)\.? )/;
@@ -11,7 +12,7 @@ const MIN_LENGTH = 3;
 
 /** The document number that a span starts with. */
 export function findIdentifier(span: Span): Span | undefined {
-  const value = sliceSpan(span, LABEL_TRANSLATION.exec(span.folded)?.[0].length ?? 0);
+  const value = removePrefix(span, LABEL_TRANSLATION);
   const identifier = IDENTIFIER.exec(value.folded)?.[0] ?? "";
   if (identifier.length < MIN_LENGTH || NOT_AN_IDENTIFIER.test(span.folded)) return undefined;
 
@@ -21,4 +22,10 @@ export function findIdentifier(span: Span): Span | undefined {
   return isHouseNumber || startsWithDate(value.folded)
     ? undefined
     : sliceSpan(value, 0, identifier.length);
+}
+
+/** A code has no spelling to check it by, so a recognised O or I beside a digit is doubtful. */
+export function readCode(span: Span): Reading<string> {
+  const hasLookalike = span.origin === "ocr" && /\d[OI]|(?<!P)[OI]\d/.test(span.folded);
+  return doubtIf(hasLookalike, createReading(span.text, span));
 }

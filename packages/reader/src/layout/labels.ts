@@ -2,7 +2,7 @@ import { findBest } from "../statistics";
 import { findMatches } from "../text/terms";
 import type { Layout, Row } from "./build-layout";
 import { getBottom, getCenterY, getRight, measureOverlap } from "./geometry";
-import { sliceMatch, sliceSpan, type Span } from "./span";
+import { removePrefix, sliceMatch, sliceSpan, type Span } from "./span";
 
 /** An occurrence of a field's label. */
 export interface Label {
@@ -33,25 +33,23 @@ export function findLabels(rows: readonly Row[], pattern: RegExp): Label[] {
 }
 
 function createLabel(row: Row, span: Span, match: RegExpExecArray): Label {
-  const endIndex = match.index + match[0].length;
-  const tailLength = LABEL_TAIL.exec(span.folded.slice(endIndex))?.[0].length ?? 0;
   return {
     row,
     span,
     term: sliceMatch(span, match),
     before: sliceSpan(span, 0, match.index),
-    after: sliceSpan(span, endIndex + tailLength),
+    after: removePrefix(sliceSpan(span, match.index + match[0].length), LABEL_TAIL),
   };
 }
 
 /** Where a label's value may be, most likely first: after it, then beside or below it. */
 export function listValueSpans(layout: Layout, label: Label): Span[] {
-  const beside = findSpanBeside(layout, label.row, label.span);
+  const beside = findSpanBeside(layout, label);
   const [below] = listSpansBelow(layout, label, 1);
   const neighbours = isCaption(label, beside, below) ? [below, beside] : [beside, below];
   return [label.after, ...neighbours]
     .filter((span) => span !== undefined)
-    .map(removeLeadingColon)
+    .map(trimLabelTail)
     .filter((span) => span.text !== "");
 }
 
@@ -64,12 +62,13 @@ function isCaption(label: Label, beside: Span | undefined, below: Span | undefin
   return (hasLargerTextBelow && below.origin === "pdf") || isBesideDistant;
 }
 
-function removeLeadingColon(span: Span): Span {
-  return span.text.startsWith(":") ? sliceSpan(span, 1) : span;
+/** A colon that is aligned with the values belongs to their span. */
+export function trimLabelTail(span: Span): Span {
+  return removePrefix(span, /^[:#]/);
 }
 
-/** The nearest span to the right of `span`, on about the same line. */
-export function findSpanBeside(layout: Layout, row: Row, span: Span): Span | undefined {
+/** The nearest span to the right of a label, on about the same line. */
+export function findSpanBeside(layout: Layout, { row, span }: Label): Span | undefined {
   const getOffset = (other: Span): number => Math.abs(getCenterY(other) - getCenterY(span));
   // Worksheet cells are aligned at the top, so a value is level with the first line of its label.
   const maxOffset = (span.origin === "sheet" ? 1.3 : MAX_BESIDE_OFFSET) * span.height;

@@ -8,10 +8,12 @@ export interface Span extends PageRegion {
   folded: string;
   confidence: number;
   origin: TextPage["origin"];
+  /** The two spans that this one joins, which locate its characters exactly. */
+  parts?: [Span, Span];
 }
 
 /** Below this character probability, a recognised field needs a second look. */
-const MIN_CONFIDENCE = 0.6;
+const MIN_CONFIDENCE = 0.45;
 
 export function hasLowConfidence(span: Span): boolean {
   return span.confidence < MIN_CONFIDENCE;
@@ -23,6 +25,8 @@ export function sliceSpan(span: Span, startIndex: number, endIndex = span.text.l
   const end = Math.max(start, span.text[endIndex - 1] === " " ? endIndex - 1 : endIndex);
   if (start === 0 && end === span.text.length) return span;
 
+  if (span.parts) return sliceParts(span, span.parts, start, end);
+
   const text = span.text.slice(start, end);
   const folded = span.folded.slice(start, end);
   // A worksheet box is its whole cell, wherever the text lies within it.
@@ -31,6 +35,14 @@ export function sliceSpan(span: Span, startIndex: number, endIndex = span.text.l
   const scale = span.width / estimateWidth(span.text);
   const x = span.x + scale * estimateWidth(span.text.slice(0, start));
   return { ...span, text, folded, x, width: scale * estimateWidth(text) };
+}
+
+function sliceParts(span: Span, [first, second]: [Span, Span], start: number, end: number): Span {
+  const offset = span.text.length - second.text.length;
+  if (start >= offset) return sliceSpan(second, start - offset, end - offset);
+  if (end <= offset) return sliceSpan(first, start, Math.min(end, first.text.length));
+  const separator = span.text.slice(first.text.length, offset);
+  return appendSpan(sliceSpan(first, start), sliceSpan(second, 0, end - offset), separator);
 }
 
 export function sliceMatch(span: Span, match: RegExpExecArray): Span {
@@ -48,6 +60,11 @@ export function truncateSpan(span: Span, pattern: RegExp): Span {
   return sliceSpan(span, 0, pattern.exec(span.folded)?.index);
 }
 
+/** `pattern` must be anchored at the start. */
+export function removePrefix(span: Span, pattern: RegExp): Span {
+  return sliceSpan(span, pattern.exec(span.folded)?.[0].length ?? 0);
+}
+
 export function splitWords(span: Span): Span[] {
   return Array.from(span.text.matchAll(/\S+/g), (match) => sliceMatch(span, match));
 }
@@ -59,6 +76,7 @@ export function appendSpan(first: Span, second: Span, separator = " "): Span {
     text: first.text + separator + second.text,
     folded: first.folded + separator + second.folded,
     confidence: Math.min(first.confidence, second.confidence),
+    parts: [first, second],
   };
 }
 

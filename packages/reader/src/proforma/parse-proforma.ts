@@ -1,33 +1,57 @@
 import { LIMITS } from "@iom/core/limits";
-import { toMoneyString, type Currency } from "@iom/core/money/currency";
-import type { DecimalString } from "@iom/core/money/decimal";
-import { EvidenceRecorder, type Reading } from "../evidence";
+import { EvidenceRecorder } from "../evidence";
 import { FIELD_SCHEMAS } from "../field-schemas";
-import { buildLayout, listSpans, type Layout } from "../layout/build-layout";
+import { buildLayout, groupByPage, listSpans, type Layout } from "../layout/build-layout";
+import { joinParagraphs } from "../layout/paragraphs";
 import type { Span } from "../layout/span";
+import { findTitle } from "../layout/title";
 import type { TextPage } from "../positioned-text";
-import { readTables } from "../table/read-tables";
+import { readTables, type Table } from "../table/read-tables";
+import { mergePackingList } from "./apply-packing-list";
 import { readBank } from "./bank/read-bank";
-import type { ProformaCharge, ProformaDraft, ProformaLine } from "./draft";
+import type { ProformaDraft } from "./draft";
 import { readLines, type LineReading } from "./lines/read-lines";
+import { readPackingList } from "./parse-packing-list";
+import { recordCharge, recordLine, roundAmount } from "./record-rows";
 import { readCurrency } from "./terms/read-currency";
 import { readDeposit } from "./terms/read-deposit";
 import { readIncoterm } from "./terms/read-incoterm";
 import { readReference } from "./terms/read-reference";
 import { readSupplierName } from "./terms/read-supplier";
-import { readTotals, type ChargeReading, type Totals } from "./totals/read-totals";
+import { INVOICE_TITLE, PACKING_LIST_TITLE } from "./titles";
+import { readTotals, type Totals } from "./totals/read-totals";
 
 /** Reads a supplier's proforma. Odd content never throws: what is not found is null. */
 export function parseProforma(pages: readonly TextPage[]): ProformaDraft {
   const layout = buildLayout(pages);
   const tables = readTables(layout);
+  const packingPageIndexes = findPackingListPages(layout);
+  const packingTables = tables.filter((table) => packingPageIndexes.has(table.pageIndex));
+  const invoiceTables = tables.filter((table) => !packingTables.includes(table));
+  if (invoiceTables.length === 0) return readProforma(layout, tables);
+  return mergePackingList(readProforma(layout, invoiceTables), readPackingList(packingTables), 0);
+}
+
+/** A file may hold the packing list too. A page without a title continues the one before it. */
+function findPackingListPages(layout: Layout): Set<number> {
+  const pageIndexes = new Set<number>();
+  let kind = "invoice";
+  for (const rows of groupByPage(layout.rows)) {
+    kind = findTitle(rows, { invoice: INVOICE_TITLE, packingList: PACKING_LIST_TITLE }) ?? kind;
+    if (kind === "packingList" && rows[0]) pageIndexes.add(rows[0].pageIndex);
+  }
+  return pageIndexes;
+}
+
+function readProforma(layout: Layout, tables: Table[]): ProformaDraft {
+  const prose = joinParagraphs(layout);
   const lines = tables.flatMap(readLines);
   const totals = readTotals(layout, lines);
 
   const tableStart = (tables[0]?.headerRows[0] ?? lines[0]?.rows[0])?.index;
   const headRows = layout.rows.slice(0, tableStart);
   const currency = readCurrency(layout, listTableSpans(layout, headRows.length, lines, totals));
-  const bank = readBank(layout, currency?.value);
+  const bank = readBank(prose, currency?.value);
   const supplierName = readSupplierName(layout, headRows, bank.beneficiary?.value);
 
   const recorder = new EvidenceRecorder();
@@ -41,7 +65,7 @@ export function parseProforma(pages: readonly TextPage[]): ProformaDraft {
       roundAmount(totals.total, currency?.value),
       FIELD_SCHEMAS.amount,
     ),
-    depositPct: recorder.recordField("depositPct", readDeposit(layout), FIELD_SCHEMAS.percentage),
+    depositPct: recorder.recordField("depositPct", readDeposit(prose), FIELD_SCHEMAS.percentage),
     incoterm: recorder.recordField("incoterm", readIncoterm(layout), FIELD_SCHEMAS.incoterm),
     lines: lines
       .slice(0, LIMITS.documentLineCount)
@@ -80,57 +104,4 @@ function listTableSpans(
           row.y < total.region.y + total.region.height / 2),
     );
   return listSpans(rows);
-}
-
-/** A worksheet keeps decimals that its cells do not show. */
-function roundAmount(
-  amount: Reading<DecimalString> | undefined,
-  currency: Currency = "USD",
-): Reading<DecimalString> | undefined {
-  return amount && { ...amount, value: toMoneyString(amount.value, currency) };
-}
-
-function recordLine(
-  recorder: EvidenceRecorder,
-  path: string,
-  line: LineReading,
-  currency?: Currency,
-): ProformaLine {
-  const quantity = line.quantity && { ...line.quantity, value: Number(line.quantity.value) };
-  return {
-    sku: recorder.recordField(`${path}.sku`, line.sku, FIELD_SCHEMAS.code),
-    description: recorder.recordField(`${path}.description`, line.description, FIELD_SCHEMAS.text),
-    qty: recorder.recordField(`${path}.qty`, quantity, FIELD_SCHEMAS.quantity),
-    unit: recorder.recordField(`${path}.unit`, line.unit, FIELD_SCHEMAS.code),
-    piecesPerUnit: recorder.recordField(
-      `${path}.piecesPerUnit`,
-      line.piecesPerUnit,
-      FIELD_SCHEMAS.quantity,
-    ),
-    unitsPerCarton: recorder.recordField(
-      `${path}.unitsPerCarton`,
-      line.unitsPerCarton,
-      FIELD_SCHEMAS.quantity,
-    ),
-    cartonCm3: recorder.recordField(`${path}.cartonCm3`, line.cartonCm3, FIELD_SCHEMAS.cartonCm3),
-    unitPrice: recorder.recordField(`${path}.unitPrice`, line.unitPrice, FIELD_SCHEMAS.unitPrice),
-    amount: recorder.recordField(
-      `${path}.amount`,
-      roundAmount(line.amount, currency),
-      FIELD_SCHEMAS.amount,
-    ),
-  };
-}
-
-function recordCharge(
-  recorder: EvidenceRecorder,
-  path: string,
-  charge: ChargeReading,
-  currency?: Currency,
-): ProformaCharge {
-  const amount = roundAmount(charge.amount, currency);
-  return {
-    label: recorder.recordField(`${path}.label`, charge.label, FIELD_SCHEMAS.name) ?? "",
-    amount: recorder.recordField(`${path}.amount`, amount, FIELD_SCHEMAS.amount) ?? "0",
-  };
 }

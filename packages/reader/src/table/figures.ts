@@ -51,20 +51,13 @@ const SPACED_FIGURE = compileFigurePattern(
 const PROSE_WORD = new RegExp(String.raw`(?:^| )(?!(?:${UNIT}|${CURRENCY})\.?(?: |$))[^\d ]{2}`);
 
 export function findFigures(span: Span, style: NumberStyle): Figure[] {
-  const text = span.origin === "ocr" ? repairDigits(span.folded) : span.folded;
+  const text = span.folded;
   const matches = findMatches(text, style.groupsWithSpaces ? SPACED_FIGURE : PLAIN_FIGURE).filter(
     (match) => !isDimension(text, match),
   );
   const remainder = matches.reduce((rest, [matched]) => rest.replace(matched, ""), text);
   const isStandalone = !PROSE_WORD.test(remainder);
   return matches.flatMap((match) => createFigure(span, match, style, isStandalone) ?? []);
-}
-
-/** Replaces a letter that recognition put in the middle of a number: "1,2O0.5O". */
-function repairDigits(foldedText: string): string {
-  return foldedText
-    .replace(/(?<=\d[.,]?O*)O(?=O*(?:[\d., ]|$))|(?<![A-Z])O(?=[.,]\d)/g, "0")
-    .replace(/(?<=\d[.,]?)[IL](?=[.,]?\d)|(?<![A-Z\d])[IL](?=[.,]\d)/g, "1");
 }
 
 function isDimension(text: string, match: RegExpExecArray): boolean {

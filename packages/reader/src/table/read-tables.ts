@@ -25,6 +25,7 @@ export interface TableRecord extends RowGroup {
 
 /** The part of a table that is on one page. Photographed pages do not share coordinates. */
 export interface Table {
+  pageIndex: number;
   headerRows: Row[];
   columns: Column[];
   records: TableRecord[];
@@ -89,7 +90,7 @@ function readTable(
     const cells = assignCells(group, anchorCells[index] ?? [], columns);
     return { ...group, cells, figures: readFigures(cells, group.anchorRow, style) };
   });
-  return { headerRows, columns, records };
+  return { pageIndex: rows[0]?.pageIndex ?? 0, headerRows, columns, records };
 }
 
 function selectBodyRows(rows: Row[], { headerRows, anchorRows }: TableLocation): Row[] {

@@ -21,3 +21,16 @@ export function coerceToDigits(foldedText: string): string {
 export function coerceToLetters(foldedText: string): string {
   return foldedText.replace(/\d/g, (digit) => LETTER_BY_DIGIT[digit] ?? digit);
 }
+
+/** Repairs a letter inside a number ("1,2O0.5O") and a zero inside a word ("NINGB0"). */
+export function repairLookalikes(text: string): string {
+  return text
+    .replace(/(?<=\d[.,]?)O{1,4}(?=[.,]?\d)|(?<=(?:^| )[\d.,]{1,12})O{1,4}(?= |$)/g, coerceToDigits)
+    .replace(/(?<![A-Za-z.])O(?=[.,]\d)/g, "0")
+    .replace(/(?<=\d[.,]?)[Il](?=[.,]?\d)|(?<![A-Za-z\d./])[Il](?=[.,]\d)/g, "1")
+    .replace(
+      /(?<=(?:^| )[A-Z]{1,12})0(?=[A-Z]{2,12}(?:[ ,.]|$))|(?<=[A-Z]{4})0(?=[A-Z]?(?:[ ,]|$))/g,
+      "O",
+    )
+    .replace(/(?<=[a-z]{3})0(?![\d.,])/g, "o");
+}

@@ -1,6 +1,6 @@
 import { countrySpecs, isValidBIC, isValidIBAN } from "ibantools";
 import { confirmReading, createReading, doubtIf, type Reading } from "../../evidence";
-import type { Layout, Row } from "../../layout/build-layout";
+import type { Layout } from "../../layout/build-layout";
 import { findLabels, listSpansBelow, readLabelledValues, type Label } from "../../layout/labels";
 import { joinSpans, sliceMatch, sliceSpan, type Span } from "../../layout/span";
 import { startsWithDate } from "../../text/dates";
@@ -27,13 +27,13 @@ export function findIbans(layout: Layout): Reading<string>[] {
     const line = joinSpans(row.spans);
     if (!line) return [];
     const ibans = findMatches(line.folded, IBAN_START).flatMap(
-      (match) => readIban(line, match.index, row) ?? [],
+      (match) => readIban(line, match.index) ?? [],
     );
     return ibans.filter((iban) => isLabelled || !iban.isDoubtful);
   });
 }
 
-function readIban(line: Span, startIndex: number, row: Row): Reading<string> | undefined {
+function readIban(line: Span, startIndex: number): Reading<string> | undefined {
   const country = coerceToLetters(line.folded.slice(startIndex, startIndex + 2));
   const length = countrySpecs[country]?.chars;
   if (!length) return undefined;
@@ -44,10 +44,9 @@ function readIban(line: Span, startIndex: number, row: Row): Reading<string> | u
   const characters = keepAlphanumerics(printed).slice(2);
   if (keepDigits(characters).length < length / 2) return undefined;
 
-  const span = locateInRow(row, startIndex, printed.length);
+  const span = sliceSpan(line, startIndex, startIndex + printed.length);
   const variants = line.origin === "ocr" ? listRepairs(characters) : [characters];
   const iban = variants.map((variant) => country + variant).find((variant) => isValidIBAN(variant));
-  if (!span) return undefined;
   return iban
     ? confirmReading(createReading(iban, span))
     : doubtIf(true, createReading(country + characters, span));
@@ -62,21 +61,6 @@ function listRepairs(characters: string): string[] {
       coerceToDigits(characters.slice(2 + letterCount)),
   );
   return [characters, ...repairs];
-}
-
-/** The part of a row's spans at a character range of the row's text. */
-function locateInRow(row: Row, startIndex: number, length: number): Span | undefined {
-  let offset = 0;
-  const parts = row.spans.map((span) => {
-    const start = startIndex - offset;
-    offset += span.text.length + 1;
-    return sliceSpan(
-      span,
-      Math.max(0, start),
-      Math.max(0, Math.min(span.text.length, start + length)),
-    );
-  });
-  return joinSpans(parts.filter((part) => part.text !== ""));
 }
 
 export function findSwiftCodes(layout: Layout): Reading<string>[] {

@@ -1,5 +1,6 @@
 import { createReading, type Reading } from "../../evidence";
 import { listSpans } from "../../layout/build-layout";
+import { readCode } from "../../layout/identifier";
 import { appendSpan, findInSpan, joinSpans, sliceSpan, type Span } from "../../layout/span";
 import { computeShare, findBest } from "../../statistics";
 import type { TableRecord } from "../../table/read-tables";
@@ -47,7 +48,7 @@ export function readIdentities(
   const separated = identities.map(separateCode);
   const hasInlineCodes = computeShare(separated, ({ code }) => code !== undefined) > 0.6;
   return (hasInlineCodes ? separated : identities).map(({ code, description }) => ({
-    sku: code && createReading(code.text, code),
+    sku: code && readCode(code),
     description: description && createReading(preferLatinScript(description.text), description),
   }));
 }
@@ -63,7 +64,9 @@ function findIdentitySpans(
   const code =
     joinCodeLines(codeCell) ??
     findLabelledCode([...descriptionCell, ...listSpans(record.rowsBelow)]);
-  const descriptionLines = descriptionCell.filter((line) => !isNote(line));
+  const descriptionLines = descriptionCell.filter(
+    (line, index) => !isNote(line) || continuesSentence(descriptionCell[index - 1]),
+  );
   const spareLines = [...codeCell, ...otherLines].filter(
     (line) => !isNote(line) && !resemblesCode(line.folded) && hasLatinWord(line.text),
   );
@@ -113,6 +116,10 @@ function isNote(line: Span): boolean {
   if (isCodeLine || NOTE_LABEL.test(line.folded)) return true;
   const words = line.folded.match(/[A-Z]{3,}/g) ?? [];
   return words.every((word) => PACKING_WORD.test(word)) && mentionsPacking(line.folded);
+}
+
+function continuesSentence(previousLine: Span | undefined): boolean {
+  return previousLine !== undefined && /[.,;]$/.test(previousLine.text) && !isNote(previousLine);
 }
 
 function separateCode(identity: IdentitySpans): IdentitySpans {

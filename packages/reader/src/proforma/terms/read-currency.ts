@@ -1,5 +1,5 @@
 import type { Currency } from "@iom/core/money/currency";
-import { createReading, type Reading } from "../../evidence";
+import { createReading, doubtIf, type Reading } from "../../evidence";
 import { listSpans, type Layout } from "../../layout/build-layout";
 import { findLabels, readLabelledValues } from "../../layout/labels";
 import { sliceMatch, type Span } from "../../layout/span";
@@ -53,6 +53,11 @@ export function readCurrency(layout: Layout, tableSpans: Span[]): Reading<Curren
     (span) => findMentions(span)[0],
   ).slice(0, 1);
 
+  const lastTableSpan = tableSpans.at(-1);
+  if (lastTableSpan?.origin === "ocr" && tableMentions.length + labelledMentions.length === 0) {
+    return doubtIf(true, createReading(guessUnreadCurrency(allMentions), lastTableSpan));
+  }
+
   const weightedMentions: [Mention[], number][] = [
     [labelledMentions, LABEL_WEIGHT],
     [tableMentions, TABLE_WEIGHT],
@@ -68,6 +73,12 @@ export function readCurrency(layout: Layout, tableSpans: Span[]): Reading<Curren
   if (!best) return undefined;
   const isDoubtful = getScore(best) <= (2 / 3) * computeSum([...scores.values()]);
   return { ...createReading(best.currency, best.span), isDoubtful };
+}
+
+/** The browser's recognition model has no € or £, so a table that seems to have no sign had one. */
+function guessUnreadCurrency(mentions: Mention[]): Currency {
+  const currencies = mentions.map((mention) => mention.currency);
+  return currencies.includes("EUR") ? "EUR" : (currencies[0] ?? "EUR");
 }
 
 function findMentions(span: Span): Mention[] {

@@ -1,12 +1,11 @@
-import { createReading, doubtIf, type Reading } from "../../evidence";
+import { doubtIf, type Reading } from "../../evidence";
 import type { Layout, Row } from "../../layout/build-layout";
 import { findLabels, readLabelledValues, type Label } from "../../layout/labels";
-import { findIdentifier } from "../../layout/identifier";
+import { findIdentifier, readCode } from "../../layout/identifier";
 import { terms } from "../../text/terms";
+import { INVOICE, PROFORMA_TITLE } from "../titles";
 
 const NUMBER = terms`NUMBER, NUMERO, NUMMER, NUMER, NUM, NO, NR, N°, #, REFERENCE, REF(?: NO)?, ID`;
-const INVOICE = terms`INVOICE, INV, FACTURE, FACTURA, FATTURA, FATURA, FAKTURA, FACTUUR, RECHNUNG`;
-export const PROFORMA_TITLE = terms`(?:${INVOICE} )?(?:PRO|PER) FORMA(?: ${INVOICE})?, 形式发票, 形式發票`;
 const CONTRACT = terms`
   S C, (?:SALES )?(?:CONTRACT|CONFIRMATION), SALES ORDER, S O, ORDER CONFIRMATION, QUOTATION, QUOTE, OFFER
   DOCUMENTO?, DOC, BELEG, AUFTRAGS?, ANGEBOTS?, DEVIS
@@ -37,7 +36,7 @@ export function readReference(layout: Layout, rows: Row[]): Reading<string> | un
     const [first, ...others] = readLabelledValues(layout, labels, findIdentifier);
     if (!first) continue;
     const isContested = others.some((other) => other.folded !== first.folded);
-    return doubtIf(isContested, createReading(first.text, first));
+    return doubtIf(isContested, readCode(first));
   }
   return undefined;
 }

@@ -1,13 +1,13 @@
 import { createReading, doubtIf, type Reading } from "../../evidence";
 import { listSpans, type Layout, type Row } from "../../layout/build-layout";
 import { findLabels, listSpansBelow, listValueSpans, type Label } from "../../layout/labels";
-import { sliceSpan, type Span } from "../../layout/span";
+import { removePrefix, sliceSpan, type Span } from "../../layout/span";
 import { computeMedian, findBest } from "../../statistics";
 import { hasLatinWord, preferLatinScript } from "../../text/fold-text";
 import { computeSimilarity } from "../../text/similarity";
 import { findMatches, terms } from "../../text/terms";
+import { PROFORMA_TITLE } from "../titles";
 import { BANK, BUYER, LEGAL_FORM, SELLER, TRADE_WORD } from "./party-vocabulary";
-import { PROFORMA_TITLE } from "./read-reference";
 
 const SELLER_LABEL = terms`(?:THE )?${SELLER}(?: [/&] (?:${SELLER}|BENEFICIARY))*(?: NAME)?(?!'S), ^FROM`;
 const NOT_A_NAME = terms`
@@ -52,9 +52,9 @@ export function readSupplierName(
       Number(TRADE_WORD.test(name.folded)) +
       5 * isAmong([...sellerNames, ...senderNames]) -
       8 * isAmong(buyerNames) +
-      4 * Number(computeSimilarity(name.text, beneficiary ?? "") > 0.75) +
+      2.5 * Number(computeSimilarity(name.text, beneficiary ?? "") > 0.75) +
       isAmong(otherNames) +
-      (rank < 0 ? 0 : 2 / (1 + rank / 2)) +
+      (rank < 0 ? -1.5 : 2 / (1 + rank / 2)) +
       Number(name.height > 1.15 * textHeight) -
       4 * Number(!hasLatinWord(name.text))
     );
@@ -85,7 +85,7 @@ function isCompanyName({ folded }: Span): boolean {
 }
 
 function extractName(span: Span): Span | undefined {
-  const unlabelled = sliceSpan(span, NAME_PREFIX.exec(span.folded)?.[0].length ?? 0);
+  const unlabelled = removePrefix(span, NAME_PREFIX);
   const name = truncateName(unlabelled);
   const isName = /\p{L}{3}/u.test(name.text) && name.text.length <= 100;
   return isName && !NOT_A_NAME.test(name.folded) && !BANK.test(name.folded) ? name : undefined;

@@ -1,0 +1,130 @@
+import { createReading, doubtIf, type Reading } from "../evidence";
+import { listSpans } from "../layout/build-layout";
+import { getCenterY, getRight } from "../layout/geometry";
+import { readCode } from "../layout/identifier";
+import type { Label } from "../layout/labels";
+import { findInSpan, removePrefix, sliceSpan, truncateSpan, type Span } from "../layout/span";
+import { computeSum, findBest } from "../statistics";
+import { startsWithDate } from "../text/dates";
+import { preferLatinScript } from "../text/fold-text";
+import { readFormValues, type Form } from "./form";
+import {
+  ANY_LABEL,
+  ARRIVAL_LABEL,
+  FEEDER,
+  IMO_LABEL,
+  OCEAN_VESSEL_LABEL,
+  VESSEL_LABEL,
+  VOYAGE_LABEL,
+} from "./vocabulary";
+
+export interface VesselReading {
+  vesselName: Reading<string> | undefined;
+  voyage: Reading<string> | undefined;
+}
+
+interface VesselLine {
+  label: Label;
+  /** The name, with the voyage if that is printed after it. */
+  span: Span;
+}
+
+const VESSEL_PREFIX = /^"?(?:M[./] ?[VS]\b\.? ?|M[VS][. ] ?)?"?/;
+const VOYAGE_PREFIX = /^(?:(?:VOYAGE|VOY)[ .:#]*(?:NO[ .:]+)?|V[.:] ?|V[ -])/;
+const VOYAGE_CODE = /^(?=[A-Z-]*\d)[A-Z\d]+(?:-[A-Z\d]+)*(?: [NSEW]\b)?(?![./]\d)/;
+/** The voyage at the end of a vessel's line: after a mark, or else a last word with digits. */
+const MARKED_VOYAGE =
+  /(?:[ ,/(-]+(?:VOYAGE|VOY|V(?=[ .:-]))[ .:#-]*(?:NO[ .:]+)?|V\.|\s?[/,] ?| - )(?=[A-Z.-]*\d)/;
+const UNMARKED_VOYAGE = / (?=[A-Z-]*\d)(?=[A-Z\d-]{3,}(?: [NSEW])?$)/;
+/** Where a name ends within a sentence: at a word in lower case, other than "Fos sur Mer". */
+const NAME_END =
+  /(?:^| )(?!(?:sur|de|del|do|da|la|le|es|el|al|of|voy|voyage|v)\b)[a-zà-ÿ]|\. [A-Z][a-z]+ [a-z]|;/;
+
+export function readVessel(form: Form): VesselReading {
+  const lines = [OCEAN_VESSEL_LABEL, VESSEL_LABEL].flatMap((pattern) =>
+    readFormValues(form, pattern, readVesselLine),
+  );
+  const line = lines.find(({ label }) => !FEEDER.test(label.before.folded)) ?? lines[0];
+  const voyages = readFormValues(form, VOYAGE_LABEL, findVoyageCode);
+  if (!line) return { vesselName: undefined, voyage: voyages[0] && readCode(voyages[0]) };
+
+  const { span } = line;
+  const getDistance = (other: Span): number =>
+    Math.abs(getCenterY(other) - getCenterY(span)) / span.height;
+  const ownVoyages = [...voyages, ...findVoyageBeside(form, line)];
+  const nearestVoyage = findBest(ownVoyages, (voyage) => -getDistance(voyage));
+  // "WAN HAI 517" ends in a number that is a voyage only if there is no other.
+  const hasOwnVoyage = nearestVoyage && getDistance(nearestVoyage) < 3;
+  const separator =
+    MARKED_VOYAGE.exec(span.folded) ?? (hasOwnVoyage ? null : UNMARKED_VOYAGE.exec(span.folded));
+
+  const name = truncateSpan(sliceSpan(span, 0, separator?.index), /[(/,"]/);
+  const voyage = separator
+    ? findVoyageCode(sliceSpan(span, separator.index + separator[0].length))
+    : nearestVoyage;
+  return { vesselName: readName(name), voyage: voyage && readCode(voyage) };
+}
+
+function readVesselLine(value: Span, label: Label): VesselLine | undefined {
+  const span = truncateName(removePrefix(value, VESSEL_PREFIX));
+  return /^[A-Z].*[A-Z]{2}/.test(span.folded) && span.text.length <= 60
+    ? { label, span }
+    : undefined;
+}
+
+function findVoyageCode(span: Span): Span | undefined {
+  return findInSpan(removePrefix(span, VOYAGE_PREFIX), VOYAGE_CODE);
+}
+
+/** Under a caption for both, the voyage may stand apart from the name, or on the next line. */
+function findVoyageBeside({ layout }: Form, { label, span }: VesselLine): Span[] {
+  if (!VOYAGE_LABEL.test(label.span.folded)) return [];
+  return listSpans(layout.rows.slice(label.row.index, label.row.index + 5))
+    .filter(
+      (other) => other.x > span.x - span.height && other.x < getRight(span) + 12 * span.height,
+    )
+    .filter((other) => other.y > span.y - span.height / 2 && other.y < span.y + 1.7 * span.height)
+    .map((other) => removePrefix(other, /^\/ ?/))
+    .filter((other) => !/ \S{2}/.test(other.text) && !startsWithDate(other.folded))
+    .flatMap((other) => findVoyageCode(other) ?? []);
+}
+
+/** Tries each kind of label in turn. */
+export function readPort(form: Form, patterns: RegExp[]): Reading<string> | undefined {
+  const [port] = patterns.flatMap((pattern) => readFormValues(form, pattern, findPortName));
+  return port && readName(port);
+}
+
+/** The port without its country, its code or the word "port". */
+function findPortName(value: Span, label: Label): Span | undefined {
+  // "ETA at port of discharge" is the caption of a date.
+  if (
+    ARRIVAL_LABEL.test(label.before.folded) &&
+    label.before.text.length < 25 &&
+    !/\d/.test(label.before.text)
+  )
+    return undefined;
+  const place = truncateName(
+    removePrefix(value, /^[A-Z]{5} [-/] (?=[A-Z]{3}.*,)|^(?:THE )?PORT OF (?!LOAD|DIS|DE)/),
+  );
+  const name = truncateSpan(place, /[,(/]| - |\.$| (?:SEA ?)?PORT\b| (?:CY|CFS)$/);
+  return /[A-Z]{3}/.test(name.folded) && !/\d\d/.test(name.folded) && name.text.length <= 40
+    ? name
+    : undefined;
+}
+
+function truncateName(span: Span): Span {
+  return truncateSpan(sliceSpan(span, 0, NAME_END.exec(span.text)?.index), ANY_LABEL);
+}
+
+function readName(span: Span): Reading<string> {
+  return createReading(preferLatinScript(span.text), span);
+}
+
+export function readImoNumber(form: Form): Reading<string> | undefined {
+  const [span] = readFormValues(form, IMO_LABEL, (value) => findInSpan(value, /^\d{7}(?!\d)/));
+  if (!span) return undefined;
+  const digits = Array.from(span.text, Number);
+  const checksum = computeSum(digits.slice(0, 6).map((digit, index) => digit * (7 - index)));
+  return doubtIf(checksum % 10 !== digits[6], createReading(span.text, span));
+}

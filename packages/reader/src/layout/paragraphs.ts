@@ -1,0 +1,59 @@
+import type { Layout, Row } from "./build-layout";
+import { appendSpan, type Span } from "./span";
+
+/** A shorter line was ended by its author, not wrapped. */
+const MIN_WRAPPED_LENGTH = 28;
+const MAX_PARAGRAPH_LENGTH = 1000;
+/** In line heights. */
+const MAX_LINE_PITCH = 1.7;
+/** A bullet, a number or a label. */
+const NEW_ITEM = /^(?:[-•*·] |\(?\d{1,2}[.)] ?[^\d ]|(?![a-z])[^:]{1,40}:)/;
+const UNFINISHED_LINE =
+  /(?:[,&%]|\b(?:AND|OF|BY|IN|AS|AT|ON|THE|TO|WITH|FROM|BEFORE|AFTER|AGAINST|CO\.))$/;
+
+/**
+ * Joins the wrapped lines of each sentence into one span, so that a phrase can be matched across
+ * a line break. The span keeps the position of its first line.
+ */
+export function joinParagraphs(layout: Layout): Layout {
+  const absorbedLines = new Set<Span>();
+  const rows = layout.rows.map((row) => {
+    const spans = row.spans
+      .filter((span) => !absorbedLines.has(span))
+      .map((span) => {
+        const lines = listContinuations(layout, row, span);
+        for (const line of lines) absorbedLines.add(line);
+        const paragraph = lines.reduce((joined, line) => appendSpan(joined, line), span);
+        return { ...paragraph, y: span.y, height: span.height };
+      });
+    return { ...row, spans, folded: spans.map((span) => span.folded).join(" ") };
+  });
+  return { ...layout, rows };
+}
+
+function listContinuations(layout: Layout, firstRow: Row, firstLine: Span): Span[] {
+  const lines: Span[] = [];
+  let length = firstLine.text.length;
+  for (let index = firstRow.index + 1; length < MAX_PARAGRAPH_LENGTH; index++) {
+    const row = layout.rows[index];
+    const line = lines.at(-1) ?? firstLine;
+    if (row?.pageIndex !== line.pageIndex || row.y - line.y > MAX_LINE_PITCH * line.height) break;
+
+    const nextLine = row.spans.find((span) => Math.abs(span.x - line.x) < line.height);
+    if (!nextLine) continue;
+    if (!continuesOn(line, nextLine)) break;
+    lines.push(nextLine);
+    length += nextLine.text.length;
+  }
+  return lines;
+}
+
+function continuesOn(line: Span, nextLine: Span): boolean {
+  if (line.text.length < MIN_WRAPPED_LENGTH || NEW_ITEM.test(nextLine.text)) return false;
+  const isProse = line.text.length > 70 && (line.text.match(/ [a-z]{2}/g)?.length ?? 0) >= 4;
+  return (
+    (isProse && !line.text.endsWith(".")) ||
+    /^[a-z]/.test(nextLine.text) ||
+    UNFINISHED_LINE.test(line.folded)
+  );
+}
