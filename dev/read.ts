@@ -1,15 +1,17 @@
 // Prints what the product's readers make of each file, one JSON line per file.
 import { readFile } from "node:fs/promises";
+import { parseBillOfLading } from "@iom/reader/bill-of-lading/parse-bill-of-lading";
 import type { TextPage } from "@iom/reader/positioned-text";
+import { parsePackingList } from "@iom/reader/proforma/parse-packing-list";
+import { parseProforma } from "@iom/reader/proforma/parse-proforma";
 import { DocumentError } from "@iom/reader/sources/document-error";
 import { extractPages } from "./reading/extract-pages";
 
-const PARSERS: Record<string, (pages: TextPage[]) => Promise<object>> = {
-  proforma: async (pages) =>
-    (await import("@iom/reader/proforma/parse-proforma")).parseProforma(pages),
-  "bill-of-lading": async (pages) =>
-    (await import("@iom/reader/bill-of-lading/parse-bill-of-lading")).parseBillOfLading(pages),
-  pages: async (pages) => ({ pages }),
+const PARSERS: Record<string, (pages: TextPage[]) => object> = {
+  proforma: parseProforma,
+  "packing-list": parsePackingList,
+  "bill-of-lading": parseBillOfLading,
+  pages: (pages) => ({ pages }),
 };
 
 const [kind = "", ...files] = process.argv.slice(2);
@@ -22,7 +24,7 @@ if (!parsePages || files.length === 0) {
 for (const file of files) {
   try {
     const pages = await extractPages(await readFile(file));
-    console.log(JSON.stringify({ file, ...(await parsePages(pages)) }));
+    console.log(JSON.stringify({ file, ...parsePages(pages) }));
   } catch (error) {
     const reason = error instanceof DocumentError ? error.reason : undefined;
     console.log(JSON.stringify({ file, error: String(error), reason }));

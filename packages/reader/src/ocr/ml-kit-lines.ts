@@ -16,8 +16,8 @@ export interface MlKitLine {
   elements: { text: string; cornerPoints?: Corners }[];
 }
 
-/** The React Native binding reports no confidence; this value means "plausible, not verified". */
-const ASSUMED_CONFIDENCE = 0.9;
+/** The binding reports no confidence. At this value, bank codes are doubted and words are not. */
+const ASSUMED_CONFIDENCE = 0.8;
 /** In line heights: wider than a space of a typewriter font. */
 const MIN_CELL_GAP = 1;
 

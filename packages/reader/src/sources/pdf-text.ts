@@ -18,8 +18,6 @@ export interface PdfViewport {
 
 /** The share of the font size above the baseline. */
 const ASCENT = 0.8;
-/** In font sizes: less than the narrowest space between words. */
-const MAX_FRAGMENT_GAP = 0.1;
 
 /** The viewport rotation, in clockwise degrees, at which most characters read left to right. */
 export function findUprightRotation(items: PdfTextItem[]): number {
@@ -39,7 +37,7 @@ export function convertPdfText(items: PdfTextItem[], viewport: PdfViewport): Tex
     origin: "pdf",
     width: viewport.width,
     height: viewport.height,
-    boxes: joinWordFragments(removeOverprints(boxes)),
+    boxes: removeOverprints(boxes),
   };
 }
 
@@ -78,24 +76,4 @@ function removeOverprints(boxes: TextBox[]): TextBox[] {
     boxesByText.set(box.text, earlierBoxes);
     return true;
   });
-}
-
-/** pdf.js starts a new item where the font changes, as it often does for one accented letter. */
-function joinWordFragments(boxes: TextBox[]): TextBox[] {
-  const joined: TextBox[] = [];
-  for (const box of boxes) {
-    const previous = joined.at(-1);
-    if (previous && continuesWord(previous, box)) {
-      previous.text += box.text;
-      previous.width = box.x + box.width - previous.x;
-    } else {
-      joined.push({ ...box });
-    }
-  }
-  return joined;
-}
-
-function continuesWord(previous: TextBox, next: TextBox): boolean {
-  const gap = Math.hypot(next.x - previous.x - previous.width, next.y - previous.y);
-  return gap < MAX_FRAGMENT_GAP * next.height;
 }
