@@ -1,4 +1,5 @@
 import type { Layout } from "../layout/build-layout";
+import { getBottom } from "../layout/geometry";
 import {
   findLabels,
   findSpanBeside,
@@ -6,7 +7,7 @@ import {
   trimLabelTail,
   type Label,
 } from "../layout/labels";
-import { truncateSpan, type Span } from "../layout/span";
+import { appendSpan, truncateSpan, type Span } from "../layout/span";
 import { computeSum } from "../statistics";
 import { ANY_LABEL } from "./vocabulary";
 
@@ -19,6 +20,7 @@ export interface Form {
 
 /** Longer spans are the carrier's terms, which mention every field. */
 const MAX_CAPTION_LENGTH = 60;
+const SENTENCE = /(?: [a-z]{2}.*?){4}/;
 const MAX_LABEL_COUNT = 60;
 
 export function analyzeForm(layout: Layout): Form {
@@ -37,8 +39,9 @@ export function analyzeForm(layout: Layout): Form {
 }
 
 function mayBeValue(span: Span | undefined): span is Span {
-  if (!span || span.text.endsWith(":")) return false;
-  return /[A-Z\d]{2}/.test(truncateSpan(span, ANY_LABEL).folded);
+  if (!span || span.text.endsWith(":") || SENTENCE.test(span.text)) return false;
+  const isCode = /^[A-Z/-]+\d[A-Z\d/-]+$/.test(span.folded);
+  return isCode || /[A-Z\d]{2}/.test(truncateSpan(span, ANY_LABEL).folded);
 }
 
 /** The values that `parseValue` accepts for a label, in reading order. */
@@ -56,20 +59,26 @@ export function readFormValues<Value>(
 }
 
 function listCandidates({ layout, votes }: Form, label: Label): Span[] {
-  if (
-    label.span.text.length > MAX_CAPTION_LENGTH &&
-    /[a-z] [a-z]+ [a-z]+ [a-z]/.test(label.span.text)
-  ) {
+  if (label.span.text.length > MAX_CAPTION_LENGTH && SENTENCE.test(label.span.text)) {
     return [label.after];
   }
   const direction = computeSum(
     votes.map((vote) => vote.direction / (1 + Math.abs(vote.rowIndex - label.row.index)) ** 2),
   );
   const beside = findSpanBeside(layout, label);
-  // A caption may continue on a second line, in another script or in parentheses.
-  const below = listSpansBelow(layout, label, 2).find(({ folded }) =>
-    /^(?!\(.*\)$).*[A-Z\d]/.test(folded),
-  );
+  const below = readValueBelow(layout, label);
   const neighbours = direction > 0 ? [below, beside] : [beside, below];
   return [label.after, ...neighbours.filter(mayBeValue).map(trimLabelTail)];
+}
+
+function readValueBelow(layout: Layout, label: Label): Span | undefined {
+  // A caption may continue on a second line, in another script or in parentheses.
+  const [line, nextLine] = listSpansBelow(layout, label, 3).filter(({ folded }) =>
+    /^(?!\(.*\)$).*[A-Z\d]/.test(folded),
+  );
+  if (!line || !mayBeValue(line) || !mayBeValue(nextLine)) return line;
+  const isWrapped =
+    nextLine.y - getBottom(line) < 0.45 * line.height &&
+    /^[A-Z ,.-]+$/.test(line.text + nextLine.text);
+  return isWrapped ? appendSpan(line, nextLine) : line;
 }

@@ -31,11 +31,12 @@ interface VesselLine {
 
 const VESSEL_PREFIX = /^"?(?:M[./] ?[VS]\b\.? ?|M[VS][. ] ?)?"?/;
 const VOYAGE_PREFIX = /^(?:(?:VOYAGE|VOY)[ .:#]*(?:NO[ .:]+)?|V[.:] ?|V[ -])/;
-const VOYAGE_CODE = /^(?=[A-Z-]*\d)[A-Z\d]+(?:-[A-Z\d]+)*(?: [NSEW]\b)?(?![./]\d)/;
+const VOYAGE_CODE = /^(?=[A-Z]{0,4}-?\d)[A-Z\d]+(?:-[A-Z\d]+)*(?: [NSEW])?\b(?![./]\d\d?[./])/;
 /** The voyage at the end of a vessel's line: after a mark, or else a last word with digits. */
 const MARKED_VOYAGE =
   /(?:[ ,/(-]+(?:VOYAGE|VOY|V(?=[ .:-]))[ .:#-]*(?:NO[ .:]+)?|V\.|\s?[/,] ?| - )(?=[A-Z.-]*\d)/;
-const UNMARKED_VOYAGE = / (?=[A-Z-]*\d)(?=[A-Z\d-]{3,}(?: [NSEW])?$)/;
+const UNMARKED_VOYAGE =
+  /[ -](?=[A-Z]{0,3}-?\d)(?=[A-Z\d-]{3,}(?: [NSEW])?$)|(?<=[A-Z]{4})(?=\d{3,4}[NSEW]$)/;
 /** Where a name ends within a sentence: at a word in lower case, other than "Fos sur Mer". */
 const NAME_END =
   /(?:^| )(?!(?:sur|de|del|do|da|la|le|es|el|al|of|voy|voyage|v)\b)[a-zà-ÿ]|\. [A-Z][a-z]+ [a-z]|;/;
@@ -58,7 +59,7 @@ export function readVessel(form: Form): VesselReading {
   const separator =
     MARKED_VOYAGE.exec(span.folded) ?? (hasOwnVoyage ? null : UNMARKED_VOYAGE.exec(span.folded));
 
-  const name = truncateSpan(sliceSpan(span, 0, separator?.index), /[(/,"]/);
+  const name = truncateSpan(sliceSpan(span, 0, separator?.index), /[(/,"]| V\./);
   const voyage = separator
     ? findVoyageCode(sliceSpan(span, separator.index + separator[0].length))
     : nearestVoyage;
@@ -104,8 +105,13 @@ function findPortName(value: Span, label: Label): Span | undefined {
     !/\d/.test(label.before.text)
   )
     return undefined;
+  if (/^(?:AGEN|CHARGES|LOCAL|FREE|TERMINAL|THC|DATE|ET[AD])/.test(label.after.folded))
+    return undefined;
   const place = truncateName(
-    removePrefix(value, /^[A-Z]{5} [-/] (?=[A-Z]{3}.*,)|^(?:THE )?PORT OF (?!LOAD|DIS|DE)/),
+    removePrefix(
+      value,
+      /^[A-Z]{5}(?: ?= ?| [-/] (?=[A-Z]{3}.*,))|^(?:THE )?PORT OF (?!LOAD|DIS|DE)/,
+    ),
   );
   const name = truncateSpan(place, /[,(/]| - |\.$| (?:SEA ?)?PORT\b| (?:CY|CFS)$/);
   return /[A-Z]{3}/.test(name.folded) && !/\d\d/.test(name.folded) && name.text.length <= 40

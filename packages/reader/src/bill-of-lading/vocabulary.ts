@@ -1,6 +1,7 @@
+import { NUMBER_WORD } from "../text/codes";
 import { terms } from "../text/terms";
 
-const NUMBER = terms`NUMBER, NUMERO, NUMMER, NBR, NO, NR, N°, N, #, REF`;
+const NUMBER = terms`${NUMBER_WORD}, N, REF`;
 const BILL = terms`
   BILL OF LADING, B L, BOL, (?:SEA )?WAYBILL, SWB, MTD, FBL, FCR, CONNAISSEMENT, KONNOSSEMENT, POLIZZA(?: DI CARICO)?
   CON[OH]E?CIMI?ENTO(?: DE EMBARQUE)?, KONSIMENTO
@@ -19,7 +20,7 @@ export const TRANSPORT_TITLE = terms`
   AVIS D ARRIVEE, AVISO DE (?:LLEGADA|CHEGADA), AVVISO DI ARRIVO, ANKUNFTS\w+, 提单
 `;
 
-const VOYAGE = terms`(?:VOYAGE|VOY|VYG|VIAJE|VIAGGIO|VIAGEM|REISE?|SEFER|航次)(?: ${NUMBER}(?!\d))?`;
+const VOYAGE = terms`(?:[VN]OYAGE|[VN]OY|VYG|VIAJE|VIAGGIO|VIAGEM|REISE?|SEFER|航次)(?: ${NUMBER}(?!\d))?`;
 const VESSEL = terms`
   (?:NAME OF )?(?:VESSEL|VSL|SHIP(?= (?:NAME|:|$))|NAVIRE|BUQUE|NAVIO|NAVE|(?:SEE)?SCHIFF|SCHIP|GEMI(?: ADI)?|船名)(?: \(?S\)| NAME)?
 `;

@@ -3,6 +3,7 @@ import { computeMedian, sortBy } from "../statistics";
 import { foldText } from "../text/fold-text";
 import { repairLookalikes } from "../text/lookalikes";
 import { detectNumberStyle, type NumberStyle } from "../text/numbers";
+import { restoreSpaces } from "../text/restore-spaces";
 import { getCenterY, getRight, measureOverlap } from "./geometry";
 import { appendSpan, type Span } from "./span";
 
@@ -83,7 +84,7 @@ function convertBox(box: TextBox, origin: TextPage["origin"], pageIndex: number)
 
 function normalizeText(rawText: string, origin: TextPage["origin"]): string {
   const text = rawText.slice(0, MAX_SPAN_LENGTH).normalize("NFKC");
-  if (origin === "ocr") return repairLookalikes(text);
+  if (origin === "ocr") return restoreSpaces(repairLookalikes(text));
   // A worksheet cell is one cell, whatever it contains.
   return origin === "sheet" ? text.replace(/[\s|]+/g, " ") : text;
 }

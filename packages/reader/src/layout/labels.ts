@@ -27,8 +27,20 @@ const LABEL_TAIL = /^(?:[ :.#°=>,/\u0370-\u0E7F\u2E80-\uD7AF-]|\([^)]*\)|\))*/;
 export function findLabels(rows: readonly Row[], pattern: RegExp): Label[] {
   return rows.flatMap((row) =>
     row.spans.flatMap((span) =>
-      findMatches(span.folded, pattern).map((match) => createLabel(row, span, match)),
+      findMatches(span.folded, pattern)
+        .filter((match) => !isWithinCode(span, match))
+        .map((match) => createLabel(row, span, match)),
     ),
+  );
+}
+
+/** "VSL" is no label in "VSL/DEL/9143", nor is "INV" in "INV-2041". */
+function isWithinCode({ folded }: Span, match: RegExpExecArray): boolean {
+  const rest = folded.slice(match.index + match[0].length);
+  return (
+    /^[A-Z]{2,4}$/.test(match[0]) &&
+    /^[/-][A-Z/-]*\d/.test(rest) &&
+    !/^(?:NO|IBAN|BIC|ET[AD])$/.test(match[0])
   );
 }
 

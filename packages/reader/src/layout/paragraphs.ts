@@ -1,4 +1,5 @@
 import type { Layout, Row } from "./build-layout";
+import { getCenterX } from "./geometry";
 import { appendSpan, type Span } from "./span";
 
 /** A shorter line was ended by its author, not wrapped. */
@@ -8,6 +9,8 @@ const MAX_PARAGRAPH_LENGTH = 1000;
 const MAX_LINE_PITCH = 1.7;
 /** A bullet, a number or a label. */
 const NEW_ITEM = /^(?:[-•*·] |\(?\d{1,2}[.)] ?[^\d ]|(?![a-z])[^:]{1,40}:)/;
+/** Ends a line that cannot stand alone, however short: "Port of", "Vessel /". */
+const BROKEN_PHRASE = /\S (?:OF|ON|AND|[/&=])$|\([^)]*$/;
 const UNFINISHED_LINE =
   /(?:[,&%]|\b(?:AND|OF|BY|IN|AS|AT|ON|THE|TO|WITH|FROM|BEFORE|AFTER|AGAINST|CO\.))$/;
 
@@ -39,7 +42,11 @@ function listContinuations(layout: Layout, firstRow: Row, firstLine: Span): Span
     const line = lines.at(-1) ?? firstLine;
     if (row?.pageIndex !== line.pageIndex || row.y - line.y > MAX_LINE_PITCH * line.height) break;
 
-    const nextLine = row.spans.find((span) => Math.abs(span.x - line.x) < line.height);
+    const nextLine = row.spans.find(
+      (span) =>
+        Math.min(Math.abs(span.x - line.x), Math.abs(getCenterX(span) - getCenterX(line))) <
+        line.height,
+    );
     if (!nextLine) continue;
     if (!continuesOn(line, nextLine)) break;
     lines.push(nextLine);
@@ -49,6 +56,7 @@ function listContinuations(layout: Layout, firstRow: Row, firstLine: Span): Span
 }
 
 function continuesOn(line: Span, nextLine: Span): boolean {
+  if (BROKEN_PHRASE.test(line.folded)) return true;
   if (line.text.length < MIN_WRAPPED_LENGTH || NEW_ITEM.test(nextLine.text)) return false;
   const isProse = line.text.length > 70 && (line.text.match(/ [a-z]{2}/g)?.length ?? 0) >= 4;
   return (

@@ -84,11 +84,23 @@ export function joinSpans(spans: readonly Span[]): Span | undefined {
   return spans.length > 0 ? spans.reduce((joined, span) => appendSpan(joined, span)) : undefined;
 }
 
+/** Like `joinSpans`, but a word that was broken at its hyphen gets no space. */
+export function joinWrappedLines([first, ...others]: readonly Span[]): Span | undefined {
+  return (
+    first &&
+    others.reduce(
+      (joined, line) => appendSpan(joined, line, /\S-$/.test(joined.text) ? "" : " "),
+      first,
+    )
+  );
+}
+
 /** In widths of a digit, for a typical proportional font. */
 function estimateWidth(text: string): number {
   let width = 0;
   for (const character of text) {
-    if (" .,:;'/|()-Iijlft".includes(character)) width += 0.55;
+    if (" .,:;'/|()-Iijlfrt".includes(character)) width += 0.55;
+    else if ("mwMW%@".includes(character)) width += 1.5;
     else if (character >= "\u2E80") width += 1.8;
     else width += character >= "A" && character <= "Z" ? 1.2 : 1;
   }

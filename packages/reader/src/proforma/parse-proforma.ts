@@ -8,7 +8,7 @@ import { findTitle } from "../layout/title";
 import type { TextPage } from "../positioned-text";
 import { readTables, type Table } from "../table/read-tables";
 import { mergePackingList } from "./apply-packing-list";
-import { readBank } from "./bank/read-bank";
+import { checkBeneficiary, readBank } from "./bank/read-bank";
 import type { ProformaDraft } from "./draft";
 import { readLines, type LineReading } from "./lines/read-lines";
 import { readPackingList } from "./parse-packing-list";
@@ -44,14 +44,13 @@ function findPackingListPages(layout: Layout): Set<number> {
 }
 
 function readProforma(layout: Layout, tables: Table[]): ProformaDraft {
-  const prose = joinParagraphs(layout);
   const lines = tables.flatMap(readLines);
   const totals = readTotals(layout, lines);
 
   const tableStart = (tables[0]?.headerRows[0] ?? lines[0]?.rows[0])?.index;
   const headRows = layout.rows.slice(0, tableStart);
   const currency = readCurrency(layout, listTableSpans(layout, headRows.length, lines, totals));
-  const bank = readBank(prose, currency?.value);
+  const bank = readBank(layout, currency?.value);
   const supplierName = readSupplierName(layout, headRows, bank.beneficiary?.value);
 
   const recorder = new EvidenceRecorder();
@@ -65,7 +64,11 @@ function readProforma(layout: Layout, tables: Table[]): ProformaDraft {
       roundAmount(totals.total, currency?.value),
       FIELD_SCHEMAS.amount,
     ),
-    depositPct: recorder.recordField("depositPct", readDeposit(prose), FIELD_SCHEMAS.percentage),
+    depositPct: recorder.recordField(
+      "depositPct",
+      readDeposit(joinParagraphs(layout)),
+      FIELD_SCHEMAS.percentage,
+    ),
     incoterm: recorder.recordField("incoterm", readIncoterm(layout), FIELD_SCHEMAS.incoterm),
     lines: lines
       .slice(0, LIMITS.documentLineCount)
@@ -74,7 +77,11 @@ function readProforma(layout: Layout, tables: Table[]): ProformaDraft {
       recordCharge(recorder, `charges.${index}`, charge, currency?.value),
     ),
     bank: {
-      beneficiary: recorder.recordField("bank.beneficiary", bank.beneficiary, FIELD_SCHEMAS.name),
+      beneficiary: recorder.recordField(
+        "bank.beneficiary",
+        checkBeneficiary(bank.beneficiary, supplierName),
+        FIELD_SCHEMAS.name,
+      ),
       iban: recorder.recordField("bank.iban", bank.iban, FIELD_SCHEMAS.code),
       accountNumber: recorder.recordField(
         "bank.accountNumber",

@@ -2,7 +2,7 @@ import { terms } from "../text/terms";
 
 export const INVOICE = terms`INVOICE, INV, FACTURE, FACTURA, FATTURA, FATURA, FAKTURA, FACTUUR, RECHNUNG`;
 
-export const PROFORMA_TITLE = terms`(?:${INVOICE} )?(?:PRO|PER) FORMA(?: ${INVOICE})?, 形式发票, 形式發票`;
+export const PROFORMA_TITLE = terms`(?:${INVOICE} )?(?:PRO|PR6|PER) FORMA(?: ${INVOICE})?, 形式发票, 形式發票`;
 
 /** Anything that a supplier sends with priced goods is read as a proforma. */
 export const INVOICE_TITLE = terms`

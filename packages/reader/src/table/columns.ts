@@ -51,9 +51,13 @@ export function findColumnExtents(cells: readonly Extent[]): Extent[] {
 /** Adds the columns that are empty on the anchor rows, such as descriptions wrapped around them. */
 export function addMissingExtents(extents: Extent[], cells: readonly Extent[]): Extent[] {
   const outsideCells = cells.filter(
-    (cell) => !extents.some((extent) => isOverlapping(extent, cell)),
+    (cell) => !extents.some((extent) => liesInColumn(cell, extent)),
   );
   return sortBy([...extents, ...findColumnExtents(outsideCells)], (extent) => extent.x);
+}
+
+export function liesInColumn(cell: Extent, column: Extent): boolean {
+  return measureOverlap(cell, column) > 0.4 * Math.min(cell.width, column.width);
 }
 
 export function findNearestColumn<Candidate extends Extent>(
@@ -68,7 +72,7 @@ export function splitAcrossColumns<Key extends Extent>(
   span: Span,
   columns: readonly Key[],
 ): Map<Key, Span> {
-  const coveredColumns = columns.filter((column) => isOverlapping(column, span));
+  const coveredColumns = columns.filter((column) => liesInColumn(span, column));
   const isSplittable = coveredColumns.length > 1 && span.origin !== "sheet";
   const parts = new Map<Key, Span>();
   for (const part of isSplittable ? splitWords(span) : [span]) {

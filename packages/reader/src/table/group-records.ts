@@ -34,6 +34,7 @@ const MAX_ROWS_PER_RECORD = 40;
 /** The pitch of wrapped lines lies between these, in line heights. */
 const MIN_PITCH_LIMIT = 1.5;
 const MAX_PITCH_LIMIT = 1.95;
+const MAX_ROW_PITCH = 3;
 
 /** The index of the first row of each record. */
 interface Partition {
@@ -62,12 +63,18 @@ export function groupRecords(rows: Row[], anchorRows: Row[]): RowGroup[] {
   const pitchLimit = Math.min(Math.max(0.88 * recordPitch, MIN_PITCH_LIMIT), MAX_PITCH_LIMIT);
   return anchorRows.map((anchorRow, index) => {
     const recordRows = rows.slice(startIndexes[index], startIndexes[index + 1]);
-    return separateCellRows(recordRows, anchorRow, pitchLimit * lineHeight);
+    const group = separateCellRows(recordRows, anchorRow, pitchLimit * lineHeight);
+    // A record of two table rows has its description on the other one.
+    return group.cellRows.some(hasWords)
+      ? group
+      : separateCellRows(recordRows, anchorRow, MAX_ROW_PITCH * lineHeight);
   });
 }
 
 function hasWords(row: Row): boolean {
-  return row.folded.split(" ").some((word) => /^[A-Z]{4,},?$/.test(word) && !UNITS.test(word));
+  return row.folded
+    .split(" ")
+    .some((word) => /^(?:[A-Z]{4,},?|[\u2E80-\uD7AF]{2,})$/.test(word) && !UNITS.test(word));
 }
 
 function measureDistance(positions: number[], fromIndex: number, toIndex: number): number {

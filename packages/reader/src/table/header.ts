@@ -7,7 +7,7 @@ import { classifyHeading, HEADINGS } from "./headings";
 
 const MAX_HEADER_ROW_COUNT = 6;
 /** In line heights. */
-const MAX_HEADER_ROW_GAP = 1.3;
+const MAX_HEADER_ROW_GAP = 1.7;
 /** Text that completes a heading: "(USD)", "L", "cm". */
 const HEADING_FRAGMENT = /^\(.*\)$|^[^\d]{1,4}$/;
 const LABELLED_VALUE = /:|\d{4}(?<!1000)|\d[.,]\d/;
@@ -36,14 +36,25 @@ export function findHeaderRows(rows: readonly Row[]): Row[] {
 
 function takeHeaderRows(mainRow: Row, neighbours: Row[]): Row[] {
   const headerRows: Row[] = [];
-  for (const row of neighbours.slice(0, MAX_HEADER_ROW_COUNT)) {
-    const previous = headerRows.at(-1) ?? mainRow;
-    const gap = Math.max(row.y - getBottom(previous), previous.y - getBottom(row));
-    const isInterleaved = gap < -0.25 * row.height;
-    if (gap > MAX_HEADER_ROW_GAP * row.height || !(isInterleaved || isHeaderRow(row))) break;
+  for (const [index, row] of neighbours.slice(0, MAX_HEADER_ROW_COUNT).entries()) {
+    const gap = measureGap(row, headerRows.at(-1) ?? mainRow);
+    const nextRow = neighbours[index + 1];
+    // A lone phrase that is nearer to the text beyond it belongs to that text.
+    const isStray =
+      row.spans.length === 1 &&
+      countHeadings(row) < 2 &&
+      nextRow &&
+      measureGap(row, nextRow) < gap - 0.1;
+    const isInterleaved = gap < -0.2;
+    if (!isInterleaved && (gap > MAX_HEADER_ROW_GAP || isStray || !isHeaderRow(row))) break;
     headerRows.push(row);
   }
   return headerRows;
+}
+
+/** In line heights. */
+function measureGap(row: Row, other: Row): number {
+  return Math.max(row.y - getBottom(other), other.y - getBottom(row)) / row.height;
 }
 
 function isHeaderRow(row: Row): boolean {

@@ -1,7 +1,8 @@
+import { NUMBER_WORD } from "../text/codes";
 import { classifyText, terms } from "../text/terms";
 import { CARTON_UNITS, DOZEN_UNITS, UNITS } from "../text/units";
 
-const NUMBER = terms`NO, NR, N°, N, NUM, NUMBER, NUMMER, #`;
+const NUMBER = terms`${NUMBER_WORD}, N`;
 const QUANTITY = terms`
   Q TY, QNTY, QUANTITY, QUANTITIES, QUANTIT[AE], QUANTIDADE, QUANT, QTE, Q TA, QTDE?, CANTIDAD, CANT
   MENGE, ANZAHL, AANTAL, ANTAL, MIKTAR, ILOSC, MNOZSTVI, SO LUONG, COUNT, ORDERED, 数量, 數量, 수량

@@ -1,15 +1,18 @@
 import type { Row } from "../layout/build-layout";
-import { getCenterY, isOverlapping, uniteExtents, type Extent } from "../layout/geometry";
+import { isOverlapping, uniteExtents, type Extent } from "../layout/geometry";
 import { computeSum, findBest, sortBy } from "../statistics";
+import {
+  areLevel,
+  countKeyFigures,
+  isAnchorRow,
+  mergeAnchorRows,
+  type FigureRow,
+} from "./anchor-rows";
 import type { Figure } from "./figures";
 import { countHeadings, findHeaderRows } from "./header";
 import { classifyHeading, type ColumnKind } from "./headings";
 import { findProduct, listPriceFactors } from "./products";
-import { FREE_OF_CHARGE, isTotalRow } from "./row-vocabulary";
-
-export interface FigureRow extends Row {
-  figures: Figure[];
-}
+import { isTotalRow } from "./row-vocabulary";
 
 /** Where a page's table is. */
 export interface TableLocation {
@@ -43,21 +46,22 @@ export function locateTable(rows: FigureRow[]): TableLocation | undefined {
 function locateByAlignment(rows: FigureRow[], alignment: Alignment): TableLocation {
   const firstIndex = rows.findIndex((row) => row === alignment.rows[0]);
   const lastIndex = rows.findIndex((row) => row === alignment.rows.at(-1));
-  const rowsAbove = rows.slice(Math.max(0, firstIndex - HEADER_SEARCH_ROW_COUNT), firstIndex);
-  const headerRows = findHeaderRows(rowsAbove);
+  const rowsAbove = rows.slice(Math.max(0, firstIndex - HEADER_SEARCH_ROW_COUNT), firstIndex + 1);
+  const headerRows = findHeaderRows(rowsAbove).filter((row) => row !== rows[firstIndex]);
   const headerEnd = rows.findIndex((row) => row === headerRows.at(-1));
   const startIndex = headerEnd < 0 ? firstIndex : headerEnd + 1;
 
   const keyColumns = alignment.columns;
   const bodyRows = rows.slice(startIndex, findEndIndex(rows, lastIndex + 1));
-  return { headerRows, keyColumns, anchorRows: selectAnchorRows(bodyRows, keyColumns) };
+  const anchorRows = bodyRows.filter((row) => isAnchorRow(row, keyColumns));
+  return { headerRows, keyColumns, anchorRows: mergeAnchorRows(anchorRows, keyColumns) };
 }
 
 function locateByHeader(rows: FigureRow[]): TableLocation | undefined {
   const headerRows = findHeaderRows(rows);
   if (computeSum(headerRows.map(countHeadings)) < 3) return undefined;
 
-  const keyColumns = sortBy(
+  const headedColumns = sortBy(
     headerRows.flatMap((row) => row.spans),
     (span) => span.x,
   )
@@ -65,7 +69,13 @@ function locateByHeader(rows: FigureRow[]): TableLocation | undefined {
     .map(({ x, width, height }) => ({ x: x - height, width: width + 2 * height }));
   const startIndex = rows.findIndex((row) => row === headerRows.at(-1)) + 1;
   const bodyRows = rows.slice(startIndex, findEndIndex(rows, startIndex));
-  const anchorRows = bodyRows.filter((row) => countKeyFigures(row, keyColumns) > 0);
+  const keyColumns = headedColumns.filter((column) =>
+    bodyRows.some((row) => countKeyFigures(row, [column]) > 0),
+  );
+  const anchorRows = mergeAnchorRows(
+    bodyRows.filter((row) => countKeyFigures(row, keyColumns) > 0),
+    keyColumns,
+  );
   return anchorRows.length > 0 ? { headerRows, keyColumns, anchorRows } : undefined;
 }
 
@@ -81,7 +91,9 @@ function findEndIndex(rows: FigureRow[], fromIndex: number): number {
 function findAlignments(rows: FigureRow[]): Alignment[] {
   const alignments: Alignment[] = [];
   for (const [index, row] of rows.entries()) {
-    const levelRows = rows.slice(Math.max(0, index - 1), index + 2).filter(isLevelWith(row));
+    const levelRows = rows
+      .slice(Math.max(0, index - 1), index + 2)
+      .filter((other) => areLevel(row, other));
     const figures = sortBy(
       levelRows.flatMap((other) => other.figures),
       ({ span }) => span.x,
@@ -91,11 +103,6 @@ function findAlignments(rows: FigureRow[]): Alignment[] {
     }
   }
   return alignments;
-}
-
-/** A cell of two lines puts its figure half a line above its neighbours'. */
-function isLevelWith(row: Row): (other: Row) => boolean {
-  return (other) => Math.abs(getCenterY(other) - getCenterY(row)) < 0.8 * row.height;
 }
 
 /** The figures, from left to right, of which the last is on `row` and is the others' product. */
@@ -139,39 +146,4 @@ function scoreTriple(triple: Figure[]): number {
   const standaloneCount = triple.filter((figure) => figure.isStandalone).length;
   const magnitude = Math.log10(1 + Number(result?.value));
   return standaloneCount + Number(isMoney) + magnitude / 10;
-}
-
-function countKeyFigures(row: FigureRow, keyColumns: Extent[]): number {
-  const figures = listKeyFigures(row.figures, keyColumns);
-  return figures.length >= 3
-    ? figures.length
-    : figures.filter((figure) => figure.isStandalone).length;
-}
-
-export function listKeyFigures(figures: Figure[], keyColumns: Extent[]): Figure[] {
-  return figures.filter(({ span }) => keyColumns.some((column) => isOverlapping(column, span)));
-}
-
-function selectAnchorRows(rows: FigureRow[], keyColumns: Extent[]): FigureRow[] {
-  const anchorRows: FigureRow[] = [];
-  for (const row of rows.filter((candidate) => isAnchorRow(candidate, keyColumns))) {
-    const previous = anchorRows.at(-1);
-    if (!previous || !isLevelWith(previous)(row)) {
-      anchorRows.push(row);
-    } else if (countKeyFigures(row, keyColumns) > countKeyFigures(previous, keyColumns)) {
-      anchorRows[anchorRows.length - 1] = row;
-    }
-  }
-  return anchorRows;
-}
-
-/** A lone quantity is a breakdown of the record above, unless something stands for its amount. */
-function isAnchorRow(row: FigureRow, keyColumns: Extent[]): boolean {
-  const keyFigureCount = countKeyFigures(row, keyColumns);
-  if (keyFigureCount !== 1) return keyFigureCount > 1;
-  const resultColumns = keyColumns.slice(-1);
-  const hasResult = row.spans.some((span) =>
-    resultColumns.some((column) => isOverlapping(column, span)),
-  );
-  return hasResult || FREE_OF_CHARGE.test(row.folded);
 }

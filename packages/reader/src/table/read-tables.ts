@@ -1,20 +1,18 @@
-import { groupByPage, listSpans, type Layout, type Row } from "../layout/build-layout";
-import { isOverlapping, type Extent } from "../layout/geometry";
+import { groupByPage, type Layout, type Row } from "../layout/build-layout";
 import { joinSpans, type Span } from "../layout/span";
-import { computeShare, findBest } from "../statistics";
+import { computeShare } from "../statistics";
 import type { NumberStyle } from "../text/numbers";
+import { assignCells, readCellFigures, splitPieces } from "./cells";
 import {
   addMissingExtents,
   findColumnExtents,
-  findNearestColumn,
   inheritColumns,
   nameColumns,
-  splitAcrossColumns,
   type Column,
 } from "./columns";
-import { findFigures, splitAtFigures, type Figure } from "./figures";
+import { findFigures, type Figure } from "./figures";
 import { groupRecords, type RowGroup } from "./group-records";
-import { listKeyFigures, locateTable, type TableLocation } from "./locate-table";
+import { locateTable, type TableLocation } from "./locate-table";
 import { isTotalRow } from "./row-vocabulary";
 
 export interface TableRecord extends RowGroup {
@@ -75,20 +73,23 @@ function readTable(
   if (!location || location.anchorRows.length === 0) return undefined;
 
   const { headerRows, anchorRows, keyColumns } = location;
-  const groups = groupRecords(selectBodyRows(rows, location), anchorRows);
-  const anchorCells = anchorRows.map((row) => splitCells(row, keyColumns, style));
+  const groups = groupRecords(selectBodyRows(rows, location), anchorRows).map((group) => ({
+    ...group,
+    pieces: splitPieces(group, keyColumns, style),
+  }));
+  const anchorPieces = groups.map(({ pieces, anchorRow }) => pieces.get(anchorRow) ?? []);
   const extents = addMissingExtents(
-    findColumnExtents(selectFullRows(anchorCells).flat()),
-    groups.flatMap((group) => listSpans(group.cellRows)),
+    findColumnExtents(selectFullRows(anchorPieces).flat()),
+    groups.flatMap(({ pieces }) => [...pieces.values()].flat()),
   ).slice(0, MAX_COLUMN_COUNT);
   const columns =
     headerRows.length > 0
       ? nameColumns(extents, headerRows)
       : inheritColumns(extents, previousColumns);
 
-  const records = groups.map((group, index) => {
-    const cells = assignCells(group, anchorCells[index] ?? [], columns);
-    return { ...group, cells, figures: readFigures(cells, group.anchorRow, style) };
+  const records = groups.map(({ pieces, ...group }) => {
+    const cells = assignCells(pieces, group.anchorRow, columns);
+    return { ...group, cells, figures: readCellFigures(cells, group.anchorRow, style) };
   });
   return { pageIndex: rows[0]?.pageIndex ?? 0, headerRows, columns, records };
 }
@@ -100,59 +101,8 @@ function selectBodyRows(rows: Row[], { headerRows, anchorRows }: TableLocation):
   return rows.filter(({ index }) => index > headerEnd && index < (totalRow?.index ?? Infinity));
 }
 
-/** Separates the figures that the source merged with their neighbours. */
-function splitCells(row: Row, keyColumns: Extent[], style: NumberStyle): Span[] {
-  return row.spans.flatMap((span) => {
-    if (span.origin === "sheet") return span;
-    const figures = findFigures(span, style);
-    const keyFigures = listKeyFigures(figures, keyColumns);
-    return splitAtFigures(
-      span,
-      figures.filter((figure) => figure.isStandalone || keyFigures.includes(figure)),
-    );
-  });
-}
-
 /** Leaves out charges and subtotals, whose labels span several columns. */
 function selectFullRows(rows: Span[][]): Span[][] {
   const maxCellCount = Math.max(...rows.map((cells) => cells.length));
   return rows.filter((cells) => cells.length > 0.6 * maxCellCount);
-}
-
-function assignCells(group: RowGroup, anchorCells: Span[], columns: Column[]): Map<Column, Span[]> {
-  const cells = new Map<Column, Span[]>();
-  const addLine = (column: Column | undefined, span: Span): void => {
-    if (column) cells.set(column, [...(cells.get(column) ?? []), span]);
-  };
-  const findFirstColumn = (span: Span): Column | undefined =>
-    columns.find((column) => isOverlapping(column, span)) ?? findNearestColumn(columns, span);
-
-  for (const row of group.cellRows) {
-    if (row !== group.anchorRow) {
-      // Wrapped text may run on under the figures; it belongs to the column where it starts.
-      for (const span of row.spans) addLine(findFirstColumn(span), span);
-      continue;
-    }
-    for (const cell of anchorCells) {
-      for (const [column, part] of splitAcrossColumns(cell, columns)) addLine(column, part);
-    }
-  }
-  return cells;
-}
-
-function readFigures(
-  cells: Map<Column, Span[]>,
-  anchorRow: Row,
-  style: NumberStyle,
-): Map<Column, Figure> {
-  const figures = new Map<Column, Figure>();
-  for (const [column, lines] of cells) {
-    const candidates = lines.flatMap((line) => findFigures(line, style));
-    const figure = findBest(
-      candidates.filter((candidate) => candidate.isStandalone),
-      ({ span }) => -Math.round(Math.abs(span.y - anchorRow.y) / anchorRow.height),
-    );
-    if (figure) figures.set(column, figure);
-  }
-  return figures;
 }

@@ -10,7 +10,7 @@ export interface PrintedDate {
 
 const MONTHS = [
   terms`JAN[A-Z]*, ENE(?:RO)?, GEN(?:NAIO)?`,
-  terms`FE[BV][A-Z]*`,
+  terms`[FE]E[BV][A-Z]*`,
   terms`MAR(?:CH|S|Z|ZO|CO)?, MRZ, MAART, MRT`,
   terms`A[PVB]R(?:ILE?)?`,
   terms`MA[YI]O?, MAG(?:GIO)?, MEI`,
@@ -65,9 +65,14 @@ function interpretDate(match: RegExpExecArray): PrintedDate {
       monthFirst: formatDate(fullYear, Number(first), Number(second)),
     };
   }
-  const monthNumber = month ? Number(month) : MONTHS.findIndex((name) => name.test(monthName)) + 1;
+  const monthNumber = month ? Number(month) : parseMonthName(monthName);
   const date = formatDate(fullYear, monthNumber, Number(day.replace("O", "0")));
   return { match, dayFirst: date, monthFirst: date };
+}
+
+/** From 1 to 12, or 0 for any other word. */
+function parseMonthName(word: string): number {
+  return MONTHS.findIndex((name) => name.test(word)) + 1;
 }
 
 function formatDate(year: number, month: number, day: number): string | undefined {

@@ -26,7 +26,10 @@ export function coerceToLetters(foldedText: string): string {
 export function repairLookalikes(text: string): string {
   return text
     .replace(/(?<=\d[.,]?)O{1,4}(?=[.,]?\d)|(?<=(?:^| )[\d.,]{1,12})O{1,4}(?= |$)/g, coerceToDigits)
-    .replace(/(?<![A-Za-z.])O(?=[.,]\d)/g, "0")
+    .replace(
+      /(?<![A-Za-z.])[Oo](?=[.,]\d)|(?<=\d[Oo]?)[Oo](?=[Oo]?[\d%])|(?<=\do{0,2})o(?![zfr])/g,
+      "0",
+    )
     .replace(/(?<=\d[.,]?)[Il](?=[.,]?\d)|(?<![A-Za-z\d./])[Il](?=[.,]\d)/g, "1")
     .replace(
       /(?<=(?:^| )[A-Z]{1,12})0(?=[A-Z]{2,12}(?:[ ,.]|$))|(?<=[A-Z]{4})0(?=[A-Z]?(?:[ ,]|$))/g,

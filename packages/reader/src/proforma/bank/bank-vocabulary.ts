@@ -1,18 +1,18 @@
+import { NUMBER_WORD } from "../../text/codes";
 import { terms } from "../../text/terms";
 
-const NUMBER = terms`NUMBER, NUMERO, NUMMER, NUM, NO, NR, N°, #`;
 const ACCOUNT = terms`ACCOUNT, ACCT, ACC, A/C, A\.C`;
 const BENEFICIARY = terms`BENEFICIARY(?: S)?, BENEFICIAIRE, BENEFICIARIO, BENEF, BNF`;
 
 export const IBAN_LABEL = terms`IBAN`;
 
 export const SWIFT_LABEL = terms`
-  (?:S W I F T|B I C)(?: (?:SWIFT|BIC))?(?: (?:CODE|ADDRESS|ADD|KODU|ID|${NUMBER}))?, 国际代码
+  (?:S W I F T|B I C)(?: (?:SWIFT|BIC))?(?: (?:CODE|ADDRESS|ADD|KODU|ID|${NUMBER_WORD}))?, 国际代码
 `;
 
 export const ACCOUNT_LABEL = terms`
-  ${ACCOUNT}(?: ${NUMBER})?(?! (?:NAME|HOLDER|TITLE|WITH|MANAGER)), AC ${NUMBER}, (?:${NUMBER} DE )?COMPTE(?: ${NUMBER})?
-  KONTO(?: ${NUMBER})?, KTO, CUENTA, CONTA(?: CORRENTE)?, CONTO(?: CORRENTE)?, C/C, HESAP NO, REKENING, (?<!CLE )RIB, CLABE
+  ${ACCOUNT}(?: ${NUMBER_WORD})?(?! (?:NAME|HOLDER|TITLE|WITH|MANAGER)), AC ${NUMBER_WORD}, (?:${NUMBER_WORD} DE )?COMPTE(?: ${NUMBER_WORD})?
+  KONTO(?: ${NUMBER_WORD})?, KTO, CUENTA, CONTA(?: CORRENTE)?, CONTO(?: CORRENTE)?, C/C, HESAP NO, REKENING, (?<!CLE )RIB, CLABE
   TAI KHOAN, 账号, 帐号, 帳號, 口座番号, 계좌번호
 `;
 

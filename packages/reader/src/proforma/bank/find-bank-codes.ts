@@ -2,7 +2,7 @@ import { countrySpecs, isValidBIC, isValidIBAN } from "ibantools";
 import { confirmReading, createReading, doubtIf, type Reading } from "../../evidence";
 import type { Layout } from "../../layout/build-layout";
 import { findLabels, listSpansBelow, readLabelledValues, type Label } from "../../layout/labels";
-import { joinSpans, sliceMatch, sliceSpan, type Span } from "../../layout/span";
+import { findInSpan, joinSpans, sliceMatch, sliceSpan, type Span } from "../../layout/span";
 import { startsWithDate } from "../../text/dates";
 import { keepAlphanumerics, keepDigits } from "../../text/fold-text";
 import { coerceToDigits, coerceToLetters } from "../../text/lookalikes";
@@ -23,14 +23,15 @@ const MIN_SWIFT_CONFIDENCE = 0.9;
 export function findIbans(layout: Layout): Reading<string>[] {
   const isLabelled = layout.rows.some((row) => IBAN_LABEL.test(row.folded));
   return layout.rows.flatMap((row) => {
-    // The groups of an IBAN may be separate cells.
+    // The groups of an IBAN may be separate cells, but only a checksum can prove that.
     const line = joinSpans(row.spans);
-    if (!line) return [];
-    const ibans = findMatches(line.folded, IBAN_START).flatMap(
-      (match) => readIban(line, match.index) ?? [],
-    );
-    return ibans.filter((iban) => isLabelled || !iban.isDoubtful);
+    const validIbans = line ? listIbans(line).filter((iban) => !iban.isDoubtful) : [];
+    return validIbans.length > 0 || !isLabelled ? validIbans : row.spans.flatMap(listIbans);
   });
+}
+
+function listIbans(span: Span): Reading<string>[] {
+  return findMatches(span.folded, IBAN_START).flatMap(({ index }) => readIban(span, index) ?? []);
 }
 
 function readIban(line: Span, startIndex: number): Reading<string> | undefined {
@@ -68,20 +69,22 @@ export function findSwiftCodes(layout: Layout): Reading<string>[] {
 }
 
 function readSwiftCode(span: Span): Reading<string> | undefined {
-  const match = SWIFT_CODE.exec(span.folded);
-  if (!match) return undefined;
-  const source = sliceMatch(span, match);
-  const printed = keepAlphanumerics(match[0]);
-  const isRecognised = span.origin === "ocr";
-  const code = isRecognised ? coerceToLetters(printed.slice(0, 6)) + printed.slice(6) : printed;
-  if (!isValidBIC(code) || /[a-z]{3}|\d{4}.{4}/.test(source.text)) return undefined;
+  const source = findInSpan(span, SWIFT_CODE);
+  if (!source || /[A-Z][a-z]{4}|^\d{3}/.test(source.text)) return undefined;
+  const printed = keepAlphanumerics(source.text);
+  if (span.origin !== "ocr")
+    return isValidBIC(printed) ? createReading(printed, source) : undefined;
 
-  // After the country, letters and digits are both valid, so a lookalike cannot be told apart.
-  const isUnverifiable =
-    span.confidence < MIN_SWIFT_CONFIDENCE ||
-    /[O0I1]/.test(code.slice(6, 8)) ||
-    /[OI]/.test(code.slice(8));
-  return doubtIf(isRecognised && (isUnverifiable || code !== printed), createReading(code, source));
+  // ISO 9362: six letters, then a location that does not start with 0 or 1.
+  const code = printed.replace(/^.{6}[01]?/, coerceToLetters);
+  const isUnverifiable = span.confidence < MIN_SWIFT_CONFIDENCE || hasAmbiguousEnding(code);
+  return isValidBIC(code) ? doubtIf(isUnverifiable, createReading(code, source)) : undefined;
+}
+
+/** Letters and digits are both valid at the end of a code, so lookalikes cannot be told apart. */
+function hasAmbiguousEnding(swiftCode: string): boolean {
+  const branch = swiftCode.slice(8);
+  return /[O0I1L]/.test(swiftCode.charAt(7)) || (/[O0I1L]/.test(branch) && /\D/.test(branch));
 }
 
 export function findAccountNumbers(layout: Layout): Reading<string>[] {
@@ -110,7 +113,12 @@ function readLabelledColumn(
 ): Reading<string>[] {
   return labels.flatMap((label) => {
     const [first] = readLabelledValues(layout, [label], readValue);
-    if (!first || first.region.y < label.span.y + label.span.height * 0.9) return first ?? [];
+    if (
+      !first ||
+      first.region.y < label.term.y + label.term.height * 0.9 ||
+      label.after.text.length > 8
+    )
+      return first ?? [];
     return listSpansBelow(layout, label, 5).flatMap((span) => readValue(span) ?? []);
   });
 }

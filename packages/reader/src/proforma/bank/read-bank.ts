@@ -1,14 +1,17 @@
 import type { Currency } from "@iom/core/money/currency";
-import { createReading, doubtIf, type Reading } from "../../evidence";
+import { extractIBAN } from "ibantools";
+import { confirmReading, createReading, doubtIf, type Reading } from "../../evidence";
 import type { Layout } from "../../layout/build-layout";
 import { findLabels, readLabelledValues } from "../../layout/labels";
+import { joinParagraphs } from "../../layout/paragraphs";
 import { sliceSpan, truncateSpan, type Span } from "../../layout/span";
 import type { PageRegion } from "../../positioned-text";
 import { findBest } from "../../statistics";
-import { preferLatinScript } from "../../text/fold-text";
+import { keepAlphanumerics, preferLatinScript } from "../../text/fold-text";
+import { computeSimilarity } from "../../text/similarity";
 import { terms } from "../../text/terms";
 import type { ProformaBank } from "../draft";
-import { BANK } from "../terms/party-vocabulary";
+import { BANK, BUYER, SELLER } from "../terms/party-vocabulary";
 import { truncateName } from "../terms/read-supplier";
 import { readBankContext } from "./bank-context";
 import {
@@ -26,16 +29,18 @@ const BENEFICIARY_END = terms`
   (?:(?:BENEFICIARY(?: S)?|BANK|USD|EUR) )?(?:${ACCOUNT_LABEL}|${IBAN_LABEL}|${SWIFT_LABEL}|ADDRESS|ADD(?= :))
   (?:BENEFICIARY(?: S)? )?BANK(?: NAME)?(?= :), (?:AT|WITH|EN|CHEZ|BEI|PRESSO|NO|NA)\s(?:\S+\s){0,3}${BANK}
 `;
+const NOT_A_BENEFICIARY = terms`${BANK}, ^(?:${SELLER}|${BUYER})$, SIGNATURE`;
 const MAX_CANDIDATE_COUNT = 20;
 /** In line heights. */
 const MAX_HOLDER_DISTANCE = 10;
 
 /** The account to pay in the invoice's currency: never the buyer's or an intermediary's. */
 export function readBank(layout: Layout, currency: Currency | undefined): BankReading {
-  const iban = chooseCode(layout, findIbans(layout), currency);
-  const accountNumber = chooseCode(layout, findAccountNumbers(layout), currency, iban?.region);
+  const prose = joinParagraphs(layout);
+  const iban = chooseCode(layout, findIbans(prose), currency);
+  const accountNumber = chooseCode(layout, findAccountNumbers(prose), currency, iban?.region);
   const accountRegion = (iban ?? accountNumber)?.region;
-  const swiftCodes = findSwiftCodes(layout);
+  const swiftCodes = findSwiftCodes(prose);
   const domesticCodes = swiftCodes.filter(({ value }) => iban?.value.startsWith(value.slice(4, 6)));
   const swift = chooseCode(
     layout,
@@ -43,7 +48,12 @@ export function readBank(layout: Layout, currency: Currency | undefined): BankRe
     currency,
     accountRegion,
   );
-  return { beneficiary: readBeneficiary(layout, accountRegion), iban, accountNumber, swift };
+  return {
+    beneficiary: readBeneficiary(prose, accountRegion),
+    iban,
+    accountNumber: accountNumber && checkAgainstIban(accountNumber, iban),
+    swift,
+  };
 }
 
 /** A choice between codes that the document ranks equally is a guess, and so is doubtful. */
@@ -73,6 +83,20 @@ function chooseCode(
       code,
     )
   );
+}
+
+/** A valid IBAN contains its account number, and so verifies it. */
+function checkAgainstIban(
+  account: Reading<string>,
+  iban: Reading<string> | undefined,
+): Reading<string> {
+  if (!iban || iban.isDoubtful || !iban.value.includes(account.value)) return account;
+  // A national check key may be printed right after the number.
+  const embeddedNumber = extractIBAN(iban.value).accountNumber ?? "";
+  if (embeddedNumber && account.value.startsWith(embeddedNumber)) {
+    return confirmReading({ ...account, value: embeddedNumber });
+  }
+  return account;
 }
 
 /** In line heights. Regions on different pages are far apart. */
@@ -109,6 +133,22 @@ function extractBeneficiary(span: Span): Span | undefined {
   const label = BENEFICIARY_LABEL.exec(span.folded);
   const value = label ? sliceSpan(span, label.index + label[0].length) : span;
   const name = truncateName(truncateSpan(value, BENEFICIARY_END));
-  const isName = /\p{L}{3}/u.test(name.text) && !name.text.endsWith(":") && !BANK.test(name.folded);
+  const isName =
+    /\p{L}{3}/u.test(name.text) && !name.text.endsWith(":") && !NOT_A_BENEFICIARY.test(name.folded);
   return isName ? name : undefined;
+}
+
+/** A name that is almost the supplier's is either misread or an impostor's. */
+export function checkBeneficiary(
+  beneficiary: Reading<string> | undefined,
+  supplierName: Reading<string> | undefined,
+): Reading<string> | undefined {
+  if (!beneficiary || !supplierName) return beneficiary;
+  const [name, expectedName] = [
+    keepAlphanumerics(beneficiary.value),
+    keepAlphanumerics(supplierName.value),
+  ];
+  if (name === expectedName) return confirmReading(beneficiary);
+  const isNearMiss = !expectedName.startsWith(name) && computeSimilarity(name, expectedName) > 0.75;
+  return doubtIf(isNearMiss, beneficiary);
 }

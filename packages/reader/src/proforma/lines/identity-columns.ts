@@ -3,6 +3,7 @@ import type { Column } from "../../table/columns";
 import { HEADINGS, type ColumnKind } from "../../table/headings";
 import { listCellLines, type Table, type TableRecord } from "../../table/read-tables";
 import type { Span } from "../../layout/span";
+import { resemblesCode } from "../../text/codes";
 import { terms } from "../../text/terms";
 import type { PricingColumns } from "./pricing-columns";
 
@@ -12,7 +13,6 @@ export interface IdentityColumns {
 }
 
 const BUYER_HEADING = terms`CUSTOMERS?, CUST, BUYERS?, CLIENTE?, YOUR, VOTRE, IHRE, KUNDEN\w*, 客户`;
-const MAX_CODE_LENGTH = 32;
 
 /** How much a heading adds to the case for a column of descriptions. */
 const DESCRIPTION_WEIGHTS: Partial<Record<ColumnKind, number>> = {
@@ -51,13 +51,6 @@ export function listTextLines(
   return lines.filter((line) => Math.abs(line.y - record.anchorRow.y) > 0.8 * line.height);
 }
 
-/** "HM-0339T", "TLV 90-640/S" and "8812" are codes; "Bath towel 70x140" is not. */
-export function resemblesCode(foldedText: string): boolean {
-  const words = foldedText.replace(/- /g, "-").split(" ");
-  const isCompact = words.length <= 2 || (words.length === 3 && !/[A-Z]{5}/.test(foldedText));
-  return isCompact && foldedText.length <= MAX_CODE_LENGTH && /\d|[A-Z][-_][A-Z]/.test(foldedText);
-}
-
 function scoreDescriptions(column: Column, texts: string[]): number {
   const phrases = [...new Set(texts)].filter(
     (text) => !resemblesCode(text) || /[A-Z]{4}.* /.test(text),
@@ -83,7 +76,7 @@ function scoreCodes(column: Column, allTexts: string[]): number {
 
   const mayHoldCodes =
     column.kind === "serial" ||
-    (HEADINGS.item.test(column.heading) && !/[X*] ?\d/.test(texts.join()));
+    (HEADINGS.item.test(column.heading) && column.kind !== "dimensions");
   if (mayHoldCodes && column.kind !== "other" && column.kind !== "weight") return 2 + codeShare;
   const isAlphanumeric = (text: string): boolean =>
     /^[A-Z]+[-./ ]?[A-Z\d]*\d|^\d+-\d|^\d{5}/.test(text);

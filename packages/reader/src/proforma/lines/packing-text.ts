@@ -15,7 +15,7 @@ export interface PackingNote {
   cartonCm3: Reading<number> | undefined;
 }
 
-const COUNT = terms`(?<![\d.]|\d,)(\d{1,2}[.,]\d{3}|\d{1,5})(?![.,]?\d)`;
+const COUNT = terms`(?<!\d[.,]?)(\d{1,2}[.,]\d{3}|\d{1,5})(?![.,]?\d)`;
 const PER = terms`/, PER, PAR, POR, PRO, JE, IN, IM, TO, X, W`;
 const CARTON = terms`(?:(?:AN?|ONE|EACH|1) )?(?:(?:MASTER|OUTER|EXPORT|M) )?${CARTON_UNITS}, MASTER, OUTER`;
 

@@ -35,10 +35,16 @@ export function findPricingColumns(table: Table): PricingColumns {
     quantity: findByKind("quantity").at(-1) ?? findByKind("cartons")[0],
     price: findByKind("price")[0],
     amount: findByKind("amount").at(-1),
-    discount: table.columns.find((column) => column.kind === "discount"),
+    // "Desc." over figures is short for desconto or descuento.
+    discount:
+      table.columns.find((column) => column.kind === "discount") ?? findByKind("description")[0],
   };
 
   const records = sampleRecords(table.records);
+  // Carton counts of 1 multiply out by chance; columns that are named and mostly right are kept.
+  const isNamedRight = computeShare(records, (record) => multipliesOut(record, named)) >= 0.5;
+  if (isNamedRight && findByKind("quantity").length === 1) return named;
+
   const candidates = listCombinations(columns, named.discount).filter((candidate) =>
     records.some((record) => multipliesOut(record, candidate)),
   );

@@ -1,13 +1,14 @@
 import { createReading, type Reading } from "../../evidence";
 import { listSpans } from "../../layout/build-layout";
 import { readCode } from "../../layout/identifier";
-import { appendSpan, findInSpan, joinSpans, sliceSpan, type Span } from "../../layout/span";
+import { appendSpan, findInSpan, joinWrappedLines, sliceSpan, type Span } from "../../layout/span";
 import { computeShare, findBest } from "../../statistics";
 import type { TableRecord } from "../../table/read-tables";
+import { LEADING_CODE, resemblesCode } from "../../text/codes";
 import { hasLatinWord, hasNonLatinScript, preferLatinScript } from "../../text/fold-text";
 import { terms } from "../../text/terms";
 import { UNITS } from "../../text/units";
-import { listTextLines, resemblesCode, type IdentityColumns } from "./identity-columns";
+import { listTextLines, type IdentityColumns } from "./identity-columns";
 import { mentionsPacking } from "./packing-text";
 import type { PricingColumns } from "./pricing-columns";
 
@@ -26,10 +27,7 @@ const CODE_LABEL = terms`
   SKU, REF, REFERENCE, P/N, MODEL, STYLE, (?<!(?:HS|HSN|TARIFF|CUSTOMS|BAR) )CODE?, CODIGO, ART, 货号, 型号
 `;
 const CODE = /^[A-Z\d][A-Z\d./_-]*[A-Z\d]/;
-/** A code that starts a description: "[A-12] Mug", "A12 - Mug". A size such as "500ML" is none. */
-const LEADING_CODE =
-  /^\[[^\]]+\]|^(?=\S*\d)(?:[A-Z][A-Z\d./_-]{2,}|\d{4,}[A-Z]?|\d+[-.][A-Z\d.-]{3,})(?=:? |$)/;
-const TRAILING_CODE = /\((?=\S*\d)[A-Z][A-Z\d./_-]{2,}\)$/;
+const BRACKETED_CODE = /^\[[^\]]+\]|\((?=\S*\d)[A-Z][A-Z\d./_-]{2,}\)$/;
 
 /** Starts a line that is about the goods' packing or customs, not what they are. */
 const NOTE_LABEL = terms`
@@ -71,7 +69,7 @@ function findIdentitySpans(
     (line) => !isNote(line) && !resemblesCode(line.folded) && hasLatinWord(line.text),
   );
   const description =
-    joinSpans(preferLatinLines(descriptionLines)) ??
+    joinWrappedLines(preferLatinLines(descriptionLines)) ??
     findBest(spareLines, (line) => line.text.length) ??
     descriptionCell[0];
   return { code, description };
@@ -126,7 +124,7 @@ function separateCode(identity: IdentitySpans): IdentitySpans {
   const { code, description } = identity;
   const match =
     description &&
-    (LEADING_CODE.exec(description.folded) ?? TRAILING_CODE.exec(description.folded));
+    (LEADING_CODE.exec(description.folded) ?? BRACKETED_CODE.exec(description.folded));
   if (code || !match) return identity;
 
   const endIndex = match.index + match[0].length;

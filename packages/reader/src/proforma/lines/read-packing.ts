@@ -5,7 +5,7 @@ import type { Column } from "../../table/columns";
 import { getCell, getFigure, type TableRecord } from "../../table/read-tables";
 import { computeBoxCm3, convertToCm3, parseSides } from "./dimensions";
 import { getFullHeading, type PackingColumns } from "./packing-columns";
-import { readPackingNote, type PackingNote } from "./packing-text";
+import { mentionsPacking, readPackingNote, type PackingNote } from "./packing-text";
 import type { PricingColumns } from "./pricing-columns";
 import { countPieces, isCartonUnit } from "./read-unit";
 
@@ -31,8 +31,12 @@ const VOLUME_TOLERANCE = { relative: 0.04, absoluteCm3: 5500 };
 
 export function readPacking(line: Line): Packing {
   const { record, unit, quantity } = line;
+  const textCells = [...record.cells].filter(
+    ([column, lines]) =>
+      lines.length > 1 || !record.figures.has(column) || mentionsPacking(lines[0]?.folded ?? ""),
+  );
   const noteSpan = joinSpans([
-    ...[...record.cells.values()].flat(),
+    ...textCells.flatMap(([, lines]) => lines),
     ...listSpans(record.rowsBelow),
   ]);
   const note = noteSpan && readPackingNote(noteSpan);

@@ -55,7 +55,9 @@ export function readPricing(record: TableRecord, columns: PricingColumns): Prici
 }
 
 function isFreeOfCharge(record: TableRecord, price?: Figure, amount?: Figure): boolean {
-  if (amount) return Number(amount.value) === 0;
+  // A lone recognised "0" may be all that is left of a smudged amount.
+  const isRemnant = amount?.span.origin === "ocr" && amount.span.text === "0" && !price;
+  if (amount && !isRemnant) return Number(amount.value) === 0;
   return Number(price?.value) === 0 || (!price && FREE_OF_CHARGE.test(record.anchorRow.folded));
 }
 
@@ -68,9 +70,20 @@ function listFactors(record: TableRecord, columns: PricingColumns): Decimal[] {
     (factor, percentage) => factor.times(toDecimal(100).minus(percentage)).div(100),
     toDecimal(1),
   );
-  return [toDecimal(1), discountFactor].flatMap((factor) =>
+  return [toDecimal(1), discountFactor, ...listRebateFactors(record, columns)].flatMap((factor) =>
     PRICE_BASES.map((base) => factor.div(base)),
   );
+}
+
+/** The discount may also be a sum of money, off the line or off each unit. */
+function listRebateFactors(record: TableRecord, columns: PricingColumns): Decimal[] {
+  const [quantity, price, rebate] = [columns.quantity, columns.price, columns.discount].map(
+    (column) => getFigure(record, column)?.value,
+  );
+  if (!quantity || !price || !rebate) return [];
+  return [toDecimal(price).times(quantity), toDecimal(price)]
+    .filter((gross) => gross.gt(rebate))
+    .map((gross) => gross.minus(rebate).div(gross));
 }
 
 function verifyPricing(

@@ -70,7 +70,7 @@ function divideExactly(
   divisor: DecimalString | undefined,
   scales: number[],
 ): DecimalString | undefined {
-  if (!amount || !divisor || toDecimal(divisor).eq(0)) return undefined;
+  if (!amount || !divisor || toDecimal(divisor).times(amount).eq(0)) return undefined;
   return scales
     .map((scale) => toDecimal(amount).div(divisor).toFixed(scale))
     .find((quotient) => roundDecimal(toDecimal(quotient).times(divisor), AMOUNT_SCALE).eq(amount));

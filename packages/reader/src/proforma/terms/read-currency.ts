@@ -71,7 +71,10 @@ export function readCurrency(layout: Layout, tableSpans: Span[]): Reading<Curren
   const getScore = ({ currency }: Mention): number => scores.get(currency) ?? 0;
   const best = findBest([...labelledMentions, ...tableMentions, ...allMentions], getScore);
   if (!best) return undefined;
-  const isDoubtful = getScore(best) <= (2 / 3) * computeSum([...scores.values()]);
+  const isNamed = allMentions.some(
+    (other) => other.currency === best.currency && !other.ambiguousMark,
+  );
+  const isDoubtful = !isNamed || getScore(best) <= (2 / 3) * computeSum([...scores.values()]);
   return { ...createReading(best.currency, best.span), isDoubtful };
 }
 

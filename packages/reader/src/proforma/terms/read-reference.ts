@@ -2,10 +2,11 @@ import { doubtIf, type Reading } from "../../evidence";
 import type { Layout, Row } from "../../layout/build-layout";
 import { findLabels, readLabelledValues, type Label } from "../../layout/labels";
 import { findIdentifier, readCode } from "../../layout/identifier";
+import { NUMBER_WORD } from "../../text/codes";
 import { terms } from "../../text/terms";
 import { INVOICE, PROFORMA_TITLE } from "../titles";
 
-const NUMBER = terms`NUMBER, NUMERO, NUMMER, NUMER, NUM, NO, NR, N°, #, REFERENCE, REF(?: NO)?, ID`;
+const NUMBER = terms`${NUMBER_WORD}, N, REFERENCE, REF(?: NO)?, ID`;
 const CONTRACT = terms`
   S C, (?:SALES )?(?:CONTRACT|CONFIRMATION), SALES ORDER, S O, ORDER CONFIRMATION, QUOTATION, QUOTE, OFFER
   DOCUMENTO?, DOC, BELEG, AUFTRAGS?, ANGEBOTS?, DEVIS

@@ -17,7 +17,7 @@ const NOT_A_NAME = terms`
 /** A label or "For and on behalf of" before a name. */
 const NAME_PREFIX = /^(?:[^:]{0,40}: ?|FOR (?:AND ON BEHALF OF )?)/;
 /** What separates a name from the address that follows it on the same line. */
-const NAME_END = / [-·•] |·|•|(?:,| ADD\b| TEL\b).*\d/;
+const NAME_END = / [-·•.] |·|•|(?:,| ADD\b| TEL\b).*\d/;
 
 /** A name needs this much evidence to pass without a doubt. */
 const CONVINCING_SCORE = 4;
@@ -43,18 +43,16 @@ export function readSupplierName(
 
   const scoreName = (name: Span): number => {
     const isAmong = (names: Span[]): number =>
-      Number(
-        names.some((other) => other !== name && computeSimilarity(other.text, name.text) > 0.85),
-      );
+      Number(names.some((other) => computeSimilarity(other.text, name.text) > 0.85));
     const rank = headNames.indexOf(name);
     return (
-      3 * Number(LEGAL_FORM.test(name.folded)) +
-      Number(TRADE_WORD.test(name.folded)) +
+      2 * Number(isCompanyName(name)) +
+      Number(LEGAL_FORM.test(name.folded)) +
       5 * isAmong([...sellerNames, ...senderNames]) -
       8 * isAmong(buyerNames) +
       2.5 * Number(computeSimilarity(name.text, beneficiary ?? "") > 0.75) +
-      isAmong(otherNames) +
-      (rank < 0 ? -1.5 : 2 / (1 + rank / 2)) +
+      isAmong(otherNames.filter((other) => other !== name)) +
+      (rank < 0 ? -3 : 2 / (1 + rank / 2)) +
       Number(name.height > 1.15 * textHeight) -
       4 * Number(!hasLatinWord(name.text))
     );

@@ -1,6 +1,7 @@
 import type { Layout, Row } from "../../layout/build-layout";
-import { getBottom, getCenterY, getRight } from "../../layout/geometry";
+import { getBottom, getRight } from "../../layout/geometry";
 import { joinSpans, sliceSpan, type Span } from "../../layout/span";
+import { areLevel } from "../../table/anchor-rows";
 import { findFigures, type Figure } from "../../table/figures";
 import { CURRENCY_MARK } from "../../text/currencies";
 import { UNITS } from "../../text/units";
@@ -56,7 +57,11 @@ function chooseLabel(labels: Span[], row: Row): Span | undefined {
   const [nearest] = levelLabels;
   if (!nearest) return labels.find(isKnown);
   const isTotalLabel = (label: Span): boolean => /total/i.test(classifyAmount(label.folded) ?? "");
-  return isKnown(nearest) ? nearest : (levelLabels.find(isTotalLabel) ?? nearest);
+  return isKnown(nearest)
+    ? nearest
+    : (levelLabels.find(isTotalLabel) ??
+        labels.slice(levelLabels.length).find(isTotalLabel) ??
+        nearest);
 }
 
 function isLabel({ folded }: Span): boolean {
@@ -76,9 +81,7 @@ function listLabelsOnLeft(layout: Layout, row: Row, span: Span): Span[] {
   const levelLabels = row.spans.filter(isOnLeft).reverse();
   const wrappedLines = layout.rows
     .slice(Math.max(0, row.index - 1), row.index + 2)
-    .filter(
-      (other) => other !== row && Math.abs(getCenterY(other) - getCenterY(row)) < 0.8 * row.height,
-    )
+    .filter((other) => other !== row && areLevel(row, other))
     .flatMap((other) => other.spans.filter(isOnLeft).slice(-1))
     .filter((line) => levelLabels.every((label) => line.x > getRight(label)));
   const wrappedLabel = joinSpans(wrappedLines);
@@ -87,14 +90,18 @@ function listLabelsOnLeft(layout: Layout, row: Row, span: Span): Span[] {
 
 /** The caption of the box that holds a figure: captions start at the left, figures at the right. */
 function findLabelAbove(layout: Layout, row: Row, span: Span): Span | undefined {
-  const previousSpan = row.spans[row.spans.indexOf(span) - 1];
-  const minX = previousSpan ? getRight(previousSpan) - span.height : span.x - 20 * span.height;
-  return layout.rows
-    .slice(Math.max(0, row.index - 3), row.index)
-    .filter(
-      (other) => other.pageIndex === row.pageIndex && span.y - getBottom(other) < 2 * span.height,
-    )
-    .flatMap((other) => other.spans)
-    .filter((other) => other.x >= minX && other.x < getRight(span))
+  const previousSpan = row.spans
+    .filter((other) => other.x < span.x && other.text.length > 3)
     .at(-1);
+  const minX = previousSpan ? getRight(previousSpan) - span.height : span.x - 20 * span.height;
+  const lines: Span[] = [];
+  for (const other of layout.rows.slice(Math.max(0, row.index - 6), row.index).reverse()) {
+    const maxGap = (lines.length === 0 ? 2 : 0.3) * span.height;
+    if (other.pageIndex !== row.pageIndex || (lines[0] ?? span).y - getBottom(other) > maxGap)
+      break;
+    const line = other.spans.filter(({ x }) => x >= minX && x < getRight(span)).at(-1);
+    if (line && !isLabel(line)) break;
+    if (line) lines.unshift(line);
+  }
+  return joinSpans(lines);
 }

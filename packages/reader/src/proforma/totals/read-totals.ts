@@ -41,7 +41,11 @@ export function readTotals(layout: Layout, lines: LineReading[]): Totals {
   );
 
   const firstRowIndex = lines[0]?.rows[0]?.index ?? 0;
-  const totals = amounts.filter(isTotal).slice(-MAX_TOTAL_COUNT);
+  // Under a table without prices, a bare total is a weight or a count.
+  const isPriced = lines.length === 0 || lines.some((line) => line.amount ?? line.unitPrice);
+  const totals = amounts
+    .filter((amount) => isTotal(amount) && (isPriced || amount.figure.currencyMark))
+    .slice(-MAX_TOTAL_COUNT);
   const charges = amounts.filter(
     (amount) => amount.rowIndex > firstRowIndex && mayBeCharge(amount),
   );

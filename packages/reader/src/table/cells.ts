@@ -1,0 +1,104 @@
+import type { Row } from "../layout/build-layout";
+import type { Extent } from "../layout/geometry";
+import { appendSpan, findInSpan, sliceSpan, type Span } from "../layout/span";
+import { findBest } from "../statistics";
+import { LEADING_CODE } from "../text/codes";
+import type { NumberStyle } from "../text/numbers";
+import { listKeyFigures } from "./anchor-rows";
+import { findNearestColumn, liesInColumn, splitAcrossColumns, type Column } from "./columns";
+import { findFigures, splitAtFigures, type Figure } from "./figures";
+import type { RowGroup } from "./group-records";
+
+/** The pieces of text on each row of a record, before they are given to columns. */
+export type RecordPieces = Map<Row, Span[]>;
+
+const LEADING_SERIAL = /^(?:\d{1,3}|0\d{3,5})\.?(?= )/;
+
+/** Separates the cells that the source merged because they nearly touch. */
+export function splitPieces(
+  group: RowGroup,
+  keyColumns: Extent[],
+  style: NumberStyle,
+): RecordPieces {
+  const splitRow = (row: Row, index: number): Span[] => {
+    if (row.spans[0]?.origin === "sheet") return row.spans;
+    if (row !== group.anchorRow) return index === 0 ? splitOffCodes(row.spans) : row.spans;
+    return splitOffCodes(row.spans.flatMap((span) => splitOffFigures(span, keyColumns, style)));
+  };
+  return new Map(group.cellRows.map((row, index) => [row, splitRow(row, index)]));
+}
+
+function splitOffFigures(span: Span, keyColumns: Extent[], style: NumberStyle): Span[] {
+  const figures = findFigures(span, style);
+  const keyFigures = listKeyFigures(figures, keyColumns);
+  return splitAtFigures(
+    span,
+    figures.filter((figure) => figure.isStandalone || keyFigures.includes(figure)),
+  );
+}
+
+/** Splits a row's serial number and code from the text after them. */
+function splitOffCodes(spans: Span[]): Span[] {
+  const [first, ...others] = spans;
+  const pieces = first ? [...splitOffPrefix(first, LEADING_SERIAL), ...others] : [];
+  const codePiece = pieces.find(
+    ({ folded }) => LEADING_CODE.test(folded) && !/^(?:0\d+|\d{4})$/.test(folded),
+  );
+  return pieces.flatMap((piece) =>
+    piece === codePiece ? splitOffPrefix(piece, LEADING_CODE) : piece,
+  );
+}
+
+function splitOffPrefix(span: Span, pattern: RegExp): Span[] {
+  const prefix = findInSpan(span, pattern);
+  if (!prefix || prefix.text === span.text) return [span];
+  // The position of the cut is an estimate. A wider gap lets the cuts of all rows line up.
+  return [{ ...prefix, width: 0.75 * prefix.width }, sliceSpan(span, prefix.text.length)];
+}
+
+/** The lines of text in each column. Pieces of a row that share a column are joined again. */
+export function assignCells(
+  pieces: RecordPieces,
+  anchorRow: Row,
+  columns: Column[],
+): Map<Column, Span[]> {
+  const cells = new Map<Column, Span[]>();
+  for (const [row, rowPieces] of pieces) {
+    const parts = rowPieces.flatMap((piece) =>
+      row === anchorRow
+        ? [...splitAcrossColumns(piece, columns)]
+        : assignWrappedLine(piece, columns),
+    );
+    for (const [index, [column, part]] of parts.entries()) {
+      const lines = cells.get(column) ?? [];
+      const lineStart = parts[index - 1]?.[0] === column ? lines.pop() : undefined;
+      cells.set(column, [...lines, lineStart ? appendSpan(lineStart, part) : part]);
+    }
+  }
+  return cells;
+}
+
+/** Wrapped text may run on under the figures; it belongs to the column where it starts. */
+function assignWrappedLine(line: Span, columns: Column[]): [Column, Span][] {
+  const column =
+    columns.find((candidate) => liesInColumn(line, candidate)) ?? findNearestColumn(columns, line);
+  return column ? [[column, line]] : [];
+}
+
+/** Each cell's figure: the one nearest to the anchor row, if it has several. */
+export function readCellFigures(
+  cells: Map<Column, Span[]>,
+  anchorRow: Row,
+  style: NumberStyle,
+): Map<Column, Figure> {
+  const figures = new Map<Column, Figure>();
+  for (const [column, lines] of cells) {
+    const candidates = lines.flatMap((line) => findFigures(line, style));
+    const figure = findBest(
+      candidates.filter((candidate) => candidate.isStandalone),
+      ({ span }) => -Math.round(Math.abs(span.y - anchorRow.y) / anchorRow.height / 1.5),
+    );
+    if (figure) figures.set(column, figure);
+  }
+  return figures;
+}
