@@ -1,11 +1,12 @@
 import { createRotation, transformPoint, type Point, type RotatedBox } from "./geometry";
+import type { ProbabilityMap } from "./probability-map";
 
 const MIN_PIXEL_PROBABILITY = 0.3;
 const MIN_MEAN_PROBABILITY = 0.55;
 const MIN_PIXEL_COUNT = 8;
 
 /** The connected regions of text in a probability map, each as the centres of its pixels. */
-export function findBlobs(probabilities: Float32Array, width: number): Point[][] {
+export function findBlobs({ probabilities, width }: ProbabilityMap): Point[][] {
   const visited = new Uint8Array(probabilities.length);
 
   function claimPixel(index: number): boolean {

@@ -7,7 +7,7 @@ export interface DecodedCharacter {
 }
 
 /** The model was trained mostly on Chinese and under-predicts the spaces between Latin words. */
-const MIN_SPACE_PROBABILITY = 0.02;
+const MIN_SPACE_PROBABILITY = 0.005;
 const NEGLIGIBLE_PROBABILITY = 0.001;
 
 /** Greedy CTC decoding of `probabilities`, which holds one row of `alphabet.length` per step. */

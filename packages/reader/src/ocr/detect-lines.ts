@@ -10,24 +10,18 @@ import {
   type Point,
   type RotatedBox,
 } from "./geometry";
-import { warpImage, type RgbaImage } from "./image";
-import { CHANNELS, createInputTensor, type Inference, type PlaneFormat } from "./models";
+import type { RgbaImage } from "./image";
+import type { Inference } from "./models";
+import { computeProbabilityMap } from "./probability-map";
 import { findDominantAngle, isElongated } from "./text-angle";
 
-const INPUT_PIXEL_COUNT = 1280 * 960;
-const INPUT_SIZE_MULTIPLE = 32;
+/** Fewer pixels lose the 6-point captions of a bill of lading. */
+const INPUT_PIXEL_COUNT = 1536 * 1152;
 const MAX_UPSCALING = 2;
 /** Beyond this angle, in radians, the model starts to merge the cells of a column into one line. */
 const MAX_TEXT_ANGLE = 0.2;
 const GROWTH_ALONG = 1.6;
-const GROWTH_ACROSS = 1.15;
-
-/** The model was trained on BGR planes with the ImageNet statistics in this order. */
-const INPUT_PLANES: PlaneFormat[] = [
-  { channel: CHANNELS.blue, mean: 0.485, deviation: 0.229 },
-  { channel: CHANNELS.green, mean: 0.456, deviation: 0.224 },
-  { channel: CHANNELS.red, mean: 0.406, deviation: 0.225 },
-];
+const GROWTH_ACROSS = 1.3;
 
 /** Finds the lines of text. Their boxes all point the same way, which may be upside down. */
 export async function detectLines(
@@ -50,17 +44,15 @@ async function detectAtAngle(
     Math.sqrt(INPUT_PIXEL_COUNT / (image.width * image.height)),
     MAX_UPSCALING,
   );
-  const size = { width: padLength(bounds.width * scale), height: padLength(bounds.height * scale) };
   const toImage = chainTransforms(
     createScaling(1 / scale, 1 / scale),
     createTranslation(bounds.x, bounds.y),
     createRotation(angle),
   );
-  const output = await runDetection(
-    createInputTensor(warpImage(image, toImage, size), INPUT_PLANES),
-  );
+  const view = { width: bounds.width * scale, height: bounds.height * scale, toImage };
+  const probabilityMap = await computeProbabilityMap(image, view, runDetection);
 
-  return fitLines(findBlobs(output.data, size.width))
+  return fitLines(findBlobs(probabilityMap))
     .map(growBox)
     .map((box) => ({
       center: transformPoint(toImage, box.center),
@@ -68,10 +60,6 @@ async function detectAtAngle(
       width: box.width / scale,
       height: box.height / scale,
     }));
-}
-
-function padLength(length: number): number {
-  return Math.max(Math.ceil(Math.round(length) / INPUT_SIZE_MULTIPLE), 1) * INPUT_SIZE_MULTIPLE;
 }
 
 /** A short blob, such as a single digit, has no direction of its own and takes the page's. */

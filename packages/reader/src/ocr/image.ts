@@ -1,4 +1,11 @@
-import type { Homography, Size } from "./geometry";
+import {
+  chainTransforms,
+  createBoxTransform,
+  createScaling,
+  type Homography,
+  type RotatedBox,
+  type Size,
+} from "./geometry";
 
 /** Four bytes per pixel, row by row, as in the DOM's `ImageData`. */
 export interface RgbaImage extends Size {
@@ -40,6 +47,12 @@ export function warpImage(source: RgbaImage, toSource: Homography, size: Size): 
     }
   }
   return { width, height, data };
+}
+
+/** The content of `box`, upright and stretched to `size`. */
+export function cropImage(source: RgbaImage, box: RotatedBox, size: Size): RgbaImage {
+  const toUnitSquare = createScaling(1 / size.width, 1 / size.height);
+  return warpImage(source, chainTransforms(toUnitSquare, createBoxTransform(box)), size);
 }
 
 function interpolatePixel(

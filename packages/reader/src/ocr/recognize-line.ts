@@ -1,44 +1,40 @@
 import { decodeCharacters, type DecodedCharacter } from "./ctc";
-import { chainTransforms, createBoxTransform, createScaling, type RotatedBox } from "./geometry";
-import { BYTES_PER_PIXEL, warpImage, type RgbaImage } from "./image";
-import { CHANNELS, createInputTensor, type OcrModels, type PlaneFormat } from "./models";
-
-export interface LineReading {
-  box: RotatedBox;
-  /** The upright picture of `box` that the model read. */
-  crop: RgbaImage;
-  characters: DecodedCharacter[];
-}
+import type { RotatedBox } from "./geometry";
+import { BYTES_PER_PIXEL, cropImage, type RgbaImage } from "./image";
+import { CHANNELS, createInputTensor, type OcrModels } from "./models";
 
 const INPUT_HEIGHT = 48;
 const MIN_INPUT_WIDTH = 32;
 const MAX_INPUT_WIDTH = 4096;
 const STEP_WIDTH = 8;
-/** Narrow Latin letters need more steps than the model's native aspect ratio gives them. */
-const WIDENING = 1.25;
+/** Sentences keep their spaces when widened; short cells read better and faster as they are. */
+const SENTENCE_WIDENING = 1.25;
+const MIN_SENTENCE_ASPECT_RATIO = 4;
 const MIN_TRUSTED_PROBABILITY = 0.9;
-/** Stretching a flatter crop would turn paper grain or a faded stamp into ink. */
-const MIN_CONTRAST = 0.4;
+const MIN_REDNESS = 45;
+const MIN_RED_SHARE = 0.005;
+/** A character less probable than this counts against the reading that contains it. */
+const NEUTRAL_PROBABILITY = 0.75;
 
 const RED_ONLY = [CHANNELS.red, CHANNELS.red, CHANNELS.red];
 const FULL_COLOR = [CHANNELS.blue, CHANNELS.green, CHANNELS.red];
 
 /**
  * Reads the red channel first, in which a red company stamp vanishes from over the text. Red type
- * vanishes too, so a weak reading is repeated in colour.
+ * vanishes too, so a line with red in it, or one that reads badly, is also read in colour.
  */
 export async function recognizeLine(
   image: RgbaImage,
   box: RotatedBox,
   models: OcrModels,
-): Promise<LineReading> {
+): Promise<DecodedCharacter[]> {
   const crop = cropLine(image, box);
   const inRed = await readCrop(crop, RED_ONLY, models);
-  if (getMeanProbability(inRed) >= MIN_TRUSTED_PROBABILITY) return { box, crop, characters: inRed };
+  const isConfident = getMeanProbability(inRed) >= MIN_TRUSTED_PROBABILITY;
+  if (isConfident && !hasRedInk(crop)) return inRed;
 
   const inColor = await readCrop(crop, FULL_COLOR, models);
-  const characters = scoreReading(inColor) > scoreReading(inRed) ? inColor : inRed;
-  return { box, crop, characters };
+  return scoreReading(inColor) > scoreReading(inRed) ? inColor : inRed;
 }
 
 /** How well `box` reads in its own direction; comparable between readings of the same line. */
@@ -51,13 +47,11 @@ export async function measureLegibility(
 }
 
 function cropLine(image: RgbaImage, box: RotatedBox): RgbaImage {
-  const stepCount = Math.round((WIDENING * INPUT_HEIGHT * box.width) / box.height / STEP_WIDTH);
+  const aspectRatio = box.width / box.height;
+  const widening = aspectRatio >= MIN_SENTENCE_ASPECT_RATIO ? SENTENCE_WIDENING : 1;
+  const stepCount = Math.round((widening * aspectRatio * INPUT_HEIGHT) / STEP_WIDTH);
   const width = Math.min(Math.max(stepCount * STEP_WIDTH, MIN_INPUT_WIDTH), MAX_INPUT_WIDTH);
-  const toImage = chainTransforms(
-    createScaling(1 / width, 1 / INPUT_HEIGHT),
-    createBoxTransform(box),
-  );
-  return warpImage(image, toImage, { width, height: INPUT_HEIGHT });
+  return cropImage(image, box, { width, height: INPUT_HEIGHT });
 }
 
 async function readCrop(
@@ -65,22 +59,18 @@ async function readCrop(
   channels: number[],
   models: OcrModels,
 ): Promise<DecodedCharacter[]> {
-  const planes = channels.map((channel) => stretchContrast(crop, channel));
+  const planes = channels.map((channel) => ({ channel, mean: 0.5, deviation: 0.5 }));
   const output = await models.runRecognition(createInputTensor(crop, planes));
   return decodeCharacters(output.data, models.alphabet);
 }
 
-/** Maps the darkest and lightest values of a channel to ±1, which undoes shadows and faint ink. */
-function stretchContrast({ data }: RgbaImage, channel: number): PlaneFormat {
-  let darkest = 1;
-  let lightest = 0;
-  for (let offset = channel; offset < data.length; offset += BYTES_PER_PIXEL) {
-    const value = (data[offset] ?? 0) / 255;
-    darkest = Math.min(darkest, value);
-    lightest = Math.max(lightest, value);
+function hasRedInk({ data, width, height }: RgbaImage): boolean {
+  let redPixelCount = 0;
+  for (let offset = 0; offset < data.length; offset += BYTES_PER_PIXEL) {
+    const redness = (data[offset + CHANNELS.red] ?? 0) - (data[offset + CHANNELS.green] ?? 0);
+    if (redness > MIN_REDNESS) redPixelCount++;
   }
-  const deviation = Math.max(lightest - darkest, MIN_CONTRAST) / 2;
-  return { channel, mean: lightest - deviation, deviation };
+  return redPixelCount > MIN_RED_SHARE * width * height;
 }
 
 function getMeanProbability(characters: DecodedCharacter[]): number {
@@ -90,5 +80,8 @@ function getMeanProbability(characters: DecodedCharacter[]): number {
 
 /** Rewards confident characters and penalises guesses, so that length alone does not win. */
 function scoreReading(characters: DecodedCharacter[]): number {
-  return characters.reduce((score, { probability }) => score + probability - 0.5, 0);
+  return characters.reduce(
+    (score, { probability }) => score + probability - NEUTRAL_PROBABILITY,
+    0,
+  );
 }

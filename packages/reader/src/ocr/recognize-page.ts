@@ -5,6 +5,7 @@ import type { OcrModels } from "./models";
 import { measureLegibility, recognizeLine } from "./recognize-line";
 import { rectifyPage, type RectifiedPage } from "./rectify-page";
 import { splitLine } from "./split-line";
+import { findRulePositions } from "./table-rules";
 
 const DETECTION_PROGRESS = 0.25;
 const ORIENTATION_SAMPLE_COUNT = 4;
@@ -27,13 +28,14 @@ export async function recognizePage(
   let readLength = 0;
   const runs = await Promise.all(
     lines.map(async (line) => {
-      const reading = await recognizeLine(image, line, models);
+      const characters = await recognizeLine(image, line, models);
       readLength += getAspectRatio(line);
       const readFraction = Math.min(readLength / totalLength, 1);
       onProgress(DETECTION_PROGRESS + (1 - DETECTION_PROGRESS) * readFraction);
-      return splitLine(reading);
+      return splitLine(line, characters, findRulePositions(image, line));
     }),
   );
+  onProgress(1);
   return rectifyPage(runs.flat(), image);
 }
 

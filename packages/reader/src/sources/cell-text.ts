@@ -17,7 +17,7 @@ export function formatCell(cell: CellObject, options: { date1904: boolean }): st
 }
 
 function restorePrecision(displayed: string, value: number): string {
-  const text = displayed.replace(/(\d),(?=\d{3})/g, "$1").trim();
+  const text = displayed.replace(/(\d)[,\s](?=\d{3}(?!\d))/g, "$1").trim();
   const displayedNumber = DISPLAYED_NUMBER.exec(text)?.[0];
   if (displayedNumber === undefined) return String(removeRoundingError(value));
 

@@ -1,4 +1,5 @@
 import type { TextBox, TextPage } from "../positioned-text";
+import { assertSize } from "./source-limits";
 
 export interface GridCell {
   rowIndex: number;
@@ -20,12 +21,22 @@ const CHARACTER_WIDTH = 6;
 const MIN_COLUMN_WIDTH = 4 * CHARACTER_WIDTH;
 const MAX_COLUMN_WIDTH = 60 * CHARACTER_WIDTH;
 
+/** Adds `cell` unless it is blank, and refuses a sheet as soon as it exceeds a limit. */
+export function appendCell(cells: GridCell[], cell: GridCell): void {
+  if (cell.text.trim() === "") return;
+  cells.push(cell);
+  assertSize("sheetRowCount", cell.rowIndex + 1);
+  assertSize("sheetColumnCount", cell.columnIndex + cell.columnSpan);
+  assertSize("sheetCellCount", cells.length);
+  assertSize("cellLength", cell.text.length);
+}
+
 /**
  * Lays cells out as a page. Each line of a cell becomes a box as wide as its columns, starting at
  * the top of its row. A run of empty rows takes the room of one.
  */
 export function layOutGrid(cells: GridCell[]): TextPage {
-  const filledCells = cells.map(splitLines).filter(({ lines }) => lines.length > 0);
+  const filledCells = cells.map(splitLines);
   const columnEdges = computeColumnEdges(filledCells);
   const boxes: TextBox[] = [];
   let rowTop = ROW_GAP;

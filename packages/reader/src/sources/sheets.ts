@@ -5,7 +5,10 @@ import { readDelimitedText } from "./delimited-text";
 import type { SheetFormat } from "./inspect-file";
 import { readWorkbook } from "./workbook";
 
+const ENCODING_SAMPLE_BYTES = 256 * 1024;
+
 export function convertSheets(bytes: Uint8Array, format: SheetFormat): TextPage[] {
   if (format === "workbook") return readWorkbook(bytes);
-  return [readDelimitedText(new TextDecoder(detect(bytes) ?? "utf-8").decode(bytes))];
+  const encoding = detect(bytes.subarray(0, ENCODING_SAMPLE_BYTES)) ?? "utf-8";
+  return [readDelimitedText(new TextDecoder(encoding).decode(bytes))];
 }

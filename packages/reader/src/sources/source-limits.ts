@@ -8,6 +8,9 @@ export const SOURCE_LIMITS = {
   workbookInflatedBytes: 2 * LIMITS.fileBytes,
   sheetRowCount: 10 * LIMITS.documentLineCount,
   sheetCellCount: 100 * LIMITS.documentLineCount,
+  // Excel has the same two limits.
+  sheetColumnCount: 16_384,
+  cellLength: 32_767,
   imagePixelCount: 120_000_000,
 } as const;
 

@@ -2,9 +2,9 @@ import { read, utils, type WorkBook, type WorkSheet } from "@e965/xlsx";
 import type { TextPage } from "../positioned-text";
 import { formatCell } from "./cell-text";
 import { DocumentError, type DocumentErrorReason } from "./document-error";
-import { layOutGrid, type GridCell } from "./grid";
+import { appendCell, layOutGrid, type GridCell } from "./grid";
 import { assertInflatedSize } from "./inflated-size";
-import { assertPageCount, assertSize, SOURCE_LIMITS } from "./source-limits";
+import { assertPageCount, SOURCE_LIMITS } from "./source-limits";
 
 /** Converts an .xlsx or .xls file to one page per visible worksheet that holds text. */
 export function readWorkbook(bytes: Uint8Array): TextPage[] {
@@ -29,7 +29,8 @@ function parseWorkbook(bytes: Uint8Array): WorkBook {
       cellStyles: true,
       cellFormula: false,
       cellHTML: false,
-      sheetRows: SOURCE_LIMITS.sheetRowCount + 1,
+      // Enough rows past the limit to tell a sheet that exceeds it from one with empty rows.
+      sheetRows: 2 * SOURCE_LIMITS.sheetRowCount,
     });
   } catch (cause) {
     if (cause instanceof DocumentError) throw cause;
@@ -64,13 +65,10 @@ function listVisibleCells(sheet: WorkSheet, options: { date1904: boolean }): Gri
   sheet["!data"]?.forEach((row, rowIndex) => {
     if (sheet["!rows"]?.[rowIndex]?.hidden) return;
     row.forEach((cell, columnIndex) => {
-      const text = formatCell(cell, options);
-      if (text === "" || sheet["!cols"]?.[columnIndex]?.hidden) return;
-      assertSize("sheetRowCount", rowIndex + 1);
+      if (sheet["!cols"]?.[columnIndex]?.hidden) return;
       const columnSpan = columnSpans.get(utils.encode_cell({ r: rowIndex, c: columnIndex })) ?? 1;
-      cells.push({ rowIndex, columnIndex, columnSpan, text });
+      appendCell(cells, { rowIndex, columnIndex, columnSpan, text: formatCell(cell, options) });
     });
   });
-  assertSize("sheetCellCount", cells.length);
   return cells;
 }
