@@ -2,6 +2,8 @@ import { defineConfig } from "vitest/config";
 
 export default defineConfig({
   test: {
+    // Each API test file opens a connection pool, and PostgreSQL allows 100 connections by default.
+    maxWorkers: 4,
     projects: [
       {
         test: {

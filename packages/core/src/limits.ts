@@ -1,8 +1,9 @@
-/** Every size, count and rate limit. `docs/limits.md` lists them for users. */
+/** Every size, count and rate limit. `docs/api.md` lists them for users. */
 export const LIMITS = {
   nameLength: 200,
   codeLength: 64,
   textLength: 2000,
+  itemKeyLength: 600,
   documentLineCount: 500,
   quantity: 100_000_000,
   cartonCm3: 100_000_000,

@@ -1,3 +1,4 @@
+import { createFieldError } from "../errors";
 import { roundDecimal, type Decimal, type DecimalSource, type DecimalString } from "./decimal";
 
 /** ISO 4217 minor-unit digits of the supported currencies. */
@@ -66,4 +67,15 @@ export function roundMoney(value: DecimalSource, currency: Currency): Decimal {
 /** Rounds to the minor unit and keeps trailing zeros: "1000.00". */
 export function toMoneyString(value: DecimalSource, currency: Currency): DecimalString {
   return roundMoney(value, currency).toFixed(getMinorUnitDigits(currency));
+}
+
+/** Refuses 10.005 EUR or 10.5 JPY at the input field `path`, instead of rounding it silently. */
+export function assertWholeMinorUnits(
+  amount: DecimalString,
+  currency: Currency,
+  path: string,
+): void {
+  if (!roundMoney(amount, currency).eq(amount)) {
+    throw createFieldError(path, "too_many_decimals", { maximum: getMinorUnitDigits(currency) });
+  }
 }

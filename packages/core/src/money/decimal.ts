@@ -36,3 +36,12 @@ export function sumDecimals(values: readonly DecimalSource[]): Decimal {
 export function applyPercent(value: DecimalSource, percent: DecimalSource): Decimal {
   return toDecimal(value).times(percent).times("0.01");
 }
+
+/** Null stands for unknown, and a sum with an unknown term is unknown. */
+export function sumIfKnown(values: readonly (DecimalSource | null)[]): Decimal | null {
+  return values.every((value) => value !== null) ? sumDecimals(values) : null;
+}
+
+export function toNullableDecimal(value: DecimalSource | null): Decimal | null {
+  return value === null ? null : toDecimal(value);
+}

@@ -1,0 +1,54 @@
+import type { z } from "zod";
+import { authEndpoints } from "./auth";
+import { companyEndpoints } from "./company";
+import { containerEndpoints } from "./containers";
+import { costEndpoints } from "./costs";
+import { dashboardEndpoints } from "./dashboard";
+import { fileEndpoints } from "./files";
+import { importEndpoints } from "./imports";
+import { pricingEndpoints } from "./pricing";
+import { productEndpoints } from "./products";
+import { rateEndpoints } from "./rates";
+import { receiptEndpoints } from "./receipts";
+import { salesEndpoints } from "./sales";
+import { stockEndpoints } from "./stock";
+import { storeEndpoints } from "./stores";
+import { supplierEndpoints } from "./suppliers";
+
+/** The whole API. Routes, the typed client and the OpenAPI document derive from it. */
+export const endpoints = {
+  ...authEndpoints,
+  ...companyEndpoints,
+  ...containerEndpoints,
+  ...costEndpoints,
+  ...dashboardEndpoints,
+  ...fileEndpoints,
+  ...importEndpoints,
+  ...pricingEndpoints,
+  ...productEndpoints,
+  ...rateEndpoints,
+  ...receiptEndpoints,
+  ...salesEndpoints,
+  ...stockEndpoints,
+  ...storeEndpoints,
+  ...supplierEndpoints,
+};
+
+export type Endpoints = typeof endpoints;
+export type EndpointName = keyof Endpoints;
+
+export const ENDPOINT_NAMES = Object.keys(endpoints) as EndpointName[];
+
+/** The names of the endpoints that match `Shape`. */
+export type EndpointsLike<Shape> = {
+  [Name in EndpointName]: Endpoints[Name] extends Shape ? Name : never;
+}[EndpointName];
+
+export type ReadName = EndpointsLike<{ method: "GET" } | { isReadOnly: true }>;
+export type WriteName = Exclude<EndpointName, ReadName>;
+
+/** What a caller sends. */
+export type RequestOf<Name extends EndpointName> = z.input<Endpoints[Name]["input"]>;
+/** What the handler receives: validated, with defaults filled in. */
+export type InputOf<Name extends EndpointName> = z.output<Endpoints[Name]["input"]>;
+export type OutputOf<Name extends EndpointName> = z.output<Endpoints[Name]["output"]>;

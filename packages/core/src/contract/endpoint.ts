@@ -1,0 +1,45 @@
+import type { z } from "zod";
+import type { Permission } from "../permissions";
+
+export type HttpMethod = "GET" | "POST" | "PUT" | "DELETE";
+
+/**
+ * Who may call an endpoint: anyone, anyone signed in (with or without a company), or a member of a
+ * company who has all the listed permissions.
+ */
+export type Access = "public" | "signedIn" | readonly Permission[];
+
+export const ANY_MEMBER = [] as const;
+
+export interface Endpoint {
+  summary: string;
+  method: HttpMethod;
+  /** Marks a POST that only reads, because its input is too large for a query string. */
+  isReadOnly?: true;
+  path: string;
+  access: Access;
+  /** Not offered while the server is unreachable, because its outcome matters at once. */
+  isOnlineOnly?: true;
+  /**
+   * One object for the whole request. Fields named in `path` travel there. The others travel in
+   * the JSON body, or in the query for GET. A `bytes` field is sent as the raw body instead.
+   */
+  input: z.ZodObject;
+  output: z.ZodType;
+}
+
+export function defineEndpoints<const Endpoints extends Record<string, Endpoint>>(
+  endpoints: Endpoints,
+): Endpoints {
+  return endpoints;
+}
+
+export function isWrite(endpoint: Pick<Endpoint, "method" | "isReadOnly">): boolean {
+  return endpoint.method !== "GET" && !endpoint.isReadOnly;
+}
+
+export const PATH_PARAMETER_PATTERN = /:(\w+)/g;
+
+export function listPathParameters(path: string): string[] {
+  return (path.match(PATH_PARAMETER_PATTERN) ?? []).map((parameter) => parameter.slice(1));
+}

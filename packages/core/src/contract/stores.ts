@@ -1,0 +1,85 @@
+import { z } from "zod";
+import { ANY_MEMBER, defineEndpoints } from "./endpoint";
+import {
+  ArchiveInput,
+  ById,
+  Code,
+  CountryCode,
+  Email,
+  Id,
+  LanguageCode,
+  Name,
+  optional,
+  Saved,
+  Version,
+} from "./fields";
+import { ArchiveFilter, definePage, PageQuery } from "./paging";
+
+export const StoreFields = z.object({
+  name: Name,
+  street: Name,
+  postalCode: optional(Code),
+  city: Name,
+  country: CountryCode,
+  contactName: optional(Name),
+  email: optional(Email),
+  phone: optional(Code),
+  language: LanguageCode,
+  paymentTermDays: z.int().min(0).max(365),
+  /** Null uses the default price list. */
+  priceListId: optional(Id),
+});
+
+export const Store = StoreFields.extend({
+  id: Id,
+  version: Version,
+  priceListName: z.string(),
+  isArchived: z.boolean(),
+});
+export type Store = z.output<typeof Store>;
+
+export const storeEndpoints = defineEndpoints({
+  listStores: {
+    summary: "List stores.",
+    method: "GET",
+    path: "/api/stores",
+    access: ANY_MEMBER,
+    input: PageQuery.extend({
+      filter: ArchiveFilter,
+      sort: z.enum(["name", "city"]).default("name"),
+    }),
+    output: definePage(Store),
+  },
+  getStore: {
+    summary: "Get a store.",
+    method: "GET",
+    path: "/api/stores/:id",
+    access: ANY_MEMBER,
+    input: ById,
+    output: Store,
+  },
+  createStore: {
+    summary: "Create a store.",
+    method: "POST",
+    path: "/api/stores",
+    access: ["sell"],
+    input: StoreFields.extend({ id: Id }),
+    output: Saved,
+  },
+  updateStore: {
+    summary: "Change a store.",
+    method: "PUT",
+    path: "/api/stores/:id",
+    access: ["sell"],
+    input: StoreFields.extend({ id: Id, version: Version }),
+    output: Saved,
+  },
+  archiveStore: {
+    summary: "Archive or restore a store.",
+    method: "PUT",
+    path: "/api/stores/:id/archived",
+    access: ["sell"],
+    input: ArchiveInput,
+    output: Saved,
+  },
+});

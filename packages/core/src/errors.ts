@@ -1,0 +1,95 @@
+/** Each error code with its HTTP status. `locales/errors.ts` has the texts. */
+export const ERROR_STATUS = {
+  invalid_input: 400,
+  invalid_code: 400,
+  idempotency_key_required: 400,
+  unauthenticated: 401,
+  forbidden: 403,
+  not_found: 404,
+  already_exists: 409,
+  version_conflict: 409,
+  idempotency_key_reused: 409,
+  invalid_transition: 409,
+  base_currency_locked: 409,
+  insufficient_stock: 409,
+  stock_too_large: 409,
+  payload_too_large: 413,
+  unsupported_file_type: 415,
+  invalid_reference: 422,
+  rate_limited: 429,
+  internal: 500,
+  unreachable: 503,
+} as const;
+
+export type ErrorCode = keyof typeof ERROR_STATUS;
+
+export const FIELD_ERROR_CODES = [
+  "required",
+  "invalid",
+  "invalid_email",
+  "invalid_number",
+  "invalid_integer",
+  "invalid_date",
+  "invalid_sign_in_code",
+  "invalid_container_number",
+  "invalid_swift",
+  "too_many_decimals",
+  "not_positive",
+  "too_small",
+  "too_large",
+  "too_long",
+  "too_many_lines",
+  "no_lines",
+  "fractional_units",
+  "already_used",
+  "rate_missing",
+  "exceeds_outstanding",
+  "negative_total",
+] as const;
+
+export type FieldErrorCode = (typeof FIELD_ERROR_CODES)[number];
+
+export type ErrorParams = Record<string, string | number>;
+
+export interface FieldError {
+  code: FieldErrorCode;
+  params?: ErrorParams;
+}
+
+/** Keyed by the field's path in the input: "lines.2.qty". */
+export type FieldErrors = Record<string, FieldError>;
+
+export interface ErrorBody {
+  code: ErrorCode;
+  params: ErrorParams;
+  fields: FieldErrors;
+}
+
+/** An expected refusal. It crosses the API as an ErrorBody, and the client translates it. */
+export class AppError extends Error {
+  override readonly name = "AppError";
+
+  constructor(
+    readonly code: ErrorCode,
+    readonly params: ErrorParams = {},
+    readonly fields: FieldErrors = {},
+  ) {
+    super(`${code} ${JSON.stringify({ ...params, ...fields })}`);
+  }
+
+  get status(): number {
+    return ERROR_STATUS[this.code];
+  }
+
+  toJSON(): ErrorBody {
+    return { code: this.code, params: this.params, fields: this.fields };
+  }
+}
+
+export function createFieldError(
+  path: string,
+  code: FieldErrorCode,
+  params?: ErrorParams,
+): AppError {
+  return new AppError("invalid_input", {}, { [path]: { code, params } });
+}

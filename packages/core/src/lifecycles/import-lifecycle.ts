@@ -1,0 +1,22 @@
+import { Lifecycle } from "./lifecycle";
+
+/** The stages before receipt, in order. They can be skipped and corrected. */
+export const OPEN_IMPORT_STATUSES = [
+  "quoted",
+  "deposit_paid",
+  "production",
+  "shipped",
+  "telex_released",
+  "arrived",
+] as const;
+
+export const IMPORT_STATUSES = [...OPEN_IMPORT_STATUSES, "received", "cancelled"] as const;
+
+export type OpenImportStatus = (typeof OPEN_IMPORT_STATUSES)[number];
+export type ImportStatus = (typeof IMPORT_STATUSES)[number];
+
+export const importLifecycle = new Lifecycle(IMPORT_STATUSES, {
+  setStage: { from: OPEN_IMPORT_STATUSES },
+  assignContainer: { from: [...OPEN_IMPORT_STATUSES, "received"] },
+  receive: { from: OPEN_IMPORT_STATUSES, to: "received" },
+});

@@ -1,0 +1,50 @@
+import { defineMessages } from "./define-messages";
+
+export const errors = defineMessages({
+  en: {
+    invalid_input: "Some fields need correcting.",
+    invalid_code: "This code is wrong or has expired. Check it, or ask for a new one.",
+    idempotency_key_required: "The request has no Idempotency-Key header.",
+    unauthenticated: "Please sign in again.",
+    forbidden: "Not allowed. Ask the owner for this right.",
+    not_found: "This record does not exist.",
+    already_exists: "This already exists.",
+    version_conflict: "Someone changed this record meanwhile. Check it, then save again.",
+    idempotency_key_reused: "This Idempotency-Key was used for another request.",
+    invalid_transition: "This can no longer be done at this stage.",
+    base_currency_locked: "The base currency cannot change once amounts are recorded in it.",
+    insufficient_stock:
+      "Not enough stock for {{name}}: {{requested, number}} asked, {{onHand, number}} on hand.",
+    stock_too_large: "The stock of {{name}} cannot exceed {{maximum, number}} units.",
+    payload_too_large: "This is too large to send.",
+    unsupported_file_type: "This type of file is not accepted here.",
+    invalid_reference: "This refers to a record that does not exist.",
+    rate_limited: "Too many attempts. Try again within the hour.",
+    internal: "Something went wrong on our side. Try again.",
+    unreachable: "The server cannot be reached. Check your connection.",
+  },
+  fr: {
+    invalid_input: "Certains champs sont à corriger.",
+    invalid_code: "Ce code est incorrect ou a expiré. Vérifiez-le ou demandez-en un autre.",
+    idempotency_key_required: "La requête n’a pas d’en-tête Idempotency-Key.",
+    unauthenticated: "Veuillez vous reconnecter.",
+    forbidden: "Non autorisé. Demandez ce droit au propriétaire.",
+    not_found: "Cette fiche n’existe pas.",
+    already_exists: "Cet élément existe déjà.",
+    version_conflict:
+      "Quelqu’un a modifié cette fiche entre-temps. Vérifiez-la, puis enregistrez à nouveau.",
+    idempotency_key_reused: "Cette Idempotency-Key a servi à une autre requête.",
+    invalid_transition: "Ce n’est plus possible à cette étape.",
+    base_currency_locked:
+      "La devise de base ne peut plus changer une fois des montants enregistrés.",
+    insufficient_stock:
+      "Stock insuffisant pour {{name}} : {{requested, number}} demandés, {{onHand, number}} en stock.",
+    stock_too_large: "Le stock de {{name}} ne peut pas dépasser {{maximum, number}} unités.",
+    payload_too_large: "C’est trop volumineux pour être envoyé.",
+    unsupported_file_type: "Ce type de fichier n’est pas accepté ici.",
+    invalid_reference: "Cela fait référence à une fiche qui n’existe pas.",
+    rate_limited: "Trop de tentatives. Réessayez dans une heure au plus.",
+    internal: "Une erreur est survenue de notre côté. Réessayez.",
+    unreachable: "Le serveur est injoignable. Vérifiez votre connexion.",
+  },
+});

@@ -1,0 +1,36 @@
+import { defineMessages } from "./define-messages";
+
+export const outbox = defineMessages({
+  en: {
+    title: "Unsent changes",
+    offline: "Offline",
+    needsConnection: "Needs a connection.",
+    queued: "Kept on this device, to be sent when the server answers",
+    pending_one: "{{count}} change to send",
+    pending_other: "{{count}} changes to send",
+    parked_one: "{{count}} change refused",
+    parked_other: "{{count}} changes refused",
+    waiting: "Waiting to be sent",
+    change: "Change of {{time}}",
+    empty: "Everything is sent",
+    emptyHint: "Changes made without a connection wait here until the server answers.",
+    discard: "Discard",
+    discardTitle: "Discard this change?",
+  },
+  fr: {
+    title: "Modifications non envoyées",
+    offline: "Hors ligne",
+    needsConnection: "Nécessite une connexion.",
+    queued: "Conservé sur cet appareil, et envoyé dès que le serveur répond",
+    pending_one: "{{count}} modification à envoyer",
+    pending_other: "{{count}} modifications à envoyer",
+    parked_one: "{{count}} modification refusée",
+    parked_other: "{{count}} modifications refusées",
+    waiting: "En attente d’envoi",
+    change: "Modification du {{time}}",
+    empty: "Tout est envoyé",
+    emptyHint: "Les modifications faites sans connexion attendent ici que le serveur réponde.",
+    discard: "Abandonner",
+    discardTitle: "Abandonner cette modification ?",
+  },
+});

@@ -1,0 +1,29 @@
+import { roundMoney, type Currency } from "../money/currency";
+import { applyPercent, roundDecimal, UNIT_PRICE_SCALE, type DecimalString } from "../money/decimal";
+
+export interface PriceSources {
+  override: DecimalString | null;
+  unitCost: DecimalString | null;
+  markupPct: DecimalString | null;
+  basePrice: DecimalString | null;
+}
+
+/** Null without a markup above zero, since that price would be the cost itself. */
+export function computeSuggestedPrice(
+  { unitCost, markupPct }: Pick<PriceSources, "unitCost" | "markupPct">,
+  currency: Currency,
+): DecimalString | null {
+  if (unitCost === null || markupPct === null) return null;
+  const markup = applyPercent(unitCost, markupPct);
+  if (markup.lte(0)) return null;
+
+  const exactPrice = markup.plus(unitCost);
+  const price = roundMoney(exactPrice, currency);
+  // Whole cents can round away the entire markup of a very cheap item.
+  return (price.gt(unitCost) ? price : roundDecimal(exactPrice, UNIT_PRICE_SCALE)).toString();
+}
+
+/** Null is "on request". */
+export function computeStorePrice(sources: PriceSources, currency: Currency): DecimalString | null {
+  return sources.override ?? computeSuggestedPrice(sources, currency) ?? sources.basePrice;
+}

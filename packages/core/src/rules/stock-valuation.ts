@@ -1,0 +1,42 @@
+import { roundMoney, type Currency } from "../money/currency";
+import { roundDecimal, sumIfKnown, UNIT_PRICE_SCALE, ZERO, type Decimal } from "../money/decimal";
+
+/** Decimals kept in a receipt's value, whose goods are converted at a rate without rounding. */
+export const STOCK_VALUE_SCALE = 12;
+
+/** Null is an unknown value or cost. */
+export interface StockBalance {
+  onHand: number;
+  stockValue: Decimal | null;
+  /** The moving weighted average. It keeps its last value while nothing is on hand. */
+  unitCost: Decimal | null;
+}
+
+export const EMPTY_BALANCE: StockBalance = { onHand: 0, stockValue: ZERO, unitCost: null };
+
+/**
+ * The signed value of `qty` units at the average cost, in whole minor units. The last units take
+ * all the remaining value, so that an empty shelf is worth exactly zero.
+ */
+export function computeAverageValue(
+  balance: StockBalance,
+  qty: number,
+  currency: Currency,
+): Decimal | null {
+  const { onHand, stockValue, unitCost } = balance;
+  if (onHand === 0) return unitCost && roundMoney(unitCost.times(qty), currency);
+  if (stockValue === null) return null;
+
+  const value = roundMoney(stockValue.times(qty).div(onHand), currency);
+  const takesAllValue = onHand + qty === 0 || (qty < 0 && value.abs().gt(stockValue.abs()));
+  return takesAllValue ? stockValue.neg() : value;
+}
+
+export function applyMove(balance: StockBalance, qty: number, value: Decimal | null): StockBalance {
+  const onHand = balance.onHand + qty;
+  if (onHand === 0) return { onHand, stockValue: ZERO, unitCost: balance.unitCost };
+
+  const stockValue = sumIfKnown([balance.stockValue, value]);
+  const unitCost = stockValue && roundDecimal(stockValue.div(onHand), UNIT_PRICE_SCALE);
+  return { onHand, stockValue, unitCost };
+}
