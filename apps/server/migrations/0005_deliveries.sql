@@ -1,0 +1,124 @@
+-- Store orders, rounds and the links of the portals.
+
+create type store_order_status as enum (
+  'submitted', 'confirmed', 'prepared', 'out_for_delivery', 'delivered', 'rejected', 'cancelled'
+);
+
+create table store_orders (
+  like internal.company_record including all,
+  version int not null default 1,
+  store_id uuid not null,
+  status store_order_status not null default 'submitted',
+  delivery_date date,
+  notes text,
+  invoice_id uuid,
+  foreign key (company_id, store_id) references stores,
+  foreign key (company_id, invoice_id) references sales_docs
+);
+create index on store_orders (company_id, store_id, created_at);
+create index on store_orders (company_id, status) where invoice_id is null;
+call internal.protect_table('store_orders', 'select, insert, update');
+
+create table store_order_lines (
+  like internal.company_record including all,
+  store_order_id uuid not null,
+  position int not null,
+  product_id uuid not null,
+  units_per_carton int not null check (units_per_carton > 0),
+  -- Frozen at submission. Null is "on request".
+  unit_price numeric,
+  ordered_qty int not null check (ordered_qty > 0),
+  confirmed_qty int check (confirmed_qty between 0 and ordered_qty),
+  picked_qty int check (picked_qty between 0 and confirmed_qty),
+  delivered_qty int check (delivered_qty between 0 and confirmed_qty),
+  short_pick_reason text,
+  unique (company_id, store_order_id, product_id),
+  foreign key (company_id, store_order_id) references store_orders,
+  foreign key (company_id, product_id) references products
+);
+call internal.protect_table('store_order_lines');
+
+create table restock_watches (
+  like internal.company_record including all,
+  store_id uuid not null,
+  product_id uuid not null,
+  notified_at timestamptz,
+  foreign key (company_id, store_id) references stores,
+  foreign key (company_id, product_id) references products
+);
+create unique index on restock_watches (company_id, product_id, store_id) where notified_at is null;
+call internal.protect_table('restock_watches');
+
+create type round_status as enum ('draft', 'published', 'active', 'done');
+
+create table rounds (
+  like internal.company_record including all,
+  version int not null default 1,
+  date date not null,
+  status round_status not null default 'draft',
+  departs_at timestamptz not null,
+  unload_minutes int not null,
+  is_approximate boolean not null default false,
+  -- Cleared when the round ends, and kept out of the audit log.
+  driver_lat float8,
+  driver_lng float8,
+  driver_located_at timestamptz,
+  ended_at timestamptz,
+  foreign key (company_id) references companies
+);
+create index on rounds (company_id, date);
+call internal.protect_table('rounds', unaudited_columns => 'driver_lat, driver_lng, driver_located_at');
+
+create type stop_outcome as enum ('delivered', 'partly_delivered', 'refused', 'closed');
+
+create table stops (
+  like internal.company_record including all,
+  round_id uuid not null,
+  store_id uuid not null,
+  position int not null check (position between 0 and 24),
+  drive_seconds int,
+  planned_eta timestamptz,
+  live_eta timestamptz,
+  outcome stop_outcome,
+  ended_at timestamptz,
+  signer_name text,
+  signature_file_key uuid,
+  unique (company_id, round_id, store_id),
+  foreign key (company_id, round_id) references rounds on delete cascade,
+  foreign key (company_id, store_id) references stores,
+  foreign key (company_id, signature_file_key) references files
+);
+call internal.protect_table('stops');
+
+-- An undelivered order is planned again, so it can belong to several stops over time.
+create table stop_orders (
+  like internal.company_record including all,
+  stop_id uuid not null,
+  store_order_id uuid not null,
+  unique (company_id, stop_id, store_order_id),
+  foreign key (company_id, stop_id) references stops on delete cascade,
+  foreign key (company_id, store_order_id) references store_orders
+);
+create index on stop_orders (company_id, store_order_id);
+call internal.protect_table('stop_orders');
+
+create type link_kind as enum ('store', 'catalogue', 'picker', 'driver');
+
+create table links (
+  like internal.company_record including all,
+  kind link_kind not null,
+  -- Kept readable, because members copy a link again at any time.
+  token text not null unique check (length(token) = 32),
+  store_id uuid,
+  round_id uuid,
+  price_list_id uuid,
+  expires_at timestamptz,
+  revoked_at timestamptz,
+  check ((kind = 'store') = (store_id is not null)),
+  check ((kind in ('picker', 'driver')) = (round_id is not null)),
+  foreign key (company_id) references companies,
+  foreign key (company_id, store_id) references stores,
+  foreign key (company_id, round_id) references rounds on delete cascade,
+  foreign key (company_id, price_list_id) references price_lists
+);
+call internal.protect_table('links', 'select, insert, update', 'token');

@@ -1,0 +1,66 @@
+import type { Member } from "@iom/core/contract/auth";
+import { toCalendarDate, type CalendarDate } from "@iom/core/dates";
+import { AppError } from "@iom/core/errors";
+import { hasPermissions, type Permission } from "@iom/core/permissions";
+import type { FastifyBaseLogger } from "fastify";
+import { sql, type Transaction } from "kysely";
+import type { Database } from "./db/database";
+import type { DB } from "./db/schema.generated";
+import type { Ports } from "./ports";
+import type { ServerSettings } from "./settings";
+
+/** Process-wide dependencies. `database` sees every company, so features never receive it. */
+export interface Services {
+  database: Database;
+  ports: Ports;
+  settings: ServerSettings;
+  logger: FastifyBaseLogger;
+}
+
+export interface Actor {
+  userId: string | null;
+  /** How the audit log names the actor. */
+  label: string;
+  permissions: readonly Permission[];
+}
+
+export interface Scope {
+  company: Member["company"];
+  actor: Actor;
+}
+
+/** What every feature function receives. `db` is a transaction that sees one company only. */
+export interface Context extends Scope {
+  db: Transaction<DB>;
+  ports: Ports;
+  publicUrl: string;
+  now: Date;
+  /** In the company's time zone. */
+  today: CalendarDate;
+}
+
+/** Runs `work` in one transaction under row-level security. */
+export function runInScope<Result>(
+  { database, ports, settings }: Services,
+  { company, actor }: Scope,
+  work: (ctx: Context) => Promise<Result>,
+): Promise<Result> {
+  const now = ports.clock.now();
+  const today = toCalendarDate(now, company.timeZone);
+
+  return database.transaction().execute(async (db) => {
+    await sql`
+      select
+        set_config('role', 'iom_app', true),
+        set_config('app.company_id', ${company.id}, true),
+        set_config('app.user_id', ${actor.userId ?? ""}, true),
+        set_config('app.actor', ${actor.label}, true),
+        set_config('app.now', ${now.toISOString()}, true)
+    `.execute(db);
+    return work({ db, company, actor, ports, publicUrl: settings.publicUrl, now, today });
+  });
+}
+
+export function assertPermissions(actor: Actor, required: readonly Permission[]): void {
+  if (!hasPermissions(actor.permissions, required)) throw new AppError("forbidden");
+}

@@ -1,0 +1,92 @@
+import type { Saved } from "@iom/core/contract/fields";
+import { AppError } from "@iom/core/errors";
+import { sql, type Insertable, type Updateable } from "kysely";
+import type { Context } from "../context";
+import type { DB } from "./schema.generated";
+
+type TableWith<Column extends string> = {
+  [Table in keyof DB]: Column extends keyof DB[Table] ? Table : never;
+}[keyof DB];
+
+// Kysely cannot type a query over a generic table. `suppliers` has each column used here, so the
+// functions below type their query as one over it, after checking their arguments against `table`.
+
+export async function assertExists(
+  ctx: Context,
+  table: TableWith<"id">,
+  id: string,
+): Promise<void> {
+  await ctx.db
+    .selectFrom(table as "suppliers")
+    .select("id")
+    .where("id", "=", id)
+    .executeTakeFirstOrThrow();
+}
+
+export function insertRecord<Table extends TableWith<"id">>(
+  ctx: Context,
+  table: Table,
+  record: Insertable<DB[Table]>,
+): Promise<Saved> {
+  return ctx.db
+    .insertInto(table as "suppliers")
+    .values(record as Insertable<DB["suppliers"]>)
+    .returning("id")
+    .executeTakeFirstOrThrow();
+}
+
+/** Applies an edit made from `version`. Throws `version_conflict` if the record changed since. */
+export async function updateVersioned<Table extends TableWith<"version">>(
+  ctx: Context,
+  table: Table,
+  { id, version, ...changes }: { id: string; version: number } & Updateable<DB[Table]>,
+): Promise<Saved> {
+  const updated = await ctx.db
+    .updateTable(table as "suppliers")
+    .set({ ...(changes as object), version: version + 1 })
+    .where("id", "=", id)
+    .where("version", "=", version)
+    .returning("id")
+    .executeTakeFirst();
+  if (updated) return updated;
+
+  await assertExists(ctx, table, id);
+  throw new AppError("version_conflict");
+}
+
+export function setArchived(
+  ctx: Context,
+  table: TableWith<"isArchived">,
+  { id, isArchived }: { id: string; isArchived: boolean },
+): Promise<Saved> {
+  return ctx.db
+    .updateTable(table as "suppliers")
+    .set({ isArchived })
+    .where("id", "=", id)
+    .returning("id")
+    .executeTakeFirstOrThrow();
+}
+
+/** Updates many rows by id in one statement. Every row must have the same keys. */
+export async function updateRows<Table extends TableWith<"id">>(
+  ctx: Context,
+  table: Table,
+  rows: readonly ({ id: string } & Updateable<DB[Table]>)[],
+): Promise<void> {
+  if (!rows[0]) return;
+  const keys = Object.keys(rows[0]).filter((key) => key !== "id");
+  const assignments = keys.map((key) => sql`${sql.ref(key)} = changes.${sql.ref(key)}`);
+  const records = rows.map((row) =>
+    Object.fromEntries(Object.entries(row).map(([key, value]) => [toSnakeCase(key), value])),
+  );
+  // The list of ids gives the planner a row count, which it cannot estimate from JSON.
+  await sql`
+    update ${sql.table(table)} target set ${sql.join(assignments)}
+    from json_populate_recordset(null::${sql.table(table)}, ${JSON.stringify(records)}) changes
+    where target.id = changes.id and target.id = any(${rows.map((row) => row.id)})
+  `.execute(ctx.db);
+}
+
+function toSnakeCase(key: string): string {
+  return key.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
+}

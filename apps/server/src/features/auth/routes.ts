@@ -1,0 +1,29 @@
+import type { authEndpoints } from "@iom/core/contract/auth";
+import type { Routes } from "../../http/handler";
+import { redeemSignInCode } from "./redeem-sign-in-code";
+import { requestSignInCode } from "./request-sign-in-code";
+import { createSession, revokeSession, setSessionCookie } from "./sessions";
+
+export const authRoutes: Routes<typeof authEndpoints> = {
+  requestSignInCode,
+
+  async signIn(ctx, { email, code, transport }) {
+    await redeemSignInCode(ctx.services, email, code);
+    const token = await createSession(ctx, email);
+    if (transport === "token") return { token };
+    setSessionCookie(ctx, token);
+    return { token: null };
+  },
+
+  getSession: async ({ session }) => session,
+
+  signOut: revokeSession,
+
+  async setLanguage(ctx, { language }) {
+    await ctx.db
+      .updateTable("users")
+      .set({ language })
+      .where("id", "=", ctx.actor.userId)
+      .execute();
+  },
+};

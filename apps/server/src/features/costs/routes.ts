@@ -1,0 +1,12 @@
+import type { costEndpoints } from "@iom/core/contract/costs";
+import type { Routes } from "../../http/handler";
+import { createCostEntry, deleteCostEntry, updateCostEntry } from "./cost-entries";
+import { getContainerCostSheet, getImportCostSheet } from "./get-cost-sheet";
+
+export const costRoutes: Routes<typeof costEndpoints> = {
+  getContainerCostSheet: (ctx, { id }) => getContainerCostSheet(ctx, id),
+  getImportCostSheet: (ctx, { id }) => getImportCostSheet(ctx, id),
+  createCostEntry,
+  updateCostEntry,
+  deleteCostEntry: (ctx, { id }) => deleteCostEntry(ctx, id),
+};

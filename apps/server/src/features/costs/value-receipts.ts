@@ -1,0 +1,66 @@
+import { getRequired, groupBy, indexById } from "@iom/core/collections";
+import { roundDecimal, sumIfKnown, type Decimal } from "@iom/core/money/decimal";
+import { computeLandedCosts } from "@iom/core/rules/landed-cost";
+import { STOCK_VALUE_SCALE } from "@iom/core/rules/stock-valuation";
+import type { Context } from "../../context";
+import { acquireLock } from "../../db/advisory-lock";
+import { anyOf } from "../../db/any-of";
+import { revalueStock, type MoveValue } from "../stock/revalue-stock";
+import { loadCostFacts, type CostScope } from "./load-cost-facts";
+
+export interface ReceiptLineValue extends MoveValue {
+  qty: number;
+}
+
+/**
+ * The first step of every write that can change a landed cost. Without it, a bill and a receipt
+ * saved at the same moment would each miss the other.
+ */
+export function lockCosts(ctx: Context): Promise<void> {
+  return acquireLock(ctx.db, `costs:${ctx.company.id}`);
+}
+
+/** The landed value of the good units of every receipt line that `scope` affects. */
+export async function valueReceiptLines(
+  ctx: Context,
+  scope: CostScope,
+): Promise<ReceiptLineValue[]> {
+  const facts = await loadCostFacts(ctx, scope);
+  const lotsById = indexById(facts.completeLots);
+  const lines = await ctx.db
+    .selectFrom("receiptLines")
+    .innerJoin("receipts", "receipts.id", "receiptId")
+    .select(["receiptId", "lotId", "goodQty"])
+    .where("lotId", "=", anyOf([...lotsById.keys()]))
+    .where("goodQty", ">", 0)
+    .orderBy("receipts.seq")
+    .execute();
+  if (lines.length === 0) return [];
+
+  const { costsByLot } = computeLandedCosts(facts, ctx.company.baseCurrency);
+  return [...groupBy(lines, (line) => line.lotId)].flatMap(([lotId, lotLines]) => {
+    const { productId, qty: lotQty, lostQty } = getRequired(lotsById, lotId);
+    const { total } = getRequired(costsByLot, lotId);
+    const prorate = (value: Decimal, qty: number): Decimal =>
+      roundDecimal(value.times(qty).div(lotQty - lostQty), STOCK_VALUE_SCALE);
+
+    // Differences of running totals, so that a lot received in parts adds up exactly.
+    let receivedQty = 0;
+    return lotLines.map(({ receiptId, goodQty: qty }) => {
+      const value = total && prorate(total, receivedQty + qty).minus(prorate(total, receivedQty));
+      receivedQty += qty;
+      return { refId: receiptId, productId, qty, value };
+    });
+  });
+}
+
+/** The last step of every write that can change the landed cost of goods already received. */
+export async function revalueReceipts(ctx: Context, scope: CostScope): Promise<void> {
+  const lines = await valueReceiptLines(ctx, scope);
+  const linesByMove = groupBy(lines, (line) => `${line.refId}/${line.productId}`);
+  const moveValues = [...linesByMove.values()].map((group) => ({
+    ...group[0],
+    value: sumIfKnown(group.map((line) => line.value)),
+  }));
+  await revalueStock(ctx, moveValues);
+}

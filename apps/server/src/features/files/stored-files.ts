@@ -1,0 +1,73 @@
+import { createHash } from "node:crypto";
+import type { InputOf } from "@iom/core/contract/api";
+import type { Download, StoredFile } from "@iom/core/contract/files";
+import { AppError } from "@iom/core/errors";
+import { FILE_KINDS, type FileKind } from "@iom/core/file-kinds";
+import { fileTypeFromBuffer } from "file-type";
+import { assertPermissions, type Context } from "../../context";
+
+/** Named by content, so that no upload can replace the bytes of another. */
+function getStoragePath(ctx: Context, sha256: string): string {
+  return `${ctx.company.id}/${sha256}`;
+}
+
+/** Taken from the bytes: the name and the declared type are the caller's claims. */
+async function detectContentType(bytes: Uint8Array, kind: FileKind): Promise<string> {
+  const detected = await fileTypeFromBuffer(bytes);
+  // An .xls workbook is recognised only as its container format.
+  const contentType = detected?.ext === "cfb" ? "application/vnd.ms-excel" : detected?.mime;
+  if (!contentType || !FILE_KINDS[kind].contentTypes.includes(contentType)) {
+    throw new AppError("unsupported_file_type");
+  }
+  return contentType;
+}
+
+export async function uploadFile(
+  ctx: Context,
+  { key, kind, name, bytes }: InputOf<"uploadFile">,
+): Promise<StoredFile> {
+  assertPermissions(ctx.actor, FILE_KINDS[kind].write);
+  const contentType = await detectContentType(bytes, kind);
+  const sha256 = createHash("sha256").update(bytes).digest("hex");
+
+  const existing = await ctx.db
+    .selectFrom("files")
+    .select(["id as key", "name", "contentType"])
+    .where((eb) => eb.and({ id: key, kind, sha256 }))
+    .executeTakeFirst();
+  if (existing) return existing;
+
+  await ctx.db
+    .insertInto("files")
+    .values({ id: key, kind, name, contentType, sha256, byteCount: bytes.length })
+    .execute();
+  await ctx.ports.files.write(getStoragePath(ctx, sha256), bytes);
+  return { key, name, contentType };
+}
+
+export async function downloadFile(ctx: Context, key: string): Promise<Download> {
+  const { kind, name, contentType, sha256 } = await ctx.db
+    .selectFrom("files")
+    .selectAll()
+    .where("id", "=", key)
+    .executeTakeFirstOrThrow();
+  assertPermissions(ctx.actor, FILE_KINDS[kind].read);
+  return { name, contentType, bytes: await ctx.ports.files.read(getStoragePath(ctx, sha256)) };
+}
+
+/**
+ * Describes the file that a record cites. Throws `invalid_reference` unless it is of `kind`,
+ * since the kind is what protects it.
+ */
+export async function findStoredFile(
+  ctx: Context,
+  key: string | null,
+  kind: FileKind,
+): Promise<StoredFile | null> {
+  if (key === null) return null;
+  return ctx.db
+    .selectFrom("files")
+    .select(["id as key", "name", "contentType"])
+    .where((eb) => eb.and({ id: key, kind }))
+    .executeTakeFirstOrThrow(() => new AppError("invalid_reference"));
+}

@@ -1,0 +1,35 @@
+import type { Endpoints } from "@iom/core/contract/api";
+import type { Routes } from "../http/handler";
+import { authRoutes } from "./auth/routes";
+import { companyRoutes } from "./company/routes";
+import { containerRoutes } from "./containers/routes";
+import { costRoutes } from "./costs/routes";
+import { dashboardRoutes } from "./dashboard/routes";
+import { fileRoutes } from "./files/routes";
+import { importRoutes } from "./imports/routes";
+import { pricingRoutes } from "./pricing/routes";
+import { productRoutes } from "./products/routes";
+import { rateRoutes } from "./rates/routes";
+import { receiptRoutes } from "./receipts/routes";
+import { salesRoutes } from "./sales/routes";
+import { stockRoutes } from "./stock/routes";
+import { storeRoutes } from "./stores/routes";
+import { supplierRoutes } from "./suppliers/routes";
+
+export const routes: Routes<Endpoints> = {
+  ...authRoutes,
+  ...companyRoutes,
+  ...containerRoutes,
+  ...costRoutes,
+  ...dashboardRoutes,
+  ...fileRoutes,
+  ...importRoutes,
+  ...pricingRoutes,
+  ...productRoutes,
+  ...rateRoutes,
+  ...receiptRoutes,
+  ...salesRoutes,
+  ...stockRoutes,
+  ...storeRoutes,
+  ...supplierRoutes,
+};

@@ -1,0 +1,90 @@
+import { groupBy, listUnique } from "@iom/core/collections";
+import { toNullableDecimal, type Decimal } from "@iom/core/money/decimal";
+import {
+  applyMove,
+  computeAverageValue,
+  EMPTY_BALANCE,
+  type StockBalance,
+} from "@iom/core/rules/stock-valuation";
+import { sql, type Selectable } from "kysely";
+import type { Context } from "../../context";
+import { updateRows } from "../../db/records";
+import type { StockMoves } from "../../db/schema.generated";
+import { isValuedAtAverage } from "./move-stock";
+import { lockProducts, parseBalance, saveBalances, serializeValuation } from "./stock-balances";
+
+export interface MoveValue {
+  refId: string;
+  productId: string;
+  value: Decimal | null;
+}
+
+type Move = Selectable<StockMoves>;
+
+function getMoveKey({ refId, productId }: Pick<Move, "refId" | "productId">): string {
+  return `${refId}/${productId}`;
+}
+
+/** Each product's moves from the one before its first revalued move, which gives the balance. */
+async function loadAffectedMoves(ctx: Context, changes: readonly MoveValue[]): Promise<Move[]> {
+  const refIds = changes.map((change) => change.refId);
+  const productIds = changes.map((change) => change.productId);
+  const { rows } = await sql<Move>`
+    with first_revalued as (
+      select product_id, min(seq) as seq
+      from unnest(${refIds}::uuid[], ${productIds}::uuid[]) change (ref_id, product_id)
+      join stock_moves using (ref_id, product_id)
+      group by product_id
+    ), start as materialized (
+      select product_id, coalesce(
+        (select max(seq) from stock_moves where product_id = f.product_id and seq < f.seq), seq
+      ) as seq
+      from first_revalued f
+    )
+    select move.* from start
+    join stock_moves move on move.product_id = start.product_id and move.seq >= start.seq
+    order by move.seq
+  `.execute(ctx.db);
+  return rows;
+}
+
+function getBalanceAfter(move: Move): StockBalance {
+  const { onHandAfter: onHand, stockValueAfter: stockValue, unitCostAfter: unitCost } = move;
+  return parseBalance({ onHand, stockValue, unitCost });
+}
+
+/** Gives past moves new values, and replays the moving average over everything that followed. */
+export async function revalueStock(ctx: Context, changes: readonly MoveValue[]): Promise<void> {
+  if (changes.length === 0) return;
+  await lockProducts(ctx, listUnique(changes.map((change) => change.productId)));
+  const moves = await loadAffectedMoves(ctx, changes);
+  const changesByMove = new Map(changes.map((change) => [getMoveKey(change), change]));
+
+  function computeValue(move: Move, before: StockBalance): Decimal | null {
+    const change = changesByMove.get(getMoveKey(move));
+    if (change) return change.value;
+    return isValuedAtAverage(move.kind)
+      ? computeAverageValue(before, move.qty, ctx.company.baseCurrency)
+      : toNullableDecimal(move.value);
+  }
+
+  const balances = new Map<string, StockBalance>();
+  const updatedMoves = [];
+  for (const [productId, history] of groupBy(moves, (move) => move.productId)) {
+    const startsEmpty = changesByMove.has(getMoveKey(history[0]));
+    let balance = startsEmpty ? EMPTY_BALANCE : getBalanceAfter(history[0]);
+
+    for (const move of startsEmpty ? history : history.slice(1)) {
+      const value = computeValue(move, balance);
+      balance = applyMove(balance, move.qty, value);
+      const valuation = serializeValuation(value, balance);
+      if (valuation.value !== move.value || valuation.stockValueAfter !== move.stockValueAfter) {
+        updatedMoves.push({ id: move.id, ...valuation });
+      }
+    }
+    balances.set(productId, balance);
+  }
+
+  await updateRows(ctx, "stockMoves", updatedMoves);
+  await saveBalances(ctx, balances);
+}

@@ -1,0 +1,5 @@
+import type { stockEndpoints } from "@iom/core/contract/stock";
+import type { Routes } from "../../http/handler";
+import { listStockMoves } from "./list-stock-moves";
+
+export const stockRoutes: Routes<typeof stockEndpoints> = { listStockMoves };

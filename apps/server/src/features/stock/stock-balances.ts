@@ -1,0 +1,63 @@
+import { toNullableDecimal, type Decimal, type DecimalString } from "@iom/core/money/decimal";
+import type { StockBalance } from "@iom/core/rules/stock-valuation";
+import type { Context } from "../../context";
+import { anyOf } from "../../db/any-of";
+import { updateRows } from "../../db/records";
+
+interface StoredBalance {
+  onHand: number;
+  stockValue: DecimalString | null;
+  unitCost: DecimalString | null;
+}
+
+export interface LockedProduct extends StoredBalance {
+  id: string;
+  name: string;
+}
+
+export function parseBalance({ onHand, stockValue, unitCost }: StoredBalance): StockBalance {
+  return {
+    onHand,
+    stockValue: toNullableDecimal(stockValue),
+    unitCost: toNullableDecimal(unitCost),
+  };
+}
+
+function serializeBalance({ onHand, stockValue, unitCost }: StockBalance): StoredBalance {
+  return {
+    onHand,
+    stockValue: stockValue?.toString() ?? null,
+    unitCost: unitCost?.toString() ?? null,
+  };
+}
+
+/** The columns of a move that a revaluation can change. */
+export function serializeValuation(
+  value: Decimal | null,
+  after: StockBalance,
+): Record<"value" | "stockValueAfter" | "unitCostAfter", DecimalString | null> {
+  const { stockValue, unitCost } = serializeBalance(after);
+  return { value: value?.toString() ?? null, stockValueAfter: stockValue, unitCostAfter: unitCost };
+}
+
+/** Locks in id order, so that two transactions over the same products cannot deadlock. */
+export function lockProducts(ctx: Context, ids: readonly string[]): Promise<LockedProduct[]> {
+  return ctx.db
+    .selectFrom("products")
+    .select(["id", "name", "onHand", "stockValue", "unitCost"])
+    .where("id", "=", anyOf(ids))
+    .orderBy("id")
+    .forNoKeyUpdate()
+    .execute();
+}
+
+export function saveBalances(
+  ctx: Context,
+  balancesByProduct: ReadonlyMap<string, StockBalance>,
+): Promise<void> {
+  const rows = [...balancesByProduct].map(([id, balance]) => ({
+    id,
+    ...serializeBalance(balance),
+  }));
+  return updateRows(ctx, "products", rows);
+}

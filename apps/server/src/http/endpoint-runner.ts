@@ -1,0 +1,52 @@
+import { isWrite, type Endpoint } from "@iom/core/contract/endpoint";
+import { AppError } from "@iom/core/errors";
+import { assertPermissions, runInScope, type Context } from "../context";
+import { authenticateRequest } from "../features/auth/sessions";
+import type { PublicContext, SessionContext } from "./handler";
+import { createFigureGuard } from "./hidden-figures";
+import { getIdempotencyKey, runIdempotently } from "./idempotency";
+import { readRequestInput } from "./request-input";
+
+type AnyContext = PublicContext | SessionContext | Context;
+
+export type AnyHandler = (ctx: AnyContext, input: unknown) => Promise<unknown>;
+
+/** The path of every request: authenticate, authorise, validate, scope, run once, hide figures. */
+export function createEndpointRunner(
+  endpoint: Endpoint,
+  handler: AnyHandler,
+): (ctx: PublicContext) => Promise<unknown> {
+  const { access } = endpoint;
+  const figureGuard = createFigureGuard(endpoint);
+
+  // Parsing drops every field that the contract does not declare.
+  async function callHandler(ctx: AnyContext, input: unknown): Promise<unknown> {
+    return endpoint.output.parse((await handler(ctx, input)) ?? null);
+  }
+
+  return async (publicContext) => {
+    const { services, request } = publicContext;
+    if (isWrite(endpoint)) getIdempotencyKey(request);
+    if (access === "public") return callHandler(publicContext, readRequestInput(endpoint, request));
+
+    const session = await authenticateRequest(publicContext);
+    if (access === "signedIn") {
+      return callHandler({ ...publicContext, session }, readRequestInput(endpoint, request));
+    }
+
+    const { member } = session;
+    if (!member) throw new AppError("forbidden");
+    const actor = { userId: member.id, label: session.email, permissions: member.permissions };
+    assertPermissions(actor, access);
+
+    const input = readRequestInput(endpoint, request);
+    figureGuard.assertWritable(actor, input);
+
+    const output = await runInScope(services, { company: member.company, actor }, (ctx) =>
+      isWrite(endpoint)
+        ? runIdempotently(ctx, request, () => callHandler(ctx, input))
+        : callHandler(ctx, input),
+    );
+    return figureGuard.hideFigures(actor, output);
+  };
+}

@@ -1,0 +1,32 @@
+import type { Endpoint } from "@iom/core/contract/endpoint";
+import { parseInput } from "@iom/core/contract/field-errors";
+import type { FastifyRequest } from "fastify";
+import { z } from "zod";
+
+type Fields = Record<string, unknown>;
+
+const RequestBody = z.looseObject({}).optional();
+
+/** A query string has only text. Text that does not convert is left for validation to refuse. */
+function convertQueryValue(schema: unknown, value: unknown): unknown {
+  if (schema instanceof z.ZodDefault || schema instanceof z.ZodNullable) {
+    return convertQueryValue(schema.unwrap(), value);
+  }
+  if (schema instanceof z.ZodNumber) return z.coerce.number().safeParse(value).data ?? value;
+  if (schema instanceof z.ZodBoolean) return z.stringbool().safeParse(value).data ?? value;
+  return value;
+}
+
+/** Merges query, body and path into the endpoint's one input object, and validates it. */
+export function readRequestInput(endpoint: Endpoint, request: FastifyRequest): Fields {
+  const query = Object.entries(request.query as Fields).map(([key, value]) => [
+    key,
+    convertQueryValue(endpoint.input.shape[key], value),
+  ]);
+  const body = Buffer.isBuffer(request.body) ? { bytes: request.body } : request.body;
+  return parseInput(endpoint.input, {
+    ...Object.fromEntries(query),
+    ...parseInput(RequestBody, body),
+    ...(request.params as Fields),
+  });
+}

@@ -1,0 +1,58 @@
+import { ENDPOINT_NAMES, endpoints } from "@iom/core/contract/api";
+import type { Endpoint } from "@iom/core/contract/endpoint";
+import { Download } from "@iom/core/contract/files";
+import { AppError } from "@iom/core/errors";
+import { LIMITS } from "@iom/core/limits";
+import { encodeExtended } from "content-disposition";
+import type { FastifyPluginAsync, FastifyReply } from "fastify";
+import { sql } from "kysely";
+import type { Services } from "../context";
+import { routes } from "../features/routes";
+import { createEndpointRunner, type AnyHandler } from "./endpoint-runner";
+import { buildOpenApiDocument } from "./openapi";
+
+/** An attachment in a sandbox cannot run as a page of our origin, whatever its bytes are. */
+function sendDownload(reply: FastifyReply, { name, contentType, bytes }: Download): FastifyReply {
+  return reply
+    .type(contentType)
+    .header("content-disposition", `attachment; filename*=${encodeExtended(name)}`)
+    .header("content-security-policy", "default-src 'none'; sandbox")
+    .send(bytes);
+}
+
+export function serveApi(services: Services): FastifyPluginAsync {
+  return async (server) => {
+    server.addContentTypeParser(
+      "application/octet-stream",
+      { parseAs: "buffer" },
+      (_, body, done) => done(null, body),
+    );
+    server.addHook("onRequest", async (_, reply) => {
+      reply.header("cache-control", "no-store");
+    });
+
+    for (const name of ENDPOINT_NAMES) {
+      const endpoint: Endpoint = endpoints[name];
+      const runEndpoint = createEndpointRunner(endpoint, routes[name] as AnyHandler);
+      server.route({
+        method: endpoint.method,
+        url: endpoint.path,
+        bodyLimit: "bytes" in endpoint.input.shape ? LIMITS.fileBytes : LIMITS.jsonBodyBytes,
+        async handler(request, reply) {
+          const output = await runEndpoint({ services, request, reply });
+          return endpoint.output === Download ? sendDownload(reply, output as Download) : output;
+        },
+      });
+    }
+
+    const openApiDocument = buildOpenApiDocument();
+    server.get("/api/openapi.json", async () => openApiDocument);
+    server.get("/api/health", async () => {
+      await sql`select 1`.execute(services.database);
+      return { status: "ok" };
+    });
+    server.all("/api/*", async () => {
+      throw new AppError("not_found");
+    });
+  };
+}

@@ -1,0 +1,23 @@
+import { randomUUID } from "node:crypto";
+import {
+  addContainer,
+  addFile,
+  addInvoice,
+  addStockedProduct,
+  getDate,
+  PDF_BYTES,
+} from "../support/builders";
+
+export const companySamples = {
+  setLanguage: () => ({ language: "fr" }),
+  getCompany: () => ({}),
+  updateCompany: async (api) => ({ ...(await api.getCompany({})), name: "Renamed" }),
+  uploadFile: () => ({ key: randomUUID(), kind: "proforma", name: "a.pdf", bytes: PDF_BYTES }),
+  downloadFile: async (api) => ({ key: await addFile(api) }),
+  async getDashboard(api) {
+    const productId = await addStockedProduct(api, 10, "1", { threshold: 50 });
+    await addInvoice(api, [{ productId, qty: 1 }]);
+    await addContainer(api, [], { typedEta: getDate(3) });
+    return {};
+  },
+};

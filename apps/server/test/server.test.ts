@@ -1,0 +1,46 @@
+import { spawnSync } from "node:child_process";
+import { ENDPOINT_NAMES } from "@iom/core/contract/api";
+import getPort from "get-port";
+import { expect } from "vitest";
+import { test } from "./support/api-test";
+
+const SETTINGS = {
+  SMTP_URL: "smtp://127.0.0.1",
+  MAIL_FROM: "app@example.com",
+  PUBLIC_URL: "http://127.0.0.1",
+};
+
+function runMain(env: Record<string, string>) {
+  return spawnSync(process.execPath, ["--import", "tsx", "apps/server/main.ts"], {
+    env,
+    encoding: "utf8",
+  });
+}
+
+test("the health check answers", async ({ server }) => {
+  const response = await fetch(`${server.url}/api/health`);
+  expect(await response.json()).toEqual({ status: "ok" });
+});
+
+test("the OpenAPI document describes every endpoint", async ({ server }) => {
+  const { paths } = await (await fetch(`${server.url}/api/openapi.json`)).json();
+  const operations = Object.values(paths).flatMap((methods) => Object.values(methods));
+  expect(new Set(operations.map((operation) => operation.operationId))).toEqual(
+    new Set(ENDPOINT_NAMES),
+  );
+});
+
+test("an unreachable database stops the server with one line that says what to do", async () => {
+  const { status, stderr } = runMain({
+    ...SETTINGS,
+    DATABASE_URL: `postgres://app@127.0.0.1:${await getPort()}/app`,
+  });
+  expect(status).toBe(1);
+  expect(stderr).toMatch(
+    /^Cannot connect to PostgreSQL \(.+\)\. Start it, or set DATABASE_URL .+\n$/,
+  );
+});
+
+test("a missing setting is named", () => {
+  expect(runMain(SETTINGS).stderr).toMatch(/^Invalid settings: DATABASE_URL is required/);
+});

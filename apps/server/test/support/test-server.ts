@@ -1,0 +1,133 @@
+import { randomInt, randomUUID } from "node:crypto";
+import { mkdtemp, rm } from "node:fs/promises";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
+import { setTimeout } from "node:timers/promises";
+import type { FastifyPluginAsync } from "fastify";
+import pg from "pg";
+import { pino } from "pino";
+import { connectApi, fetchSignInCode } from "../../../../dev/api-session";
+import { createTemporaryDatabase } from "../../../../dev/local-database";
+import { MovableClock } from "../../../../dev/movable-clock";
+import { createServer } from "../../src/create-server";
+import { createDiskStorage } from "../../src/files/disk-storage";
+import { createSmtpMailer } from "../../src/mail/smtp-mailer";
+import { startSmtpInbox } from "./smtp-inbox";
+
+export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
+export type TestCompany = Awaited<ReturnType<TestServer["createCompany"]>>;
+
+export function createEmail() {
+  return `${randomUUID().slice(0, 13)}@example.com`;
+}
+
+/** The real server on loopback, with a database, file directory and SMTP server of its own. */
+export async function startTestServer(webApp?: FastifyPluginAsync) {
+  const database = await createTemporaryDatabase();
+  const inbox = await startSmtpInbox();
+  const filesDirectory = await mkdtemp(join(tmpdir(), "iom-files-"));
+  const clock = new MovableClock();
+  const errorLogs: Record<string, unknown>[] = [];
+
+  function recordLog(line: string) {
+    errorLogs.push(JSON.parse(line));
+    if (line.includes("request failed")) console.error(line);
+  }
+
+  const server = await createServer({
+    settings: {
+      databaseUrl: database.url,
+      publicUrl: "http://127.0.0.1",
+      trustedProxies: "127.0.0.1",
+    },
+    logger: pino({ level: "error" }, { write: recordLog }),
+    webApp,
+    ports: {
+      clock,
+      files: createDiskStorage(filesDirectory),
+      mail: createSmtpMailer({ url: inbox.url, from: "app@example.com" }),
+    },
+  });
+  const url = await server.listen({ host: "127.0.0.1", port: 0 });
+  const pool = new pg.Pool({ connectionString: database.url, max: 4 });
+
+  /** Runs SQL outside row-level security. */
+  async function query(text: string, values?: unknown[]) {
+    return (await pool.query(text, values)).rows;
+  }
+
+  /** Each visitor has a client address of its own, and so its own rate limit. */
+  function createVisitor() {
+    const address = ["127", randomInt(1, 255), randomInt(255), randomInt(255)].join(".");
+    return connectApi(url, { "x-forwarded-for": address });
+  }
+
+  async function signIn(email = createEmail()) {
+    const visitor = createVisitor();
+    const { token } = await visitor.signIn({
+      email,
+      code: await fetchSignInCode(visitor, inbox, email),
+    });
+    const headers = { authorization: `Bearer ${token}` };
+    return { email, token, headers, api: connectApi(url, headers) };
+  }
+
+  async function createCompany(fields = {}) {
+    const owner = await signIn();
+    await owner.api.createCompany({
+      name: "Test Imports",
+      baseCurrency: "EUR",
+      depotAddress: "1 rue du Port, 93300 Aubervilliers",
+      timeZone: "Europe/Paris",
+      language: "en",
+      markupPct: "40",
+      ...fields,
+    });
+    return { ...owner, id: (await owner.api.getCompany({})).id };
+  }
+
+  async function addMember(company: { id: string }, rights: string[]) {
+    const email = createEmail();
+    await query(
+      `insert into users (company_id, email, role, rights, language, joined_at)
+       values ($1, $2, 'member', $3, 'en', now())`,
+      [company.id, email, rights],
+    );
+    return signIn(email);
+  }
+
+  /** Skips the backoff delays, and resolves once no job is left. */
+  async function drainJobs() {
+    while ((await query("select from graphile_worker.jobs")).length > 0) {
+      await query(`
+        select graphile_worker.reschedule_jobs(array_agg(id), run_at => now()),
+          pg_notify('jobs:insert', '{"count":1}')
+        from graphile_worker.jobs where run_at > now()
+      `);
+      await setTimeout(25);
+    }
+  }
+
+  async function stop() {
+    await pool.end();
+    await server.close();
+    await inbox.stop();
+    await database.drop();
+    await rm(filesDirectory, { recursive: true });
+  }
+
+  return {
+    url,
+    clock,
+    inbox,
+    errorLogs,
+    pool,
+    query,
+    createVisitor,
+    signIn,
+    createCompany,
+    addMember,
+    drainJobs,
+    stop,
+  };
+}
