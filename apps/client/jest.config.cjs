@@ -1,0 +1,24 @@
+function defineProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ["<rootDir>/test/phone/**/*.test.{ts,tsx}"],
+    setupFilesAfterEnv: ["<rootDir>/test/phone/support/device-modules.ts"],
+    transform: {
+      "\\.m?[jt]sx?$": [
+        "babel-jest",
+        {
+          caller: { name: "metro", bundler: "metro", platform },
+          presets: ["babel-preset-expo"],
+          plugins: ["@babel/plugin-transform-dynamic-import"],
+        },
+      ],
+    },
+    // These packages, and .mjs files, ship ES modules.
+    transformIgnorePatterns: [
+      "/node_modules/(?!@?react-native|@?expo|@react-navigation|standard-navigation|@exodus).+\\.js$",
+    ],
+  };
+}
+
+module.exports = { testTimeout: 120_000, projects: ["ios", "android"].map(defineProject) };

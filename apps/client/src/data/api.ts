@@ -1,0 +1,29 @@
+import { createApiClient } from "@iom/core/contract/client";
+import { sendRequest } from "@iom/core/contract/transport";
+import type { AppError } from "@iom/core/errors";
+import { randomUUID } from "expo-crypto";
+import { getConnection } from "../platform/connection";
+import { Observable } from "./observable";
+
+export type ServerStatus = "reachable" | "unreachable" | "unauthenticated";
+
+/** What the latest request showed. */
+export const serverStatus = new Observable<ServerStatus>("reachable");
+
+/** Calls the server at once. Screens read with `useQuery` and write with `writes` instead. */
+export const api = createApiClient({
+  createId: randomUUID,
+  async send(endpoint, input, idempotencyKey) {
+    try {
+      const output = await sendRequest(getConnection(), endpoint, input, idempotencyKey);
+      serverStatus.setValue("reachable");
+      return output;
+    } catch (error) {
+      const { code } = error as AppError;
+      serverStatus.setValue(
+        code === "unreachable" || code === "unauthenticated" ? code : "reachable",
+      );
+      throw error;
+    }
+  },
+});

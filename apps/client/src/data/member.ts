@@ -1,0 +1,47 @@
+import { endpoints, type EndpointName } from "@iom/core/contract/api";
+import type { Member } from "@iom/core/contract/auth";
+import type { Endpoint } from "@iom/core/contract/endpoint";
+import { MINUTE_MS, toCalendarDate, type CalendarDate } from "@iom/core/dates";
+import { hasPermissions } from "@iom/core/permissions";
+import { createContext, use, useSyncExternalStore } from "react";
+import { useTranslation } from "react-i18next";
+import { serverStatus } from "./api";
+import { useObservable } from "./use-observable";
+
+export type SignedInMember = Member & { email: string };
+
+export const MemberContext = createContext<SignedInMember | null>(null);
+
+export function useMember(): SignedInMember {
+  const member = use(MemberContext);
+  if (!member) throw new Error("useMember must be called inside MemberContext");
+  return member;
+}
+
+export function useCompany(): Member["company"] {
+  return useMember().company;
+}
+
+function subscribeToMinutes(listener: () => void): () => void {
+  const timer = setInterval(listener, MINUTE_MS);
+  return () => clearInterval(timer);
+}
+
+/** The date in the company's time zone. It changes at midnight. */
+export function useToday(): CalendarDate {
+  const { timeZone } = useCompany();
+  return useSyncExternalStore(subscribeToMinutes, () => toCalendarDate(new Date(), timeZone));
+}
+
+/** Why the member cannot call the endpoint now, for a button's `disabledReason`. */
+export function useDisabledReason(name: EndpointName): string | undefined {
+  const { t } = useTranslation();
+  const { permissions } = useMember();
+  const status = useObservable(serverStatus);
+  const { access, isOnlineOnly }: Endpoint = endpoints[name];
+
+  if (typeof access !== "string" && !hasPermissions(permissions, access))
+    return t("errors.forbidden");
+  if (isOnlineOnly && status === "unreachable") return t("outbox.needsConnection");
+  return undefined;
+}

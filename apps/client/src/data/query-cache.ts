@@ -1,0 +1,18 @@
+import { useEffect } from "react";
+
+type Refresh = () => Promise<unknown>;
+
+// SWR's own filter-based revalidation skips paged queries, so every query registers here.
+const mountedQueries = new Set<Refresh>();
+
+export function useRefreshAfterWrites(refresh: Refresh): void {
+  useEffect(() => {
+    mountedQueries.add(refresh);
+    return () => void mountedQueries.delete(refresh);
+  }, [refresh]);
+}
+
+/** Refetches what is on screen. Other cached queries refetch when they are next shown. */
+export async function refreshQueries(): Promise<void> {
+  await Promise.allSettled([...mountedQueries].map((refresh) => refresh()));
+}

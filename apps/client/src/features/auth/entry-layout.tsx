@@ -1,0 +1,51 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView, View } from "react-native";
+import { SafeAreaView } from "react-native-safe-area-context";
+import { chooseLanguage } from "../../data/language";
+import { LANGUAGE_OPTIONS } from "../../ui/form/standard-fields";
+import { Logo } from "../../ui/logo";
+import { Row, Stack } from "../../ui/stack";
+import { Tabs } from "../../ui/tabs";
+import { Caption, Text } from "../../ui/text";
+import { createStyles, SPACE } from "../../ui/theme";
+import { useFormatter } from "../../ui/use-formatter";
+
+/** The frame of the screens before the app: sign-in and company setup. */
+export function EntryLayout({ children }: { children: ReactNode }): ReactNode {
+  const { t } = useTranslation();
+  const { language } = useFormatter();
+  const styles = useStyles();
+  return (
+    <SafeAreaView role="main" style={styles.screen}>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <Stack gap="xl" style={styles.column}>
+          <Row gap="md" style={styles.masthead}>
+            <Logo size={48} />
+            <Stack grow>
+              <Text variant="strong">{t("common.appName")}</Text>
+              <Caption>{t("auth.tagline")}</Caption>
+            </Stack>
+          </Row>
+          {children}
+          <View style={styles.languages}>
+            <Tabs options={LANGUAGE_OPTIONS} value={language} onChange={chooseLanguage} />
+          </View>
+        </Stack>
+      </ScrollView>
+    </SafeAreaView>
+  );
+}
+
+const useStyles = createStyles(({ colors, isWide }) => ({
+  screen: { flex: 1 },
+  content: {
+    flexGrow: 1,
+    alignItems: "center",
+    justifyContent: isWide ? "center" : "flex-start",
+    padding: SPACE.xl,
+  },
+  column: { width: "100%", maxWidth: 400 },
+  masthead: { paddingBottom: SPACE.lg, borderBottomWidth: 2, borderColor: colors.text },
+  languages: { alignSelf: "center" },
+}));

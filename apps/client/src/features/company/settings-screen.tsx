@@ -1,0 +1,73 @@
+import { companyEndpoints, type Company } from "@iom/core/contract/company";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { useDisabledReason } from "../../data/member";
+import { useQuery } from "../../data/use-query";
+import { writes } from "../../data/writes";
+import { FieldRow } from "../../ui/form/field";
+import { FormScreen } from "../../ui/form/form-screen";
+import { NumberField } from "../../ui/form/number-field";
+import { SelectField } from "../../ui/form/select-field";
+import { CurrencyField } from "../../ui/form/standard-fields";
+import { TextField } from "../../ui/form/text-field";
+import { useRecordForm } from "../../ui/form/use-record-form";
+import { LoadingScreen } from "../../ui/loading-screen";
+import { Section } from "../../ui/section";
+import { showToast } from "../../ui/toast";
+import { AccountSection } from "./account-section";
+import { TIME_ZONE_OPTIONS } from "./time-zones";
+
+function SettingsForm({ company }: { company: Company }): ReactNode {
+  const { t } = useTranslation();
+  const disabledReason = useDisabledReason("updateCompany");
+  const form = useRecordForm({
+    schema: companyEndpoints.updateCompany.input,
+    record: company,
+    update: writes.updateCompany,
+    onSaved: () => showToast({ text: t("common.saved") }),
+  });
+  const { control } = form;
+
+  return (
+    <FormScreen title={t("company.settings")} form={form} submitAction={{ disabledReason }}>
+      <Section title={t("navigation.company")} isPadded>
+        <TextField control={control} name="name" label={t("company.name")} />
+        <TextField control={control} name="depotAddress" label={t("company.depotAddress")} />
+        <CurrencyField
+          control={control}
+          name="baseCurrency"
+          label={t("company.baseCurrency")}
+          hint={t(
+            company.isBaseCurrencyLocked
+              ? "errors.base_currency_locked"
+              : "company.baseCurrencyHint",
+          )}
+          isReadOnly={company.isBaseCurrencyLocked}
+        />
+        <FieldRow>
+          <SelectField
+            control={control}
+            name="timeZone"
+            label={t("company.timeZone")}
+            options={TIME_ZONE_OPTIONS}
+          />
+          <NumberField
+            control={control}
+            name="defaultVatPct"
+            kind="decimal"
+            suffix="%"
+            label={t("company.defaultVat")}
+          />
+        </FieldRow>
+      </Section>
+      <AccountSection />
+    </FormScreen>
+  );
+}
+
+export function SettingsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const query = useQuery("getCompany", {});
+  if (!query.data) return <LoadingScreen title={t("company.settings")} query={query} />;
+  return <SettingsForm company={query.data} />;
+}

@@ -1,0 +1,36 @@
+import type { ContainerSummary } from "@iom/core/contract/containers";
+import { useTranslation } from "react-i18next";
+import { toRecord } from "../../navigation/routes";
+import type { TableDefinition } from "../../ui/list/table";
+import { ArrivalStatus } from "./arrival-status";
+import { getContainerName, getContainerRoute } from "./container-text";
+
+export function useContainerTable(): TableDefinition<ContainerSummary> {
+  const { t } = useTranslation();
+  return {
+    getTarget: (row) => toRecord("Container", row.id),
+    columns: [
+      {
+        title: t("containers.one"),
+        flex: 1.3,
+        sort: "number",
+        slot: "title",
+        render: (row) => getContainerName(row, t),
+      },
+      {
+        title: t("containers.vessel"),
+        flex: 1.6,
+        sort: "vesselName",
+        render: (row) => row.vesselName,
+      },
+      { title: t("containers.route"), flex: 1.9, slot: "subtitle", render: getContainerRoute },
+      {
+        title: t("containers.etaShort"),
+        flex: 1.8,
+        sort: "eta",
+        slot: "status",
+        render: (row) => <ArrivalStatus container={row} />,
+      },
+    ],
+  };
+}

@@ -1,0 +1,47 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { serverStatus } from "../../data/api";
+import { useObservable } from "../../data/use-observable";
+import { outboxEntries } from "../../data/writes";
+import { Link } from "../../navigation/link";
+import { Icon } from "../../ui/icon";
+import { CloudOffIcon } from "../../ui/icons";
+import { Text } from "../../ui/text";
+import { createStyles, SPACE } from "../../ui/theme";
+
+/** Shows above every screen while the server is unreachable, or a change is unsent or refused. */
+export function OutboxBar(): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const isOffline = useObservable(serverStatus) === "unreachable";
+  const entries = useObservable(outboxEntries).filter((entry) => !entry.isAwaited);
+  const parkedCount = entries.filter((entry) => entry.refusal).length;
+  const pendingCount = entries.length - parkedCount;
+
+  const notes = [
+    isOffline && t("outbox.offline"),
+    pendingCount > 0 && t("outbox.pending", { count: pendingCount }),
+    parkedCount > 0 && t("outbox.parked", { count: parkedCount }),
+  ].filter(Boolean);
+  if (notes.length === 0) return null;
+
+  return (
+    <Link to={{ screen: "Outbox" }} feedback="fade" style={styles.bar}>
+      <Icon shape={CloudOffIcon} color="warning" />
+      <Text variant="strong" color="warning">
+        {notes.join(" · ")}
+      </Text>
+    </Link>
+  );
+}
+
+const useStyles = createStyles(({ colors, controlHeight, gutter }) => ({
+  bar: {
+    minHeight: controlHeight,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACE.sm,
+    paddingHorizontal: gutter,
+    backgroundColor: colors.warningSurface,
+  },
+}));

@@ -1,0 +1,57 @@
+import type { ParseKeys } from "i18next";
+import type { IconShape } from "../ui/icon";
+import {
+  ContainerIcon,
+  FactoryIcon,
+  HouseIcon,
+  PackageIcon,
+  PercentIcon,
+  ReceiptTextIcon,
+  SettingsIcon,
+  ShipIcon,
+  StoreIcon,
+} from "../ui/icons";
+import type { RouteName, RouteParams } from "./routes";
+
+type RootRouteName = {
+  [Name in RouteName]: undefined extends RouteParams[Name] ? Name : never;
+}[RouteName];
+
+export interface MenuItem {
+  screen: RootRouteName;
+  labelKey: ParseKeys;
+  icon: IconShape;
+}
+
+/** The sidebar. On phones, the More tab lists the items that have no tab. */
+export const MENU: readonly { titleKey?: ParseKeys; items: readonly MenuItem[] }[] = [
+  { items: [{ screen: "Home", labelKey: "navigation.home", icon: HouseIcon }] },
+  {
+    titleKey: "navigation.buying",
+    items: [
+      { screen: "Imports", labelKey: "imports.title", icon: ShipIcon },
+      { screen: "Containers", labelKey: "containers.title", icon: ContainerIcon },
+      { screen: "Suppliers", labelKey: "suppliers.title", icon: FactoryIcon },
+    ],
+  },
+  {
+    titleKey: "navigation.stock",
+    items: [{ screen: "Products", labelKey: "products.title", icon: PackageIcon }],
+  },
+  {
+    titleKey: "navigation.sales",
+    items: [
+      { screen: "Invoices", labelKey: "sales.invoices", icon: ReceiptTextIcon },
+      { screen: "Stores", labelKey: "stores.title", icon: StoreIcon },
+      { screen: "PriceLists", labelKey: "pricing.title", icon: PercentIcon },
+    ],
+  },
+  {
+    titleKey: "navigation.company",
+    items: [{ screen: "Settings", labelKey: "company.settings", icon: SettingsIcon }],
+  },
+];
+
+export function isInMenu(name: string): boolean {
+  return MENU.some(({ items }) => items.some((item) => item.screen === name));
+}

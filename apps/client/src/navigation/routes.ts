@@ -1,0 +1,128 @@
+export interface ListParams {
+  search?: string;
+  filter?: string;
+  sort?: string;
+  direction?: "asc" | "desc";
+}
+
+type ListRoute = ListParams | undefined;
+type RecordRoute = { id: string };
+
+/** Every screen with its parameters. Those that are not in its path go in the query string. */
+export type RouteParams = {
+  Home: undefined;
+  More: undefined;
+
+  Imports: ListRoute;
+  NewImport: { supplierId?: string } | undefined;
+  Import: RecordRoute;
+  ReceiveImport: RecordRoute;
+
+  Containers: ListRoute;
+  NewContainer: { importId?: string } | undefined;
+  Container: RecordRoute;
+  EditContainer: RecordRoute;
+
+  Suppliers: ListRoute;
+  NewSupplier: undefined;
+  Supplier: RecordRoute;
+  EditSupplier: RecordRoute;
+
+  Products: ListRoute;
+  NewProduct: undefined;
+  Product: RecordRoute;
+  EditProduct: RecordRoute;
+
+  Invoices: ListRoute;
+  NewInvoice: { storeId?: string } | undefined;
+  Invoice: RecordRoute;
+
+  Stores: ListRoute;
+  NewStore: undefined;
+  Store: RecordRoute;
+  EditStore: RecordRoute;
+  PriceLists: ListRoute;
+
+  Settings: undefined;
+  Outbox: undefined;
+  NotFound: undefined;
+};
+
+export type RouteName = keyof RouteParams;
+
+/** The URL table. */
+export const ROUTE_PATHS: Record<RouteName, string> = {
+  Home: "",
+  More: "more",
+
+  Imports: "imports",
+  NewImport: "imports/new",
+  Import: "imports/:id",
+  ReceiveImport: "imports/:id/receive",
+
+  Containers: "containers",
+  NewContainer: "containers/new",
+  Container: "containers/:id",
+  EditContainer: "containers/:id/edit",
+
+  Suppliers: "suppliers",
+  NewSupplier: "suppliers/new",
+  Supplier: "suppliers/:id",
+  EditSupplier: "suppliers/:id/edit",
+
+  Products: "products",
+  NewProduct: "products/new",
+  Product: "products/:id",
+  EditProduct: "products/:id/edit",
+
+  Invoices: "invoices",
+  NewInvoice: "invoices/new",
+  Invoice: "invoices/:id",
+
+  Stores: "stores",
+  NewStore: "stores/new",
+  Store: "stores/:id",
+  EditStore: "stores/:id/edit",
+  PriceLists: "price-lists",
+
+  Settings: "settings",
+  Outbox: "unsent",
+  NotFound: "*",
+};
+
+export const ROUTE_NAMES = Object.keys(ROUTE_PATHS) as RouteName[];
+
+/** These live in the tab navigator. The others are stacked over it. */
+export const TAB_NAMES = ["Home", "Imports", "Products", "Invoices", "More"] as const;
+
+export type TabName = (typeof TAB_NAMES)[number];
+
+export const TAB_NAVIGATOR_NAME = "Tabs";
+
+export function isTabName(name: string): name is TabName {
+  return TAB_NAMES.some((tabName) => tabName === name);
+}
+
+/** Lists and records do. Forms, whose paths end in a verb, have the whole screen. */
+export function showsTabBar(name: RouteName): boolean {
+  const path = ROUTE_PATHS[name];
+  return !path.includes("/") || path.endsWith("/:id");
+}
+
+export type Destination = {
+  [Name in RouteName]: undefined extends RouteParams[Name]
+    ? { screen: Name; params?: RouteParams[Name] }
+    : { screen: Name; params: RouteParams[Name] };
+}[RouteName];
+
+export type RecordRouteName = {
+  [Name in RouteName]: RouteParams[Name] extends RecordRoute ? Name : never;
+}[RouteName];
+
+export function toRecord(screen: RecordRouteName, id: string): Destination {
+  return { screen, params: { id } };
+}
+
+export interface RouteProps<Name extends RouteName> {
+  route: { params: RouteParams[Name] };
+}

@@ -1,0 +1,74 @@
+import type { ComponentType } from "react";
+import { SettingsScreen } from "../features/company/settings-screen";
+import {
+  EditContainerScreen,
+  NewContainerScreen,
+} from "../features/containers/container-form-screen";
+import { ContainerListScreen } from "../features/containers/container-list-screen";
+import { ContainerScreen } from "../features/containers/container-screen";
+import { DashboardScreen } from "../features/dashboard/dashboard-screen";
+import { ImportListScreen } from "../features/imports/import-list-screen";
+import { ImportScreen } from "../features/imports/import-screen";
+import { OutboxScreen } from "../features/outbox/outbox-screen";
+import { PriceListsScreen } from "../features/pricing/price-lists-screen";
+import { EditProductScreen, NewProductScreen } from "../features/products/product-form-screen";
+import { ProductListScreen } from "../features/products/product-list-screen";
+import { ProductScreen } from "../features/products/product-screen";
+import { ProformaScreen } from "../features/proformas/proforma-screen";
+import { ReceiveScreen } from "../features/receipts/receive-screen";
+import { NewInvoiceScreen } from "../features/sales/invoice-editor";
+import { InvoiceListScreen } from "../features/sales/invoice-list-screen";
+import { InvoiceScreen } from "../features/sales/invoice-screen";
+import { EditStoreScreen, NewStoreScreen } from "../features/stores/store-form-screen";
+import { StoreListScreen } from "../features/stores/store-list-screen";
+import { StoreScreen } from "../features/stores/store-screen";
+import { EditSupplierScreen, NewSupplierScreen } from "../features/suppliers/supplier-form-screen";
+import { SupplierListScreen } from "../features/suppliers/supplier-list-screen";
+import { SupplierScreen } from "../features/suppliers/supplier-screen";
+import { MoreScreen } from "./more-screen";
+import { NotFoundScreen } from "./not-found-screen";
+import type { RouteName, RouteProps } from "./routes";
+
+const SCREENS: { [Name in RouteName]: ComponentType<RouteProps<Name>> } = {
+  Home: DashboardScreen,
+  More: MoreScreen,
+
+  Imports: ImportListScreen,
+  NewImport: ProformaScreen,
+  Import: ImportScreen,
+  ReceiveImport: ReceiveScreen,
+
+  Containers: ContainerListScreen,
+  NewContainer: NewContainerScreen,
+  Container: ContainerScreen,
+  EditContainer: EditContainerScreen,
+
+  Suppliers: SupplierListScreen,
+  NewSupplier: NewSupplierScreen,
+  Supplier: SupplierScreen,
+  EditSupplier: EditSupplierScreen,
+
+  Products: ProductListScreen,
+  NewProduct: NewProductScreen,
+  Product: ProductScreen,
+  EditProduct: EditProductScreen,
+
+  Invoices: InvoiceListScreen,
+  NewInvoice: NewInvoiceScreen,
+  Invoice: InvoiceScreen,
+
+  Stores: StoreListScreen,
+  NewStore: NewStoreScreen,
+  Store: StoreScreen,
+  EditStore: EditStoreScreen,
+  PriceLists: PriceListsScreen,
+
+  Settings: SettingsScreen,
+  Outbox: OutboxScreen,
+  NotFound: NotFoundScreen,
+};
+
+/** The navigators register screens in a loop, where each one's own parameter type is lost. */
+export function getScreen(name: RouteName): ComponentType {
+  return SCREENS[name] as ComponentType;
+}

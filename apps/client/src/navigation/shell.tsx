@@ -1,0 +1,100 @@
+import {
+  DefaultTheme,
+  getFocusedRouteNameFromRoute,
+  NavigationContainer,
+  useNavigationState,
+  type NavigationState,
+  type Route,
+} from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { Activity, type ReactNode } from "react";
+import { SafeAreaView } from "react-native-safe-area-context";
+import { useCompany } from "../data/member";
+import { OutboxBar } from "../features/outbox/outbox-bar";
+import { Stack } from "../ui/stack";
+import { useTheme } from "../ui/theme";
+import { linking, STACKED_ROUTE_NAMES } from "./linking";
+import { showsTabBar, TAB_NAVIGATOR_NAME, type RouteName } from "./routes";
+import { getScreen } from "./screens";
+import { Sidebar } from "./sidebar";
+import { TabBar } from "./tab-bar";
+import { TabNavigator } from "./tab-navigator";
+
+const RootStack = createNativeStackNavigator();
+
+/** For the tab navigator, the name of its current tab. */
+function getScreenName(route: Route<string> | undefined): RouteName {
+  const name =
+    route?.name === TAB_NAVIGATOR_NAME ? getFocusedRouteNameFromRoute(route) : route?.name;
+  return (name ?? "Home") as RouteName;
+}
+
+function Frame({ state, children }: { state: NavigationState; children: ReactNode }): ReactNode {
+  const { isWide } = useTheme();
+  const routeName = getScreenName(state.routes[state.index]);
+  const tabsRoute = state.routes.findLast((route) => route.name === TAB_NAVIGATOR_NAME);
+  return (
+    <SafeAreaView edges={["top", "left", "right"]} style={{ flex: 1, flexDirection: "row" }}>
+      {isWide && <Sidebar routeName={routeName} />}
+      <Stack grow>
+        <OutboxBar />
+        {children}
+        {!isWide && showsTabBar(routeName) && (
+          <TabBar currentTab={tabsRoute && getScreenName(tabsRoute)} />
+        )}
+      </Stack>
+    </SafeAreaView>
+  );
+}
+
+/** Screens below the top two keep their state, but stop fetching and rendering. */
+function StackedScreen({
+  routeKey,
+  children,
+}: {
+  routeKey: string;
+  children: ReactNode;
+}): ReactNode {
+  const isDeep = useNavigationState(({ routes }) =>
+    routes.slice(0, -2).some((route) => route.key === routeKey),
+  );
+  return <Activity mode={isDeep ? "hidden" : "visible"}>{children}</Activity>;
+}
+
+/** The signed-in app: tabs on phones, a sidebar on wide screens, and one stack for both. */
+export function Shell(): ReactNode {
+  const { colors, isDark } = useTheme();
+  const company = useCompany();
+  const { background, text, border } = colors;
+  const navigationColors = {
+    ...DefaultTheme.colors,
+    background,
+    card: background,
+    text,
+    primary: text,
+    border,
+  };
+
+  return (
+    <NavigationContainer
+      linking={linking}
+      theme={{ ...DefaultTheme, dark: isDark, colors: navigationColors }}
+      documentTitle={{
+        formatter: (options) => [options?.title, company.name].filter(Boolean).join(" · "),
+      }}
+    >
+      <RootStack.Navigator
+        screenOptions={{ headerShown: false }}
+        layout={({ state, children }) => <Frame state={state}>{children}</Frame>}
+        screenLayout={({ route, children }) => (
+          <StackedScreen routeKey={route.key}>{children}</StackedScreen>
+        )}
+      >
+        <RootStack.Screen name={TAB_NAVIGATOR_NAME} component={TabNavigator} />
+        {STACKED_ROUTE_NAMES.map((name) => (
+          <RootStack.Screen key={name} name={name} component={getScreen(name)} />
+        ))}
+      </RootStack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,77 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView, View } from "react-native";
+import { useMember } from "../data/member";
+import { Icon } from "../ui/icon";
+import { Logo } from "../ui/logo";
+import { Row, Stack } from "../ui/stack";
+import { Caption, Text } from "../ui/text";
+import { createStyles, RADIUS, SPACE } from "../ui/theme";
+import { Link } from "./link";
+import { MENU, type MenuItem } from "./menu";
+import { ROUTE_PATHS, type RouteName } from "./routes";
+
+export function Sidebar({ routeName }: { routeName: RouteName }): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { email, company } = useMember();
+  const [currentSection] = ROUTE_PATHS[routeName].split("/");
+
+  function renderItem({ screen, labelKey, icon }: MenuItem): ReactNode {
+    const isCurrent = ROUTE_PATHS[screen] === currentSection;
+    return (
+      <Link
+        key={screen}
+        to={{ screen }}
+        aria-current={isCurrent && "page"}
+        style={[styles.item, isCurrent && styles.current]}
+      >
+        <Icon shape={icon} color={isCurrent ? "text" : "textMuted"} />
+        <Text variant={isCurrent ? "strong" : "body"}>{t(labelKey)}</Text>
+      </Link>
+    );
+  }
+
+  return (
+    <View role="navigation" style={styles.sidebar}>
+      <Row gap="md" style={styles.identity}>
+        <Logo size={32} />
+        <Stack grow>
+          <Text variant="strong" numberOfLines={1}>
+            {company.name}
+          </Text>
+          <Caption numberOfLines={1}>{email}</Caption>
+        </Stack>
+      </Row>
+      <ScrollView contentContainerStyle={styles.groups}>
+        {MENU.map(({ titleKey, items }, index) => (
+          <View key={index}>
+            {titleKey && <Caption style={styles.groupTitle}>{t(titleKey)}</Caption>}
+            {items.map(renderItem)}
+          </View>
+        ))}
+      </ScrollView>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  sidebar: {
+    width: 224,
+    borderRightWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  identity: { height: 92, paddingHorizontal: SPACE.lg },
+  groups: { gap: SPACE.md, paddingHorizontal: SPACE.sm, paddingBottom: SPACE.lg },
+  groupTitle: { paddingHorizontal: SPACE.sm, paddingVertical: SPACE.xs },
+  item: {
+    minHeight: 32,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACE.md,
+    paddingHorizontal: SPACE.sm,
+    borderRadius: RADIUS,
+  },
+  current: { backgroundColor: colors.surfaceActive },
+}));

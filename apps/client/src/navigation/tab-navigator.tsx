@@ -1,0 +1,21 @@
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import type { ReactNode } from "react";
+import { TAB_NAMES } from "./routes";
+import { getScreen } from "./screens";
+
+const Tab = createBottomTabNavigator();
+
+/** Keeps each tab's state. The shell draws the bar, so that it also shows under stacked screens. */
+export function TabNavigator(): ReactNode {
+  return (
+    <Tab.Navigator
+      backBehavior="fullHistory"
+      screenOptions={{ headerShown: false }}
+      tabBar={() => null}
+    >
+      {TAB_NAMES.map((name) => (
+        <Tab.Screen key={name} name={name} component={getScreen(name)} />
+      ))}
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,5 @@
+// A phone app has no page to label or to unload. See page.web.ts.
+
+export function setPageLanguage(_language: string): void {}
+
+export function useUnloadWarning(_isEnabled: boolean): void {}

@@ -1,0 +1,87 @@
+import { useState, type ReactNode } from "react";
+import { ActivityIndicator } from "react-native";
+import { runAction, type Action } from "./action";
+import { Icon, type IconShape } from "./icon";
+import { Stack } from "./stack";
+import { Caption, Text } from "./text";
+import { createStyles, RADIUS, SPACE, useTheme, type ColorName } from "./theme";
+import { Touchable } from "./touchable";
+
+interface ButtonProps extends Action {
+  variant?: "primary" | "secondary" | "quiet";
+}
+
+export function Button(props: ButtonProps): ReactNode {
+  const { label, icon, onPress, disabledReason, isDestructive, variant = "secondary" } = props;
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const [isBusy, setIsBusy] = useState(false);
+
+  function handlePress(): void {
+    if (isBusy) return;
+    setIsBusy(true);
+    void runAction(onPress).finally(() => setIsBusy(false));
+  }
+
+  const ink: ColorName = isDestructive ? "danger" : "text";
+  const color = variant === "primary" ? "background" : ink;
+  const button = (
+    <Touchable
+      aria-busy={isBusy}
+      disabled={disabledReason !== undefined}
+      feedback={variant === "primary" ? "fade" : "highlight"}
+      onPress={handlePress}
+      style={[
+        styles.button,
+        styles[variant],
+        variant === "primary" && { backgroundColor: colors[ink] },
+        disabledReason !== undefined && styles.disabled,
+      ]}
+    >
+      {icon && <Icon shape={icon} color={color} />}
+      <Text variant="strong" color={color} align="center" style={isBusy && styles.disabled}>
+        {label}
+      </Text>
+      {isBusy && <ActivityIndicator aria-hidden color={colors[color]} style={styles.spinner} />}
+    </Touchable>
+  );
+  if (disabledReason === undefined) return button;
+  return (
+    <Stack gap="xs">
+      {button}
+      <Caption align="center">{disabledReason}</Caption>
+    </Stack>
+  );
+}
+
+interface IconButtonProps {
+  label: string;
+  icon: IconShape;
+  onPress: () => void;
+}
+
+export function IconButton({ label, icon, onPress }: IconButtonProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <Touchable aria-label={label} onPress={() => onPress()} style={[styles.button, styles.square]}>
+      <Icon shape={icon} />
+    </Touchable>
+  );
+}
+
+const useStyles = createStyles(({ colors, controlHeight, isWide }) => ({
+  button: {
+    minHeight: controlHeight,
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: SPACE.sm,
+    borderRadius: RADIUS,
+  },
+  primary: { minHeight: isWide ? controlHeight : 48, paddingHorizontal: SPACE.lg },
+  secondary: { paddingHorizontal: SPACE.md, borderWidth: 1, borderColor: colors.borderStrong },
+  quiet: { paddingHorizontal: SPACE.sm },
+  square: { width: controlHeight },
+  disabled: { opacity: 0.4 },
+  spinner: { position: "absolute" },
+}));

@@ -1,0 +1,88 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { IconButton } from "./button";
+import { XIcon } from "./icons";
+import { Row } from "./stack";
+import { Text } from "./text";
+import { createStyles, RADIUS, SPACE, useTheme } from "./theme";
+
+interface DialogProps {
+  title: string;
+  onClose: () => void;
+  /** Stays above the scrolling content, and gives the dialog a fixed height. */
+  toolbar?: ReactNode;
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** A sheet from the bottom on phones, a centred panel on wide screens. Shown while mounted. */
+export function Dialog({ title, onClose, toolbar, footer, children }: DialogProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { isWide } = useTheme();
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      aria-label={title}
+      animationType={isWide ? "none" : "fade"}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.backdrop, { paddingTop: insets.top }]}
+      >
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <View
+          style={[styles.panel, Boolean(toolbar) && styles.tall, { paddingBottom: insets.bottom }]}
+        >
+          <Row justify="space-between" style={styles.header}>
+            <Text variant="heading">{title}</Text>
+            <IconButton label={t("common.close")} icon={XIcon} onPress={onClose} />
+          </Row>
+          {toolbar && <View style={styles.toolbar}>{toolbar}</View>}
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+          {footer && <View style={styles.footer}>{footer}</View>}
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = createStyles(({ colors, isWide }) => {
+  const padding = isWide ? SPACE.xl : SPACE.lg;
+  return {
+    backdrop: {
+      flex: 1,
+      alignItems: "center",
+      justifyContent: isWide ? "center" : "flex-end",
+      backgroundColor: colors.backdrop,
+    },
+    panel: {
+      width: "100%",
+      maxWidth: 520,
+      maxHeight: "92%",
+      borderRadius: RADIUS,
+      borderWidth: 1,
+      borderColor: colors.border,
+      backgroundColor: colors.background,
+    },
+    tall: { height: 560 },
+    header: { paddingLeft: padding, paddingRight: padding / 2, paddingVertical: SPACE.md },
+    toolbar: { paddingHorizontal: padding, paddingBottom: SPACE.sm },
+    content: { gap: SPACE.lg, paddingHorizontal: padding, paddingBottom: padding },
+    footer: {
+      flexDirection: isWide ? "row" : "column",
+      justifyContent: "flex-end",
+      gap: SPACE.sm,
+      paddingHorizontal: padding,
+      paddingVertical: SPACE.md,
+      borderTopWidth: 1,
+      borderColor: colors.border,
+    },
+  };
+});

@@ -1,0 +1,22 @@
+import type { ReactNode } from "react";
+import { useController, type FieldValues } from "react-hook-form";
+import { DateInput } from "./date-input";
+import { FieldFrame, type FieldProps } from "./field";
+
+export function DateField<Values extends FieldValues>({
+  control,
+  name,
+  ...text
+}: FieldProps<Values>): ReactNode {
+  const { field, fieldState } = useController({ control, name });
+  return (
+    <FieldFrame {...text} error={fieldState.error?.message}>
+      <DateInput
+        label={text.label}
+        value={field.value ?? null}
+        isInvalid={fieldState.invalid}
+        onChange={field.onChange}
+      />
+    </FieldFrame>
+  );
+}

@@ -1,0 +1,75 @@
+import { Children, createContext, use, type ReactNode } from "react";
+import type { Control, FieldPath, FieldValues } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Row, Stack } from "../stack";
+import { Caption } from "../text";
+
+/** What Enter does in the field called `name`: submit the form, or move through a line editor. */
+export const EnterKeyContext = createContext<((name: string) => unknown) | undefined>(undefined);
+
+/** In a table the column's header stands for the field's label. */
+export const IsInTableContext = createContext(false);
+
+export interface FieldText {
+  label: string;
+  isOptional?: boolean;
+  hint?: string;
+  /** Asks for a second look, without blocking the save. */
+  warning?: string;
+}
+
+export interface FieldProps<Values extends FieldValues> extends FieldText {
+  control: Control<Values>;
+  name: FieldPath<Values>;
+}
+
+interface FieldFrameProps extends FieldText {
+  error: string | undefined;
+  children: ReactNode;
+}
+
+/** A control with its label above, and its error, warning or hint below. */
+export function FieldFrame({
+  label,
+  isOptional,
+  hint,
+  warning,
+  error,
+  children,
+}: FieldFrameProps): ReactNode {
+  const { t } = useTranslation();
+  const isInTable = use(IsInTableContext);
+  const note = warning ?? hint;
+  return (
+    <Stack gap="xs">
+      {!isInTable && (
+        <Caption color="text" aria-hidden numberOfLines={1}>
+          {label}
+          {isOptional && <Caption>{` · ${t("common.optional")}`}</Caption>}
+        </Caption>
+      )}
+      {children}
+      {error !== undefined && (
+        <Caption role="alert" color="danger">
+          {error}
+        </Caption>
+      )}
+      {error === undefined && note !== undefined && (
+        <Caption color={warning ? "warning" : "textMuted"}>{note}</Caption>
+      )}
+    </Stack>
+  );
+}
+
+/** Fields side by side, wrapping where they do not fit. */
+export function FieldRow({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <Row wrap gap="lg" align="flex-start">
+      {Children.map(
+        children,
+        (child) => child && <View style={{ flexGrow: 1, flexBasis: 160 }}>{child}</View>,
+      )}
+    </Row>
+  );
+}

@@ -1,0 +1,54 @@
+import { useState, type ReactNode } from "react";
+import { useFormState, type FieldValues } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import type { OptionalAction } from "../action";
+import { Banner } from "../banner";
+import { Button } from "../button";
+import { ConfirmDialog } from "../confirm";
+import { Dialog } from "../dialog";
+import { getDiscardQuestion } from "./discard-question";
+import { EnterKeyContext, IsInTableContext } from "./field";
+import type { Form } from "./use-form";
+
+interface FormDialogProps<Values extends FieldValues> {
+  title: string;
+  form: Form<Values>;
+  submitLabel?: string;
+  secondaryAction?: OptionalAction;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** A dialog that saves a short form, and asks before closing would lose what was typed. */
+export function FormDialog<Values extends FieldValues>(props: FormDialogProps<Values>): ReactNode {
+  const { title, form, submitLabel, secondaryAction, onClose, children } = props;
+  const { t } = useTranslation();
+  const { dirtyFields } = useFormState({ control: form.control });
+  const [isAsking, setIsAsking] = useState(false);
+
+  function requestClose(): void {
+    if (Object.keys(dirtyFields).length > 0) setIsAsking(true);
+    else onClose();
+  }
+
+  function handleAnswer(isConfirmed: boolean): void {
+    setIsAsking(false);
+    if (isConfirmed) onClose();
+  }
+
+  const footer = (
+    <>
+      {secondaryAction && <Button {...secondaryAction} />}
+      <Button variant="primary" label={submitLabel ?? t("common.save")} onPress={form.submit} />
+    </>
+  );
+  return (
+    <Dialog title={title} onClose={requestClose} footer={footer}>
+      {form.errorText !== null && <Banner tone="danger" title={form.errorText} />}
+      <IsInTableContext value={false}>
+        <EnterKeyContext value={form.submit}>{children}</EnterKeyContext>
+      </IsInTableContext>
+      {isAsking && <ConfirmDialog {...getDiscardQuestion(t)} onAnswer={handleAnswer} />}
+    </Dialog>
+  );
+}

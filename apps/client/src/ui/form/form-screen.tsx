@@ -1,0 +1,57 @@
+import { useNavigation, usePreventRemove } from "@react-navigation/native";
+import type { ReactNode } from "react";
+import { useFormState, type FieldValues } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { useUnloadWarning } from "../../platform/page";
+import type { Action } from "../action";
+import { Banner } from "../banner";
+import { useConfirm } from "../confirm";
+import { Screen, type ScreenProps } from "../screen";
+import { Stack } from "../stack";
+import { getDiscardQuestion } from "./discard-question";
+import { EnterKeyContext } from "./field";
+import type { Form } from "./use-form";
+
+const FORM_MAX_WIDTH = 640;
+
+interface FormScreenProps<Values extends FieldValues> extends Omit<
+  ScreenProps,
+  "primaryAction" | "notice"
+> {
+  form: Form<Values>;
+  /** Overrides parts of the default Save action. */
+  submitAction?: Partial<Action>;
+  /** For forms with a line editor. */
+  isFullWidth?: boolean;
+}
+
+/** A screen that saves a form, and asks before leaving would lose what was typed. */
+export function FormScreen<Values extends FieldValues>(props: FormScreenProps<Values>): ReactNode {
+  const { form, submitAction, isFullWidth, children, ...screen } = props;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const askConfirmation = useConfirm();
+  const { dirtyFields, isSubmitting } = useFormState({ control: form.control });
+  const hasUnsavedWork = Object.keys(dirtyFields).length > 0 && !isSubmitting;
+
+  useUnloadWarning(hasUnsavedWork);
+  usePreventRemove(hasUnsavedWork, ({ data }) => {
+    void askConfirmation(getDiscardQuestion(t)).then((isConfirmed) => {
+      if (isConfirmed) navigation.dispatch(data.action);
+    });
+  });
+
+  return (
+    <Screen
+      {...screen}
+      primaryAction={{ label: t("common.save"), onPress: form.submit, ...submitAction }}
+      notice={form.errorText !== null && <Banner tone="danger" title={form.errorText} />}
+    >
+      <EnterKeyContext value={isFullWidth ? undefined : form.submit}>
+        <Stack gap="xl" grow={screen.isFixed} style={!isFullWidth && { maxWidth: FORM_MAX_WIDTH }}>
+          {children}
+        </Stack>
+      </EnterKeyContext>
+    </Screen>
+  );
+}

@@ -1,0 +1,66 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import type { PagedQuery } from "../../data/use-paged-query";
+import { Button } from "../button";
+import { EmptyNote } from "../empty-state";
+import { QueryPlaceholder } from "../query-placeholder";
+import { useFitsWidth } from "../use-fits-width";
+import { COLUMN_GAP, getMinTableWidth, type Column } from "./columns";
+import { CompactRow } from "./compact-row";
+import { TableHeader } from "./table-header";
+import { TableRow, type RowTarget } from "./table-row";
+
+export interface TableDefinition<Item> {
+  columns: readonly Column<Item>[];
+  getTarget?: (item: Item) => RowTarget | undefined;
+}
+
+interface TableProps<Item> extends TableDefinition<Item> {
+  items: readonly Item[];
+  emptyText?: string;
+}
+
+/** The rows of a section: a table where it fits, compact rows elsewhere. */
+export function Table<Item extends { id: string }>({
+  items,
+  columns,
+  getTarget,
+  emptyText,
+}: TableProps<Item>): ReactNode {
+  const [isTable, onLayout] = useFitsWidth(getMinTableWidth(columns, COLUMN_GAP));
+  if (items.length === 0) return emptyText && <EmptyNote>{emptyText}</EmptyNote>;
+
+  const ItemRow = isTable ? TableRow : CompactRow;
+  return (
+    <View onLayout={onLayout}>
+      <View role={isTable ? "table" : "list"}>
+        {isTable && <TableHeader columns={columns} />}
+        {items.map((item) => (
+          <ItemRow key={item.id} item={item} columns={columns} target={getTarget?.(item)} />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+interface PagedTableProps<Item> extends TableDefinition<Item> {
+  query: PagedQuery<Item>;
+  emptyText: string;
+}
+
+export function PagedTable<Item extends { id: string }>({
+  query,
+  ...table
+}: PagedTableProps<Item>): ReactNode {
+  const { t } = useTranslation();
+  if (!query.data) return <QueryPlaceholder query={query} />;
+  return (
+    <>
+      <Table items={query.data} {...table} />
+      {query.hasMore && (
+        <Button variant="quiet" label={t("common.showMore")} onPress={query.loadMore} />
+      )}
+    </>
+  );
+}

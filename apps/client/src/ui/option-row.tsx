@@ -1,0 +1,56 @@
+import type { ReactNode } from "react";
+import { Icon, type IconShape } from "./icon";
+import { CheckIcon } from "./icons";
+import { Stack } from "./stack";
+import { Caption, Text } from "./text";
+import { createStyles, SPACE, TOUCH_TARGET, type ColorName } from "./theme";
+import { Touchable } from "./touchable";
+
+interface OptionRowProps {
+  label: string;
+  detail?: string;
+  icon?: IconShape;
+  color?: ColorName;
+  isSelected?: boolean;
+  isDisabled?: boolean;
+  onPress: () => void;
+}
+
+/** A row of a menu or a picker. */
+export function OptionRow({
+  label,
+  detail,
+  icon,
+  color,
+  isSelected,
+  isDisabled,
+  onPress,
+}: OptionRowProps): ReactNode {
+  const styles = useStyles();
+  const ink = isDisabled ? "textMuted" : color;
+  return (
+    <Touchable disabled={isDisabled} onPress={() => onPress()} style={styles.row}>
+      {icon && <Icon shape={icon} color={ink} />}
+      <Stack grow>
+        <Text variant={isSelected ? "strong" : "body"} color={ink}>
+          {label}
+        </Text>
+        {detail !== undefined && <Caption>{detail}</Caption>}
+      </Stack>
+      {isSelected && <Icon shape={CheckIcon} />}
+    </Touchable>
+  );
+}
+
+const useStyles = createStyles(({ colors, isWide }) => ({
+  row: {
+    minHeight: isWide ? TOUCH_TARGET : 52,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACE.md,
+    paddingVertical: SPACE.sm,
+    paddingHorizontal: isWide ? SPACE.sm : 0,
+    borderBottomWidth: 1,
+    borderColor: colors.border,
+  },
+}));

@@ -1,0 +1,110 @@
+import { useNavigation } from "@react-navigation/native";
+import { useEffect, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useScreenPosition } from "../navigation/use-screen-position";
+import { listActions, type OptionalAction } from "./action";
+import { ActionMenu } from "./action-menu";
+import { Button, IconButton } from "./button";
+import { ArrowLeftIcon } from "./icons";
+import { Row, Stack } from "./stack";
+import { Text, TextOrNode } from "./text";
+import { createStyles, SPACE, useTheme } from "./theme";
+
+const WIDE_BUTTON_COUNT = 2;
+
+export interface ScreenProps {
+  title: string;
+  subtitle?: ReactNode;
+  /** At the top right on wide screens, under the thumb on phones. */
+  primaryAction?: OptionalAction;
+  /** The first ones are buttons on wide screens. The rest go in a menu. */
+  actions?: readonly OptionalAction[];
+  /** Stays in view beside the primary action, such as the reason that a save failed. */
+  notice?: ReactNode;
+  /** For content that scrolls by itself. */
+  isFixed?: boolean;
+  children: ReactNode;
+}
+
+function ScreenHeader({ title, subtitle, primaryAction, actions }: ScreenProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { isWide } = useTheme();
+  const { isRoot, goBack } = useScreenPosition();
+  const secondaryActions = listActions(actions);
+  const buttonCount = isWide ? WIDE_BUTTON_COUNT : 0;
+
+  return (
+    <Row gap="sm" style={styles.header}>
+      {!isRoot && (
+        <View style={styles.back}>
+          <IconButton label={t("common.back")} icon={ArrowLeftIcon} onPress={goBack} />
+        </View>
+      )}
+      <Stack grow>
+        <Text variant="title" numberOfLines={2}>
+          {title}
+        </Text>
+        <TextOrNode color="textMuted" numberOfLines={1}>
+          {subtitle}
+        </TextOrNode>
+      </Stack>
+      <ActionMenu actions={secondaryActions.slice(buttonCount)} />
+      {secondaryActions.slice(0, buttonCount).map((action) => (
+        <Button key={action.label} {...action} />
+      ))}
+      {isWide && primaryAction && <Button variant="primary" {...primaryAction} />}
+    </Row>
+  );
+}
+
+export function Screen(props: ScreenProps): ReactNode {
+  const { title, primaryAction, notice, isFixed, children } = props;
+  const styles = useStyles();
+  const { isWide } = useTheme();
+  const insets = useSafeAreaInsets();
+  const { hasTabBar } = useScreenPosition();
+  const navigation = useNavigation();
+  useEffect(() => navigation.setOptions({ title }), [navigation, title]);
+
+  return (
+    <View role="main" style={[styles.screen, { paddingBottom: hasTabBar ? 0 : insets.bottom }]}>
+      <ScreenHeader {...props} />
+      {isWide && notice && <View style={styles.notice}>{notice}</View>}
+      {isFixed ? (
+        <Stack grow>{children}</Stack>
+      ) : (
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          {children}
+        </ScrollView>
+      )}
+      {!isWide && (primaryAction || notice) && (
+        <Stack gap="sm" style={styles.footer}>
+          {notice}
+          {primaryAction && <Button variant="primary" {...primaryAction} />}
+        </Stack>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors, gutter, isWide }) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  header: { minHeight: isWide ? 92 : 60, paddingHorizontal: gutter, paddingVertical: SPACE.sm },
+  back: { marginLeft: -SPACE.md, marginRight: -SPACE.xs },
+  notice: { paddingHorizontal: gutter, paddingBottom: SPACE.lg },
+  content: {
+    gap: isWide ? SPACE.xxl : SPACE.xl,
+    paddingHorizontal: gutter,
+    paddingTop: SPACE.xs,
+    paddingBottom: SPACE.xxl,
+  },
+  footer: {
+    paddingHorizontal: gutter,
+    paddingVertical: SPACE.sm,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+  },
+}));

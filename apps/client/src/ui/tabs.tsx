@@ -1,0 +1,62 @@
+import type { ReactNode } from "react";
+import { ScrollView } from "react-native";
+import { Row } from "./stack";
+import { Text } from "./text";
+import { createStyles, SPACE } from "./theme";
+import { Touchable } from "./touchable";
+
+export interface Option<Value> {
+  value: Value;
+  label: string;
+}
+
+interface TabsProps<Value> {
+  options: readonly Option<Value>[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+export function Tabs<Value extends string>({
+  options,
+  value,
+  onChange,
+}: TabsProps<Value>): ReactNode {
+  const styles = useStyles();
+  return (
+    <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.scroller}>
+      <Row role="tablist">
+        {options.map((option) => {
+          const isSelected = option.value === value;
+          return (
+            <Touchable
+              key={option.value}
+              role="tab"
+              aria-selected={isSelected}
+              onPress={() => onChange(option.value)}
+              style={[styles.tab, isSelected && styles.selected]}
+            >
+              <Text
+                variant={isSelected ? "strong" : "body"}
+                color={isSelected ? "text" : "textMuted"}
+              >
+                {option.label}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </Row>
+    </ScrollView>
+  );
+}
+
+const useStyles = createStyles(({ colors, controlHeight }) => ({
+  scroller: { flexGrow: 0 },
+  tab: {
+    minHeight: controlHeight,
+    justifyContent: "center",
+    paddingHorizontal: SPACE.md,
+    borderBottomWidth: 2,
+    borderColor: "transparent",
+  },
+  selected: { borderColor: colors.text },
+}));

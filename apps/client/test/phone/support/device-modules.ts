@@ -1,0 +1,32 @@
+import { configure } from "@testing-library/react-native";
+
+// The first render also transpiles React Native's lazily loaded components.
+configure({ asyncUtilTimeout: 60_000 });
+
+// In-memory stand-ins for the native modules that the app needs to start.
+
+jest.mock("@react-native-async-storage/async-storage", () =>
+  require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
+);
+
+jest.mock(
+  "react-native-safe-area-context",
+  () => require("react-native-safe-area-context/jest/mock").default,
+);
+
+jest.mock("expo-crypto", () => ({ randomUUID: require("node:crypto").randomUUID }));
+
+jest.mock("expo-linking", () => ({ createURL: (path: string) => `iom:/${path}` }));
+
+jest.mock("@shopify/react-native-skia", () => ({}));
+
+jest.mock("react-native-webview", () => ({ WebView: () => null }));
+
+jest.mock("expo-secure-store", () => {
+  const values = new Map();
+  return {
+    getItem: (key: string) => values.get(key) ?? null,
+    setItemAsync: async (key: string, value: string) => void values.set(key, value),
+    deleteItemAsync: async (key: string) => void values.delete(key),
+  };
+});
