@@ -1,0 +1,134 @@
+import { randomUUID } from "node:crypto";
+import type { RequestOf } from "@iom/core/contract/api";
+import type { ApiClient } from "@iom/core/contract/client";
+import type { Currency } from "@iom/core/money/currency";
+
+type ProductRow = [
+  sku: string,
+  name: string,
+  perCarton: number,
+  cartonCm3: number,
+  price: string,
+  cartonCount: number,
+];
+
+interface SupplierData {
+  name: string;
+  country: string;
+  currency: Currency;
+  accountNumber: string;
+  swift: string;
+  family: string;
+  products: ProductRow[];
+}
+
+const SUPPLIERS = {
+  ceramics: {
+    name: "Chaozhou Ruitai Ceramics Co., Ltd.",
+    country: "CN",
+    currency: "USD",
+    accountNumber: "7184062935501842",
+    swift: "CZRCCNBJ440",
+    family: "Art de la table",
+    products: [
+      ["TAB-101", "Mug en grès 35 cl, sable", 36, 54_000, "0.62", 120],
+      ["TAB-102", "Bol en grès 15 cm, céladon", 24, 92_000, "1.15", 80],
+      ["TAB-103", "Assiette plate 27 cm", 18, 41_000, "1.38", 110],
+      ["TAB-104", "Assiette à dessert 20 cm", 36, 44_000, "0.84", 70],
+      ["TAB-105", "Théière en porcelaine 90 cl", 12, 63_000, "3.4", 24],
+    ],
+  },
+  cookware: {
+    name: "Yongkang Haoyu Cookware Co., Ltd.",
+    country: "CN",
+    currency: "USD",
+    accountNumber: "3920145877620931",
+    swift: "YKRBCNBJ",
+    family: "Cuisson",
+    products: [
+      ["CUI-201", "Poêle antiadhésive 28 cm", 12, 80_000, "3.485", 130],
+      ["CUI-202", "Casserole inox 18 cm", 12, 72_000, "4.1", 90],
+      ["CUI-203", "Cocotte en fonte 24 cm", 4, 48_000, "13.9", 75],
+      ["CUI-204", "Wok en acier 32 cm", 8, 96_000, "5.25", 26],
+    ],
+  },
+  glass: {
+    name: "Anadolu Cam Sanayi A.Ş.",
+    country: "TR",
+    currency: "EUR",
+    accountNumber: "TR650006200041700009071234",
+    swift: "TGBATRIS",
+    family: "Verrerie",
+    products: [
+      ["VER-301", "Verre à thé 12 cl, lot de 6", 12, 31_000, "1.92", 90],
+      ["VER-302", "Bocal à joint 1 L", 24, 48_000, "0.78", 100],
+      ["VER-303", "Carafe 1,2 L", 12, 39_000, "1.64", 60],
+    ],
+  },
+  textile: {
+    name: "Karur Looms Pvt. Ltd.",
+    country: "IN",
+    currency: "USD",
+    accountNumber: "50200071638245",
+    swift: "KRLBINBB",
+    family: "Linge de table",
+    products: [
+      ["LIN-401", "Torchon rayé 50 × 70 cm", 120, 58_000, "0.54", 45],
+      ["LIN-402", "Nappe en coton 150 × 250 cm", 20, 64_000, "6.2", 50],
+      ["LIN-403", "Tablier en toile, écru", 50, 52_000, "2.35", 30],
+    ],
+  },
+} satisfies Record<string, SupplierData>;
+
+export type SupplierKey = keyof typeof SUPPLIERS;
+
+/** What a supplier's usual proforma holds. */
+export type UsualOrder = Pick<
+  RequestOf<"createImport">,
+  "supplierId" | "currency" | "bank" | "lines"
+>;
+
+export type Catalogue = Map<string, UsualOrder>;
+
+async function createSupplier(api: ApiClient, data: SupplierData): Promise<UsualOrder> {
+  const { name, country, currency, accountNumber, swift, family } = data;
+  const account = { accountNumber, swift, beneficiary: name };
+  const supplier = await api.createSupplier({ id: randomUUID(), name, country, currency, account });
+
+  const lines = [];
+  for (const [
+    sku,
+    description,
+    unitsPerCarton,
+    cartonCm3,
+    unitPrice,
+    cartonCount,
+  ] of data.products) {
+    const packing = { unitsPerCarton, cartonCm3 };
+    const product = {
+      sku,
+      name: description,
+      family,
+      vatPct: "20",
+      threshold: 12 * unitsPerCarton,
+    };
+    const { id: productId } = await api.createProduct({ id: randomUUID(), ...product, ...packing });
+    const pricedQty = String(cartonCount * unitsPerCarton);
+    lines.push({
+      productId,
+      supplierCode: sku.replace(/\D+/, `${country}-`),
+      description,
+      pricedQty,
+      unitPrice,
+      ...packing,
+    });
+  }
+  return { supplierId: supplier.id, currency, bank: account, lines };
+}
+
+export async function createCatalogue(api: ApiClient): Promise<Catalogue> {
+  const catalogue: Catalogue = new Map();
+  for (const [key, data] of Object.entries(SUPPLIERS))
+    catalogue.set(key, await createSupplier(api, data));
+  return catalogue;
+}

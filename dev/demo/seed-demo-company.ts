@@ -1,0 +1,49 @@
+import pg from "pg";
+import { connectApi, fetchSignInCode, type Inbox } from "../api-session";
+import type { MovableClock } from "../movable-clock";
+import { createCatalogue } from "./catalogue";
+import { DEMO_TIME_ZONE, DemoSchedule } from "./demo-schedule";
+import { scheduleImports } from "./imports";
+import { scheduleSales } from "./sales";
+import { createStores } from "./stores";
+
+export const DEMO_EMAIL = "demo@example.com";
+
+export async function hasDemoCompany(databaseUrl: string): Promise<boolean> {
+  const pool = new pg.Pool({ connectionString: databaseUrl });
+  const { rowCount } = await pool.query("select from users where email = $1", [DEMO_EMAIL]);
+  await pool.end();
+  return Boolean(rowCount);
+}
+
+/** Builds an invented company through the API, replaying its last months on a movable clock. */
+export async function seedDemoCompany({
+  url,
+  inbox,
+  clock,
+}: {
+  url: string;
+  inbox: Inbox;
+  clock: MovableClock;
+}): Promise<void> {
+  const visitor = connectApi(url);
+  const code = await fetchSignInCode(visitor, inbox, DEMO_EMAIL);
+  const { token } = await visitor.signIn({ email: DEMO_EMAIL, code });
+  const api = connectApi(url, { authorization: `Bearer ${token}` });
+
+  await api.createCompany({
+    name: "Comptoir Belleville",
+    baseCurrency: "EUR",
+    depotAddress: "42 rue des Gardinoux, 93300 Aubervilliers",
+    timeZone: DEMO_TIME_ZONE,
+    language: "fr",
+    markupPct: "60",
+  });
+  const catalogue = await createCatalogue(api);
+  const storeIds = await createStores(api);
+
+  const schedule = new DemoSchedule(clock);
+  scheduleImports(schedule, api, catalogue);
+  scheduleSales(schedule, api, storeIds);
+  await schedule.runSteps();
+}

@@ -1,0 +1,49 @@
+import { createServer } from "@iom/server/create-server";
+import { createDiskStorage } from "@iom/server/files/disk-storage";
+import { createSmtpMailer } from "@iom/server/mail/smtp-mailer";
+import { runProcess } from "@iom/server/run-process";
+import getPort from "get-port";
+import { pino } from "pino";
+import { DEMO_EMAIL, hasDemoCompany, seedDemoCompany } from "./demo/seed-demo-company";
+import { startExpoServer } from "./expo-server";
+import { createDatabaseIfAbsent, getDevDatabaseUrl } from "./local-database";
+import { startMailInbox } from "./mail-inbox";
+import { MovableClock } from "./movable-clock";
+
+const HOST = "127.0.0.1";
+
+await runProcess(async () => {
+  const databaseUrl = getDevDatabaseUrl();
+  await createDatabaseIfAbsent(databaseUrl);
+  console.log("Starting. The first run takes about a minute.");
+
+  const port = Number(process.env.PORT ?? (await getPort({ host: HOST, port: 3000 })));
+  const publicUrl = `http://${HOST}:${port}`;
+  const expo = await startExpoServer();
+  const inbox = await startMailInbox();
+  const clock = new MovableClock();
+
+  const server = await createServer({
+    settings: { databaseUrl, publicUrl },
+    logger: pino({ level: "warn" }),
+    webApp: expo.proxy,
+    ports: {
+      clock,
+      files: createDiskStorage(".data/files"),
+      mail: createSmtpMailer({ url: inbox.smtpUrl, from: "app@example.com" }),
+    },
+  });
+  await server.listen({ host: HOST, port });
+
+  if (!(await hasDemoCompany(databaseUrl))) await seedDemoCompany({ url: publicUrl, inbox, clock });
+  await expo.waitUntilReady();
+
+  console.log(`
+  App     ${publicUrl}
+  Inbox   ${inbox.webUrl}
+
+  Sign in as ${DEMO_EMAIL} for the demo company, or with any other address to start your own.
+  The sign-in code prints here.
+`);
+  return () => server.close().then(() => inbox.stop());
+});
