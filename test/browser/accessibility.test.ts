@@ -1,0 +1,63 @@
+import { expect, type Page } from "@playwright/test";
+import { ROUTE_PATHS } from "../../apps/client/src/navigation/routes";
+import { DEMO_EMAIL, seedDemoCompany } from "../../dev/demo/seed-demo-company";
+import { test, VIEWPORTS } from "./support/browser-test";
+import { expectAccessible } from "./support/page-actions";
+
+const VARIANTS = [
+  { viewport: VIEWPORTS.desktop, colorScheme: "light", locale: "en" },
+  { viewport: VIEWPORTS.phone, colorScheme: "dark", locale: "fr" },
+] as const;
+
+const PATHS = Object.values(ROUTE_PATHS);
+const SECTIONS = [...new Set(PATHS.map((path) => path.split("/")[0]))];
+
+// One worker, so that the demo company is built once.
+test.describe.configure({ mode: "default" });
+
+let demoToken: string;
+
+test.beforeAll(async ({ server }) => {
+  await seedDemoCompany(server);
+  demoToken = (await server.signIn(DEMO_EMAIL)).token;
+});
+
+/** The id in the first link of the list on screen. */
+async function readFirstId(page: Page, section: string) {
+  const links = page.getByRole("main").locator(`a[href^="/${section}/"]`);
+  return (await links.first().getAttribute("href"))?.split("/")[2];
+}
+
+for (const variant of VARIANTS) {
+  test.describe(`${variant.viewport.width} px, ${variant.colorScheme}`, () => {
+    test.use(variant);
+
+    test("the sign-in screen is accessible", async ({ page }) => {
+      await page.goto("/");
+      await expect(page.getByRole("heading")).toBeVisible();
+      await expectAccessible(page);
+    });
+
+    for (const section of SECTIONS) {
+      test(`the demo's screens under /${section} are accessible`, async ({
+        page,
+        context,
+        server,
+      }) => {
+        await context.addCookies([
+          { name: "iom_session", value: demoToken, url: `${server.url}/api/` },
+        ]);
+        const paths = PATHS.filter((path) => path.split("/")[0] === section);
+        let id = "";
+        for (const path of paths) {
+          await page.goto(`/${path.replace(":id", id)}`);
+          await expect(page.getByRole("heading", { level: 1 })).toBeVisible();
+          await expect(page.getByRole("progressbar")).toHaveCount(0);
+          await expectAccessible(page);
+          if (path === section && paths.includes(`${section}/:id`))
+            id = await readFirstId(page, section);
+        }
+      });
+    }
+  });
+}

@@ -1,0 +1,23 @@
+import { expect } from "@playwright/test";
+import { addContainer, addImport } from "../../apps/server/test/support/builders";
+import { test } from "./support/browser-test";
+import { clickButton, clickOption, getField, getGroup, getRow } from "./support/page-actions";
+
+test("acceptance 5: a shared container's costs are split by volume", async ({ page, api }) => {
+  const packing = { unitsPerCarton: 10, cartonCm3: 100_000 };
+  await addImport(api, { ref: "ORDER-A", lines: [{ ...packing, pricedQty: "1000" }] });
+  await addImport(api, { ref: "ORDER-B", lines: [{ ...packing, pricedQty: "3000" }] });
+  await page.goto(`/containers/${await addContainer(api, [])}`);
+
+  for (const ref of ["ORDER-A", "ORDER-B"]) {
+    await clickButton(page, "Add an import");
+    await clickOption(page, ref);
+  }
+  await clickButton(page, "Add a cost");
+  await getField(page, "Amount").fill("4,000");
+  await clickButton(page, "Save");
+
+  const orders = getGroup(page, "Orders");
+  await expect(getRow(orders, "ORDER-A").getByRole("cell")).toContainText(["10 m³", "€1,000.00"]);
+  await expect(getRow(orders, "ORDER-B").getByRole("cell")).toContainText(["30 m³", "€3,000.00"]);
+});

@@ -1,0 +1,31 @@
+import { expect } from "@playwright/test";
+import { test } from "./support/browser-test";
+import { clickButton } from "./support/page-actions";
+
+test("signing out revokes the session", async ({ page, api }) => {
+  await page.goto("/settings");
+
+  await clickButton(page, "Sign out");
+
+  await expect(page.getByRole("heading", { name: "Sign in" })).toBeVisible();
+  await expect(api.getSession({})).rejects.toMatchObject({ code: "unauthenticated" });
+});
+
+test("a revoked session returns to sign-in at the next request", async ({ page, api }) => {
+  await page.goto("/", { waitUntil: "networkidle" });
+  await api.signOut({});
+
+  await page.getByRole("link", { name: "Suppliers" }).click();
+
+  await expect(page.getByRole("heading", { name: "Sign in" })).toBeVisible();
+});
+
+test("the chosen language survives a reload", async ({ page, api }) => {
+  await page.goto("/settings");
+  await page.getByRole("tab", { name: "Français" }).click();
+  await expect.poll(() => api.getSession({})).toMatchObject({ member: { language: "fr" } });
+
+  await page.reload();
+
+  await expect(page.getByRole("heading", { name: "Réglages" })).toBeVisible();
+});

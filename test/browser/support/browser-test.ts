@@ -1,0 +1,47 @@
+import { fileURLToPath } from "node:url";
+import type { ApiClient } from "@iom/core/contract/client";
+import { serveWebApp } from "@iom/server/http/serve-web-app";
+import { test as baseTest, expect } from "@playwright/test";
+import {
+  startTestServer,
+  type TestCompany,
+  type TestServer,
+} from "../../../apps/server/test/support/test-server";
+
+const WEB_ROOT = fileURLToPath(new URL("../../../apps/client/dist", import.meta.url));
+
+export const VIEWPORTS = {
+  phone: { width: 390, height: 844 },
+  desktop: { width: 1440, height: 900 },
+};
+
+/** Runs the production web build. Asking for `company` or `api` signs the page in as a new owner. */
+export const test = baseTest.extend<
+  { company: TestCompany; api: ApiClient },
+  { server: TestServer }
+>({
+  server: [
+    // oxlint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
+    async ({}, provide) => {
+      const server = await startTestServer(serveWebApp(WEB_ROOT));
+      await provide(server);
+      await server.stop();
+    },
+    { scope: "worker" },
+  ],
+  baseURL: ({ server }, provide) => provide(server.url),
+  async company({ server, context }, provide) {
+    const company = await server.createCompany();
+    await context.addCookies([
+      { name: "iom_session", value: company.token, url: `${server.url}/api/` },
+    ]);
+    await provide(company);
+  },
+  api: ({ company }, provide) => provide(company.api),
+  async page({ page }, provide) {
+    const errors: Error[] = [];
+    page.on("pageerror", (error) => errors.push(error));
+    await provide(page);
+    expect(errors).toEqual([]);
+  },
+});

@@ -1,0 +1,53 @@
+import { fileURLToPath } from "node:url";
+import { AxeBuilder } from "@axe-core/playwright";
+import { expect, type Locator, type Page } from "@playwright/test";
+
+type Scope = Page | Locator;
+
+export function clickButton(scope: Scope, name: string) {
+  return scope.getByRole("button", { name, exact: true }).click();
+}
+
+export function getField(scope: Scope, label: string) {
+  return scope.getByRole("textbox", { name: label, exact: true });
+}
+
+/** A section, a key figure or a line of a line editor. */
+export function getGroup(scope: Scope, name: string) {
+  return scope.getByRole("group", { name, exact: true });
+}
+
+/** A table row on wide screens, a list item on phones. */
+export function getRow(scope: Scope, text: string) {
+  return scope.getByRole("row").or(scope.getByRole("listitem")).filter({ hasText: text });
+}
+
+export function clickOption(page: Page, option: string) {
+  return page.getByRole("dialog").last().getByRole("button", { name: option }).click();
+}
+
+export async function chooseOption(page: Page, label: string, option: string) {
+  await page.getByRole("button", { name: `${label}, ` }).click();
+  await page.getByRole("dialog", { name: label }).getByRole("button", { name: option }).click();
+}
+
+export async function pickSamples(page: Page, buttonName: string, ...fileNames: string[]) {
+  const [chooser] = await Promise.all([
+    page.waitForEvent("filechooser"),
+    clickButton(page, buttonName),
+  ]);
+  await chooser.setFiles(
+    fileNames.map((name) =>
+      fileURLToPath(new URL(`../../../dev/samples/${name}`, import.meta.url)),
+    ),
+  );
+}
+
+export async function expectAccessible(page: Page) {
+  const tags = ["wcag2a", "wcag2aa", "wcag21a", "wcag21aa", "wcag22aa"];
+  const { violations } = await new AxeBuilder({ page }).withTags(tags).analyze();
+  const findings = violations.flatMap(({ id, nodes }) =>
+    nodes.map((node) => `${id}: ${node.html}`),
+  );
+  expect.soft(findings, page.url()).toEqual([]);
+}
