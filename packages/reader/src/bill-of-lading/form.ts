@@ -7,7 +7,7 @@ import {
   trimLabelTail,
   type Label,
 } from "../layout/labels";
-import { appendSpan, truncateSpan, type Span } from "../layout/span";
+import { joinWrappedLines, truncateSpan, type Span } from "../layout/span";
 import { computeSum } from "../statistics";
 import { ANY_LABEL } from "./vocabulary";
 
@@ -21,6 +21,8 @@ export interface Form {
 /** Longer spans are the carrier's terms, which mention every field. */
 const MAX_CAPTION_LENGTH = 60;
 const SENTENCE = /(?: [a-z]{2}.*?){4}/;
+/** The second line of a caption: its last word, a parenthesis or another script. */
+const CAPTION_TAIL = /^(?:FLAG|NO\.?|NUMBER|DATE|\(.*\)|[^A-Z\d]*)$/;
 const MAX_LABEL_COUNT = 60;
 
 export function analyzeForm(layout: Layout): Form {
@@ -41,7 +43,8 @@ export function analyzeForm(layout: Layout): Form {
 function mayBeValue(span: Span | undefined): span is Span {
   if (!span || span.text.endsWith(":") || SENTENCE.test(span.text)) return false;
   const isCode = /^[A-Z/-]+\d[A-Z\d/-]+$/.test(span.folded);
-  return isCode || /[A-Z\d]{2}/.test(truncateSpan(span, ANY_LABEL).folded);
+  const isDated = /^DATED?\W+\w+\W+\w+\W+\d/.test(span.folded);
+  return isCode || isDated || /[A-Z\d]{2}/.test(truncateSpan(span, ANY_LABEL).folded);
 }
 
 /** The values that `parseValue` accepts for a label, in reading order. */
@@ -72,13 +75,12 @@ function listCandidates({ layout, votes }: Form, label: Label): Span[] {
 }
 
 function readValueBelow(layout: Layout, label: Label): Span | undefined {
-  // A caption may continue on a second line, in another script or in parentheses.
-  const [line, nextLine] = listSpansBelow(layout, label, 3).filter(({ folded }) =>
-    /^(?!\(.*\)$).*[A-Z\d]/.test(folded),
+  const [line, nextLine] = listSpansBelow(layout, label, 3).filter(
+    ({ folded }) => !CAPTION_TAIL.test(folded),
   );
   if (!line || !mayBeValue(line) || !mayBeValue(nextLine)) return line;
   const isWrapped =
     nextLine.y - getBottom(line) < 0.45 * line.height &&
-    /^[A-Z ,.-]+$/.test(line.text + nextLine.text);
-  return isWrapped ? appendSpan(line, nextLine) : line;
+    (/^[A-Z ,.-]+$/.test(line.text + nextLine.text) || /[/-]$/.test(line.text));
+  return isWrapped ? joinWrappedLines([line, nextLine]) : line;
 }

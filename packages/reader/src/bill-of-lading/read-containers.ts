@@ -47,7 +47,10 @@ function findContainerNumbers(row: Row): Reading<string>[] {
   // The seal follows its container and can have the same shape, but has no check digit.
   const [first, second] = readings;
   const endsWithSeal =
-    readings.length === 2 && !first?.isDoubtful && second?.isDoubtful && line.origin !== "ocr";
+    readings.length === 2 &&
+    !first?.isDoubtful &&
+    second?.isDoubtful &&
+    (line.origin !== "ocr" || /SEAL|\d ?\/ ?[A-Z]{4}/.test(line.folded));
   return endsWithSeal ? readings.slice(0, 1) : readings;
 }
 

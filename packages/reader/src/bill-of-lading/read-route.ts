@@ -47,7 +47,7 @@ export function readVessel(form: Form): VesselReading {
   );
   const line = lines.find(({ label }) => !FEEDER.test(label.before.folded)) ?? lines[0];
   const voyages = readFormValues(form, VOYAGE_LABEL, findVoyageCode);
-  if (!line) return { vesselName: undefined, voyage: voyages[0] && readCode(voyages[0]) };
+  if (!line) return { vesselName: undefined, voyage: voyages[0] && readVoyage(voyages[0]) };
 
   const { span } = line;
   const getDistance = (other: Span): number =>
@@ -63,7 +63,7 @@ export function readVessel(form: Form): VesselReading {
   const voyage = separator
     ? findVoyageCode(sliceSpan(span, separator.index + separator[0].length))
     : nearestVoyage;
-  return { vesselName: readName(name), voyage: voyage && readCode(voyage) };
+  return { vesselName: readName(name), voyage: voyage && readVoyage(voyage) };
 }
 
 function readVesselLine(value: Span, label: Label): VesselLine | undefined {
@@ -71,6 +71,12 @@ function readVesselLine(value: Span, label: Label): VesselLine | undefined {
   return /^[A-Z].*[A-Z]{2}/.test(span.folded) && span.text.length <= 60
     ? { label, span }
     : undefined;
+}
+
+/** Carriers avoid the letter O in voyage numbers, so a recognised one is a zero. */
+function readVoyage(span: Span): Reading<string> {
+  const reading = readCode(span);
+  return span.origin === "ocr" ? { ...reading, value: span.folded.replace(/O/g, "0") } : reading;
 }
 
 function findVoyageCode(span: Span): Span | undefined {

@@ -5,7 +5,7 @@ import { repairLookalikes } from "../text/lookalikes";
 import { detectNumberStyle, type NumberStyle } from "../text/numbers";
 import { restoreSpaces } from "../text/restore-spaces";
 import { getCenterY, getRight, measureOverlap } from "./geometry";
-import { appendSpan, type Span } from "./span";
+import { mergeNeighbours, type Span } from "./span";
 
 /** The spans that share a line of a page, from left to right. */
 export interface Row {
@@ -30,7 +30,7 @@ const MAX_SPAN_LENGTH = 1000;
 const MAX_SPANS_PER_ROW = 60;
 
 /** A recognised box has a margin around its text. */
-const FONT_SIZE_PER_BOX_HEIGHT = 0.8;
+const FONT_SIZE_PER_BOX_HEIGHT = 0.9;
 
 /** In line heights. */
 const ROW_TOLERANCE = 0.4;
@@ -46,7 +46,7 @@ export function buildLayout(pages: readonly TextPage[]): Layout {
     .flatMap((page, pageIndex) =>
       groupByLine(page.boxes.flatMap((box) => convertBox(box, page.origin, pageIndex))),
     )
-    .map((spans, index) => createRow(mergeFragments(spans).map(removeLetterSpacing), index));
+    .map((spans, index) => createRow(mergeFragments(spans), index));
   const texts = rows.flatMap((row) => row.spans.map((span) => span.text));
   return { rows, numberStyle: detectNumberStyle(texts) };
 }
@@ -106,14 +106,9 @@ function belongsToLine(span: Span, line: Span[]): boolean {
 }
 
 function mergeFragments(fragments: Span[]): Span[] {
-  const spans: Span[] = [];
-  for (const fragment of fragments) {
-    const previous = spans.at(-1);
-    const separator = previous && chooseSeparator(previous, fragment);
-    if (!previous || separator === undefined) spans.push(fragment);
-    else spans[spans.length - 1] = appendSpan(previous, fragment, separator);
-  }
-  return spans.slice(0, MAX_SPANS_PER_ROW);
+  return mergeNeighbours(fragments, chooseSeparator)
+    .slice(0, MAX_SPANS_PER_ROW)
+    .map(removeLetterSpacing);
 }
 
 /** What joins two neighbours into one phrase, or undefined if they are separate. */

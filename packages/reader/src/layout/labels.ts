@@ -17,12 +17,12 @@ export interface Label {
 
 /** In line heights. A value is often centred beside a label of two lines. */
 const MAX_BESIDE_OFFSET = 0.85;
-const MAX_GAP_BELOW = 2.2;
+const MAX_GAP_BELOW = 2.4;
 /** Side-by-side blocks interleave their rows, so a neighbour can be several rows away. */
 const MAX_ROW_DISTANCE = 8;
 
 /** Punctuation, a translation in another script or a parenthesis between a label and its value. */
-const LABEL_TAIL = /^(?:[ :.#°=>,/\u0370-\u0E7F\u2E80-\uD7AF-]|\([^)]*\)|\))*/;
+const LABEL_TAIL = /^(?:[ :.#°=>,/\u0370-\u0E7F\u2E80-\uD7AF-]|\((?!\S*\d\S*\))[^)]*\)|[()])*/;
 
 export function findLabels(rows: readonly Row[], pattern: RegExp): Label[] {
   return rows.flatMap((row) =>
@@ -102,17 +102,24 @@ export function listSpansBelow(layout: Layout, label: Label, maxCount: number): 
 
   const spans: Span[] = [];
   for (const other of layout.rows.slice(row.index + 1, row.index + MAX_ROW_DISTANCE * maxCount)) {
-    const gap = other.y - getBottom(spans.at(-1) ?? span);
+    const gap = other.y - getBottom(getLastPart(spans.at(-1) ?? span));
     const isTooFar = gap > MAX_GAP_BELOW * Math.max(span.height, other.height);
     if (isTooFar || other.pageIndex !== row.pageIndex || spans.length === maxCount) break;
 
-    const candidates = other.spans.filter((candidate) => measureOverlap(candidate, column) > 0);
+    const candidates = other.spans.filter(
+      (candidate) => measureOverlap(candidate, spans[0] ?? column) > 0,
+    );
     const nearest = findBest(candidates, (candidate) =>
       Math.min(0, measureOverlap(candidate, term)),
     );
     if (nearest) spans.push(nearest);
   }
   return spans;
+}
+
+/** The last line of a paragraph, whose own position is that of its first line. */
+function getLastPart(span: Span): Span {
+  return span.parts?.[1] ?? span;
 }
 
 /** For each label, the first of its possible values that `parseValue` accepts. */

@@ -1,12 +1,14 @@
 import type { Layout, Row } from "./build-layout";
-import { getCenterX } from "./geometry";
-import { appendSpan, type Span } from "./span";
+import { getCenterX, getRight } from "./geometry";
+import { appendSpan, mergeNeighbours, type Span } from "./span";
 
 /** A shorter line was ended by its author, not wrapped. */
 const MIN_WRAPPED_LENGTH = 28;
 const MAX_PARAGRAPH_LENGTH = 1000;
 /** In line heights. */
 const MAX_LINE_PITCH = 1.7;
+/** In character widths. */
+const MAX_TYPED_SPACE_WIDTH = 1.7;
 /** A bullet, a number or a label. */
 const NEW_ITEM = /^(?:[-•*·] |\(?\d{1,2}[.)] ?[^\d ]|(?![a-z])[^:]{1,40}:)/;
 /** Ends a line that cannot stand alone, however short: "Port of", "Vessel /". */
@@ -18,7 +20,8 @@ const UNFINISHED_LINE =
  * Joins the wrapped lines of each sentence into one span, so that a phrase can be matched across
  * a line break. The span keeps the position of its first line.
  */
-export function joinParagraphs(layout: Layout): Layout {
+export function joinParagraphs(source: Layout): Layout {
+  const layout = { ...source, rows: source.rows.map(joinTypedWords) };
   const absorbedLines = new Set<Span>();
   const rows = layout.rows.map((row) => {
     const spans = row.spans
@@ -32,6 +35,18 @@ export function joinParagraphs(layout: Layout): Layout {
     return { ...row, spans, folded: spans.map((span) => span.folded).join(" ") };
   });
   return { ...layout, rows };
+}
+
+/** Recognition takes the wide spaces of typewritten capitals for gaps between cells. */
+function joinTypedWords(row: Row): Row {
+  const spans = mergeNeighbours(row.spans, (left, right) => {
+    const text = left.text + right.text;
+    const maxGap = (MAX_TYPED_SPACE_WIDTH * (left.width + right.width)) / text.length;
+    return left.origin === "ocr" && !/[a-z]/.test(text) && right.x - getRight(left) < maxGap
+      ? " "
+      : undefined;
+  });
+  return { ...row, spans };
 }
 
 function listContinuations(layout: Layout, firstRow: Row, firstLine: Span): Span[] {
@@ -60,7 +75,7 @@ function continuesOn(line: Span, nextLine: Span): boolean {
   if (line.text.length < MIN_WRAPPED_LENGTH || NEW_ITEM.test(nextLine.text)) return false;
   const isProse = line.text.length > 70 && (line.text.match(/ [a-z]{2}/g)?.length ?? 0) >= 4;
   return (
-    (isProse && !line.text.endsWith(".")) ||
+    (isProse && !/[.:]$/.test(line.text)) ||
     /^[a-z]/.test(nextLine.text) ||
     UNFINISHED_LINE.test(line.folded)
   );

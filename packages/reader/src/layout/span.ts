@@ -29,8 +29,6 @@ export function sliceSpan(span: Span, startIndex: number, endIndex = span.text.l
 
   const text = span.text.slice(start, end);
   const folded = span.folded.slice(start, end);
-  // A worksheet box is its whole cell, wherever the text lies within it.
-  if (span.origin === "sheet") return { ...span, text, folded };
 
   const scale = span.width / estimateWidth(span.text);
   const x = span.x + scale * estimateWidth(span.text.slice(0, start));
@@ -65,10 +63,6 @@ export function removePrefix(span: Span, pattern: RegExp): Span {
   return sliceSpan(span, pattern.exec(span.folded)?.[0].length ?? 0);
 }
 
-export function splitWords(span: Span): Span[] {
-  return Array.from(span.text.matchAll(/\S+/g), (match) => sliceMatch(span, match));
-}
-
 export function appendSpan(first: Span, second: Span, separator = " "): Span {
   return {
     ...first,
@@ -82,6 +76,21 @@ export function appendSpan(first: Span, second: Span, separator = " "): Span {
 
 export function joinSpans(spans: readonly Span[]): Span | undefined {
   return spans.length > 0 ? spans.reduce((joined, span) => appendSpan(joined, span)) : undefined;
+}
+
+/** Joins each pair of neighbours for which `chooseSeparator` returns a separator. */
+export function mergeNeighbours(
+  spans: readonly Span[],
+  chooseSeparator: (left: Span, right: Span) => string | undefined,
+): Span[] {
+  const merged: Span[] = [];
+  for (const span of spans) {
+    const previous = merged.at(-1);
+    const separator = previous && chooseSeparator(previous, span);
+    if (!previous || separator === undefined) merged.push(span);
+    else merged[merged.length - 1] = appendSpan(previous, span, separator);
+  }
+  return merged;
 }
 
 /** Like `joinSpans`, but a word that was broken at its hyphen gets no space. */

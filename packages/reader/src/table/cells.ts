@@ -12,7 +12,7 @@ import type { RowGroup } from "./group-records";
 /** The pieces of text on each row of a record, before they are given to columns. */
 export type RecordPieces = Map<Row, Span[]>;
 
-const LEADING_SERIAL = /^(?:\d{1,3}|0\d{3,5})\.?(?= )/;
+const LEADING_SERIAL = /^(?:\d{1,3}|0\d{3,5})\.?(?= )|^\d{4}(?= [A-Z]+\d)/;
 
 /** Separates the cells that the source merged because they nearly touch. */
 export function splitPieces(
@@ -65,9 +65,7 @@ export function assignCells(
   const cells = new Map<Column, Span[]>();
   for (const [row, rowPieces] of pieces) {
     const parts = rowPieces.flatMap((piece) =>
-      row === anchorRow
-        ? [...splitAcrossColumns(piece, columns)]
-        : assignWrappedLine(piece, columns),
+      row === anchorRow ? splitAcrossColumns(piece, columns) : assignWrappedLine(piece, columns),
     );
     for (const [index, [column, part]] of parts.entries()) {
       const lines = cells.get(column) ?? [];

@@ -6,8 +6,9 @@ import {
   measureOverlap,
   type Extent,
 } from "../layout/geometry";
-import { appendSpan, splitWords, type Span } from "../layout/span";
+import { sliceMatch, sliceSpan, type Span } from "../layout/span";
 import { findBest, sortBy } from "../statistics";
+import { findMatches } from "../text/terms";
 import { classifyHeading, type ColumnKind } from "./headings";
 
 export interface Column extends Extent {
@@ -18,15 +19,22 @@ export interface Column extends Extent {
   kind: ColumnKind | undefined;
 }
 
+/** Recognition may lose the space after a serial number: "1WGM193". */
+const WORD = /^\d{1,3}(?=[A-Z])|\S+/;
+
 /**
  * Finds columns as the peaks of the cells' horizontal coverage. A valley separates two peaks if
  * it is at most half as high as both, so a few cells that span columns do not merge them.
  */
-export function findColumnExtents(cells: readonly Extent[]): Extent[] {
-  const edges = cells.flatMap((cell) => [
-    { x: cell.x, step: 1 },
-    { x: getRight(cell), step: -1 },
-  ]);
+export function findColumnExtents(cells: readonly Span[]): Extent[] {
+  const edges = cells.flatMap((cell) => {
+    // Estimated positions may overlap slightly where cells nearly touch.
+    const inset = Math.min(cell.height, cell.width) / 5;
+    return [
+      { x: cell.x + inset, step: 1 },
+      { x: getRight(cell) - inset, step: -1 },
+    ];
+  });
   const extents: Extent[] = [];
   let [coverage, peak, left, right] = [0, 0, 0, 0];
   let valley: number | undefined = 0;
@@ -49,7 +57,7 @@ export function findColumnExtents(cells: readonly Extent[]): Extent[] {
 }
 
 /** Adds the columns that are empty on the anchor rows, such as descriptions wrapped around them. */
-export function addMissingExtents(extents: Extent[], cells: readonly Extent[]): Extent[] {
+export function addMissingExtents(extents: Extent[], cells: readonly Span[]): Extent[] {
   const outsideCells = cells.filter(
     (cell) => !extents.some((extent) => liesInColumn(cell, extent)),
   );
@@ -67,20 +75,24 @@ export function findNearestColumn<Candidate extends Extent>(
   return findBest(columns, (column) => measureOverlap(column, extent));
 }
 
-/** Cuts a span that covers several columns at the spaces nearest to their boundaries. */
+/** Cuts a span that covers several columns at the word breaks nearest to their boundaries. */
 export function splitAcrossColumns<Key extends Extent>(
   span: Span,
   columns: readonly Key[],
-): Map<Key, Span> {
+): [Key, Span][] {
   const coveredColumns = columns.filter((column) => liesInColumn(span, column));
-  const isSplittable = coveredColumns.length > 1 && span.origin !== "sheet";
-  const parts = new Map<Key, Span>();
-  for (const part of isSplittable ? splitWords(span) : [span]) {
-    const column = findNearestColumn(isSplittable ? coveredColumns : columns, part);
-    const previous = column && parts.get(column);
-    if (column) parts.set(column, previous ? appendSpan(previous, part) : part);
+  if (coveredColumns.length < 2 || span.origin === "sheet") {
+    const column = findNearestColumn(columns, span);
+    return column ? [[column, span]] : [];
   }
-  return parts;
+  const words = findMatches(span.folded, WORD).map((match) => ({
+    index: match.index,
+    column: findNearestColumn(coveredColumns, sliceMatch(span, match)),
+  }));
+  const firstWords = words.filter(({ column }, index) => column !== words[index - 1]?.column);
+  return firstWords.flatMap(({ column, index }, order): [Key, Span][] =>
+    column ? [[column, sliceSpan(span, index, firstWords[order + 1]?.index)]] : [],
+  );
 }
 
 export function nameColumns(extents: Extent[], headerRows: Row[]): Column[] {

@@ -51,7 +51,9 @@ const SPACED_FIGURE = compileFigurePattern(
 const PROSE_WORD = new RegExp(String.raw`(?:^| )(?!(?:${UNIT}|${CURRENCY})\.?(?: |$))[^\d ]{2}`);
 
 export function findFigures(span: Span, style: NumberStyle): Figure[] {
-  const text = span.folded;
+  // Recognition reads a faint dollar sign as an S.
+  const text =
+    span.origin === "ocr" ? span.folded.replace(/(?<=^-?)S(?=[\d,]+\.\d+$)/, "$") : span.folded;
   const matches = findMatches(text, style.groupsWithSpaces ? SPACED_FIGURE : PLAIN_FIGURE).filter(
     (match) => !isDimension(text, match),
   );

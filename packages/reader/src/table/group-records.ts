@@ -1,5 +1,6 @@
 import type { Row } from "../layout/build-layout";
-import { getCenterY } from "../layout/geometry";
+import { getCenterY, isOverlapping } from "../layout/geometry";
+import type { Span } from "../layout/span";
 import { computeMedian, computeShare, computeSum, findBest } from "../statistics";
 import { UNITS } from "../text/units";
 
@@ -30,11 +31,20 @@ const BOTTOM: MeasureMisfit = ({ below }) => below;
 const FIXED_LINE: MeasureMisfit = ({ above, nextAbove }) => Math.abs(above - nextAbove);
 
 const MISFIT_WEIGHT = 0.5;
+/** Settles evenly spaced text, where every alignment fits as well as any other. */
+const TOP_BIAS = 0.1;
 const MAX_ROWS_PER_RECORD = 40;
 /** The pitch of wrapped lines lies between these, in line heights. */
-const MIN_PITCH_LIMIT = 1.5;
+const MIN_PITCH_LIMIT = 1.55;
 const MAX_PITCH_LIMIT = 1.95;
 const MAX_ROW_PITCH = 3;
+
+interface Body {
+  /** The centre of each row, in line heights. */
+  positions: number[];
+  anchorIndexes: number[];
+  hasLead: boolean;
+}
 
 /** The index of the first row of each record. */
 interface Partition {
@@ -50,29 +60,45 @@ export function groupRecords(rows: Row[], anchorRows: Row[]): RowGroup[] {
   const lineHeight = computeMedian(anchorRows.map((row) => row.height));
   const positions = rows.map((row) => getCenterY(row) / lineHeight);
   const anchorIndexes = anchorRows.map((row) => rows.indexOf(row));
-  const alignments =
-    computeShare(anchorRows, hasWords) > 0.5
-      ? [TOP, MIDDLE, BOTTOM]
-      : [FIXED_LINE, MIDDLE, BOTTOM, TOP];
-  const partitions = alignments.map((misfit) => partitionRows(positions, anchorIndexes, misfit));
+  const hasTextOnAnchors = computeShare(anchorRows, hasWords) > 0.5;
+  const body = { positions, anchorIndexes, hasLead: hasLeadingText(rows, anchorIndexes[0] ?? 0) };
+
+  const alignments = hasTextOnAnchors ? [TOP, MIDDLE, BOTTOM] : [FIXED_LINE, MIDDLE, BOTTOM];
+  const partitions = alignments.map((misfit) => partitionRows(body, misfit));
   const startIndexes = findBest(partitions, ({ score }) => score)?.startIndexes ?? [];
+  const groupRows = (maxPitch: number): RowGroup[] =>
+    anchorRows.map((anchorRow, index) => {
+      const recordRows = rows.slice(startIndexes[index], startIndexes[index + 1]);
+      return separateCellRows(recordRows, anchorRow, maxPitch * lineHeight);
+    });
 
   const recordPitch = computeMedian(
     startIndexes.slice(1).map((index) => measureDistance(positions, index - 1, index)),
   );
-  const pitchLimit = Math.min(Math.max(0.88 * recordPitch, MIN_PITCH_LIMIT), MAX_PITCH_LIMIT);
-  return anchorRows.map((anchorRow, index) => {
-    const recordRows = rows.slice(startIndexes[index], startIndexes[index + 1]);
-    const group = separateCellRows(recordRows, anchorRow, pitchLimit * lineHeight);
-    // A record of two table rows has its description on the other one.
-    return group.cellRows.some(hasWords)
-      ? group
-      : separateCellRows(recordRows, anchorRow, MAX_ROW_PITCH * lineHeight);
-  });
+  const groups = groupRows(
+    Math.min(Math.max(0.88 * recordPitch, MIN_PITCH_LIMIT), MAX_PITCH_LIMIT),
+  );
+  // A record of two table rows has its description on the other one.
+  const hasDescriptions = computeShare(groups, (group) => group.cellRows.some(hasWords)) >= 0.3;
+  return hasDescriptions ? groups : groupRows(MAX_ROW_PITCH);
 }
 
-function hasWords(row: Row): boolean {
-  return row.folded
+/** Whether the first record has text above its figures, as opposed to a mere subheading. */
+function hasLeadingText(rows: Row[], anchorIndex: number): boolean {
+  const [rowAbove, anchorRow] = [rows[anchorIndex - 1], rows[anchorIndex]];
+  if (!rowAbove || !anchorRow) return false;
+  if (!hasWords(anchorRow)) return true;
+  const isAdjacent = anchorRow.y - rowAbove.y < MIN_PITCH_LIMIT * anchorRow.height;
+  return (
+    isAdjacent &&
+    anchorRow.spans
+      .filter(hasWords)
+      .some((span) => rowAbove.spans.some((other) => isOverlapping(span, other)))
+  );
+}
+
+function hasWords({ folded }: Row | Span): boolean {
+  return folded
     .split(" ")
     .some((word) => /^(?:[A-Z]{4,},?|[\u2E80-\uD7AF]{2,})$/.test(word) && !UNITS.test(word));
 }
@@ -82,21 +108,18 @@ function measureDistance(positions: number[], fromIndex: number, toIndex: number
 }
 
 function partitionRows(
-  positions: number[],
-  anchorIndexes: number[],
+  { positions, anchorIndexes, hasLead }: Body,
   misfit: MeasureMisfit,
 ): Partition {
   const [firstAnchor = 0] = anchorIndexes;
+  const maxPitch = misfit === FIXED_LINE ? MAX_ROW_PITCH : MIN_PITCH_LIMIT;
   let startIndex = firstAnchor;
-  while (
-    startIndex > 0 &&
-    measureDistance(positions, startIndex - 1, startIndex) < MIN_PITCH_LIMIT
-  ) {
+  while (startIndex > 0 && measureDistance(positions, startIndex - 1, startIndex) < maxPitch) {
     startIndex--;
   }
-  // Text above the first figures argues against top alignment, but may be a mere subheading.
-  const scores = misfit === TOP && startIndex < firstAnchor ? [-0.01] : [];
-  const startIndexes = [misfit === TOP ? firstAnchor : 0];
+  const bias = misfit === TOP ? computeTopBias(anchorIndexes, hasLead) : 0;
+  const scores: number[] = [];
+  const startIndexes = [misfit === TOP && !hasLead ? firstAnchor : 0];
 
   for (const [index, nextAnchor] of anchorIndexes.slice(1).entries()) {
     const anchor = anchorIndexes[index] ?? 0;
@@ -110,9 +133,18 @@ function partitionRows(
     const cuts = Array.from({ length: nextAnchor - anchor }, (_, offset) => nextAnchor - offset);
     startIndex = findBest(cuts, scoreCut) ?? nextAnchor;
     startIndexes.push(startIndex);
-    scores.push(scoreCut(startIndex));
+    if (cuts.length > 1) scores.push(scoreCut(startIndex) + bias);
   }
   return { startIndexes, score: computeSum(scores) };
+}
+
+/** If rows follow every record's figures and none precede the first, they belong to the one above. */
+function computeTopBias(anchorIndexes: number[], hasLead: boolean): number {
+  if (hasLead) return -TOP_BIAS;
+  const isAlwaysFollowed = anchorIndexes.every(
+    (anchor, index) => anchorIndexes[index + 1] !== anchor + 1,
+  );
+  return isAlwaysFollowed ? 3 * TOP_BIAS : TOP_BIAS;
 }
 
 function separateCellRows(rows: Row[], anchorRow: Row, maxPitch: number): RowGroup {

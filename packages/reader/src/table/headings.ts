@@ -25,16 +25,16 @@ export const HEADINGS = {
     UNITARIO, UNITAIRE, (?:VALOR|VLR|P) UNIT, EACH, (?:USD|EUR|RMB|CNY|US\$|\$) / ${UNITS}, 单价, 單價, 単価, 단가
   `,
   pack: terms`
-    (?:${UNITS}|${QUANTITY}) (?:/|PER|PAR|POR|PRO|JE|X|IN|W) (?:MASTER |OUTER |EXPORT )?${CARTON_UNITS}
+    (?:${UNITS}|${QUANTITY}) (?:[/!I]|PER|PAR|POR|PRO|JE|X|IN|W) (?:MASTER |OUTER |EXPORT )?${CARTON_UNITS}
     (?:PCS|SETS|UDS|STK|PZ) ${CARTON_UNITS}, (?:CASE|CARTON|CTN|MASTER) PACK, PER ${CARTON_UNITS}
     PACK(?:ING)? (?:QTY|RATE|RATIO), OUTER, MASTER, PCB, COLISAGE, VPE, KOLI ICI, 装箱数, 装箱量, 装箱率, 装量, 入数, 입수
   `,
   inner: terms`INNER, SPCB, 内盒, 中包`,
   discount: terms`DISCOUNT, DISC, REMISE, REM, RABATT?, SCONT[OI], SC, DESCUENTO, DESCONTO, DTO, KORTING, ISKONTO, 折扣`,
   other: terms`
-    HS, HSN, HTS, H S CODE, TARIFF, TARIC, NCM, GTIP, ZOLLTARIF\w*, EAN, UPC, GTIN, BAR CODE, PHOTOS?, PICTURES?
-    IMAGES?, FOTO, MARKS?, REMARKS?, ORIGINE?, DATE, DELIVERY, MOQ, (?:CTN|CARTON|C|CASE) NOS?(?! OF)
-    图片, 唛头, 备注, 海关编码, 箱号
+    HS, HSN, HTS, H S CODE, TARIFF, TARIC, NCM, GTIP, ZOLLTARIF\w*, EAN, UPC, GTIN, BAR CODE
+    MARKS?, REMARKS?, ORIGINE?, DATE, DELIVERY, MOQ, (?:CTN|CARTON|C|CASE) NOS?(?! OF)
+    唛头, 备注, 海关编码, 箱号
   `,
   cartons: terms`
     ${CARTON_UNITS}, PKGS?, PACKAGES, BULTOS, KARTONY, DOZEN AANTAL, 件数, 箱数
@@ -51,7 +51,7 @@ export const HEADINGS = {
   code: terms`
     (?:ITEM|ART|ARTICLE|ARTIKEL|PART|PRODUCT|CAT|STOCK|MATERIAL|DESIGN|BESTELL) (?:${NUMBER}|ID|CODE)
     (?:NO|N°) (?:D )?ART\w*, SKU, P N, MODEL[EO]?, STYLE, CODE, CODICE, CODIGO, COD, KOD[EU]?, REF, REFERENCE
-    REFERENCIA, INDEKS, SYMBOL, MA HANG, MA SP, 货号, 貨號, 型号, 型號, 款号, 编号, 编码, 品番, 型番, 품번
+    REFERENCIA, CLAVE, INDEKS, SYMBOL, MA HANG, MA SP, 货号, 貨號, 型号, 型號, 款号, 编号, 编码, 品番, 型番, 품번
   `,
   description: terms`
     DESCRIPTIONS?, DESCR?, DESIGNATION, DESCRIZIONE, DESCRIPCION, DESCRICAO, DESIGNACAO, \w*BEZEICHNUNG
@@ -67,6 +67,7 @@ export const HEADINGS = {
   /** Heads codes, descriptions or serial numbers, depending on the supplier. */
   item: terms`ITEMS?, ARTICLES?, ART, ARTIKEL, ARTIC[OU]LO, ARTIGO, PRODUCTS?, PRODUIT, PRODUC?T+O, PRODUKT, MATERIAL, 产品`,
   serial: terms`S N, S[RL]? NO, ${NUMBER}, POS, POSITION, LINE, LN, LP, STT, SIRA, 序号`,
+  picture: terms`PHOTOS?, PICTURES?, IMAGES?, FOTO, 图片`,
 };
 
 export type ColumnKind = keyof typeof HEADINGS;

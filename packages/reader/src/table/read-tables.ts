@@ -55,7 +55,9 @@ export function getCell(record: TableRecord, column: Column | undefined): Span |
 /** The columns in which most filled cells are figures. */
 export function listNumericColumns({ columns, records }: Table): Column[] {
   return columns.filter((column) => {
-    const filledRecords = records.filter((record) => record.cells.has(column));
+    const filledRecords = records.filter(
+      ({ cells, figures }) => figures.has(column) || (cells.has(column) && figures.size > 1),
+    );
     return computeShare(filledRecords, (record) => record.figures.has(column)) >= 0.4;
   });
 }

@@ -12,7 +12,7 @@ export const CARRIED_FORWARD = terms`
 `;
 
 export const SUBTOTAL = terms`
-  ${CARRIED_FORWARD}, SUB TOTAA?L[E]?, SOUS TOTAL, ZWISCHENSUMME, ARA TOPLAM, GOODS VALUE, VALUE OF GOODS
+  ${CARRIED_FORWARD}, SUB TOTAA?L[E]?, SOUS TOTAL, ZWISCHENSUMME, ARA TOPLAM, (?:GOODS|FOB|EXW) VALUE, ZWISCHENTOTAL, UNTAXED, VALUE OF GOODS
   WARENWERT, POSITIONSSUMME, IMPONIBILE, BASE IMPONIBLE, TAXABLE, 小计, 小計, 소계
 `;
 
@@ -21,7 +21,7 @@ export const TOTAL = terms`
   CELKEM, TONG CONG, 合计, 合計, 总计, 總計, 总金额, 总值, 합계
 `;
 
-const LEADING_TOTAL = terms`^[^A-Z]*(?:(?:GRAND|NET|GENEL|G) )?(?:${SUBTOTAL}|${TOTAL})`;
+const LEADING_TOTAL = terms`^[^A-Z]*(?:[A-Z]{1,12}\W+)?(?:${SUBTOTAL}|${TOTAL})`;
 
 export function isTotalRow(row: Row): boolean {
   return row.spans.some((span) => LEADING_TOTAL.test(span.folded));

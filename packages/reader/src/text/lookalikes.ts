@@ -32,8 +32,10 @@ export function repairLookalikes(text: string): string {
     )
     .replace(/(?<=\d[.,]?)[Il](?=[.,]?\d)|(?<![A-Za-z\d./])[Il](?=[.,]\d)/g, "1")
     .replace(
-      /(?<=(?:^| )[A-Z]{1,12})0(?=[A-Z]{2,12}(?:[ ,.]|$))|(?<=[A-Z]{4})0(?=[A-Z]?(?:[ ,]|$))/g,
+      /(?<=(?:^|[ :])[A-Z]{1,12})0(?=[A-Z]{2}|[A-Z](?:[ ,:]|$))|(?<=[A-Z]{4})0(?=[A-Z]?(?:[ ,]|$))/g,
       "O",
     )
+    .replace(/\b0(?=ct)/gi, "O")
+    .replace(/\b(US|HK)S(?![A-Za-z])/g, "$1$$")
     .replace(/(?<=[a-z]{3})0(?![\d.,])/g, "o");
 }

@@ -16,7 +16,7 @@ const NUMBER_FORMATS: Record<DecimalMark, RegExp> = {
 };
 
 /** Text recognition confuses the two marks: "1.175.04". */
-const REPEATED_MARK_FORMAT = /^([1-9]\d{0,2}(?:[.,]\d{2,3})*[.,]\d{3})[.,](\d{1,2})$/;
+const REPEATED_MARK_FORMAT = /^([1-9]\d{0,2}(?:[.,]\d{2,3})*[.,]\d{3})[.,](\d{1,3})$/;
 
 /** Every value that a printed number can have, the one that suits `decimalMark` first. */
 export function parseNumber(text: string, decimalMark: DecimalMark): DecimalString[] {

@@ -2,6 +2,7 @@ const SEPARATORS = String.raw`[ .'/_-]{0,3}`;
 
 /** What text recognition returns for a letter, in either case, once folded. */
 const LETTER_LOOKALIKES: Record<string, string> = { I: "[I1L]", L: "[L1I]", O: "[O0]" };
+const MIN_TOLERANT_WORD_LENGTH = 4;
 
 /**
  * Compiles a vocabulary into a pattern that matches whole words of folded text.
@@ -25,8 +26,15 @@ const WORD_END = WORD_START;
 function compilePart(part: string): string {
   return part
     .replace(/,?\s*\n\s*|, /g, "|")
-    .replace(/\[[^\]]*\]|[ILO]/g, (token) => LETTER_LOOKALIKES[token] ?? token)
+    .replace(/\[[^\]]*\]|[A-Z]{2,}/g, allowLookalikes)
     .replace(/ /g, SEPARATORS);
+}
+
+/** A short word would turn into other words, so it tolerates only a zero for an O. */
+function allowLookalikes(token: string): string {
+  if (token.startsWith("[")) return token;
+  const letters = token.length >= MIN_TOLERANT_WORD_LENGTH ? /[ILO]/g : /O/g;
+  return token.replace(letters, (letter) => LETTER_LOOKALIKES[letter] ?? letter);
 }
 
 /** The source of a vocabulary without its word boundaries, for use inside a larger pattern. */

@@ -1,5 +1,6 @@
 import { NUMBER_WORD } from "../../text/codes";
 import { terms } from "../../text/terms";
+import { BANK } from "../terms/party-vocabulary";
 
 const ACCOUNT = terms`ACCOUNT, ACCT, ACC, A/C, A\.C`;
 const BENEFICIARY = terms`BENEFICIARY(?: S)?, BENEFICIAIRE, BENEFICIARIO, BENEF, BNF`;
@@ -38,3 +39,5 @@ export const OWN_PARTY = terms`
   ${BENEFICIARY}, (?:OUR|SELLER S?|EXPORTER S?|RECEIVING|ADVISING) (?:BANK\w*|${ACCOUNT}), ${ACCOUNT} (?:WITH|NAME|HOLDER)
   (?:FURTHER|FINAL|FOR) CREDIT, IN FAVOU?R, BANK(?:ING)? (?:DETAILS|INFO\w*), (?:NS|NOSTRA|NOTRE|UNSERE) BAN\w+, 收款, 开户
 `;
+
+export const BANK_DETAILS = terms`${BANK}, ${IBAN_LABEL}, ${SWIFT_LABEL}, ${BENEFICIARY_LABEL}`;

@@ -1,13 +1,13 @@
 import { countrySpecs, isValidBIC, isValidIBAN } from "ibantools";
 import { confirmReading, createReading, doubtIf, type Reading } from "../../evidence";
-import type { Layout } from "../../layout/build-layout";
+import { listSpans, type Layout } from "../../layout/build-layout";
 import { findLabels, listSpansBelow, readLabelledValues, type Label } from "../../layout/labels";
 import { findInSpan, joinSpans, sliceMatch, sliceSpan, type Span } from "../../layout/span";
 import { startsWithDate } from "../../text/dates";
 import { keepAlphanumerics, keepDigits } from "../../text/fold-text";
 import { coerceToDigits, coerceToLetters } from "../../text/lookalikes";
 import { findMatches } from "../../text/terms";
-import { ACCOUNT_LABEL, IBAN_LABEL, SWIFT_LABEL } from "./bank-vocabulary";
+import { ACCOUNT_LABEL, BANK_DETAILS, IBAN_LABEL, SWIFT_LABEL } from "./bank-vocabulary";
 
 const IBAN_START = /(?<=^|[^A-Z\d]|IBAN)[A-Z1]{2} ?[\dO]{2}(?=[ .-]?[A-Z\d])/;
 const SWIFT_CODE =
@@ -16,6 +16,7 @@ const SWIFT_CODE =
 const ACCOUNT_NUMBER =
   /^(?:(?:FOR |IN )?(?:USD|EURO?|CNY|RMB|GBP|HKD|JPY|US\$)\)?[ :-]*)?((?:(?:NRA|OSA|FTN) ?|[A-Z]{1,3})?\d(?:[\dO]|[ ./-]{1,3}(?=\d))*(?:-?[A-Z]{1,3}\d*\b)?)/;
 
+const BANK_BLOCK_ROW_COUNT = 7;
 const ACCOUNT_DIGIT_COUNT = { min: 6, max: 30 };
 /** A SWIFT code has no check digit, so recognition must be all but certain of it. */
 const MIN_SWIFT_CONFIDENCE = 0.9;
@@ -64,8 +65,26 @@ function listRepairs(characters: string): string[] {
   return [characters, ...repairs];
 }
 
-export function findSwiftCodes(layout: Layout): Reading<string>[] {
-  return readLabelledColumn(layout, findLabels(layout.rows, SWIFT_LABEL), readSwiftCode);
+/** A code without a label is recognised beside an IBAN of the same country. */
+export function findSwiftCodes(
+  layout: Layout,
+  iban: Reading<string> | undefined,
+): Reading<string>[] {
+  const codes = readLabelledColumn(layout, findLabels(layout.rows, SWIFT_LABEL), readSwiftCode);
+  if (!iban) return codes;
+
+  const { pageIndex, y, height } = iban.region;
+  const domesticCode = new RegExp(String.raw`\b[A-Z]{4}${iban.value.slice(0, 2)}[A-Z\d]{2,5}\b`);
+  const domesticCodes = codes.filter(({ value }) => domesticCode.test(value));
+  if (codes.length > 0) return domesticCodes.length > 0 ? domesticCodes : codes;
+
+  const nearbyRows = layout.rows.filter(
+    (row) => row.pageIndex === pageIndex && Math.abs(row.y - y) < 2 * height,
+  );
+  return listSpans(nearbyRows)
+    .flatMap((span) => findInSpan(span, domesticCode) ?? [])
+    .flatMap((span) => readSwiftCode(span) ?? [])
+    .map((code) => doubtIf(true, code));
 }
 
 function readSwiftCode(span: Span): Reading<string> | undefined {
@@ -76,8 +95,10 @@ function readSwiftCode(span: Span): Reading<string> | undefined {
     return isValidBIC(printed) ? createReading(printed, source) : undefined;
 
   // ISO 9362: six letters, then a location that does not start with 0 or 1.
-  const code = printed.replace(/^.{6}[01]?/, coerceToLetters);
-  const isUnverifiable = span.confidence < MIN_SWIFT_CONFIDENCE || hasAmbiguousEnding(code);
+  const code = printed
+    .replace(/^.{6}[01]?/, coerceToLetters)
+    .replace(/(?<=^.{8})(?=.*\d)[\dO]{3}$/, coerceToDigits);
+  const isUnverifiable = span.confidence < MIN_SWIFT_CONFIDENCE || hasAmbiguousEnding(printed);
   return isValidBIC(code) ? doubtIf(isUnverifiable, createReading(code, source)) : undefined;
 }
 
@@ -87,8 +108,17 @@ function hasAmbiguousEnding(swiftCode: string): boolean {
   return /[O0I1L]/.test(swiftCode.charAt(7)) || (/[O0I1L]/.test(branch) && /\D/.test(branch));
 }
 
+/** An "account" with no bank near it is the buyer's account in the supplier's books. */
 export function findAccountNumbers(layout: Layout): Reading<string>[] {
-  return readLabelledColumn(layout, findLabels(layout.rows, ACCOUNT_LABEL), readAccountNumber);
+  const isNearBank = ({ row }: Label): boolean =>
+    layout.rows
+      .slice(Math.max(0, row.index - BANK_BLOCK_ROW_COUNT), row.index + BANK_BLOCK_ROW_COUNT)
+      .some((other) => BANK_DETAILS.test(other.folded));
+  return readLabelledColumn(
+    layout,
+    findLabels(layout.rows, ACCOUNT_LABEL).filter(isNearBank),
+    readAccountNumber,
+  );
 }
 
 function readAccountNumber(span: Span): Reading<string> | undefined {

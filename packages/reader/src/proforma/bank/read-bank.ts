@@ -40,14 +40,7 @@ export function readBank(layout: Layout, currency: Currency | undefined): BankRe
   const iban = chooseCode(layout, findIbans(prose), currency);
   const accountNumber = chooseCode(layout, findAccountNumbers(prose), currency, iban?.region);
   const accountRegion = (iban ?? accountNumber)?.region;
-  const swiftCodes = findSwiftCodes(prose);
-  const domesticCodes = swiftCodes.filter(({ value }) => iban?.value.startsWith(value.slice(4, 6)));
-  const swift = chooseCode(
-    layout,
-    domesticCodes.length > 0 ? domesticCodes : swiftCodes,
-    currency,
-    accountRegion,
-  );
+  const swift = chooseCode(layout, findSwiftCodes(prose, iban), currency, accountRegion);
   return {
     beneficiary: readBeneficiary(prose, accountRegion),
     iban,

@@ -87,7 +87,9 @@ function scoreCodes(column: Column, allTexts: string[]): number {
 
 /** 1, 2, 3; or 10, 20, 30; or 1.1, 1.2. */
 function isSerialSequence(texts: string[]): boolean {
-  const serials = texts.map((text) => Number(/^0*(\d{1,4}(?:\.\d{1,2})?)[.)]?$/.exec(text)?.[1]));
+  const serials = texts.map((text) =>
+    Number(/^0*(\d{1,4}(?:\.\d{1,2})?)[.)]?(?: |$)/.exec(text)?.[1]),
+  );
   if (serials.length === 1) return (serials[0] ?? NaN) < 100;
   const isNextSerial = (serial: number, index: number): boolean => {
     const step = serial - (serials[index] ?? NaN);

@@ -42,6 +42,7 @@ const COUNT_KINDS: (ColumnKind | undefined)[] = [
 ];
 const VOLUME_KINDS: (ColumnKind | undefined)[] = ["volume", "dimensions"];
 
+const MULTIPLE_OF_USUAL_PACKS = 36_000;
 const TYPICAL_CARTON_CM3 = 60_000;
 
 export function findPackingColumns(table: Table, pricing: PricingColumns): PackingColumns {
@@ -101,7 +102,10 @@ function findCountsByArithmetic(
 
 /** Pack sizes are round numbers far more often than carton counts are. */
 function computeRoundShare(records: TableRecord[], column: Column): number {
-  return computeShare(records, (record) => 7200 % getNumber(record, column) === 0);
+  return computeShare(
+    records,
+    (record) => MULTIPLE_OF_USUAL_PACKS % getNumber(record, column) === 0,
+  );
 }
 
 function findCountsByHeading(table: Table, { quantity }: PricingColumns): CountColumns {

@@ -35,7 +35,7 @@ const NOTE_LABEL = terms`
   ^\W*(?:(?:MASTER )?(?:CARTON|CTN|CASE) (?:SIZE|MEAS|DIM\w*|:)|MEAS|KARTONMAS+E?|[GN] W|CBM)
   ^\W*(?:HS|HSN|HTS|NCM|EAN|GTIN|ZOLLTARIF\w*|(?:CUSTOMS )?TARIFF|COMMODITY CODE|COUNTRY OF ORIGIN|URSPRUNG\w*)
 `;
-const PACKING_WORD = terms`${UNITS}, PER, PAR, POR, PRO, PACK\w*, MASTER, OUTER, INNER, EXPORT, SIZE, MEAS, CUFT, CBM, QTY, POLYBAG, PCB, COLISAGE, VPE`;
+const PACKING_WORD = terms`${UNITS}X?, PER, PAR, POR, PRO, PACK\w*, MASTER, OUTER, INNER, EXPORT, SIZE, MEAS, CUFT, CBM, QTY, POLYBAG, PCB, COLISAGE, VPE`;
 
 /** Takes a whole table, because a code in the descriptions is trusted only if most rows have one. */
 export function readIdentities(

@@ -3,7 +3,9 @@ import type { Row } from "../../layout/build-layout";
 import { getFigure, type Table, type TableRecord } from "../../table/read-tables";
 import { isTotalRow } from "../../table/row-vocabulary";
 import { SERVICE } from "../totals/amount-vocabulary";
+import { completeTable } from "./complete-table";
 import { findIdentityColumns } from "./identity-columns";
+import { shareMergedCells } from "./merged-cells";
 import { findPackingColumns } from "./packing-columns";
 import { findPricingColumns, type PricingColumns } from "./pricing-columns";
 import { readIdentities, type Identity } from "./read-identity";
@@ -18,7 +20,8 @@ export interface LineReading extends Partial<Identity>, Pricing, Packing {
 }
 
 /** The goods of one page's table. Its subtotals and charges are left to the totals. */
-export function readLines(wholeTable: Table): LineReading[] {
+export function readLines(printedTable: Table): LineReading[] {
+  const wholeTable = completeTable(printedTable);
   const pricingColumns = findPricingColumns(wholeTable);
   const records = wholeTable.records.filter((record) => isGoods(record, pricingColumns));
   const table = { ...wholeTable, records };
@@ -28,7 +31,7 @@ export function readLines(wholeTable: Table): LineReading[] {
     ...findIdentityColumns(table, pricingColumns),
   };
 
-  const identities = readIdentities(records, columns);
+  const identities = readIdentities(shareMergedCells(records, columns), columns);
   return records.map((record, index) => {
     const pricing = readPricing(record, columns);
     const unit = readUnit(record, table, columns);
@@ -47,9 +50,14 @@ function isGoods(record: TableRecord, columns: PricingColumns): boolean {
   const price = getFigure(record, columns.price);
   const amount = getFigure(record, columns.amount);
   if (amount?.isNegative || quantity?.isPercent || price?.isPercent) return false;
-  if (!(quantity && price) && isTotalRow(record.anchorRow)) return false;
-  if (!quantity) return Boolean(price && amount && price.value !== amount.value);
 
-  const isService = record.cellRows.some((row) => SERVICE.test(row.folded));
-  return Number(quantity.value) > 0 && !(isService && Number(quantity.value) === 1);
+  const count = Number(quantity?.value ?? 1);
+  const isService = count === 1 && record.cellRows.some((row) => SERVICE.test(row.folded));
+  if (count === 0 || isService) return false;
+  if (quantity && price) return true;
+
+  // Totals lack a price, and some have no label either.
+  const hasText = record.cells.size > record.figures.size;
+  const isPriced = Boolean(price && amount && price.value !== amount.value);
+  return hasText && !isTotalRow(record.anchorRow) && (quantity !== undefined || isPriced);
 }

@@ -19,9 +19,9 @@ export const BANK = terms`
 
 export const LEGAL_FORM = terms`
   CO\W*LTD, LTDA?, LIMITED, LLC, LLP, INC, CORP, CORPORATION, COMPANY, PLC, PVT, PTE, PTY, SDN BHD, JSC, GMBH, OHG, & CO
-  S\.?A\.?R\.?L, S\.?A\.?S\.?U?, EURL, S\.?R\.?L, S\.?P\.?A\.?$, S\.?N\.?C, S\.?L\.?U?\.?$, S[./]?A\.?$, S A DE C V, LDA, B\.?V\.?$
+  S\.?A\.?R\.?L, S\.?A\.?S\.?U?, EURL, S\.?R\.?L, S\.R\.[I1], S\.?P\.?A\.?$, S\.?N\.?C, S\.?L\.?U?\.?$, S[./]?A\.?$, S A DE C V, LDA, B\.?V\.?$
   N\.?V\.?$, SP Z O O, SP [JK], S\.?R\.?O, D\.O\.O, KFT, STI, A\.S\.?$, A/S, APS, (?:AG|KG|AB|OY)$, E\.K, K\.K, FZE, FZCO, ^(?:PT|CV)(?=[.\s])
-  有限公司, 株式会社, 주식회사
+  UAB, SIA, E?OOD, OOO, TOV, OU$, S\.A\.E, L\.L\.C, W\.L\.L, PCL, 有限公司, 株式会社, 주식회사
 `;
 
 export const TRADE_WORD = terms`

@@ -6,7 +6,7 @@ import { NUMBER_WORD } from "../../text/codes";
 import { terms } from "../../text/terms";
 import { INVOICE, PROFORMA_TITLE } from "../titles";
 
-const NUMBER = terms`${NUMBER_WORD}, N, REFERENCE, REF(?: NO)?, ID`;
+const NUMBER = terms`${NUMBER_WORD}, N, REFERENCE, REF(?: NO)?, ID, FOLIO, (?<=\s)[C?](?=\.\s?\d)`;
 const CONTRACT = terms`
   S C, (?:SALES )?(?:CONTRACT|CONFIRMATION), SALES ORDER, S O, ORDER CONFIRMATION, QUOTATION, QUOTE, OFFER
   DOCUMENTO?, DOC, BELEG, AUFTRAGS?, ANGEBOTS?, DEVIS

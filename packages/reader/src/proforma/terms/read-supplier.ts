@@ -12,12 +12,12 @@ import { BANK, BUYER, LEGAL_FORM, SELLER, TRADE_WORD } from "./party-vocabulary"
 const SELLER_LABEL = terms`(?:THE )?${SELLER}(?: [/&] (?:${SELLER}|BENEFICIARY))*(?: NAME)?(?!'S), ^FROM`;
 const NOT_A_NAME = terms`
   ${PROFORMA_TITLE}, INVOICE, CONFIRMATION, CONTRACT, QUOTATION, PACKING LIST, ORIGINAL, PAGE, DATE, TEL, PHONE, E MAIL
-  WWW, ADDRESS, ROAD, STREET, ORDER, ^(?:COMPANY )?NAME$, ^COMPANY$, ^(?:THE )?${SELLER}$, ${BUYER}$, @, \d{4}
+  WWW, ADDRESS, ROAD, STREET, ORDER, NO\W*$, ^(?:COMPANY )?NAME$, ^COMPANY$, ^(?:THE )?${SELLER}$, ${BUYER}$, @, \d[.,]?\d{3}
 `;
 /** A label or "For and on behalf of" before a name. */
 const NAME_PREFIX = /^(?:[^:]{0,40}: ?|FOR (?:AND ON BEHALF OF )?)/;
 /** What separates a name from the address that follows it on the same line. */
-const NAME_END = / [-·•.] |·|•|(?:,| ADD\b| TEL\b).*\d/;
+const NAME_END = / ?\(\D{0,14}\d{4}| ?- | \. |·|•|(?:,| ADD\b| TEL\b).*\d/;
 
 /** A name needs this much evidence to pass without a doubt. */
 const CONVINCING_SCORE = 4;
@@ -52,7 +52,7 @@ export function readSupplierName(
       8 * isAmong(buyerNames) +
       2.5 * Number(computeSimilarity(name.text, beneficiary ?? "") > 0.75) +
       isAmong(otherNames.filter((other) => other !== name)) +
-      (rank < 0 ? -3 : 2 / (1 + rank / 2)) +
+      (rank < 0 ? -3 : 3 / (1 + rank / 2)) +
       Number(name.height > 1.15 * textHeight) -
       4 * Number(!hasLatinWord(name.text))
     );

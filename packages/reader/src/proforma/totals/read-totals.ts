@@ -1,7 +1,8 @@
 import { sumDecimals, toDecimal, type Decimal, type DecimalString } from "@iom/core/money/decimal";
 import { confirmReading, createReading, doubtIf, type Reading } from "../../evidence";
-import type { Layout } from "../../layout/build-layout";
+import { listSpans, type Layout, type Row } from "../../layout/build-layout";
 import { findBest } from "../../statistics";
+import { findFigures } from "../../table/figures";
 import { preferLatinScript } from "../../text/fold-text";
 import type { LineReading } from "../lines/read-lines";
 import { findLabelledAmounts, isTotal, type LabelledAmount } from "./find-amounts";
@@ -69,6 +70,9 @@ export function readTotals(layout: Layout, lines: LineReading[]): Totals {
     };
   }
 
+  const bareTotal = printedTotal ? undefined : findBareTotal(layout, otherRows, goodsValue);
+  if (bareTotal) return { total: bareTotal, charges: [], isBalanced: true };
+
   const namedCharges = charges
     .filter((charge) => charge.kind && charge.rowIndex <= (printedTotal?.rowIndex ?? Infinity))
     .slice(0, MAX_CHARGE_COUNT)
@@ -78,6 +82,18 @@ export function readTotals(layout: Layout, lines: LineReading[]): Totals {
     charges: namedCharges.map((charge) => readCharge(charge, (amount) => doubtIf(true, amount))),
     isBalanced: false,
   };
+}
+
+/** A total without a label, or with one in an unknown language, is known by its value. */
+function findBareTotal(
+  layout: Layout,
+  rows: Row[],
+  goodsValue: Decimal,
+): Reading<DecimalString> | undefined {
+  const figure = listSpans(rows)
+    .flatMap((span) => findFigures(span, layout.numberStyle))
+    .find(({ value }) => goodsValue.gt(0) && goodsValue.eq(value));
+  return figure && confirmReading(createReading(figure.value, figure.span));
 }
 
 function computeLineValue({ amount, quantity, unitPrice }: LineReading): Decimal {
