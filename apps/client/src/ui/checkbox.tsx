@@ -1,0 +1,54 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { Icon } from "./icon";
+import { CheckIcon } from "./icons";
+import { Text } from "./text";
+import { createStyles, RADIUS, SPACE } from "./theme";
+import { Touchable } from "./touchable";
+
+interface CheckboxProps {
+  label: string;
+  /** In a table row, where only screen readers need the label. */
+  isLabelHidden?: boolean;
+  isChecked: boolean;
+  onChange: (isChecked: boolean) => void;
+}
+
+export function Checkbox({ label, isLabelHidden, isChecked, onChange }: CheckboxProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <Touchable
+      role="checkbox"
+      aria-label={label}
+      aria-checked={isChecked}
+      feedback="fade"
+      onPress={() => onChange(!isChecked)}
+      style={styles.row}
+    >
+      <View style={[styles.box, isChecked && styles.checked]}>
+        {isChecked && <Icon shape={CheckIcon} color="background" size={14} />}
+      </View>
+      {!isLabelHidden && <Text>{label}</Text>}
+    </Touchable>
+  );
+}
+
+const useStyles = createStyles(({ colors, controlHeight, isWide }) => ({
+  row: {
+    minHeight: isWide ? SPACE.xl : controlHeight,
+    minWidth: isWide ? SPACE.xl : controlHeight,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACE.sm,
+  },
+  box: {
+    width: isWide ? 16 : 22,
+    aspectRatio: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    borderWidth: 1,
+    borderRadius: RADIUS,
+    borderColor: colors.borderStrong,
+  },
+  checked: { borderColor: colors.text, backgroundColor: colors.text },
+}));
