@@ -1,13 +1,16 @@
 import { detectLines } from "./detect-lines";
 import { sliceBox, type RotatedBox } from "./geometry";
 import type { RgbaImage } from "./image";
+import { MAX_RUNNER_COUNT } from "./inference-pool";
 import type { OcrModels } from "./models";
 import { measureLegibility, recognizeLine } from "./recognize-line";
-import { rectifyPage, type RectifiedPage } from "./rectify-page";
+import { rectifyPage, type RecognizedText, type RectifiedPage } from "./rectify-page";
 import { splitLine } from "./split-line";
 import { findRulePositions } from "./table-rules";
 
 const DETECTION_PROGRESS = 0.25;
+/** Enough to keep every runner busy, without holding the tensors of a whole page in memory. */
+const CONCURRENT_LINE_COUNT = 2 * MAX_RUNNER_COUNT;
 const ORIENTATION_SAMPLE_COUNT = 4;
 /** In line heights: enough characters to tell upright text from inverted text. */
 const ORIENTATION_SAMPLE_LENGTH = 6;
@@ -24,19 +27,35 @@ export async function recognizePage(
   const lines = await orientLines(image, detectedLines, models);
   onProgress(DETECTION_PROGRESS);
 
-  const totalLength = lines.reduce((sum, line) => sum + getAspectRatio(line), 0);
-  let readLength = 0;
-  const runs = await Promise.all(
-    lines.map(async (line) => {
-      const characters = await recognizeLine(image, line, models);
-      readLength += getAspectRatio(line);
-      const readFraction = Math.min(readLength / totalLength, 1);
-      onProgress(DETECTION_PROGRESS + (1 - DETECTION_PROGRESS) * readFraction);
-      return splitLine(line, characters, findRulePositions(image, line));
-    }),
+  const runs = await recognizeLines(image, lines, models, (fraction) =>
+    onProgress(DETECTION_PROGRESS + (1 - DETECTION_PROGRESS) * fraction),
   );
   onProgress(1);
-  return rectifyPage(runs.flat(), image);
+  return rectifyPage(runs, image);
+}
+
+async function recognizeLines(
+  image: RgbaImage,
+  lines: RotatedBox[],
+  models: OcrModels,
+  onProgress: (fraction: number) => void,
+): Promise<RecognizedText[]> {
+  const totalLength = lines.reduce((sum, line) => sum + getAspectRatio(line), 0);
+  const queue = lines.entries();
+  const runsByLine: RecognizedText[][] = [];
+  let readLength = 0;
+
+  async function drainQueue(): Promise<void> {
+    for (const [index, line] of queue) {
+      const characters = await recognizeLine(image, line, models);
+      runsByLine[index] = splitLine(line, characters, findRulePositions(image, line));
+      readLength += getAspectRatio(line);
+      onProgress(Math.min(readLength / totalLength, 1));
+    }
+  }
+
+  await Promise.all(Array.from({ length: CONCURRENT_LINE_COUNT }, drainQueue));
+  return runsByLine.flat();
 }
 
 /** Reads a few lines both ways up, and turns every line over if that reads better. */
