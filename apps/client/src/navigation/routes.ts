@@ -14,7 +14,8 @@ export type RouteParams = {
   More: undefined;
 
   Imports: ListRoute;
-  NewImport: { supplierId?: string } | undefined;
+  NewImport: { supplierId?: string; repeatId?: string } | undefined;
+  EditImport: RecordRoute;
   Import: RecordRoute;
   ReceiveImport: RecordRoute;
 
@@ -57,6 +58,7 @@ export const ROUTE_PATHS: Record<RouteName, string> = {
 
   Imports: "imports",
   NewImport: "imports/new",
+  EditImport: "imports/:id/edit",
   Import: "imports/:id",
   ReceiveImport: "imports/:id/receive",
 

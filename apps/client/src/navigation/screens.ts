@@ -35,6 +35,7 @@ const SCREENS: { [Name in RouteName]: ComponentType<RouteProps<Name>> } = {
 
   Imports: ImportListScreen,
   NewImport: ProformaScreen,
+  EditImport: ImportScreen,
   Import: ImportScreen,
   ReceiveImport: ReceiveScreen,
 
