@@ -32,6 +32,27 @@ export function computeAverageValue(
   return takesAllValue ? stockValue.neg() : value;
 }
 
+export interface ReturnableSale {
+  /** Negative, like the sale's move. */
+  qty: number;
+  value: Decimal | null;
+  returnedQty: number;
+}
+
+/** The value of `qty` more units returned from `sale`. Its returns add up to exactly its cost. */
+export function computeReturnValue(
+  sale: ReturnableSale,
+  qty: number,
+  currency: Currency,
+): Decimal | null {
+  if (sale.value === null) return null;
+  const cost = sale.value.neg();
+  const soldQty = -sale.qty;
+  const computeShare = (units: number): Decimal =>
+    units === soldQty ? cost : roundMoney(cost.times(units).div(soldQty), currency);
+  return computeShare(sale.returnedQty + qty).minus(computeShare(sale.returnedQty));
+}
+
 export function applyMove(balance: StockBalance, qty: number, value: Decimal | null): StockBalance {
   const onHand = balance.onHand + qty;
   if (onHand === 0) return { onHand, stockValue: ZERO, unitCost: balance.unitCost };

@@ -19,6 +19,8 @@ export interface StockLine {
   qty: number;
   /** Required for the kinds that bring their own value. Null is an unknown cost. */
   value?: Decimal | null;
+  /** The sale that a credit returns, and whose cost it follows when that is revalued. */
+  sourceMoveId?: string | null;
 }
 
 export interface StockChange {
@@ -38,7 +40,8 @@ function mergeLines(lines: readonly StockLine[]): Map<string, Required<StockLine
   for (const [productId, group] of groupBy(lines, (line) => line.productId)) {
     const qty = sumIntegers(group.map((line) => line.qty));
     const value = sumIfKnown(group.map((line) => line.value ?? null));
-    if (qty !== 0) merged.set(productId, { productId, qty, value });
+    const { sourceMoveId = null } = group[0];
+    if (qty !== 0) merged.set(productId, { productId, qty, value, sourceMoveId });
   }
   return merged;
 }
@@ -65,7 +68,8 @@ export async function moveStock(
   const balances = new Map<string, StockBalance>();
   const moves = [];
   for (const product of products) {
-    const { productId, qty, value: ownValue } = getRequired(linesByProduct, product.id);
+    const line = getRequired(linesByProduct, product.id);
+    const { productId, qty, value: ownValue, sourceMoveId } = line;
     assertQuantity(product, qty);
 
     const before = parseBalance(product);
@@ -77,7 +81,7 @@ export async function moveStock(
     values.set(productId, value);
     balances.set(productId, after);
     const move = { kind, refId, productId, qty, movedOn: ctx.today, onHandAfter: after.onHand };
-    moves.push({ ...move, ...serializeValuation(value, after) });
+    moves.push({ ...move, sourceMoveId, ...serializeValuation(value, after) });
   }
 
   await ctx.db.insertInto("stockMoves").values(moves).execute();

@@ -3,7 +3,9 @@ import { toNullableDecimal, type Decimal } from "@iom/core/money/decimal";
 import {
   applyMove,
   computeAverageValue,
+  computeReturnValue,
   EMPTY_BALANCE,
+  type ReturnableSale,
   type StockBalance,
 } from "@iom/core/rules/stock-valuation";
 import { sql, type Selectable } from "kysely";
@@ -59,13 +61,22 @@ export async function revalueStock(ctx: Context, changes: readonly MoveValue[]):
   await lockProducts(ctx, listUnique(changes.map((change) => change.productId)));
   const moves = await loadAffectedMoves(ctx, changes);
   const changesByMove = new Map(changes.map((change) => [getMoveKey(change), change]));
+  const replayedSales = new Map<string | null, ReturnableSale>();
 
   function computeValue(move: Move, before: StockBalance): Decimal | null {
     const change = changesByMove.get(getMoveKey(move));
     if (change) return change.value;
+    const sale = replayedSales.get(move.sourceMoveId);
+    if (sale) return computeReturnValue(sale, move.qty, ctx.company.baseCurrency);
     return isValuedAtAverage(move.kind)
       ? computeAverageValue(before, move.qty, ctx.company.baseCurrency)
       : toNullableDecimal(move.value);
+  }
+
+  function trackReturns({ id, kind, qty, sourceMoveId }: Move, value: Decimal | null): void {
+    if (kind === "sale") replayedSales.set(id, { qty, value, returnedQty: 0 });
+    const sale = replayedSales.get(sourceMoveId);
+    if (sale) sale.returnedQty += qty;
   }
 
   const balances = new Map<string, StockBalance>();
@@ -76,6 +87,7 @@ export async function revalueStock(ctx: Context, changes: readonly MoveValue[]):
 
     for (const move of startsEmpty ? history : history.slice(1)) {
       const value = computeValue(move, balance);
+      trackReturns(move, value);
       balance = applyMove(balance, move.qty, value);
       const valuation = serializeValuation(value, balance);
       if (valuation.value !== move.value || valuation.stockValueAfter !== move.stockValueAfter) {
