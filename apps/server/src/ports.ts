@@ -1,3 +1,5 @@
+import type { Download } from "@iom/core/contract/files";
+
 export interface Clock {
   now(): Date;
 }
@@ -6,6 +8,8 @@ export interface Mail {
   to: string;
   subject: string;
   html: string;
+  replyTo?: string;
+  attachments?: readonly Download[];
 }
 
 export interface Mailer {

@@ -19,9 +19,9 @@ export async function startSmtpInbox() {
       done(failureCount > 0 ? new Error("mailbox unavailable") : null);
     },
     async onData(stream, session, done) {
-      const { subject, html, attachments } = await simpleParser(stream);
+      const { subject, html, replyTo, attachments } = await simpleParser(stream);
       for (const { address } of session.envelope.rcptTo) {
-        const mail = { to: address, subject, html, attachments };
+        const mail = { to: address, subject, html, replyTo: replyTo?.text, attachments };
         mails.push(mail);
         arrivals.emit(address, mail);
       }
