@@ -23,3 +23,16 @@ export async function fetchSignInCode(
   const [mail] = await Promise.all([inbox.waitForMail(email), api.requestSignInCode({ email })]);
   return mail.subject.replace(/\D/g, "");
 }
+
+export async function connectSignedIn(
+  baseUrl: string,
+  inbox: Inbox,
+  email: string,
+): Promise<ApiClient> {
+  const visitor = connectApi(baseUrl);
+  const { token } = await visitor.signIn({
+    email,
+    code: await fetchSignInCode(visitor, inbox, email),
+  });
+  return connectApi(baseUrl, { authorization: `Bearer ${token}` });
+}

@@ -1,5 +1,5 @@
 import pg from "pg";
-import { connectApi, fetchSignInCode, type Inbox } from "../api-session";
+import { connectSignedIn, type Inbox } from "../api-session";
 import type { MovableClock } from "../movable-clock";
 import { createCatalogue } from "./catalogue";
 import { DEMO_TIME_ZONE, DemoSchedule } from "./demo-schedule";
@@ -26,10 +26,7 @@ export async function seedDemoCompany({
   inbox: Inbox;
   clock: MovableClock;
 }): Promise<void> {
-  const visitor = connectApi(url);
-  const code = await fetchSignInCode(visitor, inbox, DEMO_EMAIL);
-  const { token } = await visitor.signIn({ email: DEMO_EMAIL, code });
-  const api = connectApi(url, { authorization: `Bearer ${token}` });
+  const api = await connectSignedIn(url, inbox, DEMO_EMAIL);
 
   await api.createCompany({
     name: "Comptoir Belleville",
