@@ -1,4 +1,4 @@
-// Builds public/vendor: the document readers and their data, which load on first use.
+// Builds public/vendor: the document readers, their data and Skia, which load on first use.
 import { cp, readdir, readFile, stat, writeFile } from "node:fs/promises";
 import { createRequire } from "node:module";
 import { dirname, join } from "node:path";
@@ -20,6 +20,7 @@ const SOURCES_BY_OUTPUT_PATH = {
   "pdfjs/cmaps": join(PDFJS_DIRECTORY, "cmaps"),
   "pdfjs/standard_fonts": join(PDFJS_DIRECTORY, "standard_fonts"),
   "pdfjs/wasm": join(PDFJS_DIRECTORY, "wasm"),
+  "skia/canvaskit.wasm": resolveModule("canvaskit-wasm/bin/full/canvaskit.wasm"),
 };
 
 const BUNDLE_OPTIONS = {

@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { Row, Stack } from "./stack";
 import { Swatch } from "./status";
 import { Caption } from "./text";
-import { SPACE, useTheme } from "./theme";
+import { getSeriesColor, SPACE, useTheme } from "./theme";
 
 export interface Share {
   key: string;
@@ -15,22 +15,21 @@ export interface Share {
 
 /** How a whole divides, as one segmented bar with a legend. */
 export function ShareBar({ shares }: { shares: readonly Share[] }): ReactNode {
-  const { seriesColors } = useTheme();
-  const getColor = (index: number): string | undefined => seriesColors[index % seriesColors.length];
+  const theme = useTheme();
   return (
     <Stack gap="sm" style={{ paddingVertical: SPACE.md }}>
       <Row aria-hidden align="stretch" style={{ height: SPACE.lg, gap: 2 }}>
         {shares.map(({ key, weight }, index) => (
           <View
             key={key}
-            style={{ flexGrow: Math.max(weight, 0), backgroundColor: getColor(index) }}
+            style={{ flexGrow: Math.max(weight, 0), backgroundColor: getSeriesColor(theme, index) }}
           />
         ))}
       </Row>
       <Row wrap style={{ columnGap: SPACE.lg, rowGap: SPACE.xs }}>
         {shares.map(({ key, label, valueText }, index) => (
           <Row key={key} gap="xs">
-            <Swatch color={getColor(index)} />
+            <Swatch color={getSeriesColor(theme, index)} />
             <Caption>{label}</Caption>
             <Caption color="text">{valueText}</Caption>
           </Row>

@@ -95,6 +95,10 @@ export function useTheme(): Theme {
   return use(ThemeContext);
 }
 
+export function getSeriesColor({ seriesColors, colors }: Theme, index: number): string {
+  return seriesColors[index % seriesColors.length] ?? colors.text;
+}
+
 /** Returns a hook that gives the styles for the current theme, built once per theme. */
 export function createStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   buildStyles: (theme: Theme) => Styles,

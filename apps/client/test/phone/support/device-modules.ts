@@ -20,6 +20,8 @@ jest.mock("expo-linking", () => ({ createURL: (path: string) => `iom:/${path}` }
 
 jest.mock("@shopify/react-native-skia", () => ({}));
 
+jest.mock("victory-native", () => ({ CartesianChart: () => null }));
+
 jest.mock("@react-native-community/datetimepicker", () => () => null);
 
 jest.mock("react-native-webview", () => ({ WebView: () => null }));

@@ -1,0 +1,1 @@
+export { SkiaBarPlot as BarPlot } from "./skia-bar-plot";

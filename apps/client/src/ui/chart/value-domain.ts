@@ -1,0 +1,12 @@
+import type { Bar } from "./bar-chart-props";
+
+function sumValues(values: readonly number[]): number {
+  return values.reduce((total, value) => total + value, 0);
+}
+
+/** From the lowest stack of negative values to the highest of positive ones, zero included. */
+export function computeValueDomain(bars: readonly Bar[]): [minimum: number, maximum: number] {
+  const minimum = Math.min(0, ...bars.map((bar) => sumValues(bar.values.filter((v) => v < 0))));
+  const maximum = Math.max(0, ...bars.map((bar) => sumValues(bar.values.filter((v) => v > 0))));
+  return minimum === maximum ? [0, 1] : [minimum, maximum];
+}
