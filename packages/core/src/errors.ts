@@ -32,6 +32,7 @@ export const FIELD_ERROR_CODES = [
   "invalid_date",
   "invalid_sign_in_code",
   "invalid_container_number",
+  "invalid_imo",
   "invalid_swift",
   "too_many_decimals",
   "not_positive",

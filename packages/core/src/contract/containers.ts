@@ -19,6 +19,10 @@ import { definePage, PageQuery } from "./paging";
 
 export const TRANSPORT_MODES = ["sea", "groupage", "air", "road"] as const;
 
+/** In order of precedence. */
+export const ETA_SOURCES = ["typed", "tracked", "document"] as const;
+export type EtaSource = (typeof ETA_SOURCES)[number];
+
 /** A container is "due" from this many days before its ETA. */
 export const PORT_ALERT_DAYS = 15;
 
@@ -27,11 +31,17 @@ export const ContainerNumber = Code.overwrite(normalizeContainerNumber).regex(
   toIssue("invalid_container_number"),
 );
 
+export const VesselImo = Code.overwrite((text) => text.replace(/imo|[\s:.-]/gi, "")).regex(
+  /^\d{7}$/,
+  toIssue("invalid_imo"),
+);
+
 export const ContainerFields = z.object({
   mode: z.enum(TRANSPORT_MODES).default("sea"),
   number: optional(ContainerNumber),
   billOfLadingNumber: optional(Code),
   vesselName: optional(Name),
+  vesselImo: optional(VesselImo),
   voyage: optional(Code),
   portLoading: optional(Name),
   portDischarge: optional(Name),
@@ -66,6 +76,7 @@ export type ContainerOrder = z.output<typeof ContainerOrder>;
 
 export const Container = ContainerSummary.extend({
   version: Version,
+  vesselImo: z.string().nullable(),
   voyage: z.string().nullable(),
   etd: DateText.nullable(),
   typedEta: DateText.nullable(),

@@ -69,6 +69,13 @@ function ContainerForm({
         </FieldRow>
         <FieldRow>
           <TextField control={control} name="vesselName" label={t("containers.vessel")} />
+          <TextField
+            control={control}
+            name="vesselImo"
+            kind="code"
+            label={t("containers.imo")}
+            hint={t("containers.imoHint")}
+          />
           <TextField control={control} name="voyage" kind="code" label={t("containers.voyage")} />
         </FieldRow>
       </Section>
