@@ -12,7 +12,9 @@ import { createEndpointRunner, type AnyHandler } from "./endpoint-runner";
 import { buildOpenApiDocument } from "./openapi";
 
 /** An attachment in a sandbox cannot run as a page of our origin, whatever its bytes are. */
-function sendDownload(reply: FastifyReply, { name, contentType, bytes }: Download): FastifyReply {
+function sendDownload(reply: FastifyReply, download: Download): FastifyReply {
+  const { name, contentType, bytes, isCacheable } = download;
+  if (isCacheable) reply.header("cache-control", "private, max-age=31536000, immutable");
   return reply
     .type(contentType)
     .header("content-disposition", `attachment; filename*=${encodeExtended(name)}`)

@@ -6,7 +6,13 @@ import { Id, Name } from "./fields";
 export const Bytes = z.custom<Uint8Array<ArrayBuffer>>((value) => value instanceof Uint8Array);
 
 /** An endpoint with this output answers with the raw bytes, as an attachment. */
-export const Download = z.object({ name: z.string(), contentType: z.string(), bytes: Bytes });
+export const Download = z.object({
+  name: z.string(),
+  contentType: z.string(),
+  bytes: Bytes,
+  /** Lets the device keep the response for good. */
+  isCacheable: z.boolean().optional(),
+});
 export type Download = z.output<typeof Download>;
 
 export const StoredFile = z.object({ key: Id, name: z.string(), contentType: z.string() });

@@ -20,8 +20,8 @@ const WHITE = 255;
 export const MAX_IMAGE_LENGTH = 2560;
 
 /** The size to which an image is reduced before recognition. */
-export function limitImageSize({ width, height }: Size): Size {
-  const scale = Math.min(MAX_IMAGE_LENGTH / Math.max(width, height), 1);
+export function limitImageSize({ width, height }: Size, maxLength = MAX_IMAGE_LENGTH): Size {
+  const scale = Math.min(maxLength / Math.max(width, height), 1);
   return {
     width: Math.max(Math.round(width * scale), 1),
     height: Math.max(Math.round(height * scale), 1),

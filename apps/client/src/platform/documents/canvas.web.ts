@@ -13,12 +13,12 @@ export function createContext({ width, height }: Size): Context {
 }
 
 /** Decodes an image, with its EXIF orientation applied, onto a canvas of limited size. */
-export async function drawReducedImage(uri: string): Promise<Context> {
+export async function drawReducedImage(uri: string, maxLength?: number): Promise<Context> {
   const response = await fetch(uri);
   const bitmap = await createImageBitmap(await response.blob()).catch((cause: unknown) => {
     throw new DocumentError("unreadable", "The image cannot be decoded", { cause });
   });
-  const size = limitImageSize(bitmap);
+  const size = limitImageSize(bitmap, maxLength);
   const context = createContext(size);
   // Transparent pixels would otherwise read as black.
   context.fillStyle = "white";

@@ -9,13 +9,17 @@ export interface Photo extends Size {
 }
 
 const JPEG_QUALITY = 0.8;
-const WHOLE_IMAGE = { x: 0, y: 0, width: 1, height: 1 };
+export const WHOLE_IMAGE = { x: 0, y: 0, width: 1, height: 1 };
 
 /**
  * Saves `area` of an image, given in fractions of its size, as a JPEG of limited size whose pixels
  * are upright whatever the original's EXIF orientation.
  */
-export async function reducePhoto(uri: string, area: Rectangle = WHOLE_IMAGE): Promise<Photo> {
+export async function reducePhoto(
+  uri: string,
+  area: Rectangle = WHOLE_IMAGE,
+  maxLength?: number,
+): Promise<Photo> {
   const context = ImageManipulator.manipulate(uri);
   try {
     const { width, height } = await context.renderAsync().catch((cause: unknown) => {
@@ -27,7 +31,7 @@ export async function reducePhoto(uri: string, area: Rectangle = WHOLE_IMAGE): P
       width: Math.floor(area.width * width),
       height: Math.floor(area.height * height),
     };
-    const image = await context.crop(crop).resize(limitImageSize(crop)).renderAsync();
+    const image = await context.crop(crop).resize(limitImageSize(crop, maxLength)).renderAsync();
     return await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
   } finally {
     context.release();

@@ -51,8 +51,15 @@ export async function downloadFile(ctx: Context, key: string): Promise<Download>
     .selectAll()
     .where("id", "=", key)
     .executeTakeFirstOrThrow();
-  assertPermissions(ctx.actor, FILE_KINDS[kind].read);
-  return { name, contentType, bytes: await ctx.ports.files.read(getStoragePath(ctx, sha256)) };
+  const { read } = FILE_KINDS[kind];
+  assertPermissions(ctx.actor, read);
+  return {
+    name,
+    contentType,
+    bytes: await ctx.ports.files.read(getStoragePath(ctx, sha256)),
+    // Files never change. One that needs a right must still not outlive it in a device's cache.
+    isCacheable: read.length === 0 && contentType.startsWith("image/"),
+  };
 }
 
 /**
