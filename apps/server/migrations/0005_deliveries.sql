@@ -11,7 +11,11 @@ create table store_orders (
   status store_order_status not null default 'submitted',
   delivery_date date,
   notes text,
+  -- When the goods left the shelf. A stock count needs it.
+  picked_at timestamptz,
+  -- Set when the invoice is issued, which ends the reservation.
   invoice_id uuid,
+  check (status not in ('prepared', 'out_for_delivery', 'delivered') or picked_at is not null),
   foreign key (company_id, store_id) references stores,
   foreign key (company_id, invoice_id) references sales_docs
 );

@@ -5,6 +5,19 @@ import { DateText, DecimalText, Id } from "./fields";
 import { definePage, PageQuery } from "./paging";
 import { restricted } from "./restricted";
 
+export const StockLevels = z.object({
+  onHand: z.int(),
+  /** The uninvoiced units of store orders, from confirmed through delivered. */
+  reserved: z.int(),
+  /** On hand less reserved. Negative when an invoice or a loss took reserved units. */
+  available: z.int(),
+  /** Still to be received from imports past the quote. */
+  incoming: z.int(),
+  /** On imports that are only quoted. */
+  quoted: z.int(),
+});
+export type StockLevels = z.output<typeof StockLevels>;
+
 export const StockMove = z.object({
   id: Id,
   kind: z.enum(["receipt", "sale", "credit", "count", "opening", "adjustment"]),

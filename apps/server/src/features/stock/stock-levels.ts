@@ -1,0 +1,77 @@
+import { indexById } from "@iom/core/collections";
+import type { StockLevels } from "@iom/core/contract/stock";
+import type { CalendarDate } from "@iom/core/dates";
+import { sql } from "kysely";
+import type { Context } from "../../context";
+
+/** The lines of the orders from confirmed through delivered, each with its latest quantity. */
+export const committedOrderLines = sql`(
+  select store_order_id, store_id, delivery_date, picked_at, invoice_id, product_id,
+    coalesce(delivered_qty, picked_qty, confirmed_qty, ordered_qty) as qty
+  from store_orders join store_order_lines on store_order_id = store_orders.id
+  where status in ('confirmed', 'prepared', 'out_for_delivery', 'delivered')
+)`;
+
+/** An order holds its units until it is invoiced. */
+const reservations = sql`(select * from ${committedOrderLines} line where invoice_id is null)`;
+
+/** The units that open imports have yet to deliver. A quote is not an order. */
+const awaitedLines = sql`(
+  select product_id, status <> 'quoted' as is_ordered, import_lines.qty - (
+    select coalesce(sum(good_qty + damaged_qty + missing_qty), 0)
+    from lots join receipt_lines on lot_id = lots.id
+    where import_line_id = import_lines.id
+  ) as qty
+  from imports join import_lines on import_id = imports.id
+  where status not in ('received', 'cancelled')
+)`;
+
+export interface Reservation {
+  storeOrderId: string;
+  storeId: string;
+  storeName: string;
+  deliveryDate: CalendarDate | null;
+  productId: string;
+  qty: number;
+}
+
+/** The orders that hold units of these products. Lock the products first to act on the result. */
+export async function listReservations(
+  ctx: Context,
+  productIds: readonly string[],
+): Promise<Reservation[]> {
+  const { rows } = await sql<Reservation>`
+    select store_order_id, store_id, stores.name as store_name, delivery_date, product_id, qty
+    from ${reservations} reservation join stores on stores.id = store_id
+    where product_id = any(${productIds}) and qty > 0
+    order by delivery_date, store_order_id
+  `.execute(ctx.db);
+  return rows;
+}
+
+/** Adds the reserved, available, incoming and quoted units to each product, in one query. */
+export async function addStockLevels<Product extends { id: string; onHand: number }>(
+  ctx: Context,
+  products: readonly Product[],
+): Promise<(Product & StockLevels)[]> {
+  const { rows } = await sql<{ id: string; reserved: number; incoming: number; quoted: number }>`
+    select product_id as id,
+      coalesce(sum(qty) filter (where level = 'reserved'), 0)::bigint as reserved,
+      coalesce(sum(qty) filter (where level = 'incoming'), 0)::bigint as incoming,
+      coalesce(sum(qty) filter (where level = 'quoted'), 0)::bigint as quoted
+    from (
+      select product_id, qty, 'reserved' as level from ${reservations} reservation
+      union all
+      select product_id, qty, case when is_ordered then 'incoming' else 'quoted' end
+      from ${awaitedLines} line
+    ) quantity
+    where product_id = any(${products.map((product) => product.id)})
+    group by product_id
+  `.execute(ctx.db);
+
+  const levelsByProduct = indexById(rows);
+  return products.map((product) => {
+    const { reserved = 0, incoming = 0, quoted = 0 } = levelsByProduct.get(product.id) ?? {};
+    return { ...product, reserved, available: product.onHand - reserved, incoming, quoted };
+  });
+}
