@@ -5,7 +5,6 @@ import { createModelRunner, type ModelFiles } from "./model-runner";
 
 function startRunner(wasmBinary: Uint8Array, modelFiles: ModelFiles): ModelRunner & ProxyMarked {
   runtime.env.wasm.wasmBinary = wasmBinary;
-  runtime.env.wasm.numThreads = 1;
   return proxy(createModelRunner(runtime, modelFiles));
 }
 

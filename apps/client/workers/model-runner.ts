@@ -6,9 +6,10 @@ export type ModelFiles = Record<ModelName, Uint8Array>;
 
 /** The runtime is passed in because browsers and Node load different builds of it. */
 export function createModelRunner(
-  runtime: Pick<typeof OnnxRuntime, "InferenceSession" | "Tensor">,
+  runtime: Pick<typeof OnnxRuntime, "env" | "InferenceSession" | "Tensor">,
   modelFiles: ModelFiles,
 ): ModelRunner {
+  runtime.env.wasm.numThreads = 1;
   const sessions: Partial<Record<ModelName, OnnxRuntime.InferenceSession>> = {};
 
   return async (model, input) => {

@@ -21,8 +21,8 @@ const OUTLIER_THRESHOLDS = [2 * ANGLE_TOLERANCE, 0.04, 0.015, 0.008];
 const CONVERGENCE_DAMPING = 0.0002;
 const MAX_CONVERGENCE = 0.4;
 const MAX_SHEAR = 0.12;
-const SHEAR_STEP = 0.003;
-const CONVERGENCE_STEP = 0.01;
+const SHEAR_STEP = 0.004;
+const CONVERGENCE_STEP = 0.02;
 const ALIGNMENT_BIN_WIDTH = 0.003;
 /** Columns are corrected only when that aligns clearly more edges than chance would. */
 const MIN_ALIGNMENT_GAIN = 1.08;

@@ -1,6 +1,7 @@
 import Papa from "papaparse";
 import type { TextPage } from "../positioned-text";
 import { appendCell, layOutGrid, type GridCell } from "./grid";
+import { PARSED_ROW_COUNT } from "./source-limits";
 
 /** In order of preference. */
 const DELIMITERS = ["\t", ";", ",", "|"];
@@ -33,8 +34,12 @@ function chooseDelimiter(sample: string): string {
 }
 
 function parseRows(text: string, delimiter: string): string[][] {
-  const { data, errors } = Papa.parse<string[]>(text, { delimiter, newline: "\n" });
+  const { data, errors } = Papa.parse<string[]>(text, {
+    delimiter,
+    newline: "\n",
+    preview: PARSED_ROW_COUNT,
+  });
   if (errors.length === 0 || delimiter !== "\t") return data;
   // Excel copies a cell such as `"Luna" vase` unescaped, which would swallow the rows after it.
-  return text.split("\n").map((line) => line.split(delimiter));
+  return text.split("\n", PARSED_ROW_COUNT).map((line) => line.split(delimiter));
 }

@@ -14,6 +14,9 @@ export const SOURCE_LIMITS = {
   imagePixelCount: 120_000_000,
 } as const;
 
+/** Enough rows past the limit to tell a sheet that exceeds it from one that ends in empty rows. */
+export const PARSED_ROW_COUNT = 2 * SOURCE_LIMITS.sheetRowCount;
+
 export function assertSize(name: keyof typeof SOURCE_LIMITS, size: number): void {
   if (size > SOURCE_LIMITS[name]) {
     throw new DocumentError("too_large", `${name} is ${size}; the limit is ${SOURCE_LIMITS[name]}`);

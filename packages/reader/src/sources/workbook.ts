@@ -4,7 +4,7 @@ import { formatCell } from "./cell-text";
 import { DocumentError, type DocumentErrorReason } from "./document-error";
 import { appendCell, layOutGrid, type GridCell } from "./grid";
 import { assertInflatedSize } from "./inflated-size";
-import { assertPageCount, SOURCE_LIMITS } from "./source-limits";
+import { assertPageCount, PARSED_ROW_COUNT } from "./source-limits";
 
 /** Converts an .xlsx or .xls file to one page per visible worksheet that holds text. */
 export function readWorkbook(bytes: Uint8Array): TextPage[] {
@@ -29,8 +29,7 @@ function parseWorkbook(bytes: Uint8Array): WorkBook {
       cellStyles: true,
       cellFormula: false,
       cellHTML: false,
-      // Enough rows past the limit to tell a sheet that exceeds it from one with empty rows.
-      sheetRows: 2 * SOURCE_LIMITS.sheetRowCount,
+      sheetRows: PARSED_ROW_COUNT,
     });
   } catch (cause) {
     if (cause instanceof DocumentError) throw cause;

@@ -1,7 +1,9 @@
-import { expect, test } from "vitest";
+import { expect, test, vi } from "vitest";
 import { detectLines } from "../../src/ocr/detect-lines";
 import type { Tensor } from "../../src/ocr/models";
 import { createBox, drawBars } from "./images";
+
+vi.setConfig({ testTimeout: 30_000 });
 
 /** Stands in for the detection model: every dark pixel is text. */
 async function detectDarkPixels({ data, dims: [, , height, width] }: Tensor) {

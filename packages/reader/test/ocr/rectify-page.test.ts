@@ -14,7 +14,6 @@ import { findBox } from "../sources/page-queries";
 
 const IMAGE = { width: 2000, height: 2000 };
 const LINE_HEIGHT = 24;
-const PROPERTY_OPTIONS = { seed: 1, numRuns: 15 };
 
 function generateBetween(min: number, max: number) {
   return fc.integer({ min: 0, max: 1000 }).map((step) => min + ((max - min) * step) / 1000);
@@ -53,30 +52,29 @@ function photographTable(camera: Homography) {
   );
 }
 
-const rectifiedTables = cameras.map((camera) => rectifyPage(photographTable(camera), IMAGE).text);
+const rectifiedTables = fc
+  .sample(cameras, { seed: 1, numRuns: 20 })
+  .map((camera) => rectifyPage(photographTable(camera), IMAGE).text);
 
 test("a row has one y across the page from any viewpoint", () => {
-  const property = fc.property(rectifiedTables, (page) => {
+  for (const page of rectifiedTables) {
     expect(Math.abs(findBox(page, "A0").y - findBox(page, "E0").y)).toBeLessThan(LINE_HEIGHT / 6);
     expect(Math.abs(findBox(page, "A9").y - findBox(page, "E9").y)).toBeLessThan(LINE_HEIGHT / 6);
-  });
-  fc.assert(property, PROPERTY_OPTIONS);
+  }
 });
 
 test("a column has one x down the page from any viewpoint", () => {
-  const property = fc.property(rectifiedTables, (page) => {
+  for (const page of rectifiedTables) {
     expect(Math.abs(findBox(page, "A0").x - findBox(page, "A9").x)).toBeLessThan(LINE_HEIGHT / 2);
     expect(Math.abs(findBox(page, "E0").x - findBox(page, "E9").x)).toBeLessThan(LINE_HEIGHT / 2);
-  });
-  fc.assert(property, PROPERTY_OPTIONS);
+  }
 });
 
 test("the first cell is at the top left from any viewpoint", () => {
-  const property = fc.property(rectifiedTables, (page) => {
+  for (const page of rectifiedTables) {
     expect(findBox(page, "A0").x).toBeLessThan(findBox(page, "E9").x);
     expect(findBox(page, "A0").y).toBeLessThan(findBox(page, "E9").y);
-  });
-  fc.assert(property, PROPERTY_OPTIONS);
+  }
 });
 
 test("the inverse transform finds a box in the photo", () => {

@@ -18,6 +18,8 @@ export const mockImageContext = {
   renderAsync: jest.fn(async () => ({ width: 3000, height: 4000, saveAsync: saveReducedImage })),
 };
 
+export const mockManipulate = jest.fn(() => mockImageContext);
+
 async function saveReducedImage() {
   const uri = "file:///cache/reduced.jpg";
   mockFiles.set(uri, mockJpegHeader);
@@ -26,7 +28,7 @@ async function saveReducedImage() {
 
 jest.mock("expo-image-manipulator", () => ({
   SaveFormat: { JPEG: "jpeg" },
-  ImageManipulator: { manipulate: jest.fn(() => mockImageContext) },
+  ImageManipulator: { manipulate: mockManipulate },
 }));
 
 jest.mock("expo-file-system", () => ({

@@ -1,8 +1,7 @@
-import { mockImageContext, mockJpegHeader } from "./document-modules";
+import { mockImageContext, mockJpegHeader, mockManipulate } from "./document-modules";
 import { readFileSync } from "node:fs";
 import TextRecognition from "@react-native-ml-kit/text-recognition";
 import { act, render, screen, waitFor } from "@testing-library/react-native";
-import { ImageManipulator } from "expo-image-manipulator";
 import { WebView } from "react-native-webview";
 import { DocumentReaderHost } from "../../../src/platform/documents/document-reader-host";
 import { extractPages } from "../../../src/platform/documents/extract-pages";
@@ -106,7 +105,7 @@ describe("PDFs", () => {
   test("a scanned page is sent to ML Kit", async () => {
     mockRecognition([100, 100], [1600, 2400]);
     const pages = await extractPdf(respondWith({ value: [{ text: null, image: "data:scan" }] }));
-    expect(ImageManipulator.manipulate).toHaveBeenCalledWith("data:scan");
+    expect(mockManipulate).toHaveBeenCalledWith("data:scan");
     expect(pages).toMatchObject([{ text: { origin: "ocr" } }]);
   });
 

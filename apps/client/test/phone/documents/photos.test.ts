@@ -1,7 +1,6 @@
-import { mockFiles } from "./document-modules";
+import { mockFiles, mockManipulate } from "./document-modules";
 import { PDFDocument } from "@cantoo/pdf-lib";
 import { getDocumentAsync } from "expo-document-picker";
-import { ImageManipulator } from "expo-image-manipulator";
 import { launchCameraAsync, requestCameraPermissionsAsync } from "expo-image-picker";
 import { capturePhoto } from "../../../src/platform/documents/capture-photo";
 import { combinePhotos } from "../../../src/platform/documents/combine-photos";
@@ -14,7 +13,7 @@ test("a photo from the camera is compressed to a JPEG", async () => {
   jest.mocked(requestCameraPermissionsAsync).mockResolvedValue({ granted: true });
   jest.mocked(launchCameraAsync).mockResolvedValue({ assets: [PHOTO] });
   expect(await capturePhoto()).toMatchObject({ name: "photo.jpg", mimeType: "image/jpeg" });
-  expect(ImageManipulator.manipulate).toHaveBeenCalledWith(PHOTO.uri);
+  expect(mockManipulate).toHaveBeenCalledWith(PHOTO.uri);
 });
 
 test("the file picker replaces a denied camera", async () => {
