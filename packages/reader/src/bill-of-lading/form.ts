@@ -22,7 +22,7 @@ export interface Form {
 const MAX_CAPTION_LENGTH = 60;
 const SENTENCE = /(?: [a-z]{2}.*?){4}/;
 /** The second line of a caption: its last word, a parenthesis or another script. */
-const CAPTION_TAIL = /^(?:FLAG|NO\.?|NUMBER|DATE|\(.*\)|[^A-Z\d]*)$/;
+const CAPTION_TAIL = /^(?:(?:(?:FLAG|NO\.?|NUMBER|DATE) ?)+|\(.*\)|[^A-Z\d]*)$/;
 const MAX_LABEL_COUNT = 60;
 
 export function analyzeForm(layout: Layout): Form {
@@ -81,6 +81,6 @@ function readValueBelow(layout: Layout, label: Label): Span | undefined {
   if (!line || !mayBeValue(line) || !mayBeValue(nextLine)) return line;
   const isWrapped =
     nextLine.y - getBottom(line) < 0.45 * line.height &&
-    (/^[A-Z ,.-]+$/.test(line.text + nextLine.text) || /[/-]$/.test(line.text));
+    (/^[A-Z ,.-]+$/.test(line.text + nextLine.text) || /[/-]$| V(?:OY)?\.$/.test(line.folded));
   return isWrapped ? joinWrappedLines([line, nextLine]) : line;
 }

@@ -1,5 +1,7 @@
 import { createReading, doubtIf, type Reading } from "../evidence";
 import { listSpans } from "../layout/build-layout";
+import { isOverlapping } from "../layout/geometry";
+import { findLabels } from "../layout/labels";
 import { sliceMatch, truncateSpan, type Span } from "../layout/span";
 import { findDate, type PrintedDate } from "../text/dates";
 import { terms } from "../text/terms";
@@ -25,9 +27,22 @@ export function readDates(form: Form): Record<"etd" | "eta", Reading<string> | u
       readFormValues(form, pattern, (span) => readDate(span, dateOrder)),
     )[0];
   return {
-    etd: readFirstDate([ON_BOARD_LABEL, DEPARTURE_LABEL]),
+    etd: readFirstDate([ON_BOARD_LABEL, DEPARTURE_LABEL]) ?? readNotationDate(form, dateOrder),
     eta: readFirstDate([ARRIVAL_LABEL]),
   };
+}
+
+/** An on-board notation is a block of its own, with the date on one of its lines. */
+function readNotationDate({ layout }: Form, dateOrder: DateOrder): Reading<string> | undefined {
+  const caption = findLabels(layout.rows, ON_BOARD_LABEL).find(
+    ({ before }) => before.text.length < 6,
+  );
+  if (!caption) return undefined;
+  const { row, span } = caption;
+  const [date] = listSpans(layout.rows.slice(row.index + 1, row.index + 8))
+    .filter((other) => other.y - span.y < 6 * span.height && isOverlapping(other, span))
+    .flatMap((other) => readDate(other, dateOrder) ?? []);
+  return date && doubtIf(true, date);
 }
 
 function readDate(value: Span, { order, isCertain }: DateOrder): Reading<string> | undefined {

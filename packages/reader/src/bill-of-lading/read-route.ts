@@ -85,7 +85,7 @@ function findVoyageCode(span: Span): Span | undefined {
 
 /** Under a caption for both, the voyage may stand apart from the name, or on the next line. */
 function findVoyageBeside({ layout }: Form, { label, span }: VesselLine): Span[] {
-  if (!VOYAGE_LABEL.test(label.span.folded)) return [];
+  if (!VOYAGE_LABEL.test(label.row.folded)) return [];
   return listSpans(layout.rows.slice(label.row.index, label.row.index + 5))
     .filter(
       (other) => other.x > span.x - span.height && other.x < getRight(span) + 12 * span.height,
@@ -126,7 +126,9 @@ function findPortName(value: Span, label: Label): Span | undefined {
 }
 
 function truncateName(span: Span): Span {
-  return truncateSpan(sliceSpan(span, 0, NAME_END.exec(span.text)?.index), ANY_LABEL);
+  const isSentence = span.text.split(" ").length > 3 || /^[a-z]/.test(span.text);
+  const endIndex = isSentence ? NAME_END.exec(span.text)?.index : undefined;
+  return truncateSpan(sliceSpan(span, 0, endIndex), ANY_LABEL);
 }
 
 function readName(span: Span): Reading<string> {

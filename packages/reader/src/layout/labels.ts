@@ -21,8 +21,9 @@ const MAX_GAP_BELOW = 2.4;
 /** Side-by-side blocks interleave their rows, so a neighbour can be several rows away. */
 const MAX_ROW_DISTANCE = 8;
 
-/** Punctuation, a translation in another script or a parenthesis between a label and its value. */
-const LABEL_TAIL = /^(?:[ :.#°=>,/\u0370-\u0E7F\u2E80-\uD7AF-]|\((?!\S*\d\S*\))[^)]*\)|[()])*/;
+/** Punctuation, a translation or a parenthesis between a label and its value. */
+const LABEL_TAIL =
+  /^(?:\.? ?\/[^\d:]*(?::|$))?(?:[ :.#°=>,/\u0370-\u0E7F\u2E80-\uD7AF-]|\((?!\S*\d\S*\))[^)]*\)|[()])*/;
 
 export function findLabels(rows: readonly Row[], pattern: RegExp): Label[] {
   return rows.flatMap((row) =>

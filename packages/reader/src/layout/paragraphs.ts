@@ -9,6 +9,7 @@ const MAX_PARAGRAPH_LENGTH = 1000;
 const MAX_LINE_PITCH = 1.7;
 /** In character widths. */
 const MAX_TYPED_SPACE_WIDTH = 1.7;
+const MAX_GROUP_SPACE_WIDTH = 3;
 /** A bullet, a number or a label. */
 const NEW_ITEM = /^(?:[-•*·] |\(?\d{1,2}[.)] ?[^\d ]|(?![a-z])[^:]{1,40}:)/;
 /** Ends a line that cannot stand alone, however short: "Port of", "Vessel /". */
@@ -21,7 +22,7 @@ const UNFINISHED_LINE =
  * a line break. The span keeps the position of its first line.
  */
 export function joinParagraphs(source: Layout): Layout {
-  const layout = { ...source, rows: source.rows.map(joinTypedWords) };
+  const layout = { ...source, rows: source.rows.map(joinSpacedWords) };
   const absorbedLines = new Set<Span>();
   const rows = layout.rows.map((row) => {
     const spans = row.spans
@@ -37,16 +38,21 @@ export function joinParagraphs(source: Layout): Layout {
   return { ...layout, rows };
 }
 
-/** Recognition takes the wide spaces of typewritten capitals for gaps between cells. */
-function joinTypedWords(row: Row): Row {
+/** Joins the groups of a long number, and typewritten words that recognition took for cells. */
+function joinSpacedWords(row: Row): Row {
   const spans = mergeNeighbours(row.spans, (left, right) => {
     const text = left.text + right.text;
-    const maxGap = (MAX_TYPED_SPACE_WIDTH * (left.width + right.width)) / text.length;
-    return left.origin === "ocr" && !/[a-z]/.test(text) && right.x - getRight(left) < maxGap
-      ? " "
-      : undefined;
+    const gap = (right.x - getRight(left)) / ((left.width + right.width) / text.length);
+    const isTypedSpace =
+      left.origin === "ocr" && !/[a-z]/.test(text) && gap < MAX_TYPED_SPACE_WIDTH;
+    const isGroupSpace = continuesNumber(left, right) && gap < MAX_GROUP_SPACE_WIDTH;
+    return isTypedSpace || isGroupSpace ? " " : undefined;
   });
   return { ...row, spans };
+}
+
+function continuesNumber(first: Span, second: Span): boolean {
+  return /\d{3}-?$/.test(first.text) && /^\d[\d -]*$/.test(second.text);
 }
 
 function listContinuations(layout: Layout, firstRow: Row, firstLine: Span): Span[] {
@@ -72,6 +78,10 @@ function listContinuations(layout: Layout, firstRow: Row, firstLine: Span): Span
 
 function continuesOn(line: Span, nextLine: Span): boolean {
   if (BROKEN_PHRASE.test(line.folded)) return true;
+  if (continuesNumber(line, nextLine)) {
+    const groupedNumber = /(?:\d{3,6}[ -]){2,8}\d*$/.exec(line.text)?.[0] ?? "";
+    return nextLine.text.length < groupedNumber.length - 2;
+  }
   if (line.text.length < MIN_WRAPPED_LENGTH || NEW_ITEM.test(nextLine.text)) return false;
   const isProse = line.text.length > 70 && (line.text.match(/ [a-z]{2}/g)?.length ?? 0) >= 4;
   return (

@@ -6,7 +6,8 @@ import { joinParagraphs } from "../layout/paragraphs";
 import type { Span } from "../layout/span";
 import { findTitle } from "../layout/title";
 import type { TextPage } from "../positioned-text";
-import { readTables, type Table } from "../table/read-tables";
+import { readTables } from "../table/read-tables";
+import type { Table } from "../table/table";
 import { mergePackingList } from "./apply-packing-list";
 import { checkBeneficiary, readBank } from "./bank/read-bank";
 import type { ProformaDraft } from "./draft";
@@ -51,7 +52,7 @@ function readProforma(layout: Layout, tables: Table[]): ProformaDraft {
   const headRows = layout.rows.slice(0, tableStart);
   const currency = readCurrency(layout, listTableSpans(layout, headRows.length, lines, totals));
   const bank = readBank(layout, currency?.value);
-  const supplierName = readSupplierName(layout, headRows, bank.beneficiary?.value);
+  const supplierName = readSupplierName(layout, headRows, bank);
 
   const recorder = new EvidenceRecorder();
   if (lines.length > LIMITS.documentLineCount) recorder.addDoubt("lines");

@@ -4,6 +4,7 @@ import { appendSpan, findInSpan, sliceSpan, type Span } from "../layout/span";
 import { findBest } from "../statistics";
 import { LEADING_CODE } from "../text/codes";
 import type { NumberStyle } from "../text/numbers";
+import { UNITS } from "../text/units";
 import { listKeyFigures } from "./anchor-rows";
 import { findNearestColumn, liesInColumn, splitAcrossColumns, type Column } from "./columns";
 import { findFigures, splitAtFigures, type Figure } from "./figures";
@@ -12,6 +13,8 @@ import type { RowGroup } from "./group-records";
 /** The pieces of text on each row of a record, before they are given to columns. */
 export type RecordPieces = Map<Row, Span[]>;
 
+/** "12 / 48" or "10 + 5". */
+const COMPOUND_FIGURE = /^[\d.,]+(?: ?[/+] ?[\d.,]+)+$/;
 const LEADING_SERIAL = /^(?:\d{1,3}|0\d{3,5})\.?(?= )|^\d{4}(?= [A-Z]+\d)/;
 
 /** Separates the cells that the source merged because they nearly touch. */
@@ -29,6 +32,7 @@ export function splitPieces(
 }
 
 function splitOffFigures(span: Span, keyColumns: Extent[], style: NumberStyle): Span[] {
+  if (COMPOUND_FIGURE.test(span.text)) return [span];
   const figures = findFigures(span, style);
   const keyFigures = listKeyFigures(figures, keyColumns);
   return splitAtFigures(
@@ -51,9 +55,11 @@ function splitOffCodes(spans: Span[]): Span[] {
 
 function splitOffPrefix(span: Span, pattern: RegExp): Span[] {
   const prefix = findInSpan(span, pattern);
-  if (!prefix || prefix.text === span.text) return [span];
+  const rest = sliceSpan(span, prefix?.text.length ?? 0);
+  if (!prefix || /^\S{0,4}$/.test(rest.text) || UNITS.exec(rest.folded)?.[0] === rest.folded)
+    return [span];
   // The position of the cut is an estimate. A wider gap lets the cuts of all rows line up.
-  return [{ ...prefix, width: 0.75 * prefix.width }, sliceSpan(span, prefix.text.length)];
+  return [{ ...prefix, width: 0.75 * prefix.width }, rest];
 }
 
 /** The lines of text in each column. Pieces of a row that share a column are joined again. */

@@ -1,6 +1,7 @@
 import type { DecimalString } from "@iom/core/money/decimal";
 import { sliceMatch, sliceSpan, type Span } from "../layout/span";
 import { CURRENCY_MARK_SOURCE } from "../text/currencies";
+import { restoreCurrencySign } from "../text/lookalikes";
 import { parseNumber, type NumberStyle } from "../text/numbers";
 import { embedTerms, findMatches } from "../text/terms";
 import { UNITS } from "../text/units";
@@ -51,9 +52,7 @@ const SPACED_FIGURE = compileFigurePattern(
 const PROSE_WORD = new RegExp(String.raw`(?:^| )(?!(?:${UNIT}|${CURRENCY})\.?(?: |$))[^\d ]{2}`);
 
 export function findFigures(span: Span, style: NumberStyle): Figure[] {
-  // Recognition reads a faint dollar sign as an S.
-  const text =
-    span.origin === "ocr" ? span.folded.replace(/(?<=^-?)S(?=[\d,]+\.\d+$)/, "$") : span.folded;
+  const text = span.origin === "ocr" ? restoreCurrencySign(span.folded) : span.folded;
   const matches = findMatches(text, style.groupsWithSpaces ? SPACED_FIGURE : PLAIN_FIGURE).filter(
     (match) => !isDimension(text, match),
   );

@@ -3,6 +3,7 @@ import { getCenterY, isOverlapping } from "../layout/geometry";
 import type { Span } from "../layout/span";
 import { computeMedian, computeShare, computeSum, findBest } from "../statistics";
 import { UNITS } from "../text/units";
+import { areLevel } from "./anchor-rows";
 
 /** The rows of text that make up one record of a table. */
 export interface RowGroup {
@@ -60,11 +61,9 @@ export function groupRecords(rows: Row[], anchorRows: Row[]): RowGroup[] {
   const lineHeight = computeMedian(anchorRows.map((row) => row.height));
   const positions = rows.map((row) => getCenterY(row) / lineHeight);
   const anchorIndexes = anchorRows.map((row) => rows.indexOf(row));
-  const hasTextOnAnchors = computeShare(anchorRows, hasWords) > 0.5;
   const body = { positions, anchorIndexes, hasLead: hasLeadingText(rows, anchorIndexes[0] ?? 0) };
 
-  const alignments = hasTextOnAnchors ? [TOP, MIDDLE, BOTTOM] : [FIXED_LINE, MIDDLE, BOTTOM];
-  const partitions = alignments.map((misfit) => partitionRows(body, misfit));
+  const partitions = listAlignments(rows, anchorRows).map((misfit) => partitionRows(body, misfit));
   const startIndexes = findBest(partitions, ({ score }) => score)?.startIndexes ?? [];
   const groupRows = (maxPitch: number): RowGroup[] =>
     anchorRows.map((anchorRow, index) => {
@@ -81,6 +80,13 @@ export function groupRecords(rows: Row[], anchorRows: Row[]): RowGroup[] {
   // A record of two table rows has its description on the other one.
   const hasDescriptions = computeShare(groups, (group) => group.cellRows.some(hasWords)) >= 0.3;
   return hasDescriptions ? groups : groupRows(MAX_ROW_PITCH);
+}
+
+function listAlignments(rows: Row[], anchorRows: Row[]): MeasureMisfit[] {
+  if (computeShare(anchorRows, hasWords) > 0.5) return [TOP, MIDDLE, BOTTOM];
+  // Figures that are centred beside no text lie between two of its lines.
+  const isInterleaved = rows.slice(1).some((row, index) => areLevel(row, rows[index] ?? row));
+  return isInterleaved ? [FIXED_LINE, MIDDLE, BOTTOM] : [FIXED_LINE, BOTTOM];
 }
 
 /** Whether the first record has text above its figures, as opposed to a mere subheading. */

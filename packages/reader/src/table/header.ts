@@ -9,7 +9,7 @@ const MAX_HEADER_ROW_COUNT = 6;
 /** In line heights. */
 const MAX_HEADER_ROW_GAP = 1.7;
 /** Text that completes a heading: "(USD)", "L", "cm". */
-const HEADING_FRAGMENT = /^\(.*\)$|^[^\d]{1,4}$/;
+const HEADING_FRAGMENT = /^\(.*\)$|^[^\d-]{1,4}$/;
 const LABELLED_VALUE = /:|\d{4}(?<!1000)|\d[.,]\d/;
 
 /** The number of different kinds of column that a row names. */

@@ -1,6 +1,5 @@
 import { groupByPage, type Layout, type Row } from "../layout/build-layout";
-import { joinSpans, type Span } from "../layout/span";
-import { computeShare } from "../statistics";
+import type { Span } from "../layout/span";
 import type { NumberStyle } from "../text/numbers";
 import { assignCells, readCellFigures, splitPieces } from "./cells";
 import {
@@ -10,24 +9,12 @@ import {
   nameColumns,
   type Column,
 } from "./columns";
-import { findFigures, type Figure } from "./figures";
-import { groupRecords, type RowGroup } from "./group-records";
+import { findFigures } from "./figures";
+import { groupRecords } from "./group-records";
 import { locateTable, type TableLocation } from "./locate-table";
+import { readList } from "./read-list";
 import { isTotalRow } from "./row-vocabulary";
-
-export interface TableRecord extends RowGroup {
-  /** The lines of text in each column. */
-  cells: Map<Column, Span[]>;
-  figures: Map<Column, Figure>;
-}
-
-/** The part of a table that is on one page. Photographed pages do not share coordinates. */
-export interface Table {
-  pageIndex: number;
-  headerRows: Row[];
-  columns: Column[];
-  records: TableRecord[];
-}
+import type { Table } from "./table";
 
 const MAX_COLUMN_COUNT = 40;
 
@@ -40,28 +27,6 @@ export function readTables(layout: Layout): Table[] {
   return tables;
 }
 
-export function getFigure(record: TableRecord, column: Column | undefined): Figure | undefined {
-  return column && record.figures.get(column);
-}
-
-export function listCellLines(record: TableRecord, column: Column | undefined): Span[] {
-  return (column && record.cells.get(column)) ?? [];
-}
-
-export function getCell(record: TableRecord, column: Column | undefined): Span | undefined {
-  return joinSpans(listCellLines(record, column));
-}
-
-/** The columns in which most filled cells are figures. */
-export function listNumericColumns({ columns, records }: Table): Column[] {
-  return columns.filter((column) => {
-    const filledRecords = records.filter(
-      ({ cells, figures }) => figures.has(column) || (cells.has(column) && figures.size > 1),
-    );
-    return computeShare(filledRecords, (record) => record.figures.has(column)) >= 0.4;
-  });
-}
-
 function readTable(
   pageRows: Row[],
   style: NumberStyle,
@@ -72,7 +37,8 @@ function readTable(
     figures: row.spans.flatMap((span) => findFigures(span, style)),
   }));
   const location = locateTable(rows);
-  if (!location || location.anchorRows.length === 0) return undefined;
+  const list = location?.headerRows.length ? undefined : readList(rows);
+  if (list || !location || location.anchorRows.length === 0) return list;
 
   const { headerRows, anchorRows, keyColumns } = location;
   const groups = groupRecords(selectBodyRows(rows, location), anchorRows).map((group) => ({

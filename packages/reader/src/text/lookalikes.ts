@@ -39,3 +39,13 @@ export function repairLookalikes(text: string): string {
     .replace(/\b(US|HK)S(?![A-Za-z])/g, "$1$$")
     .replace(/(?<=[a-z]{3})0(?![\d.,])/g, "o");
 }
+
+/** Repairs an amount whose sign was read as a letter. "@" stands for € or £, which look alike. */
+export function restoreCurrencySign(foldedText: string): string {
+  if (!/^-?[A-Z]?[\d., ]+[.,]\d+ ?[A-Z]?$/.test(foldedText)) return foldedText;
+  return foldedText
+    .replace(/S(?=\d)/, "$")
+    .replace(/[VY](?=\d)/, "¥")
+    .replace(/[CEF](?=\d)/, "@")
+    .replace(/[CE]$/, "€");
+}

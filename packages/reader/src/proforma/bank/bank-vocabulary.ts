@@ -2,7 +2,7 @@ import { NUMBER_WORD } from "../../text/codes";
 import { terms } from "../../text/terms";
 import { BANK } from "../terms/party-vocabulary";
 
-const ACCOUNT = terms`ACCOUNT, ACCT, ACC, A/C, A\.C`;
+const ACCOUNT = terms`ACCOUNT, ACCT, ACC, A[/.I]C, AC(?= N)`;
 const BENEFICIARY = terms`BENEFICIARY(?: S)?, BENEFICIAIRE, BENEFICIARIO, BENEF, BNF`;
 
 export const IBAN_LABEL = terms`IBAN`;
@@ -12,7 +12,7 @@ export const SWIFT_LABEL = terms`
 `;
 
 export const ACCOUNT_LABEL = terms`
-  ${ACCOUNT}(?: ${NUMBER_WORD})?(?! (?:NAME|HOLDER|TITLE|WITH|MANAGER)), AC ${NUMBER_WORD}, (?:${NUMBER_WORD} DE )?COMPTE(?: ${NUMBER_WORD})?
+  ${ACCOUNT}(?: ${NUMBER_WORD})?(?! (?:NAME|HOLDER|TITLE|WITH|MANAGER)), (?:${NUMBER_WORD} DE )?COMPTE(?: ${NUMBER_WORD})?
   KONTO(?: ${NUMBER_WORD})?, KTO, CUENTA, CONTA(?: CORRENTE)?, CONTO(?: CORRENTE)?, C/C, HESAP NO, REKENING, (?<!CLE )RIB, CLABE
   TAI KHOAN, 账号, 帐号, 帳號, 口座番号, 계좌번호
 `;
@@ -20,6 +20,7 @@ export const ACCOUNT_LABEL = terms`
 export const BENEFICIARY_LABEL = terms`
   (?:NAME OF )?${BENEFICIARY}(?: (?:${ACCOUNT} |COMPANY )?NAME)?(?!(?: S)? (?:BANK|${ACCOUNT}|ADD|IBAN|SWIFT|COUNTRY|TEL|DETAILS|INFO|CERT))
   ${ACCOUNT} (?:NAME|HOLDER(?: S)?(?: NAME)?|TITLE|OWNER), (?:TITLE|NAME) O[FN] ${ACCOUNT}, IN FAVOU?R OF, PAYEE, PAYABLE TO
+  (?:FURTHER|FINAL) CREDIT (?:TO|OF)(?! ${ACCOUNT})
   TITULAIRE(?: DU COMPTE)?, A L ORDRE DE, KONTOINHABER, BEGUNSTIGTER, ZAHLUNGSEMPFANGER, INTESTAT(?:O A|ARIO), TITULAR
   A NOMBRE DE, A FAVOR DE, FAVORECIDO, T\.N\.V, TEN NAME VAN, REKENINGHOUDER, HESAP (?:ADI|SAHIBI), 收款人(?:名称)?(?!账|帐|地), 户名, 受益人, 口座名義, 예금주
 `;

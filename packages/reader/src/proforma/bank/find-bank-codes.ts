@@ -12,6 +12,7 @@ import { ACCOUNT_LABEL, BANK_DETAILS, IBAN_LABEL, SWIFT_LABEL } from "./bank-voc
 const IBAN_START = /(?<=^|[^A-Z\d]|IBAN)[A-Z1]{2} ?[\dO]{2}(?=[ .-]?[A-Z\d])/;
 const SWIFT_CODE =
   /^[A-Z\d]{4}[ -]?[A-Z\d]{2}[ -]?[A-Z\d]{2}(?:[ -]?[A-Z\d]{3}(?![:/]| ?:| [A-Z]))?(?![A-Z\d])|^[A-Z\d]{11}\b/;
+const MISSPACED_SWIFT_CODE = /^(?:[A-Z\d] ?){8,11}$/;
 /** Digits in groups, after at most a currency and a short prefix: "USD 045.1.37", "NRA1234". */
 const ACCOUNT_NUMBER =
   /^(?:(?:FOR |IN )?(?:USD|EURO?|CNY|RMB|GBP|HKD|JPY|US\$)\)?[ :-]*)?((?:(?:NRA|OSA|FTN) ?|[A-Z]{1,3})?\d(?:[\dO]|[ ./-]{1,3}(?=\d))*(?:-?[A-Z]{1,3}\d*\b)?)/;
@@ -88,7 +89,7 @@ export function findSwiftCodes(
 }
 
 function readSwiftCode(span: Span): Reading<string> | undefined {
-  const source = findInSpan(span, SWIFT_CODE);
+  const source = findInSpan(span, SWIFT_CODE) ?? findInSpan(span, MISSPACED_SWIFT_CODE);
   if (!source || /[A-Z][a-z]{4}|^\d{3}/.test(source.text)) return undefined;
   const printed = keepAlphanumerics(source.text);
   if (span.origin !== "ocr")
@@ -132,7 +133,20 @@ function readAccountNumber(span: Span): Reading<string> | undefined {
   if (!match || isIban || !hasValidLength || startsWithDate(span.folded)) return undefined;
 
   // Nothing can verify a recognised account number, and one wrong digit loses the money.
-  return doubtIf(span.origin === "ocr", createReading(accountNumber, sliceMatch(span, match)));
+  const source = sliceMatch(span, match);
+  const isUnverifiable = span.origin === "ocr" || mayBeIncomplete(source, span);
+  return doubtIf(isUnverifiable, createReading(accountNumber, source));
+}
+
+function mayBeIncomplete(number: Span, line: Span): boolean {
+  const isWrapped = number.height > 1.5 * (number.parts?.[1].height ?? number.height);
+  const isFollowedByMore = /^(?:\w|\S?\w*\d| \S{0,3}\d)/.test(
+    line.folded.slice(number.text.length),
+  );
+  const isList = /\d{6} ?\/ ?\d{6}/.test(number.text);
+  // A spreadsheet keeps only 15 digits of a number.
+  const isRounded = number.origin === "sheet" && /^\d{15}0+$/.test(number.text);
+  return isWrapped || isFollowedByMore || isList || isRounded;
 }
 
 /** Reads each label's value, and the further values under it where it heads a table's column. */

@@ -11,8 +11,8 @@ import { keepAlphanumerics, preferLatinScript } from "../../text/fold-text";
 import { computeSimilarity } from "../../text/similarity";
 import { terms } from "../../text/terms";
 import type { ProformaBank } from "../draft";
+import { truncateName } from "../terms/company-name";
 import { BANK, BUYER, SELLER } from "../terms/party-vocabulary";
-import { truncateName } from "../terms/read-supplier";
 import { readBankContext } from "./bank-context";
 import {
   ACCOUNT_LABEL,

@@ -4,7 +4,7 @@ import type { Column } from "../../table/columns";
 import type { Figure } from "../../table/figures";
 import type { ColumnKind } from "../../table/headings";
 import { findProduct } from "../../table/products";
-import { getFigure, type Table, type TableRecord } from "../../table/read-tables";
+import { getFigure, type Table, type TableRecord } from "../../table/table";
 
 /** How many records away the one printed price of a merged cell can be, nearest first. */
 const MERGED_CELL_OFFSETS = [-1, 1, -2, 2, -3, 3, -4, 4, -5, 5, -6, -7, -8];

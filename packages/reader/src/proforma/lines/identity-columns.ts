@@ -1,7 +1,7 @@
 import { computeShare, computeSum, findBest } from "../../statistics";
 import type { Column } from "../../table/columns";
 import { HEADINGS, type ColumnKind } from "../../table/headings";
-import { listCellLines, type Table, type TableRecord } from "../../table/read-tables";
+import { listCellLines, type Table, type TableRecord } from "../../table/table";
 import type { Span } from "../../layout/span";
 import { resemblesCode } from "../../text/codes";
 import { terms } from "../../text/terms";

@@ -1,6 +1,6 @@
 import { findBest } from "../../statistics";
 import type { Column } from "../../table/columns";
-import { getFigure, listCellLines, type TableRecord } from "../../table/read-tables";
+import { getFigure, listCellLines, type TableRecord } from "../../table/table";
 import type { IdentityColumns } from "./identity-columns";
 import type { PricingColumns } from "./pricing-columns";
 

@@ -8,7 +8,7 @@ import {
   listNumericColumns,
   type Table,
   type TableRecord,
-} from "../../table/read-tables";
+} from "../../table/table";
 import { terms } from "../../text/terms";
 import { CARTON_UNITS } from "../../text/units";
 import { convertToCm3, DIMENSIONS } from "./dimensions";
@@ -59,11 +59,20 @@ export function findPackingColumns(table: Table, pricing: PricingColumns): Packi
   );
   const isLineVolume = (column: Column): boolean =>
     holdsLineVolumes(records, column, counts, pricing);
+  const lineVolume = volumes.find(isLineVolume);
+  // Furniture lists give the volume of one piece, however many share a carton.
+  const isUnitVolume = (column: Column): boolean =>
+    records.every((record) => {
+      const ratio =
+        (getNumber(record, column) * getNumber(record, pricing.quantity)) /
+        getNumber(record, lineVolume);
+      return Math.abs(ratio - 1) < 0.02;
+    });
   return {
     ...counts,
     dimensions,
-    cartonVolume: volumes.find((column) => !isLineVolume(column)),
-    lineVolume: volumes.find(isLineVolume),
+    cartonVolume: volumes.find((column) => !isLineVolume(column) && !isUnitVolume(column)),
+    lineVolume,
   };
 }
 

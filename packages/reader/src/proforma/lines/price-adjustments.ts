@@ -1,6 +1,6 @@
 import { toDecimal, type Decimal } from "@iom/core/money/decimal";
 import { PRICE_BASES } from "../../table/products";
-import { getCell, getFigure, type TableRecord } from "../../table/read-tables";
+import { getCell, getFigure, type TableRecord } from "../../table/table";
 import { classifyText, terms } from "../../text/terms";
 import { DOZEN_UNITS } from "../../text/units";
 import type { PricingColumns } from "./pricing-columns";

@@ -2,12 +2,7 @@ import { computeShare, findBest } from "../../statistics";
 import type { Column } from "../../table/columns";
 import type { ColumnKind } from "../../table/headings";
 import { findProduct, listPriceFactors } from "../../table/products";
-import {
-  getFigure,
-  listNumericColumns,
-  type Table,
-  type TableRecord,
-} from "../../table/read-tables";
+import { getFigure, listNumericColumns, type Table, type TableRecord } from "../../table/table";
 
 export interface PricingColumns {
   quantity: Column | undefined;

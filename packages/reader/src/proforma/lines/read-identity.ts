@@ -3,7 +3,8 @@ import { listSpans } from "../../layout/build-layout";
 import { readCode } from "../../layout/identifier";
 import { appendSpan, findInSpan, joinWrappedLines, sliceSpan, type Span } from "../../layout/span";
 import { computeShare, findBest } from "../../statistics";
-import type { TableRecord } from "../../table/read-tables";
+import { HEADINGS } from "../../table/headings";
+import type { TableRecord } from "../../table/table";
 import { LEADING_CODE, resemblesCode } from "../../text/codes";
 import { hasLatinWord, hasNonLatinScript, preferLatinScript } from "../../text/fold-text";
 import { terms } from "../../text/terms";
@@ -26,7 +27,8 @@ const CODE_LABEL = terms`
   (?:ITEM|ART|ARTICLE|ARTIKEL|PART|PRODUCT|MODEL|STYLE|CAT) (?:NO|NR|NUMBER|NUMMER|CODE|#)
   SKU, REF, REFERENCE, P/N, MODEL, STYLE, (?<!(?:HS|HSN|TARIFF|CUSTOMS|BAR) )CODE?, CODIGO, ART, 货号, 型号
 `;
-const CODE = /^[A-Z\d][A-Z\d./_-]*[A-Z\d]/;
+const CODE = /^[A-Z\d]{1,4}(?: \d+){1,2}$|^[A-Z\d][A-Z\d./_-]*[A-Z\d]/;
+const SPACED_CODE = /^(?:[A-Z]{1,4} )?\d\S{2,}(?= )/;
 const BRACKETED_CODE = /^\[[^\]]+\]|\((?=\S*\d)[A-Z][A-Z\d./_-]{2,}\)$/;
 
 /** Starts a line that is about the goods' packing or customs, not what they are. */
@@ -43,7 +45,9 @@ export function readIdentities(
   columns: IdentityColumns & PricingColumns,
 ): Identity[] {
   const identities = records.map((record) => findIdentitySpans(record, columns));
-  const separated = identities.map(separateCode);
+  const isCodeExpected = HEADINGS.code.test(columns.description?.heading ?? "");
+  const codePatterns = [LEADING_CODE, BRACKETED_CODE, ...(isCodeExpected ? [SPACED_CODE] : [])];
+  const separated = identities.map((identity) => separateCode(identity, codePatterns));
   const hasInlineCodes = computeShare(separated, ({ code }) => code !== undefined) > 0.6;
   return (hasInlineCodes ? separated : identities).map(({ code, description }) => ({
     sku: code && readCode(code),
@@ -120,11 +124,10 @@ function continuesSentence(previousLine: Span | undefined): boolean {
   return previousLine !== undefined && /[.,;]$/.test(previousLine.text) && !isNote(previousLine);
 }
 
-function separateCode(identity: IdentitySpans): IdentitySpans {
+function separateCode(identity: IdentitySpans, patterns: RegExp[]): IdentitySpans {
   const { code, description } = identity;
   const match =
-    description &&
-    (LEADING_CODE.exec(description.folded) ?? BRACKETED_CODE.exec(description.folded));
+    description && patterns.map((pattern) => pattern.exec(description.folded)).find(Boolean);
   if (code || !match) return identity;
 
   const endIndex = match.index + match[0].length;

@@ -1,8 +1,8 @@
 import type { Reading } from "../../evidence";
-import type { Row } from "../../layout/build-layout";
-import { getFigure, type Table, type TableRecord } from "../../table/read-tables";
+import { listSpans, type Row } from "../../layout/build-layout";
+import { getFigure, type Table, type TableRecord } from "../../table/table";
 import { isTotalRow } from "../../table/row-vocabulary";
-import { SERVICE } from "../totals/amount-vocabulary";
+import { FEE, SERVICE } from "../totals/amount-vocabulary";
 import { completeTable } from "./complete-table";
 import { findIdentityColumns } from "./identity-columns";
 import { shareMergedCells } from "./merged-cells";
@@ -18,6 +18,9 @@ export interface LineReading extends Partial<Identity>, Pricing, Packing {
   /** The rows of the page that the line occupies. */
   rows: Row[];
 }
+
+/** Moulds and printing plates are charged by the piece, but never by the hundred. */
+const MAX_SERVICE_COUNT = 20;
 
 /** The goods of one page's table. Its subtotals and charges are left to the totals. */
 export function readLines(printedTable: Table): LineReading[] {
@@ -52,7 +55,10 @@ function isGoods(record: TableRecord, columns: PricingColumns): boolean {
   if (amount?.isNegative || quantity?.isPercent || price?.isPercent) return false;
 
   const count = Number(quantity?.value ?? 1);
-  const isService = count === 1 && record.cellRows.some((row) => SERVICE.test(row.folded));
+  const servicePattern = count === 1 ? SERVICE : FEE;
+  const isService =
+    count <= MAX_SERVICE_COUNT &&
+    listSpans(record.cellRows).some((span) => servicePattern.test(span.folded));
   if (count === 0 || isService) return false;
   if (quantity && price) return true;
 

@@ -2,7 +2,7 @@ import { confirmReading, createReading, doubtIf, type Reading } from "../../evid
 import { listSpans } from "../../layout/build-layout";
 import { joinSpans } from "../../layout/span";
 import type { Column } from "../../table/columns";
-import { getCell, getFigure, type TableRecord } from "../../table/read-tables";
+import { getCell, getFigure, type TableRecord } from "../../table/table";
 import { computeBoxCm3, convertToCm3, parseSides } from "./dimensions";
 import { getFullHeading, type PackingColumns } from "./packing-columns";
 import { mentionsPacking, readPackingNote, type PackingNote } from "./packing-text";

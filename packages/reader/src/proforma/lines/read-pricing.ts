@@ -2,7 +2,7 @@ import { roundDecimal, UNIT_PRICE_SCALE, type DecimalString } from "@iom/core/mo
 import { confirmReading, createReading, doubtIf, type Reading } from "../../evidence";
 import type { Figure } from "../../table/figures";
 import { findProduct } from "../../table/products";
-import { getFigure, type TableRecord } from "../../table/read-tables";
+import { getFigure, type TableRecord } from "../../table/table";
 import { FREE_OF_CHARGE } from "../../table/row-vocabulary";
 import { countDecimals } from "../../text/numbers";
 import { listAdjustments, type PriceAdjustment } from "./price-adjustments";

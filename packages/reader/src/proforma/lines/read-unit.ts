@@ -1,5 +1,5 @@
 import { createReading, type Reading } from "../../evidence";
-import { getCell, getFigure, type Table, type TableRecord } from "../../table/read-tables";
+import { getCell, getFigure, type Table, type TableRecord } from "../../table/table";
 import { classifyText, embedTerms, findMatches, terms } from "../../text/terms";
 import { CARTON_UNITS, DOZEN_UNITS, GROSS_UNITS, PIECE_UNITS, UNITS } from "../../text/units";
 import type { PricingColumns } from "./pricing-columns";

@@ -1,6 +1,6 @@
 import { roundDecimal, toDecimal, type DecimalString } from "@iom/core/money/decimal";
 import { createReading, type Reading } from "../../evidence";
-import { getCell, getFigure, type TableRecord } from "../../table/read-tables";
+import { getCell, getFigure, type TableRecord } from "../../table/table";
 import { keepDigits } from "../../text/fold-text";
 import { isWithinOneEdit } from "../../text/similarity";
 import type { PricingColumns } from "./pricing-columns";

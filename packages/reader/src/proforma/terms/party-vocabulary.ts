@@ -21,10 +21,33 @@ export const LEGAL_FORM = terms`
   CO\W*LTD, LTDA?, LIMITED, LLC, LLP, INC, CORP, CORPORATION, COMPANY, PLC, PVT, PTE, PTY, SDN BHD, JSC, GMBH, OHG, & CO
   S\.?A\.?R\.?L, S\.?A\.?S\.?U?, EURL, S\.?R\.?L, S\.R\.[I1], S\.?P\.?A\.?$, S\.?N\.?C, S\.?L\.?U?\.?$, S[./]?A\.?$, S A DE C V, LDA, B\.?V\.?$
   N\.?V\.?$, SP Z O O, SP [JK], S\.?R\.?O, D\.O\.O, KFT, STI, A\.S\.?$, A/S, APS, (?:AG|KG|AB|OY)$, E\.K, K\.K, FZE, FZCO, ^(?:PT|CV)(?=[.\s])
-  UAB, SIA, E?OOD, OOO, TOV, OU$, S\.A\.E, L\.L\.C, W\.L\.L, PCL, 有限公司, 株式会社, 주식회사
+  A\.[EB]\.?$, UAB, SIA, E?OOD, OOO, TOV, OU$, S\.A\.E, L\.L\.C, W\.L\.L, PCL, 有限公司, 株式会社, 주식회사
 `;
 
 export const TRADE_WORD = terms`
-  FACTORY, INDUSTR\w+, TRADING, EXPORTS?, IMPEX, ENTERPRISES?, MANUFACTUR\w+, INTERNATIONAL, GROUP, MILLS?, WORKS
+  FACTORY, INDUSTR(?:Y|IES|IE|IAS?), TRADING, EXPORTS?, IMPEX, ENTERPRISES?, MANUFACTUR\w+, INTERNATIONAL, GROUP, MILLS?, WORKS
   SONS, BROTHERS, OVERSEAS, COOPERATIVE, ATELIERS?, ETS
 `;
+
+/** What a company prints about itself in its letterhead or footer. */
+export const IMPRINT = terms`IBAN, KVK, HR[AB], SIRET, RCS, CAPITAL, REGISTERED, WWW`;
+
+/** The countries that importers are in, by ISO 3166 code. */
+export const BUYER_COUNTRIES = {
+  FR: terms`FRANCE, FRANCIA, FRANCA, FRANKREICH, FRANKRIJK, FRANCJA, FRANSA`,
+  BE: terms`BELGIUM, BELGIQUE, BELGIEN?, BELGICA, BELGIO`,
+  LU: terms`LUXEMBOU?RG`,
+  CH: terms`SWITZERLAND, SUISSE, SCHWEIZ`,
+  DE: terms`GERMANY, DEUTSCHLAND, ALLEMAGNE`,
+  AT: terms`AUSTRIA, OSTERREICH`,
+  NL: terms`NETHERLANDS, NEDERLAND, PAYS BAS`,
+  ES: terms`SPAIN, ESPANA, ESPAGNE`,
+  IT: terms`ITALY, ITALI[AE]`,
+  PT: terms`PORTUGAL`,
+  GB: terms`UNITED KINGDOM, UK`,
+  IE: terms`IRELAND`,
+  DK: terms`DENMARK, DANMARK`,
+  SE: terms`SWEDEN, SVERIGE`,
+  US: terms`UNITED STATES, USA`,
+  CA: terms`CANADA`,
+};

@@ -1,68 +1,118 @@
 import { createReading, doubtIf, type Reading } from "../../evidence";
 import { listSpans, type Layout, type Row } from "../../layout/build-layout";
+import { isOverlapping } from "../../layout/geometry";
 import { findLabels, listSpansBelow, listValueSpans, type Label } from "../../layout/labels";
-import { removePrefix, sliceSpan, type Span } from "../../layout/span";
-import { computeMedian, findBest } from "../../statistics";
+import type { Span } from "../../layout/span";
+import { computeMedian, computeSum, findBest } from "../../statistics";
 import { hasLatinWord, preferLatinScript } from "../../text/fold-text";
 import { computeSimilarity } from "../../text/similarity";
-import { findMatches, terms } from "../../text/terms";
-import { PROFORMA_TITLE } from "../titles";
-import { BANK, BUYER, LEGAL_FORM, SELLER, TRADE_WORD } from "./party-vocabulary";
+import { classifyText, terms } from "../../text/terms";
+import type { BankReading } from "../bank/read-bank";
+import { extractName, isCompanyName } from "./company-name";
+import { BUYER, BUYER_COUNTRIES, IMPRINT, LEGAL_FORM, SELLER } from "./party-vocabulary";
 
-const SELLER_LABEL = terms`(?:THE )?${SELLER}(?: [/&] (?:${SELLER}|BENEFICIARY))*(?: NAME)?(?!'S), ^FROM`;
-const NOT_A_NAME = terms`
-  ${PROFORMA_TITLE}, INVOICE, CONFIRMATION, CONTRACT, QUOTATION, PACKING LIST, ORIGINAL, PAGE, DATE, TEL, PHONE, E MAIL
-  WWW, ADDRESS, ROAD, STREET, ORDER, NO\W*$, ^(?:COMPANY )?NAME$, ^COMPANY$, ^(?:THE )?${SELLER}$, ${BUYER}$, @, \d[.,]?\d{3}
-`;
-/** A label or "For and on behalf of" before a name. */
-const NAME_PREFIX = /^(?:[^:]{0,40}: ?|FOR (?:AND ON BEHALF OF )?)/;
-/** What separates a name from the address that follows it on the same line. */
-const NAME_END = / ?\(\D{0,14}\d{4}| ?- | \. |·|•|(?:,| ADD\b| TEL\b).*\d/;
+const SELLER_LABEL = terms`(?:THE )?${SELLER}(?: [/&] (?:${SELLER}|BENEFICIARY))*(?: NAME)?(?!'S)`;
+const SENDER_LABEL = terms`^FROM`;
 
 /** A name needs this much evidence to pass without a doubt. */
 const CONVINCING_SCORE = 4;
+const MIN_SCORE = 2;
+const MAX_NAME_COUNT = 60;
+
+/** What a candidate name is compared with. */
+interface Clues {
+  layout: Layout;
+  bank: BankReading;
+  /** The names above the goods, and the companies named below them. */
+  headNames: Span[];
+  footNames: Span[];
+  /** The names that a label introduces. */
+  sellerNames: Span[];
+  buyerNames: Span[];
+  textHeight: number;
+}
 
 /** `rows` are the rows above the goods. The letterhead is rarely labelled, so names are scored. */
 export function readSupplierName(
   layout: Layout,
   rows: Row[],
-  beneficiary: string | undefined,
+  bank: BankReading,
 ): Reading<string> | undefined {
-  const buyerNames = listPartyNames(layout, findLabels(rows, BUYER));
-  const sellerLabels = findLabels(rows, SELLER_LABEL);
-  const sellerNames = listPartyNames(
-    layout,
-    sellerLabels.filter(({ term }) => term.folded !== "FROM"),
-  );
-  const senderNames = listPartyNames(layout, sellerLabels).filter(isCompanyName);
-  const headNames = listSpans(rows).flatMap((span) => extractName(span) ?? []);
-  const otherNames = listSpans(layout.rows.slice(rows.length).slice(-80))
-    .flatMap((span) => extractName(span) ?? [])
-    .filter((name) => LEGAL_FORM.test(name.folded));
-  const textHeight = computeMedian(layout.rows.map((row) => row.height));
+  const clues = collectClues(layout, rows, bank);
+  const name = findBest([...clues.headNames, ...clues.footNames], (each) => scoreName(each, clues));
+  const score = name ? scoreName(name, clues) : 0;
+  if (!name || score < MIN_SCORE) return undefined;
+  return doubtIf(score < CONVINCING_SCORE, createReading(preferLatinScript(name.text), name));
+}
 
-  const scoreName = (name: Span): number => {
-    const isAmong = (names: Span[]): number =>
-      Number(names.some((other) => computeSimilarity(other.text, name.text) > 0.85));
-    const rank = headNames.indexOf(name);
-    return (
-      2 * Number(isCompanyName(name)) +
-      Number(LEGAL_FORM.test(name.folded)) +
-      5 * isAmong([...sellerNames, ...senderNames]) -
-      8 * isAmong(buyerNames) +
-      2.5 * Number(computeSimilarity(name.text, beneficiary ?? "") > 0.75) +
-      isAmong(otherNames.filter((other) => other !== name)) +
-      (rank < 0 ? -3 : 3 / (1 + rank / 2)) +
-      Number(name.height > 1.15 * textHeight) -
-      4 * Number(!hasLatinWord(name.text))
-    );
+function collectClues(layout: Layout, rows: Row[], bank: BankReading): Clues {
+  const listNames = (source: Row[]): Span[] =>
+    listSpans(source).flatMap((span) => extractName(span) ?? []);
+  // "From" also introduces a port or a person.
+  const senderNames = listPartyNames(layout, findLabels(rows, SENDER_LABEL)).filter(isCompanyName);
+  return {
+    layout,
+    bank,
+    headNames: listNames(rows).slice(0, MAX_NAME_COUNT),
+    footNames: listNames(layout.rows.slice(rows.length).slice(-MAX_NAME_COUNT))
+      .filter(({ folded }) => LEGAL_FORM.test(folded))
+      .slice(-MAX_NAME_COUNT),
+    sellerNames: [...listPartyNames(layout, findLabels(rows, SELLER_LABEL)), ...senderNames],
+    buyerNames: listPartyNames(layout, findLabels(rows, BUYER)),
+    textHeight: computeMedian(layout.rows.map((row) => row.height)),
   };
-  const name = findBest([...headNames.slice(0, 80), ...otherNames], scoreName);
-  if (!name || scoreName(name) < 2) return undefined;
-  return doubtIf(
-    scoreName(name) < CONVINCING_SCORE,
-    createReading(preferLatinScript(name.text), name),
+}
+
+function scoreName(name: Span, clues: Clues): number {
+  const isAmong = (names: Span[]): boolean =>
+    names.some((other) => computeSimilarity(other.text, name.text) > 0.85);
+  const rank = clues.headNames.indexOf(name);
+  const address = readAddress(clues.layout, name);
+  const addressCountry = classifyText(address, BUYER_COUNTRIES);
+  const bankCountry = clues.bank.iban?.value.slice(0, 2) ?? clues.bank.swift?.value.slice(4, 6);
+
+  const weightedSigns: [boolean, number][] = [
+    [isAmong(clues.sellerNames), 5],
+    [computeSimilarity(name.text, clues.bank.beneficiary?.value ?? "") > 0.75, 2.5],
+    [isCompanyName(name), 2],
+    [spellsOutLogo(name, clues), 2],
+    [LEGAL_FORM.test(name.folded), 1],
+    [isAmong(clues.footNames.filter((other) => other !== name)), 1],
+    [name.height > 1.15 * clues.textHeight, 1],
+    [rank < 0 && !IMPRINT.test(address), -3],
+    [!hasLatinWord(name.text), -4],
+    [Boolean(addressCountry && bankCountry && addressCountry !== bankCountry), -4],
+    [isAmong(clues.buyerNames), -8],
+  ];
+  const positionScore = rank < 0 ? 0 : 6 / (2 + rank);
+  return (
+    positionScore + computeSum(weightedSigns.map(([applies, weight]) => (applies ? weight : 0)))
   );
+}
+
+/** "Kessler Stahlwaren GmbH" under a large "KESSLER". */
+function spellsOutLogo(name: Span, { headNames, textHeight }: Clues): boolean {
+  return headNames.some(
+    (logo) =>
+      logo.height > 1.3 * textHeight &&
+      logo.text.length < name.text.length &&
+      name.folded.includes(logo.folded),
+  );
+}
+
+/** The folded text of the block that a name starts. */
+function readAddress(layout: Layout, name: Span): string {
+  const rows = layout.rows.filter(({ pageIndex, y }) => {
+    const lineOffset = (y - name.y) / name.height;
+    return pageIndex === name.pageIndex && lineOffset > -0.5 && lineOffset < 5;
+  });
+  const [firstLine, ...lines] = listSpans(rows).filter((span) => isOverlapping(span, name));
+  const nextNameIndex = lines.findIndex(
+    ({ folded }) => LEGAL_FORM.test(folded) || BUYER.test(folded),
+  );
+  return [firstLine, ...(nextNameIndex < 0 ? lines : lines.slice(0, nextNameIndex))]
+    .map((line) => line?.folded)
+    .join(" ");
 }
 
 /** The name that each label introduces, preferring one that is plainly a company's. */
@@ -76,23 +126,4 @@ function listPartyNames(layout: Layout, labels: Label[]): Span[] {
       ? inlineName
       : (names.slice(0, 2).find(isCompanyName) ?? names.slice(0, 1));
   });
-}
-
-function isCompanyName({ folded }: Span): boolean {
-  return LEGAL_FORM.test(folded) || TRADE_WORD.test(folded);
-}
-
-function extractName(span: Span): Span | undefined {
-  const unlabelled = removePrefix(span, NAME_PREFIX);
-  const name = truncateName(unlabelled);
-  const isName = /\p{L}{3}/u.test(name.text) && name.text.length <= 100;
-  return isName && !NOT_A_NAME.test(name.folded) && !BANK.test(name.folded) ? name : undefined;
-}
-
-/** Cuts off an address that follows a company's name. */
-export function truncateName(span: Span): Span {
-  const legalForm = findMatches(span.folded, LEGAL_FORM).at(-1);
-  const nameLength = legalForm ? legalForm.index + legalForm[0].length : 0;
-  const endOffset = span.folded.slice(nameLength).search(NAME_END);
-  return endOffset < 0 ? span : sliceSpan(span, 0, nameLength + endOffset);
 }

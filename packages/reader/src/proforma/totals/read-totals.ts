@@ -5,6 +5,13 @@ import { findBest } from "../../statistics";
 import { findFigures } from "../../table/figures";
 import { preferLatinScript } from "../../text/fold-text";
 import type { LineReading } from "../lines/read-lines";
+import {
+  explainTotal,
+  listSignedAmounts,
+  MAX_CHARGE_COUNT,
+  type Explanation,
+  type SignedAmount,
+} from "./explain-total";
 import { findLabelledAmounts, isTotal, type LabelledAmount } from "./find-amounts";
 
 export interface ChargeReading {
@@ -15,73 +22,71 @@ export interface ChargeReading {
 export interface Totals {
   total: Reading<DecimalString> | undefined;
   charges: ChargeReading[];
-  /** Whether the lines and charges add up to the printed total. */
-  isBalanced: boolean;
 }
 
-/** A total, and the signed amounts that lead from the goods to it. */
-interface Explanation {
-  total: LabelledAmount;
-  charges: SignedAmount[];
-}
-
-interface SignedAmount extends LabelledAmount {
-  value: Decimal;
-}
-
-/** The search tries every subset of the charges, so their number is bounded. */
-const MAX_CHARGE_COUNT = 8;
-const MAX_TOTAL_COUNT = 24;
+const MAX_TOTAL_COUNT = 10;
 
 /** Finds the total and the charges as the amounts that add up with the goods. */
 export function readTotals(layout: Layout, lines: LineReading[]): Totals {
   const lineRowIndexes = new Set(lines.flatMap((line) => line.rows.map((row) => row.index)));
   const otherRows = layout.rows.filter((row) => !lineRowIndexes.has(row.index));
+  // Under a table without prices, a bare figure is a weight or a count.
+  const isPriced = lines.length === 0 || lines.some((line) => line.amount ?? line.unitPrice);
   const amounts = findLabelledAmounts(layout, otherRows).filter(
-    ({ figure }) => Number(figure.value) > 0,
+    ({ figure }) => Number(figure.value) > 0 && (isPriced || figure.currencyMark),
   );
 
   const firstRowIndex = lines[0]?.rows[0]?.index ?? 0;
-  // Under a table without prices, a bare total is a weight or a count.
-  const isPriced = lines.length === 0 || lines.some((line) => line.amount ?? line.unitPrice);
-  const totals = amounts
-    .filter((amount) => isTotal(amount) && (isPriced || amount.figure.currencyMark))
-    .slice(-MAX_TOTAL_COUNT);
   const charges = amounts.filter(
     (amount) => amount.rowIndex > firstRowIndex && mayBeCharge(amount),
   );
-  const goodsValue = sumDecimals(lines.map(computeLineValue));
-  // A total of unrounded lines differs from the sum of the printed ones by a few cents.
-  const tolerance = toDecimal("0.01").times(Math.ceil(Math.sqrt(lines.length) / 2));
+  const namedCharges = charges.filter((charge) => charge.kind !== undefined);
+  const printedTotal = findBest(amounts.filter(isTotal), scoreTotal);
 
-  const printedTotal = findBest(totals, scoreTotal);
-  const explanations = totals.flatMap(
-    (total) => explainTotal(total, charges, goodsValue, tolerance) ?? [],
-  );
-  const explanation = findBest(
-    explanations,
-    (each) => 10 * each.charges.length + scoreTotal(each.total),
-  );
+  const explanation = findExplanation(amounts, charges, lines);
   if (explanation && !isSuperseded(explanation.total, printedTotal)) {
+    const isFollowedByCharge = namedCharges.some(
+      ({ rowIndex }) => rowIndex === explanation.total.rowIndex + 1,
+    );
     return {
-      total: confirmReading(readTotal(explanation.total)),
+      total: { ...readTotal(explanation.total), isDoubtful: isFollowedByCharge },
       charges: explanation.charges.map((charge) => readCharge(charge, confirmReading)),
-      isBalanced: true,
     };
   }
 
-  const bareTotal = printedTotal ? undefined : findBareTotal(layout, otherRows, goodsValue);
-  if (bareTotal) return { total: bareTotal, charges: [], isBalanced: true };
-
-  const namedCharges = charges
-    .filter((charge) => charge.kind && charge.rowIndex <= (printedTotal?.rowIndex ?? Infinity))
-    .slice(0, MAX_CHARGE_COUNT)
-    .flatMap((charge) => listSignedAmounts(charge).slice(0, 1));
+  const bareTotal = printedTotal ? undefined : findBareTotal(layout, otherRows, sumLines(lines));
+  if (bareTotal) return { total: bareTotal, charges: [] };
   return {
     total: printedTotal && doubtIf(true, readTotal(printedTotal)),
-    charges: namedCharges.map((charge) => readCharge(charge, (amount) => doubtIf(true, amount))),
-    isBalanced: false,
+    charges: namedCharges
+      .filter(({ rowIndex }) => rowIndex <= (printedTotal?.rowIndex ?? Infinity))
+      .slice(0, MAX_CHARGE_COUNT)
+      .flatMap((charge) => listSignedAmounts(charge).slice(0, 1))
+      .map((charge) => readCharge(charge, (amount) => doubtIf(true, amount))),
   };
+}
+
+/** The total that takes in the most charges. Adding up makes a total of an unknown label. */
+function findExplanation(
+  amounts: LabelledAmount[],
+  charges: LabelledAmount[],
+  lines: LineReading[],
+): Explanation | undefined {
+  const goodsValue = sumLines(lines);
+  // A total of unrounded lines differs from the sum of the printed ones by a few cents.
+  const tolerance = toDecimal("0.01").times(Math.ceil(Math.sqrt(lines.length) / 2));
+  const explanations = amounts
+    .filter(({ kind, figure }) => kind !== "payment" && goodsValue.times("0.6").lt(figure.value))
+    .slice(-MAX_TOTAL_COUNT)
+    .flatMap((total) => explainTotal(total, charges, goodsValue, tolerance) ?? [])
+    .filter(
+      (each) => isTotal(each.total) || each.charges.some(({ kind, value }) => kind ?? value.gt(0)),
+    );
+  return findBest(explanations, (each) => 10 * each.charges.length + scoreTotal(each.total));
+}
+
+function sumLines(lines: LineReading[]): Decimal {
+  return sumDecimals(lines.map(computeLineValue));
 }
 
 /** A total without a label, or with one in an unknown language, is known by its value. */
@@ -123,43 +128,6 @@ function isSuperseded(total: LabelledAmount, printedTotal: LabelledAmount | unde
   const marks = [total, printedTotal].map(({ figure }) => figure.currencyMark);
   const isConversion = marks.every(Boolean) && marks[0] !== marks[1];
   return !isConversion && ratio !== 1 && ratio > 0.75 && ratio < 2;
-}
-
-function explainTotal(
-  total: LabelledAmount,
-  allCharges: LabelledAmount[],
-  goodsValue: Decimal,
-  tolerance: Decimal,
-): Explanation | undefined {
-  const earlierCharges = allCharges.filter((charge) => charge.rowIndex <= total.rowIndex);
-  const namedCharges = earlierCharges.filter((charge) => charge.kind);
-  const candidates = earlierCharges.length > MAX_CHARGE_COUNT ? namedCharges : earlierCharges;
-  const difference = toDecimal(total.figure.value).minus(goodsValue);
-  const charges = findSubset(candidates.slice(-MAX_CHARGE_COUNT), difference, tolerance);
-  return charges && { total, charges };
-}
-
-function findSubset(
-  candidates: LabelledAmount[],
-  target: Decimal,
-  tolerance: Decimal,
-): SignedAmount[] | undefined {
-  const [first, ...rest] = candidates;
-  if (target.abs().lte(tolerance)) return [];
-  if (!first) return undefined;
-  for (const charge of listSignedAmounts(first)) {
-    const subset = findSubset(rest, target.minus(charge.value), tolerance);
-    if (subset) return [charge, ...subset];
-  }
-  return findSubset(rest, target, tolerance);
-}
-
-/** The signs that an amount can have, the likelier first: a deduction is often printed unsigned. */
-function listSignedAmounts(amount: LabelledAmount): SignedAmount[] {
-  const addition = { ...amount, value: toDecimal(amount.figure.value) };
-  const deduction = { ...amount, value: addition.value.neg() };
-  if (amount.kind === "discount") return [deduction];
-  return amount.figure.isNegative ? [deduction, addition] : [addition, deduction];
 }
 
 function readTotal({ figure }: LabelledAmount): Reading<DecimalString> {
