@@ -8,6 +8,9 @@ export interface DecodedCharacter {
 
 /** The model was trained mostly on Chinese and under-predicts the spaces between Latin words. */
 const MIN_SPACE_PROBABILITY = 0.005;
+/** The wide digits of a typewriter font look like faint spaces, which would cut a number in two. */
+const MIN_SPACE_PROBABILITY_IN_NUMBER = 0.1;
+const MAX_DIGIT_STEP_COUNT = 5;
 const NEGLIGIBLE_PROBABILITY = 0.001;
 
 /** Greedy CTC decoding of `probabilities`, which holds one row of `alphabet.length` per step. */
@@ -19,7 +22,8 @@ export function decodeCharacters(
   const spaceClass = alphabet.length - 1;
   const characters: DecodedCharacter[] = [];
   let previousText = "";
-  let followsSpace = false;
+  let previousStep = 0;
+  let spaceProbability = 0;
 
   for (let step = 0; step < stepCount; step++) {
     const row = probabilities.subarray(step * alphabet.length, (step + 1) * alphabet.length);
@@ -27,7 +31,7 @@ export function decodeCharacters(
     const lastCharacter = characters.at(-1);
 
     if (text.trim() === "") {
-      followsSpace ||= (row[spaceClass] ?? 0) > MIN_SPACE_PROBABILITY;
+      spaceProbability = Math.max(spaceProbability, row[spaceClass] ?? 0);
     } else if (text === previousText && lastCharacter) {
       lastCharacter.probability = Math.max(
         lastCharacter.probability,
@@ -36,12 +40,22 @@ export function decodeCharacters(
     } else {
       const position = (step + 0.5) / stepCount;
       const probability = sumProbability(row, alphabet, text);
+      const isInNumber =
+        step - previousStep <= MAX_DIGIT_STEP_COUNT && continuesNumber(characters, text);
+      const followsSpace =
+        spaceProbability > (isInNumber ? MIN_SPACE_PROBABILITY_IN_NUMBER : MIN_SPACE_PROBABILITY);
       characters.push({ text, probability, position, followsSpace });
-      followsSpace = false;
+      previousStep = step;
+      spaceProbability = 0;
     }
     previousText = text;
   }
   return characters;
+}
+
+function continuesNumber(characters: DecodedCharacter[], nextText: string): boolean {
+  const ending = characters.slice(-2).map(({ text }) => text);
+  return /\d[.,]?[\d.,]$/.test(ending.join("") + nextText);
 }
 
 function sumProbability(row: Float32Array, alphabet: string[], text: string): number {

@@ -29,3 +29,8 @@ test("a faint space under a blank is reported on the next character", () => {
   const characters = decodeSteps({ 1: 1 }, { blank: 0.875, space: 0.125 }, { 0: 1 });
   expect(characters.map(({ followsSpace }) => followsSpace)).toEqual([false, true]);
 });
+
+test("a very faint space does not cut a number", () => {
+  const characters = decodeSteps({ 1: 1 }, { ",": 1 }, { blank: 0.98, space: 0.02 }, { 0: 1 });
+  expect(characters.map(({ followsSpace }) => followsSpace)).toEqual([false, false, false]);
+});
