@@ -1,6 +1,7 @@
 import type { Endpoints } from "@iom/core/contract/api";
 import type { Routes } from "../http/handler";
 import { authRoutes } from "./auth/routes";
+import { billOfLadingRoutes } from "./bills-of-lading/routes";
 import { companyRoutes } from "./company/routes";
 import { containerRoutes } from "./containers/routes";
 import { costRoutes } from "./costs/routes";
@@ -18,6 +19,7 @@ import { supplierRoutes } from "./suppliers/routes";
 
 export const routes: Routes<Endpoints> = {
   ...authRoutes,
+  ...billOfLadingRoutes,
   ...companyRoutes,
   ...containerRoutes,
   ...costRoutes,

@@ -2,6 +2,7 @@ import { ENDPOINT_NAMES, endpoints } from "@iom/core/contract/api";
 import type { ApiClient } from "@iom/core/contract/client";
 import { buyingSamples } from "./buying";
 import { companySamples } from "./company";
+import { documentSamples } from "./documents";
 import { sellingSamples } from "./selling";
 import { stockSamples } from "./stock";
 
@@ -9,7 +10,13 @@ import { stockSamples } from "./stock";
  * For each member endpoint, a function that creates the records it needs and returns a valid input.
  * The tests that cover the whole API fail on an endpoint that has none.
  */
-const samples = { ...buyingSamples, ...companySamples, ...sellingSamples, ...stockSamples };
+const samples = {
+  ...buyingSamples,
+  ...companySamples,
+  ...documentSamples,
+  ...sellingSamples,
+  ...stockSamples,
+};
 
 export const MEMBER_ENDPOINT_NAMES = ENDPOINT_NAMES.filter((name) =>
   Array.isArray(endpoints[name].access),

@@ -1,5 +1,6 @@
 import type { z } from "zod";
 import { authEndpoints } from "./auth";
+import { billOfLadingEndpoints } from "./bills-of-lading";
 import { companyEndpoints } from "./company";
 import { containerEndpoints } from "./containers";
 import { costEndpoints } from "./costs";
@@ -18,6 +19,7 @@ import { supplierEndpoints } from "./suppliers";
 /** The whole API. Routes, the typed client and the OpenAPI document derive from it. */
 export const endpoints = {
   ...authEndpoints,
+  ...billOfLadingEndpoints,
   ...companyEndpoints,
   ...containerEndpoints,
   ...costEndpoints,

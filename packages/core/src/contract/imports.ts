@@ -36,8 +36,12 @@ const PurchaseAmount = restricted(["purchasePrices"], DecimalText);
 
 export const ImportLineInput = z
   .object({
-    /** Null creates a product from the line. */
+    /** An edit keeps the containers and receipts of the lines whose id it repeats. */
+    id: optional(Id),
+    /** Null takes the product remembered for the supplier's item, or else creates one. */
     productId: optional(Id),
+    /** With a null `productId`, creates a product even if one is remembered. */
+    isNewProduct: z.boolean().default(false),
     supplierCode: optional(Code),
     description: LongText,
     pricedQty: DecimalQuantity,
@@ -68,7 +72,7 @@ export const ImportFields = z.object({
   depositPct: optional(Percent),
   lines: z.array(ImportLineInput).min(1).max(LIMITS.documentLineCount),
   charges: z
-    .array(z.object({ label: Name, amount: SignedAmount }))
+    .array(z.object({ id: optional(Id), label: Name, amount: SignedAmount }))
     .max(LIMITS.documentLineCount)
     .default([]),
   bank: z
@@ -78,6 +82,13 @@ export const ImportFields = z.object({
       beneficiary: optional(Name),
     })
     .default({ accountNumber: null, swift: null, beneficiary: null }),
+  /** Files of kind `proforma`, because a packing list may print prices. */
+  packingListFileKeys: z.array(Id).max(LIMITS.documentPageCount).default([]),
+});
+export type ImportFields = z.output<typeof ImportFields>;
+
+export const NewImportFields = ImportFields.extend({
+  status: z.enum(OPEN_IMPORT_STATUSES).default("quoted"),
 });
 
 const BankDetails = z.object({
@@ -161,7 +172,15 @@ export const importEndpoints = defineEndpoints({
     method: "POST",
     path: "/api/imports",
     access: ["purchasePrices"],
-    input: ImportFields.extend({ id: Id, proformaFileKey: optional(Id) }),
+    input: NewImportFields.extend({ id: Id, proformaFileKey: optional(Id) }),
+    output: Saved,
+  },
+  updateImport: {
+    summary: "Change an import. A received line keeps its product and its received quantity.",
+    method: "PUT",
+    path: "/api/imports/:id",
+    access: ["purchasePrices"],
+    input: ImportFields.extend({ id: Id, version: Version }),
     output: Saved,
   },
   setImportStage: {

@@ -14,6 +14,7 @@ import {
   Id,
   LongText,
   Name,
+  NoInput,
   optional,
   Saved,
   Version,
@@ -89,6 +90,14 @@ export const supplierEndpoints = defineEndpoints({
       sort: z.enum(["name", "country", "currency"]).default("name"),
     }),
     output: definePage(SupplierSummary),
+  },
+  getSupplierDirectory: {
+    summary: "Get every supplier with its accounts, to recognise a proforma without sending it.",
+    method: "GET",
+    path: "/api/supplier-directory",
+    access: ANY_MEMBER,
+    input: NoInput,
+    output: z.array(Supplier),
   },
   getSupplier: {
     summary: "Get a supplier with its usual and pending bank accounts.",

@@ -16,6 +16,7 @@ export type OpenImportStatus = (typeof OPEN_IMPORT_STATUSES)[number];
 export type ImportStatus = (typeof IMPORT_STATUSES)[number];
 
 export const importLifecycle = new Lifecycle(IMPORT_STATUSES, {
+  edit: { from: [...OPEN_IMPORT_STATUSES, "received"] },
   setStage: { from: OPEN_IMPORT_STATUSES },
   assignContainer: { from: [...OPEN_IMPORT_STATUSES, "received"] },
   receive: { from: OPEN_IMPORT_STATUSES, to: "received" },

@@ -14,10 +14,11 @@ function normalizeItemText(text: string | null | undefined): string {
 /**
  * Gives each line the key under which its supplier's item is remembered. That is its code, unless
  * it has none or shares it with other goods (sizes, colours): the description is then part of it.
+ * Look `fullKey` up first, because the code may have been shared in an earlier order.
  */
 export function keySupplierItems<Line extends SupplierItem>(
   lines: readonly Line[],
-): { itemKey: string; line: Line }[] {
+): { itemKey: string; fullKey: string; line: Line }[] {
   const items = lines.map((line) => ({
     line,
     code: normalizeItemText(line.supplierCode),
@@ -29,6 +30,7 @@ export function keySupplierItems<Line extends SupplierItem>(
     const isCodeEnough =
       code !== "" &&
       getRequired(itemsByCode, code).every((item) => item.description === description);
-    return { line, itemKey: isCodeEnough ? code : `${code} ${description}` };
+    const fullKey = `${code} ${description}`;
+    return { line, fullKey, itemKey: isCodeEnough ? code : fullKey };
   });
 }

@@ -1,7 +1,9 @@
+import { groupBy } from "@iom/core/collections";
 import type { InputOf } from "@iom/core/contract/api";
 import type { Page } from "@iom/core/contract/paging";
-import type { Supplier, SupplierSummary } from "@iom/core/contract/suppliers";
+import type { Supplier, SupplierAccount, SupplierSummary } from "@iom/core/contract/suppliers";
 import type { Context } from "../../context";
+import { anyOf } from "../../db/any-of";
 import { fetchPage, matchesSearch } from "../../db/paging";
 
 export function listSuppliers(
@@ -18,18 +20,42 @@ export function listSuppliers(
   return fetchPage(suppliers, query);
 }
 
+function listAccounts(
+  ctx: Context,
+  supplierIds: readonly string[],
+): Promise<(SupplierAccount & { supplierId: string })[]> {
+  return ctx.db
+    .selectFrom("supplierAccounts")
+    .selectAll()
+    .where("supplierId", "=", anyOf(supplierIds))
+    .where("status", "<>", "retired")
+    .orderBy("createdAt")
+    .execute();
+}
+
 export async function getSupplier(ctx: Context, id: string): Promise<Supplier> {
   const supplier = await ctx.db
     .selectFrom("suppliers")
     .selectAll()
     .where("id", "=", id)
     .executeTakeFirstOrThrow();
-  const accounts = await ctx.db
-    .selectFrom("supplierAccounts")
+  return { ...supplier, accounts: await listAccounts(ctx, [id]) };
+}
+
+/** Archived suppliers are included, so that their proformas are still checked. */
+export async function getSupplierDirectory(ctx: Context): Promise<Supplier[]> {
+  const suppliers = await ctx.db
+    .selectFrom("suppliers")
     .selectAll()
-    .where("supplierId", "=", id)
-    .where("status", "<>", "retired")
-    .orderBy("createdAt")
+    .orderBy("searchText")
     .execute();
-  return { ...supplier, accounts };
+  const supplierIds = suppliers.map((supplier) => supplier.id);
+  const accountsBySupplier = groupBy(
+    await listAccounts(ctx, supplierIds),
+    (account) => account.supplierId,
+  );
+  return suppliers.map((supplier) => ({
+    ...supplier,
+    accounts: accountsBySupplier.get(supplier.id) ?? [],
+  }));
 }

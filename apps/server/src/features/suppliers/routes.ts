@@ -2,7 +2,7 @@ import type { supplierEndpoints } from "@iom/core/contract/suppliers";
 import { setArchived, updateVersioned } from "../../db/records";
 import type { Routes } from "../../http/handler";
 import { createSupplier } from "./create-supplier";
-import { getSupplier, listSuppliers } from "./read-suppliers";
+import { getSupplier, getSupplierDirectory, listSuppliers } from "./read-suppliers";
 import {
   addSupplierAccount,
   approveSupplierAccount,
@@ -12,6 +12,7 @@ import { listSupplierProducts } from "./supplier-products";
 
 export const supplierRoutes: Routes<typeof supplierEndpoints> = {
   listSuppliers,
+  getSupplierDirectory,
   getSupplier: (ctx, { id }) => getSupplier(ctx, id),
   listSupplierProducts: (ctx, { id }) => listSupplierProducts(ctx, id),
   createSupplier,

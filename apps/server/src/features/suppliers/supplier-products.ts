@@ -7,9 +7,10 @@ import { keySupplierItems } from "@iom/core/rules/supplier-items";
 import type { Context } from "../../context";
 import { createProducts, type NewProduct } from "../products/create-products";
 
-type LinkedLine = ImportLineInput & { productId: string };
+type LinkedLine = Omit<ImportLineInput, "isNewProduct"> & { productId: string };
 
 interface Order {
+  id: string;
   supplierId: string;
   currency: Currency;
   lines: readonly ImportLineInput[];
@@ -25,12 +26,29 @@ export function listSupplierProducts(ctx: Context, supplierId: string): Promise<
     .execute();
 }
 
+async function findReorderedProductIds(ctx: Context, order: Order): Promise<Set<string>> {
+  const lines = await ctx.db
+    .selectFrom("importLines")
+    .innerJoin("imports", "imports.id", "importId")
+    .select("productId")
+    .distinct()
+    .where("supplierId", "=", order.supplierId)
+    .where("seq", ">", ctx.db.selectFrom("imports").select("seq").where("id", "=", order.id))
+    .execute();
+  return new Set(lines.map((line) => line.productId));
+}
+
+/** Editing an old import does not overwrite what a later one has recorded. */
 async function rememberLinks(
   ctx: Context,
   order: Order,
   lines: readonly LinkedLine[],
 ): Promise<void> {
-  const linesByItem = groupBy(keySupplierItems(lines), ({ itemKey }) => itemKey);
+  const reorderedIds = await findReorderedProductIds(ctx, order);
+  const items = keySupplierItems(lines).filter(({ line }) => !reorderedIds.has(line.productId));
+  if (items.length === 0) return;
+
+  const linesByItem = groupBy(items, ({ itemKey }) => itemKey);
   const rows = [...linesByItem.values()].map(([{ itemKey, line }]) => ({
     supplierId: order.supplierId,
     itemKey,
@@ -58,8 +76,14 @@ async function rememberLinks(
 /** Creates a product for each item that has none, and remembers every link for the next order. */
 export async function linkProducts(ctx: Context, order: Order): Promise<LinkedLine[]> {
   const newProducts = new Map<string, NewProduct>();
-  const lines = keySupplierItems(order.lines).map(({ itemKey, line }) => {
-    if (line.productId) return { ...line, productId: line.productId };
+  const items = await listSupplierProducts(ctx, order.supplierId);
+  const productIdsByKey = new Map(items.map((item) => [item.itemKey, item.productId]));
+
+  const lines = keySupplierItems(order.lines).map(({ itemKey, fullKey, line: input }) => {
+    const { isNewProduct, ...line } = input;
+    const rememberedId = productIdsByKey.get(fullKey) ?? productIdsByKey.get(itemKey);
+    const productId = line.productId ?? (isNewProduct ? null : rememberedId);
+    if (productId) return { ...line, productId };
     const product = newProducts.get(itemKey) ?? {
       ...line,
       id: randomUUID(),
