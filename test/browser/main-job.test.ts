@@ -70,7 +70,7 @@ for (const [language, figures] of Object.entries(FIGURES)) {
 
         await test.step("review and save the proforma", async () => {
           await clickButton(page, t("imports.scan"));
-          await pickSamples(page, t("proformas.pickFile"), "proforma-yiwu.pdf");
+          await pickSamples(page, t("documents.pickFile"), "proforma-yiwu.pdf");
           const line = getGroup(page, t("common.line", { number: 3 }));
           await expect(getField(line, t("imports.description"))).toHaveValue(PRODUCT);
           await expect(getField(line, t("common.quantity"))).toHaveValue("2880");

@@ -21,6 +21,7 @@ export type RouteParams = {
 
   Containers: ListRoute;
   NewContainer: { importId?: string } | undefined;
+  BillOfLading: { importId?: string; containerId?: string } | undefined;
   Container: RecordRoute;
   EditContainer: RecordRoute;
 
@@ -64,6 +65,7 @@ export const ROUTE_PATHS: Record<RouteName, string> = {
 
   Containers: "containers",
   NewContainer: "containers/new",
+  BillOfLading: "containers/bill-of-lading",
   Container: "containers/:id",
   EditContainer: "containers/:id/edit",
 

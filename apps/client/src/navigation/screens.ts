@@ -1,4 +1,5 @@
 import type { ComponentType } from "react";
+import { BillOfLadingScreen } from "../features/bills-of-lading/bill-of-lading-screen";
 import { SettingsScreen } from "../features/company/settings-screen";
 import {
   EditContainerScreen,
@@ -14,7 +15,8 @@ import { PriceListsScreen } from "../features/pricing/price-lists-screen";
 import { EditProductScreen, NewProductScreen } from "../features/products/product-form-screen";
 import { ProductListScreen } from "../features/products/product-list-screen";
 import { ProductScreen } from "../features/products/product-screen";
-import { ProformaScreen } from "../features/proformas/proforma-screen";
+import { EditImportScreen } from "../features/proformas/edit-import-screen";
+import { NewImportScreen } from "../features/proformas/new-import-screen";
 import { ReceiveScreen } from "../features/receipts/receive-screen";
 import { NewInvoiceScreen } from "../features/sales/invoice-editor";
 import { InvoiceListScreen } from "../features/sales/invoice-list-screen";
@@ -34,13 +36,14 @@ const SCREENS: { [Name in RouteName]: ComponentType<RouteProps<Name>> } = {
   More: MoreScreen,
 
   Imports: ImportListScreen,
-  NewImport: ProformaScreen,
-  EditImport: ImportScreen,
+  NewImport: NewImportScreen,
+  EditImport: EditImportScreen,
   Import: ImportScreen,
   ReceiveImport: ReceiveScreen,
 
   Containers: ContainerListScreen,
   NewContainer: NewContainerScreen,
+  BillOfLading: BillOfLadingScreen,
   Container: ContainerScreen,
   EditContainer: EditContainerScreen,
 

@@ -1,9 +1,11 @@
 import { auth } from "./auth";
+import { billsOfLading } from "./bills-of-lading";
 import { common } from "./common";
 import { company } from "./company";
 import { containers } from "./containers";
 import { costs } from "./costs";
 import { dashboard } from "./dashboard";
+import { documents } from "./documents";
 import { errors } from "./errors";
 import { fields } from "./fields";
 import { imports } from "./imports";
@@ -21,11 +23,13 @@ import { suppliers } from "./suppliers";
 /** Every text of the screens, errors and emails, by feature. */
 export const messages = {
   auth,
+  billsOfLading,
   common,
   company,
   containers,
   costs,
   dashboard,
+  documents,
   errors,
   fields,
   imports,

@@ -28,6 +28,9 @@ export const suppliers = defineMessages({
       beneficiary: "Beneficiary",
       usual: "Usual",
       onProforma: "On the proforma",
+      invalidIban: "This IBAN fails its checksum: a character is wrong or missing.",
+      foreignCountry:
+        "The bank’s country ({{bankCountry}}) is not the supplier’s ({{supplierCountry}}).",
     },
     verdict: {
       same: "Same bank details as usual",
@@ -70,6 +73,9 @@ export const suppliers = defineMessages({
       beneficiary: "Bénéficiaire",
       usual: "Habituel",
       onProforma: "Sur la proforma",
+      invalidIban: "La clé de cet IBAN est fausse : un caractère est erroné ou manquant.",
+      foreignCountry:
+        "Le pays de la banque ({{bankCountry}}) n’est pas celui du fournisseur ({{supplierCountry}}).",
     },
     verdict: {
       same: "Coordonnées bancaires habituelles",

@@ -54,7 +54,11 @@ function ImportView({ order }: { order: Import }): ReactNode {
       actions={[hasContainer ? containerAction : canReceive && receiveAction]}
     >
       {canReceive && order.bankCheck.verdict !== "same" && (
-        <BankVerdict check={order.bankCheck} details={order.bank} />
+        <BankVerdict
+          check={order.bankCheck}
+          details={order.bank}
+          supplierCountry={order.supplierCountry}
+        />
       )}
       <ImportTimeline order={order} />
       <Columns aside={aside}>

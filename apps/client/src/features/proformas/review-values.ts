@@ -1,56 +1,34 @@
-import type { ImportFields } from "@iom/core/contract/imports";
-import type { SupplierProduct } from "@iom/core/contract/suppliers";
-import { keySupplierItems } from "@iom/core/rules/supplier-items";
-import type { ProformaDraft, ProformaLine } from "@iom/reader/proforma/draft";
-import type { DraftOf } from "../../ui/form/use-form";
+import { NewImportFields } from "@iom/core/contract/imports";
+import { optional } from "@iom/core/contract/fields";
+import { SupplierFields } from "@iom/core/contract/suppliers";
+import type { Control } from "react-hook-form";
+import type { DraftOf, Form } from "../../ui/form/use-form";
 
-export type ReviewValues = DraftOf<typeof ImportFields>;
+/** A supplier created on the spot takes the import's currency. */
+export const ReviewFields = NewImportFields.extend({
+  newSupplier: optional(SupplierFields.pick({ name: true, country: true })),
+}).transform(({ newSupplier, ...fields }) => ({
+  ...fields,
+  newSupplier: newSupplier && { ...newSupplier, currency: fields.currency },
+}));
+
+export type ReviewValues = DraftOf<typeof ReviewFields>;
 export type ReviewLine = NonNullable<ReviewValues["lines"]>[number];
+export type ReviewForm = Form<ReviewValues>;
+export type ReviewControl = Control<ReviewValues>;
 
-export const BLANK_LINE: ReviewLine = { productId: null, unitsPerPricedUnit: 1 };
+/** Each field of a line, in tab order, with its name in the reader's draft. */
+export const LINE_SOURCES = {
+  supplierCode: "sku",
+  description: "description",
+  pricedQty: "qty",
+  pricedUnit: "unit",
+  unitPrice: "unitPrice",
+  unitsPerPricedUnit: "piecesPerUnit",
+  unitsPerCarton: "unitsPerCarton",
+  cartonCm3: "cartonCm3",
+} as const;
 
-function toReviewLine(line: ProformaLine): ReviewLine {
-  const unitsPerPricedUnit = line.piecesPerUnit ?? 1;
-  return {
-    productId: null,
-    supplierCode: line.sku,
-    description: line.description,
-    pricedQty: line.qty?.toString(),
-    pricedUnit: line.unit,
-    unitsPerPricedUnit,
-    unitPrice: line.unitPrice,
-    // The reader counts priced units per carton, and we count stock units.
-    unitsPerCarton: line.unitsPerCarton && line.unitsPerCarton * unitsPerPricedUnit,
-    cartonCm3: line.cartonCm3,
-  };
-}
+export type LineField = keyof typeof LINE_SOURCES;
 
-export function toReviewValues(draft: ProformaDraft | null): ReviewValues {
-  if (!draft) return { lines: [BLANK_LINE], charges: [] };
-  const { ref, currency, incoterm, charges, bank } = draft;
-  return {
-    ref,
-    currency,
-    incoterm,
-    depositPct: draft.depositPct?.toString(),
-    lines: draft.lines.length > 0 ? draft.lines.map(toReviewLine) : [BLANK_LINE],
-    charges,
-    bank: {
-      accountNumber: bank.iban ?? bank.accountNumber,
-      swift: bank.swift,
-      beneficiary: bank.beneficiary,
-    },
-  };
-}
-
-/** Links each line to the product that this supplier's item was last saved as. */
-export function linkKnownProducts(
-  lines: readonly ReviewLine[],
-  known: readonly SupplierProduct[],
-): ReviewLine[] {
-  const knownByKey = new Map(known.map((item) => [item.itemKey, item]));
-  return keySupplierItems(lines).map(({ itemKey, line }) => ({
-    ...line,
-    productId: knownByKey.get(itemKey)?.productId ?? null,
-  }));
-}
+export const LINE_FIELDS = Object.keys(LINE_SOURCES) as LineField[];

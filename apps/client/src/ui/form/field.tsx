@@ -2,14 +2,20 @@ import { Children, createContext, use, type ReactNode } from "react";
 import type { Control, FieldPath, FieldValues } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { Icon } from "../icon";
+import { CircleAlertIcon } from "../icons";
 import { Row, Stack } from "../stack";
 import { Caption } from "../text";
+import { createStyles, RADIUS, SPACE } from "../theme";
 
 /** What Enter does in the field called `name`: submit the form, or move through a line editor. */
 export const EnterKeyContext = createContext<((name: string) => unknown) | undefined>(undefined);
 
 /** In a table the column's header stands for the field's label. */
 export const IsInTableContext = createContext(false);
+
+/** Highlights the field's control. The text names the mark for screen readers. */
+export const FieldMarkerContext = createContext<string | null>(null);
 
 export interface FieldText {
   label: string;
@@ -27,6 +33,22 @@ export interface FieldProps<Values extends FieldValues> extends FieldText {
 interface FieldFrameProps extends FieldText {
   error: string | undefined;
   children: ReactNode;
+}
+
+export function FieldMarker({ children }: { children: ReactNode }): ReactNode {
+  const styles = useStyles();
+  const label = use(FieldMarkerContext);
+  return (
+    // Not collapsable: a change of native parent would take the focus from the control.
+    <Stack gap="xs" collapsable={false} style={label !== null && styles.marked}>
+      {children}
+      {label !== null && (
+        <View role="img" aria-label={label} style={styles.badge}>
+          <Icon shape={CircleAlertIcon} color="warning" size={14} />
+        </View>
+      )}
+    </Stack>
+  );
 }
 
 /** A control with its label above, and its error, warning or hint below. */
@@ -49,7 +71,7 @@ export function FieldFrame({
           {isOptional && <Caption>{` · ${t("common.optional")}`}</Caption>}
         </Caption>
       )}
-      {children}
+      <FieldMarker>{children}</FieldMarker>
       {error !== undefined && (
         <Caption role="alert" color="danger">
           {error}
@@ -73,3 +95,21 @@ export function FieldRow({ children }: { children: ReactNode }): ReactNode {
     </Row>
   );
 }
+
+const useStyles = createStyles(({ colors }) => ({
+  marked: {
+    borderRadius: RADIUS,
+    outlineWidth: 1,
+    outlineStyle: "solid",
+    outlineColor: colors.warning,
+    backgroundColor: colors.warningSurface,
+  },
+  badge: {
+    position: "absolute",
+    top: -6,
+    right: -6,
+    borderRadius: SPACE.sm,
+    backgroundColor: colors.background,
+    pointerEvents: "none",
+  },
+}));

@@ -1,0 +1,60 @@
+import { applyPackingList } from "@iom/reader/proforma/apply-packing-list";
+import type { ProformaLine } from "@iom/reader/proforma/draft";
+import { parseProforma } from "@iom/reader/proforma/parse-proforma";
+import type { EvidenceStore, FieldSource } from "../documents/evidence-store";
+import type { CapturedDocument } from "../documents/read-document";
+import type { LineFacts } from "./complete-line";
+import type { LineStore } from "./line-store";
+import type { ReviewLine } from "./review-values";
+
+const PACKING_FIELDS = ["unitsPerCarton", "cartonCm3"] as const;
+
+/** The line as it now stands in the form, which may have been corrected or typed by hand. */
+function toDraftLine(line: ReviewLine, { printed }: LineFacts): ProformaLine {
+  return {
+    ...printed,
+    sku: line.supplierCode ?? null,
+    description: line.description ?? null,
+    qty: Number(line.pricedQty) || null,
+    unit: line.pricedUnit ?? null,
+    piecesPerUnit: printed.piecesPerUnit ?? (Number(line.unitsPerPricedUnit) || null),
+    unitPrice: null,
+  };
+}
+
+/** Fills in the packing of the lines that `document` lists, and returns how many those are. */
+export function addPackingList(
+  document: CapturedDocument,
+  store: LineStore,
+  evidence: EvidenceStore,
+): number {
+  const lines = store.listLines();
+  const packed = applyPackingList(
+    {
+      ...parseProforma([]),
+      lines: lines.map((line) => toDraftLine(line, store.getFacts(line.id))),
+    },
+    document.pages.map((page) => page.text),
+    evidence.pages.getValue().length,
+  );
+  // The draft had no regions, so those that it has now are the packing list's.
+  const listReadFields = (index: number): string[] =>
+    PACKING_FIELDS.filter((field) => `lines.${index}.${field}` in packed.regions);
+  const filledCount = lines.filter((_, index) => listReadFields(index).length > 0).length;
+  if (filledCount === 0) return 0;
+
+  const sources = lines.flatMap(({ id }, index) =>
+    listReadFields(index).map((field): FieldSource => [
+      `${id}.${field}`,
+      `lines.${index}.${field}`,
+    ]),
+  );
+  evidence.addPages(document.pages);
+  evidence.recordFields(packed, sources);
+  store.updateFacts((facts, _, index) => ({
+    ...facts,
+    printed: packed.lines[index] ?? facts.printed,
+    typedFields: facts.typedFields.filter((field) => !listReadFields(index).includes(field)),
+  }));
+  return filledCount;
+}

@@ -1,0 +1,31 @@
+import { useCallback, useEffect, useState } from "react";
+import type { FieldPath } from "react-hook-form";
+import type { ReviewForm, ReviewValues } from "./review-values";
+
+/** Only this many lines are mounted, so that a long proforma is as fluid as a short one. */
+export const LINES_PER_PAGE = 20;
+
+type FieldName = FieldPath<ReviewValues>;
+
+export interface LinePages {
+  pageIndex: number;
+  setPageIndex: (pageIndex: number) => void;
+  /** Turns to the field's page first, if it belongs to a line. */
+  focusField: (name: FieldName) => void;
+}
+
+export function useLinePages({ setFocus }: ReviewForm): LinePages {
+  const [pageIndex, setPageIndex] = useState(0);
+  const [focusRequest, setFocusRequest] = useState<{ name: FieldName }>();
+  useEffect(() => {
+    if (focusRequest) setFocus(focusRequest.name);
+  }, [focusRequest, setFocus]);
+
+  const focusField = useCallback((name: FieldName) => {
+    const lineIndex = /^lines\.(\d+)/.exec(name)?.[1];
+    if (lineIndex) setPageIndex(Math.floor(Number(lineIndex) / LINES_PER_PAGE));
+    setFocusRequest({ name });
+  }, []);
+
+  return { pageIndex, setPageIndex, focusField };
+}

@@ -1,0 +1,62 @@
+import { expect, test } from "vitest";
+import { BLANK_FACTS, completeLine } from "../../../src/features/proformas/complete-line";
+import { computePriceChange } from "../../../src/features/proformas/line-figures";
+
+const PRODUCT = { productId: "mug", unitsPerCarton: 24, cartonCm3: 50_000 };
+
+function complete(printed, facts = {}, line = {}) {
+  return completeLine(line, {
+    ...BLANK_FACTS,
+    ...facts,
+    printed: { ...BLANK_FACTS.printed, ...printed },
+  });
+}
+
+test("50 dozen a carton are 600 pieces", () => {
+  expect(complete({ unit: "DOZ", piecesPerUnit: 12, unitsPerCarton: 50 })).toMatchObject({
+    unitsPerPricedUnit: 12,
+    unitsPerCarton: 600,
+  });
+});
+
+test.each(["SET", "CTNS", "KG"])("the size of a %s is asked for", (unit) => {
+  expect(complete({ unit }).unitsPerPricedUnit).toBeNull();
+});
+
+test("the carton follows a typed unit size", () => {
+  const line = complete(
+    { unit: "SET", unitsPerCarton: 8 },
+    { typedFields: ["unitsPerPricedUnit"] },
+    { unitsPerPricedUnit: 3 },
+  );
+  expect(line.unitsPerCarton).toBe(24);
+});
+
+test.each([
+  [{ unit: "SETS" }, { pricedUnit: "set", unitsPerPricedUnit: 3 }, 3],
+  [{ unit: null }, { pricedUnit: "DOZ", unitsPerPricedUnit: 12 }, 12],
+  [{ unit: "DZ", piecesPerUnit: 12 }, { pricedUnit: "DOZ", unitsPerPricedUnit: 2 }, 2],
+  [{ unit: "PCS", piecesPerUnit: 1 }, { pricedUnit: "DOZ", unitsPerPricedUnit: 12 }, 1],
+  [{ unit: "SET" }, { pricedUnit: "PCS", unitsPerPricedUnit: 1 }, null],
+  [{ unit: "CTN", piecesPerUnit: 24 }, { pricedUnit: "CTNS", unitsPerPricedUnit: 12 }, null],
+])("printed %j after an order of %j has unit size %s", (printed, lastOrder, expected) => {
+  expect(complete(printed, { lastOrder }).unitsPerPricedUnit).toBe(expected);
+});
+
+test("packing that is not printed comes from the product", () => {
+  expect(complete({}, { product: PRODUCT })).toMatchObject({
+    unitsPerCarton: 24,
+    cartonCm3: 50_000,
+  });
+});
+
+test("the product's volume is not used for a carton of another size", () => {
+  expect(complete({ unitsPerCarton: 48 }, { product: PRODUCT }).cartonCm3).toBeNull();
+});
+
+test("prices are compared per stock unit", () => {
+  const lastOrder = { lastUnitPrice: "0.50", lastCurrency: "USD", unitsPerPricedUnit: 1 };
+  expect(
+    computePriceChange({ unitPrice: "6.30", unitsPerPricedUnit: 12 }, "USD", lastOrder).toString(),
+  ).toBe("5");
+});
