@@ -7,7 +7,7 @@ export interface DecodedCharacter {
 }
 
 /** The model was trained mostly on Chinese and under-predicts the spaces between Latin words. */
-const MIN_SPACE_PROBABILITY = 0.005;
+const MIN_SPACE_PROBABILITY = 0.012;
 /** The wide digits of a typewriter font look like faint spaces, which would cut a number in two. */
 const MIN_SPACE_PROBABILITY_IN_NUMBER = 0.1;
 const MAX_DIGIT_STEP_COUNT = 5;
