@@ -62,7 +62,11 @@ create table products (
   foreign key (company_id, thumbnail_file_key) references files
 ) with (fillfactor = 80);
 create unique index products_sku_key on products (company_id, upper(sku));
+-- A scanner may report a 12-digit UPC as an EAN-13 with a leading zero.
+create unique index products_barcode_key on products (company_id, ltrim(barcode, '0'));
 create index on products (company_id, is_archived, search_text, id);
+create index on products (company_id, photo_file_key) where photo_file_key is not null;
+create index on products (company_id, thumbnail_file_key) where thumbnail_file_key is not null;
 call internal.protect_table('products', 'select, insert, update', 'on_hand, stock_value, unit_cost');
 
 create table supplier_products (
@@ -83,6 +87,8 @@ call internal.protect_table('supplier_products');
 
 create type stock_move_kind as enum ('receipt', 'sale', 'credit', 'count', 'opening', 'adjustment');
 
+create type adjustment_reason as enum ('damaged', 'lost', 'sample', 'own_use', 'found');
+
 create table stock_moves (
   like internal.company_record including all,
   seq bigint generated always as identity,
@@ -92,7 +98,8 @@ create table stock_moves (
   ref_id uuid not null,
   -- The sale that a credit move returns, and whose cost it follows.
   source_move_id uuid,
-  reason text,
+  reason adjustment_reason check ((reason is not null) = (kind = 'adjustment')),
+  note text,
   moved_on date not null,
   qty int not null check (qty <> 0),
   -- Signed like qty, in base currency. Null when the cost is unknown.
@@ -113,11 +120,14 @@ call internal.protect_table(
 
 create table stock_counts (
   like internal.company_record including all,
-  counted_on date not null,
-  family text,
+  started_on date not null,
+  -- Null while the count is in progress.
+  posted_on date,
   foreign key (company_id) references companies
 );
-call internal.protect_table('stock_counts', 'select, insert');
+-- Two counts in progress could each post the same difference.
+create unique index on stock_counts (company_id) where posted_on is null;
+call internal.protect_table('stock_counts');
 
 create table stock_count_lines (
   like internal.company_record including all,
@@ -128,10 +138,10 @@ create table stock_count_lines (
   -- What should have been on the shelf at counted_at.
   expected_qty int not null,
   unique (company_id, stock_count_id, product_id),
-  foreign key (company_id, stock_count_id) references stock_counts,
+  foreign key (company_id, stock_count_id) references stock_counts on delete cascade,
   foreign key (company_id, product_id) references products
 );
-call internal.protect_table('stock_count_lines', 'select, insert');
+call internal.protect_table('stock_count_lines');
 
 create table price_lists (
   like internal.company_record including all,

@@ -1,6 +1,7 @@
 import type { Member } from "@iom/core/contract/auth";
 import { toCalendarDate, type CalendarDate } from "@iom/core/dates";
 import { AppError } from "@iom/core/errors";
+import type { LinkKind } from "@iom/core/links";
 import { hasPermissions, type Permission } from "@iom/core/permissions";
 import type { FastifyBaseLogger } from "fastify";
 import { sql, type Transaction } from "kysely";
@@ -37,6 +38,19 @@ export interface Context extends Scope {
   now: Date;
   /** In the company's time zone. */
   today: CalendarDate;
+}
+
+export interface Link {
+  id: string;
+  kind: LinkKind;
+  storeId: string | null;
+  roundId: string | null;
+  priceListId: string | null;
+}
+
+/** `db` sees the whole company, so a handler must narrow its queries to the link's subject. */
+export interface LinkContext extends Context {
+  link: Link;
 }
 
 /** Runs `work` in one transaction under row-level security. */

@@ -11,6 +11,7 @@ import type { Services } from "./context";
 import { connectPool, createDatabase } from "./db/database";
 import { migrateDatabase } from "./db/migrate";
 import { handleError } from "./http/handle-error";
+import { redactLinkTokens } from "./http/redact-tokens";
 import { SECURITY_HEADERS } from "./http/security-headers";
 import { serveApi } from "./http/serve-api";
 import { startJobRunner } from "./jobs/job-runner";
@@ -35,7 +36,7 @@ export async function createServer(options: ServerOptions): Promise<FastifyInsta
   const jobRunner = await startJobRunner(pool, services);
 
   const server = fastify({
-    loggerInstance: logger,
+    loggerInstance: redactLinkTokens(logger),
     bodyLimit: LIMITS.jsonBodyBytes,
     trustProxy: settings.trustedProxies ?? false,
   });

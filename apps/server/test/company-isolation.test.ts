@@ -3,7 +3,11 @@ import { ENDPOINT_NAMES, endpoints } from "@iom/core/contract/api";
 import { isWrite } from "@iom/core/contract/endpoint";
 import { Id } from "@iom/core/contract/fields";
 import { expect } from "vitest";
-import { MEMBER_ENDPOINT_NAMES, prepareSampleRequest } from "./samples/sample-requests";
+import {
+  LINK_ENDPOINT_NAMES,
+  MEMBER_ENDPOINT_NAMES,
+  prepareSampleRequest,
+} from "./samples/sample-requests";
 import { test } from "./support/api-test";
 import { snapshotCompany } from "./support/company-snapshot";
 
@@ -83,7 +87,8 @@ test.for(WRITE_NAMES)(
 );
 
 test("only sign-in and company creation run outside a company's scope", () => {
-  const unscopedNames = ENDPOINT_NAMES.filter((name) => !MEMBER_ENDPOINT_NAMES.includes(name));
+  const scopedNames = [...MEMBER_ENDPOINT_NAMES, ...LINK_ENDPOINT_NAMES];
+  const unscopedNames = ENDPOINT_NAMES.filter((name) => !scopedNames.includes(name));
   expect(unscopedNames).toEqual([
     "requestSignInCode",
     "signIn",

@@ -59,6 +59,10 @@ export class Formatter {
     return `${this.formatNumber(toDecimal(volumeCm3).times("1e-6"), 0, 3)}${NO_BREAK_SPACE}m³`;
   }
 
+  formatWeight(weightKg: DecimalSource): string {
+    return `${this.formatNumber(weightKg, 0, 3)}${NO_BREAK_SPACE}kg`;
+  }
+
   formatDate(date: CalendarDate): string {
     return this.formatInstant(new Date(date), { dateStyle: "medium", timeZone: "UTC" });
   }

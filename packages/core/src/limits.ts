@@ -5,6 +5,8 @@ export const LIMITS = {
   textLength: 2000,
   itemKeyLength: 600,
   documentLineCount: 500,
+  selectionSize: 500,
+  countLineCount: 5000,
   quantity: 100_000_000,
   cartonCm3: 100_000_000,
   pageSize: 200,

@@ -2,16 +2,20 @@ import type { Endpoints } from "@iom/core/contract/api";
 import type { Routes } from "../http/handler";
 import { authRoutes } from "./auth/routes";
 import { billOfLadingRoutes } from "./bills-of-lading/routes";
+import { catalogueRoutes } from "./catalogue/routes";
 import { companyRoutes } from "./company/routes";
 import { containerRoutes } from "./containers/routes";
 import { costRoutes } from "./costs/routes";
+import { countRoutes } from "./counts/routes";
 import { dashboardRoutes } from "./dashboard/routes";
 import { fileRoutes } from "./files/routes";
 import { importRoutes } from "./imports/routes";
+import { linkRoutes } from "./links/routes";
 import { pricingRoutes } from "./pricing/routes";
 import { productRoutes } from "./products/routes";
 import { rateRoutes } from "./rates/routes";
 import { receiptRoutes } from "./receipts/routes";
+import { restockRoutes } from "./restock/routes";
 import { salesRoutes } from "./sales/routes";
 import { stockRoutes } from "./stock/routes";
 import { storeRoutes } from "./stores/routes";
@@ -20,16 +24,20 @@ import { supplierRoutes } from "./suppliers/routes";
 export const routes: Routes<Endpoints> = {
   ...authRoutes,
   ...billOfLadingRoutes,
+  ...catalogueRoutes,
   ...companyRoutes,
   ...containerRoutes,
   ...costRoutes,
+  ...countRoutes,
   ...dashboardRoutes,
   ...fileRoutes,
   ...importRoutes,
+  ...linkRoutes,
   ...pricingRoutes,
   ...productRoutes,
   ...rateRoutes,
   ...receiptRoutes,
+  ...restockRoutes,
   ...salesRoutes,
   ...stockRoutes,
   ...storeRoutes,

@@ -1,13 +1,21 @@
-import { isWrite, type Endpoint } from "@iom/core/contract/endpoint";
+import { isLinkAccess, isWrite, type Endpoint } from "@iom/core/contract/endpoint";
 import { AppError } from "@iom/core/errors";
-import { assertPermissions, runInScope, type Context } from "../context";
+import {
+  assertPermissions,
+  runInScope,
+  type Context,
+  type Link,
+  type LinkContext,
+  type Scope,
+} from "../context";
+import { resolveLink } from "../features/auth/resolve-link";
 import { authenticateRequest } from "../features/auth/sessions";
 import type { PublicContext, SessionContext } from "./handler";
 import { createFigureGuard } from "./hidden-figures";
 import { getIdempotencyKey, runIdempotently } from "./idempotency";
 import { readRequestInput } from "./request-input";
 
-type AnyContext = PublicContext | SessionContext | Context;
+type AnyContext = PublicContext | SessionContext | Context | LinkContext;
 
 export type AnyHandler = (ctx: AnyContext, input: unknown) => Promise<unknown>;
 
@@ -24,10 +32,27 @@ export function createEndpointRunner(
     return endpoint.output.parse((await handler(ctx, input)) ?? null);
   }
 
+  async function callInScope(
+    { services, request }: PublicContext,
+    scope: Scope & { link?: Link },
+  ): Promise<unknown> {
+    const input = readRequestInput(endpoint, request);
+    figureGuard.assertWritable(scope.actor, input);
+
+    const output = await runInScope(services, scope, (ctx) => {
+      const runHandler = (): Promise<unknown> => callHandler({ ...ctx, ...scope }, input);
+      return isWrite(endpoint) ? runIdempotently(ctx, request, runHandler) : runHandler();
+    });
+    return figureGuard.hideFigures(scope.actor, output);
+  }
+
   return async (publicContext) => {
-    const { services, request } = publicContext;
+    const { request } = publicContext;
     if (isWrite(endpoint)) getIdempotencyKey(request);
     if (access === "public") return callHandler(publicContext, readRequestInput(endpoint, request));
+    if (isLinkAccess(access)) {
+      return callInScope(publicContext, await resolveLink(publicContext, access));
+    }
 
     const session = await authenticateRequest(publicContext);
     if (access === "signedIn") {
@@ -38,15 +63,6 @@ export function createEndpointRunner(
     if (!member) throw new AppError("forbidden");
     const actor = { userId: member.id, label: session.email, permissions: member.permissions };
     assertPermissions(actor, access);
-
-    const input = readRequestInput(endpoint, request);
-    figureGuard.assertWritable(actor, input);
-
-    const output = await runInScope(services, { company: member.company, actor }, (ctx) =>
-      isWrite(endpoint)
-        ? runIdempotently(ctx, request, () => callHandler(ctx, input))
-        : callHandler(ctx, input),
-    );
-    return figureGuard.hideFigures(actor, output);
+    return callInScope(publicContext, { company: member.company, actor });
   };
 }

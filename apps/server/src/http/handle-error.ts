@@ -10,6 +10,7 @@ const INVALID_CHARACTER_CODES = ["22021", "22P05"];
 /** The input field that each unique index protects. */
 const FIELDS_BY_CONSTRAINT: Record<string, string> = {
   imports_ref_key: "ref",
+  products_barcode_key: "barcode",
   products_sku_key: "sku",
 };
 

@@ -1,8 +1,8 @@
 import type { Session } from "@iom/core/contract/auth";
-import type { Endpoint } from "@iom/core/contract/endpoint";
+import type { Endpoint, LinkAccess } from "@iom/core/contract/endpoint";
 import type { FastifyReply, FastifyRequest } from "fastify";
 import type { z } from "zod";
-import type { Context, Services } from "../context";
+import type { Context, LinkContext, Services } from "../context";
 
 /** For the few endpoints that run before a company is known. */
 export interface PublicContext {
@@ -20,9 +20,11 @@ interface UnscopedContexts {
   signedIn: SessionContext;
 }
 
+type ScopedContext<Access> = Access extends LinkAccess ? LinkContext : Context;
+
 type ContextFor<Access> = Access extends keyof UnscopedContexts
   ? UnscopedContexts[Access]
-  : Context;
+  : ScopedContext<Access>;
 
 /** A handler whose endpoint has no output returns nothing. */
 type ResultFor<Output> = [Output] extends [null] ? void : Output;

@@ -1,8 +1,11 @@
 import { ENDPOINT_NAMES, endpoints } from "@iom/core/contract/api";
 import {
+  isLinkAccess,
   isWrite,
   listPathParameters,
+  listRequiredPermissions,
   PATH_PARAMETER_PATTERN,
+  type Access,
   type Endpoint,
 } from "@iom/core/contract/endpoint";
 import { Download } from "@iom/core/contract/files";
@@ -65,6 +68,16 @@ function describeRequest(endpoint: Endpoint): { parameters: object[]; requestBod
   return { parameters, requestBody: { content } };
 }
 
+function describeAccess(access: Access): object {
+  if (isLinkAccess(access)) {
+    return {
+      security: [],
+      description: `Needs the token of a link: ${access.linkKinds.join(", ")}.`,
+    };
+  }
+  return { security: access === "public" ? [] : [{ session: listRequiredPermissions(access) }] };
+}
+
 function describeOperation(name: string, endpoint: Endpoint): object {
   const { summary, access, output } = endpoint;
   const content =
@@ -72,7 +85,7 @@ function describeOperation(name: string, endpoint: Endpoint): object {
   return {
     operationId: name,
     summary,
-    security: access === "public" ? [] : [{ session: typeof access === "string" ? [] : access }],
+    ...describeAccess(access),
     ...describeRequest(endpoint),
     responses: {
       200: { description: "Success", content },

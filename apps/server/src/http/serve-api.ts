@@ -1,3 +1,4 @@
+import compress from "@fastify/compress";
 import { ENDPOINT_NAMES, endpoints } from "@iom/core/contract/api";
 import type { Endpoint } from "@iom/core/contract/endpoint";
 import { Download } from "@iom/core/contract/files";
@@ -24,6 +25,7 @@ function sendDownload(reply: FastifyReply, download: Download): FastifyReply {
 
 export function serveApi(services: Services): FastifyPluginAsync {
   return async (server) => {
+    await server.register(compress, { globalDecompression: false });
     server.addContentTypeParser(
       "application/octet-stream",
       { parseAs: "buffer" },

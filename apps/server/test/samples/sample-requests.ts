@@ -1,25 +1,32 @@
 import { ENDPOINT_NAMES, endpoints } from "@iom/core/contract/api";
 import type { ApiClient } from "@iom/core/contract/client";
+import { isLinkAccess } from "@iom/core/contract/endpoint";
 import { buyingSamples } from "./buying";
 import { companySamples } from "./company";
 import { documentSamples } from "./documents";
+import { portalSamples } from "./portals";
 import { sellingSamples } from "./selling";
 import { stockSamples } from "./stock";
 
 /**
- * For each member endpoint, a function that creates the records it needs and returns a valid input.
+ * For each scoped endpoint, a function that creates the records it needs and returns a valid input.
  * The tests that cover the whole API fail on an endpoint that has none.
  */
 const samples = {
   ...buyingSamples,
   ...companySamples,
   ...documentSamples,
+  ...portalSamples,
   ...sellingSamples,
   ...stockSamples,
 };
 
 export const MEMBER_ENDPOINT_NAMES = ENDPOINT_NAMES.filter((name) =>
   Array.isArray(endpoints[name].access),
+);
+
+export const LINK_ENDPOINT_NAMES = ENDPOINT_NAMES.filter((name) =>
+  isLinkAccess(endpoints[name].access),
 );
 
 export async function prepareSampleRequest(name: string, api: ApiClient, context: object) {

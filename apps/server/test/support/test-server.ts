@@ -5,7 +5,7 @@ import { join } from "node:path";
 import { setTimeout } from "node:timers/promises";
 import type { FastifyPluginAsync } from "fastify";
 import pg from "pg";
-import { pino } from "pino";
+import { levels, pino } from "pino";
 import { connectApi, fetchSignInCode } from "../../../../dev/api-session";
 import { createTemporaryDatabase } from "../../../../dev/local-database";
 import { MovableClock } from "../../../../dev/movable-clock";
@@ -28,9 +28,12 @@ export async function startTestServer(webApp?: FastifyPluginAsync) {
   const filesDirectory = await mkdtemp(join(tmpdir(), "iom-files-"));
   const clock = new MovableClock();
   const errorLogs: Record<string, unknown>[] = [];
+  const logLines: string[] = [];
 
   function recordLog(line: string) {
-    errorLogs.push(JSON.parse(line));
+    const entry = JSON.parse(line);
+    logLines.push(line);
+    if (entry.level >= levels.values.error) errorLogs.push(entry);
     if (line.includes("request failed")) console.error(line);
   }
 
@@ -40,7 +43,7 @@ export async function startTestServer(webApp?: FastifyPluginAsync) {
       publicUrl: "http://127.0.0.1",
       trustedProxies: "127.0.0.1",
     },
-    logger: pino({ level: "error" }, { write: recordLog }),
+    logger: pino({ level: "info" }, { write: recordLog }),
     webApp,
     ports: {
       clock,
@@ -121,6 +124,7 @@ export async function startTestServer(webApp?: FastifyPluginAsync) {
     clock,
     inbox,
     errorLogs,
+    logLines,
     pool,
     query,
     createVisitor,

@@ -1,16 +1,20 @@
 import type { z } from "zod";
 import { authEndpoints } from "./auth";
 import { billOfLadingEndpoints } from "./bills-of-lading";
+import { catalogueEndpoints } from "./catalogue";
 import { companyEndpoints } from "./company";
 import { containerEndpoints } from "./containers";
 import { costEndpoints } from "./costs";
+import { countEndpoints } from "./counts";
 import { dashboardEndpoints } from "./dashboard";
 import { fileEndpoints } from "./files";
 import { importEndpoints } from "./imports";
+import { linkEndpoints } from "./links";
 import { pricingEndpoints } from "./pricing";
 import { productEndpoints } from "./products";
 import { rateEndpoints } from "./rates";
 import { receiptEndpoints } from "./receipts";
+import { restockEndpoints } from "./restock";
 import { salesEndpoints } from "./sales";
 import { stockEndpoints } from "./stock";
 import { storeEndpoints } from "./stores";
@@ -20,16 +24,20 @@ import { supplierEndpoints } from "./suppliers";
 export const endpoints = {
   ...authEndpoints,
   ...billOfLadingEndpoints,
+  ...catalogueEndpoints,
   ...companyEndpoints,
   ...containerEndpoints,
   ...costEndpoints,
+  ...countEndpoints,
   ...dashboardEndpoints,
   ...fileEndpoints,
   ...importEndpoints,
+  ...linkEndpoints,
   ...pricingEndpoints,
   ...productEndpoints,
   ...rateEndpoints,
   ...receiptEndpoints,
+  ...restockEndpoints,
   ...salesEndpoints,
   ...stockEndpoints,
   ...storeEndpoints,

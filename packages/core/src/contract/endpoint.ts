@@ -1,13 +1,27 @@
 import type { z } from "zod";
+import type { LinkKind } from "../links";
 import type { Permission } from "../permissions";
 
 export type HttpMethod = "GET" | "POST" | "PUT" | "DELETE";
 
 /**
- * Who may call an endpoint: anyone, anyone signed in (with or without a company), or a member of a
- * company who has all the listed permissions.
+ * Who may call an endpoint: anyone, anyone signed in (with or without a company), a member of a
+ * company who has all the listed permissions, or the holder of a link.
  */
-export type Access = "public" | "signedIn" | readonly Permission[];
+export type Access = "public" | "signedIn" | readonly Permission[] | LinkAccess;
+
+/** The `:token` of the endpoint's path must be that of a valid link of one of these kinds. */
+export interface LinkAccess {
+  linkKinds: readonly LinkKind[];
+}
+
+export function isLinkAccess(access: Access): access is LinkAccess {
+  return typeof access === "object" && "linkKinds" in access;
+}
+
+export function listRequiredPermissions(access: Access): readonly Permission[] {
+  return typeof access === "string" || isLinkAccess(access) ? [] : access;
+}
 
 export const ANY_MEMBER = [] as const;
 

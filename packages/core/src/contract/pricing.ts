@@ -2,8 +2,21 @@ import { z } from "zod";
 import { LIMITS } from "../limits";
 import { LANDED_COST_RIGHTS } from "../permissions";
 import { ANY_MEMBER, defineEndpoints } from "./endpoint";
-import { DecimalText, Id, MarkupPercent, Name, optional, Saved, Version } from "./fields";
-import { definePage, PageQuery } from "./paging";
+import {
+  ArchiveInput,
+  ById,
+  DecimalText,
+  Id,
+  MarkupPercent,
+  Name,
+  NoOutput,
+  optional,
+  Saved,
+  UnitPrice,
+  Version,
+} from "./fields";
+import { ArchiveFilter, definePage, PageQuery } from "./paging";
+import { ProductIdentity, ProductQuery } from "./products";
 import { restricted } from "./restricted";
 
 export const PriceListFields = z.object({
@@ -15,8 +28,22 @@ export const PriceList = PriceListFields.extend({
   id: Id,
   version: Version,
   isDefault: z.boolean(),
+  isArchived: z.boolean(),
+  storeCount: z.int(),
+  overrideCount: z.int(),
 });
 export type PriceList = z.output<typeof PriceList>;
+
+export const OverrideFields = z.object({ price: UnitPrice.nullable() });
+
+/** A product as one list prices it. */
+export const ListedPrice = ProductIdentity.extend({
+  /** Null is "on request". */
+  price: DecimalText.nullable(),
+  source: z.enum(["override", "markup", "basePrice"]).nullable(),
+  unitCost: restricted(LANDED_COST_RIGHTS, DecimalText.nullable()),
+});
+export type ListedPrice = z.output<typeof ListedPrice>;
 
 /** A product as it is offered to one store. */
 export const Offer = z.object({
@@ -39,8 +66,16 @@ export const pricingEndpoints = defineEndpoints({
     method: "GET",
     path: "/api/price-lists",
     access: ANY_MEMBER,
-    input: PageQuery.omit({ direction: true }),
+    input: PageQuery.omit({ direction: true }).extend({ filter: ArchiveFilter }),
     output: definePage(PriceList),
+  },
+  getPriceList: {
+    summary: "Get a price list.",
+    method: "GET",
+    path: "/api/price-lists/:id",
+    access: ANY_MEMBER,
+    input: ById,
+    output: PriceList,
   },
   createPriceList: {
     summary: "Create a price list.",
@@ -57,6 +92,33 @@ export const pricingEndpoints = defineEndpoints({
     access: ["sell"],
     input: PriceListFields.extend({ id: Id, version: Version }),
     output: Saved,
+  },
+  archivePriceList: {
+    summary: "Archive a price list that nothing uses, or restore one.",
+    method: "PUT",
+    path: "/api/price-lists/:id/archived",
+    access: ["sell"],
+    input: ArchiveInput,
+    output: Saved,
+  },
+  listPrices: {
+    summary: "List the price that a list gives each product.",
+    method: "GET",
+    path: "/api/price-lists/:priceListId/prices",
+    access: ["sell"],
+    input: ProductQuery.extend({
+      priceListId: Id,
+      filter: z.enum(["all", "overridden"]).default("all"),
+    }),
+    output: definePage(ListedPrice),
+  },
+  setPriceOverride: {
+    summary: "Fix a product's price in a list. Null removes the override.",
+    method: "PUT",
+    path: "/api/price-lists/:priceListId/prices/:productId",
+    access: ["sell"],
+    input: OverrideFields.extend({ priceListId: Id, productId: Id }),
+    output: NoOutput,
   },
   findOffers: {
     summary: "Get a store's price and the stock of the given products.",

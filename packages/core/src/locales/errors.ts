@@ -16,6 +16,11 @@ export const errors = defineMessages({
     insufficient_stock:
       "Not enough stock for {{name}}: {{requested, number}} asked, {{onHand, number}} on hand.",
     stock_too_large: "The stock of {{name}} cannot exceed {{maximum, number}} units.",
+    recount_needed:
+      "More of {{name}} has left since it was counted than was found. Count it again.",
+    count_in_progress: "A stock count is already in progress.",
+    price_list_in_use: "This list is the default, or a store or a catalogue link uses it.",
+    link_invalid: "Link no longer valid",
     payload_too_large: "This is too large to send.",
     unsupported_file_type: "This type of file is not accepted here.",
     invalid_reference: "This refers to a record that does not exist.",
@@ -40,6 +45,12 @@ export const errors = defineMessages({
     insufficient_stock:
       "Stock insuffisant pour {{name}} : {{requested, number}} demandés, {{onHand, number}} en stock.",
     stock_too_large: "Le stock de {{name}} ne peut pas dépasser {{maximum, number}} unités.",
+    recount_needed:
+      "{{name}} : les sorties depuis le comptage dépassent la quantité trouvée. Recomptez-le.",
+    count_in_progress: "Un inventaire est déjà en cours.",
+    price_list_in_use:
+      "Ce tarif est celui par défaut, ou sert à un magasin ou à un lien de catalogue.",
+    link_invalid: "Ce lien n’est plus valide",
     payload_too_large: "C’est trop volumineux pour être envoyé.",
     unsupported_file_type: "Ce type de fichier n’est pas accepté ici.",
     invalid_reference: "Cela fait référence à une fiche qui n’existe pas.",

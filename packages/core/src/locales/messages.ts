@@ -1,20 +1,25 @@
 import { auth } from "./auth";
 import { billsOfLading } from "./bills-of-lading";
+import { catalogue } from "./catalogue";
 import { common } from "./common";
 import { company } from "./company";
 import { containers } from "./containers";
 import { costs } from "./costs";
+import { counts } from "./counts";
 import { dashboard } from "./dashboard";
 import { documents } from "./documents";
 import { errors } from "./errors";
 import { fields } from "./fields";
 import { imports } from "./imports";
+import { links } from "./links";
 import { navigation } from "./navigation";
 import { outbox } from "./outbox";
+import { portal } from "./portal";
 import { pricing } from "./pricing";
 import { products } from "./products";
 import { proformas } from "./proformas";
 import { receipts } from "./receipts";
+import { restock } from "./restock";
 import { sales } from "./sales";
 import { stock } from "./stock";
 import { stores } from "./stores";
@@ -24,21 +29,26 @@ import { suppliers } from "./suppliers";
 export const messages = {
   auth,
   billsOfLading,
+  catalogue,
   common,
   company,
   containers,
   costs,
+  counts,
   dashboard,
   documents,
   errors,
   fields,
   imports,
+  links,
   navigation,
   outbox,
+  portal,
   pricing,
   products,
   proformas,
   receipts,
+  restock,
   sales,
   stock,
   stores,

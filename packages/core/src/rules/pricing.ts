@@ -23,7 +23,21 @@ export function computeSuggestedPrice(
   return (price.gt(unitCost) ? price : roundDecimal(exactPrice, UNIT_PRICE_SCALE)).toString();
 }
 
+export interface ResolvedPrice {
+  price: DecimalString | null;
+  source: "override" | "markup" | "basePrice" | null;
+}
+
+/** The override, else the landed cost plus the markup, else the base price. */
+export function resolvePrice(sources: PriceSources, currency: Currency): ResolvedPrice {
+  const { override, basePrice } = sources;
+  if (override !== null) return { price: override, source: "override" };
+  const suggestedPrice = computeSuggestedPrice(sources, currency);
+  if (suggestedPrice !== null) return { price: suggestedPrice, source: "markup" };
+  return { price: basePrice, source: basePrice === null ? null : "basePrice" };
+}
+
 /** Null is "on request". */
 export function computeStorePrice(sources: PriceSources, currency: Currency): DecimalString | null {
-  return sources.override ?? computeSuggestedPrice(sources, currency) ?? sources.basePrice;
+  return resolvePrice(sources, currency).price;
 }

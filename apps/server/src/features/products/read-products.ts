@@ -1,37 +1,68 @@
-import type { InputOf } from "@iom/core/contract/api";
+import type { InputOf, OutputOf } from "@iom/core/contract/api";
 import type { Page } from "@iom/core/contract/paging";
 import type { Product, ProductSummary } from "@iom/core/contract/products";
+import { AppError } from "@iom/core/errors";
 import { computeSuggestedPrice } from "@iom/core/rules/pricing";
 import { sql } from "kysely";
 import type { Context } from "../../context";
 import { fetchPage, matchesSearch } from "../../db/paging";
 import { getStorePriceList } from "../pricing/price-lists";
+import { addStockLevels } from "../stock/stock-levels";
+import { selectProducts } from "./select-products";
 
 export const isLowOnStock = sql<boolean>`coalesce(products.on_hand < products.threshold, false)`;
 
-export function listProducts(
+const hasOpeningStock = sql<boolean>`exists (
+  select from stock_moves where ref_id = products.id and kind = 'opening'
+)`;
+
+export async function listProducts(
   ctx: Context,
   query: InputOf<"listProducts">,
 ): Promise<Page<ProductSummary>> {
-  const products = ctx.db
-    .selectFrom("products")
-    .select(["id", "sku", "name", "family", "unitsPerCarton", "isArchived"])
-    .select(["onHand", "threshold", "unitCost", isLowOnStock.as("isLow")])
+  const products = selectProducts(ctx, query)
+    .select(["isArchived", "onHand", "threshold", "unitCost", isLowOnStock.as("isLow")])
     .where("isArchived", "=", query.filter === "archived")
     .$if(query.filter === "low", (builder) => builder.where(isLowOnStock))
-    .where(matchesSearch(query.search, "searchText"))
     .orderBy(query.sort === "name" ? "searchText" : query.sort, query.direction)
     .orderBy("id", query.direction);
-  return fetchPage(products, query);
+  const page = await fetchPage(products, query);
+  return { ...page, items: await addStockLevels(ctx, page.items) };
+}
+
+export function listFamilies(
+  ctx: Context,
+  query: InputOf<"listFamilies">,
+): Promise<OutputOf<"listFamilies">> {
+  const families = ctx.db
+    .selectFrom("products")
+    .select([
+      sql<string>`family`.as("id"),
+      sql<string>`normalize_search(family)`.as("searchText"),
+      sql<number>`count(*)`.as("productCount"),
+    ])
+    .where("isArchived", "=", false)
+    .where("family", "is not", null)
+    .groupBy("family");
+  const matches = ctx.db
+    .selectFrom(families.as("families"))
+    .selectAll()
+    .where(matchesSearch(query.search, "searchText"))
+    .orderBy("searchText")
+    .orderBy("id");
+  return fetchPage(matches, query);
 }
 
 export async function getProduct(ctx: Context, id: string): Promise<Product> {
-  const product = await ctx.db
+  const rows = await ctx.db
     .selectFrom("products")
     .selectAll()
-    .select(isLowOnStock.as("isLow"))
+    .select([isLowOnStock.as("isLow"), hasOpeningStock.as("hasOpeningStock")])
     .where("id", "=", id)
-    .executeTakeFirstOrThrow();
+    .execute();
+  const [product] = await addStockLevels(ctx, rows);
+  if (!product) throw new AppError("not_found");
+
   const { markupPct } = await getStorePriceList(ctx, null);
   const sources = { unitCost: product.unitCost, markupPct };
   return { ...product, suggestedPrice: computeSuggestedPrice(sources, ctx.company.baseCurrency) };

@@ -1,12 +1,15 @@
 import type { productEndpoints } from "@iom/core/contract/products";
-import { insertRecord, setArchived, updateVersioned } from "../../db/records";
+import { setArchived } from "../../db/records";
 import type { Routes } from "../../http/handler";
-import { getProduct, listProducts } from "./read-products";
+import { getProduct, listFamilies, listProducts } from "./read-products";
+import { createProduct, updateProduct, updateProducts } from "./save-products";
 
 export const productRoutes: Routes<typeof productEndpoints> = {
   listProducts,
+  listFamilies,
   getProduct: (ctx, { id }) => getProduct(ctx, id),
-  createProduct: (ctx, input) => insertRecord(ctx, "products", input),
-  updateProduct: (ctx, input) => updateVersioned(ctx, "products", input),
+  createProduct,
+  updateProduct,
+  updateProducts,
   archiveProduct: (ctx, input) => setArchived(ctx, "products", input),
 };

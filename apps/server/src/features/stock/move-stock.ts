@@ -4,7 +4,7 @@ import { LIMITS } from "@iom/core/limits";
 import { sumIfKnown, type Decimal } from "@iom/core/money/decimal";
 import { applyMove, computeAverageValue, type StockBalance } from "@iom/core/rules/stock-valuation";
 import type { Context } from "../../context";
-import type { StockMoveKind } from "../../db/schema.generated";
+import type { AdjustmentReason, StockMoveKind } from "../../db/schema.generated";
 import {
   lockProducts,
   parseBalance,
@@ -26,6 +26,8 @@ export interface StockLine {
 export interface StockChange {
   kind: StockMoveKind;
   refId: string;
+  reason?: AdjustmentReason;
+  note?: string | null;
   lines: readonly StockLine[];
 }
 
@@ -56,7 +58,7 @@ function assertQuantity({ name, onHand }: LockedProduct, qty: number): void {
 /** The only function that changes stock. Returns each move's signed value, by product id. */
 export async function moveStock(
   ctx: Context,
-  { kind, refId, lines }: StockChange,
+  { lines, ...cause }: StockChange,
 ): Promise<Map<string, Decimal | null>> {
   const linesByProduct = mergeLines(lines);
   const values = new Map<string, Decimal | null>();
@@ -73,14 +75,14 @@ export async function moveStock(
     assertQuantity(product, qty);
 
     const before = parseBalance(product);
-    const value = isValuedAtAverage(kind)
+    const value = isValuedAtAverage(cause.kind)
       ? computeAverageValue(before, qty, ctx.company.baseCurrency)
       : ownValue;
     const after = applyMove(before, qty, value);
 
     values.set(productId, value);
     balances.set(productId, after);
-    const move = { kind, refId, productId, qty, movedOn: ctx.today, onHandAfter: after.onHand };
+    const move = { ...cause, productId, qty, movedOn: ctx.today, onHandAfter: after.onHand };
     moves.push({ ...move, sourceMoveId, ...serializeValuation(value, after) });
   }
 

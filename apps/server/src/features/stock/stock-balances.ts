@@ -4,7 +4,7 @@ import type { Context } from "../../context";
 import { anyOf } from "../../db/any-of";
 import { updateRows } from "../../db/records";
 
-interface StoredBalance {
+export interface StoredBalance {
   onHand: number;
   stockValue: DecimalString | null;
   unitCost: DecimalString | null;

@@ -1,0 +1,30 @@
+import type { LinkAccess } from "@iom/core/contract/endpoint";
+import { ByToken } from "@iom/core/contract/links";
+import { AppError } from "@iom/core/errors";
+import type { Link, Scope } from "../../context";
+import type { PublicContext } from "../../http/handler";
+
+/** An unknown, revoked or expired token, or one of another kind, gets the same error. */
+export async function resolveLink(
+  { services, request }: PublicContext,
+  { linkKinds }: LinkAccess,
+): Promise<Scope & { link: Link }> {
+  const { token } = ByToken.parse(request.params);
+  const now = services.ports.clock.now();
+  const { linkId, kind, storeId, roundId, priceListId, ...company } = await services.database
+    .selectFrom("links")
+    .innerJoin("companies", "companies.id", "links.companyId")
+    .select(["links.id as linkId", "kind", "storeId", "roundId", "priceListId"])
+    .select(["companies.id", "name", "baseCurrency", "timeZone", "defaultVatPct"])
+    .where("token", "=", token)
+    .where("kind", "in", linkKinds)
+    .where("revokedAt", "is", null)
+    .where((eb) => eb("expiresAt", "is", null).or("expiresAt", ">", now))
+    .executeTakeFirstOrThrow(() => new AppError("link_invalid"));
+
+  return {
+    company,
+    actor: { userId: null, label: `${kind} link ${linkId}`, permissions: [] },
+    link: { id: linkId, kind, storeId, roundId, priceListId },
+  };
+}

@@ -1,0 +1,96 @@
+import type { InputOf } from "@iom/core/contract/api";
+import type { Saved } from "@iom/core/contract/fields";
+import { AppError } from "@iom/core/errors";
+import type { DecimalString } from "@iom/core/money/decimal";
+import type { Context } from "../../context";
+import { anyOf } from "../../db/any-of";
+import { insertRecord, updateVersioned } from "../../db/records";
+import { lockCosts, revalueReceipts } from "../costs/value-receipts";
+import { findStoredFile } from "../files/stored-files";
+import { lockProducts } from "../stock/stock-balances";
+
+/** The fields of a product by which a bill can be shared. */
+const COST_FACTORS = ["dutyPct", "cartonKg"] as const;
+
+type CostFactors = Partial<Record<(typeof COST_FACTORS)[number], DecimalString | null>>;
+
+async function assertPhotos(ctx: Context, product: InputOf<"createProduct">): Promise<void> {
+  await findStoredFile(ctx, product.photoFileKey, "product_photo");
+  await findStoredFile(ctx, product.thumbnailFileKey, "product_photo");
+}
+
+/** The imports of the products whose cost factors differ from those given. */
+async function findImportsToRevalue(
+  ctx: Context,
+  productIds: readonly string[],
+  factors: CostFactors,
+): Promise<string[]> {
+  const givenFactors = COST_FACTORS.filter((name) => factors[name] !== undefined);
+  const lines = await ctx.db
+    .selectFrom("products")
+    .innerJoin("importLines", "productId", "products.id")
+    .select("importId")
+    .distinct()
+    .where("products.id", "=", anyOf(productIds))
+    .where((eb) =>
+      eb.or(
+        givenFactors.map((name) =>
+          eb(`products.${name}`, "is distinct from", factors[name] ?? null),
+        ),
+      ),
+    )
+    .execute();
+  return lines.map((line) => line.importId);
+}
+
+/** Every product that travels with these imports, and so shares their bills. */
+async function findCoShippedProductIds(ctx: Context, importIds: string[]): Promise<string[]> {
+  const lots = ctx.db.selectFrom("lots").innerJoin("importLines", "importLines.id", "importLineId");
+  const containerIds = lots.select("containerId").where("importId", "=", anyOf(importIds));
+  const rows = await lots
+    .select("productId")
+    .distinct()
+    .where((eb) => eb("importId", "=", anyOf(importIds)).or("containerId", "in", containerIds))
+    .execute();
+  return rows.map((row) => row.productId);
+}
+
+/** Runs `update`, then revalues the receipts whose share of a bill it has changed. */
+async function updateAndRevalue(
+  ctx: Context,
+  { ids, ...factors }: CostFactors & { ids: readonly string[] },
+  update: () => Promise<unknown>,
+): Promise<void> {
+  await lockCosts(ctx);
+  const importIds = await findImportsToRevalue(ctx, ids, factors);
+  // All at once, because locking in two steps could deadlock with an invoice.
+  await lockProducts(ctx, [...ids, ...(await findCoShippedProductIds(ctx, importIds))]);
+  await update();
+  if (importIds.length > 0) await revalueReceipts(ctx, { importIds });
+}
+
+export async function createProduct(ctx: Context, input: InputOf<"createProduct">): Promise<Saved> {
+  await assertPhotos(ctx, input);
+  return insertRecord(ctx, "products", input);
+}
+
+export async function updateProduct(ctx: Context, input: InputOf<"updateProduct">): Promise<Saved> {
+  const { id, dutyPct, cartonKg } = input;
+  await assertPhotos(ctx, input);
+  await updateAndRevalue(ctx, { ids: [id], dutyPct, cartonKg }, () =>
+    updateVersioned(ctx, "products", input),
+  );
+  return { id };
+}
+
+export function updateProducts(ctx: Context, input: InputOf<"updateProducts">): Promise<void> {
+  const { ids, ...changes } = input;
+  return updateAndRevalue(ctx, input, async () => {
+    const { numUpdatedRows } = await ctx.db
+      .updateTable("products")
+      .set((eb) => ({ ...changes, version: eb("version", "+", 1) }))
+      .where("id", "=", anyOf(ids))
+      .executeTakeFirstOrThrow();
+    if (numUpdatedRows < new Set(ids).size) throw new AppError("not_found");
+  });
+}
