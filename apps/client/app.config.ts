@@ -18,6 +18,7 @@ const config: ExpoConfig = {
   plugins: [
     "expo-secure-store",
     ["expo-localization", { supportedLocales: ["en", "fr"] }],
+    ["expo-camera", { microphonePermission: false, recordAudioAndroid: false }],
     ["expo-image-picker", { microphonePermission: false }],
     "@react-native-community/datetimepicker",
     "@config-plugins/react-native-blob-util",

@@ -1,7 +1,10 @@
 import { randomUUID } from "node:crypto";
+import { sumIntegers } from "@iom/core/collections";
 import type { RequestOf } from "@iom/core/contract/api";
 import type { ApiClient } from "@iom/core/contract/client";
 import type { Currency } from "@iom/core/money/currency";
+import { drawPicture } from "./draw-picture";
+import { PRODUCT_DRAWINGS } from "./product-drawings";
 
 type ProductRow = [
   sku: string,
@@ -19,6 +22,7 @@ interface SupplierData {
   accountNumber: string;
   swift: string;
   family: string;
+  customs: { tariffCode: string; dutyPct: string };
   products: ProductRow[];
 }
 
@@ -30,6 +34,7 @@ const SUPPLIERS = {
     accountNumber: "7184062935501842",
     swift: "CZRCCNBJ440",
     family: "Art de la table",
+    customs: { tariffCode: "6912 00", dutyPct: "5.5" },
     products: [
       ["TAB-101", "Mug en grès 35 cl, sable", 36, 54_000, "0.62", 120],
       ["TAB-102", "Bol en grès 15 cm, céladon", 24, 92_000, "1.15", 80],
@@ -45,6 +50,7 @@ const SUPPLIERS = {
     accountNumber: "3920145877620931",
     swift: "YKRBCNBJ",
     family: "Cuisson",
+    customs: { tariffCode: "7323 93", dutyPct: "3.2" },
     products: [
       ["CUI-201", "Poêle antiadhésive 28 cm", 12, 80_000, "3.485", 130],
       ["CUI-202", "Casserole inox 18 cm", 12, 72_000, "4.1", 90],
@@ -59,6 +65,7 @@ const SUPPLIERS = {
     accountNumber: "TR650006200041700009071234",
     swift: "TGBATRIS",
     family: "Verrerie",
+    customs: { tariffCode: "7013 49", dutyPct: "0" },
     products: [
       ["VER-301", "Verre à thé 12 cl, lot de 6", 12, 31_000, "1.92", 90],
       ["VER-302", "Bocal à joint 1 L", 24, 48_000, "0.78", 100],
@@ -72,6 +79,7 @@ const SUPPLIERS = {
     accountNumber: "50200071638245",
     swift: "KRLBINBB",
     family: "Linge de table",
+    customs: { tariffCode: "6302 51", dutyPct: "12" },
     products: [
       ["LIN-401", "Torchon rayé 50 × 70 cm", 120, 58_000, "0.54", 45],
       ["LIN-402", "Nappe en coton 150 × 250 cm", 20, 64_000, "6.2", 50],
@@ -89,6 +97,29 @@ export type UsualOrder = Pick<
 >;
 
 export type Catalogue = Map<string, UsualOrder>;
+
+const CM3_PER_KG = 4500;
+
+/** An EAN-13 in the range that GS1 leaves for in-house use. */
+function buildBarcode(sku: string): string {
+  const digits = `200418000${sku.slice(-3)}`;
+  const weighted = digits
+    .split("")
+    .map((digit, index) => Number(digit) * (index % 2 === 0 ? 1 : 3));
+  return `${digits}${(10 - (sumIntegers(weighted) % 10)) % 10}`;
+}
+
+async function uploadPicture(api: ApiClient, sku: string, sizePx: number): Promise<string | null> {
+  const drawing = PRODUCT_DRAWINGS[sku];
+  if (!drawing) return null;
+  const { key } = await api.uploadFile({
+    key: randomUUID(),
+    kind: "product_photo",
+    name: `${sku}.jpg`,
+    bytes: drawPicture(drawing, sizePx),
+  });
+  return key;
+}
 
 async function createSupplier(api: ApiClient, data: SupplierData): Promise<UsualOrder> {
   const { name, country, currency, accountNumber, swift, family } = data;
@@ -111,6 +142,11 @@ async function createSupplier(api: ApiClient, data: SupplierData): Promise<Usual
       family,
       vatPct: "20",
       threshold: 12 * unitsPerCarton,
+      barcode: buildBarcode(sku),
+      photoFileKey: await uploadPicture(api, sku, 1000),
+      thumbnailFileKey: await uploadPicture(api, sku, 400),
+      cartonKg: (cartonCm3 / CM3_PER_KG).toFixed(1),
+      ...data.customs,
     };
     const { id: productId } = await api.createProduct({ id: randomUUID(), ...product, ...packing });
     const pricedQty = String(cartonCount * unitsPerCarton);

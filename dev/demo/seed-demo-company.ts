@@ -5,6 +5,7 @@ import { createCatalogue } from "./catalogue";
 import { DEMO_TIME_ZONE, DemoSchedule } from "./demo-schedule";
 import { scheduleImports } from "./imports";
 import { scheduleSales } from "./sales";
+import { scheduleStock } from "./stock";
 import { createStores } from "./stores";
 
 export const DEMO_EMAIL = "demo@example.com";
@@ -42,5 +43,6 @@ export async function seedDemoCompany({
   const schedule = new DemoSchedule(clock);
   scheduleImports(schedule, api, catalogue);
   scheduleSales(schedule, api, storeIds);
+  scheduleStock(schedule, api);
   await schedule.runSteps();
 }

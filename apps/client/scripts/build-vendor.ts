@@ -12,6 +12,7 @@ const CLIENT_DIRECTORY = fileURLToPath(new URL("..", import.meta.url));
 const OUTPUT_DIRECTORY = join(CLIENT_DIRECTORY, "public/vendor");
 
 const SOURCES_BY_OUTPUT_PATH = {
+  "barcode/reader.wasm": resolveModule("zxing-wasm/reader/zxing_reader.wasm"),
   "ocr/runtime.wasm": resolveModule("onnxruntime-web/ort-wasm-simd-threaded.wasm"),
   "ocr/detection.onnx": OCR_MODEL_FILES.detection.path,
   "ocr/recognition.onnx": OCR_MODEL_FILES.recognition.path,

@@ -1,12 +1,12 @@
-import { i18n } from "@iom/core/locales/translator";
+import { i18n } from "@iom/core/locales/i18n";
 import { StatusBar } from "expo-status-bar";
 import { useEffect, useState, type ReactNode } from "react";
 import { I18nextProvider } from "react-i18next";
 import { KeyboardAvoidingView } from "react-native";
 import { SafeAreaProvider } from "react-native-safe-area-context";
-import { BackOffice } from "./back-office";
 import { restoreLanguage } from "./data/language";
 import { useFontsReady } from "./platform/fonts";
+import { Root } from "./root";
 import { ConfirmProvider } from "./ui/confirm";
 import { ThemeContext, useDeviceTheme } from "./ui/theme";
 import { ToastHost } from "./ui/toast-host";
@@ -25,7 +25,7 @@ export function App(): ReactNode {
           <StatusBar style="auto" />
           <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
             <ConfirmProvider>
-              <BackOffice />
+              <Root />
             </ConfirmProvider>
             <ToastHost />
           </KeyboardAvoidingView>

@@ -1,5 +1,7 @@
 import type { Member } from "@iom/core/contract/auth";
 import type { AppError } from "@iom/core/errors";
+import { addMessages } from "@iom/core/locales/i18n";
+import { messages } from "@iom/core/locales/messages";
 import { useEffect, useMemo, type ReactNode } from "react";
 import { AppState } from "react-native";
 import { SWRConfig, type SWRConfiguration } from "swr";
@@ -12,6 +14,8 @@ import { SignInScreen } from "./features/auth/sign-in-screen";
 import { CompanySetupScreen } from "./features/company/company-setup-screen";
 import { Shell } from "./navigation/shell";
 import { QueryPlaceholder } from "./ui/query-placeholder";
+
+addMessages(messages);
 
 const QUERY_OPTIONS: SWRConfiguration = {
   // A cache of its own, dropped with the component: nothing outlives a sign-out.

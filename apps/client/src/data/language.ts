@@ -1,5 +1,5 @@
 import { LANGUAGES, type Language } from "@iom/core/language";
-import { i18n } from "@iom/core/locales/translator";
+import { i18n } from "@iom/core/locales/i18n";
 import { getLocales } from "expo-localization";
 import { readValue, writeValue } from "../platform/device-storage";
 import { setPageLanguage } from "../platform/page";

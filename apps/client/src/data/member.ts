@@ -1,6 +1,6 @@
 import { endpoints, type EndpointName } from "@iom/core/contract/api";
 import type { Member } from "@iom/core/contract/auth";
-import type { Endpoint } from "@iom/core/contract/endpoint";
+import { listRequiredPermissions, type Endpoint } from "@iom/core/contract/endpoint";
 import { MINUTE_MS, toCalendarDate, type CalendarDate } from "@iom/core/dates";
 import { hasPermissions } from "@iom/core/permissions";
 import { createContext, use, useSyncExternalStore } from "react";
@@ -40,8 +40,7 @@ export function useDisabledReason(name: EndpointName): string | undefined {
   const status = useObservable(serverStatus);
   const { access, isOnlineOnly }: Endpoint = endpoints[name];
 
-  if (typeof access !== "string" && !hasPermissions(permissions, access))
-    return t("errors.forbidden");
+  if (!hasPermissions(permissions, listRequiredPermissions(access))) return t("errors.forbidden");
   if (isOnlineOnly && status === "unreachable") return t("outbox.needsConnection");
   return undefined;
 }

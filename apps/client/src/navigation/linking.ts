@@ -1,3 +1,4 @@
+import { parseLinkUrl } from "@iom/core/links";
 import type {
   LinkingOptions,
   NavigatorScreenParams,
@@ -23,6 +24,7 @@ export const linking: LinkingOptions<{
   [TAB_NAVIGATOR_NAME]: NavigatorScreenParams<ParamListBase>;
 }> = {
   prefixes: [createURL("/")],
+  filter: (url) => parseLinkUrl(url) === null,
   config: {
     screens: {
       [TAB_NAVIGATOR_NAME]: { screens: listPaths(TAB_NAMES) },

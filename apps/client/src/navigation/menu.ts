@@ -1,12 +1,15 @@
 import type { ParseKeys } from "i18next";
 import type { IconShape } from "../ui/icon";
 import {
+  BookOpenIcon,
+  ClipboardListIcon,
   ContainerIcon,
   FactoryIcon,
   HouseIcon,
   PackageIcon,
   PercentIcon,
   ReceiptTextIcon,
+  RefreshCwIcon,
   SettingsIcon,
   ShipIcon,
   StoreIcon,
@@ -36,7 +39,11 @@ export const MENU: readonly { titleKey?: ParseKeys; items: readonly MenuItem[] }
   },
   {
     titleKey: "navigation.stock",
-    items: [{ screen: "Products", labelKey: "products.title", icon: PackageIcon }],
+    items: [
+      { screen: "Products", labelKey: "products.title", icon: PackageIcon },
+      { screen: "StockCounts", labelKey: "counts.title", icon: ClipboardListIcon },
+      { screen: "Restock", labelKey: "restock.title", icon: RefreshCwIcon },
+    ],
   },
   {
     titleKey: "navigation.sales",
@@ -44,6 +51,7 @@ export const MENU: readonly { titleKey?: ParseKeys; items: readonly MenuItem[] }
       { screen: "Invoices", labelKey: "sales.invoices", icon: ReceiptTextIcon },
       { screen: "Stores", labelKey: "stores.title", icon: StoreIcon },
       { screen: "PriceLists", labelKey: "pricing.title", icon: PercentIcon },
+      { screen: "Catalogue", labelKey: "catalogue.title", icon: BookOpenIcon },
     ],
   },
   {

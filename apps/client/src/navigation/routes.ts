@@ -1,6 +1,7 @@
 export interface ListParams {
   search?: string;
   filter?: string;
+  family?: string;
   sort?: string;
   direction?: "asc" | "desc";
 }
@@ -14,7 +15,7 @@ export type RouteParams = {
   More: undefined;
 
   Imports: ListRoute;
-  NewImport: { supplierId?: string; repeatId?: string } | undefined;
+  NewImport: { supplierId?: string; repeatId?: string; restockMonths?: string } | undefined;
   EditImport: RecordRoute;
   Import: RecordRoute;
   ReceiveImport: RecordRoute;
@@ -34,6 +35,10 @@ export type RouteParams = {
   NewProduct: undefined;
   Product: RecordRoute;
   EditProduct: RecordRoute;
+  StockCounts: ListRoute;
+  StockCount: RecordRoute;
+  ReviewStockCount: RecordRoute;
+  Restock: (ListParams & { months?: string }) | undefined;
 
   Invoices: ListRoute;
   NewInvoice: { storeId?: string } | undefined;
@@ -44,6 +49,8 @@ export type RouteParams = {
   Store: RecordRoute;
   EditStore: RecordRoute;
   PriceLists: ListRoute;
+  PriceList: RecordRoute;
+  Catalogue: undefined;
 
   Settings: undefined;
   Outbox: undefined;
@@ -78,6 +85,10 @@ export const ROUTE_PATHS: Record<RouteName, string> = {
   NewProduct: "products/new",
   Product: "products/:id",
   EditProduct: "products/:id/edit",
+  StockCounts: "stock-counts",
+  StockCount: "stock-counts/:id",
+  ReviewStockCount: "stock-counts/:id/review",
+  Restock: "restock",
 
   Invoices: "invoices",
   NewInvoice: "invoices/new",
@@ -88,6 +99,8 @@ export const ROUTE_PATHS: Record<RouteName, string> = {
   Store: "stores/:id",
   EditStore: "stores/:id/edit",
   PriceLists: "price-lists",
+  PriceList: "price-lists/:id",
+  Catalogue: "catalogue",
 
   Settings: "settings",
   Outbox: "unsent",

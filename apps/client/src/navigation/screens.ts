@@ -1,5 +1,6 @@
 import type { ComponentType } from "react";
 import { BillOfLadingScreen } from "../features/bills-of-lading/bill-of-lading-screen";
+import { CatalogueScreen } from "../features/catalogue/catalogue-screen";
 import { SettingsScreen } from "../features/company/settings-screen";
 import {
   EditContainerScreen,
@@ -7,10 +8,13 @@ import {
 } from "../features/containers/container-form-screen";
 import { ContainerListScreen } from "../features/containers/container-list-screen";
 import { ContainerScreen } from "../features/containers/container-screen";
+import { CountListScreen } from "../features/counts/count-list-screen";
+import { CountScreen, ReviewCountScreen } from "../features/counts/count-screen";
 import { DashboardScreen } from "../features/dashboard/dashboard-screen";
 import { ImportListScreen } from "../features/imports/import-list-screen";
 import { ImportScreen } from "../features/imports/import-screen";
 import { OutboxScreen } from "../features/outbox/outbox-screen";
+import { PriceListScreen } from "../features/pricing/price-list-screen";
 import { PriceListsScreen } from "../features/pricing/price-lists-screen";
 import { EditProductScreen, NewProductScreen } from "../features/products/product-form-screen";
 import { ProductListScreen } from "../features/products/product-list-screen";
@@ -18,6 +22,7 @@ import { ProductScreen } from "../features/products/product-screen";
 import { EditImportScreen } from "../features/proformas/edit-import-screen";
 import { NewImportScreen } from "../features/proformas/new-import-screen";
 import { ReceiveScreen } from "../features/receipts/receive-screen";
+import { RestockScreen } from "../features/restock/restock-screen";
 import { NewInvoiceScreen } from "../features/sales/invoice-editor";
 import { InvoiceListScreen } from "../features/sales/invoice-list-screen";
 import { InvoiceScreen } from "../features/sales/invoice-screen";
@@ -56,6 +61,10 @@ const SCREENS: { [Name in RouteName]: ComponentType<RouteProps<Name>> } = {
   NewProduct: NewProductScreen,
   Product: ProductScreen,
   EditProduct: EditProductScreen,
+  StockCounts: CountListScreen,
+  StockCount: CountScreen,
+  ReviewStockCount: ReviewCountScreen,
+  Restock: RestockScreen,
 
   Invoices: InvoiceListScreen,
   NewInvoice: NewInvoiceScreen,
@@ -66,6 +75,8 @@ const SCREENS: { [Name in RouteName]: ComponentType<RouteProps<Name>> } = {
   Store: StoreScreen,
   EditStore: EditStoreScreen,
   PriceLists: PriceListsScreen,
+  PriceList: PriceListScreen,
+  Catalogue: CatalogueScreen,
 
   Settings: SettingsScreen,
   Outbox: OutboxScreen,

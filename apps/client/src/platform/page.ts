@@ -2,4 +2,6 @@
 
 export function setPageLanguage(_language: string): void {}
 
+export function setPageTitle(_title: string): void {}
+
 export function useUnloadWarning(_isEnabled: boolean): void {}

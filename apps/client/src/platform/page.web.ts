@@ -4,6 +4,10 @@ export function setPageLanguage(language: string): void {
   document.documentElement.lang = language;
 }
 
+export function setPageTitle(title: string): void {
+  document.title = title;
+}
+
 /** Makes the browser ask before a reload or a closed tab loses typed work. */
 export function useUnloadWarning(isEnabled: boolean): void {
   useEffect(() => {

@@ -1,5 +1,5 @@
 import { AppError, type ErrorBody, type FieldError } from "@iom/core/errors";
-import { i18n } from "@iom/core/locales/translator";
+import { i18n } from "@iom/core/locales/i18n";
 
 export function describeErrorBody({ code, params }: ErrorBody): string {
   return i18n.t(`errors.${code}`, { replace: params });

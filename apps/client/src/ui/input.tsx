@@ -15,9 +15,19 @@ export interface InputProps extends TextInputProps {
   icon?: IconShape;
   /** A unit or a currency. */
   suffix?: string;
+  /** An icon button at the right end. */
+  accessory?: ReactNode;
 }
 
-export function Input({ label, isInvalid, icon, suffix, style, ...props }: InputProps): ReactNode {
+export function Input({
+  label,
+  isInvalid,
+  icon,
+  suffix,
+  accessory,
+  style,
+  ...props
+}: InputProps): ReactNode {
   const { colors } = useTheme();
   const styles = useControlStyles();
   const textStyles = useTextStyles();
@@ -34,6 +44,7 @@ export function Input({ label, isInvalid, icon, suffix, style, ...props }: Input
           props.readOnly && styles.readOnly,
           props.multiline && styles.multiline,
           icon && styles.withIcon,
+          accessory !== undefined && styles.withAccessory,
           suffix !== undefined && {
             paddingRight: SPACE.md + suffix.length * SUFFIX_CHARACTER_WIDTH,
           },
@@ -51,6 +62,7 @@ export function Input({ label, isInvalid, icon, suffix, style, ...props }: Input
           {suffix}
         </Text>
       )}
+      {accessory && <View style={styles.accessory}>{accessory}</View>}
     </View>
   );
 }
@@ -85,6 +97,8 @@ export const useControlStyles = createStyles(({ colors, controlHeight }) => ({
   readOnly: { borderColor: colors.border, backgroundColor: colors.surface },
   multiline: { minHeight: 2 * controlHeight, paddingVertical: SPACE.sm, verticalAlign: "top" },
   withIcon: { paddingLeft: SPACE.xxl + SPACE.xs },
+  withAccessory: { paddingRight: controlHeight - SPACE.md },
+  accessory: { position: "absolute", right: 0 },
   icon: { position: "absolute", left: SPACE.sm + 2, pointerEvents: "none" },
   suffix: { position: "absolute", right: SPACE.sm, pointerEvents: "none" },
 }));

@@ -1,5 +1,5 @@
 import { AppError } from "@iom/core/errors";
-import { i18n } from "@iom/core/locales/translator";
+import { i18n } from "@iom/core/locales/i18n";
 import type { WriteOutcome } from "../../data/outbox";
 import type { Upload } from "../../data/writes";
 import { showToast } from "../../ui/toast";

@@ -1,84 +1,60 @@
-import { PriceListFields, type PriceList } from "@iom/core/contract/pricing";
-import { hasPermissions, HIDDEN, isHidden, LANDED_COST_RIGHTS } from "@iom/core/permissions";
+import type { PriceList } from "@iom/core/contract/pricing";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { useDisabledReason, useMember } from "../../data/member";
-import { writes } from "../../data/writes";
-import { HIDDEN_TEXT } from "../../ui/amount";
-import { FormDialog } from "../../ui/form/form-dialog";
-import { NumberField } from "../../ui/form/number-field";
-import { TextField } from "../../ui/form/text-field";
-import { useRecordForm } from "../../ui/form/use-record-form";
+import { useDisabledReason } from "../../data/member";
+import { toRecord } from "../../navigation/routes";
 import { PercentIcon, PlusIcon } from "../../ui/icons";
+import type { Column } from "../../ui/list/columns";
 import { List } from "../../ui/list/list";
 import { Screen } from "../../ui/screen";
-import { useFormatter } from "../../ui/use-formatter";
-
-function PriceListDialog({
-  priceList,
-  onClose,
-}: {
-  priceList?: PriceList;
-  onClose: () => void;
-}): ReactNode {
-  const { t } = useTranslation();
-  const { permissions } = useMember();
-  const form = useRecordForm({
-    schema: PriceListFields,
-    record: priceList,
-    blankValues: { markupPct: hasPermissions(permissions, LANDED_COST_RIGHTS) ? null : HIDDEN },
-    create: writes.createPriceList,
-    update: writes.updatePriceList,
-    onSaved: onClose,
-  });
-  return (
-    <FormDialog title={priceList?.name ?? t("pricing.new")} form={form} onClose={onClose}>
-      <TextField control={form.control} name="name" label={t("common.name")} />
-      <NumberField
-        control={form.control}
-        name="markupPct"
-        kind="decimal"
-        suffix="%"
-        label={t("pricing.markup")}
-        hint={t("pricing.markupHint")}
-      />
-    </FormDialog>
-  );
-}
+import { PriceListDialog } from "./price-list-dialog";
+import { useMarkupText } from "./use-markup-text";
 
 export function PriceListsScreen(): ReactNode {
   const { t } = useTranslation();
-  const formatter = useFormatter();
-  const [dialog, setDialog] = useState<{ priceList?: PriceList } | null>(null);
+  const getMarkupText = useMarkupText();
+  const [isCreating, setIsCreating] = useState(false);
   const newAction = {
     label: t("pricing.new"),
     icon: PlusIcon,
-    onPress: () => setDialog({}),
+    onPress: () => setIsCreating(true),
     disabledReason: useDisabledReason("createPriceList"),
   };
 
-  function formatMarkup({ markupPct }: PriceList): string {
-    if (isHidden(markupPct)) return HIDDEN_TEXT;
-    return markupPct === null ? t("common.none") : formatter.formatPercent(markupPct);
-  }
+  const columns: Column<PriceList>[] = [
+    { title: t("common.name"), flex: 2, slot: "title", render: (row) => row.name },
+    {
+      title: t("common.status"),
+      slot: "status",
+      render: (row) => row.isDefault && t("pricing.default"),
+    },
+    {
+      title: t("stores.title"),
+      slot: "subtitle",
+      render: (row) => t("pricing.storeCount", { count: row.storeCount }),
+    },
+    {
+      title: t("pricing.overrides"),
+      slot: "subtitle",
+      render: (row) =>
+        row.overrideCount > 0 && t("pricing.overrideCount", { count: row.overrideCount }),
+    },
+    { title: t("pricing.markup"), align: "right", slot: "value", render: getMarkupText },
+  ];
 
   return (
     <Screen title={t("pricing.title")} primaryAction={newAction} isFixed>
       <List
         endpoint="listPriceLists"
-        columns={[
-          { title: t("common.name"), flex: 2, slot: "title", render: (row) => row.name },
-          {
-            title: t("common.status"),
-            slot: "subtitle",
-            render: (row) => row.isDefault && t("pricing.default"),
-          },
-          { title: t("pricing.markup"), align: "right", slot: "value", render: formatMarkup },
+        filters={[
+          { value: "active", label: t("common.active") },
+          { value: "archived", label: t("common.archived") },
         ]}
-        getTarget={(priceList) => () => setDialog({ priceList })}
+        columns={columns}
+        getTarget={(row) => toRecord("PriceList", row.id)}
         empty={{ icon: PercentIcon, title: t("pricing.title"), hint: t("pricing.emptyHint") }}
       />
-      {dialog && <PriceListDialog {...dialog} onClose={() => setDialog(null)} />}
+      {isCreating && <PriceListDialog onClose={() => setIsCreating(false)} />}
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
 import { ProductFields, type Product } from "@iom/core/contract/products";
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
+import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { useCompany } from "../../data/member";
 import { useQuery } from "../../data/use-query";
@@ -8,76 +9,78 @@ import type { RouteProps } from "../../navigation/routes";
 import { useLeaveForm } from "../../navigation/use-leave-form";
 import { FieldRow } from "../../ui/form/field";
 import { FormScreen } from "../../ui/form/form-screen";
-import { NumberField } from "../../ui/form/number-field";
 import { TextField } from "../../ui/form/text-field";
 import { useRecordForm } from "../../ui/form/use-record-form";
 import { LoadingScreen } from "../../ui/loading-screen";
 import { Section } from "../../ui/section";
+import { ScanButton } from "./barcode-scanner";
+import { ProductField } from "./product-field";
+import { ProductPhotoField, type NewPhoto } from "./product-photo-field";
+
+const AS_EDIT = { shouldDirty: true };
 
 function ProductForm({ product }: { product?: Product }): ReactNode {
   const { t } = useTranslation();
-  const { baseCurrency, defaultVatPct } = useCompany();
+  const { defaultVatPct } = useCompany();
+  const [newPhoto, setNewPhoto] = useState<NewPhoto | null>(null);
+  const uploads = newPhoto ? [newPhoto.photo, newPhoto.thumbnail] : [];
   const form = useRecordForm({
     schema: ProductFields,
     record: product,
     blankValues: { vatPct: defaultVatPct },
-    create: writes.createProduct,
-    update: writes.updateProduct,
+    create: (input) => writes.createProduct(input, uploads),
+    update: (input) => writes.updateProduct(input, uploads),
     onSaved: useLeaveForm("Product"),
   });
   const { control } = form;
+  const thumbnailFileKey = useWatch({ control, name: "thumbnailFileKey" }) ?? null;
 
+  function changePhoto(picked: NewPhoto | null): void {
+    setNewPhoto(picked);
+    form.setValue("photoFileKey", picked?.photo.key ?? null, AS_EDIT);
+    form.setValue("thumbnailFileKey", picked?.thumbnail.key ?? null, AS_EDIT);
+  }
+
+  const scanButton = <ScanButton onScan={(code) => form.setValue("barcode", code, AS_EDIT)} />;
   return (
     <FormScreen title={t(product ? "products.edit" : "products.new")} form={form}>
       <Section title={t("common.details")} isPadded>
+        <ProductPhotoField fileKey={thumbnailFileKey} newPhoto={newPhoto} onChange={changePhoto} />
         <TextField control={control} name="name" label={t("common.name")} />
         <FieldRow>
           <TextField control={control} name="sku" kind="code" label={t("products.sku")} />
-          <TextField control={control} name="family" label={t("products.family")} isOptional />
+          <TextField
+            control={control}
+            name="barcode"
+            kind="code"
+            label={t("products.barcode")}
+            isOptional
+            // A hardware scanner ends with Enter, which must not save the form.
+            inputProps={{ accessory: scanButton, onSubmitEditing: undefined }}
+          />
         </FieldRow>
+        <ProductField control={control} name="family" />
       </Section>
       <Section title={t("navigation.stock")} isPadded>
         <FieldRow>
-          <NumberField
-            control={control}
-            name="unitsPerCarton"
-            kind="integer"
-            label={t("products.unitsPerCarton")}
-          />
-          <NumberField
-            control={control}
-            name="cartonCm3"
-            kind="integer"
-            suffix="cm³"
-            label={t("products.cartonVolume")}
-          />
-          <NumberField
-            control={control}
-            name="threshold"
-            kind="integer"
-            label={t("products.threshold")}
-            isOptional
-          />
+          <ProductField control={control} name="unitsPerCarton" />
+          <ProductField control={control} name="threshold" />
+        </FieldRow>
+        <FieldRow>
+          <ProductField control={control} name="cartonCm3" />
+          <ProductField control={control} name="cartonKg" />
         </FieldRow>
       </Section>
       <Section title={t("navigation.sales")} isPadded>
         <FieldRow>
-          <NumberField
-            control={control}
-            name="basePrice"
-            kind="decimal"
-            suffix={baseCurrency}
-            label={t("products.basePrice")}
-            hint={t("products.basePriceHint")}
-            isOptional
-          />
-          <NumberField
-            control={control}
-            name="vatPct"
-            kind="decimal"
-            suffix="%"
-            label={t("products.vatRate")}
-          />
+          <ProductField control={control} name="basePrice" />
+          <ProductField control={control} name="vatPct" />
+        </FieldRow>
+      </Section>
+      <Section title={t("products.customs")} isPadded>
+        <FieldRow>
+          <ProductField control={control} name="tariffCode" />
+          <ProductField control={control} name="dutyPct" />
         </FieldRow>
       </Section>
     </FormScreen>

@@ -1,19 +1,85 @@
 import type { ProductSummary } from "@iom/core/contract/products";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { api } from "../../data/api";
 import { toRecord } from "../../navigation/routes";
+import { useNavigator } from "../../navigation/use-navigator";
 import { useOpenAction } from "../../navigation/use-open-action";
+import type { Action } from "../../ui/action";
 import { Amount } from "../../ui/amount";
-import { PackageIcon, PlusIcon } from "../../ui/icons";
+import { ClipboardListIcon, PackageIcon, PlusIcon, RefreshCwIcon } from "../../ui/icons";
 import type { Column } from "../../ui/list/columns";
 import { List } from "../../ui/list/list";
 import { Screen } from "../../ui/screen";
 import { Status } from "../../ui/status";
-import { useFormatter } from "../../ui/use-formatter";
+import { useTheme } from "../../ui/theme";
+import { Units } from "../stock/units";
+import { ProductControls } from "./product-controls";
+import { useBulkEditing } from "./use-bulk-editing";
+import { useProductColumns } from "./use-product-columns";
+
+const LEVEL_LAYOUT = { width: 68, align: "right" } as const;
+
+function useColumns(): Column<ProductSummary>[] {
+  const { t } = useTranslation();
+  const { name, sku } = useProductColumns();
+  return [
+    { ...name, sort: "name" },
+    { ...sku, sort: "sku" },
+    {
+      title: t("products.family"),
+      sort: "family",
+      slot: "subtitle",
+      isOptional: true,
+      render: (row) => row.family,
+    },
+    {
+      title: t("common.status"),
+      width: 124,
+      slot: "status",
+      render: (row) => row.isLow && <Status tone="warning" label={t("products.low")} />,
+    },
+    {
+      ...LEVEL_LAYOUT,
+      title: t("products.onHand"),
+      sort: "onHand",
+      slot: "value",
+      render: (row) => <Units value={row.onHand} />,
+    },
+    {
+      ...LEVEL_LAYOUT,
+      title: t("stock.reserved"),
+      isOptional: true,
+      render: (row) => <Units value={row.reserved} />,
+    },
+    {
+      ...LEVEL_LAYOUT,
+      title: t("stock.available"),
+      render: (row) => <Units value={row.available} />,
+    },
+    {
+      ...LEVEL_LAYOUT,
+      title: t("stock.incoming"),
+      isOptional: true,
+      render: (row) => <Units value={row.incoming} />,
+    },
+    {
+      title: t("products.landedCost"),
+      width: 100,
+      align: "right",
+      // A product that was never in stock has no cost to miss.
+      render: (row) =>
+        (row.unitCost !== null || row.onHand > 0) && <Amount value={row.unitCost} isUnitPrice />,
+    },
+  ];
+}
 
 export function ProductListScreen(): ReactNode {
   const { t } = useTranslation();
-  const formatter = useFormatter();
+  const { isWide } = useTheme();
+  const navigator = useNavigator();
+  const columns = useColumns();
+  const { bulk, dialog } = useBulkEditing();
   const newAction = useOpenAction({
     label: t("products.new"),
     icon: PlusIcon,
@@ -21,34 +87,33 @@ export function ProductListScreen(): ReactNode {
     endpoint: "createProduct",
   });
 
-  const columns: Column<ProductSummary>[] = [
-    { title: t("products.one"), flex: 3, sort: "name", slot: "title", render: (row) => row.name },
-    { title: t("products.sku"), sort: "sku", slot: "subtitle", render: (row) => row.sku },
-    { title: t("products.family"), sort: "family", slot: "subtitle", render: (row) => row.family },
+  // Wide screens have these in the sidebar.
+  const shortcuts: Action[] = [
     {
-      title: t("common.status"),
-      width: 130,
-      slot: "status",
-      render: (row) => row.isLow && <Status tone="warning" label={t("products.low")} />,
+      label: t("counts.title"),
+      icon: ClipboardListIcon,
+      onPress: () => navigator.open({ screen: "StockCounts" }),
     },
     {
-      title: t("products.onHand"),
-      width: 80,
-      align: "right",
-      sort: "onHand",
-      slot: "value",
-      render: (row) => formatter.formatNumber(row.onHand),
-    },
-    {
-      title: t("products.landedCost"),
-      width: 110,
-      align: "right",
-      render: (row) => <Amount value={row.unitCost} isUnitPrice />,
+      label: t("restock.title"),
+      icon: RefreshCwIcon,
+      onPress: () => navigator.open({ screen: "Restock" }),
     },
   ];
 
+  async function openByCode(code: string): Promise<boolean> {
+    const [product] = (await api.listProducts({ code })).items;
+    if (product) navigator.open(toRecord("Product", product.id));
+    return product !== undefined;
+  }
+
   return (
-    <Screen title={t("products.title")} primaryAction={newAction} isFixed>
+    <Screen
+      title={t("products.title")}
+      primaryAction={newAction}
+      actions={isWide ? [] : shortcuts}
+      isFixed
+    >
       <List
         endpoint="listProducts"
         filters={[
@@ -56,10 +121,14 @@ export function ProductListScreen(): ReactNode {
           { value: "low", label: t("products.low") },
           { value: "archived", label: t("common.archived") },
         ]}
+        controls={<ProductControls openByCode={openByCode} />}
+        onSubmitSearch={openByCode}
+        bulk={isWide ? bulk : undefined}
         columns={columns}
         getTarget={(row) => toRecord("Product", row.id)}
         empty={{ icon: PackageIcon, title: t("products.empty"), hint: t("products.emptyHint") }}
       />
+      {dialog}
     </Screen>
   );
 }

@@ -1,49 +1,30 @@
 import type { Product } from "@iom/core/contract/products";
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { useDisabledReason } from "../../data/member";
 import { useQuery } from "../../data/use-query";
 import { toRecord, type RouteProps } from "../../navigation/routes";
 import { useOpenAction } from "../../navigation/use-open-action";
-import { Amount } from "../../ui/amount";
-import { Fact } from "../../ui/fact";
-import { PencilIcon } from "../../ui/icons";
-import { KeyFigure, KeyFigures } from "../../ui/key-figures";
+import { Banner } from "../../ui/banner";
+import { DiffIcon, PackagePlusIcon, PencilIcon } from "../../ui/icons";
 import { LoadingScreen } from "../../ui/loading-screen";
 import { Screen } from "../../ui/screen";
-import { Columns, Section } from "../../ui/section";
+import { Columns } from "../../ui/section";
+import { useTheme } from "../../ui/theme";
 import { useArchiving } from "../../ui/use-archiving";
-import { useFormatter } from "../../ui/use-formatter";
+import { StoredImage } from "../files/stored-image";
+import { CostHistory } from "../stock/cost-history";
+import { AdjustmentDialog, OpeningStockDialog } from "../stock/move-dialogs";
 import { StockMoves } from "../stock/stock-moves";
-import { useCartonText } from "./use-carton-text";
-
-function ProductDetails({ product }: { product: Product }): ReactNode {
-  const { t } = useTranslation();
-  const formatter = useFormatter();
-  const { unitsPerCarton, cartonCm3, threshold, basePrice } = product;
-  return (
-    <Section title={t("common.details")}>
-      <Fact label={t("products.family")}>{product.family}</Fact>
-      <Fact label={t("products.unitsPerCarton")}>
-        {unitsPerCarton !== null && formatter.formatNumber(unitsPerCarton)}
-      </Fact>
-      <Fact label={t("products.cartonVolume")}>
-        {cartonCm3 !== null && formatter.formatVolume(cartonCm3)}
-      </Fact>
-      <Fact label={t("products.threshold")}>
-        {threshold !== null && formatter.formatNumber(threshold)}
-      </Fact>
-      <Fact label={t("products.basePrice")}>
-        {basePrice !== null && <Amount value={basePrice} isUnitPrice />}
-      </Fact>
-      <Fact label={t("products.vatRate")}>{formatter.formatPercent(product.vatPct)}</Fact>
-    </Section>
-  );
-}
+import { ProductDetails } from "./product-details";
+import { ProductFigures } from "./product-figures";
 
 function ProductView({ product }: { product: Product }): ReactNode {
   const { t } = useTranslation();
-  const formatter = useFormatter();
-  const getCartonText = useCartonText();
+  const { isWide } = useTheme();
+  const [dialog, setDialog] = useState<"adjustment" | "opening">();
+  const closeDialog = (): void => setDialog(undefined);
+
   const archiving = useArchiving("archiveProduct", product);
   const editAction = useOpenAction({
     label: t("common.edit"),
@@ -51,37 +32,58 @@ function ProductView({ product }: { product: Product }): ReactNode {
     to: toRecord("EditProduct", product.id),
     endpoint: "updateProduct",
   });
+  const adjustAction = {
+    label: t("stock.adjust"),
+    icon: DiffIcon,
+    onPress: () => setDialog("adjustment"),
+    disabledReason: useDisabledReason("adjustStock"),
+  };
+  const openingAction = {
+    label: t("stock.addOpening"),
+    icon: PackagePlusIcon,
+    onPress: () => setDialog("opening"),
+    disabledReason: useDisabledReason("addOpeningStock"),
+  };
+
+  const isNeverStocked = product.onHand === 0 && product.unitCost === null;
+  const actions = isNeverStocked
+    ? [openingAction, archiving.action]
+    : [adjustAction, archiving.action, !product.hasOpeningStock && openingAction];
+
+  const photo = product.photoFileKey !== null && (
+    <StoredImage
+      fileKey={product.photoFileKey}
+      label={t("products.photo")}
+      fit="contain"
+      style={{ aspectRatio: isWide ? 1 : 2 }}
+    />
+  );
+  const aside = (
+    <>
+      {isWide && photo}
+      <ProductDetails product={product} />
+    </>
+  );
 
   return (
     <Screen
       title={product.name}
       subtitle={product.sku}
       primaryAction={editAction}
-      actions={[archiving.action]}
+      actions={actions}
     >
       {archiving.notice}
-      <KeyFigures>
-        <KeyFigure
-          label={t("products.onHand")}
-          note={getCartonText({ ...product, qty: product.onHand })}
-        >
-          {formatter.formatNumber(product.onHand)}
-        </KeyFigure>
-        <KeyFigure label={t("products.landedCost")} note={t("products.averageHint")}>
-          <Amount variant="figure" value={product.unitCost} isUnitPrice />
-        </KeyFigure>
-        {product.suggestedPrice !== null && (
-          <KeyFigure label={t("products.suggestedPrice")}>
-            <Amount variant="figure" value={product.suggestedPrice} isUnitPrice />
-          </KeyFigure>
-        )}
-        <KeyFigure label={t("products.stockValue")}>
-          <Amount variant="figure" value={product.stockValue} />
-        </KeyFigure>
-      </KeyFigures>
-      <Columns aside={<ProductDetails product={product} />}>
+      {product.isLow && !product.isArchived && (
+        <Banner tone="warning" title={t("products.lowNotice", { threshold: product.threshold })} />
+      )}
+      <Columns aside={aside}>
+        {!isWide && photo}
+        <ProductFigures product={product} />
+        <CostHistory productId={product.id} />
         <StockMoves productId={product.id} />
       </Columns>
+      {dialog === "adjustment" && <AdjustmentDialog product={product} onClose={closeDialog} />}
+      {dialog === "opening" && <OpeningStockDialog product={product} onClose={closeDialog} />}
     </Screen>
   );
 }

@@ -1,3 +1,4 @@
+import type { RequestOf } from "@iom/core/contract/api";
 import { randomUUID } from "expo-crypto";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -13,7 +14,12 @@ import { CaptureFlow, type Capture } from "../documents/capture-flow";
 import { getAttachment } from "../documents/read-document";
 import { writeWithUploads } from "../documents/write-with-uploads";
 import { ImportForm } from "./import-form";
-import { startFromDocument, startRepeat, type ReviewStart } from "./review-start";
+import {
+  startFromDocument,
+  startRepeat,
+  type ImportContent,
+  type ReviewStart,
+} from "./review-start";
 import type { ReviewedImport } from "./use-import-form";
 
 interface NewImportFormProps {
@@ -58,23 +64,40 @@ function NewImportForm({ createStart, capture }: NewImportFormProps): ReactNode 
   );
 }
 
-function RepeatedImport({ id }: { id: string }): ReactNode {
+function RepeatedImport({
+  id,
+  changes,
+}: {
+  id: string;
+  changes?: Partial<ImportContent>;
+}): ReactNode {
   const { t } = useTranslation();
   const query = useSnapshot("getImport", { id });
   const order = query.data;
   if (!order) return <LoadingScreen title={t("proformas.newTitle")} query={query} />;
-  return <NewImportForm createStart={() => startRepeat(order)} />;
+  return <NewImportForm createStart={() => startRepeat({ ...order, ...changes })} />;
+}
+
+function RestockImport(request: RequestOf<"getRestockLines">): ReactNode {
+  const { t } = useTranslation();
+  const query = useSnapshot("getRestockLines", request);
+  if (!query.data) return <LoadingScreen title={t("proformas.newTitle")} query={query} />;
+  const { importId, lines } = query.data;
+  return <RepeatedImport id={importId} changes={{ lines, charges: [] }} />;
 }
 
 export function NewImportScreen({ route }: RouteProps<"NewImport">): ReactNode {
   const { t } = useTranslation();
   const navigator = useNavigator();
   const [isPickingImport, setIsPickingImport] = useState(false);
-  const { supplierId = null, repeatId } = route.params ?? {};
+  const { supplierId = null, repeatId, restockMonths } = route.params ?? {};
   // Loads while the document is being chosen, so that the review opens with its supplier.
   useQuery("getSupplierDirectory", {});
 
   if (repeatId) return <RepeatedImport id={repeatId} />;
+  if (supplierId && restockMonths) {
+    return <RestockImport supplierId={supplierId} coverMonths={Number(restockMonths)} />;
+  }
   return (
     <>
       <CaptureFlow

@@ -106,12 +106,17 @@ export function startFromDocument(
   return { values, facts, evidence, draft: document?.failure === null ? draft : null };
 }
 
+type LineContent = Omit<ImportLine, "amount" | "unitPrice"> & { unitPrice: string | Hidden | null };
+
+/** An import whose lines may lack a price. */
+export type ImportContent = Omit<Import, "lines"> & { lines: LineContent[] };
+
 function revealFigure(figure: string | Hidden | null): string | null {
   return isHidden(figure) ? null : figure;
 }
 
 /** A saved line is as good as typed. Only its carton still follows a corrected unit size. */
-function toSavedFacts(line: ImportLine): LineFacts {
+function toSavedFacts(line: LineContent): LineFacts {
   const { productId, sku, description, pricedUnit, unitsPerPricedUnit, unitsPerCarton, cartonCm3 } =
     line;
   return {
@@ -128,7 +133,7 @@ function toSavedFacts(line: ImportLine): LineFacts {
   };
 }
 
-export function startFromImport(order: Import): ReviewStart {
+export function startFromImport(order: ImportContent): ReviewStart {
   const { supplierId, ref, currency, bank } = order;
   const values: ReviewValues = {
     supplierId,
@@ -150,7 +155,7 @@ export function startFromImport(order: Import): ReviewStart {
 }
 
 /** The reference and the bank details belong to one proforma, so they are not repeated. */
-export function startRepeat(order: Import): ReviewStart {
+export function startRepeat(order: ImportContent): ReviewStart {
   const start = startFromImport({
     ...order,
     ref: "",

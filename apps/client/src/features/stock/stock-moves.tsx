@@ -2,49 +2,27 @@ import type { StockMove } from "@iom/core/contract/stock";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { usePagedQuery } from "../../data/use-paged-query";
-import { toRecord, type Destination } from "../../navigation/routes";
 import { Amount } from "../../ui/amount";
 import type { Column } from "../../ui/list/columns";
 import { PagedTable } from "../../ui/list/table";
 import { Section } from "../../ui/section";
-import { useFormatter } from "../../ui/use-formatter";
+import { Units } from "./units";
+import { getMoveSource, useMoveColumns } from "./use-move-table";
 
-function getSource({ importId, salesDocId }: StockMove): Destination | undefined {
-  if (importId) return toRecord("Import", importId);
-  return salesDocId ? toRecord("Invoice", salesDocId) : undefined;
-}
+const PAGE_SIZE = 10;
 
 export function StockMoves({ productId }: { productId: string }): ReactNode {
   const { t } = useTranslation();
-  const formatter = useFormatter();
-  const moves = usePagedQuery("listStockMoves", { productId });
+  const moves = usePagedQuery("listStockMoves", { productId, limit: PAGE_SIZE });
 
   const columns: Column<StockMove>[] = [
-    {
-      title: t("stock.move"),
-      flex: 2,
-      slot: "title",
-      render: (move) => `${t(`stock.kind.${move.kind}`)} ${move.reference ?? ""}`,
-    },
-    {
-      title: t("common.date"),
-      width: 100,
-      slot: "subtitle",
-      render: (move) => formatter.formatDate(move.movedOn),
-    },
-    {
-      title: t("common.quantity"),
-      width: 80,
-      align: "right",
-      slot: "value",
-      render: (move) => (move.qty > 0 ? "+" : "") + formatter.formatNumber(move.qty),
-    },
+    ...useMoveColumns(),
     {
       title: t("stock.balance"),
-      width: 80,
+      width: 100,
       align: "right",
       slot: "detail",
-      render: (move) => formatter.formatNumber(move.onHandAfter),
+      render: (move) => <Units value={move.onHandAfter} />,
     },
     {
       title: t("stock.value"),
@@ -59,7 +37,7 @@ export function StockMoves({ productId }: { productId: string }): ReactNode {
       <PagedTable
         query={moves}
         columns={columns}
-        getTarget={getSource}
+        getTarget={getMoveSource}
         emptyText={t("stock.noMoves")}
       />
     </Section>

@@ -21,13 +21,14 @@ interface NumberFieldProps<Values extends FieldValues> extends FieldProps<Values
   suffix?: string;
   /** Pads with zeros to this many decimals. */
   minScale?: number;
+  autoFocus?: boolean;
 }
 
 /** Takes a number as people type it, and on blur shows how it was understood. */
 export function NumberField<Values extends FieldValues>(
   props: NumberFieldProps<Values>,
 ): ReactNode {
-  const { kind, suffix, minScale, ...fieldProps } = props;
+  const { kind, suffix, minScale, autoFocus, ...fieldProps } = props;
   const formatter = useFormatter();
   const { field } = useController({ control: props.control, name: props.name });
   const [typedText, setTypedText] = useState<string | null>(null);
@@ -56,6 +57,7 @@ export function NumberField<Values extends FieldValues>(
         inputMode: INPUT_MODES[kind],
         readOnly: isHidden(field.value),
         selectTextOnFocus: true,
+        autoFocus,
         suffix,
         style: { textAlign: "right" },
       }}

@@ -17,13 +17,20 @@ export interface ColumnLayout {
 
 export interface Column<Item> extends ColumnLayout {
   render: (item: Item) => ReactNode;
+  /** A thumbnail before the cell's content, and at the left of a compact row. */
+  renderPicture?: (item: Item) => ReactNode;
+  /** Replaces the title in the table's header. */
+  header?: ReactNode;
+  /** Left out of a screen's table that would otherwise be too wide. */
+  isOptional?: boolean;
   /** The list endpoint's `sort` key. */
   sort?: string;
   /**
    * Its slot in the compact row shown where a table does not fit: title and subtitles on the left,
-   * value and status on the right, labelled details below. Without one it is left out there.
+   * value and status on the right, labelled details below, a control beside the row.
+   * Without one it is left out there.
    */
-  slot?: "title" | "subtitle" | "value" | "status" | "detail";
+  slot?: "title" | "subtitle" | "value" | "status" | "detail" | "control";
 }
 
 export function getColumnStyle({ width, flex = 1 }: ColumnLayout): ViewStyle {

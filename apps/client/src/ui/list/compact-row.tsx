@@ -29,6 +29,7 @@ export function CompactRow<Item>({ item, columns, target }: RowProps<Item>): Rea
   const content = (
     <>
       <Row gap="md" align="flex-start">
+        {columns.find((column) => column.renderPicture)?.renderPicture?.(item)}
         <Stack grow>
           {renderSlot("title", { variant: "strong", numberOfLines: 2 })}
           <Row wrap style={styles.subtitles}>
@@ -54,7 +55,8 @@ export function CompactRow<Item>({ item, columns, target }: RowProps<Item>): Rea
   );
 
   return (
-    <View role="listitem">
+    <Row role="listitem">
+      {renderSlot("control")}
       {target ? (
         <RowTouchable target={target} style={styles.row}>
           {content}
@@ -62,12 +64,13 @@ export function CompactRow<Item>({ item, columns, target }: RowProps<Item>): Rea
       ) : (
         <View style={styles.row}>{content}</View>
       )}
-    </View>
+    </Row>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
   row: {
+    flex: 1,
     minHeight: TOUCH_TARGET,
     paddingVertical: SPACE.md,
     borderBottomWidth: 1,

@@ -1,15 +1,16 @@
 import type { InputOf, RequestOf } from "@iom/core/contract/api";
-import { LIMITS } from "@iom/core/limits";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { usePagedQuery, type ItemOf, type ListName } from "../../data/use-paged-query";
 import { EmptyState, type EmptyStateProps } from "../empty-state";
 import { SearchIcon } from "../icons";
-import { SearchInput } from "../input";
 import { QueryPlaceholder } from "../query-placeholder";
 import { Tabs, type Option } from "../tabs";
-import { createStyles, SPACE } from "../theme";
+import { useTheme } from "../theme";
+import { ListSearch } from "./list-search";
+import { ListToolbar } from "./list-toolbar";
+import { SelectionBar, useSelection, type BulkActions } from "./selection";
 import type { TableDefinition } from "./table";
 import { useListParams } from "./use-list-params";
 import { VirtualTable } from "./virtual-table";
@@ -19,43 +20,50 @@ type FilterOf<Name extends ListName> =
 
 interface ListProps<Name extends ListName> extends TableDefinition<ItemOf<Name>> {
   endpoint: Name;
+  /** Sent with every request, such as the id of a parent record. */
+  input?: Partial<RequestOf<Name>>;
   /** The first one is the default. */
   filters?: readonly Option<FilterOf<Name>>[];
+  /** Beside the search field. */
+  controls?: ReactNode;
+  /** Called on Enter in the search field. True empties the field. */
+  onSubmitSearch?: (search: string) => Promise<boolean>;
+  /** Gives each row a checkbox, and shows these actions while some are ticked. */
+  bulk?: BulkActions<ItemOf<Name>>;
+  /** Puts a heading over each run of rows in the same group. */
+  getGroup?: (item: ItemOf<Name>) => string;
   /** Shown when there is no record at all. */
   empty: EmptyStateProps;
 }
 
 /** A screen's list, with its search, filters, sorting, paging and states. Needs a fixed Screen. */
-export function List<Name extends ListName>({
-  endpoint,
-  filters = [],
-  empty,
-  ...table
-}: ListProps<Name>): ReactNode {
+export function List<Name extends ListName>(props: ListProps<Name>): ReactNode {
+  const { endpoint, input, filters = [], controls, onSubmitSearch, bulk, empty, ...table } = props;
   const { t } = useTranslation();
-  const styles = useStyles();
+  const { gutter } = useTheme();
   const [params, setParams] = useListParams(endpoint);
   const defaultFilter = filters[0]?.value;
-  const filter = params.filter ?? defaultFilter;
-  const query = usePagedQuery(endpoint, { ...params, filter } as RequestOf<Name>);
+  const filter = filters.find(({ value }) => value === params.filter)?.value ?? defaultFilter;
+  const query = usePagedQuery(endpoint, { ...params, filter, ...input } as RequestOf<Name>);
+  const { selection, selectionColumns } = useSelection(query.data ?? [], bulk);
 
-  const isFiltered = Boolean(params.search) || filter !== defaultFilter;
+  const isFiltered = Boolean(params.search ?? params.family) || filter !== defaultFilter;
   const noResults = {
     icon: SearchIcon,
     title: t("common.noResults"),
     hint: t("common.noResultsHint"),
   };
+  const searchField = (
+    <ListSearch
+      defaultValue={params.search}
+      onChange={(search) => setParams({ search: search || undefined })}
+      onSubmit={onSubmitSearch}
+    />
+  );
 
   return (
     <>
-      <View style={styles.toolbar}>
-        <View style={styles.search}>
-          <SearchInput
-            defaultValue={params.search}
-            maxLength={LIMITS.nameLength}
-            onChangeText={(search) => setParams({ search: search || undefined })}
-          />
-        </View>
+      <ListToolbar search={searchField} controls={controls}>
         {filter !== undefined && (
           <Tabs<string>
             options={filters}
@@ -63,7 +71,7 @@ export function List<Name extends ListName>({
             onChange={(value) => setParams({ filter: value })}
           />
         )}
-      </View>
+      </ListToolbar>
       {query.data?.length ? (
         <VirtualTable
           items={query.data}
@@ -71,9 +79,10 @@ export function List<Name extends ListName>({
           onSort={setParams}
           onEndReached={query.loadMore}
           {...table}
+          columns={[...selectionColumns, ...table.columns]}
         />
       ) : (
-        <View style={styles.placeholder}>
+        <View style={{ paddingHorizontal: gutter }}>
           {query.data ? (
             <EmptyState {...(isFiltered ? noResults : empty)} />
           ) : (
@@ -81,20 +90,7 @@ export function List<Name extends ListName>({
           )}
         </View>
       )}
+      {bulk && <SelectionBar selection={selection} bulk={bulk} />}
     </>
   );
 }
-
-const useStyles = createStyles(({ colors, gutter, isWide }) => ({
-  toolbar: {
-    flexDirection: isWide ? "row-reverse" : "column",
-    alignItems: isWide ? "flex-end" : "stretch",
-    justifyContent: "space-between",
-    columnGap: SPACE.lg,
-    marginHorizontal: gutter,
-    borderBottomWidth: 1,
-    borderColor: colors.text,
-  },
-  search: { width: isWide ? 220 : "100%", paddingBottom: isWide ? SPACE.sm : SPACE.xs },
-  placeholder: { paddingHorizontal: gutter },
-}));

@@ -44,7 +44,7 @@ export function TableHeader<Item>({ columns, order, onSort }: TableHeaderProps<I
     <Row role="row" style={styles.header}>
       {columns.map((column) => (
         <View key={column.title} role="columnheader" style={getColumnStyle(column)}>
-          {renderTitle(column)}
+          {column.header ?? renderTitle(column)}
         </View>
       ))}
     </Row>

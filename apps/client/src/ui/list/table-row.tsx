@@ -47,10 +47,15 @@ export function TableRow<Item>({ item, columns, target }: RowProps<Item>): React
       <View
         key={column.title}
         role="cell"
-        style={[getColumnStyle(column), column.align && styles.right]}
+        style={[
+          getColumnStyle(column),
+          column.align && styles.right,
+          column.renderPicture && styles.pictured,
+        ]}
       >
+        {column.renderPicture?.(item)}
         {isTitle && target ? (
-          <RowTouchable target={target} feedback="fade">
+          <RowTouchable target={target} feedback="fade" style={styles.link}>
             {content}
           </RowTouchable>
         ) : (
@@ -86,5 +91,7 @@ const useStyles = createStyles(({ colors }) => ({
     borderBottomWidth: 1,
     borderColor: colors.border,
   },
+  pictured: { flexDirection: "row", alignItems: "center", gap: SPACE.md },
+  link: { flexShrink: 1 },
   right: { alignItems: "flex-end" },
 }));

@@ -1,17 +1,18 @@
-import { useState, type ReactNode } from "react";
-import { FlatList, View } from "react-native";
+import { useState, type ReactElement, type ReactNode } from "react";
+import { FlatList, View, type ListRenderItemInfo } from "react-native";
 import { refreshQueries } from "../../data/query-cache";
 import { Stack } from "../stack";
 import { useTheme } from "../theme";
-import { useFitsWidth } from "../use-fits-width";
-import { COLUMN_GAP, getMinTableWidth } from "./columns";
 import { CompactRow } from "./compact-row";
+import { GroupHeading } from "./group-heading";
 import type { TableDefinition } from "./table";
 import { TableHeader, type SortOrder } from "./table-header";
 import { TableRow } from "./table-row";
+import { useTableLayout } from "./use-table-layout";
 
 interface VirtualTableProps<Item> extends TableDefinition<Item> {
   items: readonly Item[];
+  getGroup?: (item: Item) => string;
   order: SortOrder;
   onSort: (order: SortOrder) => void;
   onEndReached: () => void;
@@ -21,9 +22,9 @@ interface VirtualTableProps<Item> extends TableDefinition<Item> {
 export function VirtualTable<Item extends { id: string }>(
   props: VirtualTableProps<Item>,
 ): ReactNode {
-  const { items, columns, getTarget, order, onSort, onEndReached } = props;
+  const { items, getTarget, getGroup, order, onSort, onEndReached } = props;
   const { gutter } = useTheme();
-  const [isTable, onLayout] = useFitsWidth(getMinTableWidth(columns, COLUMN_GAP) + 2 * gutter);
+  const { isTable, columns, onLayout } = useTableLayout(props.columns, 2 * gutter);
   const [isRefreshing, setIsRefreshing] = useState(false);
 
   function refreshRows(): void {
@@ -32,6 +33,20 @@ export function VirtualTable<Item extends { id: string }>(
   }
 
   const ItemRow = isTable ? TableRow : CompactRow;
+  const groups = items.map((item) => getGroup?.(item));
+
+  function renderItem({ item, index }: ListRenderItemInfo<Item>): ReactElement {
+    const group = groups[index];
+    return (
+      <>
+        {group !== undefined && group !== groups[index - 1] && (
+          <GroupHeading title={group} isInTable={isTable} />
+        )}
+        <ItemRow item={item} columns={columns} target={getTarget?.(item)} />
+      </>
+    );
+  }
+
   return (
     <Stack grow onLayout={onLayout}>
       <Stack grow role={isTable ? "table" : "list"}>
@@ -42,9 +57,7 @@ export function VirtualTable<Item extends { id: string }>(
         )}
         <FlatList
           data={items}
-          renderItem={({ item }) => (
-            <ItemRow item={item} columns={columns} target={getTarget?.(item)} />
-          )}
+          renderItem={renderItem}
           initialNumToRender={25}
           onEndReached={onEndReached}
           refreshing={isRefreshing}

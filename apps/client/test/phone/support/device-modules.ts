@@ -16,7 +16,11 @@ jest.mock(
 
 jest.mock("expo-crypto", () => ({ randomUUID: require("node:crypto").randomUUID }));
 
-jest.mock("expo-linking", () => ({ createURL: (path: string) => `iom:/${path}` }));
+jest.mock("expo-linking", () => ({
+  createURL: (path: string) => `iom:/${path}`,
+  getLinkingURL: jest.fn(() => null),
+  addEventListener: () => ({ remove() {} }),
+}));
 
 jest.mock("@shopify/react-native-skia", () => ({}));
 

@@ -1,0 +1,135 @@
+import type { CountLine, StockCount } from "@iom/core/contract/counts";
+import { useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { api } from "../../data/api";
+import { useDisabledReason } from "../../data/member";
+import { writes } from "../../data/writes";
+import { toRecord } from "../../navigation/routes";
+import { useNavigator } from "../../navigation/use-navigator";
+import { useScreenPosition } from "../../navigation/use-screen-position";
+import type { Action } from "../../ui/action";
+import { useConfirm } from "../../ui/confirm";
+import { PackageIcon, TrashIcon } from "../../ui/icons";
+import type { Column } from "../../ui/list/columns";
+import { List } from "../../ui/list/list";
+import { Screen } from "../../ui/screen";
+import { Stack } from "../../ui/stack";
+import { Caption, Text } from "../../ui/text";
+import { ProductControls } from "../products/product-controls";
+import { useCartonText } from "../products/use-carton-text";
+import { useProductColumns } from "../products/use-product-columns";
+import { Units } from "../stock/units";
+import { CountLineDialog } from "./count-line-dialog";
+import { useUnsentCounts } from "./use-unsent-counts";
+
+function CountedQuantity({ line }: { line: CountLine }): ReactNode {
+  const { t } = useTranslation();
+  const getCartonText = useCartonText();
+  if (line.countedQty === null) return <Text color="textMuted">{t("counts.notCounted")}</Text>;
+
+  const cartonText = getCartonText({ ...line, qty: line.countedQty });
+  return (
+    <Stack align="flex-end">
+      <Units variant="strong" color="text" value={line.countedQty} />
+      {cartonText !== undefined && <Caption align="right">{cartonText}</Caption>}
+    </Stack>
+  );
+}
+
+function useDiscardAction(id: string): Action {
+  const { t } = useTranslation();
+  const askConfirmation = useConfirm();
+  const { goBack } = useScreenPosition();
+
+  async function discardCount(): Promise<void> {
+    const isConfirmed = await askConfirmation({
+      title: t("counts.discardTitle"),
+      message: t("counts.discardMessage"),
+      confirmLabel: t("counts.discard"),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await writes.discardStockCount({ id });
+    goBack();
+  }
+
+  return {
+    label: t("counts.discard"),
+    icon: TrashIcon,
+    isDestructive: true,
+    onPress: discardCount,
+    disabledReason: useDisabledReason("discardStockCount"),
+  };
+}
+
+/** It does not show the expected quantities, which would sway whoever counts. */
+export function CountSheet({ count }: { count: StockCount }): ReactNode {
+  const { t } = useTranslation();
+  const navigator = useNavigator();
+  const { name, sku } = useProductColumns();
+  const unsentCounts = useUnsentCounts(count.id);
+  const discardAction = useDiscardAction(count.id);
+  const canCount = useDisabledReason("saveCountLine") === undefined;
+  const [openLine, setOpenLine] = useState<CountLine>();
+
+  function applyUnsentCount(line: CountLine): CountLine {
+    const countedQty = unsentCounts.get(line.id);
+    return countedQty === undefined ? line : { ...line, countedQty };
+  }
+
+  async function openByCode(code: string): Promise<boolean> {
+    const [line] = (await api.listCountLines({ stockCountId: count.id, code })).items;
+    if (line) setOpenLine(applyUnsentCount(line));
+    return line !== undefined;
+  }
+
+  const columns: Column<CountLine>[] = [
+    name,
+    sku,
+    { title: t("products.family"), render: (line) => line.family },
+    {
+      title: t("counts.counted"),
+      width: 190,
+      align: "right",
+      slot: "value",
+      render: (line) => <CountedQuantity line={applyUnsentCount(line)} />,
+    },
+  ];
+
+  return (
+    <Screen
+      title={t("counts.one")}
+      subtitle={t("counts.progress", { count: count.lineCount })}
+      primaryAction={
+        count.lineCount > 0 && {
+          label: t("counts.review"),
+          onPress: () => navigator.open(toRecord("ReviewStockCount", count.id)),
+        }
+      }
+      actions={[discardAction]}
+      isFixed
+    >
+      <List
+        endpoint="listCountLines"
+        input={{ stockCountId: count.id }}
+        filters={[
+          { value: "all", label: t("common.all") },
+          { value: "uncounted", label: t("counts.toCount") },
+          { value: "counted", label: t("counts.countedFilter") },
+        ]}
+        controls={<ProductControls openByCode={openByCode} />}
+        onSubmitSearch={openByCode}
+        columns={columns}
+        getTarget={(line) => (canCount ? () => setOpenLine(applyUnsentCount(line)) : undefined)}
+        empty={{ icon: PackageIcon, title: t("products.empty"), hint: t("products.emptyHint") }}
+      />
+      {openLine && (
+        <CountLineDialog
+          stockCountId={count.id}
+          line={openLine}
+          onClose={() => setOpenLine(undefined)}
+        />
+      )}
+    </Screen>
+  );
+}

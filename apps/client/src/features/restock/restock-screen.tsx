@@ -1,0 +1,135 @@
+import { DEFAULT_COVER_MONTHS, type RestockSuggestion } from "@iom/core/contract/restock";
+import { useNavigation } from "@react-navigation/native";
+import { useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { useDisabledReason } from "../../data/member";
+import { toRecord, type RouteProps } from "../../navigation/routes";
+import { CircleCheckIcon, ShipIcon } from "../../ui/icons";
+import type { Column } from "../../ui/list/columns";
+import { FilterButton } from "../../ui/list/filter-button";
+import { List } from "../../ui/list/list";
+import { Screen } from "../../ui/screen";
+import { Stack } from "../../ui/stack";
+import { Caption, Text } from "../../ui/text";
+import { FamilyFilter } from "../products/product-controls";
+import { useProductColumns } from "../products/use-product-columns";
+import { Units } from "../stock/units";
+import { RestockOrderDialog } from "./restock-order-dialog";
+
+const COVER_MONTH_CHOICES = [1, 2, 3, 4, 6, 9, 12];
+const DETAIL_LAYOUT = { width: 80, align: "right", slot: "detail" } as const;
+
+function SuggestedQuantity({ suggestion }: { suggestion: RestockSuggestion }): ReactNode {
+  const { t } = useTranslation();
+  const { suggestedQty, unitsPerCarton, quoted } = suggestion;
+  if (suggestedQty === 0) return <Text color="textMuted">{t("restock.covered")}</Text>;
+  return (
+    <Stack align="flex-end">
+      <Units variant="strong" value={suggestedQty} />
+      {unitsPerCarton !== null && (
+        <Caption>{t("common.cartons", { count: suggestedQty / unitsPerCarton })}</Caption>
+      )}
+      {quoted > 0 && (
+        <Caption color="warning" align="right">
+          {t("stock.quotedUnits", { count: quoted })}
+        </Caption>
+      )}
+    </Stack>
+  );
+}
+
+function useColumns(): Column<RestockSuggestion>[] {
+  const { t } = useTranslation();
+  const { name, sku } = useProductColumns();
+  return [
+    name,
+    { ...sku, isOptional: true },
+    {
+      title: t("restock.supplier"),
+      flex: 1.6,
+      isOptional: true,
+      render: (row) => row.supplierName,
+    },
+    {
+      ...DETAIL_LAYOUT,
+      title: t("stock.available"),
+      render: (row) => <Units value={row.available} color={row.isLow ? "warning" : "text"} />,
+    },
+    {
+      ...DETAIL_LAYOUT,
+      title: t("stock.incoming"),
+      render: (row) => <Units value={row.incoming} />,
+    },
+    {
+      ...DETAIL_LAYOUT,
+      title: t("restock.monthlySales"),
+      render: (row) => <Units value={row.monthlySales} />,
+    },
+    {
+      ...DETAIL_LAYOUT,
+      title: t("restock.lasts"),
+      render: (row) => row.daysLeft !== null && t("restock.days", { count: row.daysLeft }),
+    },
+    {
+      title: t("restock.toOrder"),
+      width: 130,
+      align: "right",
+      slot: "value",
+      render: (row) => <SuggestedQuantity suggestion={row} />,
+    },
+  ];
+}
+
+export function RestockScreen({ route }: RouteProps<"Restock">): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const columns = useColumns();
+  const [isOrdering, setIsOrdering] = useState(false);
+  const coverMonths =
+    COVER_MONTH_CHOICES.find((months) => String(months) === route.params?.months) ??
+    DEFAULT_COVER_MONTHS;
+
+  const orderAction = {
+    label: t("restock.startImport"),
+    icon: ShipIcon,
+    onPress: () => setIsOrdering(true),
+    disabledReason: useDisabledReason("createImport"),
+  };
+  const controls = (
+    <>
+      <FamilyFilter />
+      <FilterButton
+        label={t("restock.cover")}
+        options={COVER_MONTH_CHOICES.map((count) => ({
+          value: count,
+          label: t("restock.months", { count }),
+        }))}
+        value={coverMonths}
+        valueText={t("restock.months", { count: coverMonths })}
+        onChange={(months) => navigation.setParams({ months: String(months) } as never)}
+      />
+    </>
+  );
+
+  return (
+    <Screen
+      title={t("restock.title")}
+      subtitle={t("restock.subtitle", { count: coverMonths })}
+      primaryAction={orderAction}
+      isFixed
+    >
+      <List
+        endpoint="listRestockSuggestions"
+        input={{ coverMonths }}
+        controls={controls}
+        columns={columns}
+        getGroup={(row) => row.family ?? t("restock.noFamily")}
+        getTarget={(row) => toRecord("Product", row.id)}
+        empty={{ icon: CircleCheckIcon, title: t("restock.empty"), hint: t("restock.emptyHint") }}
+      />
+      {isOrdering && (
+        <RestockOrderDialog coverMonths={coverMonths} onClose={() => setIsOrdering(false)} />
+      )}
+    </Screen>
+  );
+}

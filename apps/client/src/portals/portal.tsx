@@ -1,0 +1,65 @@
+import type { PortalCompany } from "@iom/core/contract/links";
+import type { LinkAddress, LinkKind } from "@iom/core/links";
+import { common } from "@iom/core/locales/common";
+import { errors } from "@iom/core/locales/errors";
+import { addMessages } from "@iom/core/locales/i18n";
+import { portal } from "@iom/core/locales/portal";
+import type { ComponentType, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { SafeAreaView } from "react-native-safe-area-context";
+import { EmptyState } from "../ui/empty-state";
+import { Link2OffIcon } from "../ui/icons";
+import { QueryPlaceholder } from "../ui/query-placeholder";
+import { Stack } from "../ui/stack";
+import { useTheme } from "../ui/theme";
+import { CataloguePortal } from "./catalogue/catalogue-portal";
+import { LinkTokenContext, usePortalQuery } from "./portal-api";
+import { PortalHeader } from "./portal-header";
+
+addMessages({ common, errors, portal });
+
+const PAGES: Partial<Record<LinkKind, ComponentType<{ company: PortalCompany }>>> = {
+  catalogue: CataloguePortal,
+};
+
+interface PortalProps {
+  link: LinkAddress;
+  /** In the phone app, returns to the back office. */
+  onClose?: () => void;
+}
+
+function PortalContent({ link, onClose }: PortalProps): ReactNode {
+  const { t } = useTranslation();
+  const { gutter } = useTheme();
+  const query = usePortalQuery("getPortal", {});
+  const Page = PAGES[link.kind];
+  const isInvalid = !Page || query.error?.code === "link_invalid";
+  const company = isInvalid ? undefined : query.data;
+
+  return (
+    <>
+      <PortalHeader company={company} onClose={onClose} />
+      <Stack role="main" grow style={!company && { paddingHorizontal: gutter }}>
+        {isInvalid && (
+          <EmptyState
+            icon={Link2OffIcon}
+            title={t("errors.link_invalid")}
+            hint={t("portal.invalidHint")}
+          />
+        )}
+        {!isInvalid && (company ? <Page company={company} /> : <QueryPlaceholder query={query} />)}
+      </Stack>
+    </>
+  );
+}
+
+/** What a link opens: the page of its kind, under the importer's name and logo. */
+export function Portal(props: PortalProps): ReactNode {
+  return (
+    <LinkTokenContext value={props.link.token}>
+      <SafeAreaView style={{ flex: 1 }}>
+        <PortalContent {...props} />
+      </SafeAreaView>
+    </LinkTokenContext>
+  );
+}

@@ -1,0 +1,39 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { Row } from "../stack";
+import { createStyles, SPACE } from "../theme";
+
+interface ListToolbarProps {
+  search: ReactNode;
+  /** Beside the search field. */
+  controls?: ReactNode;
+  /** The tabs. */
+  children: ReactNode;
+}
+
+export function ListToolbar({ search, controls, children }: ListToolbarProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.toolbar}>
+      <Row gap="sm" style={styles.controls}>
+        <View style={styles.search}>{search}</View>
+        {controls}
+      </Row>
+      {children}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors, gutter, isWide }) => ({
+  toolbar: {
+    flexDirection: isWide ? "row-reverse" : "column",
+    alignItems: isWide ? "flex-end" : "stretch",
+    justifyContent: "space-between",
+    columnGap: SPACE.lg,
+    marginHorizontal: gutter,
+    borderBottomWidth: 1,
+    borderColor: colors.text,
+  },
+  controls: { paddingBottom: isWide ? SPACE.sm : SPACE.xs },
+  search: isWide ? { width: 220 } : { flex: 1 },
+}));
