@@ -1,28 +1,19 @@
-import type { ReactNode } from "react";
+import { useCallback, useLayoutEffect, useRef, type ReactNode } from "react";
 import { get, useFormState, type FieldPath, type FieldValues } from "react-hook-form";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import type { Action } from "../action";
-import { Button, IconButton } from "../button";
-import { PlusIcon, XIcon } from "../icons";
-import { getColumnStyle, getMinTableWidth, type ColumnLayout } from "../list/columns";
+import { listActions, type Action } from "../action";
+import { Button } from "../button";
+import { PlusIcon } from "../icons";
+import { getMinTableWidth } from "../list/columns";
 import { Row, Stack } from "../stack";
-import { Caption, Text } from "../text";
-import { createStyles, SPACE } from "../theme";
+import { Caption } from "../text";
+import { SPACE } from "../theme";
 import { useFitsWidth } from "../use-fits-width";
-import { ComputedCell } from "./computed-cell";
 import { EnterKeyContext, IsInTableContext } from "./field";
+import { LineHeader, LineRow, type LineColumn } from "./line-row";
 import type { Form } from "./use-form";
 
-/** A column has either `renderField` or, when it is read-only, `renderValue`. */
-export interface LineColumn<Line> extends ColumnLayout {
-  renderField?: (cell: { line: Line; index: number; label: string }) => ReactNode;
-  renderValue?: (line: Line, index: number) => ReactNode;
-  /** The key of the line's text or number field in this column. Enter moves through these. */
-  field?: string;
-  /** Where the table does not fit: a row of its own, or left out as the line's title has it. */
-  compact?: "fullWidth" | "hidden";
-}
+export type { LineColumn };
 
 interface LineEditorProps<Values extends FieldValues, Line> {
   form: Form<Values>;
@@ -32,7 +23,9 @@ interface LineEditorProps<Values extends FieldValues, Line> {
   lines: readonly Line[];
   columns: readonly LineColumn<Line>[];
   getLineTitle: (line: Line, index: number) => string;
+  /** Enter in the last field runs it too. */
   addAction?: Action;
+  secondaryAddAction?: Action;
   onRemove?: (index: number) => void;
 }
 
@@ -40,87 +33,59 @@ interface LineEditorProps<Values extends FieldValues, Line> {
 export function LineEditor<Values extends FieldValues, Line extends { id: string }>(
   props: LineEditorProps<Values, Line>,
 ): ReactNode {
-  const { form, name, lines, columns, getLineTitle, addAction, onRemove } = props;
-  const { t } = useTranslation();
-  const styles = useStyles();
+  const { form, name, lines, columns, getLineTitle, addAction, secondaryAddAction, onRemove } =
+    props;
   const [isTable, onLayout] = useFitsWidth(getMinTableWidth(columns, SPACE.sm));
   const { errors } = useFormState({ control: form.control, name });
   const errorText: string | undefined =
     get(errors, `${name}.message`) ?? get(errors, `${name}.root.message`);
-  const visibleColumns = columns.filter((column) => isTable || column.compact !== "hidden");
+
+  function listFieldPaths(line: Line, index: number): string[] {
+    return columns
+      .filter((column) => isTable || column.compact !== "hidden")
+      .filter(({ field, hasField }) => field !== undefined && (hasField?.(line, index) ?? true))
+      .map(({ field }) => `${name}.${index}.${field}`);
+  }
 
   function focusNextField(currentPath: string): unknown {
-    const paths = lines.flatMap((_, index) =>
-      visibleColumns.flatMap(({ field }) => (field ? [`${name}.${index}.${field}`] : [])),
-    );
+    const paths = lines.flatMap(listFieldPaths);
     const nextPath = paths[paths.indexOf(currentPath) + 1];
     return nextPath ? form.setFocus(nextPath as FieldPath<Values>) : addAction?.onPress();
   }
 
-  function renderLine(line: Line, index: number): ReactNode {
-    const title = getLineTitle(line, index);
-    const removeButton = onRemove && (
-      <IconButton
-        label={t("common.removeLine", { line: title })}
-        icon={XIcon}
-        onPress={() => onRemove(index)}
-      />
-    );
-    return (
-      <Row
-        key={line.id}
-        role="group"
-        aria-label={title}
-        wrap={!isTable}
-        align="flex-start"
-        style={styles.line}
-      >
-        {!isTable && (
-          <Row justify="space-between" style={styles.fullWidth}>
-            <Text variant="strong">{title}</Text>
-            {removeButton}
-          </Row>
-        )}
-        {visibleColumns.map((column) => (
-          <View
-            key={column.title}
-            style={
-              isTable
-                ? getColumnStyle(column)
-                : styles[column.compact ? "fullWidth" : "compactCell"]
-            }
-          >
-            {column.renderField?.({ line, index, label: column.title })}
-            {column.renderValue && (
-              <ComputedCell {...column}>{column.renderValue(line, index)}</ComputedCell>
-            )}
-          </View>
-        ))}
-        {isTable && removeButton}
-      </Row>
-    );
-  }
+  // A new context value would render every field of every line again.
+  const latestHandler = useRef(focusNextField);
+  useLayoutEffect(() => {
+    latestHandler.current = focusNextField;
+  });
+  const handleEnter = useCallback((path: string) => latestHandler.current(path), []);
 
   return (
     <View onLayout={onLayout}>
       {isTable && lines.length > 0 && (
-        <Row
-          aria-hidden
-          align="flex-end"
-          style={[styles.line, onRemove && styles.besideRemoveButton]}
-        >
-          {columns.map((column) => (
-            <View key={column.title} style={getColumnStyle(column)}>
-              <Caption align={column.align}>{column.title}</Caption>
-            </View>
-          ))}
-        </Row>
+        <LineHeader columns={columns} hasRemoveButton={onRemove !== undefined} />
       )}
       <IsInTableContext value={isTable}>
-        <EnterKeyContext value={focusNextField}>{lines.map(renderLine)}</EnterKeyContext>
+        <EnterKeyContext value={handleEnter}>
+          {lines.map((line, index) => (
+            <LineRow
+              key={line.id}
+              line={line}
+              index={index}
+              title={getLineTitle(line, index)}
+              columns={columns}
+              isTable={isTable}
+              onRemove={onRemove}
+            />
+          ))}
+        </EnterKeyContext>
       </IsInTableContext>
-      <Stack gap="xs" align="flex-start" style={styles.footer}>
-        {addAction && <Button icon={PlusIcon} {...addAction} />}
+      <Stack gap="xs" style={{ paddingTop: SPACE.md }}>
+        <Row gap="sm" wrap>
+          {listActions([addAction, secondaryAddAction]).map((action) => (
+            <Button key={action.label} icon={PlusIcon} {...action} />
+          ))}
+        </Row>
         {errorText !== undefined && (
           <Caption role="alert" color="danger">
             {errorText}
@@ -130,16 +95,3 @@ export function LineEditor<Values extends FieldValues, Line extends { id: string
     </View>
   );
 }
-
-const useStyles = createStyles(({ colors, controlHeight, isWide }) => ({
-  line: {
-    gap: SPACE.sm,
-    paddingVertical: isWide ? SPACE.sm : SPACE.md,
-    borderBottomWidth: 1,
-    borderColor: colors.border,
-  },
-  besideRemoveButton: { paddingRight: controlHeight + SPACE.sm },
-  fullWidth: { width: "100%" },
-  compactCell: { flexGrow: 1, flexBasis: 104 },
-  footer: { paddingTop: SPACE.md },
-}));
