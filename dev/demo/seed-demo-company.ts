@@ -4,6 +4,7 @@ import type { MovableClock } from "../movable-clock";
 import { createCatalogue } from "./catalogue";
 import { DEMO_TIME_ZONE, DemoSchedule } from "./demo-schedule";
 import { scheduleImports } from "./imports";
+import { enterLegalDetails } from "./legal-details";
 import { scheduleSales } from "./sales";
 import { scheduleStock } from "./stock";
 import { createStores } from "./stores";
@@ -38,6 +39,7 @@ export async function seedDemoCompany({
     markupPct: "60",
   });
   const catalogue = await createCatalogue(api);
+  await enterLegalDetails(api);
   const storeIds = await createStores(api);
 
   const schedule = new DemoSchedule(clock);

@@ -10,6 +10,16 @@ const STORES = [
   ["Au Bon Ménage", "7 rue Hoche", "93500", "Pantin", "Marc Lefort"],
 ] as const;
 
+/** Invented, with valid check digits, in the order of the stores. */
+const SIRETS = [
+  "00000010900017",
+  "00000011700010",
+  "00000012500013",
+  "00000013300017",
+  "00000014100010",
+  "00000015800014",
+];
+
 export async function createStores(api: ApiClient): Promise<string[]> {
   const keyAccounts = await api.createPriceList({
     id: randomUUID(),
@@ -31,10 +41,28 @@ export async function createStores(api: ApiClient): Promise<string[]> {
       // A range that the French regulator reserves for fiction.
       phone: `01 99 00 12 3${index}`,
       language: "fr",
-      paymentTermDays: 30,
+      siret: SIRETS[index],
+      paymentTermDays: index === 3 ? 15 : 30,
       priceListId: index < 2 ? keyAccounts.id : null,
     });
     storeIds.push(id);
   }
-  return storeIds;
+
+  const exemptStore = await api.createStore({
+    id: randomUUID(),
+    name: "The Kitchen Corner",
+    legalName: "Kitchen Corner BV",
+    street: "Kloosterstraat 40",
+    postalCode: "2000",
+    city: "Antwerpen",
+    country: "BE",
+    contactName: "Lotte Peeters",
+    email: "lotte@example.com",
+    billingEmail: "accounts@example.com",
+    language: "en",
+    vatNumber: "BE0000000097",
+    vatTreatment: "intra_eu",
+    paymentTermDays: 45,
+  });
+  return [...storeIds, exemptStore.id];
 }

@@ -1,7 +1,8 @@
 import { expect } from "@playwright/test";
 import { addStockedProduct, addStore } from "../../apps/server/test/support/builders";
+import { addSale, reserveUnits } from "../../apps/server/test/support/sales-builders";
 import { test } from "./support/browser-test";
-import { clickButton, clickOption, getField } from "./support/page-actions";
+import { clickButton, clickOption, getField, getGroup, pickSamples } from "./support/page-actions";
 
 test("acceptance 7: an invoice for 12 units with 10 on hand is blocked", async ({ page, api }) => {
   const productId = await addStockedProduct(api, 10);
@@ -17,4 +18,77 @@ test("acceptance 7: an invoice for 12 units with 10 on hand is blocked", async (
     "Not enough stock for Mug: 12 asked, 10 on hand.",
   );
   expect(await api.getProduct({ id: productId })).toMatchObject({ onHand: 10 });
+});
+
+test("an invoice is typed with the keyboard alone", async ({ page, api }) => {
+  await addStockedProduct(api, 100, "1", { name: "Mug", unitsPerCarton: 24 });
+  await addStockedProduct(api, 100, "2", { name: "Bowl" });
+  await page.goto(`/invoices/new?storeId=${await addStore(api)}`);
+
+  await page.getByRole("button", { name: "Add a product" }).press("Enter");
+  for (const [name, keys] of [
+    ["Mug", "72\n\n10\n"],
+    ["Bowl", "5\n3"],
+  ]) {
+    await expect(page.getByLabel("Search")).toBeFocused();
+    await page.keyboard.type(`${name}\n`);
+    await expect(getField(getGroup(page, name), "Quantity")).toBeFocused();
+    await page.keyboard.type(keys, { delay: 30 });
+  }
+
+  await expect(getGroup(page, "Mug")).toContainText("3 cartons × 24 = 72");
+  await expect(getGroup(page, "Total")).toContainText("Total excl. VAT€105.72");
+});
+
+test("an invoice that takes reserved stock names the order and asks first", async ({
+  page,
+  server,
+  company,
+  api,
+}) => {
+  const { id, productId } = await addSale(api, { qty: 40 }, { shouldIssue: false });
+  const storeId = await addStore(api, { name: "Bazar" });
+  await reserveUnits(server, { companyId: company.id, storeId, productId, qty: 72 });
+  await page.goto(`/invoices/${id}`);
+
+  await clickButton(page, "Issue the invoice");
+  await clickButton(page, "Issue");
+  await expect(page.getByRole("dialog")).toContainText(
+    "Mug: an order from Bazar has 72 reserved, and only 28 are free.",
+  );
+  await clickButton(page, "Invoice anyway");
+
+  await expect(page.getByRole("heading", { name: "INV-0001" })).toBeVisible();
+});
+
+test("a new company is told what its invoices lack, and adds it from there", async ({
+  page,
+  api,
+}) => {
+  await page.goto("/invoices/new");
+  await expect(page.getByRole("note")).toContainText("Legal form, Trade register, SIRET");
+
+  await clickButton(page, "Add your details");
+  await getField(page, "SIRET").fill("123 456 782 00010");
+  await pickSamples(page, "Choose an image", "bill-of-lading.jpg");
+  await expect(page.getByRole("img", { name: "Logo" })).toBeVisible();
+  await clickButton(page, "Save");
+
+  await expect(page.getByRole("note")).toContainText("Legal form, Trade register, Street");
+  expect(await api.getCompany({})).toMatchObject({
+    siret: "12345678200010",
+    logoFileKey: expect.any(String),
+  });
+});
+
+test("a product is created on the spot while quoting", async ({ page, api }) => {
+  await page.goto(`/quotes/new?storeId=${await addStore(api)}`);
+  await clickButton(page, "Add a product");
+  await page.getByLabel("Search").fill("Teapot");
+  await clickOption(page, "New product");
+  await getField(page, "SKU").fill("TEA-1");
+  await getField(page, "Base price").fill("12.50");
+  await clickButton(page, "Save");
+
+  await expect(getField(getGroup(page, "Teapot"), "Unit price")).toHaveValue("12.50");
 });

@@ -112,8 +112,8 @@ for (const [language, figures] of Object.entries(FIGURES)) {
 
         await test.step("invoice a new store at the suggested price", async () => {
           const salesTab = page.getByRole("link", { name: t("navigation.sales") });
-          await salesTab.or(page.getByRole("link", { name: t("sales.invoices") })).click();
-          await clickButton(page, t("sales.new"));
+          await salesTab.or(page.getByRole("link", { name: t("sales.invoice.list") })).click();
+          await clickButton(page, t("sales.invoice.new"));
           await chooseOption(page, t("stores.one"), t("stores.new"));
           await getField(page, t("common.name")).fill("Côté Cuisine");
           await getField(page, t("stores.street")).fill("54 rue de Paris");
@@ -123,7 +123,7 @@ for (const [language, figures] of Object.entries(FIGURES)) {
           await clickOption(page, PRODUCT);
           await expect(getField(page, t("sales.unitPrice"))).toHaveValue(figures.price);
           await getField(page, t("common.quantity")).fill("240");
-          await clickButton(page, t("sales.issue"));
+          await clickButton(page, t("sales.invoice.issue"));
           await clickButton(page, t("sales.issueConfirm"));
           await expect(page.getByRole("heading", { name: "INV-0001" })).toBeVisible();
         });

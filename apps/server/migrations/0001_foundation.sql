@@ -158,9 +158,8 @@ create table companies (
   vat_number text,
   iban text,
   bic text,
-  late_penalty_text text,
-  recovery_charge_text text,
-  discount_terms_text text
+  -- The company's own wording of the mandatory mentions, by language.
+  mentions jsonb not null default '{"en": {}, "fr": {}}'
 );
 call internal.protect_table('companies', 'select, insert, update');
 

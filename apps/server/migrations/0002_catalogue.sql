@@ -187,6 +187,10 @@ create table stores (
   email text,
   phone text,
   language language_code not null,
+  -- Where invoices and reminders go, when that is not the contact.
+  billing_email text,
+  -- The registered name, when it is not the name over the door.
+  legal_name text,
   siret text,
   vat_number text,
   vat_treatment vat_treatment not null default 'domestic',

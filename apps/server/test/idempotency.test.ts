@@ -29,7 +29,7 @@ test("concurrent repeats of an invoice take the stock once", async ({ api }) => 
   const invoice = { id: randomUUID(), storeId: await addStore(api), lines, shouldIssue: true };
   const key = randomUUID();
 
-  await Promise.all(Array.from({ length: 6 }, () => api.createInvoice(invoice, key)));
+  await Promise.all(Array.from({ length: 6 }, () => api.createSalesDoc(invoice, key)));
 
   expect(await api.getProduct({ id: productId })).toMatchObject({ onHand: 7 });
 });

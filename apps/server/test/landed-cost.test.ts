@@ -90,7 +90,7 @@ describe("a late bill of 437.00 on the first of two receipts", () => {
   test("lowers the sale's margin, and keeps its margin at issue", async ({ api }) => {
     const { invoiceId: id, containerId } = await sellBetweenReceipts(api);
     await addCost(api, containerId, "437.00");
-    expect(await api.getInvoice({ id })).toMatchObject({
+    expect(await api.getSalesDoc({ id })).toMatchObject({
       marginAtIssue: { amount: "1925.00" },
       margin: { amount: "1670.08" },
     });

@@ -29,6 +29,13 @@ export function addDays(date: CalendarDate, dayCount: number): CalendarDate {
   return new Date(Date.parse(date) + dayCount * DAY_MS).toISOString().slice(0, 10);
 }
 
+/** The first day of the month that is `monthCount` months after that of `date`. */
+export function getMonthStart(date: CalendarDate, monthCount = 0): CalendarDate {
+  const start = new Date(`${date.slice(0, 7)}-01`);
+  start.setUTCMonth(start.getUTCMonth() + monthCount);
+  return start.toISOString().slice(0, 10);
+}
+
 export function countDaysBetween(start: CalendarDate, end: CalendarDate): number {
   return (Date.parse(end) - Date.parse(start)) / DAY_MS;
 }

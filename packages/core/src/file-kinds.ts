@@ -22,7 +22,7 @@ export const FILE_KINDS = {
   proof: { contentTypes: DOCUMENT_TYPES, read: ["cash"], write: ["cash"] },
   factory_photo: { contentTypes: IMAGE_TYPES, read: [], write: [] },
   product_photo: { contentTypes: IMAGE_TYPES, read: [], write: ["stock"] },
-  logo: { contentTypes: IMAGE_TYPES, read: [], write: ["owner"] },
+  logo: { contentTypes: ["image/jpeg", "image/png"], read: [], write: ["owner"] },
   signature: { contentTypes: IMAGE_TYPES, read: [], write: ["sell"] },
 } satisfies Record<string, FilePolicy>;
 

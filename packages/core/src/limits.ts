@@ -12,6 +12,7 @@ export const LIMITS = {
   pageSize: 200,
   jsonBodyBytes: 1024 * 1024,
   fileBytes: 20 * 1024 * 1024,
+  logoSidePixels: 1200,
   documentPageCount: 30,
   signInCodeMinutes: 10,
   signInCodeAttempts: 5,

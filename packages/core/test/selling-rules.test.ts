@@ -1,7 +1,7 @@
 import { expect, test } from "vitest";
 import { computeMargin } from "../src/rules/margin";
 import { computeStorePrice } from "../src/rules/pricing";
-import { computeSalesTotals } from "../src/rules/sales-totals";
+import { computeLineNet, computeSalesTotals } from "../src/rules/sales-totals";
 
 test("each line's net is rounded, then VAT once per rate", () => {
   const lines = [
@@ -9,8 +9,11 @@ test("each line's net is rounded, then VAT once per rate", () => {
     { qty: 18, unitPrice: "7.95", discountPct: "3", vatPct: "20.00" },
     { qty: 30, unitPrice: "4.35", discountPct: "3", vatPct: "5.5" },
   ];
-  const { net, vatGroups, total } = computeSalesTotals(lines, "EUR");
-  expect([net, ...vatGroups.map(({ vat }) => vat), total].map(String)).toEqual([
+  const { netTotal, vatGroups, total } = computeSalesTotals(
+    lines.map((line) => ({ ...line, net: computeLineNet(line, "EUR") })),
+    "EUR",
+  );
+  expect([netTotal, ...vatGroups.map(({ vat }) => vat), total]).toEqual([
     "323.37",
     "39.36",
     "6.96",

@@ -33,14 +33,21 @@ export function useToday(): CalendarDate {
   return useSyncExternalStore(subscribeToMinutes, () => toCalendarDate(new Date(), timeZone));
 }
 
+/** Whether the member has the rights that the endpoint needs. */
+export function useCanCall(name: EndpointName): boolean {
+  const { permissions } = useMember();
+  const { access }: Endpoint = endpoints[name];
+  return hasPermissions(permissions, listRequiredPermissions(access));
+}
+
 /** Why the member cannot call the endpoint now, for a button's `disabledReason`. */
 export function useDisabledReason(name: EndpointName): string | undefined {
   const { t } = useTranslation();
-  const { permissions } = useMember();
+  const canCall = useCanCall(name);
   const status = useObservable(serverStatus);
-  const { access, isOnlineOnly }: Endpoint = endpoints[name];
+  const { isOnlineOnly }: Endpoint = endpoints[name];
 
-  if (!hasPermissions(permissions, listRequiredPermissions(access))) return t("errors.forbidden");
+  if (!canCall) return t("errors.forbidden");
   if (isOnlineOnly && status === "unreachable") return t("outbox.needsConnection");
   return undefined;
 }

@@ -3,8 +3,11 @@ import type { IconShape } from "../ui/icon";
 import {
   BookOpenIcon,
   ClipboardListIcon,
+  ChartColumnIcon,
   ContainerIcon,
   FactoryIcon,
+  FileTextIcon,
+  HandCoinsIcon,
   HouseIcon,
   PackageIcon,
   PercentIcon,
@@ -13,12 +16,9 @@ import {
   SettingsIcon,
   ShipIcon,
   StoreIcon,
+  Undo2Icon,
 } from "../ui/icons";
-import type { RouteName, RouteParams } from "./routes";
-
-type RootRouteName = {
-  [Name in RouteName]: undefined extends RouteParams[Name] ? Name : never;
-}[RouteName];
+import type { RootRouteName } from "./routes";
 
 export interface MenuItem {
   screen: RootRouteName;
@@ -48,7 +48,11 @@ export const MENU: readonly { titleKey?: ParseKeys; items: readonly MenuItem[] }
   {
     titleKey: "navigation.sales",
     items: [
-      { screen: "Invoices", labelKey: "sales.invoices", icon: ReceiptTextIcon },
+      { screen: "Quotes", labelKey: "sales.quote.list", icon: FileTextIcon },
+      { screen: "Invoices", labelKey: "sales.invoice.list", icon: ReceiptTextIcon },
+      { screen: "CreditNotes", labelKey: "sales.credit.list", icon: Undo2Icon },
+      { screen: "Receivables", labelKey: "payments.receivables", icon: HandCoinsIcon },
+      { screen: "Margins", labelKey: "margins.title", icon: ChartColumnIcon },
       { screen: "Stores", labelKey: "stores.title", icon: StoreIcon },
       { screen: "PriceLists", labelKey: "pricing.title", icon: PercentIcon },
       { screen: "Catalogue", labelKey: "catalogue.title", icon: BookOpenIcon },

@@ -8,6 +8,7 @@ export interface ListParams {
 
 type ListRoute = ListParams | undefined;
 type RecordRoute = { id: string };
+type NewSalesDocRoute = { storeId?: string; copyOf?: string } | undefined;
 
 /** Every screen with its parameters. Those that are not in its path go in the query string. */
 export type RouteParams = {
@@ -40,19 +41,29 @@ export type RouteParams = {
   ReviewStockCount: RecordRoute;
   Restock: (ListParams & { months?: string }) | undefined;
 
+  Quotes: ListRoute;
+  NewQuote: NewSalesDocRoute;
+  Quote: RecordRoute;
   Invoices: ListRoute;
-  NewInvoice: { storeId?: string } | undefined;
+  NewInvoice: NewSalesDocRoute;
   Invoice: RecordRoute;
+  CreditInvoice: RecordRoute;
+  CreditNotes: ListRoute;
+  CreditNote: RecordRoute;
+  Receivables: undefined;
+  Margins: { period?: string; groupBy?: string } | undefined;
 
   Stores: ListRoute;
   NewStore: undefined;
   Store: RecordRoute;
+  StoreStatement: RecordRoute;
   EditStore: RecordRoute;
   PriceLists: ListRoute;
   PriceList: RecordRoute;
   Catalogue: undefined;
 
   Settings: undefined;
+  LegalDetails: undefined;
   Outbox: undefined;
   NotFound: undefined;
 };
@@ -90,19 +101,29 @@ export const ROUTE_PATHS: Record<RouteName, string> = {
   ReviewStockCount: "stock-counts/:id/review",
   Restock: "restock",
 
+  Quotes: "quotes",
+  NewQuote: "quotes/new",
+  Quote: "quotes/:id",
   Invoices: "invoices",
   NewInvoice: "invoices/new",
   Invoice: "invoices/:id",
+  CreditInvoice: "invoices/:id/credit",
+  CreditNotes: "credit-notes",
+  CreditNote: "credit-notes/:id",
+  Receivables: "receivables",
+  Margins: "margins",
 
   Stores: "stores",
   NewStore: "stores/new",
   Store: "stores/:id",
+  StoreStatement: "stores/:id/statement",
   EditStore: "stores/:id/edit",
   PriceLists: "price-lists",
   PriceList: "price-lists/:id",
   Catalogue: "catalogue",
 
   Settings: "settings",
+  LegalDetails: "settings/invoices",
   Outbox: "unsent",
   NotFound: "*",
 };
@@ -126,11 +147,14 @@ export function showsTabBar(name: RouteName): boolean {
   return !path.includes("/") || path.endsWith("/:id");
 }
 
-export type Destination = {
-  [Name in RouteName]: undefined extends RouteParams[Name]
-    ? { screen: Name; params?: RouteParams[Name] }
-    : { screen: Name; params: RouteParams[Name] };
+/** The screens that need no parameters. */
+export type RootRouteName = {
+  [Name in RouteName]: undefined extends RouteParams[Name] ? Name : never;
 }[RouteName];
+
+export type Destination =
+  | { screen: RootRouteName; params?: undefined }
+  | { [Name in RouteName]: { screen: Name; params: RouteParams[Name] } }[RouteName];
 
 export type RecordRouteName = {
   [Name in RouteName]: RouteParams[Name] extends RecordRoute ? Name : never;

@@ -1,6 +1,7 @@
 import type { ComponentType } from "react";
 import { BillOfLadingScreen } from "../features/bills-of-lading/bill-of-lading-screen";
 import { CatalogueScreen } from "../features/catalogue/catalogue-screen";
+import { LegalDetailsScreen } from "../features/company/legal-details-screen";
 import { SettingsScreen } from "../features/company/settings-screen";
 import {
   EditContainerScreen,
@@ -13,8 +14,11 @@ import { CountScreen, ReviewCountScreen } from "../features/counts/count-screen"
 import { DashboardScreen } from "../features/dashboard/dashboard-screen";
 import { ImportListScreen } from "../features/imports/import-list-screen";
 import { ImportScreen } from "../features/imports/import-screen";
+import { MarginsScreen } from "../features/margins/margins-screen";
 import { OutboxScreen } from "../features/outbox/outbox-screen";
 import { PriceListScreen } from "../features/pricing/price-list-screen";
+import { ReceivablesScreen } from "../features/payments/receivables-screen";
+import { StatementScreen } from "../features/payments/statement-screen";
 import { PriceListsScreen } from "../features/pricing/price-lists-screen";
 import { EditProductScreen, NewProductScreen } from "../features/products/product-form-screen";
 import { ProductListScreen } from "../features/products/product-list-screen";
@@ -23,9 +27,14 @@ import { EditImportScreen } from "../features/proformas/edit-import-screen";
 import { NewImportScreen } from "../features/proformas/new-import-screen";
 import { ReceiveScreen } from "../features/receipts/receive-screen";
 import { RestockScreen } from "../features/restock/restock-screen";
-import { NewInvoiceScreen } from "../features/sales/invoice-editor";
-import { InvoiceListScreen } from "../features/sales/invoice-list-screen";
-import { InvoiceScreen } from "../features/sales/invoice-screen";
+import { CreditInvoiceScreen } from "../features/sales/credit-invoice-screen";
+import { NewInvoiceScreen, NewQuoteScreen } from "../features/sales/new-sales-doc-screen";
+import {
+  CreditNoteListScreen,
+  InvoiceListScreen,
+  QuoteListScreen,
+} from "../features/sales/sales-doc-list-screen";
+import { SalesDocScreen } from "../features/sales/sales-doc-screen";
 import { EditStoreScreen, NewStoreScreen } from "../features/stores/store-form-screen";
 import { StoreListScreen } from "../features/stores/store-list-screen";
 import { StoreScreen } from "../features/stores/store-screen";
@@ -66,19 +75,29 @@ const SCREENS: { [Name in RouteName]: ComponentType<RouteProps<Name>> } = {
   ReviewStockCount: ReviewCountScreen,
   Restock: RestockScreen,
 
+  Quotes: QuoteListScreen,
+  NewQuote: NewQuoteScreen,
+  Quote: SalesDocScreen,
   Invoices: InvoiceListScreen,
   NewInvoice: NewInvoiceScreen,
-  Invoice: InvoiceScreen,
+  Invoice: SalesDocScreen,
+  CreditInvoice: CreditInvoiceScreen,
+  CreditNotes: CreditNoteListScreen,
+  CreditNote: SalesDocScreen,
+  Receivables: ReceivablesScreen,
+  Margins: MarginsScreen,
 
   Stores: StoreListScreen,
   NewStore: NewStoreScreen,
   Store: StoreScreen,
+  StoreStatement: StatementScreen,
   EditStore: EditStoreScreen,
   PriceLists: PriceListsScreen,
   PriceList: PriceListScreen,
   Catalogue: CatalogueScreen,
 
   Settings: SettingsScreen,
+  LegalDetails: LegalDetailsScreen,
   Outbox: OutboxScreen,
   NotFound: NotFoundScreen,
 };

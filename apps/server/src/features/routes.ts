@@ -11,6 +11,8 @@ import { dashboardRoutes } from "./dashboard/routes";
 import { fileRoutes } from "./files/routes";
 import { importRoutes } from "./imports/routes";
 import { linkRoutes } from "./links/routes";
+import { marginRoutes } from "./margins/routes";
+import { paymentRoutes } from "./payments/routes";
 import { pricingRoutes } from "./pricing/routes";
 import { productRoutes } from "./products/routes";
 import { rateRoutes } from "./rates/routes";
@@ -33,6 +35,8 @@ export const routes: Routes<Endpoints> = {
   ...fileRoutes,
   ...importRoutes,
   ...linkRoutes,
+  ...marginRoutes,
+  ...paymentRoutes,
   ...pricingRoutes,
   ...productRoutes,
   ...rateRoutes,

@@ -11,7 +11,8 @@ const BLOCK_STYLES = {
 /** The one email layout. Every text is escaped here, so callers pass plain text. */
 export function renderMail(sender: string, blocks: readonly MailBlock[]): string {
   const paragraphs = blocks.map(
-    ({ kind, text }) => `<p style="margin:16px 0;${BLOCK_STYLES[kind]}">${escapeHtml(text)}</p>`,
+    ({ kind, text }) =>
+      `<p style="margin:16px 0;white-space:pre-line;${BLOCK_STYLES[kind]}">${escapeHtml(text)}</p>`,
   );
   return `
     <div style="max-width:520px;margin:0 auto;padding:24px;color:#121317;font-family:'IBM Plex Sans',Helvetica,Arial,sans-serif">

@@ -7,11 +7,17 @@ import {
   getDate,
   PDF_BYTES,
 } from "../support/builders";
+import { addLogo } from "../support/sales-builders";
 
 export const companySamples = {
   setLanguage: () => ({ language: "fr" }),
   getCompany: () => ({}),
   updateCompany: async (api) => ({ ...(await api.getCompany({})), name: "Renamed" }),
+  updateLegalDetails: async (api) => ({
+    ...(await api.getCompany({})),
+    legalForm: "SAS",
+    logoFileKey: await addLogo(api),
+  }),
   uploadFile: () => ({ key: randomUUID(), kind: "proforma", name: "a.pdf", bytes: PDF_BYTES }),
   downloadFile: async (api) => ({ key: await addFile(api) }),
   async getDashboard(api) {

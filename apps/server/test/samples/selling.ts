@@ -1,5 +1,13 @@
 import { randomUUID } from "node:crypto";
-import { addInvoice, addStockedProduct, addStore, STORE_FIELDS } from "../support/builders";
+import { DAY_MS } from "@iom/core/dates";
+import {
+  addInvoice,
+  addPayment,
+  addStockedProduct,
+  addStore,
+  getDate,
+  STORE_FIELDS,
+} from "../support/builders";
 
 const PRICE_LIST_FIELDS = { name: "Key accounts", markupPct: "25" };
 
@@ -19,6 +27,24 @@ async function prepareInvoiceFields(api) {
 async function addDraft(api) {
   const { lines } = await prepareInvoiceFields(api);
   return { id: await addInvoice(api, lines, { shouldIssue: false }) };
+}
+
+async function addIssuedDoc(api, kind = "invoice") {
+  const { lines } = await prepareInvoiceFields(api);
+  const storeId = await addStore(api, { email: "store@example.com" });
+  return { id: await addInvoice(api, lines, { kind, storeId }), storeId };
+}
+
+async function prepareInvoice(api) {
+  return { id: (await addIssuedDoc(api)).id };
+}
+
+async function prepareDebtor(api) {
+  return { storeId: (await addIssuedDoc(api)).storeId };
+}
+
+async function preparePayment(api) {
+  return { id: await addPayment(api, (await addIssuedDoc(api)).id, "1") };
 }
 
 export const sellingSamples = {
@@ -45,14 +71,52 @@ export const sellingSamples = {
     productIds: [await addStockedProduct(api, 10)],
   }),
 
-  listInvoices: (api) => addDraft(api).then(() => ({})),
-  getInvoice: async (api) => api.issueInvoice(await addDraft(api)),
-  createInvoice: async (api) => ({ id: randomUUID(), ...(await prepareInvoiceFields(api)) }),
-  updateInvoice: async (api) => ({
+  listSalesDocs: (api) => addDraft(api).then(() => ({})),
+  getSalesDoc: async (api) => api.issueSalesDoc(await addDraft(api)),
+  createSalesDoc: async (api) => ({ id: randomUUID(), ...(await prepareInvoiceFields(api)) }),
+  updateSalesDoc: async (api) => ({
     ...(await addDraft(api)),
     version: 1,
     ...(await prepareInvoiceFields(api)),
   }),
-  issueInvoice: addDraft,
-  voidInvoice: addDraft,
+  issueSalesDoc: addDraft,
+  voidSalesDoc: addDraft,
+  acceptQuote: async (api) => ({ id: (await addIssuedDoc(api, "quote")).id }),
+  convertQuote: async (api) => ({
+    id: randomUUID(),
+    quoteId: (await addIssuedDoc(api, "quote")).id,
+  }),
+  getCreditable: prepareInvoice,
+  async issueCreditNote(api) {
+    const invoice = await api.getSalesDoc(await prepareInvoice(api));
+    const lines = [{ invoiceLineId: invoice.lines[0].id, qty: 1 }];
+    return { id: randomUUID(), invoiceId: invoice.id, lines };
+  },
+  downloadSalesDoc: prepareInvoice,
+  sendSalesDoc: async (api) => ({ ...(await prepareInvoice(api)), to: "store@example.com" }),
+
+  listPayments: (api) => preparePayment(api).then(() => ({})),
+  getPayment: preparePayment,
+  async recordPayment(api) {
+    const { id: invoiceId, storeId } = await addIssuedDoc(api);
+    const payment = { method: "cash", paidOn: getDate(), amount: "1" };
+    return { ...payment, id: randomUUID(), storeId, allocations: [{ invoiceId, amount: "1" }] };
+  },
+  reversePayment: preparePayment,
+  getReceivables: (api) => prepareDebtor(api).then(() => ({})),
+  listStoreBalances: (api) => prepareDebtor(api).then(() => ({})),
+  getStatement: prepareDebtor,
+  listAccountEntries: prepareDebtor,
+  downloadStatement: prepareDebtor,
+  async sendReminder(api, { server }) {
+    server.clock.offsetMs = -40 * DAY_MS;
+    const debtor = await prepareDebtor(api);
+    server.clock.offsetMs = 0;
+    return debtor;
+  },
+
+  async listMargins(api) {
+    await addIssuedDoc(api);
+    return { groupBy: "product", from: getDate(-1), to: getDate() };
+  },
 };

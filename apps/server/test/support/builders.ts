@@ -96,11 +96,35 @@ export async function addStockedProduct(api: ApiClient, qty: number, unitCost = 
 }
 
 export async function addInvoice(api: ApiClient, lines, { storeId = "", ...fields } = {}) {
-  const { id } = await api.createInvoice({
+  const { id } = await api.createSalesDoc({
     id: randomUUID(),
     storeId: storeId || (await addStore(api)),
     lines: lines.map((line) => ({ unitPrice: "2", ...line })),
     shouldIssue: true,
+    ...fields,
+  });
+  return id;
+}
+
+/** Each of `lines` credits the invoice's line of the same index. */
+export async function addCreditNote(api: ApiClient, invoiceId: string, lines) {
+  const invoice = await api.getSalesDoc({ id: invoiceId });
+  const { id } = await api.issueCreditNote({
+    id: randomUUID(),
+    invoiceId,
+    lines: lines.map((line, index) => ({ invoiceLineId: invoice.lines[index].id, ...line })),
+  });
+  return id;
+}
+
+export async function addPayment(api: ApiClient, invoiceId: string, amount: string, fields = {}) {
+  const { id } = await api.recordPayment({
+    id: randomUUID(),
+    storeId: (await api.getSalesDoc({ id: invoiceId })).storeId,
+    method: "transfer",
+    paidOn: getDate(),
+    amount,
+    allocations: [{ invoiceId, amount }],
     ...fields,
   });
   return id;

@@ -10,6 +10,8 @@ import { dashboardEndpoints } from "./dashboard";
 import { fileEndpoints } from "./files";
 import { importEndpoints } from "./imports";
 import { linkEndpoints } from "./links";
+import { marginEndpoints } from "./margins";
+import { paymentEndpoints } from "./payments";
 import { pricingEndpoints } from "./pricing";
 import { productEndpoints } from "./products";
 import { rateEndpoints } from "./rates";
@@ -33,6 +35,8 @@ export const endpoints = {
   ...fileEndpoints,
   ...importEndpoints,
   ...linkEndpoints,
+  ...marginEndpoints,
+  ...paymentEndpoints,
   ...pricingEndpoints,
   ...productEndpoints,
   ...rateEndpoints,

@@ -3,17 +3,22 @@ import { isTimeZone } from "../dates";
 import { ANY_MEMBER, defineEndpoints } from "./endpoint";
 import {
   Code,
+  CountryCode,
   CurrencyCode,
   DecimalText,
+  Email,
   Id,
   LanguageCode,
+  LongText,
   MarkupPercent,
   Name,
   NoInput,
   NoOutput,
+  optional,
   Percent,
   Version,
 } from "./fields";
+import { Bic, Iban, Siret, VatNumber } from "./legal-fields";
 
 const CompanyFields = z.object({
   name: Name,
@@ -22,7 +27,36 @@ const CompanyFields = z.object({
   timeZone: Code.refine(isTimeZone),
 });
 
-export const Company = z.object({
+/** Null uses the standard wording. */
+const Mentions = z.object({
+  latePenalty: optional(LongText),
+  recoveryCharge: optional(LongText),
+  discountTerms: optional(LongText),
+});
+
+export const MentionsByLanguage = z.object({ en: Mentions, fr: Mentions });
+
+/** What sales documents print about the company. */
+export const LegalDetails = z.object({
+  legalForm: optional(Code),
+  shareCapital: optional(Code),
+  registry: optional(Code),
+  siret: optional(Siret),
+  vatNumber: optional(VatNumber),
+  street: optional(Name),
+  postalCode: optional(Code),
+  city: optional(Name),
+  country: CountryCode,
+  email: optional(Email),
+  phone: optional(Code),
+  iban: optional(Iban),
+  bic: optional(Bic),
+  logoFileKey: optional(Id),
+  mentions: MentionsByLanguage,
+});
+export type LegalDetails = z.output<typeof LegalDetails>;
+
+export const Company = LegalDetails.extend({
   id: Id,
   version: Version,
   name: z.string(),
@@ -57,6 +91,14 @@ export const companyEndpoints = defineEndpoints({
     path: "/api/company",
     access: ["owner"],
     input: CompanyFields.extend({ version: Version, defaultVatPct: Percent }),
+    output: NoOutput,
+  },
+  updateLegalDetails: {
+    summary: "Change what future sales documents print about the company.",
+    method: "PUT",
+    path: "/api/company/legal-details",
+    access: ["owner"],
+    input: LegalDetails.extend({ version: Version }),
     output: NoOutput,
   },
 });

@@ -1,143 +1,199 @@
 import { z } from "zod";
-import { SALES_DOC_STATUSES } from "../lifecycles/sales-lifecycle";
+import { SALES_DOC_KINDS } from "../lifecycles/sales-lifecycle";
 import { LIMITS } from "../limits";
-import { LANDED_COST_RIGHTS } from "../permissions";
+import { toDecimal } from "../money/decimal";
+import { CREDIT_REASONS } from "../rules/credit-notes";
 import { ANY_MEMBER, defineEndpoints } from "./endpoint";
+import { toIssue } from "./field-errors";
 import {
   ById,
-  DateText,
-  DecimalText,
+  CalendarDateInput,
+  Email,
   Id,
   LongText,
+  Name,
   optional,
   Percent,
   Quantity,
+  QuantityOrZero,
   Saved,
   UnitPrice,
   Version,
 } from "./fields";
+import { Download } from "./files";
 import { definePage, PageQuery } from "./paging";
-import { restricted } from "./restricted";
+import { Creditable, SalesDoc, SalesDocSummary } from "./sales-docs";
 
-export const SalesLineInput = z.object({
-  productId: Id,
-  qty: Quantity,
-  unitPrice: UnitPrice,
-  discountPct: optional(Percent),
-});
+/** A product gives its line the description and VAT rate. A line without one moves no stock. */
+export const SalesLineInput = z
+  .object({
+    productId: optional(Id),
+    description: optional(Name),
+    qty: Quantity,
+    unitPrice: UnitPrice,
+    discountPct: optional(Percent),
+    /** Null uses the company's default rate. */
+    vatPct: optional(Percent),
+  })
+  .refine((line) => line.productId !== null || line.description !== null, {
+    ...toIssue("required"),
+    path: ["description"],
+  });
+export type SalesLineInput = z.output<typeof SalesLineInput>;
 
-export const InvoiceFields = z.object({
+export const SalesDocFields = z.object({
   storeId: Id,
+  /** Null counts from the day of issue: the store's payment term, or a quote's usual validity. */
+  dueOn: optional(CalendarDateInput),
   notes: optional(LongText),
   lines: z.array(SalesLineInput).min(1).max(LIMITS.documentLineCount),
 });
+export type SalesDocFields = z.output<typeof SalesDocFields>;
 
-/** With `shouldIssue`, saving and issuing succeed or fail together. */
-const InvoiceInput = InvoiceFields.extend({ id: Id, shouldIssue: z.boolean().default(false) });
+export const QUOTE_VALIDITY_DAYS = 30;
 
-/** Null until the document is issued. */
-const Margin = restricted(
-  LANDED_COST_RIGHTS,
-  z
-    .object({
-      amount: DecimalText.nullable(),
-      pct: DecimalText.nullable(),
-      missingCostCount: z.int(),
-    })
-    .nullable(),
-);
+/** Without it, an invoice that needs units reserved for an order fails with `stock_reserved`. */
+const TakesReservedStock = z.boolean().default(false);
 
-export const SalesLine = z.object({
+const DraftInput = SalesDocFields.extend({
   id: Id,
-  productId: Id.nullable(),
-  sku: z.string().nullable(),
-  description: z.string(),
-  qty: z.int(),
-  unitsPerCarton: z.int().nullable(),
-  unitPrice: DecimalText,
-  discountPct: DecimalText.nullable(),
-  vatPct: DecimalText,
-  net: DecimalText,
-  /** The product's stock now. */
-  onHand: z.int().nullable(),
-  margin: Margin,
+  /** Saving and issuing then succeed or fail together. */
+  shouldIssue: z.boolean().default(false),
+  takesReservedStock: TakesReservedStock,
 });
-export type SalesLine = z.output<typeof SalesLine>;
 
-export const InvoiceSummary = z.object({
-  id: Id,
-  number: z.string().nullable(),
-  status: z.enum(SALES_DOC_STATUSES),
-  storeId: Id,
-  storeName: z.string(),
-  issuedOn: DateText.nullable(),
-  dueOn: DateText.nullable(),
-  netTotal: DecimalText,
-  total: DecimalText,
-});
-export type InvoiceSummary = z.output<typeof InvoiceSummary>;
+export const CreditLineInput = z
+  .object({
+    invoiceLineId: Id,
+    /** Zero leaves the line out. */
+    qty: QuantityOrZero,
+    reason: z.enum(CREDIT_REASONS).default("returned"),
+    /** For `price_only`: what comes off each unit, before VAT. */
+    unitReduction: optional(UnitPrice),
+  })
+  .refine(
+    (line) =>
+      line.qty === 0 || line.reason !== "price_only" || toDecimal(line.unitReduction ?? 0).gt(0),
+    {
+      ...toIssue("not_positive"),
+      path: ["unitReduction"],
+    },
+  );
+export type CreditLineInput = z.output<typeof CreditLineInput>;
 
-export const Invoice = InvoiceSummary.extend({
-  version: Version,
-  notes: z.string().nullable(),
-  lines: z.array(SalesLine),
-  margin: Margin,
-  marginAtIssue: Margin,
+export const CreditNoteFields = z.object({
+  notes: optional(LongText),
+  lines: z
+    .array(CreditLineInput)
+    .max(LIMITS.documentLineCount)
+    .refine((lines) => lines.some((line) => line.qty > 0), toIssue("no_quantity")),
 });
-export type Invoice = z.output<typeof Invoice>;
+
+export const SalesMailFields = z.object({ to: Email, message: optional(LongText) });
 
 export const salesEndpoints = defineEndpoints({
-  listInvoices: {
-    summary: "List invoices, the latest first by default.",
+  listSalesDocs: {
+    summary: "List quotes, invoices or credit notes. The unpaid and overdue filters need `cash`.",
     method: "GET",
-    path: "/api/invoices",
+    path: "/api/sales-docs",
     access: ANY_MEMBER,
     input: PageQuery.extend({
-      filter: z.enum(["all", "draft", "unpaid"]).default("all"),
+      kind: z.enum(SALES_DOC_KINDS).default("invoice"),
+      filter: z.enum(["all", "draft", "sent", "accepted", "unpaid", "overdue"]).default("all"),
       storeId: optional(Id),
       sort: z.enum(["latest", "storeName", "issuedOn", "dueOn", "total"]).default("latest"),
     }),
-    output: definePage(InvoiceSummary),
+    output: definePage(SalesDocSummary),
   },
-  getInvoice: {
-    summary: "Get an invoice with its lines, its margin at issue and its margin now.",
+  getSalesDoc: {
+    summary: "Get a sales document with its lines, its margin at issue and its margin now.",
     method: "GET",
-    path: "/api/invoices/:id",
+    path: "/api/sales-docs/:id",
     access: ANY_MEMBER,
     input: ById,
-    output: Invoice,
+    output: SalesDoc,
   },
-  createInvoice: {
-    summary: "Create a draft invoice, and optionally issue it.",
+  createSalesDoc: {
+    summary: "Create a draft quote or invoice, and optionally issue it.",
     method: "POST",
-    path: "/api/invoices",
+    path: "/api/sales-docs",
     access: ["sell"],
-    input: InvoiceInput,
+    input: DraftInput.extend({ kind: z.enum(["quote", "invoice"]).default("invoice") }),
     output: Saved,
   },
-  updateInvoice: {
-    summary: "Change a draft invoice, and optionally issue it.",
+  updateSalesDoc: {
+    summary: "Change a draft, and optionally issue it.",
     method: "PUT",
-    path: "/api/invoices/:id",
+    path: "/api/sales-docs/:id",
     access: ["sell"],
-    input: InvoiceInput.extend({ version: Version }),
+    input: DraftInput.extend({ version: Version }),
     output: Saved,
   },
-  issueInvoice: {
-    summary: "Issue a draft: move its stock, number it and freeze it.",
+  issueSalesDoc: {
+    summary: "Issue a draft: number it, freeze it and, for an invoice, move its stock.",
     method: "POST",
-    path: "/api/invoices/:id/issue",
+    path: "/api/sales-docs/:id/issue",
     access: ["sell"],
     isOnlineOnly: true,
+    input: ById.extend({ takesReservedStock: TakesReservedStock }),
+    output: Saved,
+  },
+  voidSalesDoc: {
+    summary: "Discard a draft, or mark a quote as declined.",
+    method: "POST",
+    path: "/api/sales-docs/:id/void",
+    access: ["sell"],
     input: ById,
     output: Saved,
   },
-  voidInvoice: {
-    summary: "Discard a draft invoice.",
+  acceptQuote: {
+    summary: "Mark a quote as accepted.",
     method: "POST",
-    path: "/api/invoices/:id/void",
+    path: "/api/sales-docs/:id/accept",
     access: ["sell"],
     input: ById,
+    output: Saved,
+  },
+  convertQuote: {
+    summary: "Make a draft invoice from a quote, once, at the quote's prices.",
+    method: "POST",
+    path: "/api/sales-docs/:quoteId/invoice",
+    access: ["sell"],
+    isOnlineOnly: true,
+    input: z.object({ id: Id, quoteId: Id }),
+    output: Saved,
+  },
+  getCreditable: {
+    summary: "Get what is left to credit on an invoice.",
+    method: "GET",
+    path: "/api/sales-docs/:id/creditable",
+    access: ["sell"],
+    input: ById,
+    output: Creditable,
+  },
+  issueCreditNote: {
+    summary: "Issue a credit note on lines of an invoice, and restock the returned ones.",
+    method: "POST",
+    path: "/api/sales-docs/:invoiceId/credit-notes",
+    access: ["sell"],
+    isOnlineOnly: true,
+    input: CreditNoteFields.extend({ id: Id, invoiceId: Id }),
+    output: Saved,
+  },
+  downloadSalesDoc: {
+    summary: "Download an issued document as a PDF. Invoices and credit notes are Factur-X.",
+    method: "GET",
+    path: "/api/sales-docs/:id/pdf",
+    access: ANY_MEMBER,
+    input: ById,
+    output: Download,
+  },
+  sendSalesDoc: {
+    summary: "Email an issued document's PDF, in the store's language.",
+    method: "POST",
+    path: "/api/sales-docs/:id/emails",
+    access: ["sell"],
+    input: SalesMailFields.extend({ id: Id }),
     output: Saved,
   },
 });

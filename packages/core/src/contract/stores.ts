@@ -1,5 +1,7 @@
 import { z } from "zod";
+import { VAT_TREATMENTS } from "../rules/sales-totals";
 import { ANY_MEMBER, defineEndpoints } from "./endpoint";
+import { toIssue } from "./field-errors";
 import {
   ArchiveInput,
   ById,
@@ -13,9 +15,10 @@ import {
   Saved,
   Version,
 } from "./fields";
+import { Siret, VatNumber } from "./legal-fields";
 import { ArchiveFilter, definePage, PageQuery } from "./paging";
 
-export const StoreFields = z.object({
+const StoreDetails = z.object({
   name: Name,
   street: Name,
   postalCode: optional(Code),
@@ -25,12 +28,25 @@ export const StoreFields = z.object({
   email: optional(Email),
   phone: optional(Code),
   language: LanguageCode,
+  /** Where invoices and reminders go. Null uses `email`. */
+  billingEmail: optional(Email),
+  /** The registered name, when it differs from `name`. */
+  legalName: optional(Name),
+  siret: optional(Siret),
+  vatNumber: optional(VatNumber),
+  vatTreatment: z.enum(VAT_TREATMENTS).default("domestic"),
   paymentTermDays: z.int().min(0).max(365),
   /** Null uses the default price list. */
   priceListId: optional(Id),
 });
 
-export const Store = StoreFields.extend({
+/** An intra-EU sale is exempt only when the buyer has a VAT number. */
+export const StoreFields = StoreDetails.refine(
+  (store) => store.vatTreatment !== "intra_eu" || store.vatNumber !== null,
+  { ...toIssue("required"), path: ["vatNumber"] },
+);
+
+export const Store = StoreDetails.extend({
   id: Id,
   version: Version,
   priceListName: z.string(),

@@ -21,6 +21,13 @@ export const errors = defineMessages({
     count_in_progress: "A stock count is already in progress.",
     price_list_in_use: "This list is the default, or a store or a catalogue link uses it.",
     link_invalid: "Link no longer valid",
+    stock_reserved:
+      "{{name}}: an order from {{storeName}} has {{reserved, number}} reserved, and only {{available, number}} are free.",
+    quote_converted: "This quote has already become an invoice.",
+    nothing_overdue: "This store has no overdue invoice.",
+    store_email_missing: "This store has no email address. Add one on its page.",
+    unprintable_logo:
+      "This image cannot be printed. Use a PNG or JPEG in RGB, of at most {{maximum, number}} pixels a side.",
     payload_too_large: "This is too large to send.",
     unsupported_file_type: "This type of file is not accepted here.",
     invalid_reference: "This refers to a record that does not exist.",
@@ -51,6 +58,13 @@ export const errors = defineMessages({
     price_list_in_use:
       "Ce tarif est celui par défaut, ou sert à un magasin ou à un lien de catalogue.",
     link_invalid: "Ce lien n’est plus valide",
+    stock_reserved:
+      "{{name}} : une commande de {{storeName}} en réserve {{reserved, number}}, et il n’en reste que {{available, number}} de libres.",
+    quote_converted: "Ce devis a déjà été facturé.",
+    nothing_overdue: "Ce magasin n’a aucune facture en retard.",
+    store_email_missing: "Ce magasin n’a pas d’adresse e-mail. Ajoutez-la sur sa fiche.",
+    unprintable_logo:
+      "Cette image ne peut pas être imprimée. Utilisez un PNG ou un JPEG en RVB, de {{maximum, number}} pixels de côté au plus.",
     payload_too_large: "C’est trop volumineux pour être envoyé.",
     unsupported_file_type: "Ce type de fichier n’est pas accepté ici.",
     invalid_reference: "Cela fait référence à une fiche qui n’existe pas.",

@@ -6,14 +6,17 @@ import { company } from "./company";
 import { containers } from "./containers";
 import { costs } from "./costs";
 import { counts } from "./counts";
+import { creditNotes } from "./credit-notes";
 import { dashboard } from "./dashboard";
 import { documents } from "./documents";
 import { errors } from "./errors";
 import { fields } from "./fields";
 import { imports } from "./imports";
 import { links } from "./links";
+import { margins } from "./margins";
 import { navigation } from "./navigation";
 import { outbox } from "./outbox";
+import { payments } from "./payments";
 import { portal } from "./portal";
 import { pricing } from "./pricing";
 import { products } from "./products";
@@ -21,6 +24,7 @@ import { proformas } from "./proformas";
 import { receipts } from "./receipts";
 import { restock } from "./restock";
 import { sales } from "./sales";
+import { salesPrint } from "./sales-print";
 import { stock } from "./stock";
 import { stores } from "./stores";
 import { suppliers } from "./suppliers";
@@ -35,14 +39,17 @@ export const messages = {
   containers,
   costs,
   counts,
+  creditNotes,
   dashboard,
   documents,
   errors,
   fields,
   imports,
   links,
+  margins,
   navigation,
   outbox,
+  payments,
   portal,
   pricing,
   products,
@@ -50,6 +57,7 @@ export const messages = {
   receipts,
   restock,
   sales,
+  salesPrint,
   stock,
   stores,
   suppliers,

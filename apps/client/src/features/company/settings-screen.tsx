@@ -15,6 +15,7 @@ import { LoadingScreen } from "../../ui/loading-screen";
 import { Section } from "../../ui/section";
 import { showToast } from "../../ui/toast";
 import { AccountSection } from "./account-section";
+import { LegalDetailsSection } from "./legal-details-section";
 import { TIME_ZONE_OPTIONS } from "./time-zones";
 
 function SettingsForm({ company }: { company: Company }): ReactNode {
@@ -60,6 +61,7 @@ function SettingsForm({ company }: { company: Company }): ReactNode {
           />
         </FieldRow>
       </Section>
+      <LegalDetailsSection company={company} />
       <AccountSection />
     </FormScreen>
   );

@@ -14,6 +14,8 @@ import { Screen } from "../../ui/screen";
 import { Columns, Section } from "../../ui/section";
 import { useFormatter } from "../../ui/use-formatter";
 import { useContainerTable } from "../containers/use-container-table";
+import { RecentSales } from "../margins/recent-sales";
+import { UnpaidInvoicesTile } from "../payments/unpaid-invoices-tile";
 import { useScanAction } from "../proformas/use-scan-action";
 import { useNewSupplierAction } from "../suppliers/use-new-supplier-action";
 import { ImportsByStage } from "./imports-by-stage";
@@ -21,16 +23,10 @@ import { ImportsByStage } from "./imports-by-stage";
 function Tiles({ dashboard }: { dashboard: Dashboard }): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const { dueContainers, unpaidInvoiceCount, lowStockCount, missingCostCount } = dashboard;
+  const { dueContainers, lowStockCount, missingCostCount } = dashboard;
   return (
     <KeyFigures>
-      <KeyFigure
-        label={t("dashboard.unpaidInvoices")}
-        note={t("dashboard.invoiceCount", { count: unpaidInvoiceCount })}
-        to={{ screen: "Invoices", params: { filter: "unpaid" } }}
-      >
-        <Amount variant="figure" value={dashboard.unpaidAmount} />
-      </KeyFigure>
+      <UnpaidInvoicesTile dashboard={dashboard} />
       <KeyFigure
         label={t("products.stockValue")}
         note={
@@ -97,6 +93,7 @@ export function DashboardScreen(): ReactNode {
                 {...containerTable}
               />
             </Section>
+            <RecentSales />
           </Columns>
         </>
       )}

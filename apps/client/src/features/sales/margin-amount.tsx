@@ -3,23 +3,23 @@ import type { Margin } from "@iom/core/rules/margin";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Amount } from "../../ui/amount";
-import type { TextVariant } from "../../ui/text";
+import { Caption, type TextProps } from "../../ui/text";
 import { useFormatter } from "../../ui/use-formatter";
 
-interface MarginAmountProps {
-  margin: Margin | Hidden;
-  variant?: TextVariant;
+interface MarginAmountProps extends TextProps {
+  margin: Pick<Margin, "amount"> | Hidden;
 }
 
-export function MarginAmount({ margin, variant }: MarginAmountProps): ReactNode {
-  if (isHidden(margin)) return <Amount variant={variant} value={margin} />;
-  return (
-    <Amount
-      variant={variant}
-      value={margin.amount}
-      color={Number(margin.amount) < 0 ? "danger" : "success"}
-    />
-  );
+export function MarginAmount({ margin, ...textProps }: MarginAmountProps): ReactNode {
+  if (isHidden(margin)) return <Amount {...textProps} value={margin} />;
+  const color = Number(margin.amount) < 0 ? "danger" : "success";
+  return <Amount {...textProps} value={margin.amount} color={color} />;
+}
+
+export function MarginShare({ margin }: { margin: Margin | Hidden }): ReactNode {
+  const formatter = useFormatter();
+  if (isHidden(margin) || margin.pct === null) return null;
+  return <Caption>{formatter.formatPercent(margin.pct)}</Caption>;
 }
 
 /** The margin's share of the price, and the lines that it leaves out. */

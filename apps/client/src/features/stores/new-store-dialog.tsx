@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { FormDialog } from "../../ui/form/form-dialog";
-import { StoreAddressFields, useStoreForm } from "./store-form";
+import { StoreAddressFields, StoreTaxFields, useStoreForm } from "./store-form";
 
 interface NewStoreDialogProps {
   initialName: string;
@@ -25,6 +25,7 @@ export function NewStoreDialog({
   return (
     <FormDialog title={t("stores.new")} form={form} onClose={onClose}>
       <StoreAddressFields control={form.control} />
+      <StoreTaxFields control={form.control} />
     </FormDialog>
   );
 }

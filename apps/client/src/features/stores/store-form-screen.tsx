@@ -12,7 +12,7 @@ import { LanguageField } from "../../ui/form/standard-fields";
 import { TextField } from "../../ui/form/text-field";
 import { LoadingScreen } from "../../ui/loading-screen";
 import { Section } from "../../ui/section";
-import { StoreAddressFields, useStoreForm } from "./store-form";
+import { StoreAddressFields, StoreTaxFields, useStoreForm } from "./store-form";
 
 function StoreForm({ store }: { store?: Store }): ReactNode {
   const { t } = useTranslation();
@@ -48,6 +48,18 @@ function StoreForm({ store }: { store?: Store }): ReactNode {
           />
           <LanguageField control={control} name="language" />
         </FieldRow>
+        <TextField
+          control={control}
+          name="billingEmail"
+          kind="email"
+          label={t("stores.billingEmail")}
+          hint={t("stores.billingEmailHint")}
+          isOptional
+        />
+      </Section>
+      <Section title={t("stores.legal")} isPadded>
+        <TextField control={control} name="legalName" label={t("stores.legalName")} isOptional />
+        <StoreTaxFields control={control} />
       </Section>
       <Section title={t("stores.terms")} isPadded>
         <FieldRow>

@@ -1,8 +1,10 @@
 import { StoreFields, type Store } from "@iom/core/contract/stores";
+import { VAT_TREATMENTS } from "@iom/core/rules/sales-totals";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { writes } from "../../data/writes";
 import { FieldRow } from "../../ui/form/field";
+import { SelectField } from "../../ui/form/select-field";
 import { CountryField } from "../../ui/form/standard-fields";
 import { TextField } from "../../ui/form/text-field";
 import type { ControlOf, DraftOf, Form } from "../../ui/form/use-form";
@@ -31,12 +33,12 @@ export function useStoreForm({
   });
 }
 
-/** The fields without which a store cannot be invoiced. */
-export function StoreAddressFields({
-  control,
-}: {
+interface StoreFieldsProps {
   control: ControlOf<typeof StoreFields>;
-}): ReactNode {
+}
+
+/** The fields without which a store cannot be invoiced. */
+export function StoreAddressFields({ control }: StoreFieldsProps): ReactNode {
   const { t } = useTranslation();
   return (
     <>
@@ -47,6 +49,40 @@ export function StoreAddressFields({
         <TextField control={control} name="city" label={t("stores.city")} />
         <CountryField control={control} name="country" />
       </FieldRow>
+    </>
+  );
+}
+
+export function StoreTaxFields({ control }: StoreFieldsProps): ReactNode {
+  const { t } = useTranslation();
+  const treatments = VAT_TREATMENTS.map((value) => ({
+    value,
+    label: t(`stores.vatTreatments.${value}`),
+  }));
+  return (
+    <>
+      <FieldRow>
+        <TextField
+          control={control}
+          name="siret"
+          kind="code"
+          label={t("company.details.siret")}
+          isOptional
+        />
+        <TextField
+          control={control}
+          name="vatNumber"
+          kind="code"
+          label={t("company.details.vatNumber")}
+          isOptional
+        />
+      </FieldRow>
+      <SelectField
+        control={control}
+        name="vatTreatment"
+        label={t("stores.vatTreatment")}
+        options={treatments}
+      />
     </>
   );
 }

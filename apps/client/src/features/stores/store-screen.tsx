@@ -1,8 +1,11 @@
 import type { Store } from "@iom/core/contract/stores";
 import { LANGUAGE_NAMES } from "@iom/core/language";
+import { SALES_DOC_KINDS, type SalesDocKind } from "@iom/core/lifecycles/sales-lifecycle";
 import { getCountryName } from "@iom/core/locales/countries";
-import type { ReactNode } from "react";
+import { formatSiret } from "@iom/core/rules/legal-identifiers";
+import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { useCanCall } from "../../data/member";
 import { usePagedQuery } from "../../data/use-paged-query";
 import { useQuery } from "../../data/use-query";
 import { toRecord, type RouteProps } from "../../navigation/routes";
@@ -13,10 +16,12 @@ import { PagedTable } from "../../ui/list/table";
 import { LoadingScreen } from "../../ui/loading-screen";
 import { Screen } from "../../ui/screen";
 import { Columns, Section } from "../../ui/section";
+import { Tabs } from "../../ui/tabs";
 import { useArchiving } from "../../ui/use-archiving";
 import { useFormatter } from "../../ui/use-formatter";
-import { useInvoiceTable } from "../sales/use-invoice-table";
-import { useNewInvoiceAction } from "../sales/use-new-invoice-action";
+import { StatementFigures } from "../payments/statement-figures";
+import { useNewSalesDocAction } from "../sales/sales-navigation";
+import { useSalesDocTable } from "../sales/use-sales-doc-table";
 
 function StoreDetails({ store }: { store: Store }): ReactNode {
   const { t } = useTranslation();
@@ -25,10 +30,17 @@ function StoreDetails({ store }: { store: Store }): ReactNode {
   const address = [store.street, town, getCountryName(store.country, language)].join("\n");
   return (
     <Section title={t("common.details")}>
+      <Fact label={t("stores.legalName")}>{store.legalName}</Fact>
       <Fact label={t("stores.address")}>{address}</Fact>
       <Fact label={t("stores.contact")}>{store.contactName}</Fact>
       <Fact label={t("common.email")}>{store.email}</Fact>
+      <Fact label={t("stores.billingEmail")}>{store.billingEmail}</Fact>
       <Fact label={t("stores.phone")}>{store.phone}</Fact>
+      <Fact label={t("company.details.siret")}>{store.siret && formatSiret(store.siret)}</Fact>
+      <Fact label={t("company.details.vatNumber")}>{store.vatNumber}</Fact>
+      <Fact label={t("stores.vatTreatment")}>
+        {t(`stores.vatTreatments.${store.vatTreatment}`)}
+      </Fact>
       <Fact label={t("common.language")}>{LANGUAGE_NAMES[store.language]}</Fact>
       <Fact label={t("pricing.one")}>{store.priceListName}</Fact>
       <Fact label={t("stores.paymentTerm")}>
@@ -38,12 +50,40 @@ function StoreDetails({ store }: { store: Store }): ReactNode {
   );
 }
 
+function StoreBalance({ storeId }: { storeId: string }): ReactNode {
+  const { data: statement } = useQuery(
+    "getStatement",
+    useCanCall("getStatement") ? { storeId } : null,
+  );
+  return (
+    statement && <StatementFigures statement={statement} to={toRecord("StoreStatement", storeId)} />
+  );
+}
+
+function StoreSalesDocs({ storeId }: { storeId: string }): ReactNode {
+  const { t } = useTranslation();
+  const [kind, setKind] = useState<SalesDocKind>("invoice");
+  const docs = usePagedQuery("listSalesDocs", { storeId, kind });
+  const { columns, getTarget } = useSalesDocTable(kind);
+  const kinds = SALES_DOC_KINDS.map((value) => ({ value, label: t(`sales.${value}.list`) }));
+  return (
+    <Section title={t("navigation.sales")}>
+      <Tabs options={kinds} value={kind} onChange={setKind} />
+      <PagedTable
+        query={docs}
+        columns={columns.filter((column) => column.sort !== "storeName")}
+        getTarget={getTarget}
+        emptyText={t(`sales.${kind}.emptyHint`)}
+      />
+    </Section>
+  );
+}
+
 function StoreView({ store }: { store: Store }): ReactNode {
   const { t } = useTranslation();
-  const invoices = usePagedQuery("listInvoices", { storeId: store.id });
-  const { columns, getTarget } = useInvoiceTable();
   const archiving = useArchiving("archiveStore", store);
-  const invoiceAction = useNewInvoiceAction(store.id);
+  const invoiceAction = useNewSalesDocAction("invoice", { storeId: store.id });
+  const quoteAction = useNewSalesDocAction("quote", { storeId: store.id });
   const editAction = useOpenAction({
     label: t("common.edit"),
     icon: PencilIcon,
@@ -55,18 +95,12 @@ function StoreView({ store }: { store: Store }): ReactNode {
     <Screen
       title={store.name}
       primaryAction={invoiceAction}
-      actions={[editAction, archiving.action]}
+      actions={[editAction, quoteAction, archiving.action]}
     >
       {archiving.notice}
+      <StoreBalance storeId={store.id} />
       <Columns aside={<StoreDetails store={store} />}>
-        <Section title={t("sales.invoices")}>
-          <PagedTable
-            query={invoices}
-            columns={columns.filter((column) => column.sort !== "storeName")}
-            getTarget={getTarget}
-            emptyText={t("sales.emptyHint")}
-          />
-        </Section>
+        <StoreSalesDocs storeId={store.id} />
       </Columns>
     </Screen>
   );

@@ -1,9 +1,11 @@
 import type { InputOf } from "@iom/core/contract/api";
-import type { Company } from "@iom/core/contract/company";
+import { MentionsByLanguage, type Company } from "@iom/core/contract/company";
 import { AppError } from "@iom/core/errors";
 import { sql } from "kysely";
 import type { Context } from "../../context";
 import { updateVersioned } from "../../db/records";
+import { assertPrintableLogo } from "../../pdf/logo";
+import { downloadFile, findStoredFile } from "../files/stored-files";
 
 /** True once an amount or a rate has been recorded against the base currency. */
 const hasPostings = sql<boolean>`
@@ -14,13 +16,14 @@ const hasPostings = sql<boolean>`
   or exists (select from payments)
 `;
 
-export function getCompany(ctx: Context): Promise<Company> {
-  return ctx.db
+export async function getCompany(ctx: Context): Promise<Company> {
+  const company = await ctx.db
     .selectFrom("companies")
     .selectAll()
     .select(hasPostings.as("isBaseCurrencyLocked"))
     .where("id", "=", ctx.company.id)
     .executeTakeFirstOrThrow();
+  return { ...company, mentions: MentionsByLanguage.parse(company.mentions) };
 }
 
 export async function updateCompany(ctx: Context, input: InputOf<"updateCompany">): Promise<void> {
@@ -29,4 +32,14 @@ export async function updateCompany(ctx: Context, input: InputOf<"updateCompany"
     throw new AppError("base_currency_locked");
   }
   await updateVersioned(ctx, "companies", { ...input, id: company.id });
+}
+
+export async function updateLegalDetails(
+  ctx: Context,
+  input: InputOf<"updateLegalDetails">,
+): Promise<void> {
+  // Checked now, because an issued invoice keeps its logo for good.
+  const logo = await findStoredFile(ctx, input.logoFileKey, "logo");
+  if (logo) await assertPrintableLogo((await downloadFile(ctx, logo.key)).bytes);
+  await updateVersioned(ctx, "companies", { ...input, id: ctx.company.id });
 }

@@ -5,8 +5,8 @@ import { toMoneyString } from "@iom/core/money/currency";
 import { sql } from "kysely";
 import type { Context } from "../../context";
 import { listContainers } from "../containers/read-containers";
+import { summarizeUnpaidInvoices } from "../payments/receivables";
 import { isLowOnStock } from "../products/read-products";
-import { isUnpaidInvoice } from "../sales/list-invoices";
 
 async function summarizeImports(
   ctx: Context,
@@ -27,17 +27,6 @@ async function summarizeImports(
   };
 }
 
-function summarizeInvoices(
-  ctx: Context,
-): Promise<Pick<Dashboard, "unpaidInvoiceCount" | "unpaidAmount">> {
-  return ctx.db
-    .selectFrom("salesDocs")
-    .select(sql<number>`count(*)`.as("unpaidInvoiceCount"))
-    .select(sql<string>`coalesce(sum(total), 0)`.as("unpaidAmount"))
-    .where(isUnpaidInvoice)
-    .executeTakeFirstOrThrow();
-}
-
 async function summarizeStock(
   ctx: Context,
 ): Promise<Pick<Dashboard, "lowStockCount" | "stockValue" | "missingCostCount">> {
@@ -56,7 +45,7 @@ export async function getDashboard(ctx: Context): Promise<Dashboard> {
   const dueQuery = containerEndpoints.listContainers.input.parse({ filter: "due", sort: "eta" });
   return {
     ...(await summarizeImports(ctx)),
-    ...(await summarizeInvoices(ctx)),
+    ...(await summarizeUnpaidInvoices(ctx)),
     ...(await summarizeStock(ctx)),
     dueContainers: (await listContainers(ctx, dueQuery)).items,
   };

@@ -1,15 +1,25 @@
 import type { salesEndpoints } from "@iom/core/contract/sales";
 import type { Routes } from "../../http/handler";
-import { getInvoice } from "./get-invoice";
-import { createInvoice, updateInvoice, voidInvoice } from "./invoice-drafts";
-import { issueInvoice } from "./issue-invoice";
-import { listInvoices } from "./list-invoices";
+import { getCreditable } from "./get-creditable";
+import { getSalesDoc } from "./get-sales-doc";
+import { issueCreditNote } from "./issue-credit-note";
+import { listSalesDocs } from "./list-sales-docs";
+import { printSalesDoc } from "./print/print-sales-doc";
+import { changeStatus, convertQuote } from "./quote-outcomes";
+import { issueSalesDoc, saveSalesDoc, updateSalesDoc } from "./save-sales-doc";
+import { sendSalesDoc } from "./send-sales-doc";
 
 export const salesRoutes: Routes<typeof salesEndpoints> = {
-  listInvoices,
-  getInvoice: (ctx, { id }) => getInvoice(ctx, id),
-  createInvoice,
-  updateInvoice,
-  issueInvoice: (ctx, { id }) => issueInvoice(ctx, id),
-  voidInvoice: (ctx, { id }) => voidInvoice(ctx, id),
+  listSalesDocs,
+  getSalesDoc: (ctx, { id }) => getSalesDoc(ctx, id),
+  createSalesDoc: saveSalesDoc,
+  updateSalesDoc,
+  issueSalesDoc,
+  voidSalesDoc: (ctx, { id }) => changeStatus(ctx, id, "void"),
+  acceptQuote: (ctx, { id }) => changeStatus(ctx, id, "accept"),
+  convertQuote,
+  getCreditable: (ctx, { id }) => getCreditable(ctx, id),
+  issueCreditNote,
+  downloadSalesDoc: (ctx, { id }) => printSalesDoc(ctx, id),
+  sendSalesDoc,
 };

@@ -1,9 +1,10 @@
-import { groupBy, sumIntegers } from "@iom/core/collections";
+import { groupBy, listUnique, sumIntegers } from "@iom/core/collections";
 import { toNullableDecimal, type Decimal } from "@iom/core/money/decimal";
 import { computeReturnValue } from "@iom/core/rules/stock-valuation";
 import { sql } from "kysely";
 import type { Context } from "../../context";
 import { moveStock } from "./move-stock";
+import { lockProducts } from "./stock-balances";
 
 interface StockReturn {
   invoiceId: string;
@@ -24,6 +25,8 @@ export async function returnStock(
   { invoiceId, creditNoteId, lines }: StockReturn,
 ): Promise<Map<string, Decimal | null>> {
   const linesByProduct = groupBy(lines, (line) => line.productId);
+  // Locked before the sale is read, so that a concurrent revaluation cannot miss this return.
+  await lockProducts(ctx, listUnique([...linesByProduct.keys()]));
   const sales = await ctx.db
     .selectFrom("stockMoves as sale")
     .select(["id", "productId", "qty", "value", returnedQty])

@@ -1,0 +1,110 @@
+import { QUOTE_VALIDITY_DAYS } from "@iom/core/contract/sales";
+import { computeSalesTotals, getLineVatPct, type VatTreatment } from "@iom/core/rules/sales-totals";
+import type { ReactNode } from "react";
+import { useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { useCompany } from "../../data/member";
+import { useQuery } from "../../data/use-query";
+import { Fact } from "../../ui/fact";
+import { DateField } from "../../ui/form/date-field";
+import { FieldRow } from "../../ui/form/field";
+import { TextField } from "../../ui/form/text-field";
+import { Caption } from "../../ui/text";
+import { StoreField } from "../stores/store-field";
+import { MarginAmount, useMarginNote } from "./margin-amount";
+import { MissingDetails } from "./missing-details";
+import { estimateMargin, priceDraftLine } from "./price-draft-lines";
+import { SalesLineEditor } from "./sales-line-editor";
+import type { DraftKind } from "./sales-navigation";
+import { DocFooter, TotalFacts } from "./sales-totals";
+import { useOffers, type Offers, type SalesForm } from "./use-offers";
+
+const HEADER_MAX_WIDTH = 640;
+
+interface DraftTotalsProps {
+  form: SalesForm;
+  offers: Offers;
+  vatTreatment: VatTreatment;
+}
+
+function DraftTotals({ form, offers, vatTreatment }: DraftTotalsProps): ReactNode {
+  const { t } = useTranslation();
+  const { baseCurrency, defaultVatPct } = useCompany();
+  const drafts = useWatch({ control: form.control, name: "lines" }) ?? [];
+  const lines = drafts
+    .map((draft) => priceDraftLine(draft, offers.byProductId.get(draft.productId), baseCurrency))
+    .filter((line) => line !== null);
+  const taxedLines = lines.map(({ net, offer, vatPct }) => ({
+    net,
+    vatPct: getLineVatPct(offer?.vatPct ?? vatPct ?? defaultVatPct, vatTreatment),
+  }));
+  const margin = estimateMargin(lines, baseCurrency);
+  const marginNote = useMarginNote(margin);
+
+  return (
+    <>
+      <TotalFacts
+        totals={computeSalesTotals(taxedLines, baseCurrency)}
+        vatTreatment={vatTreatment}
+      />
+      {margin && (
+        <Fact label={t("sales.margin")}>
+          <MarginAmount margin={margin} />
+          <Caption align="right">{marginNote}</Caption>
+        </Fact>
+      )}
+    </>
+  );
+}
+
+export function SalesDocFormFields({
+  kind,
+  form,
+}: {
+  kind: DraftKind;
+  form: SalesForm;
+}): ReactNode {
+  const { t } = useTranslation();
+  const { control } = form;
+  const offers = useOffers(form);
+  const storeId = useWatch({ control, name: "storeId" });
+  const { data: store } = useQuery("getStore", storeId ? { id: storeId } : null);
+  const vatTreatment = store?.vatTreatment ?? "domestic";
+  const count = kind === "quote" ? QUOTE_VALIDITY_DAYS : store?.paymentTermDays;
+
+  const notesField = (
+    <TextField
+      control={control}
+      name="notes"
+      kind="multiline"
+      label={t("common.notes")}
+      hint={t("sales.notesHint")}
+      isOptional
+    />
+  );
+  return (
+    <>
+      {kind === "invoice" && <MissingDetails store={store} />}
+      <View style={{ maxWidth: HEADER_MAX_WIDTH }}>
+        <FieldRow>
+          <StoreField
+            control={control}
+            name="storeId"
+            onSelect={(id) => offers.applyStorePrices(id)}
+          />
+          <DateField
+            control={control}
+            name="dueOn"
+            label={t(`sales.${kind}.dueOn`)}
+            hint={count === undefined ? undefined : t("sales.dueOnHint", { count })}
+          />
+        </FieldRow>
+      </View>
+      <SalesLineEditor form={form} offers={offers} isExempt={vatTreatment !== "domestic"} />
+      <DocFooter notes={notesField}>
+        <DraftTotals form={form} offers={offers} vatTreatment={vatTreatment} />
+      </DocFooter>
+    </>
+  );
+}

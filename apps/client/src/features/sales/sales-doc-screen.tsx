@@ -1,0 +1,126 @@
+import type { SalesDoc, SalesDocSummary } from "@iom/core/contract/sales-docs";
+import { SALES_LIFECYCLES } from "@iom/core/lifecycles/sales-lifecycle";
+import { omitHidden } from "@iom/core/permissions";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { useCompany } from "../../data/member";
+import { useQuery } from "../../data/use-query";
+import { TextLink } from "../../navigation/link";
+import { toRecord, type RouteProps } from "../../navigation/routes";
+import { Amount } from "../../ui/amount";
+import { Fact } from "../../ui/fact";
+import { KeyFigure, KeyFigures } from "../../ui/key-figures";
+import type { Column } from "../../ui/list/columns";
+import { Table } from "../../ui/list/table";
+import { LoadingScreen } from "../../ui/loading-screen";
+import { Screen } from "../../ui/screen";
+import { Columns, Section } from "../../ui/section";
+import { useFormatter } from "../../ui/use-formatter";
+import { BalanceFigure } from "../payments/invoice-settlement";
+import { PaymentsSection } from "../payments/payments-section";
+import { MarginAmount, useMarginNote } from "./margin-amount";
+import { SalesDocEditor } from "./sales-doc-editor";
+import { SalesDocLines } from "./sales-doc-lines";
+import { SalesDocStatus } from "./sales-doc-status";
+import { toSalesDoc } from "./sales-navigation";
+import { useSalesDocActions } from "./use-sales-doc-actions";
+
+function SalesDocFigures({ doc }: { doc: SalesDoc }): ReactNode {
+  const { t } = useTranslation();
+  const net = useFormatter().formatMoney(doc.netTotal, useCompany().baseCurrency);
+  const { margin, marginAtIssue } = doc;
+  const marginNote = useMarginNote(margin);
+  const isRevalued = omitHidden(margin)?.amount !== omitHidden(marginAtIssue)?.amount;
+  return (
+    <KeyFigures>
+      <KeyFigure label={t("sales.gross")} note={t("sales.netNote", { amount: net })}>
+        <Amount variant="figure" value={doc.total} />
+      </KeyFigure>
+      <BalanceFigure invoice={doc} />
+      {margin && doc.kind !== "quote" && (
+        <KeyFigure label={t("sales.margin")} note={marginNote}>
+          <MarginAmount variant="figure" margin={margin} />
+        </KeyFigure>
+      )}
+      {marginAtIssue && isRevalued && (
+        <KeyFigure label={t("sales.marginAtIssue")} note={t("sales.marginRevalued")}>
+          <MarginAmount variant="figure" margin={marginAtIssue} />
+        </KeyFigure>
+      )}
+    </KeyFigures>
+  );
+}
+
+function SalesDocAside({ doc }: { doc: SalesDoc }): ReactNode {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const formatDate = (date?: string | null): ReactNode => date && formatter.formatDate(date);
+  const relatedColumns: Column<SalesDocSummary>[] = [
+    {
+      title: t("sales.number"),
+      flex: 3,
+      slot: "title",
+      render: (row) => [t(`sales.${row.kind}.one`), row.number].filter(Boolean).join(" "),
+    },
+    { title: t("common.date"), slot: "subtitle", render: (row) => formatDate(row.issuedOn) },
+    { title: t("common.status"), slot: "status", render: (row) => <SalesDocStatus doc={row} /> },
+    { title: t("sales.gross"), slot: "value", render: (row) => <Amount value={row.total} /> },
+  ];
+
+  return (
+    <>
+      <Section title={t("common.details")}>
+        <Fact label={t("common.status")}>
+          <SalesDocStatus doc={doc} />
+        </Fact>
+        <Fact label={t("stores.one")}>
+          <TextLink to={toRecord("Store", doc.storeId)}>{doc.storeName}</TextLink>
+        </Fact>
+        <Fact label={t("sales.issuedOn")}>{formatDate(doc.issuedOn)}</Fact>
+        {doc.kind !== "credit" && (
+          <Fact label={t(`sales.${doc.kind}.dueOn`)}>{formatDate(doc.dueOn)}</Fact>
+        )}
+        <Fact label={t("sales.emailedOn")}>{formatDate(doc.emailedOn)}</Fact>
+        <Fact label={t("payments.remindedOn")}>
+          {formatDate(omitHidden(doc.settlement)?.remindedOn)}
+        </Fact>
+      </Section>
+      {doc.relatedDocs.length > 0 && (
+        <Section title={t("sales.related")}>
+          <Table items={doc.relatedDocs} columns={relatedColumns} getTarget={toSalesDoc} />
+        </Section>
+      )}
+    </>
+  );
+}
+
+function SalesDocView({ doc }: { doc: SalesDoc }): ReactNode {
+  const { t } = useTranslation();
+  const { dialog, ...actions } = useSalesDocActions(doc);
+  const subtitle = `${t(`sales.${doc.kind}.one`)} · ${doc.storeName}`;
+  return (
+    <Screen title={doc.number ?? t("sales.state.draft")} subtitle={subtitle} {...actions}>
+      <SalesDocFigures doc={doc} />
+      <Columns aside={<SalesDocAside doc={doc} />}>
+        <SalesDocLines doc={doc} />
+        {omitHidden(doc.settlement) && (
+          <PaymentsSection title={t("payments.title")} invoiceId={doc.id} />
+        )}
+      </Columns>
+      {dialog}
+    </Screen>
+  );
+}
+
+export function SalesDocScreen({
+  route,
+}: RouteProps<"Quote" | "Invoice" | "CreditNote">): ReactNode {
+  const { t } = useTranslation();
+  const query = useQuery("getSalesDoc", route.params);
+  const doc = query.data;
+  if (!doc) return <LoadingScreen title={t("navigation.sales")} query={query} />;
+  if (doc.kind !== "credit" && SALES_LIFECYCLES[doc.kind].allowsAction(doc.status, "edit")) {
+    return <SalesDocEditor kind={doc.kind} draft={doc} />;
+  }
+  return <SalesDocView doc={doc} />;
+}

@@ -1,0 +1,60 @@
+import { indexById, listUnique } from "@iom/core/collections";
+import type { Offer } from "@iom/core/contract/pricing";
+import type { SalesDocFields } from "@iom/core/contract/sales";
+import { toDecimal } from "@iom/core/money/decimal";
+import { useMemo, useState } from "react";
+import { useWatch } from "react-hook-form";
+import { api } from "../../data/api";
+import { useQuery } from "../../data/use-query";
+import type { DraftOf, Form } from "../../ui/form/use-form";
+
+export type SalesForm = Form<DraftOf<typeof SalesDocFields>>;
+
+export interface Offers {
+  byProductId: ReadonlyMap<string | null | undefined, Offer>;
+  loadOffer(productId: string): Promise<Offer | undefined>;
+  /** Suggested prices follow the store. Typed ones stay. */
+  applyStorePrices(storeId: string): Promise<void>;
+}
+
+function isTypedPrice(unitPrice: unknown, offer: Offer | undefined): boolean {
+  if (typeof unitPrice !== "string") return false;
+  return !offer?.price || !toDecimal(unitPrice).eq(offer.price);
+}
+
+/** The store's offers for the form's products. Adding a line fetches that product's only. */
+export function useOffers(form: SalesForm): Offers {
+  const storeId = useWatch({ control: form.control, name: "storeId" });
+  const [productIds, setProductIds] = useState(listProductIds);
+  const [addedOffers, setAddedOffers] = useState<Offer[]>([]);
+  const { data } = useQuery("findOffers", { storeId, productIds }, { keepPreviousData: true });
+  const byProductId: Offers["byProductId"] = useMemo(
+    () => indexById([...addedOffers, ...(data ?? [])]),
+    [addedOffers, data],
+  );
+
+  function listProductIds(): string[] {
+    return listUnique((form.getValues("lines") ?? []).map((line) => line.productId ?? null));
+  }
+
+  async function loadOffer(productId: string): Promise<Offer | undefined> {
+    const offers = await api.findOffers({ storeId, productIds: [productId] });
+    setAddedOffers((previous) => [...previous, ...offers]);
+    return offers[0];
+  }
+
+  async function applyStorePrices(newStoreId: string): Promise<void> {
+    const currentIds = listProductIds();
+    setProductIds(currentIds);
+    const newOffers = indexById(
+      await api.findOffers({ storeId: newStoreId, productIds: currentIds }),
+    );
+    for (const [index, { productId, unitPrice }] of (form.getValues("lines") ?? []).entries()) {
+      if (!productId || isTypedPrice(unitPrice, byProductId.get(productId))) continue;
+      const price = newOffers.get(productId)?.price ?? null;
+      form.setValue(`lines.${index}.unitPrice`, price, { shouldDirty: true });
+    }
+  }
+
+  return { byProductId, loadOffer, applyStorePrices };
+}

@@ -1,0 +1,50 @@
+import { VatGroups } from "@iom/core/contract/sales-docs";
+import type { CalendarDate } from "@iom/core/dates";
+import type { SalesDocKind } from "@iom/core/lifecycles/sales-lifecycle";
+import type { Currency } from "@iom/core/money/currency";
+import type { SalesTotals, VatTreatment } from "@iom/core/rules/sales-totals";
+import { sql, type Selectable } from "kysely";
+import type { Context } from "../../context";
+import type { SalesLines } from "../../db/schema.generated";
+import type { Buyer, SalesParties, Seller } from "./sales-parties";
+
+export type IssuedLine = Selectable<SalesLines>;
+
+/** All that a document's PDF and XML show. None of it changes after the issue. */
+export interface IssuedDoc extends SalesParties, SalesTotals {
+  kind: SalesDocKind;
+  number: string;
+  issuedOn: CalendarDate;
+  dueOn: CalendarDate | null;
+  currency: Currency;
+  vatTreatment: VatTreatment;
+  notes: string | null;
+  lines: IssuedLine[];
+  /** An invoice's quote, or a credit note's invoice. */
+  source: { number: string; issuedOn: CalendarDate } | null;
+}
+
+const source = sql<IssuedDoc["source"]>`(
+  select json_build_object('number', number, 'issuedOn', issued_on)
+  from sales_docs source where source.id = sales_docs.source_doc_id
+)`;
+
+/** A draft is `not_found`, since it has no frozen parties. */
+export async function loadIssuedDoc(ctx: Context, id: string): Promise<IssuedDoc> {
+  const doc = await ctx.db
+    .selectFrom("salesDocs")
+    .innerJoin("salesParties", "salesParties.id", "salesDocs.id")
+    .selectAll("salesDocs")
+    .select([sql<Seller>`seller`.as("seller"), sql<Buyer>`buyer`.as("buyer"), source.as("source")])
+    .where("salesDocs.id", "=", id)
+    .$narrowType<{ number: string; issuedOn: CalendarDate }>()
+    .executeTakeFirstOrThrow();
+  const lines = await ctx.db
+    .selectFrom("salesLines")
+    .selectAll()
+    .where("salesDocId", "=", id)
+    .orderBy("position")
+    .execute();
+  const vatGroups = VatGroups.parse(doc.vatGroups);
+  return { ...doc, vatGroups, lines, currency: ctx.company.baseCurrency };
+}
