@@ -16,9 +16,9 @@ import { readTables } from "./table/read-tables";
 export type DocumentKind = "proforma" | "packing-list" | "bill-of-lading" | "unknown";
 
 const TITLES = {
+  "bill-of-lading": TRANSPORT_TITLE,
   proforma: INVOICE_TITLE,
   "packing-list": PACKING_LIST_TITLE,
-  "bill-of-lading": TRANSPORT_TITLE,
 };
 const TRANSPORT_LABELS = [
   NUMBER_LABEL,

@@ -9,6 +9,7 @@ import {
 } from "../layout/labels";
 import { joinWrappedLines, truncateSpan, type Span } from "../layout/span";
 import { computeSum } from "../statistics";
+import { splitAcrossColumns } from "../table/columns";
 import { ANY_LABEL } from "./vocabulary";
 
 /** A transport document, with what its captions reveal about where their values are. */
@@ -23,6 +24,7 @@ const MAX_CAPTION_LENGTH = 60;
 const SENTENCE = /(?: [a-z]{2}.*?){4}/;
 /** The second line of a caption: its last word, a parenthesis or another script. */
 const CAPTION_TAIL = /^(?:(?:(?:FLAG|NO\.?|NUMBER|DATE) ?)+|\(.*\)|[^A-Z\d]*)$/;
+const DATED_VALUE = /^DATED?\W+\w+\W+\w+\W+\d/;
 const MAX_LABEL_COUNT = 60;
 
 export function analyzeForm(layout: Layout): Form {
@@ -43,8 +45,11 @@ export function analyzeForm(layout: Layout): Form {
 function mayBeValue(span: Span | undefined): span is Span {
   if (!span || span.text.endsWith(":") || SENTENCE.test(span.text)) return false;
   const isCode = /^[A-Z/-]+\d[A-Z\d/-]+$/.test(span.folded);
-  const isDated = /^DATED?\W+\w+\W+\w+\W+\d/.test(span.folded);
-  return isCode || isDated || /[A-Z\d]{2}/.test(truncateSpan(span, ANY_LABEL).folded);
+  return (
+    isCode ||
+    DATED_VALUE.test(span.folded) ||
+    /[A-Z\d]{2}/.test(truncateSpan(span, ANY_LABEL).folded)
+  );
 }
 
 /** The values that `parseValue` accepts for a label, in reading order. */
@@ -62,25 +67,32 @@ export function readFormValues<Value>(
 }
 
 function listCandidates({ layout, votes }: Form, label: Label): Span[] {
+  const beside = findSpanBeside(layout, label);
   if (label.span.text.length > MAX_CAPTION_LENGTH && SENTENCE.test(label.span.text)) {
-    return [label.after];
+    return beside && DATED_VALUE.test(beside.folded) ? [label.after, beside] : [label.after];
   }
   const direction = computeSum(
     votes.map((vote) => vote.direction / (1 + Math.abs(vote.rowIndex - label.row.index)) ** 2),
   );
-  const beside = findSpanBeside(layout, label);
   const below = readValueBelow(layout, label);
   const neighbours = direction > 0 ? [below, beside] : [beside, below];
   return [label.after, ...neighbours.filter(mayBeValue).map(trimLabelTail)];
 }
 
 function readValueBelow(layout: Layout, label: Label): Span | undefined {
-  const [line, nextLine] = listSpansBelow(layout, label, 3).filter(
-    ({ folded }) => !CAPTION_TAIL.test(folded),
-  );
+  const [line, nextLine] = listSpansBelow(layout, label, 3)
+    .map((span) => removePreviousValue(span, label))
+    .filter(({ folded }) => !CAPTION_TAIL.test(folded));
   if (!line || !mayBeValue(line) || !mayBeValue(nextLine)) return line;
   const isWrapped =
     nextLine.y - getBottom(line) < 0.45 * line.height &&
     (/^[A-Z ,.-]+$/.test(line.text + nextLine.text) || /[/-]$| V(?:OY)?\.$/.test(line.folded));
   return isWrapped ? joinWrappedLines([line, nextLine]) : line;
+}
+
+/** The source may merge a value with the one under the caption before. */
+function removePreviousValue(value: Span, { row, span }: Label): Span {
+  const previousCaption = row.spans[row.spans.indexOf(span) - 1];
+  if (!previousCaption) return value;
+  return splitAcrossColumns(value, [previousCaption, span]).at(-1)?.[1] ?? value;
 }

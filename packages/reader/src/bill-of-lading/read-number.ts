@@ -17,7 +17,7 @@ const NUMBER_LABELS = [
   DOCUMENT_NUMBER_LABEL,
 ];
 const MIN_NUMBER_LENGTH = 5;
-const UNLABELLED_NUMBER = /^(?!TEL|FAX)[A-Z]{3,10}\d{6,12}[A-Z]?$/;
+const UNLABELLED_NUMBER = /^(?!TEL|FAX|[A-Z]{3}U\d{7}$)[A-Z]{3,10}\d{6,12}[A-Z]?$/;
 const HEAD_ROW_COUNT = 10;
 
 export function readBillNumber(form: Form): Reading<string> | undefined {

@@ -7,6 +7,7 @@ import { findInSpan, removePrefix, sliceSpan, truncateSpan, type Span } from "..
 import { computeSum, findBest } from "../statistics";
 import { startsWithDate } from "../text/dates";
 import { preferLatinScript } from "../text/fold-text";
+import { coerceToLetters } from "../text/lookalikes";
 import { readFormValues, type Form } from "./form";
 import {
   ANY_LABEL,
@@ -34,7 +35,7 @@ const VOYAGE_PREFIX = /^(?:(?:VOYAGE|VOY)[ .:#]*(?:NO[ .:]+)?|V[.:] ?|V[ -])/;
 const VOYAGE_CODE = /^(?=[A-Z]{0,4}-?\d)[A-Z\d]+(?:-[A-Z\d]+)*(?: [NSEW])?\b(?![./]\d\d?[./])/;
 /** The voyage at the end of a vessel's line: after a mark, or else a last word with digits. */
 const MARKED_VOYAGE =
-  /(?:[ ,/(-]+(?:VOYAGE|VOY|V(?=[ .:-]))[ .:#-]*(?:NO[ .:]+)?|V\.|\s?[/,] ?| - )(?=[A-Z.-]*\d)/;
+  /(?:[ ,/(-]+(?:VOYAGE|VOY|V(?=[ .:#-]))[ .:#-]*(?:NO[ .:]+)?|V\.|\s?[/,] ?| - )(?=[A-Z.-]*\d)/;
 const UNMARKED_VOYAGE =
   /[ -](?=[A-Z]{0,3}-?\d)(?=[A-Z\d-]{3,}(?: [NSEW])?$)|(?<=[A-Z]{4})(?=\d{3,4}[NSEW]$)/;
 /** Where a name ends within a sentence: at a word in lower case, other than "Fos sur Mer". */
@@ -73,10 +74,12 @@ function readVesselLine(value: Span, label: Label): VesselLine | undefined {
     : undefined;
 }
 
-/** Carriers avoid the letter O in voyage numbers, so a recognised one is a zero. */
+/** Carriers avoid O and I within voyage numbers, so a recognised one is a digit. */
 function readVoyage(span: Span): Reading<string> {
   const reading = readCode(span);
-  return span.origin === "ocr" ? { ...reading, value: span.folded.replace(/O/g, "0") } : reading;
+  return span.origin === "ocr"
+    ? { ...reading, value: span.folded.replace(/O/g, "0").replace(/(?<=\d.*)I/g, "1") }
+    : reading;
 }
 
 function findVoyageCode(span: Span): Span | undefined {
@@ -132,7 +135,11 @@ function truncateName(span: Span): Span {
 }
 
 function readName(span: Span): Reading<string> {
-  return createReading(preferLatinScript(span.text), span);
+  const name =
+    span.origin === "ocr"
+      ? span.text.replace(/\b(?=0*[A-Z])[A-Z0]+\b/g, coerceToLetters)
+      : span.text;
+  return createReading(preferLatinScript(name), span);
 }
 
 export function readImoNumber(form: Form): Reading<string> | undefined {

@@ -38,5 +38,6 @@ export function uniteExtents(first: Extent, second: Extent): Extent {
 export function uniteRectangles(first: Rectangle, second: Rectangle): Rectangle {
   const y = Math.min(first.y, second.y);
   const height = Math.max(getBottom(first), getBottom(second)) - y;
-  return { ...uniteExtents(first, second), y, height };
+  const { x, width } = uniteExtents(first, second);
+  return { x, y, width, height };
 }

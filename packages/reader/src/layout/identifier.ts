@@ -24,6 +24,6 @@ export function findIdentifier(span: Span): Span | undefined {
 
 /** A code has no spelling to check it by, so a recognised O or I beside a digit is doubtful. */
 export function readCode(span: Span): Reading<string> {
-  const hasLookalike = span.origin === "ocr" && /\d[OI]|(?<!P)[OI]\d|^P1/.test(span.folded);
+  const hasLookalike = span.origin === "ocr" && /\d[OI]|(?<!P)[OI]\d|\bP1/.test(span.folded);
   return doubtIf(hasLookalike, createReading(span.text, span));
 }

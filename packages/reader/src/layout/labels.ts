@@ -1,8 +1,8 @@
 import { findBest } from "../statistics";
 import { findMatches } from "../text/terms";
 import type { Layout, Row } from "./build-layout";
-import { getBottom, getCenterY, getRight, measureOverlap } from "./geometry";
-import { removePrefix, sliceMatch, sliceSpan, type Span } from "./span";
+import { getBottom, getCenterY, getRight, measureOverlap, type Extent } from "./geometry";
+import { getLastPart, hasWording, removePrefix, sliceMatch, sliceSpan, type Span } from "./span";
 
 /** An occurrence of a field's label. */
 export interface Label {
@@ -25,9 +25,12 @@ const MAX_ROW_DISTANCE = 8;
 const LABEL_TAIL =
   /^(?:\.? ?\/[^\d:]*(?::|$))?(?:[ :.#°=>,/\u0370-\u0E7F\u2E80-\uD7AF-]|\((?!\S*\d\S*\))[^)]*\)|[()])*/;
 
+/** A short last word, unless it is a label that is often written against its value. */
+const CODE_PREFIX = /\b(?!(?:NO|NR|IBAN|BIC|ET[AD]|VOY|IMO|DATE|CODE|ACCT)$)[A-Z]{2,4}$/;
+
 export function findLabels(rows: readonly Row[], pattern: RegExp): Label[] {
   return rows.flatMap((row) =>
-    row.spans.flatMap((span) =>
+    row.spans.filter(hasWording).flatMap((span) =>
       findMatches(span.folded, pattern)
         .filter((match) => !isWithinCode(span, match))
         .map((match) => createLabel(row, span, match)),
@@ -35,14 +38,10 @@ export function findLabels(rows: readonly Row[], pattern: RegExp): Label[] {
   );
 }
 
-/** "VSL" is no label in "VSL/DEL/9143", nor is "INV" in "INV-2041". */
+/** "VSL" is no label in "VSL/DEL/9143", nor is "SO" in "SO7654". */
 function isWithinCode({ folded }: Span, match: RegExpExecArray): boolean {
   const rest = folded.slice(match.index + match[0].length);
-  return (
-    /^[A-Z]{2,4}$/.test(match[0]) &&
-    /^[/-][A-Z/-]*\d/.test(rest) &&
-    !/^(?:NO|IBAN|BIC|ET[AD])$/.test(match[0])
-  );
+  return CODE_PREFIX.test(match[0]) && /^(?:[/-][A-Z/-]*)?\d/.test(rest);
 }
 
 function createLabel(row: Row, span: Span, match: RegExpExecArray): Label {
@@ -89,23 +88,21 @@ export function findSpanBeside(layout: Layout, { row, span }: Label): Span | und
     .slice(Math.max(0, row.index - 2), row.index + 3)
     .flatMap((other) => (other.pageIndex === row.pageIndex ? other.spans : []))
     .filter((other) => other.x > getRight(span) - span.height && other.x > span.x)
-    .filter((other) => other.text !== ":" && getOffset(other) < maxOffset);
+    .filter((other) => other.text.length > 1 && getOffset(other) < maxOffset);
   return findBest(candidates, (other) => -other.x - 4 * getOffset(other));
 }
 
 /** The consecutive lines of text under a label. */
 export function listSpansBelow(layout: Layout, label: Label, maxCount: number): Span[] {
   const { row, span, term } = label;
-  const nextSpan = row.spans[row.spans.indexOf(span) + 1];
-  // A value may be indented past the end of a short label, but not into the next box.
-  const right = Math.min(getRight(span) + 4 * span.height, (nextSpan?.x ?? Infinity) - span.height);
-  const column = { x: span.x, width: Math.max(span.width, right - span.x) };
+  const column = estimateBox(label);
 
   const spans: Span[] = [];
   for (const other of layout.rows.slice(row.index + 1, row.index + MAX_ROW_DISTANCE * maxCount)) {
     const gap = other.y - getBottom(getLastPart(spans.at(-1) ?? span));
     const isTooFar = gap > MAX_GAP_BELOW * Math.max(span.height, other.height);
     if (isTooFar || other.pageIndex !== row.pageIndex || spans.length === maxCount) break;
+    if (gap < -0.45 * other.height) continue;
 
     const candidates = other.spans.filter(
       (candidate) => measureOverlap(candidate, spans[0] ?? column) > 0,
@@ -118,9 +115,13 @@ export function listSpansBelow(layout: Layout, label: Label, maxCount: number): 
   return spans;
 }
 
-/** The last line of a paragraph, whose own position is that of its first line. */
-function getLastPart(span: Span): Span {
-  return span.parts?.[1] ?? span;
+/** A value may stand out on either side of its caption, but not as far as the next caption. */
+function estimateBox({ row, span }: Label): Extent {
+  const index = row.spans.indexOf(span);
+  const [previous, next] = [row.spans[index - 1], row.spans[index + 1]];
+  const x = Math.max(span.x - 1.5 * span.height, previous ? (getRight(previous) + span.x) / 2 : 0);
+  const right = Math.min(getRight(span) + 4 * span.height, (next?.x ?? Infinity) - span.height);
+  return { x, width: Math.max(getRight(span), right) - x };
 }
 
 /** For each label, the first of its possible values that `parseValue` accepts. */

@@ -14,6 +14,7 @@ const MAX_GROUP_SPACE_WIDTH = 3;
 const NEW_ITEM = /^(?:[-•*·] |\(?\d{1,2}[.)] ?[^\d ]|(?![a-z])[^:]{1,40}:)/;
 /** Ends a line that cannot stand alone, however short: "Port of", "Vessel /". */
 const BROKEN_PHRASE = /\S (?:OF|ON|AND|[/&=])$|\([^)]*$/;
+const COMPANY_NAME_END = /^(?:\S+ CO\W*|CO\W*|PVT\W*)?(?:LTD|LIMITED)\.?$/;
 const UNFINISHED_LINE =
   /(?:[,&%]|\b(?:AND|OF|BY|IN|AS|AT|ON|THE|TO|WITH|FROM|BEFORE|AFTER|AGAINST|CO\.))$/;
 
@@ -83,6 +84,7 @@ function continuesOn(line: Span, nextLine: Span): boolean {
     return nextLine.text.length < groupedNumber.length - 2;
   }
   if (line.text.length < MIN_WRAPPED_LENGTH || NEW_ITEM.test(nextLine.text)) return false;
+  if (COMPANY_NAME_END.test(nextLine.folded)) return !/LTD|LIMITED|\d/.test(line.folded);
   const isProse = line.text.length > 70 && (line.text.match(/ [a-z]{2}/g)?.length ?? 0) >= 4;
   return (
     (isProse && !/[.:]$/.test(line.text)) ||

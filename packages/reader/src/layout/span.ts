@@ -19,6 +19,11 @@ export function hasLowConfidence(span: Span): boolean {
   return span.confidence < MIN_CONFIDENCE;
 }
 
+/** False for a bare number, which most cells are and no vocabulary matches. */
+export function hasWording(span: Span): boolean {
+  return /[^\d., ]/.test(span.text);
+}
+
 /** The trimmed part of a span between two character indexes, with an estimated position. */
 export function sliceSpan(span: Span, startIndex: number, endIndex = span.text.length): Span {
   const start = span.text[startIndex] === " " ? startIndex + 1 : startIndex;
@@ -64,14 +69,24 @@ export function removePrefix(span: Span, pattern: RegExp): Span {
 }
 
 export function appendSpan(first: Span, second: Span, separator = " "): Span {
+  const { x, y, width, height } = uniteRectangles(first, second);
   return {
-    ...first,
-    ...uniteRectangles(first, second),
     text: first.text + separator + second.text,
     folded: first.folded + separator + second.folded,
+    x,
+    y,
+    width,
+    height,
+    pageIndex: first.pageIndex,
     confidence: Math.min(first.confidence, second.confidence),
+    origin: first.origin,
     parts: [first, second],
   };
+}
+
+/** The last line of a span that joins several. */
+export function getLastPart(span: Span): Span {
+  return span.parts?.[1] ?? span;
 }
 
 export function joinSpans(spans: readonly Span[]): Span | undefined {

@@ -67,7 +67,7 @@ function readProforma(layout: Layout, tables: Table[]): ProformaDraft {
     ),
     depositPct: recorder.recordField(
       "depositPct",
-      readDeposit(joinParagraphs(layout)),
+      readDeposit(joinParagraphs(layout), totals.total?.value),
       FIELD_SCHEMAS.percentage,
     ),
     incoterm: recorder.recordField("incoterm", readIncoterm(layout), FIELD_SCHEMAS.incoterm),

@@ -23,16 +23,19 @@ export function splitPieces(
   keyColumns: Extent[],
   style: NumberStyle,
 ): RecordPieces {
+  const startsRecord = ({ spans }: Row): boolean =>
+    (spans[0]?.x ?? 0) < (group.anchorRow.spans[1]?.x ?? 0);
   const splitRow = (row: Row, index: number): Span[] => {
     if (row.spans[0]?.origin === "sheet") return row.spans;
-    if (row !== group.anchorRow) return index === 0 ? splitOffCodes(row.spans) : row.spans;
+    if (row !== group.anchorRow)
+      return index === 0 && startsRecord(row) ? splitOffCodes(row.spans) : row.spans;
     return splitOffCodes(row.spans.flatMap((span) => splitOffFigures(span, keyColumns, style)));
   };
   return new Map(group.cellRows.map((row, index) => [row, splitRow(row, index)]));
 }
 
 function splitOffFigures(span: Span, keyColumns: Extent[], style: NumberStyle): Span[] {
-  if (COMPOUND_FIGURE.test(span.text)) return [span];
+  if (!span.text.includes(" ") || COMPOUND_FIGURE.test(span.text)) return [span];
   const figures = findFigures(span, style);
   const keyFigures = listKeyFigures(figures, keyColumns);
   return splitAtFigures(

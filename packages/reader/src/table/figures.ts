@@ -16,6 +16,8 @@ export interface Figure {
   value: DecimalString;
   /** `value`, then its other reading if it has one: "1.560" is 1560 or 1.56. */
   values: DecimalString[];
+  /** `values` as floats, for searching only. */
+  approximations: number[];
   isNegative: boolean;
   isPercent: boolean;
   currencyMark: string | undefined;
@@ -51,7 +53,16 @@ const SPACED_FIGURE = compileFigurePattern(
 /** A word that is not itself the content of a numeric column. */
 const PROSE_WORD = new RegExp(String.raw`(?:^| )(?!(?:${UNIT}|${CURRENCY})\.?(?: |$))[^\d ]{2}`);
 
+/** Locating, splitting and reading a table each visit the same cells. */
+const figuresBySpan = new WeakMap<Span, Figure[]>();
+
 export function findFigures(span: Span, style: NumberStyle): Figure[] {
+  const figures = figuresBySpan.get(span) ?? parseFigures(span, style);
+  figuresBySpan.set(span, figures);
+  return figures;
+}
+
+function parseFigures(span: Span, style: NumberStyle): Figure[] {
   const text = span.origin === "ocr" ? restoreCurrencySign(span.folded) : span.folded;
   const matches = findMatches(text, style.groupsWithSpaces ? SPACED_FIGURE : PLAIN_FIGURE).filter(
     (match) => !isDimension(text, match),
@@ -73,7 +84,8 @@ function createFigure(
   style: NumberStyle,
   isStandalone: boolean,
 ): Figure | undefined {
-  const { opening = "", minus = "", closing = "", number = "", ...marks } = match.groups ?? {};
+  const marks = match.groups ?? {};
+  const { opening = "", minus = "", closing = "", number = "" } = marks;
   const values = number.length > MAX_DIGIT_COUNT ? [] : parseNumber(number, style.decimalMark);
   if (values[0] === undefined) return undefined;
   return {
@@ -82,6 +94,7 @@ function createFigure(
     endIndex: match.index + match[0].length,
     value: values[0],
     values,
+    approximations: values.map(Number),
     isNegative: /-|\(.*\)/.test(opening + minus + closing),
     isPercent: Boolean(marks.percent ?? marks.percentBefore),
     currencyMark: marks.prefix ?? marks.suffix,

@@ -45,6 +45,8 @@ function takeHeaderRows(mainRow: Row, neighbours: Row[]): Row[] {
       countHeadings(row) < 2 &&
       nextRow &&
       measureGap(row, nextRow) < gap - 0.1;
+    const levelRows = nextRow && measureGap(row, nextRow) < -0.2 ? [row, nextRow] : [row];
+    if (levelRows.some(({ folded }) => LABELLED_VALUE.test(folded))) break;
     const isInterleaved = gap < -0.2;
     if (!isInterleaved && (gap > MAX_HEADER_ROW_GAP || isStray || !isHeaderRow(row))) break;
     headerRows.push(row);
@@ -58,7 +60,6 @@ function measureGap(row: Row, other: Row): number {
 }
 
 function isHeaderRow(row: Row): boolean {
-  if (LABELLED_VALUE.test(row.folded)) return false;
   const isTranslation = row.spans.length >= 4 && !/\d/.test(row.folded);
   return isTranslation || computeShare(row.spans, isHeading) > 0.5;
 }

@@ -27,7 +27,7 @@ export const HEADINGS = {
   pack: terms`
     (?:${UNITS}|${QUANTITY}) (?:[/!I]|PER|PAR|POR|PRO|JE|X|IN|W) (?:MASTER |OUTER |EXPORT )?${CARTON_UNITS}
     (?:PCS|SETS|UDS|STK|PZ) ${CARTON_UNITS}, (?:CASE|CARTON|CTN|MASTER) PACK, PER ${CARTON_UNITS}
-    PACK(?:ING)? (?:QTY|RATE|RATIO), OUTER, MASTER, PCB, COLISAGE, VPE, KOLI ICI, 装箱数, 装箱量, 装箱率, 装量, 入数, 입수
+    PACK(?:ING)? (?:QTY|RATE|RATIO), OUTER, MASTER, PCB, COLISAGE, VPE, KOLI ICI, 装箱, 每箱, 装量, 入数, 입수
   `,
   inner: terms`INNER, SPCB, 内盒, 中包`,
   discount: terms`DISCOUNT, DISC, REMISE, REM, RABATT?, SCONT[OI], SC, DESCUENTO, DESCONTO, DTO, KORTING, ISKONTO, 折扣`,

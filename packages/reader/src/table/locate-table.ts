@@ -5,6 +5,7 @@ import {
   areLevel,
   countKeyFigures,
   isAnchorRow,
+  listKeyFigures,
   mergeAnchorRows,
   type FigureRow,
 } from "./anchor-rows";
@@ -31,6 +32,7 @@ interface Alignment {
 }
 
 const MAX_FIGURES_PER_ROW = 20;
+const ESTABLISHED_ROW_COUNT = 3;
 /** Group headings and wrapped text can separate a header from the first figures. */
 const HEADER_SEARCH_ROW_COUNT = 16;
 const KEY_COLUMN_KINDS: (ColumnKind | undefined)[] = ["quantity", "cartons", "price", "amount"];
@@ -91,6 +93,7 @@ function findEndIndex(rows: FigureRow[], fromIndex: number): number {
 function findAlignments(rows: FigureRow[]): Alignment[] {
   const alignments: Alignment[] = [];
   for (const [index, row] of rows.entries()) {
+    if (extendLeader(alignments, row)) continue;
     const levelRows = rows
       .slice(Math.max(0, index - 1), index + 2)
       .filter((other) => areLevel(row, other));
@@ -103,6 +106,16 @@ function findAlignments(rows: FigureRow[]): Alignment[] {
     }
   }
   return alignments;
+}
+
+/** Spares a row the full search if it multiplies out in columns that are already established. */
+function extendLeader(alignments: Alignment[], row: FigureRow): boolean {
+  const leader = findBest(alignments, ({ score }) => score);
+  if (!leader || leader.rows.length < ESTABLISHED_ROW_COUNT) return false;
+  const triple = listKeyFigures(row.figures, leader.columns);
+  if (triple.length !== 3 || !findProduct(triple[0], triple[1], triple[2])) return false;
+  addTriple([leader], triple, row);
+  return true;
 }
 
 /** The figures, from left to right, of which the last is on `row` and is the others' product. */

@@ -11,6 +11,8 @@ export interface Product {
 
 /** How many units a price can be quoted for. */
 export const PRICE_BASES = [1, 100, 1000, 12];
+/** Keeps a small whole number from passing as the rounded product of anything. */
+const MAX_RELATIVE_ERROR = 0.005;
 
 /**
  * Tries each reading of the figures, allowing for the rounding of the result. This search runs on
@@ -23,21 +25,27 @@ export function findProduct(
   factor = 1,
 ): Product | undefined {
   if (!firstFigure || !secondFigure || !resultFigure) return undefined;
-  for (const result of resultFigure.values) {
-    for (const first of firstFigure.values) {
-      for (const second of secondFigure.values) {
-        if (roundsTo(Number(first) * Number(second) * factor, result)) {
-          return { first, second, result };
-        }
+  for (const result of resultFigure.approximations) {
+    for (const first of firstFigure.approximations) {
+      for (const second of secondFigure.approximations) {
+        const error = Math.abs(first * second * factor - result);
+        if (error >= MAX_RELATIVE_ERROR * result) continue;
+
+        const printedResult = getValue(resultFigure, result);
+        if (error > 0.51 * 10 ** -countDecimals(printedResult)) continue;
+        return {
+          first: getValue(firstFigure, first),
+          second: getValue(secondFigure, second),
+          result: printedResult,
+        };
       }
     }
   }
   return undefined;
 }
 
-function roundsTo(computed: number, printed: DecimalString): boolean {
-  const error = Math.abs(computed - Number(printed));
-  return error < 0.005 * computed && error <= 0.51 * 10 ** -countDecimals(printed);
+function getValue({ value, values, approximations }: Figure, approximation: number): DecimalString {
+  return values[approximations.indexOf(approximation)] ?? value;
 }
 
 /** What can scale quantity × price: a price base, or a discount among `percentages`. */

@@ -17,6 +17,8 @@ import { isTotalRow } from "./row-vocabulary";
 import type { Table } from "./table";
 
 const MAX_COLUMN_COUNT = 40;
+/** Some forms number their columns under the header: "(1) (2) (3) (4) (5)=(3)x(4)". */
+const COLUMN_NUMBERS = /^(?:\(?[0A-D]\)? )*\(?1\)? \(?2\)? \(?3\b/;
 
 export function readTables(layout: Layout): Table[] {
   const tables: Table[] = [];
@@ -32,10 +34,12 @@ function readTable(
   style: NumberStyle,
   previousColumns: Column[],
 ): Table | undefined {
-  const rows = pageRows.map((row) => ({
-    ...row,
-    figures: row.spans.flatMap((span) => findFigures(span, style)),
-  }));
+  const rows = pageRows
+    .filter((row) => !COLUMN_NUMBERS.test(row.folded))
+    .map((row) => ({
+      ...row,
+      figures: row.spans.flatMap((span) => findFigures(span, style)),
+    }));
   const location = locateTable(rows);
   const list = location?.headerRows.length ? undefined : readList(rows);
   if (list || !location || location.anchorRows.length === 0) return list;

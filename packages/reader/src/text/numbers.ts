@@ -11,8 +11,8 @@ export interface NumberStyle {
 
 // Groups of two digits are Indian: 1,30,279.60.
 const NUMBER_FORMATS: Record<DecimalMark, RegExp> = {
-  ".": /^(\d+|[1-9]\d{0,2}(?:[,' ]\d{2,3})*[,' ]\d{3})(?:\.(\d+))?$/,
-  ",": /^(\d+|[1-9]\d{0,2}(?:[.' ]\d{3})+)(?:,(\d+))?$/,
+  ".": /^(\d+|[1-9]\d{0,2}(?:(?:,\d{2,3})*,\d{3}|(?:[' ]\d{3})+))(?:\.(\d+))?$/,
+  ",": /^(\d+|[1-9]\d{0,2}(?:(?:\.\d{3})+|(?:[' ]\d{3})+))(?:,(\d+))?$/,
 };
 
 /** Text recognition confuses the two marks: "1.175.04". */
@@ -33,18 +33,19 @@ export function parseMeasure(text: string): number {
   return Number(text.replace(",", "."));
 }
 
+/** Decides by the numbers that can be read in only one way. */
 export function detectNumberStyle(texts: readonly string[]): NumberStyle {
   const text = texts.join("\n");
-  const countMatches = (pattern: RegExp): number => text.match(pattern)?.length ?? 0;
+  const spacedCount =
+    text.match(/^.{0,4}(?<!\d)\d{1,3}(?: \d{3})+(?:[.,]\d{2,3})?[^\d\n]{0,5}$/gm)?.length ?? 0;
+  const punctuatedCount = text.match(/\d[.,']\d{3}[.,]\d\d/g)?.length ?? 0;
+  const groupsWithSpaces = spacedCount > punctuatedCount;
 
-  const pointCount = countMatches(/(?<![\d.,])\d[\d,]*\.(?:\d{1,2}|\d{4})(?![\d]|[.,]\d)/g);
-  const commaCount = countMatches(/(?<![\d.,])\d[\d.]*,(?:\d{1,2}|\d{4})(?![\d]|[.,]\d)/g);
-  const spacedCount = countMatches(/^\D{0,4}\d{1,3}(?: \d{3})+(?:[.,]\d\d)?\D{0,5}$/gm);
-  const punctuatedCount = countMatches(/\d[.,']\d{3}[.,]\d\d/g);
-  return {
-    decimalMark: commaCount > pointCount ? "," : ".",
-    groupsWithSpaces: spacedCount > punctuatedCount,
-  };
+  const numbers =
+    text.match(groupsWithSpaces ? /\d+(?: \d{3}|[.,]\d+)*/g : /\d+(?:[.,]\d+)*/g) ?? [];
+  const countValid = (mark: DecimalMark): number =>
+    numbers.filter((number) => NUMBER_FORMATS[mark].test(number)).length;
+  return { decimalMark: countValid(",") > countValid(".") ? "," : ".", groupsWithSpaces };
 }
 
 export function countDecimals(value: DecimalString): number {

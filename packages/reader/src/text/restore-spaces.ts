@@ -12,12 +12,15 @@ const COMMON_WORDS = new Set(
   `.split(/\s+/),
 );
 
-/** Puts back the spaces that recognition loses between common words: "TOTALAMOUNT". */
+/** Repairs the spacing that recognition gives common words: "TOTALAMOUNT", "Loa ding". */
 export function restoreSpaces(text: string): string {
-  return text.replace(
-    /[A-Za-z]{6,40}/g,
-    (letters) => splitIntoWords(letters)?.join(" ") ?? letters,
-  );
+  return text
+    .replace(/\b([A-Za-z]+) (?=([A-Za-z]+))/g, (spaced, start: string, end: string) =>
+      start.length + end.length > 4 && COMMON_WORDS.has((start + end).toUpperCase())
+        ? start
+        : spaced,
+    )
+    .replace(/[A-Za-z]{6,40}/g, (letters) => splitIntoWords(letters)?.join(" ") ?? letters);
 }
 
 function splitIntoWords(letters: string): string[] | undefined {

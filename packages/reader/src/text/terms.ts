@@ -42,6 +42,8 @@ export function embedTerms(vocabulary: RegExp | undefined): string {
   return vocabulary?.source.slice(WORD_START.length, -WORD_END.length) ?? "";
 }
 
+/** Bounds the work on a degenerate line. */
+const MAX_MATCH_COUNT = 40;
 const globalPatterns = new WeakMap<RegExp, RegExp>();
 
 /** Like `matchAll`, which would recompile these long patterns on every call. */
@@ -52,7 +54,7 @@ export function findMatches(text: string, pattern: RegExp): RegExpExecArray[] {
   const matches: RegExpExecArray[] = [];
   globalPattern.lastIndex = 0;
   for (let match = globalPattern.exec(text); match?.[0]; match = globalPattern.exec(text)) {
-    matches.push(match);
+    if (matches.push(match) === MAX_MATCH_COUNT) break;
   }
   return matches;
 }

@@ -10,7 +10,8 @@ import { OWN_PARTY, THIRD_PARTY } from "./bank-vocabulary";
 
 /** Whose account a code belongs to, and in which currency, by the text that leads up to it. */
 export interface BankContext {
-  isThirdParty: boolean;
+  /** Undefined if the text names no party. */
+  isThirdParty: boolean | undefined;
   currency: Currency | undefined;
 }
 
@@ -21,9 +22,9 @@ const MAX_LINE_PITCH = 3;
 export function readBankContext(layout: Layout, region: PageRegion): BankContext {
   const lines = listLeadingLines(layout, region);
   return {
-    isThirdParty:
-      lines.map((line) => namesThirdParty(line, region)).find((verdict) => verdict !== undefined) ??
-      false,
+    isThirdParty: lines
+      .map((line) => namesThirdParty(line, region))
+      .find((verdict) => verdict !== undefined),
     currency: lines.map((line) => findNearestCurrency(line, region)).find(Boolean),
   };
 }
@@ -39,7 +40,9 @@ function listLeadingLines(layout: Layout, region: PageRegion): Span[][] {
 
   const leadingSpans = ownRow.spans.filter((span) => span.x < getRight(region));
   const hasInlineLabel = (leadingSpans.at(-1)?.x ?? region.x) < region.x - region.height;
-  const left = leadingSpans.slice(hasInlineLabel ? -1 : -2)[0]?.x ?? region.x;
+  const ownSpans = leadingSpans.slice(hasInlineLabel ? -1 : -2);
+  // Where nothing else precedes the code, the block may have its heading in the margin.
+  const left = ownSpans.length < leadingSpans.length ? (ownSpans[0]?.x ?? 0) : 0;
   const block = { x: left, width: getRight(region) - left };
 
   const lines = [ownRow.spans];
@@ -70,7 +73,7 @@ function namesThirdParty(line: Span[], region: PageRegion): boolean | undefined 
 function findNearestCurrency(line: Span[], region: PageRegion): Currency | undefined {
   const spansWithoutAmounts = line.filter((span) => !/\d[.,]\d\d(?![\d.])/.test(span.text));
   const marks = listMentions(spansWithoutAmounts, CURRENCY_MARK);
-  const marksBefore = marks.filter((mark) => mark.x <= region.x);
+  const marksBefore = marks.filter((mark) => mark.x < getRight(region));
   const mark = findBest(marksBefore.length > 0 ? marksBefore : marks, (each) =>
     measureOverlap(each, region),
   );

@@ -2,7 +2,7 @@ import { NUMBER_WORD } from "../../text/codes";
 import { terms } from "../../text/terms";
 import { BANK } from "../terms/party-vocabulary";
 
-const ACCOUNT = terms`ACCOUNT, ACCT, ACC, A[/.I]C, AC(?= N)`;
+const ACCOUNT = terms`ACCOUNT, ACCT, ACC, (?<!S\.)A[/.I]C, AC(?= N)`;
 const BENEFICIARY = terms`BENEFICIARY(?: S)?, BENEFICIAIRE, BENEFICIARIO, BENEF, BNF`;
 
 export const IBAN_LABEL = terms`IBAN`;
@@ -13,7 +13,8 @@ export const SWIFT_LABEL = terms`
 
 export const ACCOUNT_LABEL = terms`
   ${ACCOUNT}(?: ${NUMBER_WORD})?(?! (?:NAME|HOLDER|TITLE|WITH|MANAGER)), (?:${NUMBER_WORD} DE )?COMPTE(?: ${NUMBER_WORD})?
-  KONTO(?: ${NUMBER_WORD})?, KTO, CUENTA, CONTA(?: CORRENTE)?, CONTO(?: CORRENTE)?, C/C, HESAP NO, REKENING, (?<!CLE )RIB, CLABE
+  KONTO(?: ${NUMBER_WORD})?, KTO, (?:CUENTA|CTA)(?: CORRIENTE| CTE)?(?: EN)?(?: DOLARES)?(?: ${NUMBER_WORD})?
+  CONTA(?: CORRENTE)?, CONTO(?: CORRENTE)?, C/C, HESAP NO, REKENING, (?<!CLE )RIB, CLABE
   TAI KHOAN, 账号, 帐号, 帳號, 口座番号, 계좌번호
 `;
 

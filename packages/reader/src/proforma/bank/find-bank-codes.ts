@@ -2,7 +2,14 @@ import { countrySpecs, isValidBIC, isValidIBAN } from "ibantools";
 import { confirmReading, createReading, doubtIf, type Reading } from "../../evidence";
 import { listSpans, type Layout } from "../../layout/build-layout";
 import { findLabels, listSpansBelow, readLabelledValues, type Label } from "../../layout/labels";
-import { findInSpan, joinSpans, sliceMatch, sliceSpan, type Span } from "../../layout/span";
+import {
+  findInSpan,
+  getLastPart,
+  joinSpans,
+  sliceMatch,
+  sliceSpan,
+  type Span,
+} from "../../layout/span";
 import { startsWithDate } from "../../text/dates";
 import { keepAlphanumerics, keepDigits } from "../../text/fold-text";
 import { coerceToDigits, coerceToLetters } from "../../text/lookalikes";
@@ -45,7 +52,8 @@ function readIban(line: Span, startIndex: number): Reading<string> | undefined {
   const printed =
     new RegExp(`^(?:[ .-]?[A-Z\\d]){${length - 2},${length}}\\d*`).exec(rest)?.[0] ?? "";
   const characters = keepAlphanumerics(printed).slice(2);
-  if (keepDigits(characters).length < length / 2) return undefined;
+  const hasWord = /[a-z]{3}/.test(line.text.slice(startIndex, startIndex + length - 2));
+  if (hasWord || keepDigits(characters).length < length / 2) return undefined;
 
   const span = sliceSpan(line, startIndex, startIndex + printed.length);
   const variants = line.origin === "ocr" ? listRepairs(characters) : [characters];
@@ -139,7 +147,7 @@ function readAccountNumber(span: Span): Reading<string> | undefined {
 }
 
 function mayBeIncomplete(number: Span, line: Span): boolean {
-  const isWrapped = number.height > 1.5 * (number.parts?.[1].height ?? number.height);
+  const isWrapped = getLastPart(number).y > number.y + getLastPart(number).height / 2;
   const isFollowedByMore = /^(?:\w|\S?\w*\d| \S{0,3}\d)/.test(
     line.folded.slice(number.text.length),
   );

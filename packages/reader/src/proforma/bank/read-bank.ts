@@ -20,6 +20,7 @@ import {
   HOLDER_LABEL,
   IBAN_LABEL,
   SWIFT_LABEL,
+  THIRD_PARTY,
 } from "./bank-vocabulary";
 import { findAccountNumbers, findIbans, findSwiftCodes } from "./find-bank-codes";
 
@@ -32,7 +33,7 @@ const BENEFICIARY_END = terms`
 const NOT_A_BENEFICIARY = terms`${BANK}, ^(?:${SELLER}|${BUYER})$, SIGNATURE`;
 const MAX_CANDIDATE_COUNT = 20;
 /** In line heights. */
-const MAX_HOLDER_DISTANCE = 10;
+const MAX_HOLDER_DISTANCE = 15;
 
 /** The account to pay in the invoice's currency: never the buyer's or an intermediary's. */
 export function readBank(layout: Layout, currency: Currency | undefined): BankReading {
@@ -69,13 +70,15 @@ function chooseCode(
   const code = findBest(finalists, ({ region }) =>
     accountRegion ? -measureDistance(region, accountRegion) : 0,
   );
-  return (
-    code &&
-    doubtIf(
-      finalists.some(({ value }) => value !== code.value),
-      code,
-    )
-  );
+  if (!code) return undefined;
+
+  const isContested = finalists.some(({ value }) => value !== code.value);
+  // A third party is named, yet no code was found to be its own: this one may be.
+  const mayBeThirdParty =
+    code.context.isThirdParty === undefined &&
+    ownCodes.length === codes.length &&
+    layout.rows.some((row) => THIRD_PARTY.test(row.folded));
+  return doubtIf(isContested || mayBeThirdParty, code);
 }
 
 /** A valid IBAN contains its account number, and so verifies it. */
@@ -83,7 +86,8 @@ function checkAgainstIban(
   account: Reading<string>,
   iban: Reading<string> | undefined,
 ): Reading<string> {
-  if (!iban || iban.isDoubtful || !iban.value.includes(account.value)) return account;
+  if (!iban || iban.isDoubtful) return account;
+  if (!iban.value.includes(account.value)) return doubtIf(true, account);
   // A national check key may be printed right after the number.
   const embeddedNumber = extractIBAN(iban.value).accountNumber ?? "";
   if (embeddedNumber && account.value.startsWith(embeddedNumber)) {

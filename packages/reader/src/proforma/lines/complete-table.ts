@@ -28,7 +28,13 @@ function addImpliedQuantities(table: Table): Table {
     const cartons = getFigure(record, findColumn(table, "cartons"));
     if (!packSize || !cartons) return undefined;
     const value = toDecimal(packSize.value).times(cartons.value).toString();
-    return { ...cartons, unit: packSize.unit, value, values: [value] };
+    return {
+      ...cartons,
+      unit: packSize.unit,
+      value,
+      values: [value],
+      approximations: [Number(value)],
+    };
   };
   const quantities = table.records.map(computeQuantity);
   const verifiedShare = computeShare(table.records, (record, index) =>

@@ -18,8 +18,9 @@ export function shareMergedCells(records: TableRecord[], columns: Columns): Tabl
     (column) => column !== undefined,
   );
   return records.map((record, index) => {
-    const group = records.filter((_, otherIndex) => heads[otherIndex] === heads[index]);
-    if (group.length === 1) return record;
+    const head = heads[index];
+    if (heads[index - 1] !== head && heads[index + 1] !== head) return record;
+    const group = records.filter((_, otherIndex) => heads[otherIndex] === head);
     const cells = new Map(record.cells);
     for (const column of sharedColumns) {
       cells.set(

@@ -40,7 +40,6 @@ const COUNT_KINDS: (ColumnKind | undefined)[] = [
   "unit",
   "amount",
 ];
-const VOLUME_KINDS: (ColumnKind | undefined)[] = ["volume", "dimensions"];
 
 const MULTIPLE_OF_USUAL_PACKS = 36_000;
 const TYPICAL_CARTON_CM3 = 60_000;
@@ -164,9 +163,9 @@ function isCartonHeading(heading: string): boolean {
 
 /** "Meas." heads volumes as well as sizes, and "Size" heads neither: 38, 40, 42. */
 function isVolumeColumn(records: TableRecord[], column: Column): boolean {
+  if (column.kind !== "dimensions") return column.kind === "volume";
   const hasFractions = records.some((record) => getNumber(record, column) % 1 > 0);
-  const isNamed = column.kind === "volume" || CARTON_HEADING.test(column.heading);
-  return VOLUME_KINDS.includes(column.kind) && isNamed && hasFractions;
+  return hasFractions && CARTON_HEADING.test(column.heading);
 }
 
 /** Unless the heading says so, takes the reading that gives the more plausible carton. */

@@ -24,7 +24,7 @@ const PACK_PHRASES = [
   terms`${COUNT} (?:${UNITS} )?${PER} ${CARTON}`,
   terms`(?:${UNITS}|QTY) ${PER} ${CARTON} [:=]? ${COUNT}`,
   terms`${CARTON} (?:OF|DE|DA|A|MIT|COM|CON|VAN|PO|C/) ${COUNT}(?! [X*] \d)(?: ${UNITS})?`,
-  terms`(?:(?:CASE|MASTER|CARTON|CTN) (?:PACK|QTY)|PCB|COLISAGE|VP?E|KOLI ICI|装箱数|装箱量|入数) [:=]? ${COUNT}`,
+  terms`(?:(?:CASE|MASTER|CARTON|CTN) (?:PACK|QTY)|PCB|COLISAGE|VP?E(?!-)|KOLI ICI|装箱数|装箱量|入数) [:=]? ${COUNT}`,
   terms`${CARTON} [X@] ${COUNT}(?! [X*] \d)(?: ${UNITS})?`,
   terms`${CARTON} [:=] ${COUNT} ${UNITS}`,
 ];
@@ -32,20 +32,21 @@ const CARTON_COUNT_PHRASE = terms`${COUNT} (?:CARTONS?|CTNS?|KARTONS?|COLIS|COLL
 const VOLUME_PHRASES = [
   terms`(\d{1,2}[.,]\d+) (?:CBM|M3|CU FT|CFT|')`,
   terms`(?:CBM|CU FT|VOLUME)(?: ${PER} ${CARTON})? [:=]? (\d{1,2}[.,]\d+)`,
+  terms`CTN/([1-9]\.\d+)$`,
 ];
 const OUTER_CARTON = terms`CARTONS?, CARTON[EI], CTNS?, KARTON\w*, MEAS\w*, MASTER, OUTER, COLIS, CAJA, CAIXA, KOLI, CASE, 箱`;
 /** How far before a size its carton must be named, in characters. */
 const MAX_CARTON_DISTANCE = 28;
 
-export function readPackingNote(note: Span): PackingNote {
-  const packMatches = PACK_PHRASES.flatMap((phrase) => findMatches(note.folded, phrase));
+export function readPackingNote(texts: Span[]): PackingNote {
+  const packs = PACK_PHRASES.flatMap((phrase) => findCounts(texts, phrase));
   // In "12pcs/box, 144pcs/ctn" the box is an inner one.
-  const packMatch = packMatches.find(([phrase]) => OUTER_CARTON.test(phrase)) ?? packMatches[0];
+  const pack = packs.find(({ phrase }) => OUTER_CARTON.test(phrase)) ?? packs[0];
   return {
-    pack: readCount(note, packMatch),
-    packPhrase: packMatch?.[0] ?? "",
-    cartonCount: readCount(note, findMatches(note.folded, CARTON_COUNT_PHRASE)[0]),
-    cartonCm3: readCartonSize(note) ?? readCartonVolume(note),
+    pack: pack?.count,
+    packPhrase: pack?.phrase ?? "",
+    cartonCount: findCounts(texts, CARTON_COUNT_PHRASE)[0]?.count,
+    cartonCm3: texts.map(readCartonSize).find(Boolean) ?? texts.map(readCartonVolume).find(Boolean),
   };
 }
 
@@ -53,8 +54,13 @@ export function mentionsPacking(foldedText: string): boolean {
   return PACK_PHRASES.some((phrase) => phrase.test(foldedText));
 }
 
-function readCount(note: Span, match: RegExpExecArray | undefined): Reading<number> | undefined {
-  return match && createReading(Number(keepDigits(match[1] ?? "")), sliceMatch(note, match));
+function findCounts(texts: Span[], pattern: RegExp): { phrase: string; count: Reading<number> }[] {
+  return texts.flatMap((text) =>
+    findMatches(text.folded, pattern).map((match) => ({
+      phrase: match[0],
+      count: createReading(Number(keepDigits(match[1] ?? "")), sliceMatch(text, match)),
+    })),
+  );
 }
 
 /** A size counts only after a word for carton: any other is the product's own. */
@@ -70,7 +76,8 @@ function readCartonSize(note: Span): Reading<number> | undefined {
 function readCartonVolume(note: Span): Reading<number> | undefined {
   const [match] = VOLUME_PHRASES.flatMap((phrase) => findMatches(note.folded, phrase));
   if (!match || !OUTER_CARTON.test(note.folded)) return undefined;
-  const unitHint = match[0].replace("'", " CFT");
+  // Taiwanese exporters give cubic feet with a foot mark, or bare: "48 PCS/CTN/2.41'".
+  const unitHint = match[0].replace(/'|^CTN/, " CFT ");
   return createReading(
     convertToCm3(parseMeasure(match[1] ?? ""), unitHint),
     sliceMatch(note, match),

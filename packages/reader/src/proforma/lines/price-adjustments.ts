@@ -5,9 +5,12 @@ import { classifyText, terms } from "../../text/terms";
 import { DOZEN_UNITS } from "../../text/units";
 import type { PricingColumns } from "./pricing-columns";
 
-/** What the printed price may have to be multiplied by to be the net price of one unit. */
+/** What may separate the printed price from the net price of one unit. */
 export interface PriceAdjustment {
-  factor: Decimal;
+  /** The number of units that the price is for. */
+  base: number;
+  /** The share of the price that is left to pay. */
+  netFactor: Decimal;
   /** False for a price base that only the arithmetic would suggest. */
   isPrinted: boolean;
 }
@@ -23,8 +26,9 @@ export function listAdjustments(record: TableRecord, columns: PricingColumns): P
   const printedBase = findPrintedBase(record, columns);
   const discounts = [toDecimal(1), ...listDiscountFactors(record, columns)];
   return [...new Set([printedBase, ...PRICE_BASES])].flatMap((base) =>
-    discounts.map((factor) => ({
-      factor: factor.div(base),
+    discounts.map((netFactor) => ({
+      base,
+      netFactor,
       isPrinted: base === printedBase || base === 1,
     })),
   );

@@ -18,7 +18,7 @@ const QUANTITY_SCORES: KindScores = { quantity: 1, cartons: 0.5, weight: 0, unit
 const PRICE_SCORES: KindScores = { price: 1, unit: 0.3, amount: 0 };
 const AMOUNT_SCORES: KindScores = { amount: 1, price: 0.5 };
 
-const SAMPLE_SIZE = 12;
+const SAMPLE_SIZE = 10;
 const ARITHMETIC_WEIGHT = 4;
 
 /** Picks the columns for which quantity × price = amount, using the headings to break ties. */

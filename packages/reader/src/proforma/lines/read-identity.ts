@@ -1,14 +1,21 @@
 import { createReading, type Reading } from "../../evidence";
 import { listSpans } from "../../layout/build-layout";
 import { readCode } from "../../layout/identifier";
-import { appendSpan, findInSpan, joinWrappedLines, sliceSpan, type Span } from "../../layout/span";
+import {
+  appendSpan,
+  findInSpan,
+  joinWrappedLines,
+  removePrefix,
+  sliceSpan,
+  type Span,
+} from "../../layout/span";
 import { computeShare, findBest } from "../../statistics";
 import { HEADINGS } from "../../table/headings";
 import type { TableRecord } from "../../table/table";
 import { LEADING_CODE, resemblesCode } from "../../text/codes";
 import { hasLatinWord, hasNonLatinScript, preferLatinScript } from "../../text/fold-text";
 import { terms } from "../../text/terms";
-import { UNITS } from "../../text/units";
+import { PIECE_UNITS, UNITS } from "../../text/units";
 import { listTextLines, type IdentityColumns } from "./identity-columns";
 import { mentionsPacking } from "./packing-text";
 import type { PricingColumns } from "./pricing-columns";
@@ -28,13 +35,15 @@ const CODE_LABEL = terms`
   SKU, REF, REFERENCE, P/N, MODEL, STYLE, (?<!(?:HS|HSN|TARIFF|CUSTOMS|BAR) )CODE?, CODIGO, ART, 货号, 型号
 `;
 const CODE = /^[A-Z\d]{1,4}(?: \d+){1,2}$|^[A-Z\d][A-Z\d./_-]*[A-Z\d]/;
+/** The unit of the column before, where the two cells were read as one. */
+const LEADING_UNIT = terms`^${PIECE_UNITS}\.?\s(?=[A-Z])`;
 const SPACED_CODE = /^(?:[A-Z]{1,4} )?\d\S{2,}(?= )/;
 const BRACKETED_CODE = /^\[[^\]]+\]|\((?=\S*\d)[A-Z][A-Z\d./_-]{2,}\)$/;
 
 /** Starts a line that is about the goods' packing or customs, not what they are. */
 const NOTE_LABEL = terms`
   ^\W*(?:PACK(?:ING|AGING|AGE|ED)?|VERPACKUNG|CONDITIONNEMENT|EMBALAJE|EMBALAGEM|IMBALLO|ORIGINE?) :
-  ^\W*(?:(?:MASTER )?(?:CARTON|CTN|CASE) (?:SIZE|MEAS|DIM\w*|:)|MEAS|KARTONMAS+E?|[GN] W|CBM)
+  ^\W*(?:(?:MASTER )?(?:CARTON|CTN|CASE) (?:SIZE|MEAS|DIM\w*|:)|PACK(?:ED|ING) \d+|MEAS|KARTONMAS+E?|[GN] W|CBM)
   ^\W*(?:HS|HSN|HTS|NCM|EAN|GTIN|ZOLLTARIF\w*|(?:CUSTOMS )?TARIFF|COMMODITY CODE|COUNTRY OF ORIGIN|URSPRUNG\w*)
 `;
 const PACKING_WORD = terms`${UNITS}X?, PER, PAR, POR, PRO, PACK\w*, MASTER, OUTER, INNER, EXPORT, SIZE, MEAS, CUFT, CBM, QTY, POLYBAG, PCB, COLISAGE, VPE`;
@@ -64,7 +73,7 @@ function findIdentitySpans(
   const otherLines = listSpans([...record.rowsBelow, ...record.rowsAbove.slice(-1)]);
 
   const code =
-    joinCodeLines(codeCell) ??
+    joinCodeLines(codeCell.map((line) => removePrefix(line, LEADING_UNIT))) ??
     findLabelledCode([...descriptionCell, ...listSpans(record.rowsBelow)]);
   const descriptionLines = descriptionCell.filter(
     (line, index) => !isNote(line) || continuesSentence(descriptionCell[index - 1]),

@@ -1,6 +1,6 @@
 import { confirmReading, createReading, doubtIf, type Reading } from "../../evidence";
 import { listSpans } from "../../layout/build-layout";
-import { joinSpans } from "../../layout/span";
+import { hasWording, joinSpans, type Span } from "../../layout/span";
 import type { Column } from "../../table/columns";
 import { getCell, getFigure, type TableRecord } from "../../table/table";
 import { computeBoxCm3, convertToCm3, parseSides } from "./dimensions";
@@ -31,17 +31,9 @@ const VOLUME_TOLERANCE = { relative: 0.04, absoluteCm3: 5500 };
 
 export function readPacking(line: Line): Packing {
   const { record, unit, quantity } = line;
-  const textCells = [...record.cells].filter(
-    ([column, lines]) =>
-      lines.length > 1 || !record.figures.has(column) || mentionsPacking(lines[0]?.folded ?? ""),
-  );
-  const noteSpan = joinSpans([
-    ...textCells.flatMap(([, lines]) => lines),
-    ...listSpans(record.rowsBelow),
-  ]);
-  const note = noteSpan && readPackingNote(noteSpan);
-  const pack = readPackCell(line) ?? note?.pack;
-  const packPhrase = line.columns.pack ? getPackHint(line) : (note?.packPhrase ?? "");
+  const note = readPackingNote(listNoteTexts(record));
+  const pack = readPackCell(line) ?? note.pack;
+  const packPhrase = line.columns.pack ? getPackHint(line) : note.packPhrase;
 
   if (unit && isPricedByCarton(line, packPhrase)) {
     const cartonCm3 = readCartonCm3(line, quantity, note);
@@ -52,13 +44,23 @@ export function readPacking(line: Line): Packing {
   // A line priced by the dozen may be packed by the piece.
   const packScale = pieceCount ? (countPieces(packPhrase) ?? pieceCount) / pieceCount : 1;
   const scaledPack = pack && { ...pack, value: Math.round(pack.value * packScale * 1e6) / 1e6 };
-  const cartons = readNumber(record, line.columns.cartons) ?? note?.cartonCount;
+  const cartons = readNumber(record, line.columns.cartons) ?? note.cartonCount;
   const unitsPerCarton = reconcilePack(scaledPack, cartons, line);
   return {
     piecesPerUnit: pieceCount ? { ...unit, value: pieceCount } : undefined,
     unitsPerCarton,
     cartonCm3: readCartonCm3(line, countCartons(quantity, unitsPerCarton, cartons), note),
   };
+}
+
+/** A note is the text of a cell, or a whole row under the figures. */
+function listNoteTexts({ cells, cellRows, rowsBelow, anchorRow }: TableRecord): Span[] {
+  const otherRows = [...cellRows, ...rowsBelow].filter(
+    (row) => row.index > anchorRow.index && row.spans.length > 1,
+  );
+  return [...cells.values(), listSpans(rowsBelow), ...otherRows.map((row) => row.spans)]
+    .flatMap((spans) => joinSpans(spans) ?? [])
+    .filter(hasWording);
 }
 
 function readNumber(record: TableRecord, column: Column | undefined): Reading<number> | undefined {
@@ -71,6 +73,7 @@ function readNumber(record: TableRecord, column: Column | undefined): Reading<nu
 /** "12/48" is an inner box of 12 in a carton of 48. */
 function readPackCell({ record, columns }: Line): Reading<number> | undefined {
   const cell = getCell(record, columns.pack);
+  if (cell && mentionsPacking(cell.folded)) return readPackingNote([cell]).pack;
   const outerCount = cell && /^(?:\d+ ?\/ ?)+(\d+)\D*$/.exec(cell.text)?.[1];
   return outerCount ? createReading(Number(outerCount), cell) : readNumber(record, columns.pack);
 }
@@ -109,19 +112,19 @@ function countCartons(quantity: number, pack?: Reading<number>, cartons?: Readin
 function readCartonCm3(
   line: Line,
   cartonCount: number,
-  note?: PackingNote,
+  note: PackingNote,
 ): Reading<number> | undefined {
   const { record, columns } = line;
   const readVolume = (column: Column | undefined, count: number): Reading<number> | undefined => {
     const figure = getFigure(record, column);
     // No volume reaches a thousands separator, so "1,250" is one and a quarter.
-    const volume = Math.min(...(figure?.values.map(Number) ?? []));
+    const volume = Math.min(...(figure?.approximations ?? []));
     return (
       figure && createReading(convertToCm3(volume, getFullHeading(column)) / count, figure.span)
     );
   };
   const [best, ...others] = [
-    readSize(line) ?? note?.cartonCm3,
+    readSize(line) ?? note.cartonCm3,
     readVolume(columns.cartonVolume, 1),
     readVolume(columns.lineVolume, cartonCount),
   ].filter((reading) => reading !== undefined && reading.value > 0);

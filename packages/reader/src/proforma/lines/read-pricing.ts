@@ -62,10 +62,12 @@ function verifyPricing(
   amount: Figure,
   adjustments: PriceAdjustment[],
 ): Pricing | undefined {
-  for (const { factor, isPrinted } of adjustments) {
-    const product = findProduct(quantity, price, amount, factor.toNumber());
+  for (const { base, netFactor, isPrinted } of adjustments) {
+    const product = findProduct(quantity, price, amount, netFactor.toNumber() / base);
     if (!product) continue;
-    const unitPrice = factor.eq(1) ? product.second : factor.times(product.second).toString();
+    const unitPrice = netFactor.eq(base)
+      ? product.second
+      : netFactor.times(product.second).div(base).toString();
     return {
       quantity: confirmReading(createReading(product.first, quantity.span)),
       unitPrice: { ...createReading(limitScale(unitPrice), price.span), isDoubtful: !isPrinted },

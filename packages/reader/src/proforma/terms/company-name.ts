@@ -10,7 +10,7 @@ const NOT_A_NAME = terms`
 /** A label or "For and on behalf of" before a name. */
 const NAME_PREFIX = /^(?:[^:]{0,40}: ?|FOR (?:AND ON BEHALF OF )?)/;
 /** What separates a name from the address that follows it on the same line. */
-const NAME_END = / ?\(\D{0,14}\d{4}| ?- | \. |·|•|(?:[,.]| ADD\b| TEL\b).*\d/;
+const NAME_END = / ?\(\D{0,14}\d{4}| ?- | \. |·|•|(?:,|\.(?= ?[A-Z]{4})| ADD\b| TEL\b).*\d/;
 
 export function isCompanyName({ folded }: Span): boolean {
   return LEGAL_FORM.test(folded) || TRADE_WORD.test(folded);

@@ -2,7 +2,7 @@ import type { Currency } from "@iom/core/money/currency";
 import { createReading, doubtIf, type Reading } from "../../evidence";
 import { listSpans, type Layout } from "../../layout/build-layout";
 import { findLabels, readLabelledValues } from "../../layout/labels";
-import { sliceMatch, type Span } from "../../layout/span";
+import { hasWording, sliceMatch, type Span } from "../../layout/span";
 import { computeSum, findBest } from "../../statistics";
 import { CURRENCY_MARK, isAmbiguousCurrencyMark, parseCurrencyMark } from "../../text/currencies";
 import { classifyText, findMatches, terms } from "../../text/terms";
@@ -85,6 +85,7 @@ function guessUnreadCurrency(mentions: Mention[]): Currency {
 }
 
 function findMentions(span: Span): Mention[] {
+  if (!hasWording(span)) return [];
   const namedCurrency = classifyText(span.folded, CURRENCY_NAMES);
   if (namedCurrency) return [{ currency: namedCurrency, span }];
 

@@ -1,42 +1,21 @@
+import { roundDecimal, toDecimal, type DecimalString } from "@iom/core/money/decimal";
 import { createReading, doubtIf, type Reading } from "../../evidence";
 import { listSpans, type Layout } from "../../layout/build-layout";
-import { findLabels, listValueSpans } from "../../layout/labels";
+import { findLabels, listValueSpans, readLabelledValues } from "../../layout/labels";
 import { findInSpan, sliceMatch, type Span } from "../../layout/span";
 import { findBest } from "../../statistics";
+import { findFigures } from "../../table/figures";
 import { parseMeasure } from "../../text/numbers";
-import { findMatches, terms } from "../../text/terms";
-
-const PAYMENT_LABEL = terms`
-  (?:TERMS OF )?PAYMENTS?(?: (?:TERMS?|CONDITIONS?|METHOD))?, TERMS, REGLEMENT, PAIEMENT, ZAHLUNG\w*, PAGAMENTO
-  PAGO, BETALING\w*, PLATNOSCI?, ODEME, 付款\S*, 支払\S*
-`;
-
-const ADVANCE = terms`
-  DEPOSITS?, ADVANCED?, DOWN PAYMENT, PRE PAY\w*, PRE PAID, UP FRONT, (?:INITIAL|FIRST) PAYMENT, CWO, NOW
-  (?:WITH|ON|UPON|AT|AFTER) (?:THE )?(?:ORDER\w*|P O|SIGNING|CONFIRM\w*|PLACING), (?:BEFORE|TO START) (?:MASS )?PRODUCTION
-  ACOMPTE, ARRHES, A LA COMMANDE, D AVANCE, ANZAHLUNG, VORAUS\w*, VORKASSE, BEI (?:AUFTRAG|BESTELLUNG)\w*, ACCONTO
-  ANTICIP\w+, ALL ORDINE, ADELANT\w+, (?:AL|DEL|COM O|NO) PEDIDO, ANTECIPAD[OA], ADIANTA\w+, SINAL, (?:COM A|NA) ENCOMENDA
-  AANBETALING, VOORUIT\w*, BIJ (?:ORDER|OPDRACHT|BESTELLING), ZALICZK\w+, PRZEDPLAT\w+, PESIN\w*, AVANS, DAT COC
-  定金, 订金, 预付, 訂金, 前払, 선금
-`;
-
-const REMAINDER = terms`
-  BALANCE, REMAIN\w*, REST\w*, SOLDE, SALDO, KALAN, AGAINST (?!PRO|PI|ORDER), B L, L C, LETTER OF CREDIT, SIGHT, D [PA], CAD
-  (?:AFTER|FROM|ON) (?:DELIVERY|INVOICE|RECEIPT|ARRIVAL), NET \d+, 余款, 尾款
-`;
-const BEFORE_SHIPMENT = terms`
-  (?:BEFORE|PRIOR TO) (?:THE )?(?:SHIP|LOAD|DELIVER|DISPATCH|DESPATCH|COLLECT|PICK)\w*, AVANT (?:EXPEDITION|LIVRAISON|ENLEVEMENT)
-  VOR (?:VERSAND|LIEFERUNG), 发货前
-`;
-const OTHER_RATE = terms`
-  DISCOUNT, REMISE, ESCOMPTE, SKONTO, RABATT?, SCONTO, VAT, TVA, IVA, TAX, TOLERANCE, MORE OR LESS, INTEREST, PENALT\w+
-`;
-/** Phrases that ask for the whole amount up front when no percentage is given. */
-const FULL_PREPAYMENT = terms`
-  IN ADVANCE, ADVANCE (?:PAYMENT|T T), PRE PAYMENT, (?:CASH|PAYMENT|FULL) WITH ORDER, VOR(?:AUS)?KASSE, VORAUSZAHLUNG
-  (?:FULL|FULLY|PAYMENT|T T|PAYABLE)\W(?:\w+\W){0,4}${BEFORE_SHIPMENT}, (?<!FREIGHT )PREPAID, A LA COMMANDE, D AVANCE
-  ANTICIP(?:E|ATO|ADO), ANTECIPADO, POR ADELANTADO, VOORUITBETALING, PRZEDPLATA, PESIN, 款到发货, 全款, 前払
-`;
+import { findMatches } from "../../text/terms";
+import {
+  ADVANCE,
+  BEFORE_SHIPMENT,
+  DEPOSIT,
+  FULL_PREPAYMENT,
+  OTHER_RATE,
+  PAYMENT_LABEL,
+  REMAINDER,
+} from "./payment-vocabulary";
 
 const PERCENTAGE = /(?<![\d.,])\d{1,3}(?:[.,]\d{1,2})? ?(?:%|PCT|PER ?CENT)|%\d{1,3}/;
 const CLAUSE_BREAK = /[,;+&] ?|\. | (?:AND|ET|UND|Y|E) /;
@@ -49,7 +28,10 @@ interface Candidate {
 }
 
 /** The percentage due before production: 100 for full prepayment, undefined for credit terms. */
-export function readDeposit(layout: Layout): Reading<number> | undefined {
+export function readDeposit(
+  layout: Layout,
+  total: DecimalString | undefined,
+): Reading<number> | undefined {
   const paymentSpans = findLabels(layout.rows, PAYMENT_LABEL).flatMap((label) =>
     listValueSpans(layout, label),
   );
@@ -60,7 +42,11 @@ export function readDeposit(layout: Layout): Reading<number> | undefined {
   ];
   const best = findBest(candidates, ({ score }) => score);
   if (best && best.score > 0) return doubtIf(best.score < 2, best.reading);
-  return paymentSpans.map(readSplit).find(Boolean) ?? readFullPrepayment(spans);
+  return (
+    paymentSpans.map(readSplit).find(Boolean) ??
+    deriveFromAmount(layout, total) ??
+    readFullPrepayment(spans)
+  );
 }
 
 function findPercentages(span: Span, baseScore: number): Candidate[] {
@@ -97,6 +83,26 @@ function readSplit(span: Span): Reading<number> | undefined {
   const match = SPLIT.exec(span.folded);
   if (!match || Number(match[1]) + Number(match[2]) !== 100) return undefined;
   return createReading(Number(match[1]), sliceMatch(span, match));
+}
+
+/** A deposit given as a sum of money is doubtful unless it is a whole percentage. */
+function deriveFromAmount(
+  layout: Layout,
+  total: DecimalString | undefined,
+): Reading<number> | undefined {
+  if (!total) return undefined;
+  const [deposit] = readLabelledValues(layout, findLabels(layout.rows, DEPOSIT), (span) =>
+    findFigures(span, layout.numberStyle).find(
+      ({ value, currencyMark, isStandalone, isPercent }) =>
+        !isPercent &&
+        (currencyMark ?? isStandalone) &&
+        toDecimal(total).gt(value) &&
+        toDecimal(total).div(50).lt(value),
+    ),
+  );
+  if (!deposit) return undefined;
+  const percentage = roundDecimal(toDecimal(deposit.value).times(100).div(total), 2).toNumber();
+  return doubtIf(!Number.isInteger(percentage), createReading(percentage, deposit.span));
 }
 
 function readFullPrepayment(spans: Span[]): Reading<number> | undefined {

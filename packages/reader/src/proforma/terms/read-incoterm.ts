@@ -2,7 +2,7 @@ import { INCOTERMS, type Incoterm } from "@iom/core/rules/incoterms";
 import { confirmReading, createReading, type Reading } from "../../evidence";
 import { listSpans, type Layout } from "../../layout/build-layout";
 import { findLabels, readLabelledValues } from "../../layout/labels";
-import { sliceMatch, type Span } from "../../layout/span";
+import { hasWording, sliceMatch, type Span } from "../../layout/span";
 import { findBest } from "../../statistics";
 import { terms } from "../../text/terms";
 
@@ -13,7 +13,7 @@ const INCOTERM_LABEL = terms`
 
 /** Includes the older names that suppliers still use. */
 const INCOTERM_NAMES: Record<Incoterm, RegExp> = {
-  EXW: terms`E\.?X\.?W, EX (?:WORKS?|FACTORY|WAREHOUSE|MILL), AB WERK, DEPART USINE, FRANCO FABBRICA`,
+  EXW: terms`E\.?X\.?W, EX (?:WORKS?|FACTORY|WAREHOUSE|MILL)(?! (?:DATE|TIME)), AB WERK, DEPART USINE, FRANCO FABBRICA`,
   FCA: terms`F\.?C\.?A, FREE CARRIER`,
   FAS: terms`F\.?A\.?S, FREE ALONGSIDE`,
   FOB: terms`F\.?O\.?B\w*, FREE ON BOARD`,
@@ -39,7 +39,11 @@ export function readIncoterm(layout: Layout): Reading<Incoterm> | undefined {
   if (labelled) return labelled;
 
   // A CIF invoice builds up from its FOB value, so the later mention wins a tie.
-  const mentions = listSpans(layout.rows).flatMap(findIncoterms).reverse().slice(0, 100);
+  const mentions = listSpans(layout.rows)
+    .filter(hasWording)
+    .flatMap(findIncoterms)
+    .reverse()
+    .slice(0, 100);
   const countMentions = ({ value }: Reading<Incoterm>): number =>
     mentions.filter((mention) => mention.value === value).length;
   const best = findBest(mentions, countMentions);

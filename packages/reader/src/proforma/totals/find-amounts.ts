@@ -50,12 +50,12 @@ function readAmount(layout: Layout, row: Row, span: Span): LabelledAmount | unde
   return label && { label, kind: classifyAmount(label.folded), figure, rowIndex: row.index };
 }
 
-/** The nearest known label on the figure's own line, else any text there, else a known caption. */
+/** The nearest known label on the figure's own line, else any text there, else its caption. */
 function chooseLabel(labels: Span[], row: Row): Span | undefined {
   const isKnown = (label: Span): boolean => classifyAmount(label.folded) !== undefined;
   const levelLabels = labels.filter((label) => getBottom(label) > row.y);
   const [nearest] = levelLabels;
-  if (!nearest) return labels.find(isKnown);
+  if (!nearest) return labels[0];
   const isTotalLabel = (label: Span): boolean => /total/i.test(classifyAmount(label.folded) ?? "");
   return isKnown(nearest)
     ? nearest

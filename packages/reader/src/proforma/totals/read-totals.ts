@@ -120,14 +120,14 @@ function scoreTotal({ kind, figure, rowIndex }: LabelledAmount): number {
   );
 }
 
-/** A subtotal that adds up is not the total if a different and likelier total follows it. */
+/** A subtotal that adds up is not the total if a likelier one of a similar size follows it. */
 function isSuperseded(total: LabelledAmount, printedTotal: LabelledAmount | undefined): boolean {
-  if (!printedTotal || printedTotal.rowIndex <= total.rowIndex || total.kind === "grandTotal")
-    return false;
+  if (!printedTotal || total.kind === "grandTotal") return false;
+  const isLater = printedTotal.rowIndex >= total.rowIndex && printedTotal.label !== total.label;
   const ratio = Number(printedTotal.figure.value) / Number(total.figure.value);
   const marks = [total, printedTotal].map(({ figure }) => figure.currencyMark);
   const isConversion = marks.every(Boolean) && marks[0] !== marks[1];
-  return !isConversion && ratio !== 1 && ratio > 0.75 && ratio < 2;
+  return isLater && !isConversion && ratio !== 1 && ratio > 0.75 && ratio < 2;
 }
 
 function readTotal({ figure }: LabelledAmount): Reading<DecimalString> {

@@ -1,0 +1,124 @@
+import { applyPackingList } from "@iom/reader/proforma/apply-packing-list";
+import { matchPackingLines } from "@iom/reader/proforma/match-packing-lines";
+import { parseProforma } from "@iom/reader/proforma/parse-proforma";
+import { describe, expect, test } from "vitest";
+import { drawPage } from "./draw-page";
+
+const parseLine = (layout: string) => parseProforma([drawPage(layout)]).lines[0];
+
+describe("packing on a proforma", () => {
+  test.each([
+    ["Carton size (mm)", "500x400x300", 60_000],
+    ["Master carton (inches)", "20 x 10 x 10", 32_774],
+    ["CBM/Ctn", "0.06", 60_000],
+    ["Total CBM", "3.00", 60_000],
+    ["CBM", "0.06", 60_000],
+    ["CBM", "3.00", 60_000],
+    ["Cu.ft/Ctn", "2.5", 70_792],
+    ["Product size", "12x8x10cm", null],
+  ])("%s of %s gives a carton of %s cm³", (heading, cell, expected) => {
+    const line = parseLine(`
+      Description     Ctns   Qty     Price   Amount   ${heading}
+      Stoneware mug   50     1,800   0.62    1116.00  ${cell}
+    `);
+    expect(line.cartonCm3).toBe(expected);
+  });
+
+  test("packing is read from a note under the description", () => {
+    const line = parseLine(`
+      Description                        Qty     Price   Amount
+      Stoneware mug                      1,800   0.62    1116.00
+      Packing: 36 pcs/ctn, 50x40x30 cm
+    `);
+    expect(line).toMatchObject({
+      description: "Stoneware mug",
+      unitsPerCarton: 36,
+      cartonCm3: 60_000,
+    });
+  });
+
+  test("a line priced by the dozen is packed in dozens", () => {
+    const line = parseLine(`
+      Description   Qty (doz)   Price   Amount      Pcs/Ctn
+      Crew socks    1,850       26.17   48,414.50   600
+    `);
+    expect(line).toMatchObject({ qty: 1850, piecesPerUnit: 12, unitsPerCarton: 50 });
+  });
+
+  test("a line priced by the carton has one unit per carton", () => {
+    const line = parseLine(`
+      Désignation                Qté (cartons)   P.U.    Montant
+      Savon cube, carton de 36   82              48,57   3 982,74
+    `);
+    expect(line).toMatchObject({ qty: 82, piecesPerUnit: 36, unitsPerCarton: 1 });
+  });
+
+  test("a quantity that is not printed is cartons × pack", () => {
+    const line = parseLine(`
+      Description     Ctns   Pcs/Ctn   Price   Amount
+      Stoneware mug   50     36        0.62    1116.00
+    `);
+    expect(line).toMatchObject({ qty: 1800, unitsPerCarton: 36 });
+  });
+});
+
+describe("a packing list", () => {
+  const PROFORMA = drawPage(`
+    PROFORMA INVOICE
+
+    Code     Description     Qty        Price   Amount
+    SK-100   Crew socks      1850 DOZ   2.00    3,700.00
+    HM-339   Stoneware mug   720 PCS    0.62    446.40
+  `);
+  const PACKING_LIST = drawPage(`
+    PACKING LIST
+
+    Code     Description   Ctns   Pcs/Ctn   Qty (pcs)   Total CBM
+    HM-339   Mugs          20     36        720         1.08
+    SK-100   Socks         37     600       22200       3.70
+  `);
+  const draft = applyPackingList(parseProforma([PROFORMA]), [PACKING_LIST], 3);
+
+  test("fills each line's packing in its priced unit", () => {
+    expect(draft.lines).toMatchObject([
+      { unitsPerCarton: 50, cartonCm3: 100_000 },
+      { unitsPerCarton: 36, cartonCm3: 54_000 },
+    ]);
+  });
+
+  test("has its regions on its own pages", () => {
+    expect(draft.regions["lines.0.cartonCm3"].pageIndex).toBe(3);
+  });
+
+  test("doubts a value that it changes", () => {
+    const edited = {
+      ...draft,
+      lines: draft.lines.map((line) => ({ ...line, unitsPerCarton: 50 })),
+    };
+    expect(applyPackingList(edited, [PACKING_LIST], 1).doubts).toEqual(["lines.1.unitsPerCarton"]);
+  });
+
+  test("in the proforma's own file adds packing, not lines", () => {
+    expect(parseProforma([PROFORMA, PACKING_LIST]).lines).toEqual(draft.lines);
+  });
+});
+
+describe("matchPackingLines", () => {
+  const mug = { sku: null, description: "Stoneware mug", qty: 720 };
+
+  test("the quantity decides between equal descriptions", () => {
+    expect(matchPackingLines([mug], [{ ...mug, qty: 360 }, mug])).toEqual([
+      { packingIndex: 1, isDoubtful: false },
+    ]);
+  });
+
+  test("a description alone is a doubtful match", () => {
+    expect(matchPackingLines([mug], [{ ...mug, qty: 360 }])).toEqual([
+      { packingIndex: 0, isDoubtful: true },
+    ]);
+  });
+
+  test("different codes never match", () => {
+    expect(matchPackingLines([{ ...mug, sku: "A-1" }], [{ ...mug, sku: "A-2" }])).toEqual([null]);
+  });
+});

@@ -1,0 +1,115 @@
+import { parseProforma } from "@iom/reader/proforma/parse-proforma";
+import { expect, test } from "vitest";
+import { drawPage } from "./draw-page";
+
+const parseText = (layout: string) => parseProforma([drawPage(layout)]);
+const parsePhoto = (layout: string) => parseProforma([drawPage(layout, "ocr")]);
+
+test("bank details are read and normalised", () => {
+  const { bank } = parseText(`
+    BENEFICIARY:   YIWU HENGMIAO CO., LTD.
+    A/C NO.:       3370  6091  8230-9380
+    SWIFT CODE:    ZQCB CN BJ 92H
+  `);
+  expect(bank).toEqual({
+    beneficiary: "YIWU HENGMIAO CO., LTD.",
+    iban: null,
+    accountNumber: "3370609182309380",
+    swift: "ZQCBCNBJ92H",
+  });
+});
+
+test("an intermediary bank's details are passed over", () => {
+  const { bank } = parseText(`
+    Intermediary bank: Hudson Pier Trust
+    SWIFT: HPTRUS33
+    Account: 81050011
+    Beneficiary's bank: Yongjiang Harbour Bank
+    SWIFT: YJHBCN2N
+    Account: 574559217612
+  `);
+  expect(bank).toMatchObject({ accountNumber: "574559217612", swift: "YJHBCN2N" });
+});
+
+test("the buyer's own IBAN is passed over", () => {
+  const { bank } = parseText(`
+    VS. BANCA
+    FR1420041010050500013M02606
+  `);
+  expect(bank.iban).toBeNull();
+});
+
+test("a customer account number is not a bank account", () => {
+  expect(parseText("Account No: 1044712").bank.accountNumber).toBeNull();
+});
+
+test("the account in the invoice's currency is chosen", () => {
+  const { bank, doubts } = parseText(`
+    Currency: EUR
+
+    Bank: Mandala Bank
+    USD account: 1350011882204
+    EUR account: 1350044719025
+  `);
+  expect(bank.accountNumber).toBe("1350044719025");
+  expect(doubts).not.toContain("bank.accountNumber");
+});
+
+test("a choice between equally likely accounts is doubted", () => {
+  const { doubts } = parseText(`
+    IBAN DE89 3704 0044 0532 0130 00
+    IBAN NL91 ABNA 0417 1643 00
+  `);
+  expect(doubts).toContain("bank.iban");
+});
+
+test("an account number that wraps is read whole, and doubted", () => {
+  const { bank, doubts } = parseText(`
+    Bank account:   3370 6091 8230
+                    9380
+  `);
+  expect(bank.accountNumber).toBe("3370609182309380");
+  expect(doubts).toContain("bank.accountNumber");
+});
+
+test("an IBAN that fails its checksum is kept and doubted", () => {
+  const { bank, doubts } = parseText("IBAN: DE89 3704 0044 0532 0199 99");
+  expect(bank.iban).toBe("DE89370400440532019999");
+  expect(doubts).toContain("bank.iban");
+});
+
+test("an IBAN ends where the next label starts", () => {
+  const { bank } = parseText("IBAN DE89 3704 0044 0532 0130 00 BIC COBADEFF");
+  expect(bank).toMatchObject({ iban: "DE89370400440532013000", swift: "COBADEFF" });
+});
+
+test("a recognised IBAN is repaired by its checksum", () => {
+  const { bank, doubts } = parsePhoto("IBAN: DE89 3704 0044 0S32 0130 00");
+  expect(bank.iban).toBe("DE89370400440532013000");
+  expect(doubts).not.toContain("bank.iban");
+});
+
+test("a recognised account number is always doubted", () => {
+  expect(parsePhoto("Bank account: 574559217612").doubts).toContain("bank.accountNumber");
+});
+
+test("a recognised SWIFT code with a lookalike in its branch is doubted", () => {
+  expect(parsePhoto("SWIFT: PYRCCNBJZJI").doubts).toContain("bank.swift");
+});
+
+test("a beneficiary that is almost the supplier is doubted", () => {
+  const { doubts } = parseText(`
+    Seller: NINGBO TALVERN PLASTIC CO., LTD
+
+    Beneficiary: NINGBO TALVERM PLASTIC CO., LTD
+  `);
+  expect(doubts).toContain("bank.beneficiary");
+});
+
+test("a correspondent bank named in the margin covers its whole block", () => {
+  const { bank } = parseText(`
+    Correspondent bank      Main Clearing AG, SWIFT: MCAGDEFF
+                            Account: 400886700401
+  `);
+  expect(bank).toMatchObject({ accountNumber: null, swift: null });
+});

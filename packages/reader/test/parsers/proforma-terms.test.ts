@@ -1,0 +1,121 @@
+import { parseProforma } from "@iom/reader/proforma/parse-proforma";
+import { describe, expect, test } from "vitest";
+import { drawPage } from "./draw-page";
+
+const GOODS = `
+      Description     Qty     Price   Amount
+      Stoneware mug   2,000   $0.50   $1,000.00
+`;
+
+const parseHead = (head: string) => parseProforma([drawPage(`${head}\n${GOODS}`)]);
+const parseFoot = (foot: string) => parseProforma([drawPage(`${GOODS}\n${foot}`)]);
+
+describe("totals", () => {
+  test("charges are the rows that lead from the goods to the total", () => {
+    const { total, charges } = parseFoot(`
+                      Subtotal        1,000.00
+                      Mould fee       850.00
+                      Discount 2%     20.00
+                      Total           1,830.00
+                      30% deposit     549.00
+    `);
+    expect({ total, charges }).toEqual({
+      total: "1830.00",
+      charges: [
+        { label: "Mould fee", amount: "850.00" },
+        { label: "Discount 2%", amount: "-20.00" },
+      ],
+    });
+  });
+
+  test("amounts can be under their captions", () => {
+    const draft = parseFoot(`
+      TOTALE MERCE    SPESE TRASPORTO    TOTALE DOCUMENTO
+      1,000.00        640.00             1,640.00
+    `);
+    expect(draft).toMatchObject({ total: "1640.00", charges: [{ amount: "640.00" }] });
+  });
+
+  test("labels in an unknown language are understood from the sum", () => {
+    const draft = parseFoot(`
+                      Rahti           120.00
+                      Yhteensä        1,120.00
+    `);
+    expect(draft).toMatchObject({ total: "1120.00", charges: [{ label: "Rahti" }] });
+  });
+
+  test("a total that the lines do not reach is kept and doubted", () => {
+    const { total, doubts } = parseFoot("      Total                           1,200.00");
+    expect(total).toBe("1200.00");
+    expect(doubts).toContain("total");
+  });
+});
+
+test.each([
+  ["Payment: T/T 30% deposit, 70% against B/L copy", 30],
+  ["Payment: balance 60% against B/L, after a deposit of 40%", 40],
+  ["Ödeme: %25 peşin, %75 before loading", 25],
+  ["Payment: T/T 20/80", 20],
+  ["A deposit of USD 350.00 is due on signing", 35],
+  ["Zahlung: Vorkasse", 100],
+  ["Payment: 100% T/T before shipment", 100],
+  ["Payment: 100% irrevocable L/C at sight", null],
+  ["Payment: 14 days 2% discount, 30 days net", null],
+])("%s is a deposit of %s", (text, expected) => {
+  expect(parseFoot(`Total   1,000.00\n\n${text}`).depositPct).toBe(expected);
+});
+
+test.each([
+  ["Price term: FOB NINGBO", "FOB"],
+  ["C.I.F. Fos sur Mer", "CIF"],
+  ["Prices are C&F Le Havre", "CFR"],
+  ["Delivery ex works", "EXW"],
+  ["CIF B92062046", null],
+])("%s is Incoterm %s", (text, expected) => {
+  expect(parseFoot(text).incoterm).toBe(expected);
+});
+
+describe("currency", () => {
+  test("a dollar sign means the dollar that the document names", () => {
+    expect(parseFoot("All prices in HKD").currency).toBe("HKD");
+  });
+
+  test("a dollar sign alone is a doubtful USD", () => {
+    expect(parseFoot("")).toMatchObject({ currency: "USD", doubts: ["currency"] });
+  });
+});
+
+test.each([
+  ["Your P/O No.: PO-4471    Invoice No.: TV-PI-266323", "TV-PI-266323"],
+  ["Facture pro forma n° PRO-2026-0444", "PRO-2026-0444"],
+  ["Invoice No. & Date\nRMC/088/2026-27 Dt. 11.05.2026", "RMC/088/2026-27"],
+  ["No. 599 Kaifa Road, Cixi", null],
+])("the reference in %j is %s", (head, expected) => {
+  expect(parseHead(head).ref).toBe(expected);
+});
+
+describe("supplier", () => {
+  test("the letterhead names the supplier", () => {
+    const { supplierName } = parseHead(`
+      义乌市恒淼进出口有限公司
+      YIWU HENGMIAO CO., LTD.
+      To: SARL COMPTOIR VELLAUNE
+    `);
+    expect(supplierName).toBe("YIWU HENGMIAO CO., LTD.");
+  });
+
+  test("a labelled seller wins over a buyer that comes first", () => {
+    const { supplierName } = parseHead(`
+      Cliente                 Emisor
+      Maison Orbelin SAS      Vidrios Almadrel, S.L.
+    `);
+    expect(supplierName).toBe("Vidrios Almadrel, S.L.");
+  });
+
+  test("an unlabelled addressee in another country than the bank is not the supplier", () => {
+    const addressee = "Maison Orbelin SAS\n13127 Vitrolles, France\n";
+    const footer = "\n\n\nVan Dalen Woondeco B.V.\nIBAN NL91 ABNA 0417 1643 00";
+    const { supplierName } = parseProforma([drawPage(addressee + GOODS + footer)]);
+    expect(supplierName).toBe("Van Dalen Woondeco B.V.");
+  });
+});
