@@ -1,10 +1,19 @@
 import { z } from "zod";
 import { LIMITS } from "../limits";
-import { ContainerNumber, VesselImo } from "./containers";
+import { ContainerFields, ContainerNumber } from "./containers";
 import { ANY_MEMBER, defineEndpoints } from "./endpoint";
-import { CalendarDateInput, Code, Id, Name, optional, Saved } from "./fields";
+import { CalendarDateInput, Code, Id, optional, Saved } from "./fields";
 
-export const BillOfLadingFields = z.object({
+const VoyageFields = ContainerFields.pick({
+  vesselName: true,
+  vesselImo: true,
+  voyage: true,
+  portLoading: true,
+  portDischarge: true,
+  etd: true,
+});
+
+export const BillOfLadingFields = VoyageFields.extend({
   number: optional(Code),
   /** Groupage has one entry, which may have no number. */
   containers: z
@@ -13,12 +22,6 @@ export const BillOfLadingFields = z.object({
     .max(LIMITS.documentLineCount),
   /** The entry of `containers` that `importId` or `containerId` refers to. */
   targetIndex: z.int().min(0).default(0),
-  vesselName: optional(Name),
-  vesselImo: optional(VesselImo),
-  voyage: optional(Code),
-  portLoading: optional(Name),
-  portDischarge: optional(Name),
-  etd: optional(CalendarDateInput),
   eta: optional(CalendarDateInput),
   /** "typed" when the document prints no ETA. */
   etaSource: z.enum(["document", "typed"]).default("document"),

@@ -45,8 +45,9 @@ export async function readDocument(
     return { name, attachment: null, pages: [], failure: "several_files" };
   }
 
-  const attachment = await prepareAttachment(files);
+  let attachment: LocalFile | null = null;
   try {
+    attachment = await prepareAttachment(files);
     const pages = await extractAllPages(files, options);
     const kind = classifyDocument(pages.map((page) => page.text));
     return { name, attachment, pages, failure: kind === expectedKind ? null : kind };

@@ -1,3 +1,4 @@
+import { listUnique } from "@iom/core/collections";
 import type { SupplierProduct } from "@iom/core/contract/suppliers";
 import { toComparisonKey } from "@iom/core/text";
 import type { ProformaLine } from "@iom/reader/proforma/draft";
@@ -29,6 +30,15 @@ export const BLANK_FACTS: LineFacts = {
   product: null,
   lastOrder: null,
 };
+
+/** A size that was set for one unit does not carry over to another. */
+export function markTyped(facts: LineFacts, field: string): LineFacts {
+  const keptFields = facts.typedFields.filter(
+    (typed) => field !== "pricedUnit" || typed !== "unitsPerPricedUnit",
+  );
+  const isUnchanged = keptFields.length === facts.typedFields.length && keptFields.includes(field);
+  return isUnchanged ? facts : { ...facts, typedFields: listUnique([...keptFields, field]) };
+}
 
 /** Goods with no unit are priced by the piece. */
 function getFixedSize(unit: string | null): number | null {

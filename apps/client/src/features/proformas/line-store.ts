@@ -1,18 +1,18 @@
 import type { SupplierProduct } from "@iom/core/contract/suppliers";
 import { keySupplierItems } from "@iom/core/rules/supplier-items";
 import { Observable } from "../../data/observable";
-import { BLANK_FACTS, completeLine, type LineFacts, type LinkedProduct } from "./complete-line";
+import {
+  BLANK_FACTS,
+  completeLine,
+  markTyped,
+  type LineFacts,
+  type LinkedProduct,
+} from "./complete-line";
 import { LINE_FIELDS, type ReviewForm, type ReviewLine } from "./review-values";
 
 const COMPARED_FIELDS = [...LINE_FIELDS, "productId", "isNewProduct"] as const;
 
 export type FactsByLine = ReadonlyMap<ReviewLine["id"], LineFacts>;
-
-function markTyped(facts: LineFacts, field: string): LineFacts {
-  return facts.typedFields.includes(field)
-    ? facts
-    : { ...facts, typedFields: [...facts.typedFields, field] };
-}
 
 /** Holds the facts of a form's lines, and keeps their derived fields in step with them. */
 export class LineStore {

@@ -14,18 +14,25 @@ export interface LinePages {
   focusField: (name: FieldName) => void;
 }
 
-export function useLinePages({ setFocus }: ReviewForm): LinePages {
+export function useLinePages({ getValues, setFocus }: ReviewForm): LinePages {
   const [pageIndex, setPageIndex] = useState(0);
   const [focusRequest, setFocusRequest] = useState<{ name: FieldName }>();
   useEffect(() => {
     if (focusRequest) setFocus(focusRequest.name);
   }, [focusRequest, setFocus]);
 
-  const focusField = useCallback((name: FieldName) => {
-    const lineIndex = /^lines\.(\d+)/.exec(name)?.[1];
-    if (lineIndex) setPageIndex(Math.floor(Number(lineIndex) / LINES_PER_PAGE));
-    setFocusRequest({ name });
-  }, []);
+  const focusField = useCallback(
+    (name: FieldName) => {
+      const lineIndex = /^lines\.(\d+)/.exec(name)?.[1];
+      const fieldPageIndex = lineIndex ? Math.floor(Number(lineIndex) / LINES_PER_PAGE) : pageIndex;
+      const isMounted = fieldPageIndex === pageIndex && getValues(name) !== undefined;
+      // Waiting for a render would lose the first keys of someone who types fast.
+      if (isMounted) return setFocus(name);
+      setPageIndex(fieldPageIndex);
+      setFocusRequest({ name });
+    },
+    [getValues, pageIndex, setFocus],
+  );
 
   return { pageIndex, setPageIndex, focusField };
 }

@@ -1,5 +1,9 @@
 import { expect, test } from "vitest";
-import { BLANK_FACTS, completeLine } from "../../../src/features/proformas/complete-line";
+import {
+  BLANK_FACTS,
+  completeLine,
+  markTyped,
+} from "../../../src/features/proformas/complete-line";
 import { computePriceChange } from "../../../src/features/proformas/line-figures";
 
 const PRODUCT = { productId: "mug", unitsPerCarton: 24, cartonCm3: 50_000 };
@@ -41,6 +45,13 @@ test.each([
   [{ unit: "CTN", piecesPerUnit: 24 }, { pricedUnit: "CTNS", unitsPerPricedUnit: 12 }, null],
 ])("printed %j after an order of %j has unit size %s", (printed, lastOrder, expected) => {
   expect(complete(printed, { lastOrder }).unitsPerPricedUnit).toBe(expected);
+});
+
+test("changing pieces to dozens replaces a typed unit size", () => {
+  const facts = markTyped(markTyped(BLANK_FACTS, "unitsPerPricedUnit"), "pricedUnit");
+  expect(completeLine({ pricedUnit: "DOZ", unitsPerPricedUnit: 1 }, facts).unitsPerPricedUnit).toBe(
+    12,
+  );
 });
 
 test("packing that is not printed comes from the product", () => {

@@ -1,0 +1,44 @@
+import { readFile } from "node:fs/promises";
+import type { Page } from "@playwright/test";
+import { clickButton, getGroup } from "./page-actions";
+
+export function createFile(
+  name: string,
+  content: string | Uint8Array,
+  mimeType = "application/pdf",
+) {
+  return { name, mimeType, buffer: Buffer.from(content) };
+}
+
+export function readSample(name: string) {
+  return readFile(new URL(`../../../dev/samples/${name}`, import.meta.url));
+}
+
+export async function pickFiles(page: Page, ...files: ReturnType<typeof createFile>[]) {
+  const [chooser] = await Promise.all([
+    page.waitForEvent("filechooser"),
+    clickButton(page, "Choose a file"),
+  ]);
+  await chooser.setFiles(files);
+}
+
+/** Starts a review from rows of code, description, quantity, unit, price, amount and pack size. */
+export async function pasteProforma(page: Page, supplierId: string, rows: (string | number)[][]) {
+  const header = ["Item No.", "Description", "Quantity", "Unit", "Unit price", "Amount", "Qty/ctn"];
+  const text = [header, ...rows].map((row) => row.join("\t")).join("\n");
+  await page.context().grantPermissions(["clipboard-read", "clipboard-write"]);
+  await page.goto(`/imports/new?supplierId=${supplierId}`);
+  await page.evaluate(`navigator.clipboard.writeText(${JSON.stringify(text)})`);
+  await clickButton(page, "Paste rows");
+}
+
+export function getLine(page: Page, number: number) {
+  return getGroup(page, `Line ${number}`);
+}
+
+/** Saves the review, and returns the new import's id. */
+export async function saveImport(page: Page) {
+  await clickButton(page, "Save the import");
+  await page.waitForURL(/imports\/[\da-f-]{36}$/);
+  return page.url().slice(-36);
+}
