@@ -25,11 +25,6 @@ for (const [device, language] of [
     const t = getTranslator(language);
     const formatMoney = (amount: string) => new Formatter(language).formatMoney(amount, "EUR");
 
-    async function chooseAction(page, label: string) {
-      await clickButton(page, t("common.moreActions"));
-      await clickOption(page, label);
-    }
-
     test("from quote to paid invoice to credit note", async ({ page, server, api }) => {
       const email = createEmail();
       await addStore(api, { email });
@@ -70,7 +65,8 @@ for (const [device, language] of [
       });
 
       await test.step("take one carton back", async () => {
-        await chooseAction(page, t("creditNotes.new"));
+        if (device === "phone") await clickButton(page, t("common.moreActions"));
+        await clickButton(page, t("creditNotes.new"));
         await getField(getGroup(page, "Mug"), t("common.quantity")).fill("24");
         await expectAccessible(page);
         await clickButton(page, t("creditNotes.issue"));

@@ -50,9 +50,11 @@ create table sales_docs (
   foreign key (company_id, store_id) references stores,
   foreign key (company_id, source_doc_id) references sales_docs
 );
-create index on sales_docs (company_id, kind, seq);
-create index on sales_docs (company_id, kind, issued_on);
-create index on sales_docs (company_id, store_id, seq);
+-- No key has an enum: its operators are not leakproof, so row-level security cannot search by one.
+create index on sales_docs (company_id, issued_on);
+create index on sales_docs (company_id, due_on);
+create index on sales_docs (company_id, total);
+create index on sales_docs (company_id, store_id);
 create index on sales_docs (company_id, store_id, due_on) include (balance)
   where kind = 'invoice' and status = 'sent' and balance <> 0;
 create index on sales_docs (company_id, source_doc_id) where source_doc_id is not null;
@@ -97,11 +99,12 @@ create table sales_lines (
   foreign key (company_id, product_id) references products,
   foreign key (company_id, credited_line_id) references sales_lines
 );
-create index on sales_lines (company_id, sales_doc_id, position);
+create index on sales_lines (company_id, sales_doc_id, position) include (product_id, net);
 create index on sales_lines (company_id, credited_line_id) where credited_line_id is not null;
 call internal.protect_table('sales_lines');
 
--- Margin reports leave out the sales whose cost is unknown.
+-- For margin reports: a period's moves, and those whose cost is unknown.
+create index on stock_moves (company_id, moved_on);
 create index on stock_moves (company_id, ref_id, product_id) where value is null;
 
 create type payment_method as enum ('transfer', 'cheque', 'cash', 'other');

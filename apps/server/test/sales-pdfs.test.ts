@@ -1,6 +1,6 @@
 import { expect } from "vitest";
 import { test } from "./support/api-test";
-import { addInvoice, addPayment, addStore, STORE_FIELDS } from "./support/builders";
+import { addCreditNote, addInvoice, addPayment, addStore, STORE_FIELDS } from "./support/builders";
 import { listXmlValues, readPdf } from "./support/read-pdf";
 import { addLogo, addSale, addTwoRateSale, setLegalDetails } from "./support/sales-builders";
 import { createEmail } from "./support/test-server";
@@ -89,6 +89,15 @@ test("an issued invoice's PDF never changes", async ({ api }) => {
   await addPayment(api, id, "20");
 
   expect(Buffer.compare((await api.downloadSalesDoc({ id })).bytes, original.bytes)).toBe(0);
+});
+
+test("a credit note names the buyer that was invoiced", async ({ api }) => {
+  const storeId = await addStore(api, { vatTreatment: "intra_eu", vatNumber: "BE0000000097" });
+  const { id } = await addSale(api, {}, { storeId });
+  await api.updateStore({ ...STORE_FIELDS, id: storeId, version: 1, name: "New owner" });
+
+  const { text } = await printDoc(api, await addCreditNote(api, id, [{ qty: 1 }]));
+  expect(text).toMatch(/Corner Shop.* BE0000000097.* Total TTC 10,00 €/);
 });
 
 test("a long invoice repeats its header and numbers its pages", async ({ api }) => {

@@ -35,7 +35,7 @@ export interface CreditRequest {
   unitReduction: DecimalString | null;
 }
 
-function getCreditedPrice(line: CreditableLine): Omit<PricedSalesLine, "qty"> {
+export function getCreditedPrice(line: CreditableLine): Omit<PricedSalesLine, "qty"> {
   const { unitPrice, discountPct, remainingQty, remainingNet } = line;
   if (!line.hasPriceCredit) return { unitPrice, discountPct };
   const reducedPrice = roundDecimal(toDecimal(remainingNet).div(remainingQty), UNIT_PRICE_SCALE);

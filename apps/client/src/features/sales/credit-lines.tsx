@@ -1,17 +1,19 @@
 import { CreditLineInput, type CreditNoteFields } from "@iom/core/contract/sales";
 import type { Creditable } from "@iom/core/contract/sales-docs";
 import { getMinorUnitDigits, type Currency } from "@iom/core/money/currency";
-import { CREDIT_REASONS, priceCreditLine } from "@iom/core/rules/credit-notes";
+import { CREDIT_REASONS, getCreditedPrice, priceCreditLine } from "@iom/core/rules/credit-notes";
 import type { TaxedLine } from "@iom/core/rules/sales-totals";
 import { useMemo, type ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { useCompany } from "../../data/member";
 import { Amount } from "../../ui/amount";
+import { ComputedCell } from "../../ui/form/computed-cell";
 import { LineEditor, type LineColumn } from "../../ui/form/line-editor";
 import { NumberField } from "../../ui/form/number-field";
 import { SelectField } from "../../ui/form/select-field";
 import type { DraftOf, Form } from "../../ui/form/use-form";
+import { UnitPrice } from "./unit-price";
 
 export type CreditForm = Form<DraftOf<typeof CreditNoteFields>>;
 
@@ -37,7 +39,12 @@ export function priceCreditDraft(
 function ReasonCell({ control, line, index }: CellProps): ReactNode {
   const { t } = useTranslation();
   const name = `lines.${index}.reason` as const;
-  const isReturned = useWatch({ control, name }) === "returned";
+  const reason = useWatch({ control, name }) ?? "returned";
+  const hints = {
+    returned: t("creditNotes.restocks"),
+    not_returned: undefined,
+    price_only: t("creditNotes.reductionHint"),
+  };
   const goodsOptions = CREDIT_REASONS.map((value) => ({
     value,
     label: t(`creditNotes.reasons.${value}`),
@@ -51,16 +58,23 @@ function ReasonCell({ control, line, index }: CellProps): ReactNode {
       control={control}
       name={name}
       label={t("creditNotes.reason")}
-      hint={isReturned ? t("creditNotes.restocks") : undefined}
+      hint={hints[reason]}
       options={line.productId === null ? chargeOptions : goodsOptions}
     />
   );
 }
 
-function ReductionCell({ control, index }: CellProps): ReactNode {
+/** The price that is credited: the invoice's own, or a typed reduction. */
+function PriceCell({ control, line, index }: CellProps): ReactNode {
   const { t } = useTranslation();
   const { baseCurrency } = useCompany();
-  if (useWatch({ control, name: `lines.${index}.reason` }) !== "price_only") return null;
+  if (useWatch({ control, name: `lines.${index}.reason` }) !== "price_only") {
+    return (
+      <ComputedCell title={t("sales.unitPrice")} align="right">
+        <UnitPrice {...getCreditedPrice(line)} />
+      </ComputedCell>
+    );
+  }
   return (
     <NumberField
       control={control}
@@ -96,10 +110,10 @@ export function CreditLines({
         renderValue: (line) => line.description,
       },
       {
-        title: t("sales.unitPrice"),
-        width: 96,
-        align: "right",
-        renderValue: (line) => <Amount value={line.unitPrice} isUnitPrice />,
+        title: t("creditNotes.reason"),
+        width: 208,
+        compact: "fullWidth",
+        renderField: (cell) => <ReasonCell control={control} {...cell} />,
       },
       {
         title: t("common.quantity"),
@@ -117,25 +131,18 @@ export function CreditLines({
         ),
       },
       {
+        title: t("sales.unitPrice"),
+        width: 112,
+        align: "right",
+        field: "unitReduction",
+        hasField: (_, index) => getValues(`lines.${index}.reason`) === "price_only",
+        renderField: (cell) => <PriceCell control={control} {...cell} />,
+      },
+      {
         title: t("sales.lineNet"),
         width: 96,
         align: "right",
         renderValue: (line, index) => <NetCell control={control} line={line} index={index} />,
-      },
-      {
-        title: t("creditNotes.reason"),
-        width: 208,
-        compact: "fullWidth",
-        renderField: (cell) => <ReasonCell control={control} {...cell} />,
-      },
-      {
-        title: t("creditNotes.unitReduction"),
-        width: 128,
-        align: "right",
-        compact: "fullWidth",
-        field: "unitReduction",
-        hasField: (_, index) => getValues(`lines.${index}.reason`) === "price_only",
-        renderField: (cell) => <ReductionCell control={control} {...cell} />,
       },
     ],
     [t, control, getValues],

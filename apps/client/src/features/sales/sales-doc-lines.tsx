@@ -12,6 +12,7 @@ import { SettlementFacts } from "../payments/invoice-settlement";
 import { useCartonText } from "../products/use-carton-text";
 import { MarginAmount } from "./margin-amount";
 import { DocFooter, TotalFacts } from "./sales-totals";
+import { UnitPrice } from "./unit-price";
 
 export function SalesDocLines({ doc }: { doc: SalesDoc }): ReactNode {
   const { t } = useTranslation();
@@ -30,15 +31,6 @@ export function SalesDocLines({ doc }: { doc: SalesDoc }): ReactNode {
     );
   }
 
-  function renderPrice({ unitPrice, discountPct }: SalesLine): ReactNode {
-    return (
-      <>
-        <Amount value={unitPrice} isUnitPrice />
-        {discountPct !== null && <Caption>{`−${formatter.formatPercent(discountPct)}`}</Caption>}
-      </>
-    );
-  }
-
   const columns: (Column<SalesLine> | false)[] = [
     { title: t("sales.description"), flex: 1.5, slot: "title", render: renderDescription },
     {
@@ -48,7 +40,13 @@ export function SalesDocLines({ doc }: { doc: SalesDoc }): ReactNode {
       slot: "detail",
       render: (line) => formatter.formatNumber(line.qty),
     },
-    { title: t("sales.unitPrice"), width: 90, align: "right", slot: "detail", render: renderPrice },
+    {
+      title: t("sales.unitPrice"),
+      width: 90,
+      align: "right",
+      slot: "detail",
+      render: (line) => <UnitPrice {...line} />,
+    },
     {
       title: t("sales.stockLeft"),
       width: 76,

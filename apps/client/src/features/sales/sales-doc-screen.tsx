@@ -3,6 +3,7 @@ import { SALES_LIFECYCLES } from "@iom/core/lifecycles/sales-lifecycle";
 import { omitHidden } from "@iom/core/permissions";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { useCompany } from "../../data/member";
 import { useQuery } from "../../data/use-query";
 import { TextLink } from "../../navigation/link";
@@ -15,6 +16,8 @@ import { Table } from "../../ui/list/table";
 import { LoadingScreen } from "../../ui/loading-screen";
 import { Screen } from "../../ui/screen";
 import { Columns, Section } from "../../ui/section";
+import { Row } from "../../ui/stack";
+import { Text } from "../../ui/text";
 import { useFormatter } from "../../ui/use-formatter";
 import { BalanceFigure } from "../payments/invoice-settlement";
 import { PaymentsSection } from "../payments/payments-section";
@@ -30,6 +33,7 @@ function SalesDocFigures({ doc }: { doc: SalesDoc }): ReactNode {
   const net = useFormatter().formatMoney(doc.netTotal, useCompany().baseCurrency);
   const { margin, marginAtIssue } = doc;
   const marginNote = useMarginNote(margin);
+  const isCredited = doc.relatedDocs.some((related) => related.kind === "credit");
   const isRevalued = omitHidden(margin)?.amount !== omitHidden(marginAtIssue)?.amount;
   return (
     <KeyFigures>
@@ -38,7 +42,10 @@ function SalesDocFigures({ doc }: { doc: SalesDoc }): ReactNode {
       </KeyFigure>
       <BalanceFigure invoice={doc} />
       {margin && doc.kind !== "quote" && (
-        <KeyFigure label={t("sales.margin")} note={marginNote}>
+        <KeyFigure
+          label={t(isCredited ? "sales.marginBeforeCredits" : "sales.margin")}
+          note={marginNote}
+        >
           <MarginAmount variant="figure" margin={margin} />
         </KeyFigure>
       )}
@@ -69,10 +76,7 @@ function SalesDocAside({ doc }: { doc: SalesDoc }): ReactNode {
 
   return (
     <>
-      <Section title={t("common.details")}>
-        <Fact label={t("common.status")}>
-          <SalesDocStatus doc={doc} />
-        </Fact>
+      <Section title={t(`sales.${doc.kind}.one`)}>
         <Fact label={t("stores.one")}>
           <TextLink to={toRecord("Store", doc.storeId)}>{doc.storeName}</TextLink>
         </Fact>
@@ -97,7 +101,16 @@ function SalesDocAside({ doc }: { doc: SalesDoc }): ReactNode {
 function SalesDocView({ doc }: { doc: SalesDoc }): ReactNode {
   const { t } = useTranslation();
   const { dialog, ...actions } = useSalesDocActions(doc);
-  const subtitle = `${t(`sales.${doc.kind}.one`)} · ${doc.storeName}`;
+  const subtitle = (
+    <Row gap="md">
+      <Text color="textMuted" numberOfLines={1}>
+        {doc.storeName}
+      </Text>
+      <View>
+        <SalesDocStatus doc={doc} />
+      </View>
+    </Row>
+  );
   return (
     <Screen title={doc.number ?? t("sales.state.draft")} subtitle={subtitle} {...actions}>
       <SalesDocFigures doc={doc} />

@@ -62,6 +62,7 @@ export function listMargins(
     ), costs as (
       select ${key} as key, -sum(round(value, ${scale})) as cost
       from docs join stock_moves on ref_id = docs.id
+      where moved_on between ${query.from} and ${query.to}
       group by 1
     )
     select ${id} as id, ${name} as name, sum(net) as net,

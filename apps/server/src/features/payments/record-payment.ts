@@ -6,25 +6,11 @@ import { SALES_LIFECYCLES } from "@iom/core/lifecycles/sales-lifecycle";
 import { assertWholeMinorUnits, toMoneyString } from "@iom/core/money/currency";
 import { sumDecimals, toDecimal } from "@iom/core/money/decimal";
 import { fitsBalance } from "@iom/core/rules/receivables";
-import type { Selectable } from "kysely";
 import type { Context } from "../../context";
-import { anyOf } from "../../db/any-of";
 import { assertExists, insertRecord } from "../../db/records";
-import type { SalesDocs } from "../../db/schema.generated";
-import { settleInvoices } from "../sales/settle-invoices";
+import { lockInvoices, settleInvoices } from "../sales/settle-invoices";
 
 type PaymentInput = InputOf<"recordPayment">;
-
-/** Locks in id order, so that two payments over the same invoices cannot deadlock. */
-function lockInvoices(ctx: Context, ids: readonly string[]): Promise<Selectable<SalesDocs>[]> {
-  return ctx.db
-    .selectFrom("salesDocs")
-    .selectAll()
-    .where("id", "=", anyOf(ids))
-    .orderBy("id")
-    .forNoKeyUpdate()
-    .execute();
-}
 
 async function assertAllocations(ctx: Context, payment: PaymentInput): Promise<void> {
   const invoiceIds = payment.allocations.map((allocation) => allocation.invoiceId);

@@ -6,11 +6,11 @@ import { LIMITS } from "@iom/core/limits";
 import { getTranslator } from "@iom/core/locales/translator";
 import { sumDecimals, toDecimal } from "@iom/core/money/decimal";
 import type { Context } from "../../context";
-import { anyOf } from "../../db/any-of";
 import { runAsSystem } from "../../jobs/company-scope";
 import { enqueueJob, type Job } from "../../jobs/job";
 import type { QueuedMail } from "../../mail/queue-mail";
 import { loadParties } from "../sales/sales-parties";
+import { markInvoicesReminded } from "../sales/settle-invoices";
 import { composeStoreMail } from "../sales/store-mail";
 import { printStatement } from "./print-statement";
 import { getStatement } from "./statements";
@@ -28,7 +28,7 @@ function listOverdueInvoices(ctx: Context, { openInvoices }: Statement): OpenInv
   return openInvoices.filter(({ dueOn, balance }) => dueOn < ctx.today && toDecimal(balance).gt(0));
 }
 
-function writeParagraphs(
+function composeParagraphs(
   ctx: Context,
   statement: Statement,
   language: Language,
@@ -72,12 +72,8 @@ export async function sendReminder(ctx: Context, storeId: string): Promise<void>
   const mail = composeStoreMail(ctx, parties, {
     to: email,
     subject: getTranslator(language)("salesPrint.reminder.subject", { company: ctx.company.name }),
-    paragraphs: writeParagraphs(ctx, statement, language),
+    paragraphs: composeParagraphs(ctx, statement, language),
   });
   await enqueueJob(ctx.db, sendReminderJob, { companyId: ctx.company.id, storeId, mail });
-  await ctx.db
-    .updateTable("salesDocs")
-    .set({ remindedOn: ctx.today })
-    .where("id", "=", anyOf(overdueIds))
-    .execute();
+  await markInvoicesReminded(ctx, overdueIds);
 }

@@ -14,7 +14,7 @@ import { getCreditable } from "./get-creditable";
 import { movesStock } from "./line-costs";
 import { lockSalesDoc } from "./lock-sales-doc";
 import type { NewSalesLine } from "./sales-lines";
-import { loadParties } from "./sales-parties";
+import { loadFrozenParties, loadParties, type SalesParties } from "./sales-parties";
 import { settleInvoices } from "./settle-invoices";
 import { writeIssuedDoc } from "./write-sales-doc";
 
@@ -50,6 +50,17 @@ function priceCreditLines(
   });
 }
 
+/** The buyer is the one that was invoiced, even if the store has changed hands since. */
+async function loadCreditParties(
+  ctx: Context,
+  invoiceId: string,
+  storeId: string,
+): Promise<SalesParties> {
+  const { seller, buyer } = await loadParties(ctx, storeId);
+  const invoiced = await loadFrozenParties(ctx, invoiceId);
+  return { seller, buyer: { ...invoiced.buyer, language: buyer.language } };
+}
+
 /** The invoice stays locked, so that two credit notes cannot both take what is left. */
 export async function issueCreditNote(
   ctx: Context,
@@ -58,7 +69,7 @@ export async function issueCreditNote(
   const { id, invoiceId, notes } = input;
   const currency = ctx.company.baseCurrency;
   const { storeId, vatTreatment } = await lockSalesDoc(ctx, invoiceId, "settle");
-  const parties = await loadParties(ctx, storeId);
+  const parties = await loadCreditParties(ctx, invoiceId, storeId);
 
   const creditable = await getCreditable(ctx, invoiceId);
   const lines = priceCreditLines(input.lines, creditable.lines, currency);

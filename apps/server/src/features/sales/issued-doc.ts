@@ -6,7 +6,7 @@ import type { SalesTotals, VatTreatment } from "@iom/core/rules/sales-totals";
 import { sql, type Selectable } from "kysely";
 import type { Context } from "../../context";
 import type { SalesLines } from "../../db/schema.generated";
-import type { Buyer, SalesParties, Seller } from "./sales-parties";
+import { loadFrozenParties, type SalesParties } from "./sales-parties";
 
 export type IssuedLine = Selectable<SalesLines>;
 
@@ -29,14 +29,13 @@ const source = sql<IssuedDoc["source"]>`(
   from sales_docs source where source.id = sales_docs.source_doc_id
 )`;
 
-/** A draft is `not_found`, since it has no frozen parties. */
 export async function loadIssuedDoc(ctx: Context, id: string): Promise<IssuedDoc> {
+  const parties = await loadFrozenParties(ctx, id);
   const doc = await ctx.db
     .selectFrom("salesDocs")
-    .innerJoin("salesParties", "salesParties.id", "salesDocs.id")
-    .selectAll("salesDocs")
-    .select([sql<Seller>`seller`.as("seller"), sql<Buyer>`buyer`.as("buyer"), source.as("source")])
-    .where("salesDocs.id", "=", id)
+    .selectAll()
+    .select(source.as("source"))
+    .where("id", "=", id)
     .$narrowType<{ number: string; issuedOn: CalendarDate }>()
     .executeTakeFirstOrThrow();
   const lines = await ctx.db
@@ -46,5 +45,5 @@ export async function loadIssuedDoc(ctx: Context, id: string): Promise<IssuedDoc
     .orderBy("position")
     .execute();
   const vatGroups = VatGroups.parse(doc.vatGroups);
-  return { ...doc, vatGroups, lines, currency: ctx.company.baseCurrency };
+  return { ...doc, ...parties, vatGroups, lines, currency: ctx.company.baseCurrency };
 }

@@ -2,6 +2,7 @@ import { MentionsByLanguage, type LegalDetails } from "@iom/core/contract/compan
 import type { Store } from "@iom/core/contract/stores";
 import { AppError } from "@iom/core/errors";
 import { resolveMentions, type Mentions } from "@iom/core/rules/legal-details";
+import { sql } from "kysely";
 import type { Context } from "../../context";
 
 const PARTY_COLUMNS = [
@@ -59,4 +60,13 @@ export async function freezeParties(
     .insertInto("salesParties")
     .values({ id: salesDocId, seller: JSON.stringify(seller), buyer: JSON.stringify(buyer) })
     .execute();
+}
+
+/** A draft is `not_found`, since it has no frozen parties. */
+export function loadFrozenParties(ctx: Context, salesDocId: string): Promise<SalesParties> {
+  return ctx.db
+    .selectFrom("salesParties")
+    .select([sql<Seller>`seller`.as("seller"), sql<Buyer>`buyer`.as("buyer")])
+    .where("id", "=", salesDocId)
+    .executeTakeFirstOrThrow();
 }
