@@ -59,7 +59,7 @@ create index on sales_docs (company_id, store_id, due_on) include (balance)
   where kind = 'invoice' and status = 'sent' and balance <> 0;
 create index on sales_docs (company_id, source_doc_id) where source_doc_id is not null;
 create unique index sales_docs_conversion_key on sales_docs (company_id, source_doc_id)
-  where kind = 'invoice' and status <> 'void';
+  where kind = 'invoice' and status <> 'void' and source_doc_id is not null;
 call internal.protect_table(
   'sales_docs',
   'select, insert, update',

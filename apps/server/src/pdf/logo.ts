@@ -1,22 +1,6 @@
 import { AppError } from "@iom/core/errors";
 import { LIMITS } from "@iom/core/limits";
 
-interface PdfImage {
-  width: number;
-  height: number;
-  colorSpace?: string;
-  embed(document: PDFKit.PDFDocument): void;
-}
-
-declare global {
-  namespace PDFKit {
-    // pdfkit has this method, but its type definitions leave it out.
-    interface PDFDocument {
-      openImage(source: Uint8Array): PdfImage;
-    }
-  }
-}
-
 /** CMYK would contradict the file's sRGB output intent, which PDF/A forbids. */
 function canEmbedImage(document: PDFKit.PDFDocument, bytes: Uint8Array): boolean {
   try {

@@ -120,8 +120,8 @@ export class PdfWriter {
   /** Selects the font for `rawText`, and returns the text that this font can print. */
   private applyStyle(style: TextStyle, rawText: string): string {
     const { size, weight } = TEXT_STYLES[style];
-    const { text, typeface } = toPrintableText(rawText, this.typefaces);
-    this.document.font(typeface.files[weight]).fontSize(size);
+    const { text, font } = toPrintableText(rawText, weight, this.typefaces);
+    this.document.font(font).fontSize(size);
     return text;
   }
 
@@ -156,7 +156,7 @@ export async function createPdfWriter(properties: PdfProperties): Promise<PdfWri
     bufferPages: true,
     info: {
       Title: title,
-      Author: toPrintableText(author, typefaces).text,
+      Author: toPrintableText(author, "regular", typefaces).text,
       Creator: getTranslator(language)("common.appName"),
       CreationDate: new Date(date),
     },

@@ -1,12 +1,10 @@
 import { readFile } from "node:fs/promises";
 import { createRequire } from "node:module";
+import type { Font } from "fontkit";
 
 export type FontWeight = "regular" | "semibold";
 
-export interface Typeface {
-  files: Record<FontWeight, Buffer>;
-  hasGlyph(character: string): boolean;
-}
+type Typeface = Record<FontWeight, Font>;
 
 export type Typefaces = Record<"primary" | "fallback", Typeface>;
 
@@ -15,28 +13,20 @@ const REPLACEMENT = "?";
 
 const INVISIBLE_CHARACTERS = /(?!\n)[\p{Cc}\p{Cf}\p{Variation_Selector}]/gu;
 
-async function loadTypeface(regularPath: string, semiboldPath: string): Promise<Typeface> {
+async function loadFont(modulePath: string): Promise<Font> {
   const { create } = await import("fontkit");
-  const require = createRequire(import.meta.url);
-  const files = {
-    regular: await readFile(require.resolve(regularPath)),
-    semibold: await readFile(require.resolve(semiboldPath)),
-  };
-  const characterSets = Object.values(files).map((file) => {
-    const font = create(file);
-    return new Set<number | undefined>("characterSet" in font ? font.characterSet : []);
-  });
-  return {
-    files,
-    hasGlyph: (character) =>
-      !/\p{Noncharacter_Code_Point}/u.test(character) &&
-      characterSets.every((codePoints) => codePoints.has(character.codePointAt(0))),
-  };
+  const font = create(await readFile(createRequire(import.meta.url).resolve(modulePath)));
+  if (!("layout" in font)) throw new TypeError(`${modulePath} is a font collection`);
+  return font;
+}
+
+async function loadTypeface(regularPath: string, semiboldPath: string): Promise<Typeface> {
+  return { regular: await loadFont(regularPath), semibold: await loadFont(semiboldPath) };
 }
 
 let typefaces: Typefaces | undefined;
 
-/** The product's typeface, and one that covers more scripts and symbols. Loaded on first use. */
+/** The product's typeface, and one that covers more scripts and symbols. Parsed once, on first use. */
 export async function loadTypefaces(): Promise<Typefaces> {
   typefaces ??= {
     primary: await loadTypeface(
@@ -51,24 +41,30 @@ export async function loadTypefaces(): Promise<Typefaces> {
   return typefaces;
 }
 
-function countMissingGlyphs(text: string, typeface: Typeface): number {
-  return (text.match(/./gu) ?? []).filter((character) => !typeface.hasGlyph(character)).length;
+function hasGlyph(font: Font, character: string): boolean {
+  return font.hasGlyphForCodePoint(character.codePointAt(0) ?? 0);
 }
 
-/** Chooses the typeface that has more of `text`, and replaces the characters that it lacks. */
+function countMissingGlyphs(text: string, font: Font): number {
+  return (text.match(/./gu) ?? []).filter((character) => !hasGlyph(font, character)).length;
+}
+
+/** Chooses the font that has more of `text`, and replaces the characters that it lacks. */
 export function toPrintableText(
   text: string,
+  weight: FontWeight,
   { primary, fallback }: Typefaces,
-): { text: string; typeface: Typeface } {
+): { text: string; font: Font } {
   const visibleText = text
     .normalize("NFC")
     .replace(/[^\S\r\n\u00a0]/g, (space) => (space === "\u202f" ? "\u00a0" : " "))
     .replace(INVISIBLE_CHARACTERS, "");
-  const missingCount = countMissingGlyphs(visibleText, primary);
-  if (missingCount === 0) return { text: visibleText, typeface: primary };
+  const missingCount = countMissingGlyphs(visibleText, primary[weight]);
+  if (missingCount === 0) return { text: visibleText, font: primary[weight] };
 
-  const typeface = countMissingGlyphs(visibleText, fallback) < missingCount ? fallback : primary;
+  const isFallbackBetter = countMissingGlyphs(visibleText, fallback[weight]) < missingCount;
+  const font = (isFallbackBetter ? fallback : primary)[weight];
   const keepOrReplace = (character: string): string =>
-    typeface.hasGlyph(character) ? character : REPLACEMENT;
-  return { text: visibleText.replace(/./gu, keepOrReplace), typeface };
+    hasGlyph(font, character) ? character : REPLACEMENT;
+  return { text: visibleText.replace(/./gu, keepOrReplace), font };
 }
