@@ -1,8 +1,16 @@
+import { randomUUID } from "node:crypto";
 import { expect } from "@playwright/test";
-import { addStockedProduct, addStore } from "../../apps/server/test/support/builders";
+import { addInvoice, addStockedProduct, addStore } from "../../apps/server/test/support/builders";
 import { addSale, reserveUnits } from "../../apps/server/test/support/sales-builders";
 import { test } from "./support/browser-test";
-import { clickButton, clickOption, getField, getGroup, pickSamples } from "./support/page-actions";
+import {
+  chooseOption,
+  clickButton,
+  clickOption,
+  getField,
+  getGroup,
+  pickSamples,
+} from "./support/page-actions";
 
 test("acceptance 7: an invoice for 12 units with 10 on hand is blocked", async ({ page, api }) => {
   const productId = await addStockedProduct(api, 10);
@@ -91,4 +99,40 @@ test("a product is created on the spot while quoting", async ({ page, api }) => 
   await clickButton(page, "Save");
 
   await expect(getField(getGroup(page, "Teapot"), "Unit price")).toHaveValue("12.50");
+});
+
+test("suggested prices follow a change of store, and typed ones stay", async ({ page, api }) => {
+  const priceList = await api.createPriceList({
+    id: randomUUID(),
+    name: "Double",
+    markupPct: "100",
+  });
+  await addStore(api, { name: "Bazar", priceListId: priceList.id });
+  await addStockedProduct(api, 10, "1", { name: "Mug" });
+  await addStockedProduct(api, 10, "1", { name: "Bowl" });
+  await page.goto("/invoices/new");
+  for (const name of ["Mug", "Bowl"]) {
+    await clickButton(page, "Add a product");
+    await clickOption(page, name);
+  }
+  await getField(getGroup(page, "Bowl"), "Unit price").fill("5");
+
+  await chooseOption(page, "Store", "Bazar");
+
+  await expect(getField(getGroup(page, "Mug"), "Unit price")).toHaveValue("2.00");
+  await expect(getGroup(page, "Bowl")).toContainText("suggested €2.00");
+  await expect(getGroup(page, "Total")).toContainText("Total excl. VAT€7.00");
+});
+
+test("removing a line leaves the others with their own figures", async ({ page, api }) => {
+  const lines = [
+    { productId: await addStockedProduct(api, 10, "1", { name: "Mug" }), qty: 1 },
+    { productId: await addStockedProduct(api, 10, "1", { name: "Bowl" }), qty: 7 },
+  ];
+  await page.goto(`/invoices/${await addInvoice(api, lines, { shouldIssue: false })}`);
+
+  await clickButton(page, "Remove: Mug");
+
+  await expect(getField(page, "Quantity")).toHaveValue("7");
+  await expect(getGroup(page, "Bowl")).toContainText("€14.00");
 });

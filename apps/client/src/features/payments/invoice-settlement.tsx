@@ -1,6 +1,7 @@
 import type { SalesDocSummary } from "@iom/core/contract/sales-docs";
+import { SALES_LIFECYCLES } from "@iom/core/lifecycles/sales-lifecycle";
 import { toDecimal } from "@iom/core/money/decimal";
-import { omitHidden } from "@iom/core/permissions";
+import { isHidden, omitHidden } from "@iom/core/permissions";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Amount } from "../../ui/amount";
@@ -11,8 +12,15 @@ import { useDueText } from "./use-due-text";
 export function BalanceFigure({ invoice }: { invoice: SalesDocSummary }): ReactNode {
   const { t } = useTranslation();
   const getDueText = useDueText();
-  const settlement = omitHidden(invoice.settlement);
-  if (!settlement) return null;
+  const { kind, status, settlement } = invoice;
+  if (settlement === null || !SALES_LIFECYCLES[kind].allowsAction(status, "settle")) return null;
+  if (isHidden(settlement)) {
+    return (
+      <KeyFigure label={t("payments.balanceDue")}>
+        <Amount variant="figure" value={settlement} />
+      </KeyFigure>
+    );
+  }
 
   const balance = toDecimal(settlement.balance);
   const figure = <Amount variant="figure" value={balance.abs()} />;

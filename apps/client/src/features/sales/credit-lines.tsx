@@ -4,7 +4,7 @@ import { getMinorUnitDigits, type Currency } from "@iom/core/money/currency";
 import { CREDIT_REASONS, getCreditedPrice, priceCreditLine } from "@iom/core/rules/credit-notes";
 import type { TaxedLine } from "@iom/core/rules/sales-totals";
 import { useMemo, type ReactNode } from "react";
-import { useWatch } from "react-hook-form";
+import { useController, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { useCompany } from "../../data/member";
 import { Amount } from "../../ui/amount";
@@ -40,6 +40,7 @@ function ReasonCell({ control, line, index }: CellProps): ReactNode {
   const { t } = useTranslation();
   const name = `lines.${index}.reason` as const;
   const reason = useWatch({ control, name }) ?? "returned";
+  const { field: reduction } = useController({ control, name: `lines.${index}.unitReduction` });
   const hints = {
     returned: t("creditNotes.restocks"),
     not_returned: undefined,
@@ -59,6 +60,7 @@ function ReasonCell({ control, line, index }: CellProps): ReactNode {
       name={name}
       label={t("creditNotes.reason")}
       hint={hints[reason]}
+      onSelect={() => reduction.onChange(null)}
       options={line.productId === null ? chargeOptions : goodsOptions}
     />
   );

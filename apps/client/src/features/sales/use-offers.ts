@@ -24,31 +24,32 @@ function isTypedPrice(unitPrice: unknown, offer: Offer | undefined): boolean {
 
 /** The store's offers for the form's products. Adding a line fetches that product's only. */
 export function useOffers(form: SalesForm): Offers {
-  const storeId = useWatch({ control: form.control, name: "storeId" });
-  const [productIds, setProductIds] = useState(listProductIds);
-  const [addedOffers, setAddedOffers] = useState<Offer[]>([]);
-  const { data } = useQuery("findOffers", { storeId, productIds }, { keepPreviousData: true });
+  const { control } = form;
+  const storeId = useWatch({ control, name: "storeId" });
+  const productIds = useWatch({
+    control,
+    name: "lines",
+    compute: (lines) => listUnique((lines ?? []).map((line) => line.productId ?? null)),
+  });
+  const [addedOffers, setAddedOffers] = useState<(Offer & { storeId: typeof storeId })[]>([]);
+
+  const loadedOffers = indexById(addedOffers.filter((offer) => offer.storeId === storeId));
+  const request = { storeId, productIds: productIds.filter((id) => !loadedOffers.has(id)) };
+  const { data } = useQuery("findOffers", request, { keepPreviousData: true });
   const byProductId: Offers["byProductId"] = useMemo(
     () => indexById([...addedOffers, ...(data ?? [])]),
     [addedOffers, data],
   );
 
-  function listProductIds(): string[] {
-    return listUnique((form.getValues("lines") ?? []).map((line) => line.productId ?? null));
-  }
-
   async function loadOffer(productId: string): Promise<Offer | undefined> {
-    const offers = await api.findOffers({ storeId, productIds: [productId] });
-    setAddedOffers((previous) => [...previous, ...offers]);
-    return offers[0];
+    const [offer] = await api.findOffers({ storeId, productIds: [productId] });
+    const isNewProduct = offer && !productIds.includes(productId);
+    if (isNewProduct) setAddedOffers((previous) => [...previous, { ...offer, storeId }]);
+    return offer;
   }
 
   async function applyStorePrices(newStoreId: string): Promise<void> {
-    const currentIds = listProductIds();
-    setProductIds(currentIds);
-    const newOffers = indexById(
-      await api.findOffers({ storeId: newStoreId, productIds: currentIds }),
-    );
+    const newOffers = indexById(await api.findOffers({ storeId: newStoreId, productIds }));
     for (const [index, { productId, unitPrice }] of (form.getValues("lines") ?? []).entries()) {
       if (!productId || isTypedPrice(unitPrice, byProductId.get(productId))) continue;
       const price = newOffers.get(productId)?.price ?? null;
