@@ -2,6 +2,7 @@ import { createServer } from "@iom/server/create-server";
 import { createDiskStorage } from "@iom/server/files/disk-storage";
 import { createSmtpMailer } from "@iom/server/mail/smtp-mailer";
 import { runProcess } from "@iom/server/run-process";
+import { readMapTiles } from "@iom/server/settings";
 import getPort from "get-port";
 import { pino } from "pino";
 import { DEMO_EMAIL, hasDemoCompany, seedDemoCompany } from "./demo/seed-demo-company";
@@ -9,6 +10,7 @@ import { startExpoServer } from "./expo-server";
 import { createDatabaseIfAbsent, getDevDatabaseUrl } from "./local-database";
 import { startMailInbox } from "./mail-inbox";
 import { MovableClock } from "./movable-clock";
+import { createSimulatedTracker } from "./vessels/simulated-tracker";
 
 const HOST = "127.0.0.1";
 
@@ -24,13 +26,14 @@ await runProcess(async () => {
   const clock = new MovableClock();
 
   const server = await createServer({
-    settings: { databaseUrl, publicUrl },
+    settings: { databaseUrl, publicUrl, mapTiles: readMapTiles(process.env) },
     logger: pino({ level: "warn" }),
     webApp: expo.proxy,
     ports: {
       clock,
       files: createDiskStorage(".data/files"),
       mail: createSmtpMailer({ url: inbox.smtpUrl, from: "app@example.com" }),
+      vessels: createSimulatedTracker(clock),
     },
   });
   await server.listen({ host: HOST, port });

@@ -1,5 +1,8 @@
 import { build } from "esbuild";
+import readerManifest from "../../packages/reader/package.json";
 import manifest from "./package.json";
+
+const dependencyNames = Object.keys({ ...manifest.dependencies, ...readerManifest.dependencies });
 
 // Workspace packages are TypeScript source, so they are bundled. The rest loads from node_modules.
 await build({
@@ -10,5 +13,5 @@ await build({
   target: "node20",
   format: "esm",
   sourcemap: true,
-  external: Object.keys(manifest.dependencies).filter((name) => !name.startsWith("@iom/")),
+  external: dependencyNames.filter((name) => !name.startsWith("@iom/")),
 });

@@ -1,89 +1,16 @@
 import { randomUUID } from "node:crypto";
 import { getRequired } from "@iom/core/collections";
-import type { RequestOf } from "@iom/core/contract/api";
 import type { ApiClient } from "@iom/core/contract/client";
 import type { OpenImportStatus } from "@iom/core/lifecycles/import-lifecycle";
-import type { Catalogue, SupplierKey } from "./catalogue";
+import { applyPercent } from "@iom/core/money/decimal";
+import type { Catalogue } from "./catalogue";
 import { toDemoDate, type DemoSchedule } from "./demo-schedule";
+import { addFactoryPhotos, moveLastLine, paySupplier, receiveGoods } from "./import-steps";
+import { getDemoDollarRate, scheduleRates } from "./rates";
+import { SHIPMENTS, UNSHIPPED_ORDERS, type Order, type Shipment } from "./shipments";
 
-interface Order {
-  ref: string;
-  supplier: SupplierKey;
-  quoteDay: number;
-}
-
-interface Shipment {
-  container: Omit<RequestOf<"createContainer">, "id">;
-  departureDay: number;
-  arrivalDay: number;
-  orders: Order[];
-  costs: { freightUsd: string; forwarder: string; customs: string };
-}
-
-const SHIPMENTS: Shipment[] = [
-  {
-    container: {
-      number: "TQLU3657988",
-      vesselName: "Coral Meridian",
-      portLoading: "Ningbo",
-      portDischarge: "Le Havre",
-    },
-    departureDay: -98,
-    arrivalDay: -62,
-    orders: [
-      { ref: "RT-2291", supplier: "ceramics", quoteDay: -140 },
-      { ref: "HY0417", supplier: "cookware", quoteDay: -135 },
-    ],
-    costs: { freightUsd: "2875", forwarder: "1184.50", customs: "2327" },
-  },
-  {
-    container: {
-      mode: "groupage",
-      billOfLadingNumber: "IZM048213",
-      vesselName: "Aegean Star",
-      portLoading: "Izmir",
-      portDischarge: "Marseille",
-    },
-    departureDay: -44,
-    arrivalDay: -35,
-    orders: [{ ref: "ACS-0862", supplier: "glass", quoteDay: -70 }],
-    costs: { freightUsd: "640", forwarder: "385", customs: "95" },
-  },
-  {
-    container: {
-      number: "MSKU1234565",
-      vesselName: "Pacific Heron",
-      portLoading: "Shanghai",
-      portDischarge: "Le Havre",
-    },
-    departureDay: -26,
-    arrivalDay: 9,
-    orders: [
-      { ref: "RT-2418", supplier: "ceramics", quoteDay: -66 },
-      { ref: "HY0533", supplier: "cookware", quoteDay: -60 },
-    ],
-    costs: { freightUsd: "3120", forwarder: "1210", customs: "2390" },
-  },
-  {
-    container: {
-      mode: "groupage",
-      billOfLadingNumber: "TUT772940",
-      vesselName: "Malabar Trader",
-      portLoading: "Tuticorin",
-      portDischarge: "Le Havre",
-    },
-    departureDay: -12,
-    arrivalDay: 14,
-    orders: [{ ref: "KL/PI/184", supplier: "textile", quoteDay: -52 }],
-    costs: { freightUsd: "710", forwarder: "420", customs: "980" },
-  },
-];
-
-const UNSHIPPED_ORDERS: Order[] = [
-  { ref: "ACS-0931", supplier: "glass", quoteDay: -16 },
-  { ref: "KL/PI/207", supplier: "textile", quoteDay: -5 },
-  { ref: "HY0610", supplier: "cookware", quoteDay: -1 },
-];
+const FIRST_CHECK_DAY = -26;
+const DELAY_NOTICE_DAY = -3;
 
 export function scheduleImports(
   schedule: DemoSchedule,
@@ -100,55 +27,94 @@ export function scheduleImports(
     schedule.addStep(quoteDay, () =>
       api.createImport({ ...order, id, ref, incoterm: "FOB", depositPct: "30" }),
     );
-    scheduleStage(quoteDay + 3, id, "deposit_paid");
+    schedule.addStep(quoteDay + 3, () => paySupplier(api, id, "depositDue", quoteDay + 3));
     scheduleStage(quoteDay + 8, id, "production");
+    schedule.addStep(quoteDay + 28, () => addFactoryPhotos(api, id));
     return id;
   }
 
-  async function receiveGoods(importId: string): Promise<void> {
-    const lots = await api.listLots({ importId });
-    const lines = lots.map((lot) => ({ lotId: lot.id, goodQty: lot.qty }));
-    await api.receiveImport({ id: randomUUID(), importId, lines });
-  }
-
   function scheduleCosts(containerId: string, { departureDay, arrivalDay, costs }: Shipment): void {
+    const estimateId = randomUUID();
+    const vat = applyPercent(costs.forwarder, 20);
     const bills = [
       {
         day: departureDay,
         type: "freight",
         amount: costs.freightUsd,
         currency: "USD",
-        fxRate: "0.8842",
+        fxRate: getDemoDollarRate(departureDay),
       },
-      { day: arrivalDay, type: "customs", amount: costs.customs, currency: "EUR" },
+      {
+        day: departureDay,
+        type: "customs",
+        amount: applyPercent(costs.customs, 95).toFixed(0),
+        id: estimateId,
+        isEstimate: true,
+      },
+      { day: arrivalDay, type: "customs", amount: costs.customs, replacesId: estimateId },
       // Arrives after the first sales, and so revalues them.
-      { day: arrivalDay + 12, type: "forwarder", amount: costs.forwarder, currency: "EUR" },
+      {
+        day: arrivalDay + 12,
+        type: "forwarder",
+        amount: vat.plus(costs.forwarder).toString(),
+        vatAmount: vat.toString(),
+      },
     ] as const;
     for (const { day, ...bill } of bills) {
       schedule.addStep(day, () =>
-        api.createCostEntry({ ...bill, id: randomUUID(), containerId, billedOn: toDemoDate(day) }),
+        api.createCostEntry({
+          id: randomUUID(),
+          containerId,
+          currency: "EUR",
+          billedOn: toDemoDate(day),
+          ...bill,
+        }),
       );
     }
   }
 
-  function scheduleShipment(shipment: Shipment): void {
-    const { container, departureDay, arrivalDay, orders } = shipment;
-    const containerId = randomUUID();
-    const dates = { etd: toDemoDate(departureDay), typedEta: toDemoDate(arrivalDay) };
+  function scheduleContainer(shipment: Shipment): string {
+    const { departureDay, arrivalDay, plannedDay = arrivalDay } = shipment;
+    const container = { ...shipment.container, id: randomUUID(), etd: toDemoDate(departureDay) };
     schedule.addStep(departureDay, () =>
-      api.createContainer({ ...container, ...dates, id: containerId }),
+      api.createContainer({ ...container, typedEta: toDemoDate(plannedDay) }),
     );
-
-    for (const id of orders.map(scheduleOrder)) {
-      schedule.addStep(departureDay, () => api.assignContainer({ id, containerId }));
-      scheduleStage(departureDay, id, "shipped");
-      scheduleStage(Math.max(departureDay, arrivalDay - 10), id, "telex_released");
-      scheduleStage(arrivalDay, id, "arrived");
-      schedule.addStep(arrivalDay + 3, () => receiveGoods(id));
+    if (plannedDay !== arrivalDay) {
+      schedule.addStep(DELAY_NOTICE_DAY, () =>
+        api.updateContainer({ ...container, version: 1, typedEta: toDemoDate(arrivalDay) }),
+      );
     }
-    scheduleCosts(containerId, shipment);
+    scheduleCosts(container.id, shipment);
+    return container.id;
   }
 
+  function scheduleShipment(shipment: Shipment): void {
+    const { departureDay, arrivalDay } = shipment;
+    const containerId = scheduleContainer(shipment);
+    const releaseDay = arrivalDay - 7;
+    const receiptDay = arrivalDay + 3;
+
+    for (const order of shipment.orders) {
+      const id = scheduleOrder(order);
+      schedule.addStep(departureDay, () => api.assignContainer({ id, containerId }));
+      scheduleStage(departureDay, id, "shipped");
+      schedule.addStep(releaseDay, () => paySupplier(api, id, "balance", releaseDay));
+      scheduleStage(releaseDay, id, "telex_released");
+      scheduleStage(arrivalDay, id, "arrived");
+      schedule.addStep(receiptDay, () => receiveGoods(api, id, order, receiptDay));
+      if (order.backorder) {
+        const laterContainerId = scheduleContainer(order.backorder);
+        schedule.addStep(order.backorder.departureDay, () =>
+          moveLastLine(api, id, laterContainerId),
+        );
+      }
+    }
+  }
+
+  scheduleRates(schedule, api);
   SHIPMENTS.forEach(scheduleShipment);
   UNSHIPPED_ORDERS.forEach(scheduleOrder);
+  for (let day = FIRST_CHECK_DAY; day <= 0; day++) {
+    schedule.addStep(day, () => api.runDailyChecks({}));
+  }
 }

@@ -15,6 +15,25 @@ create table exchange_rates (
 );
 call internal.protect_table('exchange_rates');
 
+-- An ECB file holds thousands of days. The audit log records the import, not each day.
+create table rate_imports (
+  like internal.company_record including all,
+  first_date date not null,
+  last_date date not null,
+  day_count int not null,
+  foreign key (company_id) references companies
+);
+call internal.protect_table('rate_imports', 'select, insert');
+
+create table ecb_rates (
+  company_id uuid not null default current_company_id() references companies,
+  date date not null,
+  -- Units of each currency per euro, as decimal strings.
+  rates jsonb not null,
+  primary key (company_id, date)
+);
+call internal.scope_table('ecb_rates', 'select, insert, update');
+
 create type import_status as enum (
   'quoted', 'deposit_paid', 'production', 'shipped', 'telex_released', 'arrived', 'received', 'cancelled'
 );
@@ -93,6 +112,7 @@ call internal.protect_table('import_charges');
 
 create table supplier_credits (
   like internal.company_record including all,
+  version int not null default 1,
   import_id uuid not null,
   -- Null spreads the credit over the import by line value.
   import_line_id uuid,
@@ -107,6 +127,7 @@ call internal.protect_table('supplier_credits');
 
 create table supplier_payments (
   like internal.company_record including all,
+  version int not null default 1,
   import_id uuid not null,
   paid_on date not null,
   -- In the import's currency.
@@ -166,8 +187,6 @@ create table containers (
   tracked_eta date,
   document_eta date,
   eta date generated always as (coalesce(typed_eta, tracked_eta, document_eta)) stored,
-  -- The latest ETA that a port alert has announced.
-  announced_eta date,
   arrived_on date,
   search_text text not null generated always as (
     normalize_search(
@@ -180,6 +199,30 @@ create table containers (
 );
 create index on containers (company_id, eta);
 call internal.protect_table('containers', unaudited_columns => 'eta');
+
+-- A tracked ETA holds for one vessel and one port.
+create function internal.clear_tracked_eta() returns trigger language plpgsql as $$
+begin
+  new.tracked_eta := null;
+  return new;
+end $$;
+
+create trigger clear_tracked_eta before update on containers for each row
+when (old.vessel_imo is distinct from new.vessel_imo or old.port_discharge is distinct from new.port_discharge)
+execute function internal.clear_tracked_eta();
+
+-- The unique key is what sends an alert once, however many servers run the check.
+create table port_alerts (
+  like internal.company_record including all,
+  container_id uuid not null,
+  eta date not null,
+  -- The date announced before, when this alert is a delay.
+  previous_eta date,
+  is_dismissed boolean not null default false,
+  unique (company_id, container_id, eta),
+  foreign key (company_id, container_id) references containers on delete cascade
+);
+call internal.protect_table('port_alerts', 'select, insert, update');
 
 create type eta_source as enum ('typed', 'tracked', 'document');
 
@@ -196,10 +239,11 @@ call internal.protect_table('container_etas', 'select, insert');
 create table vessel_positions (
   like internal.company_record including all,
   container_id uuid not null,
+  vessel_imo text not null,
   lat float8 not null,
   lng float8 not null,
   reported_at timestamptz not null,
-  unique (company_id, container_id, reported_at),
+  unique (company_id, container_id, vessel_imo, reported_at),
   foreign key (company_id, container_id) references containers on delete cascade
 );
 call internal.scope_table('vessel_positions');

@@ -1,6 +1,7 @@
 import type { Member } from "@iom/core/contract/auth";
+import type { MapTiles } from "@iom/core/contract/maps";
 import { toCalendarDate, type CalendarDate } from "@iom/core/dates";
-import { AppError } from "@iom/core/errors";
+import { AppError, createFieldError } from "@iom/core/errors";
 import type { LinkKind } from "@iom/core/links";
 import { hasPermissions, type Permission } from "@iom/core/permissions";
 import type { FastifyBaseLogger } from "fastify";
@@ -35,6 +36,7 @@ export interface Context extends Scope {
   db: Transaction<DB>;
   ports: Ports;
   publicUrl: string;
+  mapTiles: MapTiles | null;
   now: Date;
   /** In the company's time zone. */
   today: CalendarDate;
@@ -59,6 +61,7 @@ export function runInScope<Result>(
   { company, actor }: Scope,
   work: (ctx: Context) => Promise<Result>,
 ): Promise<Result> {
+  const { publicUrl, mapTiles } = settings;
   const now = ports.clock.now();
   const today = toCalendarDate(now, company.timeZone);
 
@@ -71,10 +74,15 @@ export function runInScope<Result>(
         set_config('app.actor', ${actor.label}, true),
         set_config('app.now', ${now.toISOString()}, true)
     `.execute(db);
-    return work({ db, company, actor, ports, publicUrl: settings.publicUrl, now, today });
+    return work({ db, company, actor, ports, publicUrl, mapTiles, now, today });
   });
 }
 
 export function assertPermissions(actor: Actor, required: readonly Permission[]): void {
   if (!hasPermissions(actor.permissions, required)) throw new AppError("forbidden");
+}
+
+/** Refuses a date after today at the input field `path`. */
+export function assertNotFuture(ctx: Context, date: CalendarDate | null, path: string): void {
+  if (date !== null && date > ctx.today) throw createFieldError(path, "date_in_future");
 }

@@ -12,7 +12,7 @@ import { connectPool, createDatabase } from "./db/database";
 import { migrateDatabase } from "./db/migrate";
 import { handleError } from "./http/handle-error";
 import { redactLinkTokens } from "./http/redact-tokens";
-import { SECURITY_HEADERS } from "./http/security-headers";
+import { buildSecurityHeaders } from "./http/security-headers";
 import { serveApi } from "./http/serve-api";
 import { startJobRunner } from "./jobs/job-runner";
 import type { Ports } from "./ports";
@@ -45,7 +45,7 @@ export async function createServer(options: ServerOptions): Promise<FastifyInsta
     await jobRunner.stop();
     await pool.end();
   });
-  await server.register(helmet, SECURITY_HEADERS);
+  await server.register(helmet, buildSecurityHeaders(settings));
   await server.register(cookie);
   await server.register(serveApi(services));
   if (webApp) await server.register(webApp);

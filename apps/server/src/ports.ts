@@ -1,3 +1,4 @@
+import type { CalendarDate } from "@iom/core/dates";
 import type { Download } from "@iom/core/contract/files";
 
 export interface Clock {
@@ -21,9 +22,37 @@ export interface FileStorage {
   read(path: string): Promise<Uint8Array<ArrayBuffer>>;
 }
 
+/** What is known of a container's voyage, for a service that can give the ETA at a chosen port. */
+export interface Voyage {
+  imo: string;
+  portLoading: string | null;
+  portDischarge: string | null;
+  etd: CalendarDate | null;
+  eta: CalendarDate | null;
+}
+
+export interface VesselReport {
+  imo: string;
+  lat: number;
+  lng: number;
+  /** An ISO 8601 date or timestamp. */
+  eta: string | null;
+  /** An ISO 8601 timestamp. */
+  updatedAt: string;
+  /** The port that `eta` is for, as a name or a UN/LOCODE. Absent means the port of discharge. */
+  destination?: string;
+}
+
+export interface VesselTracker {
+  /** Null when the service does not know the vessel. It must reject once `signal` aborts. */
+  fetchReport(voyage: Voyage, signal: AbortSignal): Promise<VesselReport | null>;
+}
+
 /** Everything outside the server and its database. An entry point hands these in. */
 export interface Ports {
   clock: Clock;
   mail: Mailer;
   files: FileStorage;
+  /** Without it, ETAs are typed. */
+  vessels?: VesselTracker;
 }

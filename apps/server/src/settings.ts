@@ -1,5 +1,16 @@
+import type { MapTiles } from "@iom/core/contract/maps";
 import { z } from "zod";
 import { StartupError } from "./run-process";
+
+const TILE_URL_PATTERN = /^$|^https?:\/\/[\w.:-]+\/(?=.*\{z\})(?=.*\{x\})(?=.*\{y\})/;
+
+const MapEnvironment = z.object({
+  MAP_TILE_URL: z
+    .string()
+    .regex(TILE_URL_PATTERN, "must be empty or as in https://host/{z}/{x}/{y}.png")
+    .default("https://tile.openstreetmap.org/{z}/{x}/{y}.png"),
+  MAP_ATTRIBUTION: z.string().default("© OpenStreetMap contributors"),
+});
 
 const Environment = z.object({
   DATABASE_URL: z.string("is required, as in postgres://user:password@host/database").min(1),
@@ -20,6 +31,8 @@ export interface ServerSettings {
   publicUrl: string;
   /** Comma-separated addresses or CIDR ranges whose X-Forwarded-For header is believed. */
   trustedProxies?: string;
+  /** Null draws maps on the bundled outline alone. */
+  mapTiles: MapTiles | null;
 }
 
 export interface Settings extends ServerSettings {
@@ -31,16 +44,33 @@ export interface Settings extends ServerSettings {
   logLevel: string;
 }
 
-export function readSettings(environment: NodeJS.ProcessEnv): Settings {
-  const { data, error } = Environment.safeParse(environment);
+function parseEnvironment<Values>(
+  schema: z.ZodType<Values>,
+  environment: NodeJS.ProcessEnv,
+): Values {
+  const { data, error } = schema.safeParse(environment);
   if (error) {
     const problems = error.issues.map((issue) => `${issue.path.join()} ${issue.message}`);
     throw new StartupError(`Invalid settings: ${problems.join("; ")}.`);
   }
+  return data;
+}
+
+export function readMapTiles(environment: NodeJS.ProcessEnv): MapTiles | null {
+  const { MAP_TILE_URL: url, MAP_ATTRIBUTION: attribution } = parseEnvironment(
+    MapEnvironment,
+    environment,
+  );
+  return url === "" ? null : { url, attribution };
+}
+
+export function readSettings(environment: NodeJS.ProcessEnv): Settings {
+  const data = parseEnvironment(Environment, environment);
   return {
     databaseUrl: data.DATABASE_URL,
     publicUrl: new URL(data.PUBLIC_URL).origin,
     trustedProxies: data.TRUSTED_PROXIES,
+    mapTiles: readMapTiles(environment),
     smtpUrl: data.SMTP_URL,
     mailFrom: data.MAIL_FROM,
     host: data.HOST,

@@ -3,8 +3,8 @@ import { promisify } from "node:util";
 import { expect } from "vitest";
 import { test } from "./support/api-test";
 
-/** The log itself, request bookkeeping, and positions reported by the tracking service. */
-const UNAUDITED_TABLES = ["audit_entries", "idempotency_keys", "vessel_positions"];
+/** The log itself, request bookkeeping, and bulk data from the ECB and the tracking service. */
+const UNAUDITED_TABLES = ["audit_entries", "ecb_rates", "idempotency_keys", "vessel_positions"];
 
 const PUBLIC_TABLES = "pg_class c where relkind = 'r' and relnamespace = 'public'::regnamespace";
 

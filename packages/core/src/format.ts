@@ -42,8 +42,12 @@ export class Formatter {
     return this.addCurrency(this.formatNumber(value, scale, scale), currency);
   }
 
-  formatUnitPrice(value: DecimalSource, currency: Currency): string {
-    return this.addCurrency(this.formatNumber(value, getMinorUnitDigits(currency)), currency);
+  formatUnitPrice(
+    value: DecimalSource,
+    currency: Currency,
+    minScale = getMinorUnitDigits(currency),
+  ): string {
+    return this.addCurrency(this.formatNumber(value, minScale), currency);
   }
 
   formatPercent(value: DecimalSource): string {

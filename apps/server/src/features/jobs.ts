@@ -2,13 +2,18 @@ import type { Job } from "../jobs/job";
 import { sendMailJob } from "../mail/queue-mail";
 import { purgeExpiredJob } from "./auth/purge-expired";
 import { sendSignInCodeJob } from "./auth/request-sign-in-code";
+import { dailyChecksJob, scheduleDailyChecksJob } from "./daily-checks/daily-checks-job";
 import { sendReminderJob } from "./payments/send-reminder";
 import { sendSalesDocJob } from "./sales/send-sales-doc";
+import { trackVesselsJob } from "./tracking/track-vessels";
 
 export const jobs: readonly Job[] = [
+  dailyChecksJob,
   purgeExpiredJob,
+  scheduleDailyChecksJob,
   sendMailJob,
   sendReminderJob,
   sendSalesDocJob,
   sendSignInCodeJob,
+  trackVesselsJob,
 ];

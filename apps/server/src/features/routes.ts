@@ -7,8 +7,10 @@ import { companyRoutes } from "./company/routes";
 import { containerRoutes } from "./containers/routes";
 import { costRoutes } from "./costs/routes";
 import { countRoutes } from "./counts/routes";
+import { dailyCheckRoutes } from "./daily-checks/routes";
 import { dashboardRoutes } from "./dashboard/routes";
 import { fileRoutes } from "./files/routes";
+import { importFileRoutes } from "./import-files/routes";
 import { importRoutes } from "./imports/routes";
 import { linkRoutes } from "./links/routes";
 import { marginRoutes } from "./margins/routes";
@@ -21,7 +23,9 @@ import { restockRoutes } from "./restock/routes";
 import { salesRoutes } from "./sales/routes";
 import { stockRoutes } from "./stock/routes";
 import { storeRoutes } from "./stores/routes";
+import { supplierPaymentRoutes } from "./supplier-payments/routes";
 import { supplierRoutes } from "./suppliers/routes";
+import { trackingRoutes } from "./tracking/routes";
 
 export const routes: Routes<Endpoints> = {
   ...authRoutes,
@@ -31,8 +35,10 @@ export const routes: Routes<Endpoints> = {
   ...containerRoutes,
   ...costRoutes,
   ...countRoutes,
+  ...dailyCheckRoutes,
   ...dashboardRoutes,
   ...fileRoutes,
+  ...importFileRoutes,
   ...importRoutes,
   ...linkRoutes,
   ...marginRoutes,
@@ -45,5 +51,7 @@ export const routes: Routes<Endpoints> = {
   ...salesRoutes,
   ...stockRoutes,
   ...storeRoutes,
+  ...supplierPaymentRoutes,
   ...supplierRoutes,
+  ...trackingRoutes,
 };

@@ -12,7 +12,7 @@ import {
   SUPPLIER_FIELDS,
 } from "../support/builders";
 
-const COST_FIELDS = { type: "customs", amount: "120", currency: "EUR", billedOn: getDate() };
+export const COST_FIELDS = { type: "customs", amount: "120", currency: "EUR", billedOn: getDate() };
 
 async function prepareAccount(api) {
   return {
@@ -28,7 +28,7 @@ async function addPendingAccount(api, { server, company }) {
   return member.api.addSupplierAccount(await prepareAccount(api));
 }
 
-async function addShipment(api) {
+export async function addShipment(api) {
   const importId = await addImport(api);
   const containerId = await addContainer(api, [importId]);
   return { importId, containerId, costId: await addCost(api, containerId, "500") };

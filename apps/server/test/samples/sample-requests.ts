@@ -5,6 +5,7 @@ import { buyingSamples } from "./buying";
 import { companySamples } from "./company";
 import { documentSamples } from "./documents";
 import { portalSamples } from "./portals";
+import { importProgressSamples } from "./import-progress";
 import { sellingSamples } from "./selling";
 import { stockSamples } from "./stock";
 
@@ -15,6 +16,7 @@ import { stockSamples } from "./stock";
 const samples = {
   ...buyingSamples,
   ...companySamples,
+  ...importProgressSamples,
   ...documentSamples,
   ...portalSamples,
   ...sellingSamples,

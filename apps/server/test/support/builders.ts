@@ -81,6 +81,26 @@ export async function addCost(api: ApiClient, containerId: string, amount: strin
   return (await api.createCostEntry({ id: randomUUID(), containerId, amount, ...bill })).id;
 }
 
+export async function addSupplierPayment(
+  api: ApiClient,
+  importId: string,
+  amount: string,
+  fields = {},
+) {
+  const payment = { id: randomUUID(), importId, amount, paidOn: getDate(), ...fields };
+  return (await api.createSupplierPayment(payment)).id;
+}
+
+export async function addSupplierCredit(
+  api: ApiClient,
+  importId: string,
+  amount: string,
+  fields = {},
+) {
+  const credit = { id: randomUUID(), importId, amount, label: "Breakage", creditedOn: getDate() };
+  return (await api.createSupplierCredit({ ...credit, ...fields })).id;
+}
+
 export async function receiveAll(api: ApiClient, importId: string) {
   const lots = await api.listLots({ importId });
   const lines = lots.map((lot) => ({ lotId: lot.id, goodQty: lot.outstandingQty }));

@@ -3,6 +3,7 @@ import { mkdtemp, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { setTimeout } from "node:timers/promises";
+import type { MapTiles } from "@iom/core/contract/maps";
 import type { FastifyPluginAsync } from "fastify";
 import pg from "pg";
 import { levels, pino } from "pino";
@@ -12,6 +13,7 @@ import { MovableClock } from "../../../../dev/movable-clock";
 import { createServer } from "../../src/create-server";
 import { createDiskStorage } from "../../src/files/disk-storage";
 import { createSmtpMailer } from "../../src/mail/smtp-mailer";
+import type { Ports } from "../../src/ports";
 import { startSmtpInbox } from "./smtp-inbox";
 
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
@@ -22,7 +24,10 @@ export function createEmail() {
 }
 
 /** The real server on loopback, with a database, file directory and SMTP server of its own. */
-export async function startTestServer(webApp?: FastifyPluginAsync) {
+export async function startTestServer(
+  webApp?: FastifyPluginAsync,
+  mapTiles: MapTiles | null = null,
+) {
   const database = await createTemporaryDatabase();
   const inbox = await startSmtpInbox();
   const filesDirectory = await mkdtemp(join(tmpdir(), "iom-files-"));
@@ -37,19 +42,21 @@ export async function startTestServer(webApp?: FastifyPluginAsync) {
     if (line.includes("request failed")) console.error(line);
   }
 
+  const ports: Ports = {
+    clock,
+    files: createDiskStorage(filesDirectory),
+    mail: createSmtpMailer({ url: inbox.url, from: "app@example.com" }),
+  };
   const server = await createServer({
     settings: {
       databaseUrl: database.url,
       publicUrl: "http://127.0.0.1",
       trustedProxies: "127.0.0.1",
+      mapTiles,
     },
     logger: pino({ level: "info" }, { write: recordLog }),
     webApp,
-    ports: {
-      clock,
-      files: createDiskStorage(filesDirectory),
-      mail: createSmtpMailer({ url: inbox.url, from: "app@example.com" }),
-    },
+    ports,
   });
   const url = await server.listen({ host: "127.0.0.1", port: 0 });
   const pool = new pg.Pool({ connectionString: database.url, max: 4 });
@@ -122,6 +129,7 @@ export async function startTestServer(webApp?: FastifyPluginAsync) {
   return {
     url,
     clock,
+    ports,
     inbox,
     errorLogs,
     logLines,

@@ -6,8 +6,10 @@ import { companyEndpoints } from "./company";
 import { containerEndpoints } from "./containers";
 import { costEndpoints } from "./costs";
 import { countEndpoints } from "./counts";
+import { dailyCheckEndpoints } from "./daily-checks";
 import { dashboardEndpoints } from "./dashboard";
 import { fileEndpoints } from "./files";
+import { importFileEndpoints } from "./import-files";
 import { importEndpoints } from "./imports";
 import { linkEndpoints } from "./links";
 import { marginEndpoints } from "./margins";
@@ -20,7 +22,9 @@ import { restockEndpoints } from "./restock";
 import { salesEndpoints } from "./sales";
 import { stockEndpoints } from "./stock";
 import { storeEndpoints } from "./stores";
+import { supplierPaymentEndpoints } from "./supplier-payments";
 import { supplierEndpoints } from "./suppliers";
+import { trackingEndpoints } from "./tracking";
 
 /** The whole API. Routes, the typed client and the OpenAPI document derive from it. */
 export const endpoints = {
@@ -31,8 +35,10 @@ export const endpoints = {
   ...containerEndpoints,
   ...costEndpoints,
   ...countEndpoints,
+  ...dailyCheckEndpoints,
   ...dashboardEndpoints,
   ...fileEndpoints,
+  ...importFileEndpoints,
   ...importEndpoints,
   ...linkEndpoints,
   ...marginEndpoints,
@@ -45,7 +51,9 @@ export const endpoints = {
   ...salesEndpoints,
   ...stockEndpoints,
   ...storeEndpoints,
+  ...supplierPaymentEndpoints,
   ...supplierEndpoints,
+  ...trackingEndpoints,
 };
 
 export type Endpoints = typeof endpoints;

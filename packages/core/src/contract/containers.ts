@@ -15,6 +15,7 @@ import {
   Saved,
   Version,
 } from "./fields";
+import { StoredFile } from "./files";
 import { definePage, PageQuery } from "./paging";
 
 export const TRANSPORT_MODES = ["sea", "groupage", "air", "road"] as const;
@@ -57,6 +58,7 @@ export const ContainerSummary = z.object({
   number: z.string().nullable(),
   billOfLadingNumber: z.string().nullable(),
   vesselName: z.string().nullable(),
+  vesselImo: z.string().nullable(),
   portLoading: z.string().nullable(),
   portDischarge: z.string().nullable(),
   eta: DateText.nullable(),
@@ -71,15 +73,18 @@ export const ContainerOrder = z.object({
   status: z.enum(IMPORT_STATUSES),
   /** Of the lines whose packing is known. */
   volumeCm3: DecimalText.nullable(),
+  /** Some of the import travels outside this container. */
+  isPartial: z.boolean(),
 });
 export type ContainerOrder = z.output<typeof ContainerOrder>;
 
 export const Container = ContainerSummary.extend({
   version: Version,
-  vesselImo: z.string().nullable(),
   voyage: z.string().nullable(),
   etd: DateText.nullable(),
   typedEta: DateText.nullable(),
+  billOfLadingFile: StoredFile.nullable(),
+  etaSource: z.enum(ETA_SOURCES).nullable(),
   orders: z.array(ContainerOrder),
 });
 export type Container = z.output<typeof Container>;

@@ -65,6 +65,7 @@ function requireRange(schema: z.ZodString, minimum: number, maximum: number): z.
 /** Up to three decimals. `assertWholeMinorUnits` checks it against its currency. */
 export const SignedAmount = defineDecimal(3);
 export const PositiveAmount = requirePositive(SignedAmount);
+export const NonNegativeAmount = requireRange(SignedAmount, 0, 1e13);
 export const UnitPrice = requireRange(defineDecimal(UNIT_PRICE_SCALE), 0, 1e10);
 export const DecimalQuantity = requirePositive(defineDecimal(3));
 export const Percent = requireRange(defineDecimal(2), 0, 100);

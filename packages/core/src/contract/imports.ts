@@ -22,6 +22,7 @@ import {
   optional,
   Percent,
   Quantity,
+  QuantityOrZero,
   Saved,
   SignedAmount,
   UnitPrice,
@@ -146,6 +147,14 @@ export const Import = ImportSummary.extend({
 });
 export type Import = z.output<typeof Import>;
 
+export const SplitFields = z.object({
+  containerId: Id,
+  lines: z
+    .array(z.object({ lotId: Id, qty: optional(QuantityOrZero) }))
+    .min(1)
+    .max(LIMITS.importLotCount),
+});
+
 export const importEndpoints = defineEndpoints({
   listImports: {
     summary: "List imports, the latest first by default.",
@@ -193,6 +202,50 @@ export const importEndpoints = defineEndpoints({
       status: z.enum(OPEN_IMPORT_STATUSES),
       reachedOn: optional(CalendarDateInput),
     }),
+    output: Saved,
+  },
+  correctImportStage: {
+    summary: "Change the date of a stage already reached. Null marks an earlier stage as skipped.",
+    method: "PUT",
+    path: "/api/imports/:id/stages/:status",
+    access: ANY_MEMBER,
+    input: z.object({
+      id: Id,
+      status: z.enum(OPEN_IMPORT_STATUSES),
+      reachedOn: optional(CalendarDateInput),
+    }),
+    output: Saved,
+  },
+  cancelImport: {
+    summary: "Cancel an import of which nothing was received, and take it out of its containers.",
+    method: "POST",
+    path: "/api/imports/:id/cancellation",
+    access: ["purchasePrices"],
+    input: ById,
+    output: Saved,
+  },
+  reopenImport: {
+    summary: "Return a cancelled import to its last stage.",
+    method: "DELETE",
+    path: "/api/imports/:id/cancellation",
+    access: ["purchasePrices"],
+    input: ById,
+    output: Saved,
+  },
+  splitImport: {
+    summary: "Move some of the units that are still to come to another container.",
+    method: "POST",
+    path: "/api/imports/:id/splits",
+    access: ANY_MEMBER,
+    input: SplitFields.extend({ id: Id }),
+    output: Saved,
+  },
+  removeFromContainer: {
+    summary: "Take an import out of one container. Its units in other containers stay there.",
+    method: "DELETE",
+    path: "/api/imports/:id/containers/:containerId",
+    access: ANY_MEMBER,
+    input: z.object({ id: Id, containerId: Id }),
     output: Saved,
   },
   assignContainer: {

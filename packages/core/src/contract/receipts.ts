@@ -13,6 +13,8 @@ export const Lot = z.object({
   name: z.string(),
   unitsPerCarton: z.int().nullable(),
   qty: z.int(),
+  damagedQty: z.int(),
+  missingQty: z.int(),
   /** Not yet received as good, damaged or missing. */
   outstandingQty: z.int(),
 });
@@ -29,7 +31,7 @@ export const ReceiptFields = z.object({
       }),
     )
     .min(1)
-    .max(LIMITS.documentLineCount),
+    .max(LIMITS.importLotCount),
 });
 
 export const receiptEndpoints = defineEndpoints({

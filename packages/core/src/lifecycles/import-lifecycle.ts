@@ -20,4 +20,13 @@ export const importLifecycle = new Lifecycle(IMPORT_STATUSES, {
   setStage: { from: OPEN_IMPORT_STATUSES },
   assignContainer: { from: [...OPEN_IMPORT_STATUSES, "received"] },
   receive: { from: OPEN_IMPORT_STATUSES, to: "received" },
+  correctStage: { from: [...OPEN_IMPORT_STATUSES, "received"] },
+  pay: { from: [...OPEN_IMPORT_STATUSES, "received"] },
+  cancel: { from: OPEN_IMPORT_STATUSES, to: "cancelled" },
+  reopen: { from: ["cancelled"] },
 });
+
+/** True for the current stage and those before it, skipped ones included. */
+export function isStageReached(currentStatus: ImportStatus, stage: ImportStatus): boolean {
+  return IMPORT_STATUSES.indexOf(stage) <= IMPORT_STATUSES.indexOf(currentStatus);
+}

@@ -43,6 +43,11 @@ export const containers = defineMessages({
       air: "Air freight",
       road: "Road freight",
     },
+    removeImport: "Remove an import",
+    removeMessage: "The container’s costs then fall on the other orders.",
+    partial: "{{ref}} (part)",
+    load: "{{volume}}: about {{percent}} of a {{size}} container",
+    removed: "{{ref}} taken out of the container",
   },
   fr: {
     title: "Conteneurs",
@@ -87,5 +92,10 @@ export const containers = defineMessages({
       air: "Fret aérien",
       road: "Transport routier",
     },
+    removeImport: "Retirer un import",
+    removeMessage: "Les frais du conteneur se reportent alors sur les autres commandes.",
+    partial: "{{ref}} (en partie)",
+    load: "{{volume}} : environ {{percent}} d’un conteneur {{size}}",
+    removed: "{{ref}} retiré du conteneur",
   },
 });

@@ -12,6 +12,18 @@ export const errors = defineMessages({
     version_conflict: "Someone changed this record meanwhile. Check it, then save again.",
     idempotency_key_reused: "This Idempotency-Key was used for another request.",
     invalid_transition: "This can no longer be done at this stage.",
+    import_partly_received:
+      "Some of this import is already in stock. Receive the rest as missing to close it.",
+    import_has_container_cost:
+      "A cost of the container is assigned to these goods. Change or delete that cost first.",
+    fee_belongs_to_payment: "This fee belongs to a payment. Change it on that payment.",
+    rate_in_use: "A bill is converted at this rate and has no other. Correct the rate instead.",
+    rate_file_unrecognized:
+      "This is not the ECB’s rates file. Choose eurofxref.zip or eurofxref-hist.zip, or the CSV inside.",
+    rate_file_invalid_line:
+      "Line {{line}} of the file cannot be used: “{{value}}”. No rate was added.",
+    rate_file_ambiguous_dates:
+      "The day cannot be told from the month in this file’s dates. Use the ECB’s file as downloaded.",
     base_currency_locked: "The base currency cannot change once amounts are recorded in it.",
     insufficient_stock:
       "Not enough stock for {{name}}: {{requested, number}} asked, {{onHand, number}} on hand.",
@@ -47,6 +59,19 @@ export const errors = defineMessages({
       "Quelqu’un a modifié cette fiche entre-temps. Vérifiez-la, puis enregistrez à nouveau.",
     idempotency_key_reused: "Cette Idempotency-Key a servi à une autre requête.",
     invalid_transition: "Ce n’est plus possible à cette étape.",
+    import_partly_received:
+      "Une partie de cet import est déjà en stock. Réceptionnez le reste comme manquant pour le solder.",
+    import_has_container_cost:
+      "Des frais du conteneur sont affectés à cette marchandise. Modifiez-les ou supprimez-les d’abord.",
+    fee_belongs_to_payment: "Ces frais sont ceux d’un règlement. Modifiez-les sur ce règlement.",
+    rate_in_use:
+      "Une facture est convertie à ce taux et n’en a pas d’autre. Corrigez plutôt le taux.",
+    rate_file_unrecognized:
+      "Ce n’est pas le fichier des taux de la BCE. Choisissez eurofxref.zip ou eurofxref-hist.zip, ou le CSV qu’il contient.",
+    rate_file_invalid_line:
+      "La ligne {{line}} du fichier est inutilisable : « {{value}} ». Aucun taux n’a été ajouté.",
+    rate_file_ambiguous_dates:
+      "Le jour et le mois se confondent dans les dates de ce fichier. Utilisez le fichier de la BCE tel que téléchargé.",
     base_currency_locked:
       "La devise de base ne peut plus changer une fois des montants enregistrés.",
     insufficient_stock:

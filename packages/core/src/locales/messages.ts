@@ -7,10 +7,12 @@ import { containers } from "./containers";
 import { costs } from "./costs";
 import { counts } from "./counts";
 import { creditNotes } from "./credit-notes";
+import { dailyChecks } from "./daily-checks";
 import { dashboard } from "./dashboard";
 import { documents } from "./documents";
 import { errors } from "./errors";
 import { fields } from "./fields";
+import { importFiles } from "./import-files";
 import { imports } from "./imports";
 import { links } from "./links";
 import { margins } from "./margins";
@@ -21,13 +23,16 @@ import { portal } from "./portal";
 import { pricing } from "./pricing";
 import { products } from "./products";
 import { proformas } from "./proformas";
+import { rates } from "./rates";
 import { receipts } from "./receipts";
 import { restock } from "./restock";
 import { sales } from "./sales";
 import { salesPrint } from "./sales-print";
 import { stock } from "./stock";
 import { stores } from "./stores";
+import { supplierPayments } from "./supplier-payments";
 import { suppliers } from "./suppliers";
+import { tracking } from "./tracking";
 
 /** Every text of the screens, errors and emails, by feature. */
 export const messages = {
@@ -40,10 +45,12 @@ export const messages = {
   costs,
   counts,
   creditNotes,
+  dailyChecks,
   dashboard,
   documents,
   errors,
   fields,
+  importFiles,
   imports,
   links,
   margins,
@@ -54,11 +61,14 @@ export const messages = {
   pricing,
   products,
   proformas,
+  rates,
   receipts,
   restock,
   sales,
   salesPrint,
   stock,
   stores,
+  supplierPayments,
   suppliers,
+  tracking,
 };

@@ -11,6 +11,10 @@ export const receipts = defineMessages({
     missing: "Missing",
     toCome: "Still to come",
     done: "Goods added to stock",
+    title: "Receiving",
+    nothing: "Nothing received yet.",
+    complete: "Everything was received in good condition.",
+    nothingLeft: "Nothing is left to receive.",
   },
   fr: {
     receive: "Réceptionner",
@@ -22,5 +26,9 @@ export const receipts = defineMessages({
     missing: "Manquant",
     toCome: "Reste à venir",
     done: "Marchandise entrée en stock",
+    title: "Réception",
+    nothing: "Rien n’a encore été réceptionné.",
+    complete: "Tout a été réceptionné en bon état.",
+    nothingLeft: "Il ne reste rien à réceptionner.",
   },
 });

@@ -1,4 +1,4 @@
-import { sumDecimals, toDecimal, type Decimal } from "./decimal";
+import { roundDecimal, sumDecimals, toDecimal, type Decimal } from "./decimal";
 
 /** Weights are compared as integers at this many decimals. */
 const WEIGHT_SCALE = 12;
@@ -48,4 +48,25 @@ export function allocateByKey<Key>(
 
 export function canAllocate(weights: ReadonlyMap<unknown, Decimal>): boolean {
   return sumDecimals([...weights.values()]).gt(0);
+}
+
+/** Rounds `values` to `scale` decimals, by largest remainder, so that they add up to their rounded sum. */
+export function roundParts<Key>(
+  values: ReadonlyMap<Key, Decimal>,
+  scale: number,
+): Map<Key, Decimal> {
+  const unit = toDecimal(`1e-${scale}`);
+  const parts = [...values].map(([key, value]) => {
+    const nearest = roundDecimal(value, scale);
+    const floor = nearest.gt(value) ? nearest.minus(unit) : nearest;
+    return { key, rounded: floor, remainder: value.minus(floor) };
+  });
+
+  const total = roundDecimal(sumDecimals([...values.values()]), scale);
+  const leftover = total.minus(sumDecimals(parts.map((part) => part.rounded)));
+  const byRemainder = [...parts].sort((a, b) => b.remainder.cmp(a.remainder));
+  for (const part of byRemainder.slice(0, leftover.div(unit).toNumber())) {
+    part.rounded = part.rounded.plus(unit);
+  }
+  return new Map(parts.map((part) => [part.key, part.rounded]));
 }

@@ -45,3 +45,11 @@ export function sumIfKnown(values: readonly (DecimalSource | null)[]): Decimal |
 export function toNullableDecimal(value: DecimalSource | null): Decimal | null {
   return value === null ? null : toDecimal(value);
 }
+
+export function minDecimal(a: Decimal, b: Decimal): Decimal {
+  return a.lte(b) ? a : b;
+}
+
+export function maxDecimal(a: Decimal, b: Decimal): Decimal {
+  return a.gte(b) ? a : b;
+}

@@ -46,9 +46,12 @@ export interface BillShare {
   amount: Decimal | null;
 }
 
-export function appliesToLot(bill: Bill, lot: CostedLot): boolean {
-  const scopeKeys = ["containerId", "importId", "importLineId"] as const;
-  return scopeKeys.every((key) => bill[key] === null || bill[key] === lot[key]);
+const SCOPE_KEYS = ["containerId", "importId", "importLineId"] as const;
+
+export type BillScope = Pick<Bill, (typeof SCOPE_KEYS)[number]>;
+
+export function appliesToLot(bill: BillScope, lot: BillScope): boolean {
+  return SCOPE_KEYS.every((key) => bill[key] === null || bill[key] === lot[key]);
 }
 
 export function sumShares(shares: readonly BillShare[], type: CostType): Decimal | null {

@@ -1,10 +1,19 @@
 import { countDaysBetween, type CalendarDate } from "../dates";
-import { sumDecimals, type Decimal, type DecimalString } from "../money/decimal";
+import {
+  sumDecimals,
+  toDecimal,
+  type Decimal,
+  type DecimalSource,
+  type DecimalString,
+} from "../money/decimal";
 
 const STALE_AFTER_DAYS = 7;
 
 /** Decimals kept in a typed or reference rate. The dong needs ten for six significant digits. */
 export const RATE_SCALE = 10;
+
+/** In order of precedence among the rates of one date, lowest first. */
+export const RATE_SOURCES = ["bundled", "ecb", "bank", "typed"] as const;
 
 export function isRateStale(dates: {
   rateDate: CalendarDate;
@@ -13,6 +22,11 @@ export function isRateStale(dates: {
 }): boolean {
   const ageDays = countDaysBetween(dates.rateDate, dates.requestedDate);
   return dates.rateDate < dates.lastUpdateDate || ageDays > STALE_AFTER_DAYS;
+}
+
+/** More than 10% from the reference rate: probably mistyped, or the other way round. */
+export function isRateUnusual(rate: DecimalSource, referenceRate: DecimalSource): boolean {
+  return toDecimal(rate).div(referenceRate).minus(1).abs().gt("0.1");
 }
 
 export interface SettledPayment {

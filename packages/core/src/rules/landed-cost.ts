@@ -1,4 +1,4 @@
-import { getRequired, groupBy, indexById } from "../collections";
+import { getRequired, groupBy } from "../collections";
 import type { ReferenceRate } from "../contract/rates";
 import { getMinorUnitDigits, roundMoney, type Currency } from "../money/currency";
 import {
@@ -12,7 +12,7 @@ import {
 } from "../money/decimal";
 import { shareBills, type Bill, type BillShare, type CostedLot } from "./cost-sharing";
 import { computeImportRate, type ImportRate, type SettledPayment } from "./exchange-rates";
-import { computeNetLineAmounts, type PurchasedGoods } from "./goods-value";
+import { computeNetLotAmounts, type PurchasedGoods, type PurchasedLot } from "./goods-value";
 import { computeVolumeCm3 } from "./import-totals";
 import { STOCK_VALUE_SCALE } from "./stock-valuation";
 
@@ -22,13 +22,7 @@ export interface OrderFacts extends Omit<PurchasedGoods, "lines"> {
   referenceRate: ReferenceRate | null;
 }
 
-export interface LotFacts extends Pick<
-  CostedLot,
-  "id" | "containerId" | "importId" | "importLineId"
-> {
-  qty: number;
-  lineQty: number;
-  lineAmount: DecimalString;
+export interface LotFacts extends PurchasedLot, Pick<CostedLot, "containerId" | "importId"> {
   unitsPerCarton: number | null;
   cartonCm3: number | null;
   cartonKg: DecimalString | null;
@@ -54,11 +48,17 @@ export interface CostFacts {
 
 /** In base currency. Null where a rate or a measure is missing. */
 export interface LotCost {
+  /** The goods in the import's currency, after charges and credits. */
+  netAmount: Decimal;
   goods: Decimal | null;
   shares: BillShare[];
   share: Decimal | null;
   total: Decimal | null;
   isEstimated: boolean;
+}
+
+interface MeasuredLot extends CostedLot {
+  netAmount: Decimal;
 }
 
 export interface LandedCosts {
@@ -85,20 +85,17 @@ function measureLots(
   order: OrderFacts,
   lots: readonly LotFacts[],
   rate: Decimal | null,
-): CostedLot[] {
-  const linesById = indexById(
-    lots.map((lot) => ({ id: lot.importLineId, qty: lot.lineQty, amount: lot.lineAmount })),
-  );
-  const netAmounts = computeNetLineAmounts({ ...order, lines: [...linesById.values()] });
+): MeasuredLot[] {
+  const netAmounts = computeNetLotAmounts(order, lots);
 
   return lots.map((lot) => {
     const { qty, unitsPerCarton, cartonKg } = lot;
-    const lineValue = rate?.times(getRequired(netAmounts, lot.importLineId)) ?? null;
+    const netAmount = getRequired(netAmounts, lot.id);
     const hasWeight = cartonKg !== null && unitsPerCarton !== null;
     return {
       ...lot,
-      goodsValue:
-        lineValue && roundDecimal(lineValue.times(qty).div(lot.lineQty), STOCK_VALUE_SCALE),
+      netAmount,
+      goodsValue: rate && roundDecimal(netAmount.times(rate), STOCK_VALUE_SCALE),
       volumeCm3: computeVolumeCm3(lot),
       weightKg: hasWeight ? toDecimal(cartonKg).times(qty).div(unitsPerCarton) : null,
       dutyPct: toNullableDecimal(lot.dutyPct),
@@ -125,10 +122,13 @@ export function computeLandedCosts(facts: CostFacts, baseCurrency: Currency): La
     bills.filter((bill) => bill.isEstimate || bill.referenceRate),
   );
 
+  const sharesByLot = shareBills(lots, bills, getMinorUnitDigits(baseCurrency));
   const costsByLot = new Map<string, LotCost>();
-  for (const [lot, shares] of shareBills(lots, bills, getMinorUnitDigits(baseCurrency))) {
+  for (const lot of lots) {
+    const shares = getRequired(sharesByLot, lot);
     const share = sumIfKnown(shares.map(({ amount }) => amount));
     costsByLot.set(lot.id, {
+      netAmount: lot.netAmount,
       goods: lot.goodsValue,
       shares,
       share,

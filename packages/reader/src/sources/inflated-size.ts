@@ -4,10 +4,13 @@ import { assertSize } from "./source-limits";
 /** Deflate expands at most 1032 times, so a chunk of this size inflates to under 17 MB. */
 const CHUNK_BYTES = 16 * 1024;
 
+export function isZipArchive(bytes: Uint8Array): boolean {
+  return String.fromCharCode(...bytes.subarray(0, 2)) === "PK";
+}
+
 /** Refuses a ZIP bomb. The sizes that an archive declares can be false, so bytes are counted. */
 export function assertInflatedSize(bytes: Uint8Array): void {
-  const isZipArchive = String.fromCharCode(...bytes.subarray(0, 2)) === "PK";
-  if (!isZipArchive) return;
+  if (!isZipArchive(bytes)) return;
 
   let inflatedBytes = 0;
   const unzip = new Unzip((entry) => {

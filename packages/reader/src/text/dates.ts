@@ -27,7 +27,7 @@ const GAP = String.raw`[ ,./'-]{0,3}`;
 const MARK = String.raw` ?[./-] ?`;
 const DAY = String.raw`(?<day>[0-3O]?\d)(?: ?(?:ST|ND|RD|TH|ER))?`;
 const MONTH_NAME = String.raw`(?<monthName>[A-Z0][A-Z0][A-Z]{1,8})`;
-const YEAR = String.raw`(?<year>20\d\d|\d\d(?![\d:]))`;
+const YEAR = String.raw`(?<year>1999|20\d\d|\d\d(?![\d:]))`;
 const FULL_YEAR = String.raw`(?<year>20\d\d)`;
 
 const DATE_FORMATS = [

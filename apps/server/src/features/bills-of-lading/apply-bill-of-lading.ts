@@ -12,6 +12,7 @@ import { lockCosts } from "../costs/value-receipts";
 import { findStoredFile } from "../files/stored-files";
 import { assignContainer } from "../imports/assign-container";
 import { recordStage } from "../imports/import-stages";
+import { queueVesselTracking } from "../tracking/track-vessels";
 import { matchContainers, type KnownContainer } from "./match-containers";
 
 type BillOfLading = InputOf<"applyBillOfLading">;
@@ -117,5 +118,6 @@ export async function applyBillOfLading(ctx: Context, bill: BillOfLading): Promi
     await assignContainer(ctx, { id: importId, containerId });
   }
   await advanceImports(ctx, bill, ids);
+  await queueVesselTracking(ctx, ids);
   return { id: containerId };
 }

@@ -1,6 +1,7 @@
-import { groupBy } from "@iom/core/collections";
+import { groupBy, sumIntegers } from "@iom/core/collections";
 import type { InputOf } from "@iom/core/contract/api";
 import {
+  ETA_SOURCES,
   PORT_ALERT_DAYS,
   type Container,
   type ContainerOrder,
@@ -10,9 +11,14 @@ import type { Page } from "@iom/core/contract/paging";
 import { addDays } from "@iom/core/dates";
 import { sumDecimals } from "@iom/core/money/decimal";
 import { computeVolumeCm3 } from "@iom/core/rules/import-totals";
-import { sql } from "kysely";
+import { sql, type RawBuilder } from "kysely";
 import type { Context } from "../../context";
 import { fetchPage, getSortDirection, matchesSearch } from "../../db/paging";
+import { selectStoredFile } from "../files/select-stored-file";
+
+export function isContainerDue(ctx: Context): RawBuilder<boolean> {
+  return sql`arrived_on is null and containers.eta <= ${addDays(ctx.today, PORT_ALERT_DAYS)}`;
+}
 
 export function listContainers(
   ctx: Context,
@@ -21,7 +27,7 @@ export function listContainers(
   const filters = {
     all: sql<boolean>`true`,
     underway: sql<boolean>`arrived_on is null`,
-    due: sql<boolean>`arrived_on is null and eta <= ${addDays(ctx.today, PORT_ALERT_DAYS)}`,
+    due: isContainerDue(ctx),
     arrived: sql<boolean>`arrived_on is not null`,
   };
   const containers = ctx.db
@@ -42,6 +48,11 @@ async function listOrders(ctx: Context, containerId: string): Promise<ContainerO
     .innerJoin("suppliers", "suppliers.id", "imports.supplierId")
     .select(["imports.id", "ref", "status", "suppliers.name as supplierName"])
     .select(["lots.qty", "unitsPerCarton", "cartonCm3"])
+    .select(
+      sql<number>`(select sum(qty) from import_lines line where line.import_id = imports.id)`.as(
+        "importQty",
+      ),
+    )
     .where("containerId", "=", containerId)
     .orderBy("imports.seq")
     .execute();
@@ -49,7 +60,8 @@ async function listOrders(ctx: Context, containerId: string): Promise<ContainerO
   return [...groupBy(lots, (lot) => lot.id).values()].map((orderLots) => {
     const volumes = orderLots.map(computeVolumeCm3).filter((volume) => volume !== null);
     const volumeCm3 = volumes.length > 0 ? sumDecimals(volumes).toFixed(0) : null;
-    return { ...orderLots[0], volumeCm3 };
+    const isPartial = sumIntegers(orderLots.map((lot) => lot.qty)) < orderLots[0].importQty;
+    return { ...orderLots[0], volumeCm3, isPartial };
   });
 }
 
@@ -57,7 +69,9 @@ export async function getContainer(ctx: Context, id: string): Promise<Container>
   const container = await ctx.db
     .selectFrom("containers")
     .selectAll()
+    .select(selectStoredFile("billOfLadingFileKey").as("billOfLadingFile"))
     .where("id", "=", id)
     .executeTakeFirstOrThrow();
-  return { ...container, orders: await listOrders(ctx, id) };
+  const etaSource = ETA_SOURCES.find((source) => container[`${source}Eta`] !== null) ?? null;
+  return { ...container, etaSource, orders: await listOrders(ctx, id) };
 }

@@ -1,61 +1,70 @@
 import { listUnique } from "@iom/core/collections";
 import type { InputOf } from "@iom/core/contract/api";
 import type { Saved } from "@iom/core/contract/fields";
-import { createFieldError } from "@iom/core/errors";
-import { assertWholeMinorUnits } from "@iom/core/money/currency";
+import { AppError } from "@iom/core/errors";
+import type { BillScope } from "@iom/core/rules/cost-sharing";
+import type { Selectable } from "kysely";
 import type { Context } from "../../context";
 import { insertRecord, updateVersioned } from "../../db/records";
-import { loadReferenceRates } from "../rates/load-reference-rates";
-import type { CostScope } from "./load-cost-facts";
+import type { CostEntries } from "../../db/schema.generated";
+import { checkBill } from "./check-bill";
 import { lockCosts, revalueReceipts } from "./value-receipts";
 
-type CostEntryInput = InputOf<"createCostEntry"> | InputOf<"updateCostEntry">;
-
-/** A missing rate is asked for, never taken as 1. */
-async function assertConvertible(ctx: Context, entry: CostEntryInput): Promise<void> {
-  assertWholeMinorUnits(entry.amount, entry.currency, "amount");
-  if (entry.currency === ctx.company.baseCurrency || entry.fxRate !== null) return;
-
-  const request = { currency: entry.currency, date: entry.billedOn };
-  const findRate = await loadReferenceRates(ctx, [request]);
-  if (!findRate(request)) throw createFieldError("fxRate", "rate_missing");
-}
-
-async function getEntryScope(ctx: Context, id: string): Promise<CostScope> {
-  const { containerId, importId } = await ctx.db
+async function getEditableEntry(ctx: Context, id: string): Promise<Selectable<CostEntries>> {
+  const entry = await ctx.db
     .selectFrom("costEntries")
-    .select(["containerId", "importId"])
+    .selectAll()
     .where("id", "=", id)
     .executeTakeFirstOrThrow();
-  return { containerIds: listUnique([containerId]), importIds: listUnique([importId]) };
+  if (entry.supplierPaymentId) throw new AppError("fee_belongs_to_payment");
+  return entry;
+}
+
+/** Fails if a colleague has replaced the estimate meanwhile, so that the bill is not counted twice. */
+function deleteEstimate(ctx: Context, id: string): Promise<BillScope> {
+  return ctx.db
+    .deleteFrom("costEntries")
+    .where((eb) => eb.and({ id, isEstimate: true }))
+    .returningAll()
+    .executeTakeFirstOrThrow(() => new AppError("version_conflict"));
+}
+
+function revalueBills(ctx: Context, bills: readonly BillScope[]): Promise<void> {
+  return revalueReceipts(ctx, {
+    containerIds: listUnique(bills.map((bill) => bill.containerId)),
+    importIds: listUnique(bills.map((bill) => bill.importId)),
+  });
 }
 
 export async function createCostEntry(
   ctx: Context,
-  entry: InputOf<"createCostEntry">,
+  { replacesId, ...entry }: InputOf<"createCostEntry">,
 ): Promise<Saved> {
   await lockCosts(ctx);
-  await assertConvertible(ctx, entry);
-  const saved = await insertRecord(ctx, "costEntries", entry);
-  await revalueReceipts(ctx, { containerIds: [entry.containerId] });
+  const { vatAmount } = await checkBill(ctx, entry);
+  const replacedEntries = replacesId ? [await deleteEstimate(ctx, replacesId)] : [];
+  const saved = await insertRecord(ctx, "costEntries", { ...entry, vatAmount });
+  await revalueBills(ctx, [entry, ...replacedEntries]);
   return saved;
 }
 
 export async function updateCostEntry(
   ctx: Context,
-  entry: InputOf<"updateCostEntry">,
+  changes: InputOf<"updateCostEntry">,
 ): Promise<Saved> {
   await lockCosts(ctx);
-  await assertConvertible(ctx, entry);
-  const saved = await updateVersioned(ctx, "costEntries", entry);
-  await revalueReceipts(ctx, await getEntryScope(ctx, entry.id));
+  const formerEntry = await getEditableEntry(ctx, changes.id);
+  const entry = { ...changes, containerId: formerEntry.containerId };
+  const { vatAmount } = await checkBill(ctx, entry);
+  const saved = await updateVersioned(ctx, "costEntries", { ...entry, vatAmount });
+  await revalueBills(ctx, [entry, formerEntry]);
   return saved;
 }
 
 export async function deleteCostEntry(ctx: Context, id: string): Promise<Saved> {
   await lockCosts(ctx);
-  const scope = await getEntryScope(ctx, id);
+  const entry = await getEditableEntry(ctx, id);
   await ctx.db.deleteFrom("costEntries").where("id", "=", id).execute();
-  await revalueReceipts(ctx, scope);
+  await revalueBills(ctx, [entry]);
   return { id };
 }

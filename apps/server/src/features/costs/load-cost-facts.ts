@@ -1,9 +1,11 @@
 import { groupBy, listUnique } from "@iom/core/collections";
+import type { StoredFile } from "@iom/core/contract/files";
 import type { BillFacts, CostFacts, LotFacts, OrderFacts } from "@iom/core/rules/landed-cost";
 import { sql, type Selectable } from "kysely";
 import type { Context } from "../../context";
 import { anyOf } from "../../db/any-of";
 import type { CostEntries } from "../../db/schema.generated";
+import { selectStoredFile } from "../files/select-stored-file";
 import { loadReferenceRates, type RateRequest } from "../rates/load-reference-rates";
 
 export interface CostScope {
@@ -15,14 +17,12 @@ export interface LoadedLot extends LotFacts {
   productId: string;
   sku: string;
   name: string;
-  /** Units received as damaged or missing. Their cost falls on the others. */
-  lostQty: number;
 }
 
 export interface LoadedCostFacts extends CostFacts {
-  orders: (OrderFacts & { ref: string })[];
+  orders: (OrderFacts & OrderRow)[];
   lots: LoadedLot[];
-  bills: (BillFacts & Selectable<CostEntries>)[];
+  bills: (BillFacts & Selectable<CostEntries> & { file: StoredFile | null })[];
   /** The lots whose bills are all loaded: those in scope, and those that share their containers. */
   completeLots: LoadedLot[];
 }
@@ -114,7 +114,7 @@ export async function loadCostFacts(ctx: Context, scope: CostScope): Promise<Loa
   const entries = await ctx.db
     .selectFrom("costEntries")
     .selectAll()
-    .select("billedOn as date")
+    .select(["billedOn as date", selectStoredFile("costEntries.fileKey").as("file")])
     .where((eb) => eb("containerId", "=", anyOf(containerIds)).or("importId", "=", anyOf(orderIds)))
     .orderBy("seq")
     .execute();

@@ -1,9 +1,10 @@
 import type { importEndpoints } from "@iom/core/contract/imports";
 import type { Routes } from "../../http/handler";
-import { assignContainer } from "./assign-container";
+import { assignContainer, removeFromContainer, splitImport } from "./assign-container";
+import { cancelImport, reopenImport } from "./cancel-import";
 import { createImport } from "./create-import";
 import { getImport } from "./get-import";
-import { setImportStage } from "./import-stages";
+import { correctImportStage, setImportStage } from "./import-stages";
 import { listImports } from "./list-imports";
 import { updateImport } from "./update-import";
 
@@ -13,5 +14,10 @@ export const importRoutes: Routes<typeof importEndpoints> = {
   createImport,
   updateImport,
   setImportStage,
+  correctImportStage,
+  cancelImport: (ctx, { id }) => cancelImport(ctx, id),
+  reopenImport: (ctx, { id }) => reopenImport(ctx, id),
+  splitImport,
+  removeFromContainer,
   assignContainer,
 };

@@ -6,7 +6,7 @@ import { SALES_LIFECYCLES } from "@iom/core/lifecycles/sales-lifecycle";
 import { assertWholeMinorUnits, toMoneyString } from "@iom/core/money/currency";
 import { sumDecimals, toDecimal } from "@iom/core/money/decimal";
 import { fitsBalance } from "@iom/core/rules/receivables";
-import type { Context } from "../../context";
+import { assertNotFuture, type Context } from "../../context";
 import { assertExists, insertRecord } from "../../db/records";
 import { lockInvoices, settleInvoices } from "../sales/settle-invoices";
 
@@ -34,7 +34,7 @@ async function assertAllocations(ctx: Context, payment: PaymentInput): Promise<v
 export async function recordPayment(ctx: Context, input: PaymentInput): Promise<Saved> {
   const { allocations, ...payment } = input;
   const currency = ctx.company.baseCurrency;
-  if (payment.paidOn > ctx.today) throw createFieldError("paidOn", "date_in_future");
+  assertNotFuture(ctx, payment.paidOn, "paidOn");
   await assertAllocations(ctx, input);
 
   const shares = allocations.filter(({ amount }) => !toDecimal(amount).eq(0));

@@ -2,8 +2,9 @@ import type { Lot } from "@iom/core/contract/receipts";
 import { sql } from "kysely";
 import type { Context } from "../../context";
 
-const outstandingQty = sql<number>`lots.qty - (
-  select coalesce(sum(good_qty + damaged_qty + missing_qty), 0)
+const receivedQuantities = sql<Pick<Lot, "damagedQty" | "missingQty" | "outstandingQty">>`(
+  select coalesce(sum(damaged_qty), 0) as damaged_qty, coalesce(sum(missing_qty), 0) as missing_qty,
+    lots.qty - coalesce(sum(good_qty + damaged_qty + missing_qty), 0) as outstanding_qty
   from receipt_lines where lot_id = lots.id
 )`;
 
@@ -12,8 +13,9 @@ export function listLots(ctx: Context, importId: string): Promise<Lot[]> {
     .selectFrom("importLines as line")
     .innerJoin("lots", "lots.importLineId", "line.id")
     .innerJoin("products", "products.id", "line.productId")
+    .crossJoinLateral(receivedQuantities.as("received"))
     .select(["lots.id", "importLineId", "containerId", "productId", "sku", "name"])
-    .select(["line.unitsPerCarton", "lots.qty", outstandingQty.as("outstandingQty")])
+    .select(["line.unitsPerCarton", "lots.qty", "damagedQty", "missingQty", "outstandingQty"])
     .where("importId", "=", importId)
     .orderBy("line.position")
     .orderBy("lots.seq")

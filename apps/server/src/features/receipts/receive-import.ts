@@ -57,10 +57,14 @@ export async function receiveImport(
   const valuedLines = (await valueReceiptLines(ctx, scope)).filter((line) => line.refId === id);
   await moveStock(ctx, { kind: "receipt", refId: id, lines: valuedLines });
 
-  // Units lost now raise the cost of those that an earlier receipt took from the same lot.
-  if (receivedLots.some((lot) => lot.outstandingQty < lot.qty)) await revalueReceipts(ctx, scope);
+  // Units lost now change the cost of those that an earlier receipt took from the same line.
+  if (lines.some((line) => line.goodQty < countUnits(line))) await revalueReceipts(ctx, scope);
 
-  await markContainersArrived(ctx, listUnique(receivedLots.map((lot) => lot.containerId)));
+  await markContainersArrived(
+    ctx,
+    listUnique(receivedLots.map((lot) => lot.containerId)),
+    ctx.today,
+  );
   const outstandingQty = sumIntegers(lots.map((lot) => lot.outstandingQty));
   if (sumIntegers(lines.map(countUnits)) === outstandingQty) {
     await recordStage(ctx, { importId, status: finalStatus, reachedOn: ctx.today });

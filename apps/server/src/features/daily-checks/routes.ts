@@ -1,0 +1,13 @@
+import type { dailyCheckEndpoints } from "@iom/core/contract/daily-checks";
+import type { Routes } from "../../http/handler";
+import { runDailyChecks } from "./daily-checks-job";
+import { dismissPortAlert, listPortAlerts } from "./port-alerts";
+
+export const dailyCheckRoutes: Routes<typeof dailyCheckEndpoints> = {
+  async runDailyChecks(ctx) {
+    const { alertCount, trackingErrors } = await runDailyChecks(ctx);
+    return { alertCount, trackingFailureCount: trackingErrors.length };
+  },
+  listPortAlerts,
+  dismissPortAlert: (ctx, { id }) => dismissPortAlert(ctx, id),
+};

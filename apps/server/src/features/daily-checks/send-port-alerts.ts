@@ -1,0 +1,66 @@
+import type { PortAlert } from "@iom/core/contract/daily-checks";
+import { Formatter } from "@iom/core/format";
+import type { Language } from "@iom/core/language";
+import { getTranslator } from "@iom/core/locales/translator";
+import { describePortAlert } from "@iom/core/rules/container-text";
+import { sql } from "kysely";
+import type { Context } from "../../context";
+import { queueMail } from "../../mail/queue-mail";
+import { renderMail, type MailBlock } from "../../mail/render-mail";
+import type { Mail } from "../../ports";
+import { isContainerDue } from "../containers/read-containers";
+import { announcedEta, listPortAlerts } from "./port-alerts";
+
+interface Recipient {
+  email: string;
+  language: Language;
+}
+
+/** Returns the ids of the new alerts. A concurrent run waits on the unique key, and inserts none. */
+async function insertDueAlerts(ctx: Context): Promise<Set<string>> {
+  const { rows } = await sql<{ id: string }>`
+    insert into port_alerts (container_id, eta, previous_eta)
+    select id, eta, ${announcedEta} from containers
+    where ${isContainerDue(ctx)} and eta > coalesce(${announcedEta}, '-infinity')
+    order by id
+    on conflict do nothing
+    returning id
+  `.execute(ctx.db);
+  return new Set(rows.map((row) => row.id));
+}
+
+function composeMail(ctx: Context, alert: PortAlert, { email, language }: Recipient): Mail {
+  const t = getTranslator(language);
+  const { id, vesselName, portDischarge } = alert.container;
+  const subject = describePortAlert(alert, t, new Formatter(language));
+  const paragraphs = [
+    `${subject}.`,
+    vesselName && t("dailyChecks.mailVessel", { name: vesselName }),
+    portDischarge && t("dailyChecks.mailPort", { name: portDischarge }),
+    t("dailyChecks.advice"),
+  ];
+  const html = renderMail(ctx.company.name, [
+    ...paragraphs.flatMap((text): MailBlock[] => (text ? [{ kind: "paragraph", text }] : [])),
+    { kind: "link", text: t("dailyChecks.open"), url: `${ctx.publicUrl}/containers/${id}` },
+  ]);
+  return { to: email, subject, html };
+}
+
+/** Emails the owners about each container that is newly due or delayed. Returns how many there are. */
+export async function sendPortAlerts(ctx: Context): Promise<number> {
+  const newIds = await insertDueAlerts(ctx);
+  if (newIds.size === 0) return 0;
+
+  const alerts = (await listPortAlerts(ctx)).filter((alert) => newIds.has(alert.id));
+  const owners = await ctx.db
+    .selectFrom("users")
+    .select(["email", "language"])
+    .where("role", "=", "owner")
+    .where("joinedAt", "is not", null)
+    .where("removedAt", "is", null)
+    .execute();
+  for (const alert of alerts) {
+    for (const owner of owners) await queueMail(ctx, composeMail(ctx, alert, owner));
+  }
+  return alerts.length;
+}

@@ -1,0 +1,38 @@
+import { defineMessages } from "./define-messages";
+
+export const dailyChecks = defineMessages({
+  en: {
+    title: "Daily checks",
+    hint: "The app follows your vessels, and emails the owners {{days}} days before a container reaches port.",
+    run: "Run the daily checks",
+    noAlert: "Checks done: no new alert",
+    alertsSent_one: "Checks done: {{count}} port alert sent",
+    alertsSent_other: "Checks done: {{count}} port alerts sent",
+    trackingFailed_one: "{{count}} vessel could not be located",
+    trackingFailed_other: "{{count}} vessels could not be located",
+    arrival: "{{name}} is due at port on {{date}}",
+    delay: "{{name}} is delayed to {{date}}, from {{previousDate}}",
+    advice: "Check the balance, the telex release and the customs documents.",
+    mailVessel: "Vessel: {{name}}",
+    mailPort: "Port of discharge: {{name}}",
+    open: "Open the container",
+    dismiss: "Dismiss",
+  },
+  fr: {
+    title: "Contrôles quotidiens",
+    hint: "L’application suit vos navires et prévient les propriétaires par e-mail {{days}} jours avant l’arrivée d’un conteneur au port.",
+    run: "Lancer les contrôles quotidiens",
+    noAlert: "Contrôles effectués : aucune nouvelle alerte",
+    alertsSent_one: "Contrôles effectués : {{count}} alerte d’arrivée envoyée",
+    alertsSent_other: "Contrôles effectués : {{count}} alertes d’arrivée envoyées",
+    trackingFailed_one: "{{count}} navire n’a pas pu être localisé",
+    trackingFailed_other: "{{count}} navires n’ont pas pu être localisés",
+    arrival: "{{name}} est attendu au port le {{date}}",
+    delay: "{{name}} est retardé au {{date}}, au lieu du {{previousDate}}",
+    advice: "Vérifiez le solde, le telex release et les documents de douane.",
+    mailVessel: "Navire : {{name}}",
+    mailPort: "Port de déchargement : {{name}}",
+    open: "Ouvrir le conteneur",
+    dismiss: "Masquer",
+  },
+});

@@ -1,0 +1,40 @@
+import { roundMoney, type Currency } from "../money/currency";
+import {
+  applyPercent,
+  maxDecimal,
+  minDecimal,
+  sumDecimals,
+  toDecimal,
+  ZERO,
+  type Decimal,
+  type DecimalString,
+} from "../money/decimal";
+
+interface PayableImport {
+  currency: Currency;
+  total: DecimalString;
+  depositPct: DecimalString | null;
+  payments: readonly { amount: DecimalString }[];
+  credits: readonly { amount: DecimalString }[];
+}
+
+/** In the import's currency. */
+export interface AmountsDue {
+  deposit: Decimal;
+  /** The part of the deposit that is still to pay. */
+  depositDue: Decimal;
+  /** Negative when the supplier was overpaid. */
+  balance: Decimal;
+}
+
+export function computeAmountsDue(order: PayableImport): AmountsDue {
+  const paid = sumDecimals(order.payments.map((payment) => payment.amount));
+  const credited = sumDecimals(order.credits.map((credit) => credit.amount));
+  const balance = toDecimal(order.total).minus(paid).minus(credited);
+  const deposit = roundMoney(applyPercent(order.total, order.depositPct ?? 0), order.currency);
+  return {
+    deposit,
+    balance,
+    depositDue: maxDecimal(minDecimal(deposit.minus(paid), balance), ZERO),
+  };
+}
