@@ -20,6 +20,7 @@ const config: ExpoConfig = {
     ["expo-localization", { supportedLocales: ["en", "fr"] }],
     ["expo-camera", { microphonePermission: false, recordAudioAndroid: false }],
     ["expo-image-picker", { microphonePermission: false }],
+    "@maplibre/maplibre-react-native",
     "@react-native-community/datetimepicker",
     "@config-plugins/react-native-blob-util",
     "@config-plugins/react-native-pdf",

@@ -1,6 +1,7 @@
 import { expect, type Page } from "@playwright/test";
 import { ROUTE_PATHS } from "../../apps/client/src/navigation/routes";
 import { DEMO_EMAIL, seedDemoCompany } from "../../dev/demo/seed-demo-company";
+import { createSimulatedTracker } from "../../dev/vessels/simulated-tracker";
 import { test, VIEWPORTS } from "./support/browser-test";
 import { expectAccessible } from "./support/page-actions";
 
@@ -18,7 +19,9 @@ test.describe.configure({ mode: "default" });
 let demoToken: string;
 
 test.beforeAll(async ({ server }) => {
+  server.ports.vessels = createSimulatedTracker(server.clock);
   await seedDemoCompany(server);
+  server.ports.vessels = undefined;
   demoToken = (await server.signIn(DEMO_EMAIL)).token;
 });
 

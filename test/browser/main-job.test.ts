@@ -19,7 +19,7 @@ const PRODUCT = "Stainless steel garlic press";
 const FIGURES = {
   en: {
     customs: "1,200.50",
-    unitCost: "€0.84662",
+    unitCost: "€0.846620",
     cartonCost: "€101.59",
     price: "1.19",
     margin: "€82.41",
@@ -27,7 +27,7 @@ const FIGURES = {
   },
   fr: {
     customs: "1 200,50",
-    unitCost: "0,84662 €",
+    unitCost: "0,846620 €",
     cartonCost: "101,59 €",
     price: "1,19",
     margin: "82,41 €",

@@ -1,4 +1,4 @@
-// Builds public/vendor: the document readers, their data and Skia, which load on first use.
+// Builds public/vendor: the files of the document readers, charts and maps, which load on first use.
 import { cp, readdir, readFile, stat, writeFile } from "node:fs/promises";
 import { createRequire } from "node:module";
 import { dirname, join } from "node:path";
@@ -13,6 +13,7 @@ const OUTPUT_DIRECTORY = join(CLIENT_DIRECTORY, "public/vendor");
 
 const SOURCES_BY_OUTPUT_PATH = {
   "barcode/reader.wasm": resolveModule("zxing-wasm/reader/zxing_reader.wasm"),
+  "leaflet/leaflet.css": resolveModule("leaflet/dist/leaflet.css"),
   "ocr/runtime.wasm": resolveModule("onnxruntime-web/ort-wasm-simd-threaded.wasm"),
   "ocr/detection.onnx": OCR_MODEL_FILES.detection.path,
   "ocr/recognition.onnx": OCR_MODEL_FILES.recognition.path,

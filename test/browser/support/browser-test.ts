@@ -1,5 +1,6 @@
 import { fileURLToPath } from "node:url";
 import type { ApiClient } from "@iom/core/contract/client";
+import type { MapTiles } from "@iom/core/contract/maps";
 import { serveWebApp } from "@iom/server/http/serve-web-app";
 import { test as baseTest, expect } from "@playwright/test";
 import {
@@ -18,12 +19,12 @@ export const VIEWPORTS = {
 /** Runs the production web build. Asking for `company` or `api` signs the page in as a new owner. */
 export const test = baseTest.extend<
   { company: TestCompany; api: ApiClient },
-  { server: TestServer }
+  { server: TestServer; mapTiles: MapTiles | null }
 >({
+  mapTiles: [null, { scope: "worker", option: true }],
   server: [
-    // oxlint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
-    async ({}, provide) => {
-      const server = await startTestServer(serveWebApp(WEB_ROOT));
+    async ({ mapTiles }, provide) => {
+      const server = await startTestServer(serveWebApp(WEB_ROOT), mapTiles);
       await provide(server);
       await server.stop();
     },

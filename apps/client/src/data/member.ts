@@ -1,7 +1,7 @@
 import { endpoints, type EndpointName } from "@iom/core/contract/api";
 import type { Member } from "@iom/core/contract/auth";
 import { listRequiredPermissions, type Endpoint } from "@iom/core/contract/endpoint";
-import { MINUTE_MS, toCalendarDate, type CalendarDate } from "@iom/core/dates";
+import { HOUR_MS, MINUTE_MS, toCalendarDate, type CalendarDate } from "@iom/core/dates";
 import { hasPermissions } from "@iom/core/permissions";
 import { createContext, use, useSyncExternalStore } from "react";
 import { useTranslation } from "react-i18next";
@@ -38,6 +38,13 @@ export function useCanCall(name: EndpointName): boolean {
   const { permissions } = useMember();
   const { access }: Endpoint = endpoints[name];
   return hasPermissions(permissions, listRequiredPermissions(access));
+}
+
+/** Whole hours elapsed, kept current. */
+export function useHoursSince(timestamp: string): number {
+  return useSyncExternalStore(subscribeToMinutes, () =>
+    Math.floor((Date.now() - Date.parse(timestamp)) / HOUR_MS),
+  );
 }
 
 /** Why the member cannot call the endpoint now, for a button's `disabledReason`. */

@@ -1,6 +1,7 @@
 import type { ParseKeys } from "i18next";
 import type { IconShape } from "../ui/icon";
 import {
+  ArrowLeftRightIcon,
   BookOpenIcon,
   ClipboardListIcon,
   ChartColumnIcon,
@@ -35,6 +36,7 @@ export const MENU: readonly { titleKey?: ParseKeys; items: readonly MenuItem[] }
       { screen: "Imports", labelKey: "imports.title", icon: ShipIcon },
       { screen: "Containers", labelKey: "containers.title", icon: ContainerIcon },
       { screen: "Suppliers", labelKey: "suppliers.title", icon: FactoryIcon },
+      { screen: "Rates", labelKey: "rates.title", icon: ArrowLeftRightIcon },
     ],
   },
   {

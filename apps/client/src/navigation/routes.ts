@@ -20,12 +20,14 @@ export type RouteParams = {
   EditImport: RecordRoute;
   Import: RecordRoute;
   ReceiveImport: RecordRoute;
+  SplitImport: RecordRoute & { containerId?: string };
 
   Containers: ListRoute;
   NewContainer: { importId?: string } | undefined;
   BillOfLading: { importId?: string; containerId?: string } | undefined;
   Container: RecordRoute;
   EditContainer: RecordRoute;
+  Rates: { date?: string } | undefined;
 
   Suppliers: ListRoute;
   NewSupplier: undefined;
@@ -80,12 +82,14 @@ export const ROUTE_PATHS: Record<RouteName, string> = {
   EditImport: "imports/:id/edit",
   Import: "imports/:id",
   ReceiveImport: "imports/:id/receive",
+  SplitImport: "imports/:id/split",
 
   Containers: "containers",
   NewContainer: "containers/new",
   BillOfLading: "containers/bill-of-lading",
   Container: "containers/:id",
   EditContainer: "containers/:id/edit",
+  Rates: "rates",
 
   Suppliers: "suppliers",
   NewSupplier: "suppliers/new",

@@ -15,6 +15,7 @@ import { DashboardScreen } from "../features/dashboard/dashboard-screen";
 import { ImportListScreen } from "../features/imports/import-list-screen";
 import { ImportScreen } from "../features/imports/import-screen";
 import { MarginsScreen } from "../features/margins/margins-screen";
+import { SplitImportScreen } from "../features/imports/split-import-screen";
 import { OutboxScreen } from "../features/outbox/outbox-screen";
 import { PriceListScreen } from "../features/pricing/price-list-screen";
 import { ReceivablesScreen } from "../features/payments/receivables-screen";
@@ -25,6 +26,7 @@ import { ProductListScreen } from "../features/products/product-list-screen";
 import { ProductScreen } from "../features/products/product-screen";
 import { EditImportScreen } from "../features/proformas/edit-import-screen";
 import { NewImportScreen } from "../features/proformas/new-import-screen";
+import { RatesScreen } from "../features/rates/rates-screen";
 import { ReceiveScreen } from "../features/receipts/receive-screen";
 import { RestockScreen } from "../features/restock/restock-screen";
 import { CreditInvoiceScreen } from "../features/sales/credit-invoice-screen";
@@ -54,12 +56,14 @@ const SCREENS: { [Name in RouteName]: ComponentType<RouteProps<Name>> } = {
   EditImport: EditImportScreen,
   Import: ImportScreen,
   ReceiveImport: ReceiveScreen,
+  SplitImport: SplitImportScreen,
 
   Containers: ContainerListScreen,
   NewContainer: NewContainerScreen,
   BillOfLading: BillOfLadingScreen,
   Container: ContainerScreen,
   EditContainer: EditContainerScreen,
+  Rates: RatesScreen,
 
   Suppliers: SupplierListScreen,
   NewSupplier: NewSupplierScreen,

@@ -16,9 +16,17 @@ interface AmountProps extends TextProps {
   currency?: Currency;
   /** Shows up to six decimals. */
   isUnitPrice?: boolean;
+  /** Pads a unit price with zeros, so that the decimal marks of a column line up. */
+  minScale?: number;
 }
 
-export function Amount({ value, currency, isUnitPrice, ...textProps }: AmountProps): ReactNode {
+export function Amount({
+  value,
+  currency,
+  isUnitPrice,
+  minScale,
+  ...textProps
+}: AmountProps): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { baseCurrency } = useCompany();
@@ -38,7 +46,7 @@ export function Amount({ value, currency, isUnitPrice, ...textProps }: AmountPro
     );
 
   const text = isUnitPrice
-    ? formatter.formatUnitPrice(value, currency ?? baseCurrency)
+    ? formatter.formatUnitPrice(value, currency ?? baseCurrency, minScale)
     : formatter.formatMoney(value, currency ?? baseCurrency);
   return <Text {...textProps}>{text}</Text>;
 }

@@ -1,8 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { Legend } from "./legend";
 import { Row, Stack } from "./stack";
-import { Swatch } from "./status";
-import { Caption } from "./text";
 import { getSeriesColor, SPACE, useTheme } from "./theme";
 
 export interface Share {
@@ -26,15 +25,9 @@ export function ShareBar({ shares }: { shares: readonly Share[] }): ReactNode {
           />
         ))}
       </Row>
-      <Row wrap style={{ columnGap: SPACE.lg, rowGap: SPACE.xs }}>
-        {shares.map(({ key, label, valueText }, index) => (
-          <Row key={key} gap="xs">
-            <Swatch color={getSeriesColor(theme, index)} />
-            <Caption>{label}</Caption>
-            <Caption color="text">{valueText}</Caption>
-          </Row>
-        ))}
-      </Row>
+      <Legend
+        items={shares.map((share, index) => ({ ...share, color: getSeriesColor(theme, index) }))}
+      />
     </Stack>
   );
 }

@@ -14,6 +14,7 @@ import { useRecordForm } from "../../ui/form/use-record-form";
 import { LoadingScreen } from "../../ui/loading-screen";
 import { Section } from "../../ui/section";
 import { showToast } from "../../ui/toast";
+import { DailyChecksSection } from "../daily-checks/daily-checks-section";
 import { AccountSection } from "./account-section";
 import { LegalDetailsSection } from "./legal-details-section";
 import { TIME_ZONE_OPTIONS } from "./time-zones";
@@ -62,6 +63,7 @@ function SettingsForm({ company }: { company: Company }): ReactNode {
         </FieldRow>
       </Section>
       <LegalDetailsSection company={company} />
+      <DailyChecksSection />
       <AccountSection />
     </FormScreen>
   );

@@ -86,7 +86,12 @@ function ContainerForm({
         </FieldRow>
         <FieldRow>
           <DateField control={control} name="etd" label={t("containers.etd")} />
-          <DateField control={control} name="typedEta" label={t("containers.eta")} />
+          <DateField
+            control={control}
+            name="typedEta"
+            label={t("containers.eta")}
+            hint={t("tracking.typedEtaHint")}
+          />
           <DateField control={control} name="arrivedOn" label={t("containers.arrivedOn")} />
         </FieldRow>
       </Section>

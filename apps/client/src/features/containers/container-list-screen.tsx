@@ -4,11 +4,13 @@ import { useOpenAction } from "../../navigation/use-open-action";
 import { ContainerIcon, PlusIcon } from "../../ui/icons";
 import { List } from "../../ui/list/list";
 import { Screen } from "../../ui/screen";
+import { useBillOfLadingAction } from "../bills-of-lading/use-bill-of-lading-action";
 import { useContainerTable } from "./use-container-table";
 
 export function ContainerListScreen(): ReactNode {
   const { t } = useTranslation();
   const table = useContainerTable();
+  const scanAction = useBillOfLadingAction();
   const newAction = useOpenAction({
     label: t("containers.new"),
     icon: PlusIcon,
@@ -16,7 +18,7 @@ export function ContainerListScreen(): ReactNode {
     endpoint: "createContainer",
   });
   return (
-    <Screen title={t("containers.title")} primaryAction={newAction} isFixed>
+    <Screen title={t("containers.title")} primaryAction={newAction} actions={[scanAction]} isFixed>
       <List
         endpoint="listContainers"
         filters={[

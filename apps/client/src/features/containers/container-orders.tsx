@@ -1,18 +1,21 @@
 import type { Container, ContainerOrder } from "@iom/core/contract/containers";
 import type { CostSheet } from "@iom/core/contract/costs";
+import type { ImportSummary } from "@iom/core/contract/imports";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { api } from "../../data/api";
 import { writes } from "../../data/writes";
 import { toRecord } from "../../navigation/routes";
+import { useNavigator } from "../../navigation/use-navigator";
 import { Amount } from "../../ui/amount";
 import { RecordPicker } from "../../ui/form/record-picker";
 import { PlusIcon } from "../../ui/icons";
 import type { Column } from "../../ui/list/columns";
 import { Table } from "../../ui/list/table";
 import { Section } from "../../ui/section";
-import { ShareBar } from "../../ui/share-bar";
 import { useFormatter } from "../../ui/use-formatter";
 import { ImportStatusLabel } from "../imports/import-status";
+import { ContainerLoad } from "./container-load";
 
 interface ContainerOrdersProps {
   container: Container;
@@ -22,20 +25,19 @@ interface ContainerOrdersProps {
 export function ContainerOrders({ container, costSheet }: ContainerOrdersProps): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
+  const navigator = useNavigator();
   const [isAdding, setIsAdding] = useState(false);
 
-  const volumeShares = container.orders.flatMap(({ id, ref, volumeCm3 }) =>
-    volumeCm3 === null
-      ? []
-      : [
-          {
-            key: id,
-            label: ref,
-            weight: Number(volumeCm3),
-            valueText: formatter.formatVolume(volumeCm3),
-          },
-        ],
-  );
+  /** For an import that is in another container, the person says which units move. */
+  async function addImport({ id }: ImportSummary): Promise<void> {
+    const lots = await api.listLots({ importId: id });
+    const params = { id, containerId: container.id };
+    const isElsewhere = lots.some(
+      (lot) => lot.containerId !== null && lot.containerId !== container.id,
+    );
+    if (isElsewhere) navigator.open({ screen: "SplitImport", params });
+    else await writes.assignContainer(params);
+  }
 
   function renderShare({ id }: ContainerOrder): ReactNode {
     const costedOrder = costSheet?.orders.find((order) => order.id === id);
@@ -43,8 +45,17 @@ export function ContainerOrders({ container, costSheet }: ContainerOrdersProps):
   }
 
   const columns: Column<ContainerOrder>[] = [
-    { title: t("imports.ref"), slot: "title", render: (order) => order.ref },
-    { title: t("suppliers.one"), flex: 2, slot: "subtitle", render: (order) => order.supplierName },
+    {
+      title: t("imports.ref"),
+      slot: "title",
+      render: ({ ref, isPartial }) => (isPartial ? t("containers.partial", { ref }) : ref),
+    },
+    {
+      title: t("suppliers.one"),
+      flex: 1.5,
+      slot: "subtitle",
+      render: (order) => order.supplierName,
+    },
     {
       title: t("imports.stage"),
       width: 120,
@@ -70,7 +81,7 @@ export function ContainerOrders({ container, costSheet }: ContainerOrdersProps):
         onPress: () => setIsAdding(true),
       }}
     >
-      {volumeShares.length > 1 && <ShareBar shares={volumeShares} />}
+      <ContainerLoad container={container} />
       <Table
         items={container.orders}
         columns={columns}
@@ -83,7 +94,7 @@ export function ContainerOrders({ container, costSheet }: ContainerOrdersProps):
           endpoint="listImports"
           query={{ filter: "open" }}
           describe={({ ref, supplierName }) => ({ label: ref, detail: supplierName })}
-          onSelect={({ id }) => writes.assignContainer({ id, containerId: container.id })}
+          onSelect={addImport}
           onClose={() => setIsAdding(false)}
         />
       )}

@@ -1,9 +1,9 @@
 import type { ContainerSummary } from "@iom/core/contract/containers";
+import { getContainerName, getContainerRoute } from "@iom/core/rules/container-text";
 import { useTranslation } from "react-i18next";
 import { toRecord } from "../../navigation/routes";
 import type { TableDefinition } from "../../ui/list/table";
 import { ArrivalStatus } from "./arrival-status";
-import { getContainerName, getContainerRoute } from "./container-text";
 
 export function useContainerTable(): TableDefinition<ContainerSummary> {
   const { t } = useTranslation();
@@ -21,6 +21,7 @@ export function useContainerTable(): TableDefinition<ContainerSummary> {
         title: t("containers.vessel"),
         flex: 1.6,
         sort: "vesselName",
+        slot: "subtitle",
         render: (row) => row.vesselName,
       },
       { title: t("containers.route"), flex: 1.9, slot: "subtitle", render: getContainerRoute },

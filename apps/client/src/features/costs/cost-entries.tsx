@@ -1,76 +1,69 @@
-import type { CostEntry, CostSheet } from "@iom/core/contract/costs";
+import type { CostSheet } from "@iom/core/contract/costs";
 import { sumDecimals } from "@iom/core/money/decimal";
 import { isHidden } from "@iom/core/permissions";
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { useCompany } from "../../data/member";
 import { Amount } from "../../ui/amount";
 import { EmptyNote } from "../../ui/empty-state";
-import { Fact } from "../../ui/fact";
-import type { Column } from "../../ui/list/columns";
-import { Table } from "../../ui/list/table";
-import { Section } from "../../ui/section";
+import { LedgerRow } from "../../ui/ledger-row";
+import { Stack } from "../../ui/stack";
+import { Caption } from "../../ui/text";
 import { useFormatter } from "../../ui/use-formatter";
+import { CostEntryDialog } from "./cost-entry-dialog";
+import type { CostOwner } from "./cost-owner";
+import { useEntryDetails } from "./use-entry-details";
 
 interface CostEntriesProps {
-  entries: CostSheet["entries"];
-  onOpen: (entry: CostEntry) => void;
+  sheet: CostSheet;
+  owner: CostOwner;
+  emptyText: string;
 }
 
-export function CostEntries({ entries, onOpen }: CostEntriesProps): ReactNode {
+/** The bills entered on a container, or on an import alone. */
+export function CostEntries({ sheet, owner, emptyText }: CostEntriesProps): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const { baseCurrency } = useCompany();
+  const getDetails = useEntryDetails(sheet);
+  const [editedId, setEditedId] = useState<string | null>(null);
 
-  if (isHidden(entries) || entries.length === 0) {
-    return (
-      <Section title={t("costs.title")}>
-        <EmptyNote>{t(isHidden(entries) ? "common.hidden" : "costs.empty")}</EmptyNote>
-      </Section>
-    );
-  }
+  if (isHidden(sheet.entries)) return <EmptyNote>{t("common.hidden")}</EmptyNote>;
+  const entries = sheet.entries.filter((entry) => entry.containerId === owner.containerId);
+  const editedEntry = entries.find((entry) => entry.id === editedId);
+  if (entries.length === 0) return <EmptyNote>{emptyText}</EmptyNote>;
 
-  function formatConversion({ amount, currency, fxRate, referenceRate }: CostEntry): string | null {
-    const rate = fxRate ?? referenceRate?.rate;
-    if (currency === baseCurrency || !rate) return null;
-    return `${formatter.formatMoney(amount, currency)} × ${formatter.formatRate(rate)}`;
-  }
-
-  const columns: Column<CostEntry>[] = [
-    {
-      title: t("costs.kind"),
-      width: 110,
-      slot: "title",
-      render: (entry) => t(`costs.type.${entry.type}`),
-    },
-    { title: t("costs.label"), slot: "subtitle", render: (entry) => entry.label },
-    {
-      title: t("common.date"),
-      width: 100,
-      slot: "subtitle",
-      render: (entry) => formatter.formatDate(entry.billedOn),
-    },
-    {
-      title: t("costs.billed"),
-      width: 180,
-      align: "right",
-      slot: "status",
-      render: formatConversion,
-    },
-    {
-      title: t("common.amount"),
-      width: 100,
-      align: "right",
-      slot: "value",
-      render: (entry) => <Amount value={entry.cost} />,
-    },
-  ];
   return (
-    <Section title={t("costs.title")}>
-      <Table items={entries} columns={columns} getTarget={(entry) => () => onOpen(entry)} />
-      <Fact label={t("common.total")} isStrong>
+    <>
+      {entries.map((entry) => {
+        const { label, conversion, sharing } = getDetails(entry);
+        return (
+          <LedgerRow
+            key={entry.id}
+            label={t(`costs.type.${entry.type}`)}
+            details={[label, formatter.formatDate(entry.billedOn), sharing, conversion]}
+            onPress={entry.supplierPaymentId ? undefined : () => setEditedId(entry.id)}
+          >
+            <Stack align="flex-end">
+              <Amount value={entry.cost} />
+              {entry.isEstimate && <Caption color="warning">{t("costs.estimate")}</Caption>}
+            </Stack>
+          </LedgerRow>
+        );
+      })}
+      <LedgerRow
+        label={t("common.total")}
+        details={[sheet.lines.length === 0 && t("costs.unshared")]}
+        isStrong
+      >
         <Amount variant="strong" value={sumDecimals(entries.map((entry) => entry.cost))} />
-      </Fact>
-    </Section>
+      </LedgerRow>
+      {editedEntry && (
+        <CostEntryDialog
+          sheet={sheet}
+          owner={owner}
+          entry={editedEntry}
+          onClose={() => setEditedId(null)}
+        />
+      )}
+    </>
   );
 }

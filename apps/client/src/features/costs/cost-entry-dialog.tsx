@@ -1,12 +1,13 @@
-import { CostEntryFields, type CostEntry } from "@iom/core/contract/costs";
-import { COST_TYPES } from "@iom/core/rules/cost-sharing";
-import { randomUUID } from "expo-crypto";
-import type { ReactNode } from "react";
+import { CostEntryFields, type CostEntry, type CostSheet } from "@iom/core/contract/costs";
+import { omitHidden } from "@iom/core/permissions";
+import { COST_TYPES, type CostType } from "@iom/core/rules/cost-sharing";
+import { useState, type ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { useCompany, useToday } from "../../data/member";
-import { useQuery } from "../../data/use-query";
-import { writes } from "../../data/writes";
+import { writes, type Upload } from "../../data/writes";
+import { Checkbox } from "../../ui/checkbox";
+import { CheckboxField } from "../../ui/form/checkbox-field";
 import { DateField } from "../../ui/form/date-field";
 import { FieldRow } from "../../ui/form/field";
 import { FormDialog } from "../../ui/form/form-dialog";
@@ -14,82 +15,26 @@ import { NumberField } from "../../ui/form/number-field";
 import { SelectField } from "../../ui/form/select-field";
 import { CurrencyField } from "../../ui/form/standard-fields";
 import { TextField } from "../../ui/form/text-field";
-import type { ControlOf } from "../../ui/form/use-form";
+import { useDeleteAction } from "../../ui/form/use-delete-action";
+import type { DraftOf, Form } from "../../ui/form/use-form";
 import { useRecordForm } from "../../ui/form/use-record-form";
-import { showToast } from "../../ui/toast";
-import { useRateText } from "./use-rate-text";
+import { Stack } from "../../ui/stack";
+import { useFormatter } from "../../ui/use-formatter";
+import { AttachmentField } from "../files/attachment-field";
+import { RateField } from "../rates/rate-field";
+import type { CostOwner } from "./cost-owner";
+import { CustomsSplits } from "./customs-splits";
+import { SharingFields } from "./sharing-fields";
 
-function RateField({ control }: { control: ControlOf<typeof CostEntryFields> }): ReactNode {
+type CostForm = Form<DraftOf<typeof CostEntryFields>>;
+
+function AmountFields({ form }: { form: CostForm }): ReactNode {
   const { t } = useTranslation();
   const { baseCurrency } = useCompany();
-  const getRateText = useRateText();
-  const [currency, date] = useWatch({ control, name: ["currency", "billedOn"] });
-  const isForeign = currency && currency !== baseCurrency;
-  const { data: reference } = useQuery(
-    "getReferenceRate",
-    isForeign && date ? { currency, date } : null,
-  );
-  if (!isForeign) return null;
-
-  return (
-    <NumberField
-      control={control}
-      name="fxRate"
-      kind="decimal"
-      suffix={`${baseCurrency}/${currency}`}
-      label={t("costs.rate")}
-      hint={reference ? t("costs.rateHint", { rate: getRateText(reference) }) : undefined}
-    />
-  );
-}
-
-interface CostEntryDialogProps {
-  containerId: string;
-  entry?: CostEntry;
-  onClose: () => void;
-}
-
-export function CostEntryDialog({ containerId, entry, onClose }: CostEntryDialogProps): ReactNode {
-  const { t } = useTranslation();
-  const { baseCurrency } = useCompany();
-  const today = useToday();
-  const form = useRecordForm({
-    schema: CostEntryFields,
-    record: entry,
-    blankValues: { type: "freight", currency: baseCurrency, billedOn: today },
-    create: (fields) => writes.createCostEntry({ ...fields, containerId }),
-    update: writes.updateCostEntry,
-    onSaved: onClose,
-  });
   const { control } = form;
-  const types = COST_TYPES.map((value) => ({ value, label: t(`costs.type.${value}`) }));
-
-  async function deleteEntry(deleted: CostEntry): Promise<void> {
-    await writes.deleteCostEntry({ id: deleted.id });
-    onClose();
-    showToast({
-      text: t("costs.deleted"),
-      onUndo: () => writes.createCostEntry({ ...deleted, id: randomUUID(), containerId }),
-    });
-  }
-
+  const [currency, billedOn] = useWatch({ control, name: ["currency", "billedOn"] });
   return (
-    <FormDialog
-      title={t(entry ? "costs.edit" : "costs.add")}
-      form={form}
-      secondaryAction={
-        entry && {
-          label: t("common.delete"),
-          isDestructive: true,
-          onPress: () => deleteEntry(entry),
-        }
-      }
-      onClose={onClose}
-    >
-      <FieldRow>
-        <SelectField control={control} name="type" label={t("costs.kind")} options={types} />
-        <DateField control={control} name="billedOn" label={t("common.date")} />
-      </FieldRow>
+    <>
       <FieldRow>
         <NumberField
           control={control}
@@ -104,8 +49,135 @@ export function CostEntryDialog({ containerId, entry, onClose }: CostEntryDialog
           onSelect={() => form.setValue("fxRate", null)}
         />
       </FieldRow>
-      <RateField control={control} />
-      <TextField control={control} name="label" label={t("costs.label")} isOptional />
+      {currency && currency !== baseCurrency && (
+        <RateField control={control} name="fxRate" currency={currency} date={billedOn} hasDefault />
+      )}
+      <FieldRow>
+        <NumberField
+          control={control}
+          name="vatAmount"
+          kind="decimal"
+          label={t("costs.vat")}
+          hint={t("costs.vatHint")}
+        />
+        <TextField control={control} name="label" label={t("costs.label")} isOptional />
+      </FieldRow>
+    </>
+  );
+}
+
+/** The estimates that a new bill of `type` could replace. */
+function listEstimates(
+  sheet: CostSheet,
+  owner: CostOwner,
+  type: CostType | null | undefined,
+): CostEntry[] {
+  const entries = omitHidden(sheet.entries) ?? [];
+  return entries.filter(
+    (entry) => entry.isEstimate && entry.type === type && entry.containerId === owner.containerId,
+  );
+}
+
+interface CostEntryDialogProps {
+  sheet: CostSheet;
+  owner: CostOwner;
+  entry?: CostEntry;
+  onClose: () => void;
+}
+
+export function CostEntryDialog({ sheet, owner, entry, onClose }: CostEntryDialogProps): ReactNode {
+  const { containerId, importId } = owner;
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const { baseCurrency } = useCompany();
+  const initialType = containerId ? "freight" : "other";
+  const [uploads, setUploads] = useState<Upload[]>([]);
+  const [replacesId, setReplacesId] = useState(listEstimates(sheet, owner, initialType)[0]?.id);
+
+  const form = useRecordForm({
+    schema: CostEntryFields,
+    record: entry,
+    blankValues: {
+      type: initialType,
+      basis: "volume",
+      currency: baseCurrency,
+      billedOn: useToday(),
+      importId,
+    },
+    create: (fields) => writes.createCostEntry({ ...fields, containerId, replacesId }, uploads),
+    update: (fields) => writes.updateCostEntry(fields, uploads),
+    onSaved: onClose,
+  });
+  const deleteAction = useDeleteAction({
+    record: entry,
+    deletedText: t("costs.deleted"),
+    remove: ({ id }) => writes.deleteCostEntry({ id }),
+    restore: (deleted) => writes.createCostEntry(deleted),
+    onDeleted: onClose,
+  });
+  const { control } = form;
+  const type = useWatch({ control, name: "type" });
+  const estimates = entry ? [] : listEstimates(sheet, owner, type);
+  const types = COST_TYPES.map((value) => ({ value, label: t(`costs.type.${value}`) }));
+
+  function handleTypeChange(): void {
+    if (form.getValues("basis") === "duty") form.setValue("basis", "volume");
+    setReplacesId(listEstimates(sheet, owner, form.getValues("type"))[0]?.id);
+  }
+
+  return (
+    <FormDialog
+      title={t(entry ? "costs.edit" : "costs.add")}
+      form={form}
+      secondaryAction={deleteAction}
+      onClose={onClose}
+    >
+      <FieldRow>
+        <SelectField
+          control={control}
+          name="type"
+          label={t("costs.kind")}
+          options={types}
+          onSelect={handleTypeChange}
+        />
+        <DateField control={control} name="billedOn" label={t("common.date")} />
+      </FieldRow>
+      {estimates.map(({ id, cost }) => (
+        <Checkbox
+          key={id}
+          label={t("costs.replacesEstimate", { amount: formatter.formatMoney(cost, baseCurrency) })}
+          isChecked={id === replacesId}
+          onChange={(isChecked) => setReplacesId(isChecked ? id : undefined)}
+        />
+      ))}
+      <AmountFields form={form} />
+      <SharingFields form={form} sheet={sheet} owner={owner} />
+      {containerId !== null && (
+        <CustomsSplits
+          control={control}
+          sheet={sheet}
+          containerId={containerId}
+          replacesId={entry?.id ?? replacesId}
+        />
+      )}
+      <Stack>
+        <CheckboxField
+          control={control}
+          name="isEstimate"
+          label={t("costs.isEstimate")}
+          hint={entry?.isEstimate ? t("costs.estimateHint") : undefined}
+        />
+        <AttachmentField
+          control={control}
+          name="fileKey"
+          kind="bill"
+          label={t("costs.bill")}
+          addLabel={t("costs.addBill")}
+          storedFile={entry?.file}
+          uploads={uploads}
+          onUploadsChange={setUploads}
+        />
+      </Stack>
     </FormDialog>
   );
 }

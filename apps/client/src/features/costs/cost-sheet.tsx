@@ -1,137 +1,111 @@
 import type { CostSheet, CostSheetLine } from "@iom/core/contract/costs";
-import type { ReactNode } from "react";
+import { isHidden } from "@iom/core/permissions";
+import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { useCompany } from "../../data/member";
 import type { Query } from "../../data/use-query";
-import { toRecord } from "../../navigation/routes";
 import { Amount } from "../../ui/amount";
-import { Fact } from "../../ui/fact";
-import type { Column } from "../../ui/list/columns";
+import { LedgerRow } from "../../ui/ledger-row";
 import { Table } from "../../ui/list/table";
 import { QueryPlaceholder } from "../../ui/query-placeholder";
 import { Section } from "../../ui/section";
-import { ShareBar } from "../../ui/share-bar";
-import { Stack } from "../../ui/stack";
+import { Row, Stack } from "../../ui/stack";
 import { Status } from "../../ui/status";
 import { Caption } from "../../ui/text";
 import { SPACE } from "../../ui/theme";
 import { useFormatter } from "../../ui/use-formatter";
-import { useRateText } from "./use-rate-text";
+import { CostChart } from "./cost-chart";
+import { CostDetailDialog } from "./cost-detail-dialog";
+import { computeKindPercents, listKinds, sumKind, type CostSelection } from "./cost-figures";
+import { CostNotes } from "./cost-notes";
+import { getCostCaveat } from "./landed-total";
+import { useCostColumns } from "./use-cost-columns";
 
-function CostBreakdown({ sheet }: { sheet: CostSheet }): ReactNode {
-  const { t } = useTranslation();
-  const formatter = useFormatter();
-  const { baseCurrency } = useCompany();
-  const parts = [
-    { label: t("costs.goods"), amount: sheet.goods },
-    ...sheet.sharesByType.map(({ type, amount }) => ({ label: t(`costs.type.${type}`), amount })),
-  ];
-  const shares = parts.flatMap(({ label, amount }) =>
-    typeof amount === "string"
-      ? [
-          {
-            key: label,
-            label,
-            weight: Number(amount),
-            valueText: formatter.formatMoney(amount, baseCurrency),
-          },
-        ]
-      : [],
-  );
-  return shares.length > 1 && <ShareBar shares={shares} />;
+interface CostTotalsProps {
+  sheet: CostSheet;
+  onSelect: (selection: CostSelection) => void;
 }
 
-/** Says what makes the sheet incomplete or estimated. */
-function CostNotes({ sheet }: { sheet: CostSheet }): ReactNode {
+function CostTotals({ sheet, onSelect }: CostTotalsProps): ReactNode {
   const { t } = useTranslation();
-  const getRateText = useRateText();
-  const gaps = [
-    ...sheet.lines.flatMap(({ name, missingMeasures }) =>
-      missingMeasures.map((measure) => t(`costs.missing.${measure}`, { name })),
-    ),
-    ...sheet.orders.flatMap(({ rate, currency }) =>
-      rate === null ? t("costs.missing.rate", { currency }) : [],
-    ),
-  ];
+  const formatter = useFormatter();
+  const { lines } = sheet;
+  const percents = computeKindPercents(sheet);
+
   return (
-    <Stack gap="xs" style={{ paddingTop: SPACE.sm }}>
-      {[...new Set(gaps)].map((gap) => (
-        <Caption key={gap} color="warning">
-          {gap}
-        </Caption>
-      ))}
-      {sheet.orders.map(
-        ({ id, ref, currency, referenceRate }) =>
-          referenceRate && (
-            <Caption key={id}>
-              {t("costs.orderRate", { ref, currency, rate: getRateText(referenceRate) })}
-            </Caption>
-          ),
+    <>
+      <LedgerRow
+        label={t("costs.landedTotal")}
+        onPress={() => onSelect({ title: t("costs.landedTotal"), lines })}
+        isStrong
+      >
+        <Amount variant="strong" value={sheet.total} />
+      </LedgerRow>
+      <Stack style={{ paddingLeft: SPACE.lg }}>
+        {listKinds(sheet).map((kind) => {
+          const title = t(`costs.type.${kind}`);
+          const percent = percents.get(kind);
+          return (
+            <LedgerRow key={kind} label={title} onPress={() => onSelect({ title, lines, kind })}>
+              <Row>
+                {percent && <Caption>{formatter.formatPercent(percent)}</Caption>}
+                <Amount value={sumKind(lines, kind)} align="right" style={{ minWidth: 108 }} />
+              </Row>
+            </LedgerRow>
+          );
+        })}
+      </Stack>
+      {lines.some((line) => line.qty === 0) && (
+        <LedgerRow
+          label={t("costs.loss")}
+          details={[t("costs.lossHint")]}
+          onPress={() =>
+            onSelect({ title: t("costs.lost"), lines: lines.filter((line) => line.qty === 0) })
+          }
+        >
+          <Amount value={sheet.loss} color="warning" />
+        </LedgerRow>
       )}
-    </Stack>
+    </>
   );
 }
 
-export function CostSheetSection({ query }: { query: Query<CostSheet> }): ReactNode {
+interface CostSheetSectionProps {
+  query: Query<CostSheet>;
+  getLocation?: (line: CostSheetLine) => string | undefined;
+}
+
+export function CostSheetSection({ query, getLocation }: CostSheetSectionProps): ReactNode {
   const { t } = useTranslation();
-  const formatter = useFormatter();
+  const columns = useCostColumns(getLocation);
+  const [selection, setSelection] = useState<CostSelection | null>(null);
   const sheet = query.data;
   if (!sheet) return <QueryPlaceholder query={query} />;
 
-  const columns: Column<CostSheetLine>[] = [
-    { title: t("products.one"), flex: 1.5, slot: "title", render: (line) => line.name },
-    {
-      title: t("common.quantity"),
-      width: 56,
-      align: "right",
-      render: (line) => formatter.formatNumber(line.qty),
-    },
-    {
-      title: t("costs.goods"),
-      width: 92,
-      align: "right",
-      render: (line) => <Amount value={line.goods} />,
-    },
-    {
-      title: t("costs.title"),
-      width: 92,
-      align: "right",
-      render: (line) => <Amount value={line.share} />,
-    },
-    {
-      title: t("costs.perUnit"),
-      width: 100,
-      align: "right",
-      slot: "detail",
-      render: (line) => <Amount variant="strong" value={line.unitCost} isUnitPrice />,
-    },
-    {
-      title: t("costs.perCarton"),
-      width: 92,
-      align: "right",
-      slot: "detail",
-      render: (line) => <Amount value={line.cartonCost} />,
-    },
-  ];
-  const caveat = sheet.isIncomplete
-    ? t("costs.incomplete")
-    : sheet.isEstimated && t("costs.estimated");
+  if (isHidden(sheet.total)) {
+    return (
+      <Section title={t("costs.sheet")}>
+        <Table items={sheet.lines} columns={columns} />
+      </Section>
+    );
+  }
 
+  const caveat = getCostCaveat(sheet);
   return (
     <Section
       title={t("costs.sheet")}
-      accessory={caveat && <Status tone="warning" label={caveat} />}
+      accessory={caveat && <Status tone="warning" label={t(`costs.${caveat}`)} />}
     >
-      <CostBreakdown sheet={sheet} />
+      <CostNotes sheet={sheet} />
       <Table
         items={sheet.lines}
         columns={columns}
-        getTarget={(line) => toRecord("Product", line.productId)}
+        getTarget={(line) => () => setSelection({ title: line.name, lines: [line] })}
       />
-      <Fact label={t("costs.landedTotal")} isStrong>
-        <Amount variant="strong" value={sheet.total} />
-      </Fact>
-      <CostNotes sheet={sheet} />
+      <CostTotals sheet={sheet} onSelect={setSelection} />
+      {sheet.sharesByType.length > 0 && <CostChart sheet={sheet} />}
+      {selection && (
+        <CostDetailDialog sheet={sheet} selection={selection} onClose={() => setSelection(null)} />
+      )}
     </Section>
   );
 }

@@ -16,6 +16,7 @@ import { useFormatter } from "../../ui/use-formatter";
 import { useContainerTable } from "../containers/use-container-table";
 import { RecentSales } from "../margins/recent-sales";
 import { UnpaidInvoicesTile } from "../payments/unpaid-invoices-tile";
+import { PortAlerts } from "../daily-checks/port-alerts";
 import { useScanAction } from "../proformas/use-scan-action";
 import { useNewSupplierAction } from "../suppliers/use-new-supplier-action";
 import { ImportsByStage } from "./imports-by-stage";
@@ -84,6 +85,7 @@ export function DashboardScreen(): ReactNode {
       )}
       {dashboard && (
         <>
+          <PortAlerts />
           <Tiles dashboard={dashboard} />
           <Columns aside={<ImportsByStage stages={dashboard.importsByStage} />}>
             <Section title={t("dashboard.arrivals")}>

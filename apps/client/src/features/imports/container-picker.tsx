@@ -1,9 +1,9 @@
+import { getContainerName, getContainerRoute } from "@iom/core/rules/container-text";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { writes } from "../../data/writes";
 import { useNavigator } from "../../navigation/use-navigator";
 import { RecordPicker } from "../../ui/form/record-picker";
-import { getContainerName, getContainerRoute } from "../containers/container-text";
 
 /** Puts an import in an existing container, or in a new one. */
 export function ContainerPicker({

@@ -1,5 +1,5 @@
 import type { Import } from "@iom/core/contract/imports";
-import { isHidden, omitHidden } from "@iom/core/permissions";
+import { isHidden } from "@iom/core/permissions";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { TextLink } from "../../navigation/link";
@@ -8,14 +8,12 @@ import { HIDDEN_TEXT } from "../../ui/amount";
 import { Fact } from "../../ui/fact";
 import { Section } from "../../ui/section";
 import { useFormatter } from "../../ui/use-formatter";
-import { FileLink } from "../files/file-link";
 import { BankFacts } from "../suppliers/bank-facts";
 
 export function ImportDetails({ order }: { order: Import }): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { depositPct } = order;
-  const proformaFile = omitHidden(order.proformaFile);
   return (
     <Section title={t("common.details")}>
       <Fact label={t("suppliers.one")}>
@@ -26,7 +24,6 @@ export function ImportDetails({ order }: { order: Import }): ReactNode {
         {isHidden(depositPct) ? HIDDEN_TEXT : depositPct && formatter.formatPercent(depositPct)}
       </Fact>
       <BankFacts details={order.bank} />
-      {proformaFile && <FileLink label={t("imports.proforma")} file={proformaFile} />}
     </Section>
   );
 }

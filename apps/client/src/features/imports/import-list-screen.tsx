@@ -1,4 +1,4 @@
-import { OPEN_IMPORT_STATUSES } from "@iom/core/lifecycles/import-lifecycle";
+import { IMPORT_STATUSES } from "@iom/core/lifecycles/import-lifecycle";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ShipIcon } from "../../ui/icons";
@@ -6,8 +6,6 @@ import { List } from "../../ui/list/list";
 import { Screen } from "../../ui/screen";
 import { useScanAction } from "../proformas/use-scan-action";
 import { useImportTable } from "./use-import-table";
-
-const STAGES = [...OPEN_IMPORT_STATUSES, "received"] as const;
 
 export function ImportListScreen(): ReactNode {
   const { t } = useTranslation();
@@ -19,7 +17,7 @@ export function ImportListScreen(): ReactNode {
         endpoint="listImports"
         filters={[
           { value: "all", label: t("common.all") },
-          ...STAGES.map((value) => ({ value, label: t(`imports.status.${value}`) })),
+          ...IMPORT_STATUSES.map((value) => ({ value, label: t(`imports.status.${value}`) })),
         ]}
         empty={{ icon: ShipIcon, title: t("imports.empty"), hint: t("imports.emptyHint") }}
         {...table}

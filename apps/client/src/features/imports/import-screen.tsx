@@ -3,46 +3,77 @@ import { importLifecycle } from "@iom/core/lifecycles/import-lifecycle";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useQuery } from "../../data/use-query";
-import { toRecord, type RouteProps } from "../../navigation/routes";
-import { useOpenAction } from "../../navigation/use-open-action";
-import { ContainerIcon, PackageCheckIcon } from "../../ui/icons";
-import { Table } from "../../ui/list/table";
+import type { RouteProps } from "../../navigation/routes";
+import { Amount } from "../../ui/amount";
+import { KeyFigure, KeyFigures } from "../../ui/key-figures";
 import { LoadingScreen } from "../../ui/loading-screen";
 import { Screen } from "../../ui/screen";
-import { Columns, Section } from "../../ui/section";
-import { useContainerTable } from "../containers/use-container-table";
+import { Columns } from "../../ui/section";
+import { Stack } from "../../ui/stack";
+import { Text } from "../../ui/text";
+import { useTheme } from "../../ui/theme";
 import { CostSheetSection } from "../costs/cost-sheet";
+import { ImportCosts } from "../costs/import-costs";
+import { LandedTotalFigure } from "../costs/landed-total";
+import { FactoryPhotos } from "../import-files/factory-photos";
+import { ImportDocuments } from "../import-files/import-documents";
+import { PhotoViewer } from "../import-files/photo-viewer";
+import { useImportFiles } from "../import-files/use-import-files";
+import { ReceivedLots } from "../receipts/received-lots";
+import { SupplierPaymentDialog } from "../supplier-payments/payment-dialog";
+import { SupplierPaymentsSection } from "../supplier-payments/payments-section";
 import { BankVerdict } from "../suppliers/bank-verdict";
+import { VoyageSection } from "../tracking/voyage-section";
 import { ContainerPicker } from "./container-picker";
+import { ImportContainers } from "./import-containers";
 import { ImportDetails } from "./import-details";
 import { ImportLines } from "./import-lines";
+import { ImportStatusLabel } from "./import-status";
 import { ImportTimeline } from "./import-timeline";
+import { StageDialog } from "./stage-dialog";
+import { useImportActions, type ImportDialog, type ImportState } from "./use-import-actions";
+import { useLotLocation } from "./use-lot-location";
 
-function ImportView({ order }: { order: Import }): ReactNode {
+function NextStep({ order, text }: { order: Import; text: string | null }): ReactNode {
   const { t } = useTranslation();
-  const costSheet = useQuery("getImportCostSheet", { id: order.id });
-  const containerTable = useContainerTable();
-  const [isPickingContainer, setIsPickingContainer] = useState(false);
+  return (
+    <Stack role="group" aria-label={t("imports.nextStep")} gap="xs">
+      <ImportStatusLabel status={order.status} />
+      {text !== null && <Text variant="figure">{text}</Text>}
+    </Stack>
+  );
+}
 
-  const hasContainer = order.containers.length > 0;
-  const canReceive = importLifecycle.allowsAction(order.status, "receive");
-  const receiveAction = useOpenAction({
-    label: t("receipts.receive"),
-    icon: PackageCheckIcon,
-    to: toRecord("ReceiveImport", order.id),
-    endpoint: "receiveImport",
-  });
-  const containerAction = importLifecycle.allowsAction(order.status, "assignContainer") && {
-    label: t(hasContainer ? "imports.changeContainer" : "imports.putInContainer"),
-    icon: ContainerIcon,
-    onPress: () => setIsPickingContainer(true),
-  };
+function ImportView(state: ImportState): ReactNode {
+  const { order, account, lots } = state;
+  const { t } = useTranslation();
+  const { isWide } = useTheme();
+  const costSheet = useQuery("getImportCostSheet", { id: order.id });
+  const files = useImportFiles(order.id);
+  const getLocation = useLotLocation(order);
+  const [dialog, setDialog] = useState<ImportDialog | null>(null);
+  const [photoIndex, setPhotoIndex] = useState<number | null>(null);
+  const actions = useImportActions(state, setDialog);
+
+  const [firstPhoto] = files.photos;
+  const isOpen = importLifecycle.allowsAction(order.status, "receive");
+  const isCancelled = order.status === "cancelled";
+  const isSplit = new Set(lots.map((lot) => lot.containerId)).size > 1;
+  const underwayContainer = order.containers.find((container) => container.arrivedOn === null);
+  const containers = <ImportContainers order={order} action={actions.assignAction} />;
+
+  function renderDialog(name: ImportDialog): ReactNode {
+    const onClose = (): void => setDialog(null);
+    if (name === "container") return <ContainerPicker importId={order.id} onClose={onClose} />;
+    if (name === "payment") return <SupplierPaymentDialog {...state} onClose={onClose} />;
+    return <StageDialog order={order} status={name} onClose={onClose} />;
+  }
 
   const aside = (
     <>
-      <Section title={t("containers.title")}>
-        <Table items={order.containers} emptyText={t("imports.noContainer")} {...containerTable} />
-      </Section>
+      {isWide && containers}
+      <FactoryPhotos files={files} onOpen={setPhotoIndex} />
+      <ImportDocuments order={order} files={files} />
       <ImportDetails order={order} />
     </>
   );
@@ -50,23 +81,45 @@ function ImportView({ order }: { order: Import }): ReactNode {
     <Screen
       title={order.ref}
       subtitle={order.supplierName}
-      primaryAction={hasContainer ? canReceive && receiveAction : containerAction}
-      actions={[hasContainer ? containerAction : canReceive && receiveAction]}
+      primaryAction={actions.primaryAction}
+      actions={actions.otherActions}
     >
-      {canReceive && order.bankCheck.verdict !== "same" && (
+      {isOpen && order.bankCheck.verdict !== "same" && (
         <BankVerdict
           check={order.bankCheck}
           details={order.bank}
           supplierCountry={order.supplierCountry}
         />
       )}
-      <ImportTimeline order={order} />
+      <Stack gap="lg">
+        <NextStep order={order} text={actions.nextStepText} />
+        <ImportTimeline
+          order={order}
+          photoDate={firstPhoto?.addedOn}
+          onStagePress={setDialog}
+          onPhotosPress={() => (firstPhoto ? setPhotoIndex(0) : files.addPhotos("library"))}
+        />
+      </Stack>
       <Columns aside={aside}>
-        <CostSheetSection query={costSheet} />
+        <KeyFigures>
+          <KeyFigure label={t("supplierPayments.orderTotal")}>
+            <Amount variant="figure" value={order.total} currency={order.currency} />
+          </KeyFigure>
+          {!isCancelled && <LandedTotalFigure sheet={costSheet.data} />}
+        </KeyFigures>
+        {!isWide && containers}
+        <SupplierPaymentsSection order={order} account={account} />
+        {underwayContainer && <VoyageSection container={underwayContainer} />}
+        {!isCancelled && (
+          <CostSheetSection query={costSheet} getLocation={isSplit ? getLocation : undefined} />
+        )}
+        {costSheet.data && <ImportCosts importId={order.id} sheet={costSheet.data} />}
         <ImportLines order={order} />
+        {!isCancelled && <ReceivedLots lots={lots} action={actions.receiveAction} />}
       </Columns>
-      {isPickingContainer && (
-        <ContainerPicker importId={order.id} onClose={() => setIsPickingContainer(false)} />
+      {dialog && renderDialog(dialog)}
+      {photoIndex !== null && (
+        <PhotoViewer files={files} initialIndex={photoIndex} onClose={() => setPhotoIndex(null)} />
       )}
     </Screen>
   );
@@ -74,7 +127,13 @@ function ImportView({ order }: { order: Import }): ReactNode {
 
 export function ImportScreen({ route }: RouteProps<"Import">): ReactNode {
   const { t } = useTranslation();
-  const query = useQuery("getImport", route.params);
-  if (!query.data) return <LoadingScreen title={t("imports.one")} query={query} />;
-  return <ImportView order={query.data} />;
+  const { id } = route.params;
+  const order = useQuery("getImport", { id });
+  const account = useQuery("getImportBalance", { id });
+  const lots = useQuery("listLots", { importId: id });
+  if (order.data && account.data && lots.data) {
+    return <ImportView order={order.data} account={account.data} lots={lots.data} />;
+  }
+  const failedQuery = [order, account, lots].find((query) => query.error);
+  return <LoadingScreen title={t("imports.one")} query={failedQuery ?? order} />;
 }

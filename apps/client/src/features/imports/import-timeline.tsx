@@ -1,84 +1,117 @@
 import type { Import } from "@iom/core/contract/imports";
+import type { CalendarDate } from "@iom/core/dates";
 import {
   importLifecycle,
+  isStageReached,
   OPEN_IMPORT_STATUSES,
   type OpenImportStatus,
 } from "@iom/core/lifecycles/import-lifecycle";
-import { useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { writes } from "../../data/writes";
 import { runAction } from "../../ui/action";
-import { OptionDialog } from "../../ui/form/select-field";
-import { Section } from "../../ui/section";
 import { Caption, Text } from "../../ui/text";
-import { createStyles, SPACE } from "../../ui/theme";
+import { createStyles, SPACE, TOUCH_TARGET } from "../../ui/theme";
+import { Touchable } from "../../ui/touchable";
 import { useFormatter } from "../../ui/use-formatter";
+import { findStageDate } from "./stage-dialog";
 
-const STAGES = [...OPEN_IMPORT_STATUSES, "received"] as const;
+interface Step {
+  label: string;
+  date: CalendarDate | undefined;
+  isReached: boolean;
+  isCurrent: boolean;
+  onPress: (() => unknown) | undefined;
+}
 
-export function ImportTimeline({ order }: { order: Import }): ReactNode {
+function StepView({ label, date, isReached, isCurrent, onPress }: Step): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const styles = useStyles();
-  const [isChanging, setIsChanging] = useState(false);
-  const currentIndex = STAGES.findIndex((status) => status === order.status);
-  const canChange = importLifecycle.allowsAction(order.status, "setStage");
+  return (
+    <View role="listitem" style={[styles.step, isReached && styles.reached]}>
+      <Touchable
+        disabled={!onPress}
+        onPress={() => onPress && runAction(onPress)}
+        style={styles.content}
+      >
+        <Text
+          variant={isCurrent ? "strong" : "body"}
+          color={isReached ? "text" : "textMuted"}
+          style={styles.label}
+        >
+          {label}
+        </Text>
+        {isReached && <Caption>{date ? formatter.formatDate(date) : t("imports.skipped")}</Caption>}
+      </Touchable>
+    </View>
+  );
+}
+
+interface ImportTimelineProps {
+  order: Import;
+  /** When the first factory photo was added. */
+  photoDate: CalendarDate | undefined;
+  onStagePress: (status: OpenImportStatus) => void;
+  onPhotosPress: () => unknown;
+}
+
+export function ImportTimeline({
+  order,
+  photoDate,
+  onStagePress,
+  onPhotosPress,
+}: ImportTimelineProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const lastStatus =
+    order.stages.filter((stage) => stage.status !== "cancelled").at(-1)?.status ?? "quoted";
+  const isEditable = importLifecycle.allowsAction(order.status, "correctStage");
+
+  function toStep(status: OpenImportStatus | "received"): Step {
+    return {
+      label: t(`imports.status.${status}`),
+      date: findStageDate(order, status),
+      isReached: isStageReached(lastStatus, status),
+      isCurrent: status === order.status,
+      onPress: isEditable && status !== "received" ? () => onStagePress(status) : undefined,
+    };
+  }
+
+  const photoStep = {
+    label: t("importFiles.photos"),
+    date: photoDate,
+    isReached: photoDate !== undefined || isStageReached(lastStatus, "shipped"),
+    isCurrent: false,
+    onPress: onPhotosPress,
+  };
+  const steps = [...OPEN_IMPORT_STATUSES, "received" as const].flatMap((status) =>
+    status === "production" ? [toStep(status), photoStep] : toStep(status),
+  );
 
   return (
-    <Section
-      title={t("imports.stages")}
-      action={canChange && { label: t("imports.changeStage"), onPress: () => setIsChanging(true) }}
-    >
-      <View role="list" style={styles.timeline}>
-        {STAGES.map((status, index) => {
-          const isReached = index <= currentIndex;
-          const reachedOn = order.stages.find((stage) => stage.status === status)?.reachedOn;
-          return (
-            <View key={status} role="listitem" style={[styles.stage, isReached && styles.reached]}>
-              <Text
-                variant={index === currentIndex ? "strong" : "body"}
-                color={isReached ? "text" : "textMuted"}
-              >
-                {t(`imports.status.${status}`)}
-              </Text>
-              {isReached && (
-                <Caption>
-                  {reachedOn ? formatter.formatDate(reachedOn) : t("imports.skipped")}
-                </Caption>
-              )}
-            </View>
-          );
-        })}
-      </View>
-      {isChanging && (
-        <OptionDialog
-          title={t("imports.changeStage")}
-          options={OPEN_IMPORT_STATUSES.map((value) => ({
-            value,
-            label: t(`imports.status.${value}`),
-          }))}
-          value={order.status as OpenImportStatus}
-          onSelect={(status) => runAction(() => writes.setImportStage({ id: order.id, status }))}
-          onClose={() => setIsChanging(false)}
-        />
-      )}
-    </Section>
+    <View role="list" aria-label={t("imports.stages")} style={styles.timeline}>
+      {steps.map((step) => (
+        <StepView key={step.label} {...step} />
+      ))}
+    </View>
   );
 }
 
 const useStyles = createStyles(({ colors, isWide }) => ({
-  timeline: { flexDirection: isWide ? "row" : "column", gap: 2, paddingTop: SPACE.lg },
-  stage: isWide
-    ? { flex: 1, paddingTop: SPACE.sm, borderTopWidth: SPACE.xs, borderColor: colors.border }
-    : {
-        flexDirection: "row",
-        alignItems: "center",
-        justifyContent: "space-between",
-        paddingLeft: SPACE.md,
-        paddingVertical: SPACE.xs,
-        borderLeftWidth: SPACE.xs,
-        borderColor: colors.border,
-      },
+  timeline: { flexDirection: "row", flexWrap: "wrap", gap: 2 },
+  step: {
+    flexGrow: 1,
+    flexBasis: isWide ? "10%" : "24%",
+    borderTopWidth: SPACE.xs,
+    borderColor: colors.border,
+  },
   reached: { borderColor: colors.text },
+  content: {
+    flexGrow: 1,
+    justifyContent: "space-between",
+    minHeight: TOUCH_TARGET,
+    paddingVertical: SPACE.sm,
+  },
+  label: { paddingRight: SPACE.sm, fontSize: isWide ? 14 : 13, lineHeight: isWide ? 20 : 16 },
 }));

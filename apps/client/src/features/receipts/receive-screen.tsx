@@ -5,7 +5,6 @@ import { useState, type ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { useDisabledReason } from "../../data/member";
-import { useSnapshot } from "../../data/use-query";
 import { writes } from "../../data/writes";
 import type { RouteProps } from "../../navigation/routes";
 import { useScreenPosition } from "../../navigation/use-screen-position";
@@ -13,13 +12,15 @@ import { FormScreen } from "../../ui/form/form-screen";
 import { LineEditor, type LineColumn } from "../../ui/form/line-editor";
 import { NumberField } from "../../ui/form/number-field";
 import { useForm, type ControlOf } from "../../ui/form/use-form";
-import { LoadingScreen } from "../../ui/loading-screen";
 import { Text } from "../../ui/text";
 import { showToast } from "../../ui/toast";
 import { useFormatter } from "../../ui/use-formatter";
+import { OutstandingLotsLoader, type OutstandingLots } from "../imports/outstanding-lots";
+import { useLotLocation } from "../imports/use-lot-location";
 import { useCartonText } from "../products/use-carton-text";
 
 const CONDITIONS = ["good", "damaged", "missing"] as const;
+const LAST_DATE = "9999-12-31";
 
 interface RemainderProps {
   control: ControlOf<typeof ReceiptFields>;
@@ -39,25 +40,39 @@ function Remainder({ control, lot, index }: RemainderProps): ReactNode {
   );
 }
 
-function ReceiveForm({ importId, lots }: { importId: string; lots: readonly Lot[] }): ReactNode {
+/** The lots in the containers that have arrived, or else in the one that is due first. */
+function listDeliveredLots({ order, lots }: OutstandingLots): readonly Lot[] {
+  const awaited = order.containers.filter(({ id }) => lots.some((lot) => lot.containerId === id));
+  const arrived = awaited.filter((container) => container.arrivedOn !== null);
+  const byEta = awaited.sort((a, b) => (a.eta ?? LAST_DATE).localeCompare(b.eta ?? LAST_DATE));
+  const delivered = arrived.length > 0 ? arrived : byEta.slice(0, 1);
+  if (delivered.length === 0) return lots;
+  return lots.filter((lot) => delivered.some(({ id }) => id === lot.containerId));
+}
+
+function ReceiveForm({ order, lots }: OutstandingLots): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const getCartonText = useCartonText();
   const { goBack } = useScreenPosition();
   const disabledReason = useDisabledReason("receiveImport");
   const [receiptId] = useState(randomUUID);
+  const getLocation = useLotLocation(order);
+  const isSplit = lots.some((lot) => lot.containerId !== lots[0].containerId);
+  const getTitle = (lot: Lot): string => (isSplit ? `${lot.name} · ${getLocation(lot)}` : lot.name);
+  const deliveredLots = new Set(listDeliveredLots({ order, lots }));
   const form = useForm({
     schema: ReceiptFields,
     initialValues: {
       lines: lots.map((lot) => ({
         lotId: lot.id,
-        goodQty: lot.outstandingQty,
+        goodQty: deliveredLots.has(lot) ? lot.outstandingQty : 0,
         damagedQty: 0,
         missingQty: 0,
       })),
     },
     async onSubmit({ lines }) {
-      const outcome = await writes.receiveImport({ id: receiptId, importId, lines });
+      const outcome = await writes.receiveImport({ id: receiptId, importId: order.id, lines });
       showToast({ text: t(outcome === "saved" ? "receipts.done" : "outbox.queued") });
       goBack();
     },
@@ -65,7 +80,7 @@ function ReceiveForm({ importId, lots }: { importId: string; lots: readonly Lot[
   const { control } = form;
 
   const columns: LineColumn<Lot>[] = [
-    { title: t("products.one"), flex: 2, compact: "hidden", renderValue: (lot) => lot.name },
+    { title: t("products.one"), flex: 2, compact: "hidden", renderValue: getTitle },
     {
       title: t("receipts.expected"),
       flex: 2,
@@ -98,28 +113,24 @@ function ReceiveForm({ importId, lots }: { importId: string; lots: readonly Lot[
   return (
     <FormScreen
       title={t("receipts.receive")}
+      subtitle={order.ref}
       form={form}
       submitAction={{ label: t("receipts.confirm"), disabledReason }}
       isFullWidth
     >
       <Text color="textMuted">{t("receipts.hint")}</Text>
-      <LineEditor
-        form={form}
-        name="lines"
-        lines={lots}
-        columns={columns}
-        getLineTitle={(lot) => lot.name}
-      />
+      <LineEditor form={form} name="lines" lines={lots} columns={columns} getLineTitle={getTitle} />
     </FormScreen>
   );
 }
 
 export function ReceiveScreen({ route }: RouteProps<"ReceiveImport">): ReactNode {
   const { t } = useTranslation();
-  const importId = route.params.id;
-  const query = useSnapshot("listLots", { importId });
-  if (!query.data) return <LoadingScreen title={t("receipts.receive")} query={query} />;
   return (
-    <ReceiveForm importId={importId} lots={query.data.filter((lot) => lot.outstandingQty > 0)} />
+    <OutstandingLotsLoader
+      importId={route.params.id}
+      title={t("receipts.receive")}
+      renderForm={(outstanding) => <ReceiveForm {...outstanding} />}
+    />
   );
 }

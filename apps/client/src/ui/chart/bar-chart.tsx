@@ -1,8 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { Row, Stack } from "../stack";
-import { Swatch } from "../status";
-import { Caption } from "../text";
+import { Legend } from "../legend";
+import { Stack } from "../stack";
 import { getSeriesColor, SPACE, useTheme } from "../theme";
 import type { Bar, BarChartProps } from "./bar-chart-props";
 import { BarPlot } from "./bar-plot";
@@ -19,7 +18,10 @@ function describeBar(bar: Bar, { series, formatValue }: BarChartProps): string {
 export function BarChart(props: BarChartProps): ReactNode {
   const { title, series, bars, formatValue, orientation = "vertical" } = props;
   const theme = useTheme();
-  const colors = series.map(({ color }, index) => color ?? getSeriesColor(theme, index));
+  const coloredSeries = series.map(({ label, color }, index) => ({
+    label,
+    color: color ?? getSeriesColor(theme, index),
+  }));
   const description = [title, ...bars.map((bar) => describeBar(bar, props))].join(". ");
   const height =
     orientation === "vertical" ? VERTICAL_HEIGHT : (bars.length + 1) * HORIZONTAL_ROW_HEIGHT;
@@ -34,21 +36,12 @@ export function BarChart(props: BarChartProps): ReactNode {
       >
         <BarPlot
           bars={bars}
-          colors={colors}
+          colors={coloredSeries.map(({ color }) => color)}
           orientation={orientation}
           formatTick={props.formatTick ?? formatValue}
         />
       </View>
-      {series.length > 1 && (
-        <Row wrap style={{ columnGap: SPACE.lg, rowGap: SPACE.xs }}>
-          {series.map(({ label }, index) => (
-            <Row key={label} gap="xs">
-              <Swatch color={colors[index]} />
-              <Caption>{label}</Caption>
-            </Row>
-          ))}
-        </Row>
-      )}
+      {series.length > 1 && <Legend items={coloredSeries} />}
     </Stack>
   );
 }

@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import type { ComponentType, ReactNode } from "react";
 import { View } from "react-native";
 import useSWRImmutable from "swr/immutable";
@@ -15,6 +16,8 @@ async function loadPlot(): Promise<{ SkiaBarPlot: ComponentType<BarPlotProps> }>
 export function BarPlot(props: BarPlotProps): ReactNode {
   const { colors } = useTheme();
   const { data: plot } = useSWRImmutable("skia-bar-plot", loadPlot, { shouldRetryOnError: true });
-  if (!plot) return <View style={{ flex: 1, backgroundColor: colors.surface }} />;
+  // Skia cannot draw again on a canvas that was hidden, so a covered screen drops its own.
+  const isFocused = useIsFocused();
+  if (!plot || !isFocused) return <View style={{ flex: 1, backgroundColor: colors.surface }} />;
   return <plot.SkiaBarPlot {...props} />;
 }

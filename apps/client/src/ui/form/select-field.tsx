@@ -52,7 +52,7 @@ export function OptionDialog<Value>({
       <Stack>
         {matches.map((option) => (
           <OptionRow
-            key={option.label}
+            key={String(option.value)}
             label={option.label}
             isSelected={option.value === value}
             onPress={() => selectOption(option)}
@@ -65,7 +65,7 @@ export function OptionDialog<Value>({
 }
 
 export interface SelectFieldProps<Values extends FieldValues> extends FieldProps<Values> {
-  options: readonly Option<string>[];
+  options: readonly Option<string | null>[];
   isReadOnly?: boolean;
   /** Called after the value has changed. */
   onSelect?: () => void;

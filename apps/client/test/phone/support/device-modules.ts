@@ -24,6 +24,11 @@ jest.mock("expo-linking", () => ({
 
 jest.mock("@shopify/react-native-skia", () => ({}));
 
+jest.mock("@maplibre/maplibre-react-native", () => {
+  const { View } = require("react-native");
+  return { Map: View, Camera: View, GeoJSONSource: View, Layer: View, Marker: View };
+});
+
 jest.mock("victory-native", () => ({ CartesianChart: () => null }));
 
 jest.mock("@react-native-community/datetimepicker", () => () => null);

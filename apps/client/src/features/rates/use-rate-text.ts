@@ -7,7 +7,7 @@ export function useRateText(): (reference: ReferenceRate) => string {
   const { t } = useTranslation();
   const formatter = useFormatter();
   return ({ rate, date, isStale }) =>
-    t(isStale ? "costs.staleRate" : "costs.datedRate", {
+    t(isStale ? "rates.datedStale" : "rates.dated", {
       rate: formatter.formatRate(rate),
       date: formatter.formatDate(date),
     });

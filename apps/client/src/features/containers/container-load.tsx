@@ -1,0 +1,82 @@
+import { sumIntegers } from "@iom/core/collections";
+import type { Container } from "@iom/core/contract/containers";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Legend } from "../../ui/legend";
+import { Row, Stack } from "../../ui/stack";
+import { Caption } from "../../ui/text";
+import { createStyles, getSeriesColor, RADIUS, SPACE, useTheme } from "../../ui/theme";
+import { useFormatter } from "../../ui/use-formatter";
+
+const CM3_PER_M3 = 1_000_000;
+const RIB_COUNT = 28;
+
+/** Nominal inside volumes of dry containers, the smallest first. */
+const STANDARD_SIZES = [
+  { size: "20′", volumeCm3: 33 * CM3_PER_M3 },
+  { size: "40′", volumeCm3: 67 * CM3_PER_M3 },
+  { size: "40′ HC", volumeCm3: 76 * CM3_PER_M3 },
+];
+
+/** A container from the side, filled by its orders. A full one is the smallest size that fits. */
+export function ContainerLoad({ container }: { container: Container }): ReactNode {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const theme = useTheme();
+  const styles = useStyles();
+
+  const loads = container.orders.flatMap(({ id, ref, volumeCm3 }, index) =>
+    volumeCm3 === null
+      ? []
+      : {
+          id,
+          label: ref,
+          volumeCm3: Number(volumeCm3),
+          valueText: formatter.formatVolume(volumeCm3),
+          color: getSeriesColor(theme, index),
+        },
+  );
+  const loadedCm3 = sumIntegers(loads.map((load) => load.volumeCm3));
+  if (loadedCm3 === 0) return null;
+  const standard = STANDARD_SIZES.find(
+    ({ volumeCm3 }) => container.mode === "sea" && volumeCm3 >= loadedCm3,
+  );
+  const capacityCm3 = standard?.volumeCm3 ?? loadedCm3;
+  const volume = formatter.formatVolume(loadedCm3);
+  const percent = formatter.formatPercent(Math.round((100 * loadedCm3) / capacityCm3));
+
+  return (
+    <Stack gap="sm" style={{ paddingVertical: SPACE.lg }}>
+      <View aria-hidden style={styles.frame}>
+        {loads.map(({ id, volumeCm3, color }) => (
+          <View key={id} style={{ flexGrow: volumeCm3, backgroundColor: color }} />
+        ))}
+        <View style={{ flexGrow: capacityCm3 - loadedCm3 }} />
+        <Row align="stretch" justify="space-evenly" style={StyleSheet.absoluteFill}>
+          {Array.from({ length: RIB_COUNT }, (_, index) => (
+            <View key={index} style={styles.rib} />
+          ))}
+        </Row>
+      </View>
+      <Row wrap gap="xs" justify="space-between">
+        <Legend items={loads} />
+        <Caption>
+          {standard ? t("containers.load", { volume, percent, size: standard.size }) : volume}
+        </Caption>
+      </Row>
+    </Stack>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  frame: {
+    height: 72,
+    flexDirection: "row",
+    padding: 2,
+    borderWidth: 2,
+    borderColor: colors.text,
+    borderRadius: RADIUS,
+  },
+  rib: { width: 1, marginVertical: SPACE.sm, opacity: 0.5, backgroundColor: colors.borderStrong },
+}));

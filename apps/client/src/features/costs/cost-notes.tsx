@@ -1,0 +1,104 @@
+import type { CostSheet, CostSheetLine, CostSheetOrder } from "@iom/core/contract/costs";
+import type { CostBasis } from "@iom/core/rules/cost-sharing";
+import { useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { useCanCall } from "../../data/member";
+import { toRecord } from "../../navigation/routes";
+import { useNavigator } from "../../navigation/use-navigator";
+import type { OptionalAction } from "../../ui/action";
+import { Button } from "../../ui/button";
+import { Row } from "../../ui/stack";
+import { Caption } from "../../ui/text";
+import { SPACE } from "../../ui/theme";
+import { RateDialog } from "../rates/rate-dialog";
+import { useRateText } from "../rates/use-rate-text";
+
+const MAX_GAP_COUNT = 5;
+
+interface NoteProps {
+  text: string;
+  isWarning: boolean;
+  action: OptionalAction;
+}
+
+function Note({ text, isWarning, action }: NoteProps): ReactNode {
+  return (
+    <Row gap="md" justify="space-between" style={{ paddingTop: SPACE.sm }}>
+      <Caption color={isWarning ? "warning" : "textMuted"}>{text}</Caption>
+      {action && <Button {...action} />}
+    </Row>
+  );
+}
+
+/** Names each line that lacks a measure, and leads to the form that holds it. */
+function MeasureNotes({ lines }: Pick<CostSheet, "lines">): ReactNode {
+  const { t } = useTranslation();
+  const navigator = useNavigator();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const gaps = lines.flatMap((line) => line.missingMeasures.map((measure) => ({ line, measure })));
+  const shownGaps = isExpanded ? gaps : gaps.slice(0, MAX_GAP_COUNT);
+
+  function openForm(line: CostSheetLine, measure: CostBasis): void {
+    const isOnProduct = measure === "weight" || measure === "duty";
+    navigator.open(
+      isOnProduct ? toRecord("EditProduct", line.productId) : toRecord("EditImport", line.importId),
+    );
+  }
+
+  return (
+    <>
+      {shownGaps.map(({ line, measure }) => (
+        <Note
+          key={line.id + measure}
+          text={t(`costs.missing.${measure}`, { name: line.name })}
+          action={{ label: t("costs.complete"), onPress: () => openForm(line, measure) }}
+          isWarning
+        />
+      ))}
+      {shownGaps.length < gaps.length && (
+        <Button variant="quiet" label={t("common.showMore")} onPress={() => setIsExpanded(true)} />
+      )}
+    </>
+  );
+}
+
+function RateNote({ order }: { order: CostSheetOrder }): ReactNode {
+  const { ref, currency, referenceRate, rateDate } = order;
+  const { t } = useTranslation();
+  const getRateText = useRateText();
+  const canType = useCanCall("setRate");
+  const [isTyping, setIsTyping] = useState(false);
+  if (order.rate !== null && !referenceRate) return null;
+
+  const needsRate = !referenceRate || referenceRate.isStale;
+  return (
+    <>
+      <Note
+        text={
+          referenceRate
+            ? t("costs.orderRate", { ref, currency, rate: getRateText(referenceRate) })
+            : t("costs.missing.rate", { currency })
+        }
+        isWarning={needsRate}
+        action={
+          needsRate && canType && { label: t("rates.type"), onPress: () => setIsTyping(true) }
+        }
+      />
+      {isTyping && (
+        <RateDialog draft={{ currency, date: rateDate }} onClose={() => setIsTyping(false)} />
+      )}
+    </>
+  );
+}
+
+/** Says what makes the sheet incomplete or estimated, with a way to put it right. */
+export function CostNotes({ sheet }: { sheet: CostSheet }): ReactNode {
+  return (
+    <>
+      <MeasureNotes lines={sheet.lines} />
+      {sheet.orders.map((order) => (
+        <RateNote key={order.id} order={order} />
+      ))}
+    </>
+  );
+}

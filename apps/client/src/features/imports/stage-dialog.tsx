@@ -1,0 +1,89 @@
+import { importEndpoints, type Import } from "@iom/core/contract/imports";
+import type { CalendarDate } from "@iom/core/dates";
+import {
+  importLifecycle,
+  isStageReached,
+  OPEN_IMPORT_STATUSES,
+  type ImportStatus,
+  type OpenImportStatus,
+} from "@iom/core/lifecycles/import-lifecycle";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { useToday } from "../../data/member";
+import { writes } from "../../data/writes";
+import { DateField } from "../../ui/form/date-field";
+import { FormDialog } from "../../ui/form/form-dialog";
+import { useForm } from "../../ui/form/use-form";
+
+const StageFields = importEndpoints.correctImportStage.input.pick({ reachedOn: true });
+
+export function findStageDate({ stages }: Import, status: ImportStatus): CalendarDate | undefined {
+  return stages.find((stage) => stage.status === status)?.reachedOn;
+}
+
+/** The last stage before the current one that was not skipped. */
+function findPreviousStage(order: Import): OpenImportStatus | undefined {
+  return OPEN_IMPORT_STATUSES.filter(
+    (status) => status !== order.status && findStageDate(order, status),
+  ).at(-1);
+}
+
+interface StageDialogProps {
+  order: Import;
+  status: OpenImportStatus;
+  onClose: () => void;
+}
+
+/** Dates a stage to come, or corrects or cancels one that was reached. */
+export function StageDialog({ order, status, onClose }: StageDialogProps): ReactNode {
+  const { id } = order;
+  const { t } = useTranslation();
+  const today = useToday();
+  const isReached = isStageReached(order.status, status);
+  const isCurrent = order.status === status;
+  const saveStage = isReached ? writes.correctImportStage : writes.setImportStage;
+  const form = useForm({
+    schema: StageFields,
+    initialValues: { reachedOn: isReached ? findStageDate(order, status) : today },
+    onSubmit: ({ reachedOn }) => saveStage({ id, status, reachedOn }).then(onClose),
+  });
+
+  const returnStatus = isCurrent ? findPreviousStage(order) : status;
+  const canReturn = isReached && importLifecycle.allowsAction(order.status, "setStage");
+  const returnAction = canReturn &&
+    returnStatus !== undefined && {
+      label: t(isCurrent ? "imports.cancelStage" : "imports.returnToStage"),
+      onPress: () =>
+        writes
+          .setImportStage({
+            id,
+            status: returnStatus,
+            reachedOn: findStageDate(order, returnStatus),
+          })
+          .then(onClose),
+    };
+
+  function getHint(): string | undefined {
+    if (isReached) return isCurrent ? undefined : t("imports.skippedHint");
+    return status === "arrived" && order.containers.length > 0
+      ? t("imports.arrivedHint")
+      : undefined;
+  }
+
+  return (
+    <FormDialog
+      title={t(`imports.status.${status}`)}
+      form={form}
+      submitLabel={isReached ? undefined : t("imports.markReached")}
+      secondaryAction={returnAction}
+      onClose={onClose}
+    >
+      <DateField
+        control={form.control}
+        name="reachedOn"
+        label={t("common.date")}
+        hint={getHint()}
+      />
+    </FormDialog>
+  );
+}

@@ -1,0 +1,155 @@
+import type { Import } from "@iom/core/contract/imports";
+import type {
+  ImportBalance,
+  SupplierCredit,
+  SupplierPayment,
+} from "@iom/core/contract/supplier-payments";
+import { importLifecycle } from "@iom/core/lifecycles/import-lifecycle";
+import type { Currency } from "@iom/core/money/currency";
+import { toDecimal } from "@iom/core/money/decimal";
+import { HIDDEN, isHidden, omitHidden } from "@iom/core/permissions";
+import { useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { useCompany } from "../../data/member";
+import { Amount } from "../../ui/amount";
+import { Button } from "../../ui/button";
+import { PlusIcon } from "../../ui/icons";
+import { LedgerRow } from "../../ui/ledger-row";
+import { Section } from "../../ui/section";
+import { Stack } from "../../ui/stack";
+import { SPACE } from "../../ui/theme";
+import { useFormatter } from "../../ui/use-formatter";
+import { SupplierCreditDialog } from "./credit-dialog";
+import { SupplierPaymentDialog } from "./payment-dialog";
+
+interface AccountProps {
+  order: Import;
+  account: ImportBalance;
+}
+
+interface PaymentRowProps {
+  payment: SupplierPayment;
+  currency: Currency;
+  onPress: () => void;
+}
+
+function PaymentRow({ payment, currency, onPress }: PaymentRowProps): ReactNode {
+  const { amount, baseAmount, fee, paidOn } = payment;
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const { baseCurrency } = useCompany();
+  const conversion = baseAmount
+    ? t("supplierPayments.converted", {
+        amount: formatter.formatMoney(baseAmount, baseCurrency),
+        rate: formatter.formatRate(toDecimal(baseAmount).div(amount)),
+      })
+    : t("supplierPayments.unconverted");
+  return (
+    <LedgerRow
+      label={t("supplierPayments.paidOn", { date: formatter.formatDate(paidOn) })}
+      details={[
+        currency !== baseCurrency && conversion,
+        fee &&
+          t("supplierPayments.feeAmount", { amount: formatter.formatMoney(fee, baseCurrency) }),
+      ]}
+      onPress={onPress}
+    >
+      <Amount value={toDecimal(amount).neg()} currency={currency} />
+    </LedgerRow>
+  );
+}
+
+function BalanceRow({ order, account }: AccountProps): ReactNode {
+  const { t } = useTranslation();
+  const balance = isHidden(account.balance) ? null : toDecimal(account.balance);
+  if (order.status === "cancelled") return null;
+  return (
+    <LedgerRow
+      label={t(balance?.lt(0) ? "supplierPayments.overpaid" : "supplierPayments.balance")}
+      isStrong
+    >
+      <Amount variant="strong" value={balance?.abs() ?? HIDDEN} currency={order.currency} />
+    </LedgerRow>
+  );
+}
+
+/** The order's total, less each payment and credit, down to the balance. */
+export function SupplierPaymentsSection({ order, account }: AccountProps): ReactNode {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const [paymentDialog, setPaymentDialog] = useState<{ payment?: SupplierPayment } | null>(null);
+  const [creditDialog, setCreditDialog] = useState<{ credit?: SupplierCredit } | null>(null);
+
+  const { currency } = order;
+  const payments = omitHidden(account.payments);
+  const credits = omitHidden(account.credits);
+  const depositPct = omitHidden(order.depositPct);
+  const deposit = omitHidden(account.deposit);
+  const depositText =
+    depositPct &&
+    deposit &&
+    t("supplierPayments.deposit", {
+      percent: formatter.formatPercent(depositPct),
+      amount: formatter.formatMoney(deposit, currency),
+    });
+  const canPay = payments && importLifecycle.allowsAction(order.status, "pay");
+
+  return (
+    <Section
+      title={t("supplierPayments.title")}
+      action={
+        canPay && {
+          label: t("supplierPayments.add"),
+          icon: PlusIcon,
+          onPress: () => setPaymentDialog({}),
+        }
+      }
+    >
+      <LedgerRow label={t("supplierPayments.orderTotal")} details={[depositText]}>
+        <Amount value={order.total} currency={currency} />
+      </LedgerRow>
+      {payments?.map((payment) => (
+        <PaymentRow
+          key={payment.id}
+          payment={payment}
+          currency={currency}
+          onPress={() => setPaymentDialog({ payment })}
+        />
+      ))}
+      {credits?.map((credit) => (
+        <LedgerRow
+          key={credit.id}
+          label={t("supplierPayments.credit", { label: credit.label })}
+          details={[
+            formatter.formatDate(credit.creditedOn),
+            order.lines.find((line) => line.id === credit.importLineId)?.description,
+          ]}
+          onPress={() => setCreditDialog({ credit })}
+        >
+          <Amount value={toDecimal(credit.amount).neg()} currency={currency} />
+        </LedgerRow>
+      ))}
+      <BalanceRow order={order} account={account} />
+      {credits && (
+        <Stack align="flex-start" style={{ paddingTop: SPACE.md }}>
+          <Button label={t("supplierPayments.addCredit")} onPress={() => setCreditDialog({})} />
+        </Stack>
+      )}
+      {paymentDialog && (
+        <SupplierPaymentDialog
+          {...paymentDialog}
+          order={order}
+          account={account}
+          onClose={() => setPaymentDialog(null)}
+        />
+      )}
+      {creditDialog && (
+        <SupplierCreditDialog
+          {...creditDialog}
+          order={order}
+          onClose={() => setCreditDialog(null)}
+        />
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,34 @@
+import type { ContainerSummary } from "@iom/core/contract/containers";
+import type { Tracking } from "@iom/core/contract/tracking";
+import { MINUTE_MS } from "@iom/core/dates";
+import { useEffect, useRef } from "react";
+import { refreshQueries } from "../../data/query-cache";
+import { useQuery } from "../../data/use-query";
+
+const FIRST_POSITION_INTERVAL_MS = 5000;
+
+/** The first position comes moments after the IMO number is saved. Later ones come hourly. */
+function getRefreshInterval(tracking: Tracking | undefined): number {
+  const awaitsPosition = tracking?.isConnected && tracking.positions.length === 0;
+  return awaitsPosition ? FIRST_POSITION_INTERVAL_MS : 5 * MINUTE_MS;
+}
+
+export function useTracking({ id, vesselImo, arrivedOn }: ContainerSummary): Tracking | undefined {
+  const isTracked = vesselImo !== null && arrivedOn === null;
+  const { data } = useQuery(
+    "getTracking",
+    { id },
+    { refreshInterval: isTracked ? getRefreshInterval : 0 },
+  );
+
+  // A new ETA also changes the container, which is not polled.
+  const etaCount = data?.etas.length;
+  const knownEtaCount = useRef(etaCount);
+  useEffect(() => {
+    if (knownEtaCount.current !== undefined && knownEtaCount.current !== etaCount)
+      void refreshQueries();
+    knownEtaCount.current = etaCount;
+  }, [etaCount]);
+
+  return data;
+}
