@@ -14,17 +14,24 @@ interface TabsProps<Value> {
   options: readonly Option<Value>[];
   value: Value;
   onChange: (value: Value) => void;
+  /** For more tabs than a wide screen can hold, where a mouse cannot scroll sideways. */
+  isWrapping?: boolean;
 }
 
 export function Tabs<Value extends string>({
   options,
   value,
   onChange,
+  isWrapping,
 }: TabsProps<Value>): ReactNode {
   const styles = useStyles();
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.scroller}>
-      <Row role="tablist">
+    <ScrollView
+      horizontal={!isWrapping}
+      showsHorizontalScrollIndicator={false}
+      style={styles.scroller}
+    >
+      <Row role="tablist" wrap={isWrapping}>
         {options.map((option) => {
           const isSelected = option.value === value;
           return (

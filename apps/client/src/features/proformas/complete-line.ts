@@ -36,8 +36,7 @@ export function markTyped(facts: LineFacts, field: string): LineFacts {
   const keptFields = facts.typedFields.filter(
     (typed) => field !== "pricedUnit" || typed !== "unitsPerPricedUnit",
   );
-  const isUnchanged = keptFields.length === facts.typedFields.length && keptFields.includes(field);
-  return isUnchanged ? facts : { ...facts, typedFields: listUnique([...keptFields, field]) };
+  return { ...facts, typedFields: listUnique([...keptFields, field]) };
 }
 
 /** Goods with no unit are priced by the piece. */

@@ -81,11 +81,17 @@ export class LineStore {
         this.linkProduct(update(this.getFacts(line.id), line, index), item),
       ] as const;
     });
+    const formerFacts = this.facts.getValue();
     this.facts.setValue(new Map(entries));
-    this.writeLines(lines.map((line) => completeLine(line, this.getFacts(line.id))));
+    this.writeLines(
+      lines.map((line) => {
+        const facts = this.getFacts(line.id);
+        return facts === formerFacts.get(line.id) ? line : completeLine(line, facts);
+      }),
+    );
   }
 
-  /** Returns `facts` itself when nothing changes, so that its line does not render again. */
+  /** Returns `facts` itself when nothing changes, so that its line is left alone. */
   private linkProduct(facts: LineFacts, item: SupplierProduct | null): LineFacts {
     const product = facts.typedFields.includes("productId") ? facts.product : item;
     const lastOrder =

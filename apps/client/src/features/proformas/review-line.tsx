@@ -1,5 +1,6 @@
+import { getMinorUnitDigits } from "@iom/core/money/currency";
 import { memo, useSyncExternalStore, type ReactNode } from "react";
-import { useController } from "react-hook-form";
+import { useController, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import type { ViewStyle } from "react-native";
 import { IconButton } from "../../ui/button";
@@ -34,7 +35,7 @@ interface LineBlockProps {
   onRemove: (index: number) => void;
 }
 
-/** One line of an import. Typing in a field renders that field and the line's figures only. */
+/** One line of an import. Typing in a field renders no other line. */
 export const LineBlock = memo(function LineBlock({
   control,
   store,
@@ -47,6 +48,8 @@ export const LineBlock = memo(function LineBlock({
   const facts = useSyncExternalStore(store.facts.subscribe, () => store.getFacts(lineId));
   const productError = useController({ control, name: `lines.${index}.productId` }).fieldState
     .error;
+  const currency = useWatch({ control, name: "currency" });
+  const priceScale = currency ? getMinorUnitDigits(currency) : 0;
   const title = t("common.line", { number: index + 1 });
 
   function renderField(field: LineField): ReactNode {
@@ -57,7 +60,7 @@ export const LineBlock = memo(function LineBlock({
         {kind === "code" || kind === "text" ? (
           <TextField {...props} kind={kind} />
         ) : (
-          <NumberField {...props} kind={kind} />
+          <NumberField {...props} kind={kind} minScale={field === "unitPrice" ? priceScale : 0} />
         )}
       </SourcedField>
     );

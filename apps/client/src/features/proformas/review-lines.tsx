@@ -66,6 +66,7 @@ export function ReviewLines({ control, store, pages }: ReviewLinesProps): ReactN
     <>
       {pageCount > 1 && (
         <Tabs
+          isWrapping
           options={pageOptions}
           value={String(pageIndex)}
           onChange={(value) => setPageIndex(Number(value))}

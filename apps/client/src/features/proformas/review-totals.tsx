@@ -26,11 +26,18 @@ interface TotalsProps {
 
 /** Of the lines and charges whose figures are complete. Null until the currency is known. */
 function useTotal(control: ReviewControl): { value: Decimal; currency: Currency } | null {
-  const [currency, lines, charges] = useWatch({ control, name: ["currency", "lines", "charges"] });
+  const [currency, charges] = useWatch({ control, name: ["currency", "charges"] });
+  // Narrowed, so that typing a description does not add up every line again.
+  const lines = useWatch({
+    control,
+    name: "lines",
+    compute: (values) =>
+      (values ?? []).map(({ pricedQty, unitPrice }) => ({ pricedQty, unitPrice })),
+  });
   if (!currency) return null;
   const value = computeImportTotal({
     currency,
-    lines: (lines ?? []).flatMap((line) => PricedLine.safeParse(line).data ?? []),
+    lines: lines.flatMap((line) => PricedLine.safeParse(line).data ?? []),
     charges: (charges ?? []).flatMap((charge) => PricedCharge.safeParse(charge).data ?? []),
   });
   return { value, currency };
