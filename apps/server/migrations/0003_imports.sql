@@ -168,6 +168,7 @@ create table import_files (
 call internal.protect_table('import_files');
 
 create type transport_mode as enum ('sea', 'groupage', 'air', 'road');
+create type eta_source as enum ('typed', 'tracked', 'document');
 
 create table containers (
   like internal.company_record including all,
@@ -187,6 +188,13 @@ create table containers (
   tracked_eta date,
   document_eta date,
   eta date generated always as (coalesce(typed_eta, tracked_eta, document_eta)) stored,
+  eta_source eta_source generated always as (
+    case
+      when typed_eta is not null then 'typed'::eta_source
+      when tracked_eta is not null then 'tracked'
+      when document_eta is not null then 'document'
+    end
+  ) stored,
   arrived_on date,
   search_text text not null generated always as (
     normalize_search(
@@ -198,7 +206,7 @@ create table containers (
   foreign key (company_id, bill_of_lading_file_key) references files
 );
 create index on containers (company_id, eta);
-call internal.protect_table('containers', unaudited_columns => 'eta');
+call internal.protect_table('containers', unaudited_columns => 'eta, eta_source');
 
 -- A tracked ETA holds for one vessel and one port.
 create function internal.clear_tracked_eta() returns trigger language plpgsql as $$
@@ -223,8 +231,6 @@ create table port_alerts (
   foreign key (company_id, container_id) references containers on delete cascade
 );
 call internal.protect_table('port_alerts', 'select, insert, update');
-
-create type eta_source as enum ('typed', 'tracked', 'document');
 
 create table container_etas (
   like internal.company_record including all,

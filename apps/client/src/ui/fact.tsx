@@ -22,7 +22,7 @@ export function Fact({ label, isStrong, children }: FactProps): ReactNode {
         {label}
       </Text>
       <View style={styles.value}>
-        <TextOrNode variant={variant} align="right" selectable>
+        <TextOrNode variant={variant} align="right" selectable style={styles.text}>
           {children}
         </TextOrNode>
       </View>
@@ -34,4 +34,6 @@ const useStyles = createStyles(({ colors }) => ({
   row: { paddingVertical: SPACE.sm + 2, borderBottomWidth: 1, borderColor: colors.border },
   label: { flexShrink: 0, maxWidth: "55%" },
   value: { flex: 1, alignItems: "flex-end" },
+  // Breaks a value without spaces, such as an IBAN, instead of letting it cover the label.
+  text: { maxWidth: "100%" },
 }));

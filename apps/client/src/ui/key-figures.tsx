@@ -7,21 +7,24 @@ import { ChevronRightIcon } from "./icons";
 import { Row } from "./stack";
 import { Caption, TextOrNode } from "./text";
 import { createStyles, SPACE } from "./theme";
+import { Touchable } from "./touchable";
 
 interface KeyFigureProps {
   label: string;
   note?: string;
   to?: Destination;
+  /** Opens what is behind the figure, where that is not a screen. */
+  onPress?: () => void;
   children: ReactNode;
 }
 
-export function KeyFigure({ label, note, to, children }: KeyFigureProps): ReactNode {
+export function KeyFigure({ label, note, to, onPress, children }: KeyFigureProps): ReactNode {
   const styles = useStyles();
   const content = (
     <>
       <Row justify="space-between">
         <Caption color="text">{label}</Caption>
-        {to && <Icon shape={ChevronRightIcon} color="textMuted" size={16} />}
+        {(to ?? onPress) && <Icon shape={ChevronRightIcon} color="textMuted" size={16} />}
       </Row>
       <TextOrNode variant="figure">{children}</TextOrNode>
       {note !== undefined && <Caption>{note}</Caption>}
@@ -35,7 +38,13 @@ export function KeyFigure({ label, note, to, children }: KeyFigureProps): ReactN
     );
   return (
     <View role="group" aria-label={label} style={styles.figure}>
-      {content}
+      {onPress ? (
+        <Touchable onPress={() => onPress()} style={{ gap: 2 }}>
+          {content}
+        </Touchable>
+      ) : (
+        content
+      )}
     </View>
   );
 }

@@ -62,6 +62,7 @@ export const ContainerSummary = z.object({
   portLoading: z.string().nullable(),
   portDischarge: z.string().nullable(),
   eta: DateText.nullable(),
+  etaSource: z.enum(ETA_SOURCES).nullable(),
   arrivedOn: DateText.nullable(),
 });
 export type ContainerSummary = z.output<typeof ContainerSummary>;
@@ -84,7 +85,6 @@ export const Container = ContainerSummary.extend({
   etd: DateText.nullable(),
   typedEta: DateText.nullable(),
   billOfLadingFile: StoredFile.nullable(),
-  etaSource: z.enum(ETA_SOURCES).nullable(),
   orders: z.array(ContainerOrder),
 });
 export type Container = z.output<typeof Container>;

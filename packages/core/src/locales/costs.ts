@@ -3,7 +3,6 @@ import { defineMessages } from "./define-messages";
 export const costs = defineMessages({
   en: {
     title: "Costs",
-    one: "Cost",
     add: "Add a cost",
     edit: "Edit the cost",
     empty: "No costs yet. Add freight and customs to get the landed cost.",
@@ -76,10 +75,10 @@ export const costs = defineMessages({
     },
     complete: "Complete",
     orderRate: "{{ref}}: the {{currency}} not yet debited count at the reference rate, {{rate}}.",
+    estimatedBills: "Still estimates: {{types}}.",
   },
   fr: {
     title: "Frais",
-    one: "Frais",
     add: "Ajouter des frais",
     edit: "Modifier les frais",
     empty:
@@ -155,5 +154,6 @@ export const costs = defineMessages({
     complete: "Compléter",
     orderRate:
       "{{ref}} : les {{currency}} pas encore débités comptent au taux de référence, {{rate}}.",
+    estimatedBills: "Encore estimés : {{types}}.",
   },
 });

@@ -23,6 +23,7 @@ export const tracking = defineMessages({
     zoomIn: "Zoom in",
     zoomOut: "Zoom out",
     position: "Last position: {{age}}",
+    etaWithSource: "ETA {{date}} · {{source}}",
   },
   fr: {
     title: "Suivi du navire",
@@ -48,5 +49,6 @@ export const tracking = defineMessages({
     zoomIn: "Zoom avant",
     zoomOut: "Zoom arrière",
     position: "Dernière position : {{age}}",
+    etaWithSource: "ETA {{date}} · {{source}}",
   },
 });

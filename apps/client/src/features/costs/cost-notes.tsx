@@ -1,4 +1,6 @@
+import { listUnique } from "@iom/core/collections";
 import type { CostSheet, CostSheetLine, CostSheetOrder } from "@iom/core/contract/costs";
+import { omitHidden } from "@iom/core/permissions";
 import type { CostBasis } from "@iom/core/rules/cost-sharing";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -17,8 +19,8 @@ const MAX_GAP_COUNT = 5;
 
 interface NoteProps {
   text: string;
-  isWarning: boolean;
-  action: OptionalAction;
+  isWarning?: boolean;
+  action?: OptionalAction;
 }
 
 function Note({ text, isWarning, action }: NoteProps): ReactNode {
@@ -91,11 +93,21 @@ function RateNote({ order }: { order: CostSheetOrder }): ReactNode {
   );
 }
 
+function EstimateNote({ entries }: Pick<CostSheet, "entries">): ReactNode {
+  const { t } = useTranslation();
+  const estimates = (omitHidden(entries) ?? []).filter(
+    (entry) => entry.isEstimate || entry.referenceRate,
+  );
+  const types = listUnique(estimates.map((entry) => t(`costs.type.${entry.type}`))).join(", ");
+  return estimates.length > 0 && <Note text={t("costs.estimatedBills", { types })} />;
+}
+
 /** Says what makes the sheet incomplete or estimated, with a way to put it right. */
 export function CostNotes({ sheet }: { sheet: CostSheet }): ReactNode {
   return (
     <>
       <MeasureNotes lines={sheet.lines} />
+      <EstimateNote entries={sheet.entries} />
       {sheet.orders.map((order) => (
         <RateNote key={order.id} order={order} />
       ))}

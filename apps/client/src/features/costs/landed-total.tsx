@@ -1,8 +1,10 @@
 import type { CostSheet } from "@iom/core/contract/costs";
-import type { ReactNode } from "react";
+import { isHidden } from "@iom/core/permissions";
+import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Amount } from "../../ui/amount";
 import { KeyFigure } from "../../ui/key-figures";
+import { CostDetailDialog } from "./cost-detail-dialog";
 
 export function getCostCaveat({
   isIncomplete,
@@ -14,10 +16,26 @@ export function getCostCaveat({
 
 export function LandedTotalFigure({ sheet }: { sheet: CostSheet | undefined }): ReactNode {
   const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  const title = t("costs.landedTotal");
   const caveat = sheet && getCostCaveat(sheet);
+  const hasDetail = sheet && !isHidden(sheet.total);
   return (
-    <KeyFigure label={t("costs.landedTotal")} note={caveat && t(`costs.${caveat}`)}>
-      {sheet && <Amount variant="figure" value={sheet.total} />}
-    </KeyFigure>
+    <>
+      <KeyFigure
+        label={title}
+        note={caveat && t(`costs.${caveat}`)}
+        onPress={hasDetail ? () => setIsOpen(true) : undefined}
+      >
+        {sheet && <Amount variant="figure" value={sheet.total} />}
+      </KeyFigure>
+      {isOpen && sheet && (
+        <CostDetailDialog
+          sheet={sheet}
+          selection={{ title, lines: sheet.lines }}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </>
   );
 }

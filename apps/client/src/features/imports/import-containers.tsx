@@ -33,15 +33,21 @@ export function ImportContainers({
     <Section title={t("containers.title")}>
       {order.containers.length === 0 && <EmptyNote>{t("imports.noContainer")}</EmptyNote>}
       {order.containers.map((container) => {
-        const { id, vesselName, eta, arrivedOn } = container;
-        const etaText =
-          eta && !arrivedOn && `${t("containers.etaShort")} ${formatter.formatDate(eta)}`;
+        const { id, vesselName, eta, etaSource, arrivedOn } = container;
         return (
           <Link key={id} to={toRecord("Container", id)} style={styles.row}>
             <Text variant="strong">{getContainerName(container, t)}</Text>
             <Caption>
-              {[vesselName, getContainerRoute(container), etaText].filter(Boolean).join(" · ")}
+              {[vesselName, getContainerRoute(container)].filter(Boolean).join(" · ")}
             </Caption>
+            {eta && etaSource && !arrivedOn && (
+              <Caption>
+                {t("tracking.etaWithSource", {
+                  date: formatter.formatDate(eta),
+                  source: t(`tracking.source.${etaSource}`),
+                })}
+              </Caption>
+            )}
             <ArrivalStatus container={container} />
           </Link>
         );

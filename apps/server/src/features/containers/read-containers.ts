@@ -1,7 +1,6 @@
 import { groupBy, sumIntegers } from "@iom/core/collections";
 import type { InputOf } from "@iom/core/contract/api";
 import {
-  ETA_SOURCES,
   PORT_ALERT_DAYS,
   type Container,
   type ContainerOrder,
@@ -72,6 +71,5 @@ export async function getContainer(ctx: Context, id: string): Promise<Container>
     .select(selectStoredFile("billOfLadingFileKey").as("billOfLadingFile"))
     .where("id", "=", id)
     .executeTakeFirstOrThrow();
-  const etaSource = ETA_SOURCES.find((source) => container[`${source}Eta`] !== null) ?? null;
-  return { ...container, etaSource, orders: await listOrders(ctx, id) };
+  return { ...container, orders: await listOrders(ctx, id) };
 }
