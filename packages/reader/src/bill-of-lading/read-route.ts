@@ -32,12 +32,12 @@ interface VesselLine {
 
 const VESSEL_PREFIX = /^"?(?:M[./] ?[VS]\b\.? ?|M[VS][. ] ?)?"?/;
 const VOYAGE_PREFIX = /^(?:(?:VOYAGE|VOY)[ .:#]*(?:NO[ .:]+)?|V[.:] ?|V[ -])/;
-const VOYAGE_CODE = /^(?=[A-Z]{0,4}-?\d)[A-Z\d]+(?:-[A-Z\d]+)*(?: [NSEW])?\b(?![./]\d\d?[./])/;
+const VOYAGE_CODE = /^(?=[A-Z]{0,4}-?\d)[A-Z\d]+(?:-[A-Z\d]+)*(?:[ /][NSEW])?\b(?![./]\d\d?[./])/;
 /** The voyage at the end of a vessel's line: after a mark, or else a last word with digits. */
 const MARKED_VOYAGE =
   /(?:[ ,/(-]+(?:VOYAGE|VOY|V(?=[ .:#-]))[ .:#-]*(?:NO[ .:]+)?|V\.|\s?[/,] ?| - )(?=[A-Z.-]*\d)/;
 const UNMARKED_VOYAGE =
-  /[ -](?=[A-Z]{0,3}-?\d)(?=[A-Z\d-]{3,}(?: [NSEW])?$)|(?<=[A-Z]{4})(?=\d{3,4}[NSEW]$)/;
+  /[ -](?=[A-Z]{0,3}-?\d)(?=[A-Z\d-]{3,}(?:[ /][NSEW])?$)|(?<=[A-Z]{4})(?=\d{3,4}[NSEW]$)/;
 /** Where a name ends within a sentence: at a word in lower case, other than "Fos sur Mer". */
 const NAME_END =
   /(?:^| )(?!(?:sur|de|del|do|da|la|le|es|el|al|of|voy|voyage|v)\b)[a-zà-ÿ]|\. [A-Z][a-z]+ [a-z]|;/;

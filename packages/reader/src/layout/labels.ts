@@ -95,7 +95,7 @@ export function findSpanBeside(layout: Layout, { row, span }: Label): Span | und
 /** The consecutive lines of text under a label. */
 export function listSpansBelow(layout: Layout, label: Label, maxCount: number): Span[] {
   const { row, span, term } = label;
-  const column = estimateBox(label);
+  const column = estimateBox(layout, label);
 
   const spans: Span[] = [];
   for (const other of layout.rows.slice(row.index + 1, row.index + MAX_ROW_DISTANCE * maxCount)) {
@@ -116,11 +116,12 @@ export function listSpansBelow(layout: Layout, label: Label, maxCount: number): 
 }
 
 /** A value may stand out on either side of its caption, but not as far as the next caption. */
-function estimateBox({ row, span }: Label): Extent {
-  const index = row.spans.indexOf(span);
-  const [previous, next] = [row.spans[index - 1], row.spans[index + 1]];
+function estimateBox(layout: Layout, label: Label): Extent {
+  const { row, span } = label;
+  const previous = row.spans[row.spans.indexOf(span) - 1];
+  const nextX = findSpanBeside(layout, label)?.x ?? Infinity;
   const x = Math.max(span.x - 1.5 * span.height, previous ? (getRight(previous) + span.x) / 2 : 0);
-  const right = Math.min(getRight(span) + 4 * span.height, (next?.x ?? Infinity) - span.height);
+  const right = Math.min(getRight(span) + 4 * span.height, nextX - span.height);
   return { x, width: Math.max(getRight(span), right) - x };
 }
 

@@ -1,5 +1,5 @@
 import type { Row } from "../layout/build-layout";
-import { getCenterY, isOverlapping } from "../layout/geometry";
+import { getCenterY, getRight } from "../layout/geometry";
 import type { Span } from "../layout/span";
 import { computeMedian, computeShare, computeSum, findBest } from "../statistics";
 import { UNITS } from "../text/units";
@@ -89,18 +89,14 @@ function listAlignments(rows: Row[], anchorRows: Row[]): MeasureMisfit[] {
   return isInterleaved ? [FIXED_LINE, MIDDLE, BOTTOM] : [FIXED_LINE, BOTTOM];
 }
 
-/** Whether the first record has text above its figures, as opposed to a mere subheading. */
+/** Whether the first record has text above its figures. A subheading over the prices is none. */
 function hasLeadingText(rows: Row[], anchorIndex: number): boolean {
   const [rowAbove, anchorRow] = [rows[anchorIndex - 1], rows[anchorIndex]];
   if (!rowAbove || !anchorRow) return false;
-  if (!hasWords(anchorRow)) return true;
+  const description = anchorRow.spans.find(hasWords);
+  if (!description || areLevel(anchorRow, rowAbove)) return true;
   const isAdjacent = anchorRow.y - rowAbove.y < MIN_PITCH_LIMIT * anchorRow.height;
-  return (
-    isAdjacent &&
-    anchorRow.spans
-      .filter(hasWords)
-      .some((span) => rowAbove.spans.some((other) => isOverlapping(span, other)))
-  );
+  return isAdjacent && rowAbove.spans.some((span) => span.x < getRight(description));
 }
 
 function hasWords({ folded }: Row | Span): boolean {

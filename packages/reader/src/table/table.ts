@@ -40,3 +40,8 @@ export function listNumericColumns({ columns, records }: Table): Column[] {
     return computeShare(filledRecords, (record) => record.figures.has(column)) >= 0.4;
   });
 }
+
+/** For comparing columns only. NaN where the cell has no figure. */
+export function getNumber(record: TableRecord, column: Column | undefined): number {
+  return Number(getFigure(record, column)?.value);
+}

@@ -63,6 +63,6 @@ function extractLatinParts(word: string): string {
   return word.split(NON_LATIN_RUN).filter(hasLatinWord).join(" ");
 }
 
-export function trimSeparators(text: string): string {
+function trimSeparators(text: string): string {
   return text.replace(/^[ :;,/|·•–-]+/, "").replace(/(?<![ :;,/|·•–-])[ :;,/|·•–-]+$/, "");
 }

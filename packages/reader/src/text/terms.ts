@@ -1,4 +1,5 @@
-const SEPARATORS = String.raw`[ .'/_-]{0,3}`;
+// V8 unrolls repetitions of up to three, which would make these patterns slow to compile.
+const SEPARATORS = String.raw`[ .'/_-]{0,4}`;
 
 /** What text recognition returns for a letter, in either case, once folded. */
 const LETTER_LOOKALIKES: Record<string, string> = { I: "[I1L]", L: "[L1I]", O: "[O0]" };

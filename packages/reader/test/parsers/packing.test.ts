@@ -53,6 +53,14 @@ describe("packing on a proforma", () => {
     expect(line).toMatchObject({ qty: 82, piecesPerUnit: 36, unitsPerCarton: 1 });
   });
 
+  test.each(["24", "31"])("a case quantity of %s for 744 units gives cartons of 24", (cell) => {
+    const line = parseLine(`
+      Description     Case Qty   Ordered   Price   Amount
+      Stoneware mug   ${cell}         744       0.50    372.00
+    `);
+    expect(line.unitsPerCarton).toBe(24);
+  });
+
   test("a quantity that is not printed is cartons × pack", () => {
     const line = parseLine(`
       Description     Ctns   Pcs/Ctn   Price   Amount

@@ -113,3 +113,7 @@ test("a correspondent bank named in the margin covers its whole block", () => {
   `);
   expect(bank).toMatchObject({ accountNumber: null, swift: null });
 });
+
+test("the label after a blank SWIFT code is not a code", () => {
+  expect(parseText("SWIFT:\nBENEFICIARY: HENGMIAO LTD").bank.swift).toBeNull();
+});

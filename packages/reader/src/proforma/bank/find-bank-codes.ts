@@ -14,7 +14,13 @@ import { startsWithDate } from "../../text/dates";
 import { keepAlphanumerics, keepDigits } from "../../text/fold-text";
 import { coerceToDigits, coerceToLetters } from "../../text/lookalikes";
 import { findMatches } from "../../text/terms";
-import { ACCOUNT_LABEL, BANK_DETAILS, IBAN_LABEL, SWIFT_LABEL } from "./bank-vocabulary";
+import {
+  ACCOUNT_LABEL,
+  BANK_DETAILS,
+  BENEFICIARY_LABEL,
+  IBAN_LABEL,
+  SWIFT_LABEL,
+} from "./bank-vocabulary";
 
 const IBAN_START = /(?<=^|[^A-Z\d]|IBAN)[A-Z1]{2} ?[\dO]{2}(?=[ .-]?[A-Z\d])/;
 const SWIFT_CODE =
@@ -99,6 +105,8 @@ export function findSwiftCodes(
 function readSwiftCode(span: Span): Reading<string> | undefined {
   const source = findInSpan(span, SWIFT_CODE) ?? findInSpan(span, MISSPACED_SWIFT_CODE);
   if (!source || /[A-Z][a-z]{4}|^\d{3}/.test(source.text)) return undefined;
+  // "BENEFICIARY" has the form of a Finnish code.
+  if (BENEFICIARY_LABEL.test(source.folded)) return undefined;
   const printed = keepAlphanumerics(source.text);
   if (span.origin !== "ocr")
     return isValidBIC(printed) ? createReading(printed, source) : undefined;

@@ -7,6 +7,7 @@ import { joinParagraphs } from "../../layout/paragraphs";
 import { sliceSpan, truncateSpan, type Span } from "../../layout/span";
 import type { PageRegion } from "../../positioned-text";
 import { findBest } from "../../statistics";
+import { countHeadings } from "../../table/header";
 import { keepAlphanumerics, preferLatinScript } from "../../text/fold-text";
 import { computeSimilarity } from "../../text/similarity";
 import { terms } from "../../text/terms";
@@ -109,7 +110,8 @@ function readBeneficiary(
   const getDistance = (span: Span): number =>
     accountRegion ? measureDistance(span, accountRegion) : 0;
   const holderLabels = findLabels(layout.rows, HOLDER_LABEL).filter(
-    ({ span }) => accountRegion && getDistance(span) < MAX_HOLDER_DISTANCE,
+    ({ span, row }) =>
+      accountRegion && countHeadings(row) < 3 && getDistance(span) < MAX_HOLDER_DISTANCE,
   );
   const [name] = [findLabels(layout.rows, BENEFICIARY_LABEL), holderLabels].flatMap((labels) => {
     const ownLabels = labels.filter(

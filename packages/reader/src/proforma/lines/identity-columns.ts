@@ -61,7 +61,9 @@ function scoreDescriptions(column: Column, texts: string[]): number {
   const otherCount = computeSum(phrases.map((text) => text.match(/[^\x20-\u036F]/g)?.length ?? 0));
   const kind = HEADINGS.description.test(column.heading) ? "description" : column.kind;
   const weight = kind === undefined ? 1 : (DESCRIPTION_WEIGHTS[kind] ?? 0.05);
-  const score = weight * (latinCount + otherCount / 4);
+  // Where a product has both, its name serves better than its long description.
+  const nameWeight = /\bNAME\b/.test(column.heading) && !/BRAND/.test(column.heading) ? 8 : 1;
+  const score = nameWeight * weight * (latinCount + otherCount / 40);
   return score > 0 ? score : -Infinity;
 }
 

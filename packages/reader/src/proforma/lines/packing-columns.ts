@@ -1,24 +1,12 @@
-import { computeMedian, computeShare, findBest } from "../../statistics";
+import { computeMedian, findBest } from "../../statistics";
 import type { Column } from "../../table/columns";
-import { HEADINGS, type ColumnKind } from "../../table/headings";
-import { findProduct } from "../../table/products";
-import {
-  getCell,
-  getFigure,
-  listNumericColumns,
-  type Table,
-  type TableRecord,
-} from "../../table/table";
+import { HEADINGS } from "../../table/headings";
+import { getNumber, listNumericColumns, type Table, type TableRecord } from "../../table/table";
 import { terms } from "../../text/terms";
 import { CARTON_UNITS } from "../../text/units";
-import { convertToCm3, DIMENSIONS } from "./dimensions";
+import { findCountColumns, holdsSizes, type CountColumns } from "./count-columns";
+import { convertToCm3 } from "./dimensions";
 import { sampleRecords, type PricingColumns } from "./pricing-columns";
-
-interface CountColumns {
-  /** Units per carton. */
-  pack: Column | undefined;
-  cartons: Column | undefined;
-}
 
 export interface PackingColumns extends CountColumns {
   /** One column of "L × W × H", or one for each side. */
@@ -31,17 +19,7 @@ const CARTON_HEADING = terms`${CARTON_UNITS}, ${HEADINGS.packing}, KARTON\w+, MA
 const PRODUCT_HEADING = terms`${HEADINGS.item}, ${HEADINGS.inner}, ${HEADINGS.description}, UNIT, (?:GIFT|COLOU?R) BOX`;
 const SIDE_HEADING = terms`L, W, H, B, D, LENGTH, WIDTH, HEIGHT, DEPTH, LONG, LARG, HAUT, 长, 宽, 高`;
 const LINE_TOTAL_HEADING = terms`TOTAL[E]?, TTL, TOT, T, GESAMT, TOPLAM, 总, 總`;
-const COUNT_KINDS: (ColumnKind | undefined)[] = [
-  undefined,
-  "pack",
-  "cartons",
-  "quantity",
-  "packing",
-  "unit",
-  "amount",
-];
 
-const MULTIPLE_OF_USUAL_PACKS = 36_000;
 const TYPICAL_CARTON_CM3 = 60_000;
 
 export function findPackingColumns(table: Table, pricing: PricingColumns): PackingColumns {
@@ -49,9 +27,7 @@ export function findPackingColumns(table: Table, pricing: PricingColumns): Packi
   const columns = listNumericColumns(table).filter(
     (column) => column !== pricing.price && column !== pricing.amount,
   );
-  const counts =
-    findCountsByArithmetic(records, columns, pricing.quantity) ??
-    findCountsByHeading(table, pricing);
+  const counts = findCountColumns(table, columns, pricing);
   const dimensions = findSizeColumn(table) ?? findSideColumns(columns);
   const volumes = columns.filter(
     (column) => !dimensions.includes(column) && isVolumeColumn(records, column),
@@ -77,61 +53,6 @@ export function findPackingColumns(table: Table, pricing: PricingColumns): Packi
 
 export function getFullHeading(column: Column | undefined): string {
   return column ? `${column.heading} ${column.groupHeading}` : "";
-}
-
-/** Finds pack × cartons = units, where either the cartons or the units are the priced quantity. */
-function findCountsByArithmetic(
-  records: TableRecord[],
-  numericColumns: Column[],
-  quantity: Column | undefined,
-): CountColumns | undefined {
-  const columns = numericColumns.filter(
-    (column) => COUNT_KINDS.includes(column.kind) || column === quantity,
-  );
-  const multipliesOut = (pack: Column, cartons: Column, units: Column): boolean =>
-    new Set([pack, cartons, units]).size === 3 &&
-    (units === quantity || cartons === quantity) &&
-    computeShare(records, (record) =>
-      Boolean(
-        findProduct(getFigure(record, pack), getFigure(record, cartons), getFigure(record, units)),
-      ),
-    ) >= 0.5;
-
-  const candidates = numericColumns.flatMap((pack) =>
-    columns
-      .filter((cartons) => columns.some((units) => multipliesOut(pack, cartons, units)))
-      .map((cartons) => ({ pack, cartons })),
-  );
-  return findBest(candidates, ({ pack, cartons }) => {
-    const headingScore = Number(pack.kind === "pack") + Number(cartons.kind === "cartons");
-    return headingScore + computeRoundShare(records, pack) / 2;
-  });
-}
-
-/** Pack sizes are round numbers far more often than carton counts are. */
-function computeRoundShare(records: TableRecord[], column: Column): number {
-  return computeShare(
-    records,
-    (record) => MULTIPLE_OF_USUAL_PACKS % getNumber(record, column) === 0,
-  );
-}
-
-function findCountsByHeading(table: Table, { quantity }: PricingColumns): CountColumns {
-  const numericColumns = listNumericColumns(table);
-  const packColumns = [
-    ...table.columns.filter((column) => column.kind === "pack"),
-    ...numericColumns.filter((column) => column.kind === "packing"),
-  ];
-  return {
-    pack: packColumns.find((column) => column !== quantity && !holdsSizes(table.records, column)),
-    cartons: numericColumns.find((column) => column.kind === "cartons"),
-  };
-}
-
-function holdsSizes(records: TableRecord[], column: Column): boolean {
-  return (
-    computeShare(records, (record) => DIMENSIONS.test(getCell(record, column)?.folded ?? "")) >= 0.4
-  );
 }
 
 function findSizeColumn({ columns, records }: Table): Column[] | undefined {
@@ -186,8 +107,4 @@ function holdsLineVolumes(
     return cm3 / TYPICAL_CARTON_CM3 / Math.sqrt(Number.isFinite(cartonCount) ? cartonCount : 50);
   });
   return computeMedian(preferences.filter((preference) => preference > 0)) > 1;
-}
-
-function getNumber(record: TableRecord, column: Column | undefined): number {
-  return Number(getFigure(record, column)?.value);
 }

@@ -1,4 +1,4 @@
-import { createReading, type Reading } from "../../evidence";
+import { createReading, doubtIf, type Reading } from "../../evidence";
 import { listSpans } from "../../layout/build-layout";
 import { readCode } from "../../layout/identifier";
 import {
@@ -58,10 +58,29 @@ export function readIdentities(
   const codePatterns = [LEADING_CODE, BRACKETED_CODE, ...(isCodeExpected ? [SPACED_CODE] : [])];
   const separated = identities.map((identity) => separateCode(identity, codePatterns));
   const hasInlineCodes = computeShare(separated, ({ code }) => code !== undefined) > 0.6;
-  return (hasInlineCodes ? separated : identities).map(({ code, description }) => ({
-    sku: code && readCode(code),
+  const chosen = hasInlineCodes ? separated : identities;
+  const shapes = chosen.flatMap(({ code }) => (code ? describeShape(code) : []));
+  // A recognised code unlike all the others may have lost or gained a character.
+  const isOutlier = (code: Span): boolean => {
+    const shape = describeShape(code);
+    return (
+      code.origin === "ocr" &&
+      new Set(shapes).size === 2 &&
+      computeShare(shapes, (other) => other === shape) < 0.3
+    );
+  };
+  return chosen.map(({ code, description }) => ({
+    sku: code && doubtIf(isOutlier(code), readCode(code)),
     description: description && createReading(preferLatinScript(description.text), description),
   }));
+}
+
+/** "HM-0339" becomes "A-9". */
+function describeShape({ folded }: Span): string {
+  return folded
+    .replace(/[A-Z]+$/, "")
+    .replace(/[A-Z]+/g, "A")
+    .replace(/\d+/g, "9");
 }
 
 function findIdentitySpans(

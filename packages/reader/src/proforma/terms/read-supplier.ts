@@ -42,7 +42,16 @@ export function readSupplierName(
   const name = findBest([...clues.headNames, ...clues.footNames], (each) => scoreName(each, clues));
   const score = name ? scoreName(name, clues) : 0;
   if (!name || score < MIN_SCORE) return undefined;
-  return doubtIf(score < CONVINCING_SCORE, createReading(preferLatinScript(name.text), name));
+  const hasRival = clues.headNames.some(
+    (other) =>
+      isCompanyName(other) &&
+      computeSimilarity(other.text, name.text) < 0.5 &&
+      scoreName(other, clues) > score - 1,
+  );
+  return doubtIf(
+    score < CONVINCING_SCORE || hasRival,
+    createReading(preferLatinScript(name.text), name),
+  );
 }
 
 function collectClues(layout: Layout, rows: Row[], bank: BankReading): Clues {
@@ -75,6 +84,7 @@ function scoreName(name: Span, clues: Clues): number {
     [isAmong(clues.sellerNames), 5],
     [computeSimilarity(name.text, clues.bank.beneficiary?.value ?? "") > 0.75, 2.5],
     [isCompanyName(name), 2],
+    [rank === 0 && IMPRINT.test(address), 2],
     [spellsOutLogo(name, clues), 2],
     [LEGAL_FORM.test(name.folded), 1],
     [isAmong(clues.footNames.filter((other) => other !== name)), 1],
