@@ -1,6 +1,7 @@
 import { expect } from "@playwright/test";
-import { addImport } from "../../apps/server/test/support/builders";
+import { addFile, addImport } from "../../apps/server/test/support/builders";
 import { test } from "./support/browser-test";
+import { readSample } from "./support/document-actions";
 import {
   clickButton,
   expectAccessible,
@@ -16,7 +17,8 @@ test("acceptance 3: a confirmed photo of a bill of lading fills the container", 
   api,
 }) => {
   const id = await addImport(api);
-  await page.goto(`/containers/bill-of-lading?importId=${id}`);
+  await page.goto(`/imports/${id}`);
+  await page.getByRole("button", { name: "Scan a bill of lading" }).click();
   await pickSamples(page, "Choose a file", "bill-of-lading.jpg");
   await expect(getField(page, "Container number")).toHaveValue("LVMU4827160", {
     timeout: RECOGNITION_TIMEOUT_MS,
@@ -41,7 +43,8 @@ test("acceptance 3: a confirmed photo of a bill of lading fills the container", 
 
 test("the person chooses which of several containers holds the import", async ({ page, api }) => {
   const id = await addImport(api, { ref: "PI-1" });
-  await page.goto(`/containers/bill-of-lading?importId=${id}`);
+  await page.goto(`/imports/${id}`);
+  await page.getByRole("button", { name: "Scan a bill of lading" }).click();
   await clickButton(page, "Type it by hand");
   await getField(page, "Container number").fill("LVMU4827160");
   await clickButton(page, "Add a container");
@@ -53,4 +56,18 @@ test("the person chooses which of several containers holds the import", async ({
 
   await expect(page.getByRole("status")).toHaveText("2 containers filled in");
   expect((await api.getImport({ id })).containers).toMatchObject([{ number: "MSKU1234560" }]);
+});
+
+test("the stored photo opens from the container's page", async ({ page, api }) => {
+  const name = "bill-of-lading.jpg";
+  const fileKey = await addFile(api, {
+    kind: "shipping_document",
+    name,
+    bytes: await readSample(name),
+  });
+  const { id } = await api.applyBillOfLading({ fileKey, containers: [{ number: "LVMU4827160" }] });
+  await page.goto(`/containers/${id}`);
+  await page.getByRole("button", { name }).click();
+
+  await expect(page.getByRole("dialog", { name }).locator("img")).toBeVisible();
 });
