@@ -7,13 +7,15 @@ import { Units } from "./units";
 
 /** The record that caused the move. */
 export function getMoveSource({
+  kind,
   importId,
   salesDocId,
   stockCountId,
 }: StockMove): Destination | undefined {
   if (importId) return toRecord("Import", importId);
   if (stockCountId) return toRecord("StockCount", stockCountId);
-  return salesDocId ? toRecord("Invoice", salesDocId) : undefined;
+  if (salesDocId) return toRecord(kind === "credit" ? "CreditNote" : "Invoice", salesDocId);
+  return undefined;
 }
 
 /** The columns that every table of moves starts with. */
