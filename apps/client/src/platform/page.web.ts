@@ -1,4 +1,4 @@
-import { useEffect } from "react";
+import { useEffect, useState } from "react";
 
 export function setPageLanguage(language: string): void {
   document.documentElement.lang = language;
@@ -16,4 +16,18 @@ export function useUnloadWarning(isEnabled: boolean): void {
     window.addEventListener("beforeunload", preventUnload);
     return () => window.removeEventListener("beforeunload", preventUnload);
   }, [isEnabled]);
+}
+
+/**
+ * On unmount, gives the focus back to the element that had it. Modal does this too, but it looks
+ * for that element only after an `autoFocus` field has taken the focus.
+ */
+export function useFocusRestoration(): void {
+  const [opener] = useState(document.activeElement);
+  useEffect(() => {
+    return () => {
+      const isFocusLost = document.activeElement === document.body;
+      if (isFocusLost && opener instanceof HTMLElement) opener.focus();
+    };
+  }, [opener]);
 }

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useFocusRestoration } from "../platform/page";
 import { IconButton } from "./button";
 import { XIcon } from "./icons";
 import { Row } from "./stack";
@@ -23,6 +24,7 @@ export function Dialog({ title, onClose, toolbar, footer, children }: DialogProp
   const styles = useStyles();
   const { isWide } = useTheme();
   const insets = useSafeAreaInsets();
+  useFocusRestoration();
   return (
     <Modal
       transparent
