@@ -33,6 +33,8 @@ jest.mock("victory-native", () => ({ CartesianChart: () => null }));
 
 jest.mock("@react-native-community/datetimepicker", () => () => null);
 
+jest.mock("react-native-pdf", () => () => null);
+
 jest.mock("react-native-webview", () => ({ WebView: () => null }));
 
 jest.mock("expo-secure-store", () => {
