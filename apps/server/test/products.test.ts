@@ -12,7 +12,7 @@ import {
 import { addPhoto } from "./support/stock-builders";
 
 /** Two imports of 100 units at 1.00 that share a container and a customs bill of 100. */
-async function receiveSharedBill(server, api, basis: string) {
+async function receiveSharedBill(api, basis: string) {
   const factors = { dutyPct: "5", cartonKg: "10" };
   const ids = [
     await addProduct(api, { ...factors, name: "A" }),
@@ -20,8 +20,7 @@ async function receiveSharedBill(server, api, basis: string) {
   ];
   const importIds = [];
   for (const productId of ids) importIds.push(await addImport(api, { lines: [{ productId }] }));
-  const costId = await addCost(api, await addContainer(api, importIds), "100", { type: "customs" });
-  await server.query("update cost_entries set basis = $2 where id = $1", [costId, basis]);
+  await addCost(api, await addContainer(api, importIds), "100", { type: "customs", basis });
   for (const importId of importIds) await receiveAll(api, importId);
   return ids[0];
 }
@@ -35,8 +34,8 @@ test.for([
   { basis: "weight", change: { cartonKg: "30" } },
 ])(
   "$change reshares a bill spread by $basis over both imports",
-  async ({ basis, change }, { server, api }) => {
-    const id = await receiveSharedBill(server, api, basis);
+  async ({ basis, change }, { api }) => {
+    const id = await receiveSharedBill(api, basis);
     expect(await listUnitCosts(api)).toEqual(["1.5", "1.5"]);
 
     await api.updateProduct({ ...(await api.getProduct({ id })), ...change });
@@ -45,8 +44,8 @@ test.for([
   },
 );
 
-test("a bulk change of duty rate revalues the receipts", async ({ server, api }) => {
-  await api.updateProducts({ ids: [await receiveSharedBill(server, api, "duty")], dutyPct: "15" });
+test("a bulk change of duty rate revalues the receipts", async ({ api }) => {
+  await api.updateProducts({ ids: [await receiveSharedBill(api, "duty")], dutyPct: "15" });
   expect(await listUnitCosts(api)).toEqual(["1.75", "1.25"]);
 });
 
