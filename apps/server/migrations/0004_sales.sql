@@ -8,7 +8,7 @@ create type sales_doc_status as enum ('draft', 'sent', 'accepted', 'void');
 -- A row, not a sequence: a rolled-back transaction must give its number back.
 create table document_counters (
   like internal.company_record including all,
-  kind sales_doc_kind not null,
+  kind text not null check (kind in ('quote', 'invoice', 'credit', 'order')),
   last_number int not null,
   unique (company_id, kind),
   foreign key (company_id) references companies

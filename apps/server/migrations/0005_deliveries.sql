@@ -6,20 +6,29 @@ create type store_order_status as enum (
 
 create table store_orders (
   like internal.company_record including all,
+  seq bigint generated always as identity,
   version int not null default 1,
+  number text not null,
   store_id uuid not null,
   status store_order_status not null default 'submitted',
   delivery_date date,
   notes text,
+  -- Why the order was rejected or cancelled. The store reads it.
+  closing_reason text,
+  -- The order whose missing units this one makes up for.
+  source_order_id uuid,
   -- When the goods left the shelf. A stock count needs it.
   picked_at timestamptz,
   -- Set when the invoice is issued, which ends the reservation.
   invoice_id uuid,
   check (status not in ('prepared', 'out_for_delivery', 'delivered') or picked_at is not null),
   foreign key (company_id, store_id) references stores,
+  foreign key (company_id, source_order_id) references store_orders,
   foreign key (company_id, invoice_id) references sales_docs
 );
-create index on store_orders (company_id, store_id, created_at);
+create index on store_orders (company_id, seq);
+create index on store_orders (company_id, store_id, seq);
+create unique index on store_orders (company_id, source_order_id) where source_order_id is not null;
 create index on store_orders (company_id, status) where invoice_id is null;
 call internal.protect_table('store_orders', 'select, insert, update');
 

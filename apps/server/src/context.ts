@@ -86,3 +86,8 @@ export function assertPermissions(actor: Actor, required: readonly Permission[])
 export function assertNotFuture(ctx: Context, date: CalendarDate | null, path: string): void {
   if (date !== null && date > ctx.today) throw createFieldError(path, "date_in_future");
 }
+
+/** Refuses a date before today at the input field `path`. */
+export function assertNotPast(ctx: Context, date: CalendarDate | null, path: string): void {
+  if (date !== null && date < ctx.today) throw createFieldError(path, "date_in_past");
+}

@@ -14,6 +14,7 @@ import { importFileRoutes } from "./import-files/routes";
 import { importRoutes } from "./imports/routes";
 import { linkRoutes } from "./links/routes";
 import { marginRoutes } from "./margins/routes";
+import { orderRoutes } from "./orders/routes";
 import { paymentRoutes } from "./payments/routes";
 import { pricingRoutes } from "./pricing/routes";
 import { productRoutes } from "./products/routes";
@@ -42,6 +43,7 @@ export const routes: Routes<Endpoints> = {
   ...importRoutes,
   ...linkRoutes,
   ...marginRoutes,
+  ...orderRoutes,
   ...paymentRoutes,
   ...pricingRoutes,
   ...productRoutes,

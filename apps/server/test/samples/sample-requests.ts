@@ -4,6 +4,7 @@ import { isLinkAccess } from "@iom/core/contract/endpoint";
 import { buyingSamples } from "./buying";
 import { companySamples } from "./company";
 import { documentSamples } from "./documents";
+import { orderSamples } from "./orders";
 import { portalSamples } from "./portals";
 import { importProgressSamples } from "./import-progress";
 import { sellingSamples } from "./selling";
@@ -18,6 +19,7 @@ const samples = {
   ...companySamples,
   ...importProgressSamples,
   ...documentSamples,
+  ...orderSamples,
   ...portalSamples,
   ...sellingSamples,
   ...stockSamples,

@@ -69,8 +69,8 @@ export async function addTwoRateSale(api: ApiClient) {
 export async function reserveUnits(server: TestServer, { companyId, storeId, productId, qty }) {
   await server.query(
     `with store_order as (
-       insert into store_orders (company_id, store_id, status, delivery_date)
-       values ($1, $2, 'confirmed', $5) returning id
+       insert into store_orders (company_id, store_id, status, delivery_date, number)
+       values ($1, $2, 'confirmed', $5, 'ORD-0001') returning id
      )
      insert into store_order_lines
        (company_id, store_order_id, position, product_id, units_per_carton, ordered_qty, confirmed_qty)

@@ -34,8 +34,8 @@ export async function insertStoreOrder({ server, company }, order) {
   const { productId, qty, status, pickedQty = null, deliveredQty = null } = order;
   const isPicked = ["prepared", "out_for_delivery", "delivered"].includes(status);
   const [{ id }] = await server.query(
-    `insert into store_orders (company_id, store_id, status, picked_at)
-     values ($1, $2, $3, $4) returning id`,
+    `insert into store_orders (company_id, store_id, status, picked_at, number)
+     values ($1, $2, $3, $4, 'ORD-0001') returning id`,
     [company.id, await addStore(company.api), status, isPicked ? server.clock.now() : null],
   );
   await server.query(

@@ -13,6 +13,7 @@ import { importFileEndpoints } from "./import-files";
 import { importEndpoints } from "./imports";
 import { linkEndpoints } from "./links";
 import { marginEndpoints } from "./margins";
+import { orderEndpoints } from "./orders";
 import { paymentEndpoints } from "./payments";
 import { pricingEndpoints } from "./pricing";
 import { productEndpoints } from "./products";
@@ -42,6 +43,7 @@ export const endpoints = {
   ...importEndpoints,
   ...linkEndpoints,
   ...marginEndpoints,
+  ...orderEndpoints,
   ...paymentEndpoints,
   ...pricingEndpoints,
   ...productEndpoints,

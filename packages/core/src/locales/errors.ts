@@ -35,6 +35,13 @@ export const errors = defineMessages({
     link_invalid: "Link no longer valid",
     stock_reserved:
       "{{name}}: an order from {{storeName}} has {{reserved, number}} reserved, and only {{available, number}} are free.",
+    not_available:
+      "Not enough of {{name}}: {{requested, number}} asked, {{available, number}} available.",
+    price_missing: "{{name}} is priced on request. Give it a price to confirm the order.",
+    cart_outdated: "Prices or products have changed. Check your cart, then send it again.",
+    order_invoiced: "Order {{number}} is already invoiced.",
+    too_many_open_orders:
+      "{{maximum, number}} of your orders are waiting for an answer. Contact us before sending another.",
     quote_converted: "This quote has already become an invoice.",
     nothing_overdue: "This store has no overdue invoice.",
     store_email_missing: "This store has no email address. Add one on its page.",
@@ -85,6 +92,12 @@ export const errors = defineMessages({
     link_invalid: "Ce lien n’est plus valide",
     stock_reserved:
       "{{name}} : une commande de {{storeName}} en réserve {{reserved, number}}, et il n’en reste que {{available, number}} de libres.",
+    not_available: "{{name}} : {{requested, number}} demandés, {{available, number}} disponibles.",
+    price_missing: "Le prix de {{name}} est sur demande. Fixez-le pour confirmer la commande.",
+    cart_outdated: "Des prix ou des articles ont changé. Vérifiez votre panier, puis renvoyez-le.",
+    order_invoiced: "La commande {{number}} est déjà facturée.",
+    too_many_open_orders:
+      "{{maximum, number}} de vos commandes attendent une réponse. Contactez-nous avant d’en envoyer une autre.",
     quote_converted: "Ce devis a déjà été facturé.",
     nothing_overdue: "Ce magasin n’a aucune facture en retard.",
     store_email_missing: "Ce magasin n’a pas d’adresse e-mail. Ajoutez-la sur sa fiche.",

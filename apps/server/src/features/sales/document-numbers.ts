@@ -1,12 +1,11 @@
 import type { Context } from "../../context";
-import type { SalesDocKind } from "../../db/schema.generated";
 
-const PREFIXES: Record<SalesDocKind, string> = { quote: "QUO", invoice: "INV", credit: "CRN" };
+const PREFIXES = { quote: "QUO", invoice: "INV", credit: "CRN", order: "ORD" };
 
 const MINIMUM_DIGITS = 4;
 
 /** The counter stays locked until the transaction ends, and a rollback gives the number back. */
-export async function takeNextNumber(ctx: Context, kind: SalesDocKind): Promise<string> {
+export async function takeNextNumber(ctx: Context, kind: keyof typeof PREFIXES): Promise<string> {
   const { lastNumber } = await ctx.db
     .insertInto("documentCounters")
     .values({ kind, lastNumber: 1 })

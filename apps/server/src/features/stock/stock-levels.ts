@@ -49,6 +49,19 @@ export async function listReservations(
   return rows;
 }
 
+/** The reserved units by product id, for `productIds` or else for every product. */
+export async function sumReservedUnits(
+  ctx: Context,
+  productIds?: readonly string[],
+): Promise<Map<string, number>> {
+  const { rows } = await sql<{ id: string; qty: number }>`
+    select product_id as id, sum(qty) as qty from ${reservations} reservation
+    where ${productIds ? sql`product_id = any(${productIds})` : sql`true`}
+    group by product_id
+  `.execute(ctx.db);
+  return new Map(rows.map(({ id, qty }) => [id, qty]));
+}
+
 /** Adds the reserved, available, incoming and quoted units to each product, in one query. */
 export async function addStockLevels<Product extends { id: string; onHand: number }>(
   ctx: Context,

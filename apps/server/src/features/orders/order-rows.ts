@@ -1,0 +1,92 @@
+import { groupBy, listUnique } from "@iom/core/collections";
+import { AppError } from "@iom/core/errors";
+import {
+  storeOrderLifecycle,
+  type StoreOrderAction,
+} from "@iom/core/lifecycles/store-order-lifecycle";
+import { getCurrentQty } from "@iom/core/rules/store-orders";
+import type { Selectable, Updateable } from "kysely";
+import type { Context } from "../../context";
+import { anyOf } from "../../db/any-of";
+import { updateRows } from "../../db/records";
+import type { StoreOrderLines, StoreOrders } from "../../db/schema.generated";
+
+export interface StoredOrderLine extends Selectable<StoreOrderLines> {
+  sku: string;
+  name: string;
+  thumbnailFileKey: string | null;
+  /** The quantity of the latest step. */
+  qty: number;
+}
+
+export interface StoredOrder extends Selectable<StoreOrders> {
+  lines: StoredOrderLine[];
+}
+
+export async function addOrderLines<Order extends { id: string }>(
+  ctx: Context,
+  orders: readonly Order[],
+): Promise<(Order & { lines: StoredOrderLine[] })[]> {
+  const rows = await ctx.db
+    .selectFrom("storeOrderLines")
+    .innerJoin("products", "products.id", "productId")
+    .selectAll("storeOrderLines")
+    .select(["sku", "name", "thumbnailFileKey"])
+    .where("storeOrderId", "=", anyOf(orders.map((order) => order.id)))
+    .orderBy("position")
+    .execute();
+  const lines = rows.map((row) => ({ ...row, qty: getCurrentQty(row) }));
+  const linesByOrder = groupBy(lines, (line) => line.storeOrderId);
+  return orders.map((order) => ({ ...order, lines: linesByOrder.get(order.id) ?? [] }));
+}
+
+/** Returns the orders oldest first. Throws `invalid_transition` unless each allows `action`. */
+export async function lockOrders(
+  ctx: Context,
+  ids: readonly string[],
+  action: StoreOrderAction,
+): Promise<StoredOrder[]> {
+  const orders = await ctx.db
+    .selectFrom("storeOrders")
+    .selectAll()
+    .where("id", "=", anyOf(ids))
+    .orderBy("seq")
+    .forNoKeyUpdate()
+    .execute();
+  if (orders.length < listUnique(ids).length) throw new AppError("not_found");
+  for (const { status } of orders) storeOrderLifecycle.assertAction(status, action);
+  return addOrderLines(ctx, orders);
+}
+
+export async function lockOrder(
+  ctx: Context,
+  id: string,
+  action: StoreOrderAction,
+): Promise<StoredOrder> {
+  const [order] = await lockOrders(ctx, [id], action);
+  if (!order) throw new AppError("not_found");
+  return order;
+}
+
+interface OrderChanges {
+  /** The same for every order. */
+  fields?: Updateable<StoreOrders>;
+  lines?: readonly ({ id: string } & Updateable<StoreOrderLines>)[];
+}
+
+/** The only function that changes the status or the quantities of locked orders. */
+export async function applyOrderAction(
+  ctx: Context,
+  orders: readonly StoredOrder[],
+  action: StoreOrderAction,
+  { fields, lines = [] }: OrderChanges = {},
+): Promise<void> {
+  const rows = orders.map((order) => {
+    const status = storeOrderLifecycle.getNextStatus(order.status, action);
+    const isOffShelf = ["prepared", "out_for_delivery", "delivered"].includes(status);
+    const pickedAt = order.pickedAt ?? (isOffShelf ? ctx.now : null);
+    return { ...fields, id: order.id, version: order.version + 1, status, pickedAt };
+  });
+  await updateRows(ctx, "storeOrders", rows);
+  await updateRows(ctx, "storeOrderLines", lines);
+}
