@@ -17,11 +17,12 @@ call internal.protect_table('bank_accounts', 'select, insert, update', 'encrypte
 create table bank_lines (
   like internal.company_record including all,
   bank_account_id uuid not null,
-  -- The bank's id, or a hash of the line with its rank among identical lines of that day.
-  fingerprint text not null,
+  -- The bank's own id, which some statements lack and some repeat.
+  external_id text,
   date date not null,
   -- Signed, in the account's currency.
   amount numeric not null,
+  currency currency_code not null,
   reference text not null,
   counterparty text,
   foreign_amount numeric,
@@ -31,11 +32,11 @@ create table bank_lines (
   proof_url text,
   proof_file_key uuid,
   is_set_aside boolean not null default false,
-  unique (company_id, bank_account_id, fingerprint),
   foreign key (company_id, bank_account_id) references bank_accounts,
   foreign key (company_id, proof_file_key) references files
 );
 create index on bank_lines (company_id, date);
+create index on bank_lines (company_id, bank_account_id, date);
 call internal.protect_table('bank_lines', 'select, insert, update', 'proof_url');
 
 -- The part of a bank line that settles one payment or bill. Undoing a match deletes its row.

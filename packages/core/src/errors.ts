@@ -33,6 +33,7 @@ export const ERROR_STATUS = {
   payload_too_large: 413,
   unsupported_file_type: 415,
   invalid_reference: 422,
+  bank_currency_differs: 422,
   unprintable_logo: 422,
   rate_file_unrecognized: 422,
   rate_file_invalid_line: 422,

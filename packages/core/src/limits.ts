@@ -16,6 +16,8 @@ export const LIMITS = {
   logoSidePixels: 1200,
   documentPageCount: 30,
   rateFileLineCount: 20_000,
+  statementLineCount: 10_000,
+  statementBodyBytes: 16 * 1024 * 1024,
   signInCodeMinutes: 10,
   signInCodeAttempts: 5,
   signInCodesPerEmailPerHour: 10,

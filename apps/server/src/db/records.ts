@@ -1,6 +1,6 @@
 import type { Saved } from "@iom/core/contract/fields";
 import { AppError } from "@iom/core/errors";
-import { sql, type Insertable, type Updateable } from "kysely";
+import { sql, type Insertable, type RawBuilder, type Updateable } from "kysely";
 import type { Context } from "../context";
 import type { DB } from "./schema.generated";
 
@@ -76,15 +76,32 @@ export async function updateRows<Table extends TableWith<"id">>(
   if (!rows[0]) return;
   const keys = Object.keys(rows[0]).filter((key) => key !== "id");
   const assignments = keys.map((key) => sql`${sql.ref(key)} = changes.${sql.ref(key)}`);
-  const records = rows.map((row) =>
-    Object.fromEntries(Object.entries(row).map(([key, value]) => [toSnakeCase(key), value])),
-  );
   // The list of ids gives the planner a row count, which it cannot estimate from JSON.
   await sql`
     update ${sql.table(table)} target set ${sql.join(assignments)}
-    from json_populate_recordset(null::${sql.table(table)}, ${JSON.stringify(records)}) changes
+    from ${toRecordSet(table, rows)} changes
     where target.id = changes.id and target.id = any(${rows.map((row) => row.id)})
   `.execute(ctx.db);
+}
+
+/** Inserts more rows than a statement has parameters for. Every row must have the same keys. */
+export async function insertRows<Table extends TableWith<"id">>(
+  ctx: Context,
+  table: Table,
+  rows: readonly Insertable<DB[Table]>[],
+): Promise<void> {
+  if (!rows[0]) return;
+  const columns = sql.join(Object.keys(rows[0]).map((key) => sql.ref(key)));
+  await sql`
+    insert into ${sql.table(table)} (${columns}) select ${columns} from ${toRecordSet(table, rows)}
+  `.execute(ctx.db);
+}
+
+function toRecordSet(table: keyof DB, rows: readonly object[]): RawBuilder<unknown> {
+  const records = rows.map((row) =>
+    Object.fromEntries(Object.entries(row).map(([key, value]) => [toSnakeCase(key), value])),
+  );
+  return sql`json_populate_recordset(null::${sql.table(table)}, ${JSON.stringify(records)})`;
 }
 
 function toSnakeCase(key: string): string {

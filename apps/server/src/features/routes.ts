@@ -1,6 +1,7 @@
 import type { Endpoints } from "@iom/core/contract/api";
 import type { Routes } from "../http/handler";
 import { authRoutes } from "./auth/routes";
+import { bankRoutes } from "./bank/routes";
 import { billOfLadingRoutes } from "./bills-of-lading/routes";
 import { catalogueRoutes } from "./catalogue/routes";
 import { companyRoutes } from "./company/routes";
@@ -30,6 +31,7 @@ import { trackingRoutes } from "./tracking/routes";
 
 export const routes: Routes<Endpoints> = {
   ...authRoutes,
+  ...bankRoutes,
   ...billOfLadingRoutes,
   ...catalogueRoutes,
   ...companyRoutes,

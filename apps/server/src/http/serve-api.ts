@@ -23,6 +23,11 @@ function sendDownload(reply: FastifyReply, download: Download): FastifyReply {
     .send(bytes);
 }
 
+function getBodyLimit(endpoint: Endpoint): number {
+  if ("bytes" in endpoint.input.shape) return LIMITS.fileBytes;
+  return endpoint.bodyLimitBytes ?? LIMITS.jsonBodyBytes;
+}
+
 export function serveApi(services: Services): FastifyPluginAsync {
   return async (server) => {
     await server.register(compress, { globalDecompression: false });
@@ -41,7 +46,7 @@ export function serveApi(services: Services): FastifyPluginAsync {
       server.route({
         method: endpoint.method,
         url: endpoint.path,
-        bodyLimit: "bytes" in endpoint.input.shape ? LIMITS.fileBytes : LIMITS.jsonBodyBytes,
+        bodyLimit: getBodyLimit(endpoint),
         async handler(request, reply) {
           const output = await runEndpoint({ services, request, reply });
           return endpoint.output === Download ? sendDownload(reply, output as Download) : output;

@@ -1,6 +1,7 @@
 import { ENDPOINT_NAMES, endpoints } from "@iom/core/contract/api";
 import type { ApiClient } from "@iom/core/contract/client";
 import { isLinkAccess } from "@iom/core/contract/endpoint";
+import { bankSamples } from "./bank";
 import { buyingSamples } from "./buying";
 import { companySamples } from "./company";
 import { documentSamples } from "./documents";
@@ -15,6 +16,7 @@ import { stockSamples } from "./stock";
  * The tests that cover the whole API fail on an endpoint that has none.
  */
 const samples = {
+  ...bankSamples,
   ...buyingSamples,
   ...companySamples,
   ...importProgressSamples,

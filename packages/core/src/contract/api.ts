@@ -1,5 +1,6 @@
 import type { z } from "zod";
 import { authEndpoints } from "./auth";
+import { bankAccountEndpoints } from "./bank-accounts";
 import { billOfLadingEndpoints } from "./bills-of-lading";
 import { catalogueEndpoints } from "./catalogue";
 import { companyEndpoints } from "./company";
@@ -30,6 +31,7 @@ import { trackingEndpoints } from "./tracking";
 /** The whole API. Routes, the typed client and the OpenAPI document derive from it. */
 export const endpoints = {
   ...authEndpoints,
+  ...bankAccountEndpoints,
   ...billOfLadingEndpoints,
   ...catalogueEndpoints,
   ...companyEndpoints,

@@ -34,6 +34,8 @@ export interface Endpoint {
   access: Access;
   /** Not offered while the server is unreachable, because its outcome matters at once. */
   isOnlineOnly?: true;
+  /** For a JSON body that may exceed `LIMITS.jsonBodyBytes`. */
+  bodyLimitBytes?: number;
   /**
    * One object for the whole request. Fields named in `path` travel there. The others travel in
    * the JSON body, or in the query for GET. A `bytes` field is sent as the raw body instead.

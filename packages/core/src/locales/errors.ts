@@ -47,6 +47,8 @@ export const errors = defineMessages({
     store_email_missing: "This store has no email address. Add one on its page.",
     unprintable_logo:
       "This image cannot be printed. Use a PNG or JPEG in RGB, of at most {{maximum, number}} pixels a side.",
+    bank_currency_differs:
+      "These lines are in {{actual}} and the account is in {{expected}}. No line was added.",
     payload_too_large: "This is too large to send.",
     unsupported_file_type: "This type of file is not accepted here.",
     invalid_reference: "This refers to a record that does not exist.",
@@ -103,6 +105,8 @@ export const errors = defineMessages({
     store_email_missing: "Ce magasin n’a pas d’adresse e-mail. Ajoutez-la sur sa fiche.",
     unprintable_logo:
       "Cette image ne peut pas être imprimée. Utilisez un PNG ou un JPEG en RVB, de {{maximum, number}} pixels de côté au plus.",
+    bank_currency_differs:
+      "Ces opérations sont en {{actual}} et le compte est en {{expected}}. Aucune n’a été ajoutée.",
     payload_too_large: "C’est trop volumineux pour être envoyé.",
     unsupported_file_type: "Ce type de fichier n’est pas accepté ici.",
     invalid_reference: "Cela fait référence à une fiche qui n’existe pas.",
