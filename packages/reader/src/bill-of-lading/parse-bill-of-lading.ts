@@ -20,7 +20,10 @@ import {
 } from "./vocabulary";
 
 /** Words that make a mention of telex release a condition, a fee or a refusal, not a stamp. */
-const NOT_A_RELEASE = terms`OR, OU, IF, UNLESS, FEES?, CHARGES?, FRAIS, NOT, NON?\W*$, ^NO, PENDING, AWAITING, REQUIRED, REQUEST\w*`;
+const NOT_A_RELEASE = terms`
+  OR, OU, IF, UNLESS, FEES?, CHARGES?, FRAIS, NOT, NON?\W*$, ^NO, PENDING, AWAITING, REQUIRED
+  REQUEST\w*
+`;
 
 /** Reads a bill of lading, a sea waybill or an arrival notice. Odd content never throws. */
 export function parseBillOfLading(pages: readonly TextPage[]): BillOfLadingDraft {

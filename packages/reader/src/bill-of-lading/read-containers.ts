@@ -10,7 +10,9 @@ import { findMatches, terms } from "../text/terms";
 /** Every freight container's owner code ends in U. Any character may be a lookalike. */
 const PRINTED_NUMBER =
   /(?<![A-Z\d])[A-Z0158]{3} ?U[ .-]{0,3}[\dOILSB]{3}[ .,]{0,2}[\dOILSB]{3}[ ./(-]{0,3}(?:[\dOILSB](?!\d)|(?<=-)\d)/;
-const OTHER_NUMBER_LABEL = terms`(?:SEALS?|PLOMB|BOOKING|BKG|B L|LADING|REF|CONTRACT)(?: NO| NUMBER)?\W*$`;
+const OTHER_NUMBER_LABEL = terms`
+  (?:SEALS?|PLOMB|BOOKING|BKG|B L|LADING|REF|CONTRACT)(?: NO| NUMBER)?\W*$
+`;
 const MIN_DIGIT_COUNT = 5;
 
 export function readContainers(rows: Row[], billNumber: string | undefined): Reading<string>[] {

@@ -32,7 +32,8 @@ interface VesselLine {
 
 const VESSEL_PREFIX = /^"?(?:M[./] ?[VS]\b\.? ?|M[VS][. ] ?)?"?/;
 const VOYAGE_PREFIX = /^(?:(?:VOYAGE|VOY)[ .:#]*(?:NO[ .:]+)?|V[.:] ?|V[ -])/;
-const VOYAGE_CODE = /^(?=[A-Z]{0,4}-?\d)[A-Z\d]+(?:-[A-Z\d]+)*(?:[ /][NSEW])?\b(?![./]\d\d?[./])/;
+const VOYAGE_CODE =
+  /^(?=[A-Z]{0,4}-?\d)[A-Z\d]+(?:-[A-Z\d]+|\/\d{1,4}[NSEW]?\b)*(?:[ /][NSEW])?\b(?![./]\d\d?[./])/;
 /** The voyage at the end of a vessel's line: after a mark, or else a last word with digits. */
 const MARKED_VOYAGE =
   /(?:[ ,/(-]+(?:VOYAGE|VOY|V(?=[ .:#-]))[ .:#-]*(?:NO[ .:]+)?|V\.|\s?[/,] ?| - )(?=[A-Z.-]*\d)/;

@@ -35,6 +35,7 @@ export function repairLookalikes(text: string): string {
       /(?<=(?:^|[ :/])[A-Z]{1,12})0(?=[A-Z]{2}|[A-Z](?:[ ,:/]|$))|(?<=[A-Z]{4})0(?=[A-Z]?(?:[ ,]|$))/g,
       "O",
     )
+    .replace(/(?<=\d\d)O{2,4}\b/g, coerceToDigits)
     .replace(/\b0(?=ct)/gi, "O")
     .replace(/\b(US|HK)S(?![A-Za-z])/g, "$1$$")
     .replace(/(?<=[a-z]{3})0(?![\d.,])/g, "o");

@@ -56,6 +56,7 @@ describe("vessel", () => {
   test.each([
     ["M/V CORAL MERIDIAN V.0FL4RW1", "CORAL MERIDIAN", "0FL4RW1"],
     ["HEXA PROSPERITY 8 1184-031W", "HEXA PROSPERITY 8", "1184-031W"],
+    ["LEVANT STAR VOY. 26/07N", "LEVANT STAR", "26/07N"],
     ["ASC ISABELLA - IP612R", "ASC ISABELLA", "IP612R"],
   ])("%s is split into name and voyage", (text, vesselName, voyage) => {
     expect(parseText(`Vessel/Voyage: ${text}`)).toMatchObject({ vesselName, voyage });

@@ -48,6 +48,14 @@ describe("columns", () => {
     expect(lines.map((line) => line.sku)).toEqual([null, null]);
   });
 
+  test("the supplier's code wins over a barcode", () => {
+    const { lines } = parseText(`
+      JAN Code        Item Code   Item Name    Qty   Price   Amount
+      4970785009326   W-0791      Salad bowl   200   115     23,000
+    `);
+    expect(lines[0].sku).toBe("W-0791");
+  });
+
   test("cells that the source merged are separated", () => {
     const { lines } = parseText(`
       No Code    Description     Qty Price Amount

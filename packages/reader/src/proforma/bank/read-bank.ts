@@ -29,7 +29,8 @@ export type BankReading = Record<keyof ProformaBank, Reading<string> | undefined
 
 const BENEFICIARY_END = terms`
   (?:(?:BENEFICIARY(?: S)?|BANK|USD|EUR) )?(?:${ACCOUNT_LABEL}|${IBAN_LABEL}|${SWIFT_LABEL}|ADDRESS|ADD(?= :))
-  (?:BENEFICIARY(?: S)? )?BANK(?: NAME)?(?= :), (?:AT|WITH|EN|CHEZ|BEI|PRESSO|NO|NA)\s(?:\S+\s){0,3}${BANK}
+  (?:BENEFICIARY(?: S)? )?BANK(?: NAME)?(?= :)
+  (?:AT|WITH|EN|CHEZ|BEI|PRESSO|NO|NA)\s(?:\S+\s){0,3}${BANK}
 `;
 const NOT_A_BENEFICIARY = terms`${BANK}, ^(?:${SELLER}|${BUYER})$, SIGNATURE`;
 const MAX_CANDIDATE_COUNT = 20;

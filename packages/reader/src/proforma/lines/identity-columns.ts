@@ -14,6 +14,8 @@ export interface IdentityColumns {
 
 const BUYER_HEADING = terms`CUSTOMERS?, CUST, BUYERS?, CLIENTE?, YOUR, VOTRE, IHRE, KUNDEN\w*, 客户`;
 
+const BARCODE = /^\d{12,14}$/;
+
 /** How much a heading adds to the case for a column of descriptions. */
 const DESCRIPTION_WEIGHTS: Partial<Record<ColumnKind, number>> = {
   description: 8,
@@ -70,6 +72,8 @@ function scoreDescriptions(column: Column, texts: string[]): number {
 function scoreCodes(column: Column, allTexts: string[]): number {
   const texts = allTexts.filter((text) => text !== "");
   if (texts.length === 0 || isSerialSequence(texts)) return -Infinity;
+  // A barcode serves as the code only where there is no other.
+  if (column.kind === "code" && computeShare(texts, (text) => BARCODE.test(text)) > 0.6) return 0;
 
   const codeShare = computeShare(texts, resemblesCode);
   const isNamed = column.kind !== "other" && HEADINGS.code.test(column.heading);

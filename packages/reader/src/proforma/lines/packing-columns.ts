@@ -15,8 +15,12 @@ export interface PackingColumns extends CountColumns {
   lineVolume: Column | undefined;
 }
 
-const CARTON_HEADING = terms`${CARTON_UNITS}, ${HEADINGS.packing}, KARTON\w+, MASTER, OUTER, MEAS\w*`;
-const PRODUCT_HEADING = terms`${HEADINGS.item}, ${HEADINGS.inner}, ${HEADINGS.description}, UNIT, (?:GIFT|COLOU?R) BOX`;
+const CARTON_HEADING = terms`
+  ${CARTON_UNITS}, ${HEADINGS.packing}, KARTON\w+, MASTER, OUTER, MEAS\w*
+`;
+const PRODUCT_HEADING = terms`
+  ${HEADINGS.item}, ${HEADINGS.inner}, ${HEADINGS.description}, UNIT, (?:GIFT|COLOU?R) BOX
+`;
 const SIDE_HEADING = terms`L, W, H, B, D, LENGTH, WIDTH, HEIGHT, DEPTH, LONG, LARG, HAUT, 长, 宽, 高`;
 const LINE_TOTAL_HEADING = terms`TOTAL[E]?, TTL, TOT, T, GESAMT, TOPLAM, 总, 總`;
 

@@ -17,24 +17,32 @@ export interface PackingNote {
 
 const COUNT = terms`(?<!\d[.,]?)(\d{1,2}[.,]\d{3}|\d{1,5})(?![.,]?\d)`;
 const PER = terms`/, PER, PAR, POR, PRO, JE, IN, IM, TO, X, W`;
-const CARTON = terms`(?:(?:AN?|ONE|EACH|1) )?(?:(?:MASTER|OUTER|EXPORT|M) )?${CARTON_UNITS}, MASTER, OUTER`;
+const CARTON = terms`
+  (?:(?:AN?|ONE|EACH|1) )?(?:(?:MASTER|OUTER|EXPORT|M) )?${CARTON_UNITS}, MASTER, OUTER
+`;
 
 /** Each captures the number of units in a carton. */
 const PACK_PHRASES = [
   terms`${COUNT} (?:${UNITS} )?${PER} ${CARTON}`,
   terms`(?:${UNITS}|QTY) ${PER} ${CARTON} [:=]? ${COUNT}`,
   terms`${CARTON} (?:OF|DE|DA|A|MIT|COM|CON|VAN|PO|C/) ${COUNT}(?! [X*] \d)(?: ${UNITS})?`,
-  terms`(?:(?:CASE|MASTER|CARTON|CTN) (?:PACK|QTY)|PCB|COLISAGE|VP?E(?!-)|KOLI ICI|装箱数|装箱量|入数) [:=]? ${COUNT}`,
+  terms`
+    (?:(?:CASE|MASTER|CARTON|CTN) (?:PACK|QTY)|PCB|COLISAGE|VP?E(?!-)|KOLI ICI|装箱数|装箱量|入数) [:=]? ${COUNT}
+  `,
   terms`${CARTON} [X@] ${COUNT}(?! [X*] \d)(?: ${UNITS})?`,
   terms`${CARTON} [:=] ${COUNT} ${UNITS}`,
 ];
-const CARTON_COUNT_PHRASE = terms`${COUNT} (?:CARTONS?|CTNS?|KARTONS?|COLIS|COLLI|CAJAS|CAIXAS|KOLI|箱)`;
+const CARTON_COUNT_PHRASE = terms`
+  ${COUNT} (?:CARTONS?|CTNS?|KARTONS?|COLIS|COLLI|CAJAS|CAIXAS|KOLI|箱)
+`;
 const VOLUME_PHRASES = [
   terms`(\d{1,2}[.,]\d+) (?:CBM|M3|CU FT|CFT|')`,
   terms`(?:CBM|CU FT|VOLUME)(?: ${PER} ${CARTON})? [:=]? (\d{1,2}[.,]\d+)`,
   terms`CTN/([1-9]\.\d+)$`,
 ];
-const OUTER_CARTON = terms`CARTONS?, CARTON[EI], CTNS?, KARTON\w*, MEAS\w*, MASTER, OUTER, COLIS, CAJA, CAIXA, KOLI, CASE, 箱`;
+const OUTER_CARTON = terms`
+  CARTONS?, CARTON[EI], CTNS?, KARTON\w*, MEAS\w*, MASTER, OUTER, COLIS, CAJA, CAIXA, KOLI, CASE, 箱
+`;
 /** How far before a size its carton must be named, in characters. */
 const MAX_CARTON_DISTANCE = 28;
 

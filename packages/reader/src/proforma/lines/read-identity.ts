@@ -31,8 +31,8 @@ interface IdentitySpans {
 }
 
 const CODE_LABEL = terms`
-  (?:ITEM|ART|ARTICLE|ARTIKEL|PART|PRODUCT|MODEL|STYLE|CAT) (?:NO|NR|NUMBER|NUMMER|CODE|#)
-  SKU, REF, REFERENCE, P/N, MODEL, STYLE, (?<!(?:HS|HSN|TARIFF|CUSTOMS|BAR) )CODE?, CODIGO, ART, 货号, 型号
+  (?:ITEM|ART|ARTICLE|ARTIKEL|PART|PRODUCT|MODEL|STYLE|CAT) (?:NO|NR|NUMBER|NUMMER|CODE|#), SKU, REF
+  REFERENCE, P/N, MODEL, STYLE, (?<!(?:HS|HSN|TARIFF|CUSTOMS|BAR) )CODE?, CODIGO, ART, 货号, 型号
 `;
 const CODE = /^[A-Z\d]{1,4}(?: \d+){1,2}$|^[A-Z\d][A-Z\d./_-]*[A-Z\d]/;
 /** The unit of the column before, where the two cells were read as one. */
@@ -46,7 +46,10 @@ const NOTE_LABEL = terms`
   ^\W*(?:(?:MASTER )?(?:CARTON|CTN|CASE) (?:SIZE|MEAS|DIM\w*|:)|PACK(?:ED|ING) \d+|MEAS|KARTONMAS+E?|[GN] W|CBM)
   ^\W*(?:HS|HSN|HTS|NCM|EAN|GTIN|ZOLLTARIF\w*|(?:CUSTOMS )?TARIFF|COMMODITY CODE|COUNTRY OF ORIGIN|URSPRUNG\w*)
 `;
-const PACKING_WORD = terms`${UNITS}X?, PER, PAR, POR, PRO, PACK\w*, MASTER, OUTER, INNER, EXPORT, SIZE, MEAS, CUFT, CBM, QTY, POLYBAG, PCB, COLISAGE, VPE`;
+const PACKING_WORD = terms`
+  ${UNITS}X?, PER, PAR, POR, PRO, PACK\w*, MASTER, OUTER, INNER, EXPORT, SIZE, MEAS, CUFT, CBM, QTY
+  POLYBAG, PCB, COLISAGE, VPE
+`;
 
 /** Takes a whole table, because a code in the descriptions is trusted only if most rows have one. */
 export function readIdentities(

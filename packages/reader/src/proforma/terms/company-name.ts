@@ -4,8 +4,9 @@ import { PROFORMA_TITLE } from "../titles";
 import { BANK, BUYER, LEGAL_FORM, SELLER, TRADE_WORD } from "./party-vocabulary";
 
 const NOT_A_NAME = terms`
-  ${PROFORMA_TITLE}, INVOICE, CONFIRMATION, CONTRACT, QUOTATION, PACKING LIST, ORIGINAL, PAGE, DATE, TEL, PHONE, E MAIL
-  WWW, ADDRESS, ROAD, STREET, ORDER, NO\W*$, ^(?:COMPANY )?NAME$, ^COMPANY$, ^(?:THE )?${SELLER}$, ${BUYER}$, @, \d[.,]?\d{3}
+  ${PROFORMA_TITLE}, INVOICE, CONFIRMATION, CONTRACT, QUOTATION, PACKING LIST, ORIGINAL, PAGE, DATE
+  TEL, PHONE, E MAIL, WWW, ADDRESS, ROAD, STREET, ORDER, NO\W*$, ^(?:COMPANY )?NAME$, ^COMPANY$
+  ^(?:THE )?${SELLER}$, ${BUYER}$, @, \d[.,]?\d{3}
 `;
 /** A label or "For and on behalf of" before a name. */
 const NAME_PREFIX = /^(?:[^:]{0,40}: ?|FOR (?:AND ON BEHALF OF )?)/;

@@ -15,8 +15,8 @@ interface Mention {
 }
 
 const CURRENCY_LABEL = terms`
-  CURRENCY, DEVISE, MONNAIE, WAHRUNG, VALUTA, DIVISA, MONEDA, MOEDA, WALUTA, PARA BIRIMI, (?:PRICES|AMOUNTS) (?:ARE )?IN
-  币种, 币别, 货币, 通貨
+  CURRENCY, DEVISE, MONNAIE, WAHRUNG, VALUTA, DIVISA, MONEDA, MOEDA, WALUTA, PARA BIRIMI
+  (?:PRICES|AMOUNTS) (?:ARE )?IN, 币种, 币别, 货币, 通貨
 `;
 
 const CURRENCY_NAMES: Partial<Record<Currency, RegExp>> = {

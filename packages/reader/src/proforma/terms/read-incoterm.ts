@@ -13,7 +13,10 @@ const INCOTERM_LABEL = terms`
 
 /** Includes the older names that suppliers still use. */
 const INCOTERM_NAMES: Record<Incoterm, RegExp> = {
-  EXW: terms`E\.?X\.?W, EX (?:WORKS?|FACTORY|WAREHOUSE|MILL)(?! (?:DATE|TIME)), AB WERK, DEPART USINE, FRANCO FABBRICA`,
+  EXW: terms`
+    E\.?X\.?W, EX (?:WORKS?|FACTORY|WAREHOUSE|MILL)(?! (?:DATE|TIME)), AB WERK, DEPART USINE
+    FRANCO FABBRICA
+  `,
   FCA: terms`F\.?C\.?A, FREE CARRIER`,
   FAS: terms`F\.?A\.?S, FREE ALONGSIDE`,
   FOB: terms`F\.?O\.?B\w*, FREE ON BOARD`,

@@ -8,14 +8,17 @@ import { INVOICE, PROFORMA_TITLE } from "../titles";
 
 const NUMBER = terms`${NUMBER_WORD}, N, REFERENCE, REF(?: NO)?, ID, FOLIO, (?<=\s)[C?](?=\.\s?\d)`;
 const CONTRACT = terms`
-  S C, (?:SALES )?(?:CONTRACT|CONFIRMATION), SALES ORDER, S O, ORDER CONFIRMATION, QUOTATION, QUOTE, OFFER
-  DOCUMENTO?, DOC, BELEG, AUFTRAGS?, ANGEBOTS?, DEVIS
+  S C, (?:SALES )?(?:CONTRACT|CONFIRMATION), SALES ORDER, S O, ORDER CONFIRMATION, QUOTATION, QUOTE
+  OFFER, DOCUMENTO?, DOC, BELEG, AUFTRAGS?, ANGEBOTS?, DEVIS
 `;
 const AND_DATE = terms` (?:&|AND|/) (?:DATE|DT|DATUM)`;
 
 /** Labels, from the most to the least specific. */
 const REFERENCE_LABELS = [
-  terms`(?:${PROFORMA_TITLE}|P I|PFI) ${NUMBER}${AND_DATE}?, ${NUMBER} (?:DE |DA |DE LA )?${PROFORMA_TITLE}`,
+  terms`
+    (?:${PROFORMA_TITLE}|P I(?!N\b)|PFI) ${NUMBER}${AND_DATE}?
+    ${NUMBER} (?:DE |DA |DE LA )?${PROFORMA_TITLE}
+  `,
   terms`${INVOICE}S? ${NUMBER}${AND_DATE}?, ${NUMBER} (?:DE |DA )?${INVOICE}, 发票号码?, 发票编号`,
   terms`(?:${PROFORMA_TITLE}|${INVOICE}|P I(?= :))(?= :? \S*\d)`,
   terms`${CONTRACT} ${NUMBER}${AND_DATE}?, ${NUMBER} (?:DE )?${CONTRACT}, 合同号, 合同编号`,
@@ -25,10 +28,14 @@ const REFERENCE_LABELS = [
 
 /** Words after which "No." is some other number. */
 const OTHER_NUMBER = terms`
-  YOUR, BUYER S?, CUSTOMER S?, CUST, CLIENTE?, PURCHASE, P O, VOTRE, IHRE?, TEL, PHONE, FAX, MOBILE, VAT, TVA, TAX, GST
-  REG\w*, LICEN[CS]E, A C, ACCOUNT, COMPANY, MERSIS, EORI, IEC, PLOT, ITEM, ART, PAGE, ADD, ADDRESS, L C
+  YOUR, BUYER S?, CUSTOMER S?, CUST, CLIENTE?, PURCHASE, P O, VOTRE, IHRE?, TEL, PHONE, FAX, MOBILE
+  VAT, TVA, TAX, GST, REG\w*, LICEN[CS]E, A C, ACCOUNT, COMPANY, MERSIS, EORI, IEC, PLOT, ITEM, ART
+  PAGE, ADD, ADDRESS, L C
 `;
-const STREET = terms`ROAD, RD, STREET, ST, LANE, AVENUE, AVE, BUILDING, DISTRICT, ZONE, SOKAK, SOK, CAD\w*, MAH\w*, JALAN, JL`;
+const STREET = terms`
+  ROAD, RD, STREET, ST, LANE, AVENUE, AVE, BUILDING, DISTRICT, ZONE, SOKAK, SOK, CAD\w*, MAH\w*
+  JALAN, JL
+`;
 
 /** `rows` are the rows above the goods, where a document's own number is printed. */
 export function readReference(layout: Layout, rows: Row[]): Reading<string> | undefined {
