@@ -19,7 +19,8 @@ export const HEADINGS = {
     CBM, M3, CU FT, CFT, CU M, CUBE, CUBAGE, CUBAGEM, VOL, VOLUMEN?, HACIM, 体积, 體積, 材积, 才数
   `,
   dimensions: terms`
-    MEAS, MEASUREMENTS?, DIMENSIONS?, DIMENSION[EI]S?, DIMS?, SIZES?, MEDIDAS?, MISURE
+    MEAS, MEASUREMENTS?, DIMENSIONS?, DIMENSION[EI]S?, DIMS?, (?<!CASE )SIZES?
+    MEDIDAS?, MISURE
     ABMESSUNG(?:EN)?, (?:KARTON)?MASS?E?, EBADI?, WYMIARY, AFMETING(?:EN)?, L [X*] [WBL] [X*] H
     箱规, 尺寸, 尺码
   `,
@@ -32,7 +33,7 @@ export const HEADINGS = {
   pack: terms`
     (?:${UNITS}|${QUANTITY}) (?:[/!I]|PER|PAR|POR|PRO|JE|X|IN|W) (?:MASTER |OUTER |EXPORT )?${PACKAGE}
     (?:PCS|SETS|UDS|STK|PZ)\S? ${CARTON_UNITS}, (?:CASE|CARTON|CTN|MASTER) PACK, PER ${CARTON_UNITS}
-    PACK(?:ING)? (?:QTY|RATE|RATIO), OUTER, MASTER, PCB, COLISAGE, VPE, KOLI ICI, 装箱, 每箱, 装量
+    PACK(?:ING)? (?:QTY|RATE|RATIO), CASE SIZE, OUTER, MASTER, PCB, COLISAGE, VPE, KOLI ICI, 装箱, 每箱, 装量
     入数, 입수
   `,
   inner: terms`INNER, SPCB, 内盒, 中包`,

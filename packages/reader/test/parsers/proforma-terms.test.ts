@@ -104,6 +104,15 @@ describe("supplier", () => {
     expect(supplierName).toBe("YIWU HENGMIAO CO., LTD.");
   });
 
+  test("a registration number marks a letterhead that has no legal form", () => {
+    const { supplierName } = parseHead(`
+      VANNERIE DU VAL DE LOIRE
+      37190 Villaines               DECO SUD SARL
+      Siret : 44719021100018        13200 Arles
+    `);
+    expect(supplierName).toBe("VANNERIE DU VAL DE LOIRE");
+  });
+
   test("a labelled seller wins over a buyer that comes first", () => {
     const { supplierName } = parseHead(`
       Cliente                 Emisor

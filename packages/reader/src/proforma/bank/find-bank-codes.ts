@@ -33,7 +33,7 @@ const ACCOUNT_NUMBER =
 const BANK_BLOCK_ROW_COUNT = 7;
 const ACCOUNT_DIGIT_COUNT = { min: 6, max: 30 };
 /** A SWIFT code has no check digit, so recognition must be all but certain of it. */
-const MIN_SWIFT_CONFIDENCE = 0.9;
+const MIN_SWIFT_CONFIDENCE = 0.85;
 
 export function findIbans(layout: Layout): Reading<string>[] {
   const isLabelled = layout.rows.some((row) => IBAN_LABEL.test(row.folded));
@@ -151,7 +151,11 @@ function readAccountNumber(span: Span): Reading<string> | undefined {
   // Nothing can verify a recognised account number, and one wrong digit loses the money.
   const source = sliceMatch(span, match);
   const isUnverifiable = span.origin === "ocr" || mayBeIncomplete(source, span);
-  return doubtIf(isUnverifiable, createReading(accountNumber, source));
+  const value =
+    span.origin === "ocr"
+      ? accountNumber.replace(/(?<=\d)[A-Z](?=\d)/g, coerceToDigits)
+      : accountNumber;
+  return doubtIf(isUnverifiable, createReading(value, source));
 }
 
 function mayBeIncomplete(number: Span, line: Span): boolean {

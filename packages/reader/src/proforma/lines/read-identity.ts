@@ -12,7 +12,7 @@ import {
 import { computeShare, findBest } from "../../statistics";
 import { HEADINGS } from "../../table/headings";
 import type { TableRecord } from "../../table/table";
-import { LEADING_CODE, resemblesCode } from "../../text/codes";
+import { LEADING_CODE, NUMBER_WORD, resemblesCode } from "../../text/codes";
 import { hasLatinWord, hasNonLatinScript, preferLatinScript } from "../../text/fold-text";
 import { terms } from "../../text/terms";
 import { PIECE_UNITS, UNITS } from "../../text/units";
@@ -57,7 +57,8 @@ export function readIdentities(
   columns: IdentityColumns & PricingColumns,
 ): Identity[] {
   const identities = records.map((record) => findIdentitySpans(record, columns));
-  const isCodeExpected = HEADINGS.code.test(columns.description?.heading ?? "");
+  const heading = columns.description?.heading ?? "";
+  const isCodeExpected = HEADINGS.code.test(heading) || NUMBER_WORD.test(heading);
   const codePatterns = [LEADING_CODE, BRACKETED_CODE, ...(isCodeExpected ? [SPACED_CODE] : [])];
   const separated = identities.map((identity) => separateCode(identity, codePatterns));
   const hasInlineCodes = computeShare(separated, ({ code }) => code !== undefined) > 0.6;

@@ -26,7 +26,7 @@ export const LEGAL_FORM = terms`
   JSC, GMBH, OHG, & CO, S\.?A\.?R\.?L, S\.?A\.?S\.?U?, EURL, S\.?R\.?L, S\.R\.[I1], S\.?P\.?A\.?$
   S\.?N\.?C, S\.?L\.?U?\.?$, S[./]?A\.?$, S A DE C V, LDA, B\.?V\.?$, N\.?V\.?$, SP Z O O, SP [JK]
   S\.?R\.?O, D\.O\.O, KFT, STI, A\.S\.?$, A/S, APS, (?:AG|KG|AB|OY)$, E\.K, K\.K, FZE, FZCO
-  ^(?:PT|CV)(?=[.\s]), A\.[EB]\.?$, UAB, SIA, E?OOD, OOO, TOV, OU$, S\.A\.E, L\.L\.C, W\.L\.L, PCL
+  ^(?:PT|CV)(?=[.\s]), A\.[EB]\.?$, UAB, SIA, E?OOD, O{3}, TOV, OU$, S\.A\.E, L\.L\.C, W\.L\.L, PCL
   有限公司, 株式会社, 주식회사
 `;
 

@@ -44,9 +44,7 @@ export function readSupplierName(
   if (!name || score < MIN_SCORE) return undefined;
   const hasRival = clues.headNames.some(
     (other) =>
-      isCompanyName(other) &&
-      computeSimilarity(other.text, name.text) < 0.5 &&
-      scoreName(other, clues) > score - 1,
+      computeSimilarity(other.text, name.text) < 0.5 && scoreName(other, clues) > score - 1,
   );
   return doubtIf(
     score < CONVINCING_SCORE || hasRival,
