@@ -21,7 +21,5 @@ export function buildSecurityHeaders({ mapTiles }: ServerSettings): FastifyHelme
         frameAncestors: ["'none'"],
       },
     },
-    // Cross-origin isolation lets text recognition use WebAssembly threads.
-    crossOriginEmbedderPolicy: { policy: "credentialless" },
   };
 }

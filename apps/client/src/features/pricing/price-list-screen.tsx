@@ -1,4 +1,5 @@
 import type { ListedPrice, PriceList } from "@iom/core/contract/pricing";
+import { UNIT_PRICE_SCALE } from "@iom/core/money/decimal";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useDisabledReason } from "../../data/member";
@@ -44,7 +45,7 @@ function useColumns(): Column<ListedPrice>[] {
       width: 110,
       align: "right",
       slot: "detail",
-      render: (row) => <Amount value={row.unitCost} isUnitPrice />,
+      render: (row) => <Amount value={row.unitCost} minScale={UNIT_PRICE_SCALE} isUnitPrice />,
     },
     {
       title: t("pricing.price"),

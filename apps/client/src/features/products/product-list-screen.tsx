@@ -1,4 +1,5 @@
 import type { ProductSummary } from "@iom/core/contract/products";
+import { UNIT_PRICE_SCALE } from "@iom/core/money/decimal";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { api } from "../../data/api";
@@ -69,7 +70,9 @@ function useColumns(): Column<ProductSummary>[] {
       align: "right",
       // A product that was never in stock has no cost to miss.
       render: (row) =>
-        (row.unitCost !== null || row.onHand > 0) && <Amount value={row.unitCost} isUnitPrice />,
+        (row.unitCost !== null || row.onHand > 0) && (
+          <Amount value={row.unitCost} minScale={UNIT_PRICE_SCALE} isUnitPrice />
+        ),
     },
   ];
 }

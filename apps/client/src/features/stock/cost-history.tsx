@@ -1,4 +1,5 @@
 import type { StockMove } from "@iom/core/contract/stock";
+import { UNIT_PRICE_SCALE } from "@iom/core/money/decimal";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useDisabledReason } from "../../data/member";
@@ -26,14 +27,16 @@ export function CostHistory({ productId }: { productId: string }): ReactNode {
       width: 100,
       align: "right",
       slot: "detail",
-      render: (move) => <Amount value={move.unitCost} isUnitPrice />,
+      render: (move) => <Amount value={move.unitCost} minScale={UNIT_PRICE_SCALE} isUnitPrice />,
     },
     {
       title: t("stock.averageAfter"),
       width: 110,
       align: "right",
       slot: "detail",
-      render: (move) => <Amount value={move.unitCostAfter} isUnitPrice />,
+      render: (move) => (
+        <Amount value={move.unitCostAfter} minScale={UNIT_PRICE_SCALE} isUnitPrice />
+      ),
     },
   ];
   if (moves.data?.length === 0) return null;
