@@ -10,6 +10,7 @@ import { startExpoServer } from "./expo-server";
 import { createDatabaseIfAbsent, getDevDatabaseUrl } from "./local-database";
 import { startMailInbox } from "./mail-inbox";
 import { MovableClock } from "./movable-clock";
+import { straightLineRouting } from "./straight-line-routing";
 import { createSimulatedTracker } from "./vessels/simulated-tracker";
 
 const HOST = "127.0.0.1";
@@ -33,6 +34,7 @@ await runProcess(async () => {
       clock,
       files: createDiskStorage(".data/files"),
       mail: createSmtpMailer({ url: inbox.smtpUrl, from: "app@example.com" }),
+      routing: straightLineRouting,
       vessels: createSimulatedTracker(clock),
     },
   });

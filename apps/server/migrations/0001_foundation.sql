@@ -129,6 +129,8 @@ begin
   call internal.audit_table(target, unaudited_columns);
 end $$;
 
+create type pin_precision as enum ('manual', 'street', 'town');
+
 create table companies (
   id uuid primary key default current_company_id(),
   -- Lets this table share the policy and the audit trigger of all the others.
@@ -141,6 +143,7 @@ create table companies (
   depot_address text not null,
   depot_lat float8,
   depot_lng float8,
+  depot_pin_precision pin_precision,
   unload_minutes int not null default 15 check (unload_minutes >= 0),
   default_vat_pct numeric not null check (default_vat_pct between 0 and 100),
   logo_file_key uuid,

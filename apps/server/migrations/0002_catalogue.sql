@@ -180,7 +180,7 @@ create table stores (
   country text not null,
   lat float8,
   lng float8,
-  pin_precision text check (pin_precision in ('manual', 'street', 'town')),
+  pin_precision pin_precision,
   opens_at time,
   closes_at time,
   contact_name text,

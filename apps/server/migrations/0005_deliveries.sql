@@ -63,15 +63,21 @@ create unique index on restock_watches (company_id, product_id, store_id) where 
 call internal.protect_table('restock_watches');
 
 create type round_status as enum ('draft', 'published', 'active', 'done');
+create type round_timing as enum ('road', 'approximate', 'no_routing', 'routing_failed', 'pin_missing');
 
 create table rounds (
   like internal.company_record including all,
   version int not null default 1,
   date date not null,
+  number int not null,
   status round_status not null default 'draft',
   departs_at timestamptz not null,
   unload_minutes int not null,
-  is_approximate boolean not null default false,
+  timing round_timing not null default 'no_routing',
+  -- Driving seconds [from][to]: index 0 is the depot, and a stop's index is its position + 1.
+  durations jsonb,
+  returns_at timestamptz,
+  started_at timestamptz,
   -- Cleared when the round ends, and kept out of the audit log.
   driver_lat float8,
   driver_lng float8,
@@ -79,23 +85,24 @@ create table rounds (
   ended_at timestamptz,
   foreign key (company_id) references companies
 );
-create index on rounds (company_id, date);
-call internal.protect_table('rounds', unaudited_columns => 'driver_lat, driver_lng, driver_located_at');
+create unique index on rounds (company_id, date, number);
+call internal.protect_table(
+  'rounds', unaudited_columns => 'durations, driver_lat, driver_lng, driver_located_at'
+);
 
-create type stop_outcome as enum ('delivered', 'partly_delivered', 'refused', 'closed');
+create type stop_outcome as enum ('delivered', 'partly_delivered', 'refused', 'closed', 'skipped');
 
 create table stops (
   like internal.company_record including all,
   round_id uuid not null,
   store_id uuid not null,
-  position int not null check (position between 0 and 24),
-  drive_seconds int,
+  position int not null,
   planned_eta timestamptz,
-  live_eta timestamptz,
   outcome stop_outcome,
   ended_at timestamptz,
   signer_name text,
   signature_file_key uuid,
+  driver_note text,
   unique (company_id, round_id, store_id),
   foreign key (company_id, round_id) references rounds on delete cascade,
   foreign key (company_id, store_id) references stores,
@@ -114,6 +121,18 @@ create table stop_orders (
 );
 create index on stop_orders (company_id, store_order_id);
 call internal.protect_table('stop_orders');
+
+-- Before its round starts, an order leaves its stop by being cancelled, handed over or given
+-- another date.
+create view planned_orders with (security_invoker = true) as
+select so.stop_id, so.store_order_id, s.round_id, s.outcome, r.status as round_status
+from stop_orders so
+join stops s on (s.company_id, s.id) = (so.company_id, so.stop_id)
+join rounds r on (r.company_id, r.id) = (s.company_id, s.round_id)
+join store_orders o on (o.company_id, o.id) = (so.company_id, so.store_order_id)
+where r.status in ('active', 'done')
+  or (o.status in ('confirmed', 'prepared') and o.delivery_date = r.date);
+grant select on planned_orders to iom_app;
 
 create type link_kind as enum ('store', 'catalogue', 'picker', 'driver');
 
@@ -134,4 +153,5 @@ create table links (
   foreign key (company_id, round_id) references rounds on delete cascade,
   foreign key (company_id, price_list_id) references price_lists
 );
+create index on links (company_id, round_id) where round_id is not null;
 call internal.protect_table('links', 'select, insert, update', 'token');

@@ -1,5 +1,6 @@
 import type { CalendarDate } from "@iom/core/dates";
 import type { Download } from "@iom/core/contract/files";
+import type { Coordinates } from "@iom/core/contract/maps";
 
 export interface Clock {
   now(): Date;
@@ -20,6 +21,13 @@ export interface Mailer {
 export interface FileStorage {
   write(path: string, bytes: Uint8Array): Promise<void>;
   read(path: string): Promise<Uint8Array<ArrayBuffer>>;
+}
+
+export interface Routing {
+  /** True when the durations do not come from a road network. ETAs are then marked so. */
+  isApproximate: boolean;
+  /** Driving seconds, as `[from][to]` in the order of `points`. It must reject once `signal` aborts. */
+  fetchDurations(points: readonly Coordinates[], signal: AbortSignal): Promise<number[][]>;
 }
 
 /** What is known of a container's voyage, for a service that can give the ETA at a chosen port. */
@@ -53,6 +61,8 @@ export interface Ports {
   clock: Clock;
   mail: Mailer;
   files: FileStorage;
+  /** Without it, stops are ordered by hand and have no ETA. */
+  routing?: Routing;
   /** Without it, ETAs are typed. */
   vessels?: VesselTracker;
 }

@@ -13,6 +13,8 @@ function createTypeParsers(): pg.TypeOverrides {
   const types = new pg.TypeOverrides();
   // A Date would shift a calendar date by the process's time zone.
   types.setTypeParser(pg.types.builtins.DATE, String);
+  // Times of day are whole minutes.
+  types.setTypeParser(pg.types.builtins.TIME, (time) => time.slice(0, 5));
   // bigint holds counts and sequence numbers only.
   types.setTypeParser(pg.types.builtins.INT8, Number);
   return types;

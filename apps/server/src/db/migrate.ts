@@ -1,17 +1,15 @@
 import { readdir, readFile } from "node:fs/promises";
-import { createRequire } from "node:module";
-import { basename, dirname, join } from "node:path";
+import { basename, join } from "node:path";
 import type { FastifyBaseLogger } from "fastify";
 import { runMigrations } from "graphile-worker";
 import { Migrator, sql, type Migration } from "kysely";
 import type pg from "pg";
 import { toJobLogger } from "../jobs/job-logger";
+import { resolvePackagePath } from "../package-path";
 import { StartupError } from "../run-process";
 import { createDatabase } from "./database";
 
-// Resolved through the package, so that it holds from src/ and from dist/ alike.
-const MANIFEST_PATH = createRequire(import.meta.url).resolve("@iom/server/package.json");
-const MIGRATIONS_DIRECTORY = join(dirname(MANIFEST_PATH), "migrations");
+const MIGRATIONS_DIRECTORY = resolvePackagePath("migrations");
 
 async function getMigrations(): Promise<Record<string, Migration>> {
   const migrations: Record<string, Migration> = {};

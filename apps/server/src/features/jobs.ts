@@ -1,15 +1,19 @@
 import type { Job } from "../jobs/job";
 import { sendMailJob } from "../mail/queue-mail";
+import { refreshPinsJob } from "./addresses/save-pins";
 import { purgeExpiredJob } from "./auth/purge-expired";
 import { sendSignInCodeJob } from "./auth/request-sign-in-code";
 import { dailyChecksJob, scheduleDailyChecksJob } from "./daily-checks/daily-checks-job";
 import { sendReminderJob } from "./payments/send-reminder";
+import { purgePositionsJob } from "./rounds/purge-positions";
 import { sendSalesDocJob } from "./sales/send-sales-doc";
 import { trackVesselsJob } from "./tracking/track-vessels";
 
 export const jobs: readonly Job[] = [
   dailyChecksJob,
   purgeExpiredJob,
+  purgePositionsJob,
+  refreshPinsJob,
   scheduleDailyChecksJob,
   sendMailJob,
   sendReminderJob,

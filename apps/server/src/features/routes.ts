@@ -1,5 +1,6 @@
 import type { Endpoints } from "@iom/core/contract/api";
 import type { Routes } from "../http/handler";
+import { addressRoutes } from "./addresses/routes";
 import { authRoutes } from "./auth/routes";
 import { bankRoutes } from "./bank/routes";
 import { billOfLadingRoutes } from "./bills-of-lading/routes";
@@ -10,6 +11,7 @@ import { costRoutes } from "./costs/routes";
 import { countRoutes } from "./counts/routes";
 import { dailyCheckRoutes } from "./daily-checks/routes";
 import { dashboardRoutes } from "./dashboard/routes";
+import { deliveryRoutes } from "./deliveries/routes";
 import { fileRoutes } from "./files/routes";
 import { importFileRoutes } from "./import-files/routes";
 import { importRoutes } from "./imports/routes";
@@ -22,6 +24,7 @@ import { productRoutes } from "./products/routes";
 import { rateRoutes } from "./rates/routes";
 import { receiptRoutes } from "./receipts/routes";
 import { restockRoutes } from "./restock/routes";
+import { roundRoutes } from "./rounds/routes";
 import { salesRoutes } from "./sales/routes";
 import { stockRoutes } from "./stock/routes";
 import { storeRoutes } from "./stores/routes";
@@ -30,6 +33,7 @@ import { supplierRoutes } from "./suppliers/routes";
 import { trackingRoutes } from "./tracking/routes";
 
 export const routes: Routes<Endpoints> = {
+  ...addressRoutes,
   ...authRoutes,
   ...bankRoutes,
   ...billOfLadingRoutes,
@@ -40,6 +44,7 @@ export const routes: Routes<Endpoints> = {
   ...countRoutes,
   ...dailyCheckRoutes,
   ...dashboardRoutes,
+  ...deliveryRoutes,
   ...fileRoutes,
   ...importFileRoutes,
   ...importRoutes,
@@ -52,6 +57,7 @@ export const routes: Routes<Endpoints> = {
   ...rateRoutes,
   ...receiptRoutes,
   ...restockRoutes,
+  ...roundRoutes,
   ...salesRoutes,
   ...stockRoutes,
   ...storeRoutes,

@@ -8,6 +8,7 @@ import { documentSamples } from "./documents";
 import { orderSamples } from "./orders";
 import { portalSamples } from "./portals";
 import { importProgressSamples } from "./import-progress";
+import { roundSamples } from "./rounds";
 import { sellingSamples } from "./selling";
 import { stockSamples } from "./stock";
 
@@ -23,6 +24,7 @@ const samples = {
   ...documentSamples,
   ...orderSamples,
   ...portalSamples,
+  ...roundSamples,
   ...sellingSamples,
   ...stockSamples,
 };

@@ -10,6 +10,7 @@ import { levels, pino } from "pino";
 import { connectApi, fetchSignInCode } from "../../../../dev/api-session";
 import { createTemporaryDatabase } from "../../../../dev/local-database";
 import { MovableClock } from "../../../../dev/movable-clock";
+import { straightLineRouting } from "../../../../dev/straight-line-routing";
 import { createServer } from "../../src/create-server";
 import { createDiskStorage } from "../../src/files/disk-storage";
 import { createSmtpMailer } from "../../src/mail/smtp-mailer";
@@ -46,6 +47,7 @@ export async function startTestServer(
     clock,
     files: createDiskStorage(filesDirectory),
     mail: createSmtpMailer({ url: inbox.url, from: "app@example.com" }),
+    routing: straightLineRouting,
   };
   const server = await createServer({
     settings: {

@@ -1,4 +1,5 @@
 import type { z } from "zod";
+import { addressEndpoints } from "./addresses";
 import { authEndpoints } from "./auth";
 import { bankAccountEndpoints } from "./bank-accounts";
 import { billOfLadingEndpoints } from "./bills-of-lading";
@@ -9,6 +10,7 @@ import { costEndpoints } from "./costs";
 import { countEndpoints } from "./counts";
 import { dailyCheckEndpoints } from "./daily-checks";
 import { dashboardEndpoints } from "./dashboard";
+import { deliveryEndpoints } from "./deliveries";
 import { fileEndpoints } from "./files";
 import { importFileEndpoints } from "./import-files";
 import { importEndpoints } from "./imports";
@@ -21,6 +23,7 @@ import { productEndpoints } from "./products";
 import { rateEndpoints } from "./rates";
 import { receiptEndpoints } from "./receipts";
 import { restockEndpoints } from "./restock";
+import { roundEndpoints } from "./rounds";
 import { salesEndpoints } from "./sales";
 import { stockEndpoints } from "./stock";
 import { storeEndpoints } from "./stores";
@@ -30,6 +33,7 @@ import { trackingEndpoints } from "./tracking";
 
 /** The whole API. Routes, the typed client and the OpenAPI document derive from it. */
 export const endpoints = {
+  ...addressEndpoints,
   ...authEndpoints,
   ...bankAccountEndpoints,
   ...billOfLadingEndpoints,
@@ -40,6 +44,7 @@ export const endpoints = {
   ...countEndpoints,
   ...dailyCheckEndpoints,
   ...dashboardEndpoints,
+  ...deliveryEndpoints,
   ...fileEndpoints,
   ...importFileEndpoints,
   ...importEndpoints,
@@ -52,6 +57,7 @@ export const endpoints = {
   ...rateEndpoints,
   ...receiptEndpoints,
   ...restockEndpoints,
+  ...roundEndpoints,
   ...salesEndpoints,
   ...stockEndpoints,
   ...storeEndpoints,

@@ -16,6 +16,7 @@ import {
   NoOutput,
   optional,
   Percent,
+  UnloadMinutes,
   Version,
 } from "./fields";
 import { Bic, Iban, Siret, VatNumber } from "./legal-fields";
@@ -65,6 +66,8 @@ export const Company = LegalDetails.extend({
   depotAddress: z.string(),
   timeZone: z.string(),
   defaultVatPct: DecimalText,
+  /** The time at each stop that a new round starts with. */
+  unloadMinutes: UnloadMinutes,
 });
 export type Company = z.output<typeof Company>;
 
@@ -90,7 +93,11 @@ export const companyEndpoints = defineEndpoints({
     method: "PUT",
     path: "/api/company",
     access: ["owner"],
-    input: CompanyFields.extend({ version: Version, defaultVatPct: Percent }),
+    input: CompanyFields.extend({
+      version: Version,
+      defaultVatPct: Percent,
+      unloadMinutes: UnloadMinutes,
+    }),
     output: NoOutput,
   },
   updateLegalDetails: {

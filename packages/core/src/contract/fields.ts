@@ -27,6 +27,8 @@ export const CalendarDateInput = z.iso
   .date(toIssue("invalid_date"))
   .refine((date) => date >= "1999" && date < "2100", toIssue("invalid_date"));
 
+export const ClockTimeInput = z.iso.time({ precision: z.TimePrecision.Minute });
+
 export const Email = z
   .string()
   .trim()
@@ -41,6 +43,7 @@ export const LongText = z.string().trim().min(1).max(LIMITS.textLength);
 export const Quantity = z.int().min(1).max(LIMITS.quantity);
 export const QuantityOrZero = z.int().min(0).max(LIMITS.quantity);
 export const CartonCm3 = z.int().min(1).max(LIMITS.cartonCm3);
+export const UnloadMinutes = z.int().min(0).max(LIMITS.unloadMinutes);
 
 function defineDecimal(scale: number): z.ZodString {
   return z

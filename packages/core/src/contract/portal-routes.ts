@@ -4,4 +4,16 @@ export const PORTAL_ROUTES = {
   getPortalImage: { method: "GET", path: "/api/portals/:token/images/:key" },
   getCatalogue: { method: "GET", path: "/api/portals/:token/catalogue" },
   getCatalogueDetails: { method: "GET", path: "/api/portals/:token/catalogue/:id" },
+
+  getPickList: { method: "GET", path: "/api/portals/:token/picks" },
+  validatePick: { method: "PUT", path: "/api/portals/:token/picks/:orderId" },
+  getDriverRound: { method: "GET", path: "/api/portals/:token/round" },
+  startRound: { method: "POST", path: "/api/portals/:token/round/start" },
+  endStop: { method: "PUT", path: "/api/portals/:token/round/stops/:stopId" },
+  reportPosition: { method: "PUT", path: "/api/portals/:token/round/position" },
+  getStoreDelivery: { method: "GET", path: "/api/portals/:token/deliveries/:orderId" },
+  downloadStoreDeliveryNote: {
+    method: "GET",
+    path: "/api/portals/:token/deliveries/:orderId/note",
+  },
 } as const;

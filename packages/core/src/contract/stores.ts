@@ -5,6 +5,7 @@ import { toIssue } from "./field-errors";
 import {
   ArchiveInput,
   ById,
+  ClockTimeInput,
   Code,
   CountryCode,
   Email,
@@ -24,6 +25,9 @@ const StoreDetails = z.object({
   postalCode: optional(Code),
   city: Name,
   country: CountryCode,
+  /** When the store takes deliveries. */
+  opensAt: optional(ClockTimeInput),
+  closesAt: optional(ClockTimeInput),
   contactName: optional(Name),
   email: optional(Email),
   phone: optional(Code),

@@ -45,6 +45,9 @@ export const errors = defineMessages({
     quote_converted: "This quote has already become an invoice.",
     nothing_overdue: "This store has no overdue invoice.",
     store_email_missing: "This store has no email address. Add one on its page.",
+    nothing_to_plan: "No order is waiting for this round.",
+    round_full: "A round holds at most {{maximum}} stops. Plan another one.",
+    stop_ended: "This stop has already been recorded.",
     unprintable_logo:
       "This image cannot be printed. Use a PNG or JPEG in RGB, of at most {{maximum, number}} pixels a side.",
     bank_currency_differs:
@@ -103,6 +106,9 @@ export const errors = defineMessages({
     quote_converted: "Ce devis a déjà été facturé.",
     nothing_overdue: "Ce magasin n’a aucune facture en retard.",
     store_email_missing: "Ce magasin n’a pas d’adresse e-mail. Ajoutez-la sur sa fiche.",
+    nothing_to_plan: "Aucune commande n’attend cette tournée.",
+    round_full: "Une tournée compte {{maximum}} arrêts au plus. Planifiez-en une autre.",
+    stop_ended: "Cet arrêt a déjà été enregistré.",
     unprintable_logo:
       "Cette image ne peut pas être imprimée. Utilisez un PNG ou un JPEG en RVB, de {{maximum, number}} pixels de côté au plus.",
     bank_currency_differs:

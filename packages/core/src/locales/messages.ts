@@ -9,6 +9,7 @@ import { counts } from "./counts";
 import { creditNotes } from "./credit-notes";
 import { dailyChecks } from "./daily-checks";
 import { dashboard } from "./dashboard";
+import { deliveryNote } from "./delivery-note";
 import { documents } from "./documents";
 import { errors } from "./errors";
 import { fields } from "./fields";
@@ -47,6 +48,7 @@ export const messages = {
   creditNotes,
   dailyChecks,
   dashboard,
+  deliveryNote,
   documents,
   errors,
   fields,

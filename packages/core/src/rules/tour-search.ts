@@ -22,7 +22,8 @@ function tryReversal(durations: DurationMatrix, tour: Tour): boolean {
       getDuration(durations, tour[end - 1], tour[end]) -
       getDuration(durations, tour[end], tour[end - 1]);
     const next = tour[(end + 1) % tour.length];
-    const added = getDuration(durations, tour[0], tour[end]) + getDuration(durations, tour[1], next);
+    const added =
+      getDuration(durations, tour[0], tour[end]) + getDuration(durations, tour[1], next);
     if (added < saving + getDuration(durations, tour[end], next)) {
       tour.splice(1, end, ...tour.slice(1, end + 1).reverse());
       return true;

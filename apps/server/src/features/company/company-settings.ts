@@ -5,6 +5,8 @@ import { sql } from "kysely";
 import type { Context } from "../../context";
 import { updateVersioned } from "../../db/records";
 import { assertPrintableLogo } from "../../pdf/logo";
+import { getDepot } from "../addresses/read-places";
+import { locateDepot } from "../addresses/save-pins";
 import { downloadFile, findStoredFile } from "../files/stored-files";
 
 /** True once an amount or a rate has been recorded against the base currency. */
@@ -32,6 +34,7 @@ export async function updateCompany(ctx: Context, input: InputOf<"updateCompany"
     throw new AppError("base_currency_locked");
   }
   await updateVersioned(ctx, "companies", { ...input, id: company.id });
+  if (input.depotAddress !== company.depotAddress) await locateDepot(ctx);
 }
 
 export async function updateLegalDetails(
@@ -42,4 +45,6 @@ export async function updateLegalDetails(
   const logo = await findStoredFile(ctx, input.logoFileKey, "logo");
   if (logo) await assertPrintableLogo((await downloadFile(ctx, logo.key)).bytes);
   await updateVersioned(ctx, "companies", { ...input, id: ctx.company.id });
+  // The depot is looked for in the company's country, which may just have been corrected.
+  if ((await getDepot(ctx)).pin === null) await locateDepot(ctx);
 }

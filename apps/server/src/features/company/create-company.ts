@@ -4,6 +4,7 @@ import { getTranslator } from "@iom/core/locales/translator";
 import { PERMISSIONS } from "@iom/core/permissions";
 import { runInScope } from "../../context";
 import type { SessionContext } from "../../http/handler";
+import { locateDepot } from "../addresses/save-pins";
 import { createDefaultPriceList } from "../pricing/price-lists";
 import { insertBundledRates } from "../rates/insert-bundled-rates";
 
@@ -25,6 +26,7 @@ export async function createCompany(
       .insertInto("users")
       .values({ id: actor.userId, email, language, role: "owner", joinedAt: ctx.now })
       .execute();
+    await locateDepot(ctx);
     await insertBundledRates(ctx);
     const name = getTranslator(language)("pricing.defaultListName");
     await createDefaultPriceList(ctx, { name, markupPct });

@@ -22,12 +22,16 @@ async function detectContentType(bytes: Uint8Array, kind: FileKind): Promise<str
   return contentType;
 }
 
-export async function uploadFile(
+export async function uploadFile(ctx: Context, file: InputOf<"uploadFile">): Promise<StoredFile> {
+  assertPermissions(ctx.actor, FILE_KINDS[file.kind].write);
+  return storeFile(ctx, { ...file, contentType: await detectContentType(file.bytes, file.kind) });
+}
+
+/** Checks neither rights nor content, so `bytes` must be checked or written by the server. */
+export async function storeFile(
   ctx: Context,
-  { key, kind, name, bytes }: InputOf<"uploadFile">,
+  { key, kind, name, contentType, bytes }: InputOf<"uploadFile"> & { contentType: string },
 ): Promise<StoredFile> {
-  assertPermissions(ctx.actor, FILE_KINDS[kind].write);
-  const contentType = await detectContentType(bytes, kind);
   const sha256 = createHash("sha256").update(bytes).digest("hex");
 
   const existing = await ctx.db

@@ -1,12 +1,13 @@
 import type { storeEndpoints } from "@iom/core/contract/stores";
-import { insertRecord, setArchived, updateVersioned } from "../../db/records";
+import { setArchived } from "../../db/records";
 import type { Routes } from "../../http/handler";
 import { getStore, listStores } from "./read-stores";
+import { createStore, updateStore } from "./save-store";
 
 export const storeRoutes: Routes<typeof storeEndpoints> = {
   listStores,
   getStore: (ctx, { id }) => getStore(ctx, id),
-  createStore: (ctx, input) => insertRecord(ctx, "stores", input),
-  updateStore: (ctx, input) => updateVersioned(ctx, "stores", input),
+  createStore,
+  updateStore,
   archiveStore: (ctx, input) => setArchived(ctx, "stores", input),
 };

@@ -1,0 +1,58 @@
+import type { Pin } from "@iom/core/contract/addresses";
+import type { Coordinates } from "@iom/core/contract/maps";
+import { sql } from "kysely";
+import type { Context } from "../../context";
+import { parseStreet, toTownKey, type PostalAddress } from "./address-text";
+import { findTown, readTownLists } from "./towns";
+
+/** The only country that has street data. */
+const STREET_COUNTRY = "FR";
+
+interface StreetQuery extends ReturnType<typeof parseStreet> {
+  index: number;
+  postalCode: string | undefined;
+  townKey: string;
+}
+
+async function findStreetPins(
+  ctx: Context,
+  queries: readonly StreetQuery[],
+): Promise<Map<number, Pin>> {
+  const { rows } = await sql<Pin & { index: number }>`
+    select query.index, lat, lng, case when is_exact then 'street' else 'town' end as precision
+    from json_to_recordset(${JSON.stringify(queries)})
+        query (index int, "postalCode" text, "townKey" text, "nameKey" text, number int, suffix text),
+      find_street_address("postalCode", "townKey", "nameKey", number, suffix)
+  `.execute(ctx.db);
+  return new Map(rows.map(({ index, ...pin }) => [index, pin]));
+}
+
+/** The pin of each address: its door if the street data has it, else its town, else null. */
+export async function geocodeAddresses(
+  ctx: Context,
+  addresses: readonly PostalAddress[],
+  near: Coordinates | null,
+): Promise<(Pin | null)[]> {
+  const townLists = await readTownLists(addresses.map((address) => address.country));
+  const queries = addresses.map(({ street, city, country, ...address }, index) => {
+    const townKey = toTownKey(city);
+    const postalCode = address.postalCode?.replace(/\D/g, "") || null;
+    const town = findTown(townLists.get(country) ?? "", { townKey, postalCode, near });
+    return {
+      ...parseStreet(street),
+      index,
+      country,
+      town,
+      townKey,
+      postalCode: postalCode ?? town?.postalPrefix,
+    };
+  });
+  const streetPins = await findStreetPins(
+    ctx,
+    queries.filter((query) => query.country === STREET_COUNTRY),
+  );
+  return queries.map(
+    ({ index, town }) =>
+      streetPins.get(index) ?? (town && { lat: town.lat, lng: town.lng, precision: "town" }),
+  );
+}

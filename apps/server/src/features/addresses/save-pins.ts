@@ -1,0 +1,78 @@
+import type { Pin } from "@iom/core/contract/addresses";
+import type { InputOf } from "@iom/core/contract/api";
+import type { Context } from "../../context";
+import { assertExists, updateRows } from "../../db/records";
+import { runAsSystem } from "../../jobs/company-scope";
+import type { Job } from "../../jobs/job";
+import { rescheduleRounds } from "../rounds/schedule-round";
+import { parseAddressLine, type PostalAddress } from "./address-text";
+import { geocodeAddresses } from "./geocode";
+import { getDepot, type PinColumns } from "./read-places";
+
+function toPinColumns(pin: Pin | null): PinColumns {
+  return { lat: pin?.lat ?? null, lng: pin?.lng ?? null, pinPrecision: pin?.precision ?? null };
+}
+
+async function saveDepotPin(ctx: Context, pin: Pin | null): Promise<void> {
+  const { lat, lng, pinPrecision } = toPinColumns(pin);
+  await ctx.db
+    .updateTable("companies")
+    .set({ depotLat: lat, depotLng: lng, depotPinPrecision: pinPrecision })
+    .where("id", "=", ctx.company.id)
+    .execute();
+  await rescheduleRounds(ctx);
+}
+
+async function saveStorePins(
+  ctx: Context,
+  stores: readonly { id: string; pin: Pin | null }[],
+): Promise<void> {
+  const rows = stores.map(({ id, pin }) => ({ id, ...toPinColumns(pin) }));
+  const storeIds = stores.map((store) => store.id);
+  await updateRows(ctx, "stores", rows);
+  await rescheduleRounds(ctx, storeIds);
+}
+
+/** Replaces the pin, even one placed by hand: call it when the address has changed. */
+export async function locateDepot(ctx: Context): Promise<void> {
+  const { address, country } = await getDepot(ctx);
+  const [pin = null] = await geocodeAddresses(ctx, [parseAddressLine(address, country)], null);
+  await saveDepotPin(ctx, pin);
+}
+
+/** Replaces the pins, even those placed by hand: call it when the addresses have changed. */
+export async function locateStores(
+  ctx: Context,
+  stores: readonly (PostalAddress & { id: string })[],
+): Promise<void> {
+  const pins = await geocodeAddresses(ctx, stores, (await getDepot(ctx)).pin);
+  const located = stores.map(({ id }, index) => ({ id, pin: pins[index] ?? null }));
+  await saveStorePins(ctx, located);
+}
+
+export async function setPin(
+  ctx: Context,
+  { storeId, ...point }: InputOf<"setPin">,
+): Promise<void> {
+  const pin: Pin = { ...point, precision: "manual" };
+  if (storeId === null) return saveDepotPin(ctx, pin);
+  await assertExists(ctx, "stores", storeId);
+  await saveStorePins(ctx, [{ id: storeId, pin }]);
+}
+
+/** After new street data is loaded. Pins placed by hand stay. */
+export const refreshPinsJob: Job<{ companyId: string }> = {
+  name: "refresh-pins",
+  retryCount: 3,
+  run: (services, { companyId }) =>
+    runAsSystem(services, companyId, async (ctx) => {
+      if ((await getDepot(ctx)).pin?.precision !== "manual") await locateDepot(ctx);
+      const stores = await ctx.db
+        .selectFrom("stores")
+        .select(["id", "street", "postalCode", "city", "country"])
+        .where("pinPrecision", "is distinct from", "manual")
+        .forNoKeyUpdate()
+        .execute();
+      await locateStores(ctx, stores);
+    }),
+};

@@ -1,0 +1,56 @@
+import type { InputOf } from "@iom/core/contract/api";
+import type { DriverRound } from "@iom/core/contract/deliveries";
+import type { Saved } from "@iom/core/contract/fields";
+import { DAY_MS } from "@iom/core/dates";
+import { AppError } from "@iom/core/errors";
+import { needsSignature } from "@iom/core/lifecycles/round-lifecycle";
+import type { LinkContext } from "../../context";
+import { recordDelivery, returnUndelivered } from "../orders/fulfil-orders";
+import { endRound, startRound } from "../rounds/advance-round";
+import { listOrderIds, loadRound, lockRound } from "../rounds/load-rounds";
+import { getRoundId } from "./link-round";
+import { storeSignature } from "./signature-file";
+
+/** A device's clock is believed from `earliestMs` to now. Outside that, it is wrong. */
+function resolveDeviceTime(ctx: LinkContext, timestamp: string, earliestMs: number): Date {
+  const time = new Date(timestamp);
+  return time.getTime() >= earliestMs && time <= ctx.now ? time : ctx.now;
+}
+
+export async function getDriverRound(ctx: LinkContext): Promise<DriverRound> {
+  return { ...(await loadRound(ctx, getRoundId(ctx))), timeZone: ctx.company.timeZone };
+}
+
+export async function startLinkRound(
+  ctx: LinkContext,
+  { startedAt }: InputOf<"startRound">,
+): Promise<Saved> {
+  const { id, status, departsAt } = await loadRound(ctx, getRoundId(ctx));
+  // The same link may be open in the browser and in the app.
+  if (status === "active") return { id };
+  return startRound(ctx, id, resolveDeviceTime(ctx, startedAt, Date.parse(departsAt) - DAY_MS));
+}
+
+export async function endStop(ctx: LinkContext, report: InputOf<"endStop">): Promise<Saved> {
+  const { stopId, outcome, signerName, signature, driverNote, lines } = report;
+  const round = await lockRound(ctx, getRoundId(ctx), "drive");
+  const stop = round.stops.find(({ id }) => id === stopId);
+  if (!stop) throw new AppError("not_found");
+  if (stop.outcome !== null) throw new AppError("stop_ended");
+
+  const isSigned = needsSignature(outcome) && signature !== null;
+  if (isSigned) await recordDelivery(ctx, listOrderIds([stop]), lines);
+  else await returnUndelivered(ctx, listOrderIds([stop]));
+
+  const proof = isSigned && { signerName, signatureFileKey: await storeSignature(ctx, signature) };
+  const endedAt = resolveDeviceTime(ctx, report.endedAt, Number(round.startedAt));
+  await ctx.db
+    .updateTable("stops")
+    .set({ ...proof, outcome, endedAt, driverNote })
+    .where("id", "=", stopId)
+    .execute();
+
+  const isLastStop = round.stops.every((other) => other === stop || other.outcome !== null);
+  if (isLastStop) await endRound(ctx, round);
+  return { id: stopId };
+}

@@ -1,0 +1,64 @@
+import type { Coordinates } from "../contract/maps";
+import { MINUTE_MS, type ClockTime } from "../dates";
+import { measureBearing } from "../geography";
+import { LIMITS } from "../limits";
+import { getDuration, type DurationMatrix } from "./tour-search";
+
+export interface Itinerary {
+  durations: DurationMatrix;
+  unloadMinutes: number;
+  /** The index in `durations` of the point that the van leaves at `leavesAt`. */
+  origin: number;
+  leavesAt: Date;
+  /** Indexes in `durations`, in the order of the visits. */
+  points: readonly number[];
+  /** For a round under way: no stop that is still open can end before this time. */
+  now?: Date;
+}
+
+/** The arrival at each of `points`, to the second: driving, plus unloading at the stops before. */
+export function computeEtas(itinerary: Itinerary): Date[] {
+  const { durations, unloadMinutes, origin, leavesAt, points, now = leavesAt } = itinerary;
+  let departureMs = leavesAt.getTime();
+  return points.map((point, index) => {
+    const arrivalMs =
+      departureMs + 1000 * getDuration(durations, points[index - 1] ?? origin, point);
+    departureMs = Math.max(arrivalMs + unloadMinutes * MINUTE_MS, now.getTime());
+    return new Date(Math.max(arrivalMs, now.getTime()));
+  });
+}
+
+export interface OpeningHours {
+  opensAt: ClockTime | null;
+  closesAt: ClockTime | null;
+}
+
+export function isOutsideHours(time: ClockTime, { opensAt, closesAt }: OpeningHours): boolean {
+  const isBeforeOpening = opensAt !== null && time < opensAt;
+  const isAfterClosing = closesAt !== null && time >= closesAt;
+  const closesNextDay = opensAt !== null && closesAt !== null && closesAt <= opensAt;
+  return closesNextDay ? isBeforeOpening && isAfterClosing : isBeforeOpening || isAfterClosing;
+}
+
+/** As many stores as a round holds, from one sector around the depot: the rest lie together too. */
+export function selectSector<Store extends { pin: Coordinates }>(
+  depot: Coordinates,
+  stores: readonly Store[],
+): Store[] {
+  const sorted = stores
+    .map((store) => ({ store, bearing: measureBearing(depot, store.pin) }))
+    .sort((a, b) => a.bearing - b.bearing);
+  const gaps = sorted.map(({ bearing }, index) => {
+    const previous = sorted.at(index - 1)?.bearing ?? bearing;
+    return bearing - previous + (index === 0 ? 2 * Math.PI : 0);
+  });
+  const start = gaps.indexOf(Math.max(...gaps));
+  return [...sorted.slice(start), ...sorted.slice(0, start)]
+    .slice(0, LIMITS.roundStopCount)
+    .map(({ store }) => store);
+}
+
+/** A part carton counts as one. */
+export function countCartons(lines: readonly { qty: number; unitsPerCarton: number }[]): number {
+  return lines.reduce((count, line) => count + Math.ceil(line.qty / line.unitsPerCarton), 0);
+}
