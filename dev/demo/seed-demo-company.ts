@@ -5,6 +5,7 @@ import { createCatalogue } from "./catalogue";
 import { DEMO_TIME_ZONE, DemoSchedule } from "./demo-schedule";
 import { scheduleImports } from "./imports";
 import { enterLegalDetails } from "./legal-details";
+import { scheduleOrders } from "./orders";
 import { scheduleSales } from "./sales";
 import { scheduleStock } from "./stock";
 import { createStores } from "./stores";
@@ -45,6 +46,7 @@ export async function seedDemoCompany({
   const schedule = new DemoSchedule(clock);
   scheduleImports(schedule, api, catalogue);
   scheduleSales(schedule, api, storeIds);
+  scheduleOrders(schedule, api, storeIds);
   scheduleStock(schedule, api);
   await schedule.runSteps();
 }

@@ -21,6 +21,7 @@ create table store_orders (
   picked_at timestamptz,
   -- Set when the invoice is issued, which ends the reservation.
   invoice_id uuid,
+  search_text text not null generated always as (normalize_search(number)) stored,
   check (status not in ('prepared', 'out_for_delivery', 'delivered') or picked_at is not null),
   foreign key (company_id, store_id) references stores,
   foreign key (company_id, source_order_id) references store_orders,
@@ -28,9 +29,9 @@ create table store_orders (
 );
 create index on store_orders (company_id, seq);
 create index on store_orders (company_id, store_id, seq);
-create unique index on store_orders (company_id, source_order_id) where source_order_id is not null;
-create index on store_orders (company_id, status) where invoice_id is null;
-call internal.protect_table('store_orders', 'select, insert, update');
+create index on store_orders (company_id, source_order_id) where source_order_id is not null;
+create index on store_orders (company_id, status, invoice_id);
+call internal.protect_table('store_orders', 'select, insert, update', 'seq');
 
 create table store_order_lines (
   like internal.company_record including all,
@@ -46,9 +47,10 @@ create table store_order_lines (
   delivered_qty int check (delivered_qty between 0 and confirmed_qty),
   short_pick_reason text,
   unique (company_id, store_order_id, product_id),
-  foreign key (company_id, store_order_id) references store_orders,
+  foreign key (company_id, store_order_id) references store_orders deferrable initially deferred,
   foreign key (company_id, product_id) references products
 );
+create index on store_order_lines (company_id, product_id);
 call internal.protect_table('store_order_lines');
 
 create table restock_watches (
@@ -60,6 +62,7 @@ create table restock_watches (
   foreign key (company_id, product_id) references products
 );
 create unique index on restock_watches (company_id, product_id, store_id) where notified_at is null;
+create index on restock_watches (company_id, store_id);
 call internal.protect_table('restock_watches');
 
 create type round_status as enum ('draft', 'published', 'active', 'done');
@@ -154,4 +157,5 @@ create table links (
   foreign key (company_id, price_list_id) references price_lists
 );
 create index on links (company_id, round_id) where round_id is not null;
+create unique index on links (company_id, store_id) where revoked_at is null;
 call internal.protect_table('links', 'select, insert, update', 'token');

@@ -23,6 +23,8 @@ export const ERROR_STATUS = {
   link_invalid: 410,
   stock_reserved: 409,
   not_available: 409,
+  order_not_available: 409,
+  no_remainder: 409,
   price_missing: 409,
   cart_outdated: 409,
   order_invoiced: 409,
@@ -86,6 +88,8 @@ export const FIELD_ERROR_CODES = [
   "exceeds_creditable_qty",
   "exceeds_creditable_amount",
   "no_quantity",
+  "empty_order",
+  "prices_differ",
   "exceeds_balance",
   "allocations_differ",
 ] as const;

@@ -71,6 +71,12 @@ export class Formatter {
     return this.formatInstant(new Date(date), { dateStyle: "medium", timeZone: "UTC" });
   }
 
+  /** For a date close to today: "Tuesday 12 January". */
+  formatWeekday(date: CalendarDate): string {
+    const options = { weekday: "long", day: "numeric", month: "long", timeZone: "UTC" } as const;
+    return this.formatInstant(new Date(date), options);
+  }
+
   formatDateTime(timestamp: string, timeZone: string): string {
     const options = { dateStyle: "medium", timeStyle: "short", timeZone } as const;
     return this.formatInstant(new Date(timestamp), options);

@@ -6,6 +6,7 @@ export const LIMITS = {
   itemKeyLength: 600,
   documentLineCount: 500,
   selectionSize: 500,
+  submittedOrdersPerStore: 20,
   countLineCount: 5000,
   importLotCount: 2000,
   quantity: 100_000_000,

@@ -10,6 +10,7 @@ import {
   FileTextIcon,
   HandCoinsIcon,
   HouseIcon,
+  InboxIcon,
   PackageIcon,
   PercentIcon,
   ReceiptTextIcon,
@@ -50,6 +51,7 @@ export const MENU: readonly { titleKey?: ParseKeys; items: readonly MenuItem[] }
   {
     titleKey: "navigation.sales",
     items: [
+      { screen: "Orders", labelKey: "orders.title", icon: InboxIcon },
       { screen: "Quotes", labelKey: "sales.quote.list", icon: FileTextIcon },
       { screen: "Invoices", labelKey: "sales.invoice.list", icon: ReceiptTextIcon },
       { screen: "CreditNotes", labelKey: "sales.credit.list", icon: Undo2Icon },

@@ -43,6 +43,11 @@ export type RouteParams = {
   ReviewStockCount: RecordRoute;
   Restock: (ListParams & { months?: string }) | undefined;
 
+  Orders: ListRoute;
+  NewOrder: { storeId?: string } | undefined;
+  Order: RecordRoute;
+  ReviewOrder: RecordRoute;
+
   Quotes: ListRoute;
   NewQuote: NewSalesDocRoute;
   Quote: RecordRoute;
@@ -104,6 +109,11 @@ export const ROUTE_PATHS: Record<RouteName, string> = {
   StockCount: "stock-counts/:id",
   ReviewStockCount: "stock-counts/:id/review",
   Restock: "restock",
+
+  Orders: "orders",
+  NewOrder: "orders/new",
+  Order: "orders/:id",
+  ReviewOrder: "orders/:id/review",
 
   Quotes: "quotes",
   NewQuote: "quotes/new",

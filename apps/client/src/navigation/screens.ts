@@ -16,6 +16,10 @@ import { ImportListScreen } from "../features/imports/import-list-screen";
 import { ImportScreen } from "../features/imports/import-screen";
 import { MarginsScreen } from "../features/margins/margins-screen";
 import { SplitImportScreen } from "../features/imports/split-import-screen";
+import { NewOrderScreen } from "../features/orders/new-order-screen";
+import { OrderListScreen } from "../features/orders/order-list-screen";
+import { OrderScreen } from "../features/orders/order-screen";
+import { ReviewOrderScreen } from "../features/orders/review-order-screen";
 import { OutboxScreen } from "../features/outbox/outbox-screen";
 import { PriceListScreen } from "../features/pricing/price-list-screen";
 import { ReceivablesScreen } from "../features/payments/receivables-screen";
@@ -78,6 +82,11 @@ const SCREENS: { [Name in RouteName]: ComponentType<RouteProps<Name>> } = {
   StockCount: CountScreen,
   ReviewStockCount: ReviewCountScreen,
   Restock: RestockScreen,
+
+  Orders: OrderListScreen,
+  NewOrder: NewOrderScreen,
+  Order: OrderScreen,
+  ReviewOrder: ReviewOrderScreen,
 
   Quotes: QuoteListScreen,
   NewQuote: NewQuoteScreen,

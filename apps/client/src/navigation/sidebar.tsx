@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 import { useMember } from "../data/member";
+import { SubmittedOrderCount } from "../features/orders/order-tiles";
 import { Icon } from "../ui/icon";
 import { Logo } from "../ui/logo";
 import { Row, Stack } from "../ui/stack";
@@ -28,6 +29,7 @@ export function Sidebar({ routeName }: { routeName: RouteName }): ReactNode {
       >
         <Icon shape={icon} color={isCurrent ? "text" : "textMuted"} />
         <Text variant={isCurrent ? "strong" : "body"}>{t(labelKey)}</Text>
+        {screen === "Orders" && <SubmittedOrderCount />}
       </Link>
     );
   }

@@ -1,11 +1,13 @@
 import type { OutputOf, RequestOf } from "@iom/core/contract/api";
+import { isWrite } from "@iom/core/contract/endpoint";
 import { PORTAL_ROUTES } from "@iom/core/contract/portal-routes";
 import { buildUrl, sendRequest } from "@iom/core/contract/transport";
 import type { AppError } from "@iom/core/errors";
+import { randomUUID } from "expo-crypto";
 import type { ImageSource } from "expo-image";
 import { createContext, use, useMemo } from "react";
-import useSWR from "swr";
-import { useRefreshAfterWrites } from "../data/query-cache";
+import useSWR, { type SWRConfiguration } from "swr";
+import { refreshQueries, useRefreshAfterWrites } from "../data/query-cache";
 import type { Query } from "../data/use-query";
 import { getConnection } from "../platform/connection";
 
@@ -13,21 +15,46 @@ type PortalEndpointName = keyof typeof PORTAL_ROUTES;
 
 export const LinkTokenContext = createContext("");
 
-/** Reads through the portal's link, without the back office's schemas or session. */
+/** For a query that updates by itself while the page is in view. */
+export const LIVE_QUERY = { refreshInterval: 10_000 };
+
+type PortalRequest = <Name extends PortalEndpointName>(
+  name: Name,
+  fields: Omit<RequestOf<Name>, "token">,
+  idempotencyKey?: string,
+) => Promise<OutputOf<Name>>;
+
+/**
+ * Calls through the portal's link, without the back office's schemas or session. A write then
+ * refetches what is on screen, also after a refusal, which means that the screen was outdated.
+ */
+export function usePortalRequest(): PortalRequest {
+  const token = use(LinkTokenContext);
+  return async (name, fields, idempotencyKey) => {
+    const route = PORTAL_ROUTES[name];
+    const connection = { ...getConnection(), headers: {} };
+    const key = isWrite(route) ? (idempotencyKey ?? randomUUID()) : undefined;
+    try {
+      return (await sendRequest(connection, route, { ...fields, token }, key)) as OutputOf<
+        typeof name
+      >;
+    } finally {
+      if (isWrite(route)) await refreshQueries();
+    }
+  };
+}
+
 export function usePortalQuery<Name extends PortalEndpointName>(
   name: Name,
   fields: Omit<RequestOf<Name>, "token">,
+  options?: Pick<SWRConfiguration, "refreshInterval">,
 ): Query<OutputOf<Name>> {
-  const input = { ...fields, token: use(LinkTokenContext) };
-
-  async function fetchOutput(): Promise<OutputOf<Name>> {
-    const connection = { ...getConnection(), headers: {} };
-    return (await sendRequest(connection, PORTAL_ROUTES[name], input)) as OutputOf<Name>;
-  }
-
-  const { data, error, mutate } = useSWR<OutputOf<Name>, AppError>([name, input], fetchOutput, {
-    shouldRetryOnError: ({ status }) => status >= 500,
-  });
+  const sendPortalRequest = usePortalRequest();
+  const { data, error, mutate } = useSWR<OutputOf<Name>, AppError>(
+    [name, { ...fields, token: use(LinkTokenContext) }],
+    () => sendPortalRequest(name, fields),
+    { ...options, shouldRetryOnError: ({ status }) => status >= 500 },
+  );
   useRefreshAfterWrites(mutate);
   return { data, error };
 }

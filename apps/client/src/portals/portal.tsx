@@ -15,11 +15,13 @@ import { useTheme } from "../ui/theme";
 import { CataloguePortal } from "./catalogue/catalogue-portal";
 import { LinkTokenContext, usePortalQuery } from "./portal-api";
 import { PortalHeader } from "./portal-header";
+import { StorePortal } from "./store/store-portal";
 
 addMessages({ common, errors, portal });
 
 const PAGES: Partial<Record<LinkKind, ComponentType<{ company: PortalCompany }>>> = {
   catalogue: CataloguePortal,
+  store: StorePortal,
 };
 
 interface PortalProps {

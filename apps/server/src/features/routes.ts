@@ -27,6 +27,8 @@ import { restockRoutes } from "./restock/routes";
 import { roundRoutes } from "./rounds/routes";
 import { salesRoutes } from "./sales/routes";
 import { stockRoutes } from "./stock/routes";
+import { storeLinkRoutes } from "./store-links/routes";
+import { storePortalRoutes } from "./store-portal/routes";
 import { storeRoutes } from "./stores/routes";
 import { supplierPaymentRoutes } from "./supplier-payments/routes";
 import { supplierRoutes } from "./suppliers/routes";
@@ -60,6 +62,8 @@ export const routes: Routes<Endpoints> = {
   ...roundRoutes,
   ...salesRoutes,
   ...stockRoutes,
+  ...storeLinkRoutes,
+  ...storePortalRoutes,
   ...storeRoutes,
   ...supplierPaymentRoutes,
   ...supplierRoutes,

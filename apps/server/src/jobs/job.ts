@@ -11,14 +11,24 @@ export interface Job<Payload = unknown> {
   run(services: Services, payload: Payload): Promise<void>;
 }
 
-/** Within a transaction, the job commits or rolls back with it, and runs after the commit. */
-export async function enqueueJob<Payload>(
+/** Within a transaction, the jobs commit or roll back with it, and run after the commit. */
+export async function enqueueJobs<Payload>(
+  db: Database,
+  job: Job<Payload>,
+  payloads: readonly Payload[],
+): Promise<void> {
+  if (payloads.length === 0) return;
+  const maxAttempts = job.retryCount + 1;
+  await sql`
+    select enqueue_job(${job.name}, payload, ${maxAttempts})
+    from json_array_elements(${JSON.stringify(payloads)}) payload
+  `.execute(db);
+}
+
+export function enqueueJob<Payload>(
   db: Database,
   job: Job<Payload>,
   payload: Payload,
 ): Promise<void> {
-  const maxAttempts = job.retryCount + 1;
-  await sql`select enqueue_job(${job.name}, ${JSON.stringify(payload)}, ${maxAttempts})`.execute(
-    db,
-  );
+  return enqueueJobs(db, job, [payload]);
 }

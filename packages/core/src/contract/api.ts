@@ -26,6 +26,8 @@ import { restockEndpoints } from "./restock";
 import { roundEndpoints } from "./rounds";
 import { salesEndpoints } from "./sales";
 import { stockEndpoints } from "./stock";
+import { storeLinkEndpoints } from "./store-links";
+import { storePortalEndpoints } from "./store-portal";
 import { storeEndpoints } from "./stores";
 import { supplierPaymentEndpoints } from "./supplier-payments";
 import { supplierEndpoints } from "./suppliers";
@@ -60,6 +62,8 @@ export const endpoints = {
   ...roundEndpoints,
   ...salesEndpoints,
   ...stockEndpoints,
+  ...storeLinkEndpoints,
+  ...storePortalEndpoints,
   ...storeEndpoints,
   ...supplierPaymentEndpoints,
   ...supplierEndpoints,

@@ -16,4 +16,13 @@ export const PORTAL_ROUTES = {
     method: "GET",
     path: "/api/portals/:token/deliveries/:orderId/note",
   },
+
+  getStoreCatalogue: { method: "GET", path: "/api/portals/:token/products" },
+  setRestockWatch: { method: "PUT", path: "/api/portals/:token/products/:productId/watch" },
+  submitOrder: { method: "POST", path: "/api/portals/:token/orders" },
+  withdrawOrder: { method: "POST", path: "/api/portals/:token/orders/:id/withdraw" },
+  listPortalOrders: { method: "GET", path: "/api/portals/:token/orders" },
+  getPortalOrder: { method: "GET", path: "/api/portals/:token/orders/:id" },
+  listPortalInvoices: { method: "GET", path: "/api/portals/:token/invoices" },
+  downloadPortalInvoice: { method: "GET", path: "/api/portals/:token/invoices/:id/pdf" },
 } as const;

@@ -1,5 +1,9 @@
 import type { Formatter } from "../format";
-import { getTranslator } from "./translator";
+import { common } from "./common";
+import { addMessages, i18n } from "./i18n";
+
+// Not through `getTranslator`, which would load every text into the portals.
+addMessages({ common });
 
 export interface PackedQuantity {
   qty: number;
@@ -12,8 +16,14 @@ export function describeCartons(
   formatter: Formatter,
 ): string | undefined {
   if (unitsPerCarton === null || qty < unitsPerCarton) return undefined;
-  const t = getTranslator(formatter.language);
+  const t = i18n.getFixedT(formatter.language);
   const cartons = t("common.cartons", { count: Math.floor(qty / unitsPerCarton) });
   const looseUnits = qty % unitsPerCarton > 0 ? ` + ${qty % unitsPerCarton}` : "";
   return `${cartons} × ${unitsPerCarton}${looseUnits} = ${formatter.formatNumber(qty)}`;
+}
+
+/** In cartons, or else in units: "5 units". */
+export function describeQuantity(quantity: PackedQuantity, formatter: Formatter): string {
+  const cartons = quantity.unitsPerCarton === 1 ? undefined : describeCartons(quantity, formatter);
+  return cartons ?? i18n.getFixedT(formatter.language)("common.units", { count: quantity.qty });
 }

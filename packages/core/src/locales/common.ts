@@ -55,6 +55,8 @@ export const common = defineMessages({
     line: "Line {{number}}",
     addLine: "Add a line",
     removeLine: "Remove: {{line}}",
+    units_one: "{{count, number}} unit",
+    units_other: "{{count, number}} units",
     cartons_one: "{{count, number}} carton",
     cartons_other: "{{count, number}} cartons",
     discard: {
@@ -118,6 +120,8 @@ export const common = defineMessages({
     line: "Ligne {{number}}",
     addLine: "Ajouter une ligne",
     removeLine: "Retirer : {{line}}",
+    units_one: "{{count, number}} unité",
+    units_other: "{{count, number}} unités",
     cartons_one: "{{count, number}} carton",
     cartons_other: "{{count, number}} cartons",
     discard: {

@@ -37,7 +37,10 @@ export const errors = defineMessages({
       "{{name}}: an order from {{storeName}} has {{reserved, number}} reserved, and only {{available, number}} are free.",
     not_available:
       "Not enough of {{name}}: {{requested, number}} asked, {{available, number}} available.",
-    price_missing: "{{name}} is priced on request. Give it a price to confirm the order.",
+    order_not_available:
+      "Order {{number}} asks for {{requested, number}} of {{name}}, and {{available, number}} would be available.",
+    no_remainder: "Nothing is left to supply on this order.",
+    price_missing: "{{name}} is priced on request. Give it a price to confirm order {{number}}.",
     cart_outdated: "Prices or products have changed. Check your cart, then send it again.",
     order_invoiced: "Order {{number}} is already invoiced.",
     too_many_open_orders:
@@ -98,7 +101,11 @@ export const errors = defineMessages({
     stock_reserved:
       "{{name}} : une commande de {{storeName}} en réserve {{reserved, number}}, et il n’en reste que {{available, number}} de libres.",
     not_available: "{{name}} : {{requested, number}} demandés, {{available, number}} disponibles.",
-    price_missing: "Le prix de {{name}} est sur demande. Fixez-le pour confirmer la commande.",
+    order_not_available:
+      "{{name}} : la commande {{number}} en demande {{requested, number}}, et il en resterait {{available, number}}.",
+    no_remainder: "Cette commande n’a pas de reliquat.",
+    price_missing:
+      "Le prix de {{name}} est sur demande. Fixez-le pour confirmer la commande {{number}}.",
     cart_outdated: "Des prix ou des articles ont changé. Vérifiez votre panier, puis renvoyez-le.",
     order_invoiced: "La commande {{number}} est déjà facturée.",
     too_many_open_orders:

@@ -18,6 +18,8 @@ import { imports } from "./imports";
 import { links } from "./links";
 import { margins } from "./margins";
 import { navigation } from "./navigation";
+import { orderMail } from "./order-mail";
+import { orders } from "./orders";
 import { outbox } from "./outbox";
 import { payments } from "./payments";
 import { portal } from "./portal";
@@ -30,6 +32,8 @@ import { restock } from "./restock";
 import { sales } from "./sales";
 import { salesPrint } from "./sales-print";
 import { stock } from "./stock";
+import { storeLinks } from "./store-links";
+import { storePortal } from "./store-portal";
 import { stores } from "./stores";
 import { supplierPayments } from "./supplier-payments";
 import { suppliers } from "./suppliers";
@@ -57,6 +61,8 @@ export const messages = {
   links,
   margins,
   navigation,
+  orderMail,
+  orders,
   outbox,
   payments,
   portal,
@@ -69,6 +75,8 @@ export const messages = {
   sales,
   salesPrint,
   stock,
+  storeLinks,
+  storePortal,
   stores,
   supplierPayments,
   suppliers,

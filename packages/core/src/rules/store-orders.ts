@@ -1,5 +1,5 @@
 import { toMoneyString, type Currency } from "../money/currency";
-import { sumDecimals, type DecimalString } from "../money/decimal";
+import { sumDecimals, toDecimal, type DecimalString } from "../money/decimal";
 import { computeLineNet } from "./sales-totals";
 
 /** In units. A quantity is null until the order reaches its step. */
@@ -42,4 +42,26 @@ export function computeOrderTotal(
 ): DecimalString {
   const nets = lines.map((line) => computeOrderLineNet(line, currency) ?? 0);
   return toMoneyString(sumDecimals(nets), currency);
+}
+
+export function isSamePrice(a: DecimalString | null, b: DecimalString | null): boolean {
+  return a === null || b === null ? a === b : toDecimal(a).eq(b);
+}
+
+export function findUnpricedLine<Line extends PricedQuantity>(
+  lines: readonly Line[],
+): Line | undefined {
+  return lines.find((line) => line.qty > 0 && line.unitPrice === null);
+}
+
+/** The first line that exceeds its product's `availability`. Each product must occur once. */
+export function findShortage(
+  lines: readonly { productId: string; name: string; qty: number }[],
+  availability: ReadonlyMap<string, number>,
+): { name: string; requested: number; available: number } | null {
+  for (const { productId, name, qty } of lines) {
+    const available = availability.get(productId) ?? 0;
+    if (qty > available) return { name, requested: qty, available };
+  }
+  return null;
 }

@@ -15,6 +15,7 @@ import { Columns, Section } from "../../ui/section";
 import { useFormatter } from "../../ui/use-formatter";
 import { useContainerTable } from "../containers/use-container-table";
 import { RecentSales } from "../margins/recent-sales";
+import { OrderTiles } from "../orders/order-tiles";
 import { UnpaidInvoicesTile } from "../payments/unpaid-invoices-tile";
 import { PortAlerts } from "../daily-checks/port-alerts";
 import { useScanAction } from "../proformas/use-scan-action";
@@ -87,6 +88,7 @@ export function DashboardScreen(): ReactNode {
         <>
           <PortAlerts />
           <Tiles dashboard={dashboard} />
+          <OrderTiles />
           <Columns aside={<ImportsByStage stages={dashboard.importsByStage} />}>
             <Section title={t("dashboard.arrivals")}>
               <Table

@@ -5,6 +5,7 @@ import { Linking } from "react-native";
 import { useDisabledReason } from "../../data/member";
 import { writes } from "../../data/writes";
 import { CAN_SHARE_URL, shareUrl } from "../../platform/share-url";
+import type { Action } from "../../ui/action";
 import { Button } from "../../ui/button";
 import { useConfirm } from "../../ui/confirm";
 import { CopyIcon, ExternalLinkIcon, Link2OffIcon, Share2Icon } from "../../ui/icons";
@@ -13,8 +14,15 @@ import { Text } from "../../ui/text";
 import { createStyles, RADIUS, SPACE } from "../../ui/theme";
 import { showToast } from "../../ui/toast";
 
+interface LinkPanelProps {
+  id: string;
+  url: string;
+  /** Besides those that every link has. */
+  actions?: readonly Action[];
+}
+
 /** A portal's address, with the actions to copy, share, open and revoke it. */
-export function LinkPanel({ id, url }: { id: string; url: string }): ReactNode {
+export function LinkPanel({ id, url, actions }: LinkPanelProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const askConfirmation = useConfirm();
@@ -50,6 +58,9 @@ export function LinkPanel({ id, url }: { id: string; url: string }): ReactNode {
           icon={ExternalLinkIcon}
           onPress={() => Linking.openURL(url)}
         />
+        {actions?.map((action) => (
+          <Button key={action.label} {...action} />
+        ))}
         <Button
           variant="quiet"
           label={t("links.revoke")}

@@ -6,8 +6,10 @@ import { StoredImage } from "../files/stored-image";
 
 const TABLE_THUMBNAIL_SIZE = 32;
 
+type NamedProduct = Pick<ProductIdentity, "name" | "sku" | "thumbnailFileKey">;
+
 /** The columns that every list of products starts with. */
-export function useProductColumns(): Record<"name" | "sku", Column<ProductIdentity>> {
+export function useProductColumns(): Record<"name" | "sku", Column<NamedProduct>> {
   const { t } = useTranslation();
   const size = useTheme().isWide ? TABLE_THUMBNAIL_SIZE : TOUCH_TARGET;
   return {

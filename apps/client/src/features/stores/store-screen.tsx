@@ -19,9 +19,11 @@ import { Columns, Section } from "../../ui/section";
 import { Tabs } from "../../ui/tabs";
 import { useArchiving } from "../../ui/use-archiving";
 import { useFormatter } from "../../ui/use-formatter";
+import { StoreOrdersSection } from "../orders/store-orders-section";
 import { StatementFigures } from "../payments/statement-figures";
 import { useNewSalesDocAction } from "../sales/sales-navigation";
 import { useSalesDocTable } from "../sales/use-sales-doc-table";
+import { StoreLinkSection } from "../store-links/store-link-section";
 
 function StoreDetails({ store }: { store: Store }): ReactNode {
   const { t } = useTranslation();
@@ -100,6 +102,8 @@ function StoreView({ store }: { store: Store }): ReactNode {
       {archiving.notice}
       <StoreBalance storeId={store.id} />
       <Columns aside={<StoreDetails store={store} />}>
+        <StoreLinkSection store={store} />
+        <StoreOrdersSection storeId={store.id} />
         <StoreSalesDocs storeId={store.id} />
       </Columns>
     </Screen>

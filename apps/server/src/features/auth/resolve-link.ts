@@ -4,7 +4,7 @@ import { AppError } from "@iom/core/errors";
 import type { Link, Scope } from "../../context";
 import type { PublicContext } from "../../http/handler";
 
-/** An unknown, revoked or expired token, or one of another kind, gets the same error. */
+/** One error for a token that is unknown, revoked, expired, of another kind or an archived store's. */
 export async function resolveLink(
   { services, request }: PublicContext,
   { linkKinds }: LinkAccess,
@@ -14,11 +14,15 @@ export async function resolveLink(
   const { linkId, kind, storeId, roundId, priceListId, ...company } = await services.database
     .selectFrom("links")
     .innerJoin("companies", "companies.id", "links.companyId")
-    .select(["links.id as linkId", "kind", "storeId", "roundId", "priceListId"])
-    .select(["companies.id", "name", "baseCurrency", "timeZone", "defaultVatPct"])
+    .leftJoin("stores", (join) =>
+      join.onRef("stores.companyId", "=", "links.companyId").onRef("stores.id", "=", "storeId"),
+    )
+    .select(["links.id as linkId", "kind", "storeId", "roundId", "links.priceListId"])
+    .select(["companies.id", "companies.name", "baseCurrency", "timeZone", "defaultVatPct"])
     .where("token", "=", token)
     .where("kind", "in", linkKinds)
     .where("revokedAt", "is", null)
+    .where("stores.isArchived", "is not", true)
     .where((eb) => eb("expiresAt", "is", null).or("expiresAt", ">", now))
     .executeTakeFirstOrThrow(() => new AppError("link_invalid"));
 

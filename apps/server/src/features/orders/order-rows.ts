@@ -1,4 +1,4 @@
-import { groupBy, listUnique } from "@iom/core/collections";
+import { groupBy, indexById, listUnique } from "@iom/core/collections";
 import { AppError } from "@iom/core/errors";
 import {
   storeOrderLifecycle,
@@ -10,6 +10,8 @@ import type { Context } from "../../context";
 import { anyOf } from "../../db/any-of";
 import { updateRows } from "../../db/records";
 import type { StoreOrderLines, StoreOrders } from "../../db/schema.generated";
+import { notifyWatchers } from "../restock-watches/restock-watches";
+import { lockProducts } from "../stock/stock-balances";
 
 export interface StoredOrderLine extends Selectable<StoreOrderLines> {
   sku: string;
@@ -21,6 +23,17 @@ export interface StoredOrderLine extends Selectable<StoreOrderLines> {
 
 export interface StoredOrder extends Selectable<StoreOrders> {
   lines: StoredOrderLine[];
+}
+
+export type LineChange = { id: string } & Partial<Selectable<StoreOrderLines>>;
+
+export function listProductIds(orders: readonly StoredOrder[]): string[] {
+  return listUnique(orders.flatMap((order) => order.lines).map((line) => line.productId));
+}
+
+export function assertNotInvoiced(orders: readonly StoredOrder[]): void {
+  const invoiced = orders.find((order) => order.invoiceId !== null);
+  if (invoiced) throw new AppError("order_invoiced", { number: invoiced.number });
 }
 
 export async function addOrderLines<Order extends { id: string }>(
@@ -71,7 +84,18 @@ export async function lockOrder(
 interface OrderChanges {
   /** The same for every order. */
   fields?: Updateable<StoreOrders>;
-  lines?: readonly ({ id: string } & Updateable<StoreOrderLines>)[];
+  lines?: readonly LineChange[];
+}
+
+function listReducedProductIds(
+  orders: readonly StoredOrder[],
+  changes: readonly LineChange[],
+): string[] {
+  const changesById = indexById(changes);
+  return orders
+    .flatMap((order) => order.lines)
+    .filter((line) => getCurrentQty({ ...line, ...changesById.get(line.id) }) < line.qty)
+    .map((line) => line.productId);
 }
 
 /** The only function that changes the status or the quantities of locked orders. */
@@ -89,4 +113,10 @@ export async function applyOrderAction(
   });
   await updateRows(ctx, "storeOrders", rows);
   await updateRows(ctx, "storeOrderLines", lines);
+
+  const releasedIds =
+    action === "cancel" ? listProductIds(orders) : listReducedProductIds(orders, lines);
+  if (releasedIds.length === 0) return;
+  await lockProducts(ctx, releasedIds);
+  await notifyWatchers(ctx, releasedIds);
 }

@@ -5,6 +5,7 @@ import { sumIfKnown, type Decimal } from "@iom/core/money/decimal";
 import { applyMove, computeAverageValue, type StockBalance } from "@iom/core/rules/stock-valuation";
 import type { Context } from "../../context";
 import type { AdjustmentReason, StockMoveKind } from "../../db/schema.generated";
+import { notifyWatchers } from "../restock-watches/restock-watches";
 import {
   lockProducts,
   parseBalance,
@@ -88,5 +89,7 @@ export async function moveStock(
 
   await ctx.db.insertInto("stockMoves").values(moves).execute();
   await saveBalances(ctx, balances);
+  const restockedIds = moves.filter((move) => move.qty > 0).map((move) => move.productId);
+  await notifyWatchers(ctx, restockedIds);
   return values;
 }

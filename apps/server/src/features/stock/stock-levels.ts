@@ -3,6 +3,8 @@ import type { StockLevels } from "@iom/core/contract/stock";
 import type { CalendarDate } from "@iom/core/dates";
 import { sql } from "kysely";
 import type { Context } from "../../context";
+import { anyOf } from "../../db/any-of";
+import { lockProducts } from "./stock-balances";
 
 /** The lines of the orders from confirmed through delivered, each with its latest quantity. */
 export const committedOrderLines = sql`(
@@ -60,6 +62,41 @@ export async function sumReservedUnits(
     group by product_id
   `.execute(ctx.db);
   return new Map(rows.map(({ id, qty }) => [id, qty]));
+}
+
+async function subtractReservations(
+  ctx: Context,
+  products: readonly { id: string; onHand: number }[],
+): Promise<Map<string, number>> {
+  const reserved = await sumReservedUnits(
+    ctx,
+    products.map((product) => product.id),
+  );
+  return new Map(
+    products.map(({ id, onHand }) => [id, Math.max(onHand - (reserved.get(id) ?? 0), 0)]),
+  );
+}
+
+/** The available units by product id, never below zero. */
+export async function readAvailability(
+  ctx: Context,
+  productIds: readonly string[],
+): Promise<Map<string, number>> {
+  const products = await ctx.db
+    .selectFrom("products")
+    .select(["id", "onHand"])
+    .where("id", "=", anyOf(productIds))
+    .execute();
+  return subtractReservations(ctx, products);
+}
+
+/** Like `readAvailability`, but the units stay available until the transaction ends. */
+export async function lockAvailability(
+  ctx: Context,
+  productIds: readonly string[],
+): Promise<Map<string, number>> {
+  // Two statements, so that the second sees what the previous holder of the locks committed.
+  return subtractReservations(ctx, await lockProducts(ctx, productIds));
 }
 
 /** Adds the reserved, available, incoming and quoted units to each product, in one query. */

@@ -1,0 +1,61 @@
+import type { Order } from "@iom/core/contract/orders";
+import { storeOrderLifecycle } from "@iom/core/lifecycles/store-order-lifecycle";
+import { randomUUID } from "expo-crypto";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { useDisabledReason } from "../../data/member";
+import { writes } from "../../data/writes";
+import { toRecord } from "../../navigation/routes";
+import { useNavigator } from "../../navigation/use-navigator";
+import { useOpenAction } from "../../navigation/use-open-action";
+import { listActions, type Action } from "../../ui/action";
+import { CheckIcon, PencilIcon, SplitIcon } from "../../ui/icons";
+import { useOrderActions } from "./use-order-actions";
+
+interface OrderPageActions {
+  primaryAction: Action | undefined;
+  actions: Action[];
+  dialog: ReactNode;
+}
+
+/** What can be done with an order, its next step first. */
+export function useOrderPageActions(order: Order): OrderPageActions {
+  const { status, obstacle } = order;
+  const { t } = useTranslation();
+  const navigator = useNavigator();
+  const { getAction, dialog } = useOrderActions();
+
+  async function orderRemainder(): Promise<void> {
+    const id = randomUUID();
+    const outcome = await writes.orderRemainder({ id, sourceOrderId: order.id });
+    if (outcome === "saved") navigator.open(toRecord("Order", id));
+  }
+
+  const reviewAction = useOpenAction({
+    label: t(obstacle ? "orders.review" : "orders.reduce"),
+    icon: obstacle ? CheckIcon : PencilIcon,
+    to: toRecord("ReviewOrder", order.id),
+    endpoint: "confirmOrders",
+  });
+  const remainderAction = {
+    label: t("orders.orderRemainder"),
+    icon: SplitIcon,
+    onPress: orderRemainder,
+    disabledReason: useDisabledReason("orderRemainder"),
+  };
+  const scheduleAction = getAction("schedule", [order]);
+
+  const [primaryAction, ...actions] = listActions([
+    !obstacle && getAction("confirm", [order]),
+    storeOrderLifecycle.allowsAction(status, "confirm") && reviewAction,
+    status === "confirmed" && scheduleAction,
+    getAction("invoice", [order]),
+    getAction("handOver", [order]),
+    status !== "confirmed" && scheduleAction,
+    order.hasRemainder && remainderAction,
+    storeOrderLifecycle.allowsAction(status, "reduce") && reviewAction,
+    getAction("reject", [order]),
+    getAction("cancel", [order]),
+  ]);
+  return { primaryAction, actions, dialog };
+}

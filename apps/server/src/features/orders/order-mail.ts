@@ -1,0 +1,87 @@
+import { getRequired, listUnique } from "@iom/core/collections";
+import type { CalendarDate } from "@iom/core/dates";
+import { Formatter } from "@iom/core/format";
+import { describeQuantity } from "@iom/core/locales/cartons";
+import { getTranslator } from "@iom/core/locales/translator";
+import { computeOrderTotal } from "@iom/core/rules/store-orders";
+import type { Context } from "../../context";
+import {
+  loadStoreContacts,
+  mailStores,
+  type StoreContact,
+  type StoreLetter,
+} from "../store-links/store-contacts";
+import type { NewOrderLine } from "./insert-order";
+
+type OrderEvent = "confirmed" | "reduced" | "scheduled" | "rejected" | "cancelled";
+
+type AnnouncedLine = NewOrderLine & { orderedQty?: number };
+
+/** An order as it is after the event. */
+interface AnnouncedOrder {
+  id: string;
+  number: string;
+  storeId: string;
+  deliveryDate: CalendarDate | null;
+  closingReason?: string | null;
+  lines: readonly AnnouncedLine[];
+}
+
+function describeLine(line: AnnouncedLine, formatter: Formatter): string {
+  const t = getTranslator(formatter.language);
+  const { name, qty, orderedQty = qty } = line;
+  if (qty === 0) return t("orderMail.missingLine", { name });
+  const quantity = describeQuantity(line, formatter);
+  return qty < orderedQty
+    ? t("orderMail.reducedLine", { name, quantity, orderedQty })
+    : t("orderMail.line", { name, quantity });
+}
+
+function describeContents(
+  ctx: Context,
+  { lines, deliveryDate }: AnnouncedOrder,
+  formatter: Formatter,
+): string[] {
+  const t = getTranslator(formatter.language);
+  const { baseCurrency } = ctx.company;
+  const total = formatter.formatMoney(computeOrderTotal(lines, baseCurrency), baseCurrency);
+  return [
+    deliveryDate === null
+      ? t("orderMail.noDelivery")
+      : t("orderMail.delivery", { date: formatter.formatWeekday(deliveryDate) }),
+    lines.map((line) => describeLine(line, formatter)).join("\n"),
+    t("orderMail.total", { total }),
+  ];
+}
+
+export function composeOrderLetter(
+  ctx: Context,
+  store: StoreContact,
+  event: OrderEvent,
+  order: AnnouncedOrder,
+): StoreLetter {
+  const t = getTranslator(store.language);
+  const { id, number, closingReason = null } = order;
+  const isClosed = event === "rejected" || event === "cancelled";
+  const details = isClosed
+    ? [closingReason]
+    : describeContents(ctx, order, new Formatter(store.language));
+  return {
+    store,
+    subject: t(`orderMail.${event}.subject`, { number }),
+    paragraphs: [t(`orderMail.${event}.body`, { number }), ...details],
+    portalPath: `orders/${id}`,
+  };
+}
+
+export async function announceOrders(
+  ctx: Context,
+  event: OrderEvent,
+  orders: readonly AnnouncedOrder[],
+): Promise<void> {
+  const stores = await loadStoreContacts(ctx, listUnique(orders.map((order) => order.storeId)));
+  const letters = orders.map((order) =>
+    composeOrderLetter(ctx, getRequired(stores, order.storeId), event, order),
+  );
+  await mailStores(ctx, letters);
+}
