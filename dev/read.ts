@@ -5,26 +5,47 @@ import type { TextPage } from "@iom/reader/positioned-text";
 import { parsePackingList } from "@iom/reader/proforma/parse-packing-list";
 import { parseProforma } from "@iom/reader/proforma/parse-proforma";
 import { DocumentError } from "@iom/reader/sources/document-error";
+import { readStatement } from "@iom/reader/statements/read-statement";
 import { extractPages } from "./reading/extract-pages";
 
-const PARSERS: Record<string, (pages: TextPage[]) => object> = {
-  proforma: parseProforma,
-  "packing-list": parsePackingList,
-  "bill-of-lading": parseBillOfLading,
-  pages: (pages) => ({ pages }),
+type Reader = (bytes: Uint8Array) => object | Promise<object>;
+
+function createPageReader(parsePages: (pages: TextPage[]) => object): Reader {
+  return async (bytes) => parsePages(await extractPages(bytes));
+}
+
+function readTransactions(bytes: Uint8Array): object {
+  const reading = readStatement(bytes);
+  if (!("statement" in reading)) {
+    process.exitCode = 1;
+    return reading;
+  }
+  const { accounts } = reading.statement;
+  return {
+    accounts: accounts.map(({ lines, ...account }) => ({ ...account, lineCount: lines.length })),
+    transactions: accounts.flatMap(({ lines }) => lines),
+  };
+}
+
+const READERS: Record<string, Reader> = {
+  proforma: createPageReader(parseProforma),
+  "packing-list": createPageReader(parsePackingList),
+  "bill-of-lading": createPageReader(parseBillOfLading),
+  pages: createPageReader((pages) => ({ pages })),
+  statement: readTransactions,
 };
 
 const [kind = "", ...files] = process.argv.slice(2);
-const parsePages = PARSERS[kind];
-if (!parsePages || files.length === 0) {
-  console.error(`Usage: npm run -s read -- ${Object.keys(PARSERS).join("|")} FILE…`);
+const readBytes = READERS[kind];
+if (!readBytes || files.length === 0) {
+  console.error(`Usage: npm run -s read -- ${Object.keys(READERS).join("|")} FILE…`);
   process.exit(2);
 }
 
 for (const file of files) {
   try {
-    const pages = await extractPages(await readFile(file));
-    console.log(JSON.stringify({ file, ...parsePages(pages) }));
+    const result = await readBytes(await readFile(file));
+    console.log(JSON.stringify({ file, ...result }));
   } catch (error) {
     const reason = error instanceof DocumentError ? error.reason : undefined;
     console.log(JSON.stringify({ file, error: String(error), reason }));

@@ -1,4 +1,4 @@
-import { read, utils, type WorkBook, type WorkSheet } from "@e965/xlsx";
+import { read, utils, type CellObject, type WorkBook, type WorkSheet } from "@e965/xlsx";
 import type { TextPage } from "../positioned-text";
 import { formatCell } from "./cell-text";
 import { DocumentError, type DocumentErrorReason } from "./document-error";
@@ -8,7 +8,7 @@ import { assertPageCount, PARSED_ROW_COUNT } from "./source-limits";
 
 /** Converts an .xlsx or .xls file to one page per visible worksheet that holds text. */
 export function readWorkbook(bytes: Uint8Array): TextPage[] {
-  const workbook = parseWorkbook(bytes);
+  const workbook = parseWorkbook(bytes, PARSED_ROW_COUNT);
   const date1904 = workbook.Workbook?.WBProps?.date1904 ?? false;
   const grids = listVisibleSheets(workbook)
     .map((sheet) => listVisibleCells(sheet, { date1904 }))
@@ -17,7 +17,19 @@ export function readWorkbook(bytes: Uint8Array): TextPage[] {
   return grids.map(layOutGrid);
 }
 
-function parseWorkbook(bytes: Uint8Array): WorkBook {
+/** The first `rowCount` rows of each visible worksheet, with numbers unformatted. */
+export function readWorkbookRows(bytes: Uint8Array, rowCount: number): string[][][] {
+  const workbook = parseWorkbook(bytes, rowCount);
+  const date1904 = workbook.Workbook?.WBProps?.date1904 ?? false;
+  // The displayed text is dropped, because a format may show a negative number by colour alone.
+  const toText = (cell?: CellObject): string =>
+    cell ? formatCell({ ...cell, w: undefined }, { date1904 }) : "";
+  return listVisibleSheets(workbook).map((sheet) =>
+    Array.from(sheet["!data"] ?? [], (row?: CellObject[]) => Array.from(row ?? [], toText)),
+  );
+}
+
+function parseWorkbook(bytes: Uint8Array, rowCount: number): WorkBook {
   try {
     assertInflatedSize(bytes);
     return read(bytes, {
@@ -29,7 +41,7 @@ function parseWorkbook(bytes: Uint8Array): WorkBook {
       cellStyles: true,
       cellFormula: false,
       cellHTML: false,
-      sheetRows: PARSED_ROW_COUNT,
+      sheetRows: rowCount,
     });
   } catch (cause) {
     if (cause instanceof DocumentError) throw cause;

@@ -75,7 +75,8 @@ function parseMonthName(word: string): number {
   return MONTHS.findIndex((name) => name.test(word)) + 1;
 }
 
-function formatDate(year: number, month: number, day: number): string | undefined {
+/** Undefined for a date that does not exist. */
+export function formatDate(year: number, month: number, day: number): string | undefined {
   const date = new Date(Date.UTC(year, month - 1, day));
   const exists = date.getUTCMonth() === month - 1 && date.getUTCDate() === day;
   return exists ? date.toISOString().slice(0, 10) : undefined;

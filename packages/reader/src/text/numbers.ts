@@ -18,13 +18,23 @@ const NUMBER_FORMATS: Record<DecimalMark, RegExp> = {
 /** Text recognition confuses the two marks: "1.175.04". */
 const REPEATED_MARK_FORMAT = /^([1-9]\d{0,2}(?:[.,]\d{2,3})*[.,]\d{3})[.,](\d{1,3})$/;
 
+function toDecimalString([, whole = "", fraction]: RegExpExecArray): DecimalString {
+  return whole.replace(/\D/g, "") + (fraction ? `.${fraction}` : "");
+}
+
+/** The value of a printed number, if it is well formed with `decimalMark`. */
+export function parseNumberAs(text: string, decimalMark: DecimalMark): DecimalString | undefined {
+  const match = NUMBER_FORMATS[decimalMark].exec(text);
+  return match ? toDecimalString(match) : undefined;
+}
+
 /** Every value that a printed number can have, the one that suits `decimalMark` first. */
 export function parseNumber(text: string, decimalMark: DecimalMark): DecimalString[] {
   const otherMark = decimalMark === "." ? "," : ".";
   const values = [NUMBER_FORMATS[decimalMark], NUMBER_FORMATS[otherMark], REPEATED_MARK_FORMAT]
     .map((format) => format.exec(text))
     .filter((match) => match !== null)
-    .map(([, whole = "", fraction]) => whole.replace(/\D/g, "") + (fraction ? `.${fraction}` : ""));
+    .map(toDecimalString);
   return [...new Set(values)];
 }
 

@@ -1,0 +1,107 @@
+import { groupBy, sumIntegers } from "@iom/core/collections";
+import { LIMITS } from "@iom/core/limits";
+import { sumDecimals } from "@iom/core/money/decimal";
+import { decodeText } from "../sources/decode-text";
+import { DocumentError } from "../sources/document-error";
+import { inspectFile } from "../sources/inspect-file";
+import { assertSize } from "../sources/source-limits";
+import { readCamt } from "./camt";
+import { readCfonb } from "./cfonb";
+import { readMt940 } from "./mt940";
+import { readOfx } from "./ofx";
+import { AmbiguityError, type StatementAnswers, type StatementQuestion, type TablePreview } from "./questions";
+import type { AccountStatement, StatementLine } from "./statement";
+import { StatementError, type StatementFailure } from "./statement-error";
+import { applyChoice, findLayout, isHeadingRow, previewTable } from "./table/find-layout";
+import { readTable } from "./table/read-table";
+import { readCsvRows, readSheetRows, type TableRow } from "./table/rows";
+
+export interface Statement {
+  accounts: AccountStatement[];
+  /** Null unless the file is CSV or a workbook. */
+  table: TablePreview | null;
+}
+
+/** Plain data, so that it can leave a worker. */
+export type StatementReading =
+  | { statement: Statement }
+  | { question: StatementQuestion }
+  | { failure: StatementFailure };
+
+const SIGNATURE_LENGTH = 8 * 1024;
+
+const EXCHANGE_FORMATS: [signature: RegExp, read: (text: string) => AccountStatement[]][] = [
+  [/<(\w+:)?BkToCstmr/, readCamt],
+  [/<OFX[\s>]/i, readOfx],
+  [/^ *:25P?:[^]*^ *:(60[FM]|61|34F):/m, readMt940],
+  [/^\s*01\d{5}[^\n;\t]{27}\d{6}.{50}\d{13}[{}A-R]/, readCfonb],
+];
+
+function readSheets(sheets: TableRow[][], answers: StatementAnswers): Statement {
+  const layouts = sheets.flatMap((rows) => findLayout(rows) ?? []);
+  // A workbook may open on a summary, whose dates and amounts are not lines.
+  const titled = layouts.filter(({ headings }) => isHeadingRow({ cells: headings }));
+  const tables = (titled.length > 0 ? titled : layouts).map((layout) =>
+    answers.columns ? applyChoice(layout, answers.columns) : layout,
+  );
+  return {
+    accounts: tables.flatMap((layout) => readTable(layout, answers)),
+    table: tables[0] ? previewTable(tables[0]) : null,
+  };
+}
+
+function readByFormat(bytes: Uint8Array, answers: StatementAnswers): Statement {
+  const text = decodeText(bytes).replace(/\r\n?/g, "\n");
+  const header = text.slice(0, SIGNATURE_LENGTH);
+  const readAccounts = EXCHANGE_FORMATS.find(([signature]) => signature.test(header))?.[1];
+  if (readAccounts) return { accounts: readAccounts(text), table: null };
+
+  const format = inspectFile(bytes);
+  if (format === "workbook") return readSheets(readSheetRows(bytes), answers);
+  if (format === "delimited_text") return readSheets([readCsvRows(text)], answers);
+  throw new StatementError({ reason: "not_a_statement" });
+}
+
+/** Some banks give one id to several lines, which would then pass for duplicates. */
+function removeSharedIds(lines: StatementLine[]): StatementLine[] {
+  const linesById = groupBy(lines, (line) => line.id);
+  return lines.map((line) => (linesById.get(line.id)?.length === 1 ? line : { ...line, id: null }));
+}
+
+/** A file often holds a statement per day. */
+function mergeByAccount(statements: AccountStatement[]): AccountStatement[] {
+  const groups = groupBy(statements, ({ accountNumber, currency }) => `${accountNumber} ${currency}`);
+  return [...groups.values()].map((group) => {
+    const gaps = group.flatMap(({ balanceGap }) => balanceGap ?? []);
+    return {
+      ...group[0],
+      lines: removeSharedIds(group.flatMap(({ lines }) => lines)),
+      skippedLineCount: sumIntegers(group.map(({ skippedLineCount }) => skippedLineCount)),
+      balanceGap: gaps.length > 0 ? sumDecimals(gaps).toString() : null,
+    };
+  });
+}
+
+function describeFailure(error: unknown): StatementFailure {
+  if (error instanceof StatementError) return error.failure;
+  if (!(error instanceof DocumentError)) throw error;
+  const { reason } = error;
+  return { reason: reason === "too_large" || reason === "encrypted" ? reason : "not_a_statement" };
+}
+
+/** Reads a bank statement of any supported format, which the content decides. */
+export function readStatement(bytes: Uint8Array, answers: StatementAnswers = {}): StatementReading {
+  try {
+    assertSize("fileBytes", bytes.length);
+    const statement = readByFormat(bytes, answers);
+    const accounts = mergeByAccount(statement.accounts);
+    if (accounts.length === 0) return { failure: { reason: "not_a_statement" } };
+    if (accounts.some(({ lines }) => lines.length > LIMITS.statementLineCount)) {
+      return { failure: { reason: "too_many_lines" } };
+    }
+    return { statement: { ...statement, accounts } };
+  } catch (error) {
+    if (error instanceof AmbiguityError) return { question: error.question };
+    return { failure: describeFailure(error) };
+  }
+}

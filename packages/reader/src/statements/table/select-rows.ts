@@ -1,0 +1,70 @@
+import type { PrintedDate } from "../../text/dates";
+import { keepAlphanumerics } from "../../text/fold-text";
+import { StatementError } from "../statement-error";
+import { isAmountCell, isBlankCell, parseDateCell } from "./cells";
+import { isHeadingRow, type TableLayout } from "./find-layout";
+import { getCell, type TableRow } from "./rows";
+import { BALANCE_LABEL, TOTAL_LABEL, UNBOOKED_STATUS } from "./vocabulary";
+
+export interface BookedRow extends TableRow {
+  printedDate: PrintedDate;
+}
+
+/** LCL's balance rows have a date, an amount, no kind of operation, and the account's number. */
+const LCL_BALANCE_ROW = /^[\d/]+\|[-\d, ]+\|\|\d{5} ?\d{5,10}[A-Z]\|*$/;
+
+function hasLabel({ cells }: TableRow, label: RegExp): boolean {
+  return cells.some((cell) => label.test(keepAlphanumerics(cell)));
+}
+
+function listAmountColumns({ columns }: TableLayout): number[] {
+  const { amount, debit, credit } = columns;
+  return (amount === undefined ? [debit, credit] : [amount]).filter((index) => index !== undefined);
+}
+
+/** An unquoted delimiter shifts the cells after it, and a cut row lacks its last ones. */
+function assertAligned(row: TableRow, layout: TableLayout): void {
+  const { cells, lineNumber } = row;
+  const { headings, referenceColumns } = layout;
+  const endsWithLabel = referenceColumns.includes(headings.length - 1);
+  const hasExtraCells = headings.length > 0 && !endsWithLabel && cells.slice(headings.length).some(Boolean);
+  if (hasExtraCells || cells.length <= Math.min(...listAmountColumns(layout))) {
+    throw new StatementError({ reason: "misaligned_columns", lineNumber });
+  }
+}
+
+/** A row without a date may be a total, a note or repeated headings, but not a line. */
+function assertNotLine(row: TableRow, layout: TableLayout): void {
+  const { cells, lineNumber } = row;
+  if (isHeadingRow(row)) {
+    const isMoved = listAmountColumns(layout).some((index) => cells[index] !== layout.headings[index]);
+    if (isMoved) throw new StatementError({ reason: "misaligned_columns", lineNumber });
+  }
+  const hasAmount = listAmountColumns(layout).some((index) => isAmountCell(getCell(row, index)));
+  const value = getCell(row, layout.columns.date);
+  const isTotal = !/^\d/.test(value) && hasLabel(row, TOTAL_LABEL);
+  if (hasAmount && !isTotal) throw new StatementError({ reason: "invalid_date", lineNumber, value });
+}
+
+/** Separates the booked lines from pending and refused ones, balances, totals and notes. */
+export function selectRows(layout: TableLayout): { rows: BookedRow[]; skippedLineCount: number } {
+  const { status, date } = layout.columns;
+  const amountColumns = listAmountColumns(layout);
+  const rows: BookedRow[] = [];
+  let skippedLineCount = 0;
+  for (const row of layout.rows) {
+    if (hasLabel(row, BALANCE_LABEL) || LCL_BALANCE_ROW.test(row.cells.join("|"))) continue;
+    if ([status, date].some((index) => UNBOOKED_STATUS.test(keepAlphanumerics(getCell(row, index))))) {
+      skippedLineCount += 1;
+      continue;
+    }
+    const printedDate = parseDateCell(getCell(row, date));
+    if (!printedDate) {
+      assertNotLine(row, layout);
+      continue;
+    }
+    assertAligned(row, layout);
+    if (amountColumns.some((index) => !isBlankCell(getCell(row, index)))) rows.push({ ...row, printedDate });
+  }
+  return { rows, skippedLineCount };
+}
