@@ -6,6 +6,7 @@ import { applyPercent } from "@iom/core/money/decimal";
 import type { Catalogue } from "./catalogue";
 import { toDemoDate, type DemoSchedule } from "./demo-schedule";
 import { addFactoryPhotos, moveLastLine, paySupplier, receiveGoods } from "./import-steps";
+import { prepareDeposit, scheduleChangedDetails } from "./payment-drafts";
 import { getDemoDollarRate, scheduleRates } from "./rates";
 import { SHIPMENTS, UNSHIPPED_ORDERS, type Order, type Shipment } from "./shipments";
 
@@ -27,6 +28,7 @@ export function scheduleImports(
     schedule.addStep(quoteDay, () =>
       api.createImport({ ...order, id, ref, incoterm: "FOB", depositPct: "30" }),
     );
+    schedule.addStep(quoteDay + 1, () => prepareDeposit(api, id));
     schedule.addStep(quoteDay + 3, () => paySupplier(api, id, "depositDue", quoteDay + 3));
     scheduleStage(quoteDay + 8, id, "production");
     schedule.addStep(quoteDay + 28, () => addFactoryPhotos(api, id));
@@ -114,6 +116,7 @@ export function scheduleImports(
   scheduleRates(schedule, api);
   SHIPMENTS.forEach(scheduleShipment);
   UNSHIPPED_ORDERS.forEach(scheduleOrder);
+  scheduleChangedDetails(schedule, api, catalogue);
   for (let day = FIRST_CHECK_DAY; day <= 0; day++) {
     schedule.addStep(day, () => api.runDailyChecks({}));
   }

@@ -141,6 +141,8 @@ create table supplier_payments (
 create index on supplier_payments (company_id, import_id);
 call internal.protect_table('supplier_payments');
 
+create type bank_check_method as enum ('known_phone', 'video_call', 'in_person', 'other');
+
 -- Valid only while the import's bank details equal the ones recorded here.
 create table bank_acknowledgements (
   like internal.company_record including all,
@@ -149,7 +151,8 @@ create table bank_acknowledgements (
   account_number text not null,
   swift text,
   beneficiary text,
-  check_method text not null,
+  check_method bank_check_method not null,
+  note text,
   foreign key (company_id, import_id) references imports,
   foreign key (company_id, user_id) references users
 );

@@ -58,18 +58,21 @@ create table bank_matches (
 create index on bank_matches (company_id, bank_line_id);
 call internal.protect_table('bank_matches', 'select, insert, delete');
 
+create type payment_purpose as enum ('deposit', 'balance');
+
 create table payment_drafts (
   like internal.company_record including all,
   import_id uuid not null,
-  purpose text not null check (purpose in ('deposit', 'balance')),
+  purpose payment_purpose not null,
   amount numeric not null check (amount > 0),
+  currency currency_code not null,
+  -- The import's payments when the draft was made. It is paid once they have grown by its amount.
+  paid_before numeric not null,
   -- The details that passed the check when the draft was made.
   account_number text not null,
   swift text,
   beneficiary text not null,
-  supplier_payment_id uuid,
-  foreign key (company_id, import_id) references imports,
-  foreign key (company_id, supplier_payment_id) references supplier_payments
+  foreign key (company_id, import_id) references imports
 );
 create index on payment_drafts (company_id, import_id);
-call internal.protect_table('payment_drafts');
+call internal.protect_table('payment_drafts', 'select, insert, delete');

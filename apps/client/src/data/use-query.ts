@@ -36,6 +36,18 @@ export function useQuery<Name extends ReadName>(
   return { data: useMemo(() => applyPendingEdits(data, entries), [data, entries]), error };
 }
 
+/** Never shows an earlier visit's data, and refetches like `useQuery`. */
+export function useUncachedQuery<Name extends ReadName>(
+  name: Name,
+  input: RequestOf<Name>,
+): Query<OutputOf<Name>> {
+  const { data, error, mutate } = useSWR<OutputOf<Name>, AppError>([name, input, useId()], () =>
+    api[name](input),
+  );
+  useRefreshAfterWrites(mutate);
+  return { data, error };
+}
+
 /** Fetches once per mount and never from the cache, for the initial values of a form. */
 export function useSnapshot<Name extends ReadName>(
   name: Name,

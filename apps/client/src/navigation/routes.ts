@@ -29,6 +29,9 @@ export type RouteParams = {
   EditContainer: RecordRoute;
   Rates: { date?: string } | undefined;
 
+  PaymentDrafts: ListRoute;
+  PaymentDraft: RecordRoute;
+
   Suppliers: ListRoute;
   NewSupplier: undefined;
   Supplier: RecordRoute;
@@ -95,6 +98,9 @@ export const ROUTE_PATHS: Record<RouteName, string> = {
   Container: "containers/:id",
   EditContainer: "containers/:id/edit",
   Rates: "rates",
+
+  PaymentDrafts: "payment-drafts",
+  PaymentDraft: "payment-drafts/:id",
 
   Suppliers: "suppliers",
   NewSupplier: "suppliers/new",

@@ -21,6 +21,8 @@ import { OrderListScreen } from "../features/orders/order-list-screen";
 import { OrderScreen } from "../features/orders/order-screen";
 import { ReviewOrderScreen } from "../features/orders/review-order-screen";
 import { OutboxScreen } from "../features/outbox/outbox-screen";
+import { PaymentDraftListScreen } from "../features/payment-drafts/draft-list-screen";
+import { PaymentDraftScreen } from "../features/payment-drafts/draft-screen";
 import { PriceListScreen } from "../features/pricing/price-list-screen";
 import { ReceivablesScreen } from "../features/payments/receivables-screen";
 import { StatementScreen } from "../features/payments/statement-screen";
@@ -68,6 +70,9 @@ const SCREENS: { [Name in RouteName]: ComponentType<RouteProps<Name>> } = {
   Container: ContainerScreen,
   EditContainer: EditContainerScreen,
   Rates: RatesScreen,
+
+  PaymentDrafts: PaymentDraftListScreen,
+  PaymentDraft: PaymentDraftScreen,
 
   Suppliers: SupplierListScreen,
   NewSupplier: NewSupplierScreen,

@@ -57,6 +57,7 @@ export { default as RepeatIcon } from "lucide-react-native/icons/repeat";
 export { default as ScanBarcodeIcon } from "lucide-react-native/icons/scan-barcode";
 export { default as ScanLineIcon } from "lucide-react-native/icons/scan-line";
 export { default as SearchIcon } from "lucide-react-native/icons/search";
+export { default as SendIcon } from "lucide-react-native/icons/send";
 export { default as SettingsIcon } from "lucide-react-native/icons/settings";
 export { default as Share2Icon } from "lucide-react-native/icons/share-2";
 export { default as ShipIcon } from "lucide-react-native/icons/ship";

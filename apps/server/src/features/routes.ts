@@ -18,6 +18,7 @@ import { importRoutes } from "./imports/routes";
 import { linkRoutes } from "./links/routes";
 import { marginRoutes } from "./margins/routes";
 import { orderRoutes } from "./orders/routes";
+import { paymentDraftRoutes } from "./payment-drafts/routes";
 import { paymentRoutes } from "./payments/routes";
 import { pricingRoutes } from "./pricing/routes";
 import { productRoutes } from "./products/routes";
@@ -53,6 +54,7 @@ export const routes: Routes<Endpoints> = {
   ...linkRoutes,
   ...marginRoutes,
   ...orderRoutes,
+  ...paymentDraftRoutes,
   ...paymentRoutes,
   ...pricingRoutes,
   ...productRoutes,

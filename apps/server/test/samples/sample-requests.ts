@@ -6,6 +6,7 @@ import { buyingSamples } from "./buying";
 import { companySamples } from "./company";
 import { documentSamples } from "./documents";
 import { orderSamples } from "./orders";
+import { paymentDraftSamples } from "./payment-drafts";
 import { portalSamples } from "./portals";
 import { importProgressSamples } from "./import-progress";
 import { roundSamples } from "./rounds";
@@ -23,6 +24,7 @@ const samples = {
   ...importProgressSamples,
   ...documentSamples,
   ...orderSamples,
+  ...paymentDraftSamples,
   ...portalSamples,
   ...roundSamples,
   ...sellingSamples,

@@ -17,6 +17,7 @@ import { importEndpoints } from "./imports";
 import { linkEndpoints } from "./links";
 import { marginEndpoints } from "./margins";
 import { orderEndpoints } from "./orders";
+import { paymentDraftEndpoints } from "./payment-drafts";
 import { paymentEndpoints } from "./payments";
 import { pricingEndpoints } from "./pricing";
 import { productEndpoints } from "./products";
@@ -53,6 +54,7 @@ export const endpoints = {
   ...linkEndpoints,
   ...marginEndpoints,
   ...orderEndpoints,
+  ...paymentDraftEndpoints,
   ...paymentEndpoints,
   ...pricingEndpoints,
   ...productEndpoints,

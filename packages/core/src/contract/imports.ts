@@ -4,6 +4,7 @@ import { LIMITS } from "../limits";
 import { BANK_FIELDS, BANK_VERDICTS } from "../rules/bank-check";
 import { computeStockQty } from "../rules/import-totals";
 import { INCOTERMS } from "../rules/incoterms";
+import { CHECK_METHODS } from "../rules/payee";
 import { ContainerSummary } from "./containers";
 import { ANY_MEMBER, defineEndpoints } from "./endpoint";
 import { toIssue } from "./field-errors";
@@ -98,6 +99,15 @@ const BankDetails = z.object({
   beneficiary: z.string().nullable(),
 });
 
+export const BankAcknowledgement = BankDetails.extend({
+  accountNumber: z.string(),
+  ownerEmail: z.string(),
+  checkMethod: z.enum(CHECK_METHODS),
+  note: z.string().nullable(),
+  checkedOn: DateText,
+});
+export type BankAcknowledgement = z.output<typeof BankAcknowledgement>;
+
 export const ImportLine = z.object({
   id: Id,
   productId: Id,
@@ -140,6 +150,8 @@ export const Import = ImportSummary.extend({
     usual: BankDetails.nullable(),
     changedFields: z.array(z.enum(BANK_FIELDS)),
   }),
+  /** The latest one. It holds only while its details are those of `bank`. */
+  acknowledgement: BankAcknowledgement.nullable(),
   stages: z.array(z.object({ status: z.enum(IMPORT_STATUSES), reachedOn: DateText })),
   lines: z.array(ImportLine),
   charges: z.array(z.object({ id: Id, label: z.string(), amount: PurchaseAmount })),

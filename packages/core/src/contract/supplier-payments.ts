@@ -17,7 +17,7 @@ import { StoredFile } from "./files";
 import { restricted } from "./restricted";
 
 /** A payment or a balance is a cash figure that also reveals the import's total. */
-const PAYMENT_RIGHTS = ["cash", "purchasePrices"] as const;
+export const PAYMENT_RIGHTS = ["cash", "purchasePrices"] as const;
 
 export const SupplierPaymentFields = z.object({
   paidOn: CalendarDateInput,

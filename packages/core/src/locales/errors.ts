@@ -17,6 +17,15 @@ export const errors = defineMessages({
     import_has_container_cost:
       "A cost of the container is assigned to these goods. Change or delete that cost first.",
     fee_belongs_to_payment: "This fee belongs to a payment. Change it on that payment.",
+    bank_details_unacknowledged: "An owner must check the bank details first.",
+    bank_details_edited:
+      "The bank details have just been edited. Close this and check the new ones.",
+    bank_account_missing: "There is no account to pay. Add the supplier’s usual account first.",
+    draft_already_prepared: "A transfer is already prepared for this import.",
+    draft_not_ready: "This draft can no longer be used. Open its import.",
+    payee_iban_invalid: "The supplier’s IBAN or account number is not valid.",
+    payee_swift_missing: "An account with no IBAN needs a valid SWIFT code.",
+    payee_name_not_latin: "Banks need the beneficiary’s name in Latin letters.",
     rate_in_use: "A bill is converted at this rate and has no other. Correct the rate instead.",
     rate_file_unrecognized:
       "This is not the ECB’s rates file. Choose eurofxref.zip or eurofxref-hist.zip, or the CSV inside.",
@@ -79,6 +88,16 @@ export const errors = defineMessages({
     import_has_container_cost:
       "Des frais du conteneur sont affectés à cette marchandise. Modifiez-les ou supprimez-les d’abord.",
     fee_belongs_to_payment: "Ces frais sont ceux d’un règlement. Modifiez-les sur ce règlement.",
+    bank_details_unacknowledged: "Un propriétaire doit d’abord vérifier les coordonnées bancaires.",
+    bank_details_edited:
+      "Les coordonnées viennent d’être modifiées. Fermez, puis vérifiez les nouvelles.",
+    bank_account_missing:
+      "Aucun compte à payer. Ajoutez d’abord le compte habituel du fournisseur.",
+    draft_already_prepared: "Un virement est déjà préparé pour cet import.",
+    draft_not_ready: "Ce virement préparé n’est plus utilisable. Ouvrez son import.",
+    payee_iban_invalid: "L’IBAN ou le numéro de compte du fournisseur n’est pas valide.",
+    payee_swift_missing: "Un compte sans IBAN demande un code SWIFT valide.",
+    payee_name_not_latin: "Les banques demandent le nom du bénéficiaire en lettres latines.",
     rate_in_use:
       "Une facture est convertie à ce taux et n’en a pas d’autre. Corrigez plutôt le taux.",
     rate_file_unrecognized:

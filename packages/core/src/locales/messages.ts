@@ -21,6 +21,7 @@ import { navigation } from "./navigation";
 import { orderMail } from "./order-mail";
 import { orders } from "./orders";
 import { outbox } from "./outbox";
+import { paymentDrafts } from "./payment-drafts";
 import { payments } from "./payments";
 import { portal } from "./portal";
 import { pricing } from "./pricing";
@@ -64,6 +65,7 @@ export const messages = {
   orderMail,
   orders,
   outbox,
+  paymentDrafts,
   payments,
   portal,
   pricing,

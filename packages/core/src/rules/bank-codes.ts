@@ -6,6 +6,11 @@ export interface TextSegment {
   isDifferent: boolean;
 }
 
+/** In groups of four, which are easier to read out on the phone and can wrap. */
+export function formatAccountNumber(accountNumber: string): string {
+  return normalizeBankField("accountNumber", accountNumber).replace(/.{4}(?=.)/g, "$& ");
+}
+
 /** Null for a plain account number. */
 function getIbanCountry(accountNumber: string): string | null {
   const country = /^([A-Z]{2})\d{2}/.exec(accountNumber)?.[1];

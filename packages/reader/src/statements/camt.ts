@@ -77,7 +77,10 @@ function listReferenceParts(transaction: XmlElement): string[] {
   ];
 }
 
-function findCounterparty(transaction: XmlElement | undefined, amount: Decimal): string | undefined {
+function findCounterparty(
+  transaction: XmlElement | undefined,
+  amount: Decimal,
+): string | undefined {
   const party = amount.lt(0) ? "RltdPties/Cdtr" : "RltdPties/Dbtr";
   return findText(transaction, `${party}/Nm`, `${party}/Pty/Nm`);
 }

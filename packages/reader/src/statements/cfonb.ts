@@ -142,6 +142,7 @@ export function readCfonb(text: string): AccountStatement[] {
       throw new StatementError({ reason: "malformed", lineNumber: record.lineNumber });
     }
   }
-  if (opening) throw new StatementError({ reason: "truncated", lineNumber: records.at(-1)?.lineNumber });
+  if (opening)
+    throw new StatementError({ reason: "truncated", lineNumber: records.at(-1)?.lineNumber });
   return accounts;
 }

@@ -67,7 +67,9 @@ export function readMt940Details(
   const text = unwrapSegments(textLines, FULL_LINE_LENGTH);
   const separator = SUBFIELD_START.exec(text)?.[1];
   return {
-    ...(separator ? readSubfields(textLines.join(""), separator) : readCodeWords(text.trim() || supplement)),
+    ...(separator
+      ? readSubfields(textLines.join(""), separator)
+      : readCodeWords(text.trim() || supplement)),
     ...readConversion(`${supplement} ${text}`, currency),
   };
 }

@@ -3,7 +3,12 @@ import { addDays, type CalendarDate } from "@iom/core/dates";
 import type { Decimal } from "@iom/core/money/decimal";
 import { expandYear, parseDateField, parseDecimalField } from "./field-values";
 import { readMt940Details } from "./mt940-details";
-import { buildLine, computeBalanceGap, type AccountStatement, type StatementLine } from "./statement";
+import {
+  buildLine,
+  computeBalanceGap,
+  type AccountStatement,
+  type StatementLine,
+} from "./statement";
 import { StatementError } from "./statement-error";
 
 const FIELD_START = /^(?:.*\{4:)?:(13D?|2[0158][CP]?|34F|6[01245][FM]?|86|90[CD]|NS):(.*)/;
@@ -97,7 +102,11 @@ function readAccount(fields: Field[]): AccountStatement {
     currency,
     lines,
     skippedLineCount: 0,
-    balanceGap: computeBalanceGap(opening && readBalance(opening), lines, closing && readBalance(closing)),
+    balanceGap: computeBalanceGap(
+      opening && readBalance(opening),
+      lines,
+      closing && readBalance(closing),
+    ),
   };
 }
 

@@ -9,7 +9,12 @@ import { readCamt } from "./camt";
 import { readCfonb } from "./cfonb";
 import { readMt940 } from "./mt940";
 import { readOfx } from "./ofx";
-import { AmbiguityError, type StatementAnswers, type StatementQuestion, type TablePreview } from "./questions";
+import {
+  AmbiguityError,
+  type StatementAnswers,
+  type StatementQuestion,
+  type TablePreview,
+} from "./questions";
 import type { AccountStatement, StatementLine } from "./statement";
 import { StatementError, type StatementFailure } from "./statement-error";
 import { applyChoice, findLayout, isHeadingRow, previewTable } from "./table/find-layout";
@@ -24,9 +29,7 @@ export interface Statement {
 
 /** Plain data, so that it can leave a worker. */
 export type StatementReading =
-  | { statement: Statement }
-  | { question: StatementQuestion }
-  | { failure: StatementFailure };
+  { statement: Statement } | { question: StatementQuestion } | { failure: StatementFailure };
 
 const SIGNATURE_LENGTH = 8 * 1024;
 
@@ -70,7 +73,10 @@ function removeSharedIds(lines: StatementLine[]): StatementLine[] {
 
 /** A file often holds a statement per day. */
 function mergeByAccount(statements: AccountStatement[]): AccountStatement[] {
-  const groups = groupBy(statements, ({ accountNumber, currency }) => `${accountNumber} ${currency}`);
+  const groups = groupBy(
+    statements,
+    ({ accountNumber, currency }) => `${accountNumber} ${currency}`,
+  );
   return [...groups.values()].map((group) => {
     const gaps = group.flatMap(({ balanceGap }) => balanceGap ?? []);
     return {

@@ -23,7 +23,13 @@ export function parseXmlElements(xml: string): XmlElement[] {
 
   parser.on("opentag", ({ name, attributes }) => {
     const localName = name.slice(name.indexOf(":") + 1);
-    const element = { name: localName, attributes, children: [], text: "", lineNumber: parser.line };
+    const element = {
+      name: localName,
+      attributes,
+      children: [],
+      text: "",
+      lineNumber: parser.line,
+    };
     ancestors.at(-1)?.children.push(element);
     ancestors.push(element);
     elements.push(element);
@@ -35,7 +41,8 @@ export function parseXmlElements(xml: string): XmlElement[] {
     throw new StatementError({ reason: "malformed", lineNumber: parser.line });
   });
   parser.write(xml.trim());
-  if (ancestors.length > 0) throw new StatementError({ reason: "truncated", lineNumber: parser.line });
+  if (ancestors.length > 0)
+    throw new StatementError({ reason: "truncated", lineNumber: parser.line });
   return elements;
 }
 

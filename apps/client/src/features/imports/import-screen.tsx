@@ -19,10 +19,12 @@ import { FactoryPhotos } from "../import-files/factory-photos";
 import { ImportDocuments } from "../import-files/import-documents";
 import { PhotoViewer } from "../import-files/photo-viewer";
 import { useImportFiles } from "../import-files/use-import-files";
+import { ImportBankCheck } from "../payment-drafts/import-bank-check";
+import { ImportDraft } from "../payment-drafts/import-draft";
 import { ReceivedLots } from "../receipts/received-lots";
+import { isOwed } from "../supplier-payments/amount-due";
 import { SupplierPaymentDialog } from "../supplier-payments/payment-dialog";
 import { SupplierPaymentsSection } from "../supplier-payments/payments-section";
-import { BankVerdict } from "../suppliers/bank-verdict";
 import { VoyageSection } from "../tracking/voyage-section";
 import { ContainerPicker } from "./container-picker";
 import { ImportContainers } from "./import-containers";
@@ -58,6 +60,7 @@ function ImportView(state: ImportState): ReactNode {
   const [firstPhoto] = files.photos;
   const isOpen = importLifecycle.allowsAction(order.status, "receive");
   const isCancelled = order.status === "cancelled";
+  const isPayable = !isCancelled && isOwed(account.balance);
   const isSplit = new Set(lots.map((lot) => lot.containerId)).size > 1;
   const underwayContainer = order.containers.find((container) => container.arrivedOn === null);
   const containers = <ImportContainers order={order} action={actions.assignAction} />;
@@ -84,13 +87,7 @@ function ImportView(state: ImportState): ReactNode {
       primaryAction={actions.primaryAction}
       actions={actions.otherActions}
     >
-      {isOpen && order.bankCheck.verdict !== "same" && (
-        <BankVerdict
-          check={order.bankCheck}
-          details={order.bank}
-          supplierCountry={order.supplierCountry}
-        />
-      )}
+      {(isOpen || isPayable) && <ImportBankCheck order={order} />}
       <Stack gap="lg">
         <NextStep order={order} text={actions.nextStepText} />
         <ImportTimeline
@@ -108,6 +105,7 @@ function ImportView(state: ImportState): ReactNode {
           {!isCancelled && <LandedTotalFigure sheet={costSheet.data} />}
         </KeyFigures>
         {!isWide && containers}
+        {isPayable && <ImportDraft order={order} account={account} />}
         <SupplierPaymentsSection order={order} account={account} />
         {underwayContainer && <VoyageSection container={underwayContainer} />}
         {!isCancelled && (

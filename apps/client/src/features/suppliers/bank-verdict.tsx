@@ -1,7 +1,11 @@
 import { getCountryName } from "@iom/core/locales/countries";
 import type { BankCheck, BankDetails, BankField } from "@iom/core/rules/bank-check";
-import { findForeignBankCountry, isInvalidIban, markDifferences } from "@iom/core/rules/bank-codes";
-import { toComparisonKey } from "@iom/core/text";
+import {
+  findForeignBankCountry,
+  formatAccountNumber,
+  isInvalidIban,
+  markDifferences,
+} from "@iom/core/rules/bank-codes";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Banner } from "../../ui/banner";
@@ -22,11 +26,6 @@ interface ComparedValueProps {
   field: BankField;
   value: string | null;
   other: string | null;
-}
-
-/** In groups of four, which are easier to read out on the phone and can wrap. */
-function formatAccountNumber(accountNumber: string): string {
-  return toComparisonKey(accountNumber).replace(/.{4}(?=.)/g, "$& ");
 }
 
 function ComparedValue({ label, field, value, other }: ComparedValueProps): ReactNode {
@@ -60,10 +59,16 @@ interface BankVerdictProps {
   check: BankCheck;
   details: BankDetails;
   supplierCountry: string | null;
+  children?: ReactNode;
 }
 
 /** How a proforma's bank details compare with the supplier's usual ones. */
-export function BankVerdict({ check, details, supplierCountry }: BankVerdictProps): ReactNode {
+export function BankVerdict({
+  check,
+  details,
+  supplierCountry,
+  children,
+}: BankVerdictProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { language } = useFormatter();
@@ -105,6 +110,7 @@ export function BankVerdict({ check, details, supplierCountry }: BankVerdictProp
         </Text>
       )}
       {hasInvalidIban && <Text variant="strong">{t("suppliers.bank.invalidIban")}</Text>}
+      {children}
     </Banner>
   );
 }

@@ -2,6 +2,7 @@ import type { Import } from "@iom/core/contract/imports";
 import { checkBankDetails } from "@iom/core/rules/bank-check";
 import type { Context } from "../../context";
 import { findStoredFile } from "../files/stored-files";
+import { findAcknowledgements } from "../payment-drafts/read-acknowledgements";
 import { getSupplier } from "../suppliers/read-suppliers";
 import { importEta } from "./list-imports";
 
@@ -69,6 +70,7 @@ export async function getImport(ctx: Context, id: string): Promise<Import> {
     supplierCountry: supplier.country,
     bank,
     bankCheck: checkBankDetails(bank, supplier.accounts, header.currency),
+    acknowledgement: (await findAcknowledgements(ctx, [id])).get(id) ?? null,
     proformaFile: await findStoredFile(ctx, header.proformaFileKey, "proforma"),
     lines: await listLines(ctx, id),
     charges: await listCharges(ctx, id),

@@ -5,7 +5,8 @@ import { foldText } from "../../text/fold-text";
 import { parseNumberAs, type DecimalMark } from "../../text/numbers";
 
 const MAX_VALUE_LENGTH = 48;
-const TIME = /(?:T|,? +(?:A |- )?)\d\d?[:H]\d\d(?::\d\d(?:\.\d+)?)?(?: ?[AP]M)?(?: ?(?:Z|UTC|GMT|CES?T))?(?: ?[+-]\d\d:?\d\d)?$/;
+const TIME =
+  /(?:T|,? +(?:A |- )?)\d\d?[:H]\d\d(?::\d\d(?:\.\d+)?)?(?: ?[AP]M)?(?: ?(?:Z|UTC|GMT|CES?T))?(?: ?[+-]\d\d:?\d\d)?$/;
 const WEEKDAY = /^(?:MON|TUE|WED|THU|FRI|SAT|SUN|LUN|MARDI|MER|JEU|VEN|SAM|DIM)[A-Z]*[.,]? /;
 const SIGNED_NUMBER = /^([-+(]?) ?([.,]?\d(?:[\d.,' ]*\d)?) ?([-+)]|[CD]R?|DB|[SH])?$/;
 const DEBIT_SUFFIXES = ["-", "D", "DR", "DB", "S"];

@@ -44,7 +44,9 @@ function matchHeadings(keys: readonly string[], role: ColumnRole): number[][] {
 }
 
 function isLineRow({ cells }: TableRow): boolean {
-  return cells.some(parseDateCell) && cells.some((cell) => !parseDateCell(cell) && isAmountCell(cell));
+  return (
+    cells.some(parseDateCell) && cells.some((cell) => !parseDateCell(cell) && isAmountCell(cell))
+  );
 }
 
 export function isHeadingRow({ cells }: Pick<TableRow, "cells">): boolean {
@@ -114,7 +116,8 @@ export function findLayout(rows: TableRow[]): TableLayout | null {
   if (!table) return null;
   const { headings } = table;
   const samples = sampleColumns(headings, table.rows);
-  const assignment = headings.length > 0 ? assignByHeadings(headings, samples) : assignByContent(samples);
+  const assignment =
+    headings.length > 0 ? assignByHeadings(headings, samples) : assignByContent(samples);
   assignment.columns.direction ??= findDirectionColumn(samples);
   return { ...table, ...assignment };
 }
@@ -125,7 +128,8 @@ export function applyChoice(layout: TableLayout, choice: ColumnChoice): TableLay
   return {
     ...layout,
     columns: { ...layout.columns, date, amount, debit, credit, reference, counterparty },
-    referenceColumns: reference === layout.columns.reference ? layout.referenceColumns : chosenReferences,
+    referenceColumns:
+      reference === layout.columns.reference ? layout.referenceColumns : chosenReferences,
   };
 }
 

@@ -14,7 +14,9 @@ export type Notation = Omit<StatementAnswers, "columns">;
 
 function detectDecimalMark({ rows, columns }: TableLayout): DecimalMark | undefined {
   const { amount, debit, credit, balance } = columns;
-  const cells = rows.flatMap((row) => [amount, debit, credit, balance].map((index) => getCell(row, index)));
+  const cells = rows.flatMap((row) =>
+    [amount, debit, credit, balance].map((index) => getCell(row, index)),
+  );
   const hasPoint = cells.some((cell) => /\.\d\d?(?![\d.,])/.test(cell));
   const hasComma = cells.some((cell) => /,\d\d?(?![\d.,])/.test(cell));
   if (hasPoint === hasComma) return undefined;
@@ -65,7 +67,11 @@ export function readAmount(
   return onlyReading;
 }
 
-export function resolveDate(printed: PrintedDate, lineNumber: number, { dateOrder }: Notation): CalendarDate {
+export function resolveDate(
+  printed: PrintedDate,
+  lineNumber: number,
+  { dateOrder }: Notation,
+): CalendarDate {
   const { dayFirst, monthFirst } = printed;
   const [value] = printed.match;
   if (!dateOrder && dayFirst && monthFirst && dayFirst !== monthFirst) {

@@ -23,7 +23,10 @@ function assertColumnsKnown(layout: TableLayout): void {
 }
 
 /** The currency printed in the amount columns of a row of cells or of headings. */
-function findAmountCurrency(cells: readonly string[], { columns }: TableLayout): string | undefined {
+function findAmountCurrency(
+  cells: readonly string[],
+  { columns }: TableLayout,
+): string | undefined {
   return [columns.amount, columns.debit, columns.credit]
     .map((index) => (index === undefined ? undefined : findCurrency(cells[index] ?? "")))
     .find(Boolean);
@@ -31,7 +34,9 @@ function findAmountCurrency(cells: readonly string[], { columns }: TableLayout):
 
 function readCurrency(row: TableRow, layout: TableLayout): string | undefined {
   const cell = getCell(row, layout.columns.currency).toUpperCase();
-  return findCurrency(cell) ?? /^[A-Z]{3}$/.exec(cell)?.[0] ?? findAmountCurrency(row.cells, layout);
+  return (
+    findCurrency(cell) ?? /^[A-Z]{3}$/.exec(cell)?.[0] ?? findAmountCurrency(row.cells, layout)
+  );
 }
 
 function isFeeExcluded({ headings, columns }: TableLayout): boolean {
@@ -65,7 +70,9 @@ export function readTable(layout: TableLayout, answers: StatementAnswers): Accou
   const readSignedAmount = createAmountReader({ ...layout, rows }, notation);
   const headingCurrency = findAmountCurrency(headings, layout);
   const deductsFee = isFeeExcluded(layout);
-  const iban = preamble.flatMap((row) => row.cells.map(keepAlphanumerics)).find((key) => isValidIBAN(key));
+  const iban = preamble
+    .flatMap((row) => row.cells.map(keepAlphanumerics))
+    .find((key) => isValidIBAN(key));
 
   const entries = rows.map((row) => {
     const amount = readSignedAmount(row);

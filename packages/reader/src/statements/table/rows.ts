@@ -21,7 +21,10 @@ export function getCell({ cells }: TableRow, columnIndex: number | undefined): s
 
 /** Banks write `="0123"` or `'0123` to stop a spreadsheet from reading a number. */
 function unquoteCell(cell: string): string {
-  return cell.trim().replace(/^=?"(.*)"$|^'(?=[\d+-])/, "$1").trim();
+  return cell
+    .trim()
+    .replace(/^=?"(.*)"$|^'(?=[\d+-])/, "$1")
+    .trim();
 }
 
 function toRows(records: string[][], countLines: (cells: string[]) => number): TableRow[] {
@@ -45,7 +48,9 @@ function parseCsv(text: string, delimiter: string, rowCount: number): Papa.Parse
 /** The delimiter that isolates a date and an amount on the most rows, or else the most cells. */
 function chooseDelimiter(text: string): string {
   const scores = DELIMITERS.map((delimiter) => {
-    const rows = parseCsv(text, delimiter, SAMPLE_ROW_COUNT).data.map((row) => row.map(unquoteCell));
+    const rows = parseCsv(text, delimiter, SAMPLE_ROW_COUNT).data.map((row) =>
+      row.map(unquoteCell),
+    );
     const lines = rows.filter((row) => row.some(parseDateCell) && row.some(isAmountCell));
     return { delimiter, lineCount: lines.length, cellCount: rows.flat().length };
   });

@@ -29,5 +29,7 @@ export function computeRunningGap(lines: readonly BalancedLine[]): DecimalString
   if (balances.size < 2) return null;
   const forwards = listGaps(lines);
   const backwards = listGaps([...lines].reverse());
-  return sumDecimals(countZeros(forwards) >= countZeros(backwards) ? forwards : backwards).toString();
+  return sumDecimals(
+    countZeros(forwards) >= countZeros(backwards) ? forwards : backwards,
+  ).toString();
 }

@@ -27,7 +27,8 @@ function assertAligned(row: TableRow, layout: TableLayout): void {
   const { cells, lineNumber } = row;
   const { headings, referenceColumns } = layout;
   const endsWithLabel = referenceColumns.includes(headings.length - 1);
-  const hasExtraCells = headings.length > 0 && !endsWithLabel && cells.slice(headings.length).some(Boolean);
+  const hasExtraCells =
+    headings.length > 0 && !endsWithLabel && cells.slice(headings.length).some(Boolean);
   if (hasExtraCells || cells.length <= Math.min(...listAmountColumns(layout))) {
     throw new StatementError({ reason: "misaligned_columns", lineNumber });
   }
@@ -37,13 +38,16 @@ function assertAligned(row: TableRow, layout: TableLayout): void {
 function assertNotLine(row: TableRow, layout: TableLayout): void {
   const { cells, lineNumber } = row;
   if (isHeadingRow(row)) {
-    const isMoved = listAmountColumns(layout).some((index) => cells[index] !== layout.headings[index]);
+    const isMoved = listAmountColumns(layout).some(
+      (index) => cells[index] !== layout.headings[index],
+    );
     if (isMoved) throw new StatementError({ reason: "misaligned_columns", lineNumber });
   }
   const hasAmount = listAmountColumns(layout).some((index) => isAmountCell(getCell(row, index)));
   const value = getCell(row, layout.columns.date);
   const isTotal = !/^\d/.test(value) && hasLabel(row, TOTAL_LABEL);
-  if (hasAmount && !isTotal) throw new StatementError({ reason: "invalid_date", lineNumber, value });
+  if (hasAmount && !isTotal)
+    throw new StatementError({ reason: "invalid_date", lineNumber, value });
 }
 
 /** Separates the booked lines from pending and refused ones, balances, totals and notes. */
@@ -54,7 +58,9 @@ export function selectRows(layout: TableLayout): { rows: BookedRow[]; skippedLin
   let skippedLineCount = 0;
   for (const row of layout.rows) {
     if (hasLabel(row, BALANCE_LABEL) || LCL_BALANCE_ROW.test(row.cells.join("|"))) continue;
-    if ([status, date].some((index) => UNBOOKED_STATUS.test(keepAlphanumerics(getCell(row, index))))) {
+    if (
+      [status, date].some((index) => UNBOOKED_STATUS.test(keepAlphanumerics(getCell(row, index))))
+    ) {
       skippedLineCount += 1;
       continue;
     }
@@ -64,7 +70,8 @@ export function selectRows(layout: TableLayout): { rows: BookedRow[]; skippedLin
       continue;
     }
     assertAligned(row, layout);
-    if (amountColumns.some((index) => !isBlankCell(getCell(row, index)))) rows.push({ ...row, printedDate });
+    if (amountColumns.some((index) => !isBlankCell(getCell(row, index))))
+      rows.push({ ...row, printedDate });
   }
   return { rows, skippedLineCount };
 }

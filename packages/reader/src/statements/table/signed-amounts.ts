@@ -10,7 +10,10 @@ import { CREDIT_WORD, DEBIT_WORD } from "./vocabulary";
 /** Returns a row's amount, negative for a debit. */
 export type AmountReader = (row: TableRow) => Decimal;
 
-function countSigns(rows: readonly TableRow[], columnIndex?: number): Record<"negative" | "positive", number> {
+function countSigns(
+  rows: readonly TableRow[],
+  columnIndex?: number,
+): Record<"negative" | "positive", number> {
   const amounts = rows
     .map((row) => getCell(row, columnIndex))
     .map((cell) => parseAmountCell(cell, ",") ?? parseAmountCell(cell, "."));
