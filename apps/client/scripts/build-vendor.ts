@@ -50,7 +50,13 @@ async function isOutdated(source: string, destination: string): Promise<boolean>
 async function bundleBrowserReaders(): Promise<void> {
   await build({
     ...BUNDLE_OPTIONS,
-    entryPoints: ["ocr-worker.ts", "inference-worker.ts", "sheet-worker.ts", "pdf-reader.ts"],
+    entryPoints: [
+      "ocr-worker.ts",
+      "inference-worker.ts",
+      "sheet-worker.ts",
+      "statement-worker.ts",
+      "pdf-reader.ts",
+    ],
     outdir: OUTPUT_DIRECTORY,
   });
 }

@@ -29,6 +29,7 @@ export type RouteParams = {
   EditContainer: RecordRoute;
   Rates: { date?: string } | undefined;
 
+  ImportStatement: undefined;
   PaymentDrafts: ListRoute;
   PaymentDraft: RecordRoute;
 
@@ -99,6 +100,7 @@ export const ROUTE_PATHS: Record<RouteName, string> = {
   EditContainer: "containers/:id/edit",
   Rates: "rates",
 
+  ImportStatement: "bank/import",
   PaymentDrafts: "payment-drafts",
   PaymentDraft: "payment-drafts/:id",
 

@@ -43,6 +43,7 @@ import {
   QuoteListScreen,
 } from "../features/sales/sales-doc-list-screen";
 import { SalesDocScreen } from "../features/sales/sales-doc-screen";
+import { ImportStatementScreen } from "../features/statements/import-statement-screen";
 import { EditStoreScreen, NewStoreScreen } from "../features/stores/store-form-screen";
 import { StoreListScreen } from "../features/stores/store-list-screen";
 import { StoreScreen } from "../features/stores/store-screen";
@@ -71,6 +72,7 @@ const SCREENS: { [Name in RouteName]: ComponentType<RouteProps<Name>> } = {
   EditContainer: EditContainerScreen,
   Rates: RatesScreen,
 
+  ImportStatement: ImportStatementScreen,
   PaymentDrafts: PaymentDraftListScreen,
   PaymentDraft: PaymentDraftScreen,
 

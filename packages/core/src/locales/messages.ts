@@ -32,6 +32,7 @@ import { receipts } from "./receipts";
 import { restock } from "./restock";
 import { sales } from "./sales";
 import { salesPrint } from "./sales-print";
+import { statements } from "./statements";
 import { stock } from "./stock";
 import { storeLinks } from "./store-links";
 import { storePortal } from "./store-portal";
@@ -76,6 +77,7 @@ export const messages = {
   restock,
   sales,
   salesPrint,
+  statements,
   stock,
   storeLinks,
   storePortal,

@@ -4,10 +4,15 @@ import type { DecimalMark } from "../text/numbers";
 
 export type DateOrder = "dayFirst" | "monthFirst";
 
-/** Column indexes. A table needs `date`, and either `amount` or both `debit` and `credit`. */
+/** Column indexes. */
 export type ColumnChoice = Partial<
   Record<"date" | "amount" | "debit" | "credit" | "reference" | "counterparty", number>
 >;
+
+export function isChoiceComplete({ date, amount, debit, credit }: ColumnChoice): boolean {
+  const hasAmount = amount !== undefined || (debit !== undefined && credit !== undefined);
+  return date !== undefined && hasAmount;
+}
 
 /** What the user said of a table that can be read in several ways. */
 export interface StatementAnswers {

@@ -3,7 +3,6 @@ import { useIsFocused } from "@react-navigation/native";
 import { getStringAsync } from "expo-clipboard";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { capturePhoto } from "../../platform/documents/capture-photo";
 import { DocumentReaderHost } from "../../platform/documents/document-reader-host";
 import { createTextFile } from "../../platform/documents/text-file";
@@ -12,12 +11,13 @@ import type { LocalFile } from "../../platform/local-file";
 import { pickFiles } from "../../platform/pick-files";
 import { runAction } from "../../ui/action";
 import { Button } from "../../ui/button";
+import { DropZone } from "../../ui/drop-zone";
 import { Icon } from "../../ui/icon";
 import { CameraIcon, ClipboardPasteIcon, FileUpIcon, ScanLineIcon } from "../../ui/icons";
 import { ProgressBar } from "../../ui/progress-bar";
 import { Stack } from "../../ui/stack";
 import { Caption, Text } from "../../ui/text";
-import { createStyles, RADIUS, SPACE, useTheme } from "../../ui/theme";
+import { useTheme } from "../../ui/theme";
 import { showToast } from "../../ui/toast";
 import { PhotoTray } from "./photo-tray";
 import type { CapturedDocument, ExpectedKind } from "./read-document";
@@ -86,7 +86,6 @@ interface DocumentCaptureProps {
 /** Takes a document from the camera, a file, a drop or the clipboard, and reads it on this device. */
 export function DocumentCapture({ kind, onRead }: DocumentCaptureProps): ReactNode {
   const { t } = useTranslation();
-  const styles = useStyles();
   const [photos, setPhotos] = useState<LocalFile[]>([]);
   const { progress, readFiles, cancelReading } = useDocumentReading(kind, onRead);
   const isIdle = progress === null;
@@ -101,45 +100,28 @@ export function DocumentCapture({ kind, onRead }: DocumentCaptureProps): ReactNo
   }
 
   return (
-    <View style={[styles.zone, isDragging && styles.dragging]}>
+    <DropZone isDragging={isDragging}>
       <DocumentReaderHost />
-      <Stack gap="xl" style={styles.content}>
-        {isIdle && photos.length === 0 && (
-          <SourceChoice kind={kind} onFiles={readFiles} onTakePhoto={takePhoto} />
-        )}
-        {isIdle && photos.length > 0 && (
-          <PhotoTray
-            photos={photos}
-            onChange={setPhotos}
-            onTakePhoto={takePhoto}
-            onConfirm={() => readFiles(photos)}
-          />
-        )}
-        {!isIdle && (
-          <>
-            <Text variant="heading" align="center">
-              {t("documents.reading")}
-            </Text>
-            <ProgressBar label={t("documents.reading")} fraction={progress} />
-            <Button label={t("common.cancel")} onPress={cancelReading} />
-          </>
-        )}
-      </Stack>
-    </View>
+      {isIdle && photos.length === 0 && (
+        <SourceChoice kind={kind} onFiles={readFiles} onTakePhoto={takePhoto} />
+      )}
+      {isIdle && photos.length > 0 && (
+        <PhotoTray
+          photos={photos}
+          onChange={setPhotos}
+          onTakePhoto={takePhoto}
+          onConfirm={() => readFiles(photos)}
+        />
+      )}
+      {!isIdle && (
+        <>
+          <Text variant="heading" align="center">
+            {t("documents.reading")}
+          </Text>
+          <ProgressBar label={t("documents.reading")} fraction={progress} />
+          <Button label={t("common.cancel")} onPress={cancelReading} />
+        </>
+      )}
+    </DropZone>
   );
 }
-
-const useStyles = createStyles(({ colors }) => ({
-  zone: {
-    minHeight: 420,
-    alignItems: "center",
-    justifyContent: "center",
-    padding: SPACE.xl,
-    borderWidth: 1,
-    borderStyle: "dashed",
-    borderRadius: RADIUS,
-    borderColor: colors.borderStrong,
-  },
-  dragging: { borderStyle: "solid", borderColor: colors.info, backgroundColor: colors.infoSurface },
-  content: { width: "100%", maxWidth: 400 },
-}));

@@ -12,7 +12,7 @@ import { getDiscardQuestion } from "./discard-question";
 import { EnterKeyContext } from "./field";
 import type { Form } from "./use-form";
 
-const FORM_MAX_WIDTH = 640;
+export const FORM_MAX_WIDTH = 640;
 
 interface FormScreenProps<Values extends FieldValues> extends Omit<
   ScreenProps,

@@ -3,7 +3,7 @@ import type { Decimal } from "@iom/core/money/decimal";
 import { parseTypedDecimal } from "@iom/core/money/parse-number";
 import { isValidIBAN } from "ibantools";
 import { keepAlphanumerics } from "../../text/fold-text";
-import { AmbiguityError, type StatementAnswers } from "../questions";
+import { AmbiguityError, isChoiceComplete, type StatementAnswers } from "../questions";
 import { buildLine, type AccountStatement, type LineSource } from "../statement";
 import { findCurrency } from "./cells";
 import { previewTable, type TableLayout } from "./find-layout";
@@ -13,14 +13,6 @@ import { computeRunningGap } from "./running-balance";
 import { selectRows } from "./select-rows";
 import { createAmountReader } from "./signed-amounts";
 import { FEE_EXCLUDED_HEADING, toHeadingKey } from "./vocabulary";
-
-function assertColumnsKnown(layout: TableLayout): void {
-  const { date, amount, debit, credit } = layout.columns;
-  const hasAmount = amount !== undefined || (debit !== undefined && credit !== undefined);
-  if (date === undefined || !hasAmount) {
-    throw new AmbiguityError({ kind: "columns", table: previewTable(layout) });
-  }
-}
 
 /** The currency printed in the amount columns of a row of cells or of headings. */
 function findAmountCurrency(
@@ -63,7 +55,9 @@ function readTexts(
 
 /** Reads a CSV file or a worksheet. It gives a statement per account and currency. */
 export function readTable(layout: TableLayout, answers: StatementAnswers): AccountStatement[] {
-  assertColumnsKnown(layout);
+  if (!isChoiceComplete(layout.columns)) {
+    throw new AmbiguityError({ kind: "columns", table: previewTable(layout) });
+  }
   const { columns, headings, preamble } = layout;
   const { rows, skippedLineCount } = selectRows(layout);
   const notation = detectNotation(layout, answers);

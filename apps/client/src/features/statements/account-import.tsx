@@ -1,0 +1,137 @@
+import { BankAccountFields, type BankAccount } from "@iom/core/contract/bank-accounts";
+import { Id, optional } from "@iom/core/contract/fields";
+import type { Currency } from "@iom/core/money/currency";
+import type { AccountStatement } from "@iom/reader/statements/statement";
+import { randomUUID } from "expo-crypto";
+import { useState, type ReactNode } from "react";
+import { useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { z } from "zod";
+import { api } from "../../data/api";
+import { useCompany, useDisabledReason } from "../../data/member";
+import { refreshQueries } from "../../data/query-cache";
+import { writes } from "../../data/writes";
+import { Banner } from "../../ui/banner";
+import { SelectField } from "../../ui/form/select-field";
+import { CurrencyField } from "../../ui/form/standard-fields";
+import { TextField } from "../../ui/form/text-field";
+import { useForm } from "../../ui/form/use-form";
+import { Screen, type ScreenProps } from "../../ui/screen";
+import { Columns, Section } from "../../ui/section";
+import { useTheme } from "../../ui/theme";
+import { isOtherAccount, listPossibleAccounts } from "./match-account";
+import { StatementLines, StatementTotals } from "./statement-preview";
+
+const Destination = z.object({ bankAccountId: Id, newAccount: optional(BankAccountFields) });
+
+interface AccountImportProps extends ScreenProps {
+  statement: AccountStatement;
+  /** Null when the file names none: the lines are then in the chosen account's currency. */
+  printedCurrency: Currency | null;
+  accounts: readonly BankAccount[];
+  onImported: (addedLineCount: number) => void;
+}
+
+/** The preview of one account's lines, with the choice of the account that they go to. */
+export function AccountImport(props: AccountImportProps): ReactNode {
+  const { statement, printedCurrency, accounts, onImported, children, ...screen } = props;
+  const { accountNumber } = statement;
+  const { t } = useTranslation();
+  const { isWide } = useTheme();
+  const { baseCurrency } = useCompany();
+  const [newId] = useState(randomUUID);
+  const candidates = accounts.filter(({ currency }) => currency === (printedCurrency ?? currency));
+  const [suggestion, ...rivals] = listPossibleAccounts(candidates, accountNumber);
+  const blankAccount = {
+    name: accountNumber
+      ? t("statements.numberedAccount", { digits: accountNumber.slice(-4) })
+      : t("statements.currentAccount"),
+    currency: printedCurrency ?? baseCurrency,
+    accountNumber,
+  };
+
+  const form = useForm({
+    schema: Destination,
+    initialValues: suggestion
+      ? { bankAccountId: rivals.length === 0 ? suggestion.id : null }
+      : { bankAccountId: newId, newAccount: blankAccount },
+    onSubmit: importLines,
+  });
+  const { control } = form;
+  const values = useWatch({ control });
+  const account = candidates.find(({ id }) => id === values.bankAccountId);
+  const currency = account?.currency ?? values.newAccount?.currency ?? blankAccount.currency;
+
+  async function importLines({
+    bankAccountId,
+    newAccount,
+  }: z.output<typeof Destination>): Promise<void> {
+    if (newAccount && !account)
+      await writes.createBankAccount({ ...newAccount, id: bankAccountId });
+    // Not through the outbox, which returns no response: the file is still there to pick again.
+    const lines = statement.lines.map((line) => ({ ...line, currency }));
+    const { addedLineCount } = await api.importBankLines({ bankAccountId, lines });
+    await refreshQueries();
+    onImported(addedLineCount);
+  }
+
+  function resetNewAccount(): void {
+    form.setValue("newAccount", form.getValues("bankAccountId") === newId ? blankAccount : null);
+  }
+
+  const destination = (
+    <Section title={t("statements.account")} isPadded>
+      <SelectField
+        control={control}
+        name="bankAccountId"
+        label={t("statements.importInto")}
+        warning={
+          account && isOtherAccount(account, accountNumber)
+            ? t("statements.otherAccount", { accountNumber })
+            : undefined
+        }
+        options={[
+          ...candidates.map(({ id, name }) => ({ value: id, label: name })),
+          { value: newId, label: t("statements.newAccount") },
+        ]}
+        onSelect={resetNewAccount}
+      />
+      {values.newAccount && !account && (
+        <>
+          <TextField control={control} name="newAccount.name" label={t("common.name")} />
+          <CurrencyField
+            control={control}
+            name="newAccount.currency"
+            isReadOnly={printedCurrency !== null}
+          />
+          <TextField
+            control={control}
+            name="newAccount.accountNumber"
+            kind="code"
+            label={t("suppliers.bank.accountNumber")}
+            isOptional
+          />
+        </>
+      )}
+    </Section>
+  );
+  const importAction = {
+    label: t("statements.importLines", { count: statement.lines.length }),
+    onPress: form.submit,
+    disabledReason: useDisabledReason("importBankLines"),
+  };
+  return (
+    <Screen
+      {...screen}
+      primaryAction={importAction}
+      notice={form.errorText !== null && <Banner tone="danger" title={form.errorText} />}
+    >
+      {children}
+      <Columns aside={isWide && destination}>
+        <StatementTotals statement={statement} currency={currency} />
+        {!isWide && destination}
+        <StatementLines statement={statement} currency={currency} />
+      </Columns>
+    </Screen>
+  );
+}
