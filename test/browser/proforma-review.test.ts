@@ -2,7 +2,13 @@ import { expect } from "@playwright/test";
 import { addProduct, addSupplier } from "../../apps/server/test/support/builders";
 import { snapshotCompany } from "../../apps/server/test/support/company-snapshot";
 import { test, VIEWPORTS } from "./support/browser-test";
-import { getLine, pasteProforma, saveImport } from "./support/document-actions";
+import {
+  getLine,
+  GLASS_SUPPLIER,
+  pasteProforma,
+  reviewSample,
+  saveImport,
+} from "./support/document-actions";
 import {
   chooseOption,
   clickButton,
@@ -13,20 +19,8 @@ import {
   pickSamples,
 } from "./support/page-actions";
 
-const GLASS_SUPPLIER = {
-  name: "Anadolu Cam",
-  country: "TR",
-  currency: "EUR",
-  account: { accountNumber: "TR650006200041700009071234" },
-};
 const SPOONS = ["SP-1", "Tea spoon", 1850, "DOZ", "4.20", "7770.00", 50];
 const BOWLS = ["BW-2", "Nesting bowls", 400, "SET", "3.10", "1240.00", 8];
-
-async function reviewSample(page, name: string) {
-  await page.goto("/imports");
-  await clickButton(page, "Scan a proforma");
-  await pickSamples(page, "Choose a file", name);
-}
 
 test("acceptance 2: cancelling the review leaves no import", async ({ page, server, company }) => {
   const before = await snapshotCompany(server, company.id);

@@ -1,6 +1,14 @@
 import { readFile } from "node:fs/promises";
 import type { Page } from "@playwright/test";
-import { clickButton, getGroup } from "./page-actions";
+import { clickButton, getGroup, pickSamples } from "./page-actions";
+
+/** The supplier of `proforma-changed-iban.pdf`, with its usual IBAN. */
+export const GLASS_SUPPLIER = {
+  name: "Anadolu Cam",
+  country: "TR",
+  currency: "EUR",
+  account: { accountNumber: "TR650006200041700009071234" },
+};
 
 export function createFile(
   name: string,
@@ -20,6 +28,12 @@ export async function pickFiles(page: Page, ...files: ReturnType<typeof createFi
     clickButton(page, "Choose a file"),
   ]);
   await chooser.setFiles(files);
+}
+
+export async function reviewSample(page: Page, name: string) {
+  await page.goto("/imports");
+  await clickButton(page, "Scan a proforma");
+  await pickSamples(page, "Choose a file", name);
 }
 
 /** Starts a review from rows of code, description, quantity, unit, price, amount and pack size. */

@@ -6,7 +6,6 @@ import {
   buildLine,
   computeBalanceGap,
   type AccountStatement,
-  type LineSource,
   type StatementLine,
 } from "./statement";
 import { StatementError } from "./statement-error";
@@ -32,7 +31,8 @@ const FIELD_POSITIONS = {
 /** An amount's last character stands for both its last digit and its sign. */
 const SIGNED_DIGITS = "{ABCDEFGHI}JKLMNOPQR";
 const REFERENCE_QUALIFIERS = ["LIB", "LCS", "RCN"];
-const ORIGINAL_AMOUNT = /^([A-Z]{3})(\d)(\d{14})(?:(\d\d)(\d{11}))?/;
+/** A currency, then an amount and an optional rate, each after its count of decimals. */
+const AMOUNT_DETAIL = /^([A-Z]{3})(\d)(\d{14})(?:(\d\d?)(\d{11})(?!\d))?/;
 
 interface CfonbRecord {
   text: string;
@@ -70,13 +70,13 @@ function readAmount(record: CfonbRecord): Decimal {
   return index < 10 ? magnitude : magnitude.neg();
 }
 
-function readOriginalAmount(detail = ""): Partial<LineSource> {
-  const [, foreignCurrency, decimalCount = "", digits, rateDecimalCount = "", rateDigits] =
-    ORIGINAL_AMOUNT.exec(detail) ?? [];
+function readAmountDetail(detail = ""): { currency?: string; amount?: Decimal; rate?: Decimal } {
+  const [, currency, decimalCount = "", digits, rateDecimalCount = "", rateDigits] =
+    AMOUNT_DETAIL.exec(detail) ?? [];
   return {
-    foreignCurrency,
-    foreignAmount: digits && scaleDigits(digits, decimalCount),
-    fxRate: rateDigits && scaleDigits(rateDigits, rateDecimalCount),
+    currency,
+    amount: digits ? scaleDigits(digits, decimalCount) : undefined,
+    rate: rateDigits ? scaleDigits(rateDigits, rateDecimalCount) : undefined,
   };
 }
 
@@ -87,8 +87,9 @@ function readMovement([record, ...additions]: Movement, currency: string | null)
       .map((addition) => getField(addition, "detail"));
   const year = expandYear(getField(record, "year"));
   const date = `${year}-${getField(record, "month")}-${getField(record, "day")}`;
+  const original = readAmountDetail(listDetails("MMO")[0]);
+  const fee = readAmountDetail(listDetails("FEE")[0]);
   return buildLine({
-    ...readOriginalAmount(listDetails("MMO")[0]),
     date: parseDateField(date, record.lineNumber),
     amount: readAmount(record),
     currency,
@@ -100,6 +101,10 @@ function readMovement([record, ...additions]: Movement, currency: string | null)
       getField(record, "reference").replace(/^[0 ]+$/, ""),
     ],
     counterparty: listDetails(readAmount(record).lt(0) ? "NBE" : "NPY")[0],
+    foreignAmount: original.amount,
+    foreignCurrency: original.currency,
+    fxRate: original.rate,
+    fees: fee.currency === currency ? fee.amount : undefined,
   });
 }
 

@@ -8,7 +8,8 @@ const FULL_SUBFIELD_LENGTH = 27;
 const SUBFIELD_START = /^\s*\w{3,4}\s?([?~^<>])\d\d/;
 const SEPA_KEYWORD = /(?:EREF|KREF|MREF|CRED|DEBT|SVWZ|ABWA|ABWE)\+(?:NOTPROVIDED)?/g;
 const CODE_WORD =
-  /\/(EREF|PREF|MARF|CSID|CNTP|REMI|NAME|ORDP|BENM|IBAN|BIC|TRTP|ISDT|ADDR|PURP|RTRN|ULTC|ULTD|OCMT|CHGS|EXCH)(?=\/)/;
+  /\/(EREF|PREF|MARF|CSID|CNTP|REMI|NAME|ORDP|BENM|IBAN|BIC|TRTP|ISDT|ADDR|PURP|RTRN|ULTC|ULTD)(?=\/)/;
+const AMOUNT_CODE_WORD = /\/(?:OCMT|CHGS|EXCH)\/(?:[A-Z]{3})? ?[\d,.]+(?:\/(?![A-Z]{4}\/))?/g;
 
 /** A full segment was cut at its maximum length, perhaps inside a word. */
 function unwrapSegments(segments: readonly string[], fullLength: number): string {
@@ -30,7 +31,7 @@ function readSubfields(text: string, separator: string): Mt940Details {
 
 /** SWIFT's own code words, and those of Dutch banks: "/NAME/DUPONT/REMI/INV-10". */
 function readCodeWords(text: string): Mt940Details {
-  const [freeText, ...pairs] = text.split(CODE_WORD);
+  const [freeText, ...pairs] = text.replace(AMOUNT_CODE_WORD, " ").split(CODE_WORD);
   function getValue(code: string): string {
     const index = pairs.indexOf(code);
     return index === -1 ? "" : (pairs[index + 1] ?? "").trim().replace(/^\/|\/$/g, "");
@@ -66,10 +67,9 @@ export function readMt940Details(
 ): Mt940Details {
   const text = unwrapSegments(textLines, FULL_LINE_LENGTH);
   const separator = SUBFIELD_START.exec(text)?.[1];
-  return {
-    ...(separator
-      ? readSubfields(textLines.join(""), separator)
-      : readCodeWords(text.trim() || supplement)),
-    ...readConversion(`${supplement} ${text}`, currency),
-  };
+  const details = separator
+    ? readSubfields(textLines.join(""), separator)
+    : readCodeWords(text.trim() || supplement);
+  const plainText = separator ? details.referenceParts.join(" ") : text;
+  return { ...details, ...readConversion(`${supplement} ${plainText}`, currency) };
 }

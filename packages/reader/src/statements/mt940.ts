@@ -13,6 +13,8 @@ import { StatementError } from "./statement-error";
 
 const FIELD_START = /^(?:.*\{4:)?:(13D?|2[0158][CP]?|34F|6[01245][FM]?|86|90[CD]|NS):(.*)/;
 const MESSAGE_END = /^(-\s*$|-?\}|-XXX|\{1:)/;
+/** The closing balance of MT940. MT942, which opens with field 34, has none. */
+const CLOSING_TAG = /^(62|34)/;
 const BALANCE = /^([CD]) ?\d{6}([A-Z]{3})?(.*)/;
 const ENTRY =
   /^(?<valueDate>\d{6})(?<entryDate>\d{4})? *(?<mark>[RE]?[CD])[A-Z]? *(?<amount>\d+(?:[,.]\d*)?)[A-Z][\w ]{0,3}(?<references>.*)/;
@@ -89,9 +91,6 @@ function readAccount(fields: Field[]): AccountStatement {
     fields.find((field) => field.tag.startsWith(prefix));
   const opening = findField("60");
   const closing = fields.filter((field) => field.tag.startsWith("62")).pop();
-  if (opening && !closing) {
-    throw new StatementError({ reason: "truncated", lineNumber: fields.at(-1)?.lineNumber });
-  }
 
   const currency = /[A-Z]{3}/.exec((opening ?? findField("34"))?.textLines[0] ?? "")?.[0] ?? null;
   const lines = fields.flatMap((field, index) =>
@@ -111,5 +110,11 @@ function readAccount(fields: Field[]): AccountStatement {
 }
 
 export function readMt940(text: string): AccountStatement[] {
-  return splitMessages(text).map(readAccount);
+  const messages = splitMessages(text);
+  const lastFields = messages.at(-1) ?? [];
+  const isClosed = lastFields.some(({ tag }) => CLOSING_TAG.test(tag));
+  if (!isClosed && !MESSAGE_END.test(text.trimEnd().split("\n").pop() ?? "")) {
+    throw new StatementError({ reason: "truncated", lineNumber: lastFields.at(-1)?.lineNumber });
+  }
+  return messages.map(readAccount);
 }

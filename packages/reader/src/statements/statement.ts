@@ -77,6 +77,7 @@ function toMagnitude(value: DecimalSource | undefined): DecimalString | null {
 
 export function buildLine(source: LineSource): StatementLine {
   const { date, currency, foreignCurrency = "" } = source;
+  const counterparty = normalizeText(source.counterparty).slice(0, LIMITS.nameLength);
   const fxRate = roundDecimal(source.fxRate ?? 0, RATE_SCALE);
   const foreignAmount = toMagnitude(source.foreignAmount);
   const isForeign =
@@ -86,8 +87,8 @@ export function buildLine(source: LineSource): StatementLine {
     date,
     amount: toDecimal(source.amount).toString(),
     currency,
-    reference: joinReference(source.referenceParts),
-    counterparty: normalizeText(source.counterparty).slice(0, LIMITS.nameLength) || null,
+    reference: joinReference(source.referenceParts) || counterparty,
+    counterparty: counterparty || null,
     foreignAmount: isForeign ? foreignAmount : null,
     foreignCurrency: isForeign ? foreignCurrency : null,
     fxRate: fxRate.eq(1) ? null : toMagnitude(fxRate),

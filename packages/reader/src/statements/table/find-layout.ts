@@ -55,12 +55,23 @@ export function isHeadingRow({ cells }: Pick<TableRow, "cells">): boolean {
   return hasRole("date") && AMOUNT_ROLES.some(hasRole) && !cells.some(parseDateCell);
 }
 
-function findDirectionColumn(samples: string[][]): number | undefined {
-  return findIndexes(samples, (cells) => {
-    const words = cells.map(keepAlphanumerics);
-    const debits = words.filter((word) => !CREDIT_WORD.test(word));
-    return debits.length > 0 && debits.every((word) => DEBIT_WORD.test(word));
-  })[0];
+function isRepeatedHeading({ cells }: TableRow, headings: readonly string[]): boolean {
+  return cells.every((cell, index) => cell === headings[index]);
+}
+
+/** Looks at every row: the first debit may come late, and missing it would flip its sign. */
+function findDirectionColumn(rows: readonly TableRow[]): number | undefined {
+  const isDebit = (cell: string): boolean => DEBIT_WORD.test(keepAlphanumerics(cell));
+  const isCredit = (cell: string): boolean => CREDIT_WORD.test(keepAlphanumerics(cell));
+  const columns = (rows[0]?.cells ?? []).map((_, index) =>
+    rows.map((row) => getCell(row, index)).filter(Boolean),
+  );
+  return findIndexes(
+    columns,
+    (cells) =>
+      cells.some((cell) => /^d[eé]bit$/i.test(cell)) ||
+      (cells.every((cell) => isDebit(cell) || isCredit(cell)) && cells.some(isDebit)),
+  )[0];
 }
 
 type Assignment = Pick<TableLayout, "columns" | "referenceColumns">;
@@ -118,7 +129,9 @@ export function findLayout(rows: TableRow[]): TableLayout | null {
   const samples = sampleColumns(headings, table.rows);
   const assignment =
     headings.length > 0 ? assignByHeadings(headings, samples) : assignByContent(samples);
-  assignment.columns.direction ??= findDirectionColumn(samples);
+  assignment.columns.direction ??= findDirectionColumn(
+    table.rows.filter((row) => !isRepeatedHeading(row, headings)),
+  );
   return { ...table, ...assignment };
 }
 

@@ -37,6 +37,15 @@ function isFeeExcluded({ headings, columns }: TableLayout): boolean {
   return !isTotal && keys.some((key) => FEE_EXCLUDED_HEADING.test(key));
 }
 
+/** Wise prints a fee on its transfer's row even when it debits it on a row of its own. */
+function listIdsWithFeeRow(rows: readonly TableRow[], { columns }: TableLayout): Set<string> {
+  return new Set(
+    rows.flatMap(
+      (row) => /Wise Charges for: (\S+)/.exec(getCell(row, columns.reference))?.[1] ?? [],
+    ),
+  );
+}
+
 function readTexts(
   row: TableRow,
   { columns, referenceColumns }: TableLayout,
@@ -64,6 +73,7 @@ export function readTable(layout: TableLayout, answers: StatementAnswers): Accou
   const readSignedAmount = createAmountReader({ ...layout, rows }, notation);
   const headingCurrency = findAmountCurrency(headings, layout);
   const deductsFee = isFeeExcluded(layout);
+  const idsWithFeeRow = listIdsWithFeeRow(rows, layout);
   const iban = preamble
     .flatMap((row) => row.cells.map(keepAlphanumerics))
     .find((key) => isValidIBAN(key));
@@ -77,7 +87,7 @@ export function readTable(layout: TableLayout, answers: StatementAnswers): Accou
       amount: deductsFee ? amount.minus(fees ?? 0) : amount,
       currency: headingCurrency ?? readCurrency(row, layout) ?? null,
       foreignAmount: readAmount(row, columns.foreignAmount, notation),
-      fees,
+      fees: idsWithFeeRow.has(getCell(row, columns.id)) ? undefined : fees,
     });
     const accountNumber = getCell(row, columns.account) || (iban ?? null);
     return { line, accountNumber, balance: readAmount(row, columns.balance, notation) };

@@ -22,6 +22,16 @@ function listAmountColumns({ columns }: TableLayout): number[] {
   return (amount === undefined ? [debit, credit] : [amount]).filter((index) => index !== undefined);
 }
 
+/** A pending line says so, or has the date of the operation but no booking date yet. */
+function isUnbooked(row: TableRow, { columns }: TableLayout): boolean {
+  const date = getCell(row, columns.date);
+  const labels = [getCell(row, columns.status), date].map(keepAlphanumerics);
+  return (
+    labels.some((label) => UNBOOKED_STATUS.test(label)) ||
+    (isBlankCell(date) && row.cells.some(parseDateCell))
+  );
+}
+
 /** An unquoted delimiter shifts the cells after it, and a cut row lacks its last ones. */
 function assertAligned(row: TableRow, layout: TableLayout): void {
   const { cells, lineNumber } = row;
@@ -52,19 +62,16 @@ function assertNotLine(row: TableRow, layout: TableLayout): void {
 
 /** Separates the booked lines from pending and refused ones, balances, totals and notes. */
 export function selectRows(layout: TableLayout): { rows: BookedRow[]; skippedLineCount: number } {
-  const { status, date } = layout.columns;
   const amountColumns = listAmountColumns(layout);
   const rows: BookedRow[] = [];
   let skippedLineCount = 0;
   for (const row of layout.rows) {
     if (hasLabel(row, BALANCE_LABEL) || LCL_BALANCE_ROW.test(row.cells.join("|"))) continue;
-    if (
-      [status, date].some((index) => UNBOOKED_STATUS.test(keepAlphanumerics(getCell(row, index))))
-    ) {
+    if (isUnbooked(row, layout)) {
       skippedLineCount += 1;
       continue;
     }
-    const printedDate = parseDateCell(getCell(row, date));
+    const printedDate = parseDateCell(getCell(row, layout.columns.date));
     if (!printedDate) {
       assertNotLine(row, layout);
       continue;
