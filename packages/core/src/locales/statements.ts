@@ -17,6 +17,7 @@ export const statements = defineMessages({
       malformed: "Line {{line}} does not follow the file’s format. Download it again.",
       invalid_date: "Line {{line}}: “{{value}}” is not a valid date.",
       invalid_amount: "Line {{line}}: “{{value}}” is not an amount.",
+      missing_amount: "Line {{line}} has a date but no amount.",
       invalid_direction: "Line {{line}}: “{{value}}” says neither debit nor credit.",
       misaligned_columns: "Line {{line}} does not have the same columns as the headings.",
       too_many_lines: "It has more than {{maximum, number}} lines. Export a shorter period.",
@@ -88,6 +89,7 @@ export const statements = defineMessages({
         "La ligne {{line}} ne respecte pas le format du fichier. Téléchargez-le à nouveau.",
       invalid_date: "Ligne {{line}} : « {{value}} » n’est pas une date valide.",
       invalid_amount: "Ligne {{line}} : « {{value}} » n’est pas un montant.",
+      missing_amount: "La ligne {{line}} a une date mais pas de montant.",
       invalid_direction: "Ligne {{line}} : « {{value}} » n’indique ni débit ni crédit.",
       misaligned_columns: "La ligne {{line}} n’a pas les mêmes colonnes que l’en-tête.",
       too_many_lines:

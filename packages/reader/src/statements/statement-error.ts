@@ -5,6 +5,7 @@ export interface StatementFailure {
     | "malformed"
     | "invalid_date"
     | "invalid_amount"
+    | "missing_amount"
     | "invalid_direction"
     | "misaligned_columns"
     | "too_many_lines"

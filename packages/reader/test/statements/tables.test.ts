@@ -79,6 +79,11 @@ test.for(["windows-1252", "utf-16"])("reads %s", (encoding) => {
   ]);
 });
 
+test("reads UTF-8 whose only accents are in the headings", () => {
+  const csv = "Date;Date de valeur;Libellé;Débit;Crédit\n04/03/2026;;VIREMENT DE LA POSTE;12,00;";
+  expect(readAmounts(csv)).toEqual(["-12"]);
+});
+
 test("a workbook's debit keeps the sign that its format shows only in red", () => {
   const sheet = utils.aoa_to_sheet([
     ["Date", "Description", "Amount"],
@@ -182,6 +187,7 @@ describe("an ambiguity", () => {
 test.for([
   ["2026-03-05;B;12 apples;", { reason: "invalid_amount", value: "12 apples" }],
   ["31/02/2026;B;5;", { reason: "invalid_date", value: "31/02/2026" }],
+  ["2026-03-05;B;;", { reason: "missing_amount" }],
   [";B;5;", { reason: "invalid_date", value: "" }],
   ["2026-03-05;B;7;5;100", { reason: "misaligned_columns" }],
   ["2026-03-05;B", { reason: "misaligned_columns" }],

@@ -100,7 +100,7 @@ function assignByContent(samples: string[][]): Assignment {
   );
   const [currency] = findIndexes(samples, (cells) => cells.length > 0 && cells.every(isCurrency));
   const referenceColumns = findIndexes(samples, (cells) =>
-    cells.some((cell) => /\p{L}{3}/u.test(cell) && !isCurrency(cell) && !parseDateCell(cell)),
+    cells.some((cell) => /\p{L}{2}/u.test(cell) && !isCurrency(cell) && !parseDateCell(cell)),
   );
   const amount = amounts.length === 1 ? amounts[0] : undefined;
   return { columns: { date, amount, currency, reference: referenceColumns[0] }, referenceColumns };

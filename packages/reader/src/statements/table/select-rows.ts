@@ -77,8 +77,12 @@ export function selectRows(layout: TableLayout): { rows: BookedRow[]; skippedLin
       continue;
     }
     assertAligned(row, layout);
-    if (amountColumns.some((index) => !isBlankCell(getCell(row, index))))
+    if (amountColumns.some((index) => !isBlankCell(getCell(row, index)))) {
       rows.push({ ...row, printedDate });
+    } else if (!row.cells.some(isAmountCell)) {
+      // With a figure in another column, it would be a day's balance or a part of a batch.
+      throw new StatementError({ reason: "missing_amount", lineNumber: row.lineNumber });
+    }
   }
   return { rows, skippedLineCount };
 }
