@@ -24,7 +24,7 @@ export function scheduleChangedDetails(
     api.createImport({
       ...order,
       id: randomUUID(),
-      ref: "PI-2291",
+      ref: "RT-2507",
       incoterm: "FOB",
       depositPct: "30",
       bank: { ...order.bank, ...CHANGED_BANK },
