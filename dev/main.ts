@@ -4,7 +4,9 @@ import { createSmtpMailer } from "@iom/server/mail/smtp-mailer";
 import { runProcess } from "@iom/server/run-process";
 import { readMapTiles } from "@iom/server/settings";
 import getPort from "get-port";
+import pg from "pg";
 import { pino } from "pino";
+import { createSimulatedBank } from "./bank/simulated-bank";
 import { DEMO_EMAIL, hasDemoCompany, seedDemoCompany } from "./demo/seed-demo-company";
 import { startExpoServer } from "./expo-server";
 import { createDatabaseIfAbsent, getDevDatabaseUrl } from "./local-database";
@@ -14,6 +16,8 @@ import { straightLineRouting } from "./straight-line-routing";
 import { createSimulatedTracker } from "./vessels/simulated-tracker";
 
 const HOST = "127.0.0.1";
+/** It protects nothing real: the simulated bank accepts any credentials. */
+const CREDENTIALS_KEY = "0".repeat(64);
 
 await runProcess(async () => {
   const databaseUrl = getDevDatabaseUrl();
@@ -25,9 +29,15 @@ await runProcess(async () => {
   const expo = await startExpoServer();
   const inbox = await startMailInbox();
   const clock = new MovableClock();
+  const bankPool = new pg.Pool({ connectionString: databaseUrl, max: 1, allowExitOnIdle: true });
 
   const server = await createServer({
-    settings: { databaseUrl, publicUrl, mapTiles: readMapTiles(process.env) },
+    settings: {
+      databaseUrl,
+      publicUrl,
+      mapTiles: readMapTiles(process.env),
+      credentialsKey: CREDENTIALS_KEY,
+    },
     logger: pino({ level: "warn" }),
     webApp: expo.proxy,
     ports: {
@@ -35,6 +45,7 @@ await runProcess(async () => {
       files: createDiskStorage(".data/files"),
       mail: createSmtpMailer({ url: inbox.smtpUrl, from: "app@example.com" }),
       routing: straightLineRouting,
+      bank: createSimulatedBank(bankPool, clock),
       vessels: createSimulatedTracker(clock),
     },
   });

@@ -1,6 +1,7 @@
 import pg from "pg";
 import { connectSignedIn, type Inbox } from "../api-session";
 import type { MovableClock } from "../movable-clock";
+import { reconcileBank } from "./bank";
 import { createCatalogue } from "./catalogue";
 import { DEMO_TIME_ZONE, DemoSchedule } from "./demo-schedule";
 import { scheduleImports } from "./imports";
@@ -49,4 +50,5 @@ export async function seedDemoCompany({
   scheduleOrders(schedule, api, storeIds);
   scheduleStock(schedule, api);
   await schedule.runSteps();
+  await reconcileBank(api);
 }

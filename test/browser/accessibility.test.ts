@@ -1,5 +1,6 @@
 import { expect, type Page } from "@playwright/test";
 import { ROUTE_PATHS } from "../../apps/client/src/navigation/routes";
+import { createSimulatedBank } from "../../dev/bank/simulated-bank";
 import { DEMO_EMAIL, seedDemoCompany } from "../../dev/demo/seed-demo-company";
 import { createSimulatedTracker } from "../../dev/vessels/simulated-tracker";
 import { test, VIEWPORTS } from "./support/browser-test";
@@ -20,6 +21,7 @@ let demoToken: string;
 
 test.beforeAll(async ({ server }) => {
   server.ports.vessels = createSimulatedTracker(server.clock);
+  server.ports.bank = createSimulatedBank(server.pool, server.clock);
   await seedDemoCompany(server);
   server.ports.vessels = undefined;
   demoToken = (await server.signIn(DEMO_EMAIL)).token;

@@ -37,6 +37,7 @@ export interface Context extends Scope {
   ports: Ports;
   publicUrl: string;
   mapTiles: MapTiles | null;
+  credentialsKey: string | undefined;
   now: Date;
   /** In the company's time zone. */
   today: CalendarDate;
@@ -61,7 +62,7 @@ export function runInScope<Result>(
   { company, actor }: Scope,
   work: (ctx: Context) => Promise<Result>,
 ): Promise<Result> {
-  const { publicUrl, mapTiles } = settings;
+  const { publicUrl, mapTiles, credentialsKey } = settings;
   const now = ports.clock.now();
   const today = toCalendarDate(now, company.timeZone);
 
@@ -74,7 +75,7 @@ export function runInScope<Result>(
         set_config('app.actor', ${actor.label}, true),
         set_config('app.now', ${now.toISOString()}, true)
     `.execute(db);
-    return work({ db, company, actor, ports, publicUrl, mapTiles, now, today });
+    return work({ db, company, actor, ports, publicUrl, mapTiles, credentialsKey, now, today });
   });
 }
 

@@ -16,6 +16,7 @@ import { buildSecurityHeaders } from "./http/security-headers";
 import { serveApi } from "./http/serve-api";
 import { startJobRunner } from "./jobs/job-runner";
 import type { Ports } from "./ports";
+import { StartupError } from "./run-process";
 import type { ServerSettings } from "./settings";
 
 export interface ServerOptions {
@@ -29,6 +30,9 @@ export interface ServerOptions {
 /** Migrates the database and starts the job runner. Closing the server stops everything. */
 export async function createServer(options: ServerOptions): Promise<FastifyInstance> {
   const { settings, ports, logger, webApp } = options;
+  if (ports.bank && !settings.credentialsKey) {
+    throw new StartupError("CREDENTIALS_KEY is required with a bank connector.");
+  }
   const pool = await connectPool(settings.databaseUrl, logger);
   await migrateDatabase(pool, logger);
 

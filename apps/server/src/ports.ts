@@ -1,6 +1,8 @@
 import type { CalendarDate } from "@iom/core/dates";
+import type { BankProviderDetails } from "@iom/core/contract/bank-connection";
 import type { Download } from "@iom/core/contract/files";
 import type { Coordinates } from "@iom/core/contract/maps";
+import type { DecimalString } from "@iom/core/money/decimal";
 
 export interface Clock {
   now(): Date;
@@ -56,6 +58,50 @@ export interface VesselTracker {
   fetchReport(voyage: Voyage, signal: AbortSignal): Promise<VesselReport | null>;
 }
 
+export interface BankAccess {
+  companyId: string;
+  /** By the names of the provider's `credentialFields`. */
+  credentials: Readonly<Record<string, string>>;
+  /** Every call must reject once it aborts. */
+  signal: AbortSignal;
+}
+
+export interface ProvidedAccount {
+  id: string;
+  name: string;
+  currency: string;
+  accountNumber?: string | null;
+  balance?: DecimalString | null;
+}
+
+/** See `BankLineFields` for the meaning of the figures. */
+export interface ProvidedLine {
+  id?: string;
+  /** Absent means booked. The other lines are skipped. */
+  status?: "booked" | "pending" | "refused";
+  date: CalendarDate;
+  amount: DecimalString;
+  currency: string;
+  reference: string;
+  counterparty?: string | null;
+  foreignAmount?: DecimalString | null;
+  foreignCurrency?: string | null;
+  fees: DecimalString | null;
+  fxRate: DecimalString | null;
+  /** Only ever passed back to `downloadProof`, perhaps weeks later. */
+  proofUrl: string | null;
+}
+
+/** Read-only: the app never executes a payment. */
+export interface BankProvider extends BankProviderDetails {
+  /** Null when the bank refuses the credentials. */
+  listAccounts(access: BankAccess): Promise<ProvidedAccount[] | null>;
+  /** Every line dated `from` or later. */
+  listLines(access: BankAccess, accountId: string, from: CalendarDate): Promise<ProvidedLine[]>;
+  /** In chunks, so that the server can stop at its size limit. */
+  downloadProof(access: BankAccess, proofUrl: string): AsyncIterable<Uint8Array>;
+}
+
 /** Everything outside the server and its database. An entry point hands these in. */
 export interface Ports {
   clock: Clock;
@@ -65,4 +111,6 @@ export interface Ports {
   routing?: Routing;
   /** Without it, ETAs are typed. */
   vessels?: VesselTracker;
+  /** Without it, bank lines come from statement files. */
+  bank?: BankProvider;
 }

@@ -21,6 +21,10 @@ const Environment = z.object({
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   FILES_DIRECTORY: z.string().default(".data/files"),
   TRUSTED_PROXIES: z.string().optional(),
+  CREDENTIALS_KEY: z
+    .string()
+    .regex(/^[\da-f]{64}$/i, "must be 64 hexadecimal digits")
+    .optional(),
   LOG_LEVEL: z.enum(["debug", "info", "warn", "error"]).default("info"),
 });
 
@@ -33,6 +37,8 @@ export interface ServerSettings {
   trustedProxies?: string;
   /** Null draws maps on the bundled outline alone. */
   mapTiles: MapTiles | null;
+  /** 32 bytes in hexadecimal, which encrypt bank credentials. Required with a bank port. */
+  credentialsKey?: string;
 }
 
 export interface Settings extends ServerSettings {
@@ -71,6 +77,7 @@ export function readSettings(environment: NodeJS.ProcessEnv): Settings {
     publicUrl: new URL(data.PUBLIC_URL).origin,
     trustedProxies: data.TRUSTED_PROXIES,
     mapTiles: readMapTiles(environment),
+    credentialsKey: data.CREDENTIALS_KEY,
     smtpUrl: data.SMTP_URL,
     mailFrom: data.MAIL_FROM,
     host: data.HOST,

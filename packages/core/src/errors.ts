@@ -14,6 +14,9 @@ export const ERROR_STATUS = {
   import_partly_received: 409,
   import_has_container_cost: 409,
   fee_belongs_to_payment: 409,
+  bank_matched: 409,
+  bank_not_connected: 409,
+  bank_account_in_use: 409,
   rate_in_use: 409,
   bank_details_unacknowledged: 409,
   bank_details_edited: 409,
@@ -46,6 +49,9 @@ export const ERROR_STATUS = {
   payload_too_large: 413,
   unsupported_file_type: 415,
   invalid_reference: 422,
+  match_exceeds_line: 422,
+  match_not_convertible: 422,
+  match_rate_missing: 422,
   bank_currency_differs: 422,
   unprintable_logo: 422,
   rate_file_unrecognized: 422,
@@ -101,6 +107,7 @@ export const FIELD_ERROR_CODES = [
   "prices_differ",
   "exceeds_balance",
   "allocations_differ",
+  "payment_amount_differs",
 ] as const;
 
 export type FieldErrorCode = (typeof FIELD_ERROR_CODES)[number];

@@ -11,6 +11,7 @@ import {
   HandCoinsIcon,
   HouseIcon,
   InboxIcon,
+  LandmarkIcon,
   PackageIcon,
   PercentIcon,
   ReceiptTextIcon,
@@ -66,7 +67,10 @@ export const MENU: readonly { titleKey?: ParseKeys; items: readonly MenuItem[] }
   },
   {
     titleKey: "navigation.company",
-    items: [{ screen: "Settings", labelKey: "company.settings", icon: SettingsIcon }],
+    items: [
+      { screen: "Bank", labelKey: "bank.title", icon: LandmarkIcon },
+      { screen: "Settings", labelKey: "company.settings", icon: SettingsIcon },
+    ],
   },
 ];
 

@@ -73,6 +73,10 @@ export type RouteParams = {
   PriceList: RecordRoute;
   Catalogue: undefined;
 
+  Bank: ListRoute;
+  BankAccounts: undefined;
+  BankLine: RecordRoute;
+
   Settings: undefined;
   LegalDetails: undefined;
   Outbox: undefined;
@@ -143,6 +147,10 @@ export const ROUTE_PATHS: Record<RouteName, string> = {
   PriceLists: "price-lists",
   PriceList: "price-lists/:id",
   Catalogue: "catalogue",
+
+  Bank: "bank",
+  BankAccounts: "bank/accounts",
+  BankLine: "bank/:id",
 
   Settings: "settings",
   LegalDetails: "settings/invoices",

@@ -1,4 +1,7 @@
 import type { ComponentType } from "react";
+import { BankAccountsScreen } from "../features/bank/accounts-screen";
+import { BankScreen } from "../features/bank/bank-screen";
+import { BankLineScreen } from "../features/bank/line-screen";
 import { BillOfLadingScreen } from "../features/bills-of-lading/bill-of-lading-screen";
 import { CatalogueScreen } from "../features/catalogue/catalogue-screen";
 import { LegalDetailsScreen } from "../features/company/legal-details-screen";
@@ -115,6 +118,10 @@ const SCREENS: { [Name in RouteName]: ComponentType<RouteProps<Name>> } = {
   PriceLists: PriceListsScreen,
   PriceList: PriceListScreen,
   Catalogue: CatalogueScreen,
+
+  Bank: BankScreen,
+  BankAccounts: BankAccountsScreen,
+  BankLine: BankLineScreen,
 
   Settings: SettingsScreen,
   LegalDetails: LegalDetailsScreen,

@@ -36,6 +36,7 @@ export { default as HouseIcon } from "lucide-react-native/icons/house";
 export { default as ImageIcon } from "lucide-react-native/icons/image";
 export { default as InboxIcon } from "lucide-react-native/icons/inbox";
 export { default as InfoIcon } from "lucide-react-native/icons/info";
+export { default as LandmarkIcon } from "lucide-react-native/icons/landmark";
 export { default as LanguagesIcon } from "lucide-react-native/icons/languages";
 export { default as Link2OffIcon } from "lucide-react-native/icons/link-2-off";
 export { default as LogOutIcon } from "lucide-react-native/icons/log-out";

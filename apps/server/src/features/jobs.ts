@@ -3,6 +3,8 @@ import { sendMailJob } from "../mail/queue-mail";
 import { refreshPinsJob } from "./addresses/save-pins";
 import { purgeExpiredJob } from "./auth/purge-expired";
 import { sendSignInCodeJob } from "./auth/request-sign-in-code";
+import { downloadProofJob } from "./bank/download-proof";
+import { scheduleBankSyncsJob, syncBankJob } from "./bank/sync-bank";
 import { dailyChecksJob, scheduleDailyChecksJob } from "./daily-checks/daily-checks-job";
 import { sendReminderJob } from "./payments/send-reminder";
 import { purgePositionsJob } from "./rounds/purge-positions";
@@ -11,13 +13,16 @@ import { trackVesselsJob } from "./tracking/track-vessels";
 
 export const jobs: readonly Job[] = [
   dailyChecksJob,
+  downloadProofJob,
   purgeExpiredJob,
   purgePositionsJob,
   refreshPinsJob,
+  scheduleBankSyncsJob,
   scheduleDailyChecksJob,
   sendMailJob,
   sendReminderJob,
   sendSalesDocJob,
   sendSignInCodeJob,
+  syncBankJob,
   trackVesselsJob,
 ];

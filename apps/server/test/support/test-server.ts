@@ -1,4 +1,4 @@
-import { randomInt, randomUUID } from "node:crypto";
+import { randomBytes, randomInt, randomUUID } from "node:crypto";
 import { mkdtemp, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
@@ -55,6 +55,7 @@ export async function startTestServer(
       publicUrl: "http://127.0.0.1",
       trustedProxies: "127.0.0.1",
       mapTiles,
+      credentialsKey: randomBytes(32).toString("hex"),
     },
     logger: pino({ level: "info" }, { write: recordLog }),
     webApp,

@@ -2,6 +2,8 @@ import type { z } from "zod";
 import { addressEndpoints } from "./addresses";
 import { authEndpoints } from "./auth";
 import { bankAccountEndpoints } from "./bank-accounts";
+import { bankConnectionEndpoints } from "./bank-connection";
+import { bankLineEndpoints } from "./bank-lines";
 import { billOfLadingEndpoints } from "./bills-of-lading";
 import { catalogueEndpoints } from "./catalogue";
 import { companyEndpoints } from "./company";
@@ -39,6 +41,8 @@ export const endpoints = {
   ...addressEndpoints,
   ...authEndpoints,
   ...bankAccountEndpoints,
+  ...bankConnectionEndpoints,
+  ...bankLineEndpoints,
   ...billOfLadingEndpoints,
   ...catalogueEndpoints,
   ...companyEndpoints,

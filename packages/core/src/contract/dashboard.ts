@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { OPEN_IMPORT_STATUSES } from "../lifecycles/import-lifecycle";
 import { LANDED_COST_RIGHTS } from "../permissions";
+import { CashSummary } from "./bank-accounts";
 import { ContainerSummary } from "./containers";
 import { ANY_MEMBER, defineEndpoints } from "./endpoint";
 import { DecimalText, NoInput } from "./fields";
@@ -14,6 +15,7 @@ export const Dashboard = z.object({
   unpaidInvoiceCount: restricted(["cash"], z.int()),
   overdueInvoiceCount: restricted(["cash"], z.int()),
   unpaidAmount: restricted(["cash"], DecimalText),
+  cash: restricted(["cash"], CashSummary),
   lowStockCount: z.int(),
   stockValue: restricted(LANDED_COST_RIGHTS, DecimalText),
   /** Products in stock that `stockValue` leaves out. */

@@ -45,6 +45,8 @@ export const Payment = z.object({
   amount: DecimalText,
   reference: z.string().nullable(),
   isReversed: z.boolean(),
+  /** Set on a matched payment, which cannot be reversed until that match is undone. */
+  bankLineId: Id.nullable(),
   allocations: z.array(z.object({ invoiceId: Id, number: z.string(), amount: DecimalText })),
 });
 export type Payment = z.output<typeof Payment>;

@@ -39,6 +39,8 @@ export const SupplierPayment = z.object({
   fee: DecimalText.nullable(),
   proofFileKey: Id.nullable(),
   proofFile: StoredFile.nullable(),
+  /** Set on a matched payment, which changes only with that match. */
+  bankLineId: Id.nullable(),
 });
 export type SupplierPayment = z.output<typeof SupplierPayment>;
 

@@ -62,6 +62,14 @@ export const errors = defineMessages({
     stop_ended: "This stop has already been recorded.",
     unprintable_logo:
       "This image cannot be printed. Use a PNG or JPEG in RGB, of at most {{maximum, number}} pixels a side.",
+    bank_matched: "This is matched to a bank line. Undo that match first, from the Bank screen.",
+    bank_not_connected: "No bank is connected. Import a statement instead.",
+    bank_account_in_use: "This account is connected or has matched lines, so it cannot be deleted.",
+    match_exceeds_line: "These amounts add up to more than the bank line.",
+    match_not_convertible:
+      "These amounts do not fit this line. Check their currencies, and which way the money goes.",
+    match_rate_missing:
+      "There is no {{currency}} rate on or before this line’s date. Enter one under Exchange rates.",
     bank_currency_differs:
       "These lines are in {{actual}} and the account is in {{expected}}. No line was added.",
     payload_too_large: "This is too large to send.",
@@ -137,6 +145,16 @@ export const errors = defineMessages({
     stop_ended: "Cet arrêt a déjà été enregistré.",
     unprintable_logo:
       "Cette image ne peut pas être imprimée. Utilisez un PNG ou un JPEG en RVB, de {{maximum, number}} pixels de côté au plus.",
+    bank_matched:
+      "Cet élément est rapproché d’une opération bancaire. Annulez d’abord ce rapprochement, depuis l’écran Banque.",
+    bank_not_connected: "Aucune banque n’est connectée. Importez plutôt un relevé.",
+    bank_account_in_use:
+      "Ce compte est connecté ou a des opérations rapprochées : il ne peut pas être supprimé.",
+    match_exceeds_line: "Le total de ces montants dépasse celui de l’opération.",
+    match_not_convertible:
+      "Ces montants ne correspondent pas à cette opération. Vérifiez leurs devises et leur sens.",
+    match_rate_missing:
+      "Il n’y a aucun taux {{currency}} à la date de cette opération. Saisissez-en un dans Taux de change.",
     bank_currency_differs:
       "Ces opérations sont en {{actual}} et le compte est en {{expected}}. Aucune n’a été ajoutée.",
     payload_too_large: "C’est trop volumineux pour être envoyé.",

@@ -1,4 +1,5 @@
 import { auth } from "./auth";
+import { bank } from "./bank";
 import { billsOfLading } from "./bills-of-lading";
 import { catalogue } from "./catalogue";
 import { common } from "./common";
@@ -17,6 +18,7 @@ import { importFiles } from "./import-files";
 import { imports } from "./imports";
 import { links } from "./links";
 import { margins } from "./margins";
+import { matching } from "./matching";
 import { navigation } from "./navigation";
 import { orderMail } from "./order-mail";
 import { orders } from "./orders";
@@ -44,6 +46,7 @@ import { tracking } from "./tracking";
 /** Every text of the screens, errors and emails, by feature. */
 export const messages = {
   auth,
+  bank,
   billsOfLading,
   catalogue,
   common,
@@ -62,6 +65,7 @@ export const messages = {
   imports,
   links,
   margins,
+  matching,
   navigation,
   orderMail,
   orders,

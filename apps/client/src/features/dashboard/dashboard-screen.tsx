@@ -1,5 +1,6 @@
 import { PORT_ALERT_DAYS } from "@iom/core/contract/containers";
 import type { Dashboard } from "@iom/core/contract/dashboard";
+import { isHidden } from "@iom/core/permissions";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useToday } from "../../data/member";
@@ -13,6 +14,7 @@ import { QueryPlaceholder } from "../../ui/query-placeholder";
 import { Screen } from "../../ui/screen";
 import { Columns, Section } from "../../ui/section";
 import { useFormatter } from "../../ui/use-formatter";
+import { CashSection, UnmatchedLinesTile } from "../bank/cash-figures";
 import { useContainerTable } from "../containers/use-container-table";
 import { RecentSales } from "../margins/recent-sales";
 import { OrderTiles } from "../orders/order-tiles";
@@ -54,6 +56,7 @@ function Tiles({ dashboard }: { dashboard: Dashboard }): ReactNode {
       >
         {formatter.formatNumber(lowStockCount)}
       </KeyFigure>
+      <UnmatchedLinesTile cash={dashboard.cash} />
     </KeyFigures>
   );
 }
@@ -89,7 +92,14 @@ export function DashboardScreen(): ReactNode {
           <PortAlerts />
           <Tiles dashboard={dashboard} />
           <OrderTiles />
-          <Columns aside={<ImportsByStage stages={dashboard.importsByStage} />}>
+          <Columns
+            aside={
+              <>
+                <ImportsByStage stages={dashboard.importsByStage} />
+                {!isHidden(dashboard.cash) && <CashSection cash={dashboard.cash} />}
+              </>
+            }
+          >
             <Section title={t("dashboard.arrivals")}>
               <Table
                 items={dashboard.dueContainers}

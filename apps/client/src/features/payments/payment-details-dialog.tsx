@@ -2,6 +2,8 @@ import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useQuery } from "../../data/use-query";
 import { writes } from "../../data/writes";
+import { toRecord } from "../../navigation/routes";
+import { useNavigator } from "../../navigation/use-navigator";
 import { runAction } from "../../ui/action";
 import { Amount } from "../../ui/amount";
 import { Button } from "../../ui/button";
@@ -21,6 +23,7 @@ export function PaymentDetailsDialog({
 }): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
+  const navigator = useNavigator();
   const [isAsking, setIsAsking] = useState(false);
   const query = useQuery("getPayment", { id });
   const payment = query.data;
@@ -32,11 +35,24 @@ export function PaymentDetailsDialog({
     void runAction(() => writes.reversePayment({ id }));
   }
 
+  function openBankLine(lineId: string): void {
+    onClose();
+    navigator.open(toRecord("BankLine", lineId));
+  }
+
+  const bankLineId = payment?.bankLineId;
+  const bankLineButton = bankLineId && (
+    <Button label={t("matching.openLine")} onPress={() => openBankLine(bankLineId)} />
+  );
   const reverseButton = payment?.isReversed === false && (
     <Button label={t("payments.reverse")} isDestructive onPress={() => setIsAsking(true)} />
   );
   return (
-    <Dialog title={t("payments.entryKinds.payment")} onClose={onClose} footer={reverseButton}>
+    <Dialog
+      title={t("payments.entryKinds.payment")}
+      onClose={onClose}
+      footer={bankLineButton ?? reverseButton}
+    >
       {!payment && <QueryPlaceholder query={query} />}
       {payment && (
         <Stack>

@@ -11,6 +11,8 @@ import { HIDDEN, isHidden, omitHidden } from "@iom/core/permissions";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useCompany } from "../../data/member";
+import { toRecord } from "../../navigation/routes";
+import { useNavigator } from "../../navigation/use-navigator";
 import { Amount } from "../../ui/amount";
 import { Button } from "../../ui/button";
 import { PlusIcon } from "../../ui/icons";
@@ -34,7 +36,8 @@ interface PaymentRowProps {
 }
 
 function PaymentRow({ payment, currency, onPress }: PaymentRowProps): ReactNode {
-  const { amount, baseAmount, fee, paidOn } = payment;
+  const { amount, baseAmount, fee, paidOn, bankLineId } = payment;
+  const navigator = useNavigator();
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { baseCurrency } = useCompany();
@@ -51,8 +54,9 @@ function PaymentRow({ payment, currency, onPress }: PaymentRowProps): ReactNode 
         currency !== baseCurrency && conversion,
         fee &&
           t("supplierPayments.feeAmount", { amount: formatter.formatMoney(fee, baseCurrency) }),
+        bankLineId && t("matching.fromBank"),
       ]}
-      onPress={onPress}
+      onPress={bankLineId ? () => navigator.open(toRecord("BankLine", bankLineId)) : onPress}
     >
       <Amount value={toDecimal(amount).neg()} currency={currency} />
     </LedgerRow>

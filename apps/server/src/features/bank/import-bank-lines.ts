@@ -1,11 +1,17 @@
-import type { InputOf, OutputOf } from "@iom/core/contract/api";
+import type { OutputOf } from "@iom/core/contract/api";
 import type { BankLineFields } from "@iom/core/contract/bank-accounts";
 import { AppError } from "@iom/core/errors";
-import { assertWholeMinorUnits, type Currency } from "@iom/core/money/currency";
-import { selectNewLines } from "@iom/core/rules/new-bank-lines";
+import { assertWholeMinorUnits, toMoneyString, type Currency } from "@iom/core/money/currency";
+import { selectNewLines } from "@iom/core/rules/bank/new-lines";
 import type { Context } from "../../context";
 import { anyOf } from "../../db/any-of";
 import { insertRows } from "../../db/records";
+
+/** Only a sync names proofs: the endpoint's schema has no such fields. */
+export interface IncomingLine extends BankLineFields {
+  proofProvider?: string;
+  proofUrl?: string | null;
+}
 
 function assertLinesFit(lines: readonly BankLineFields[], currency: Currency): void {
   for (const [index, line] of lines.entries()) {
@@ -18,7 +24,7 @@ function assertLinesFit(lines: readonly BankLineFields[], currency: Currency): v
 
 export async function importBankLines(
   ctx: Context,
-  { bankAccountId, lines }: InputOf<"importBankLines">,
+  { bankAccountId, lines }: { bankAccountId: string; lines: readonly IncomingLine[] },
 ): Promise<OutputOf<"importBankLines">> {
   // The lock makes a concurrent import of the same statement see these lines.
   const { currency } = await ctx.db
@@ -40,7 +46,12 @@ export async function importBankLines(
   await insertRows(
     ctx,
     "bankLines",
-    newLines.map(({ id, ...line }) => ({ ...line, bankAccountId, externalId: id })),
+    newLines.map(({ id, ...line }) => ({
+      ...line,
+      bankAccountId,
+      externalId: id,
+      amount: toMoneyString(line.amount, currency),
+    })),
   );
   return { addedLineCount: newLines.length };
 }

@@ -2,11 +2,13 @@ import { listUnique } from "@iom/core/collections";
 import type { InputOf } from "@iom/core/contract/api";
 import type { Saved } from "@iom/core/contract/fields";
 import { AppError } from "@iom/core/errors";
+import { toDecimal, type DecimalString } from "@iom/core/money/decimal";
 import type { BillScope } from "@iom/core/rules/cost-sharing";
 import type { Selectable } from "kysely";
 import type { Context } from "../../context";
 import { insertRecord, updateVersioned } from "../../db/records";
 import type { CostEntries } from "../../db/schema.generated";
+import { assertNotMatched } from "../bank/matched-records";
 import { checkBill } from "./check-bill";
 import { lockCosts, revalueReceipts } from "./value-receipts";
 
@@ -18,6 +20,24 @@ async function getEditableEntry(ctx: Context, id: string): Promise<Selectable<Co
     .executeTakeFirstOrThrow();
   if (entry.supplierPaymentId) throw new AppError("fee_belongs_to_payment");
   return entry;
+}
+
+async function assertEntryNotMatched(ctx: Context, id: string): Promise<void> {
+  await assertNotMatched(ctx, "costEntryId", id);
+  await assertNotMatched(ctx, "feeEntryId", id);
+}
+
+/** Whether an edit keeps what a bank match relies on. Its sharing, VAT and file may change. */
+function keepsPaidFigures(
+  entry: Selectable<CostEntries>,
+  changes: InputOf<"updateCostEntry">,
+): boolean {
+  return (
+    changes.currency === entry.currency &&
+    changes.isEstimate === entry.isEstimate &&
+    toDecimal(changes.amount).eq(entry.amount) &&
+    toDecimal(changes.fxRate ?? 0).eq(entry.fxRate ?? 0)
+  );
 }
 
 /** Fails if a colleague has replaced the estimate meanwhile, so that the bill is not counted twice. */
@@ -54,6 +74,7 @@ export async function updateCostEntry(
 ): Promise<Saved> {
   await lockCosts(ctx);
   const formerEntry = await getEditableEntry(ctx, changes.id);
+  if (!keepsPaidFigures(formerEntry, changes)) await assertEntryNotMatched(ctx, changes.id);
   const entry = { ...changes, containerId: formerEntry.containerId };
   const { vatAmount } = await checkBill(ctx, entry);
   const saved = await updateVersioned(ctx, "costEntries", { ...entry, vatAmount });
@@ -61,9 +82,22 @@ export async function updateCostEntry(
   return saved;
 }
 
+/** For a bank match, which holds the cost lock. Null goes back to the reference rate. */
+export async function setBillRate(
+  ctx: Context,
+  id: string,
+  fxRate: DecimalString | null,
+): Promise<void> {
+  const entry = await getEditableEntry(ctx, id);
+  await checkBill(ctx, { ...entry, fxRate });
+  await updateVersioned(ctx, "costEntries", { id, version: entry.version, fxRate });
+  await revalueBills(ctx, [entry]);
+}
+
 export async function deleteCostEntry(ctx: Context, id: string): Promise<Saved> {
   await lockCosts(ctx);
   const entry = await getEditableEntry(ctx, id);
+  await assertEntryNotMatched(ctx, id);
   await ctx.db.deleteFrom("costEntries").where("id", "=", id).execute();
   await revalueBills(ctx, [entry]);
   return { id };

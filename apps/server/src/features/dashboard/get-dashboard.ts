@@ -4,6 +4,7 @@ import { OPEN_IMPORT_STATUSES } from "@iom/core/lifecycles/import-lifecycle";
 import { toMoneyString } from "@iom/core/money/currency";
 import { sql } from "kysely";
 import type { Context } from "../../context";
+import { getCashSummary } from "../bank/get-cash-summary";
 import { listContainers } from "../containers/read-containers";
 import { summarizeUnpaidInvoices } from "../payments/receivables";
 import { isLowOnStock } from "../products/read-products";
@@ -47,6 +48,7 @@ export async function getDashboard(ctx: Context): Promise<Dashboard> {
     ...(await summarizeImports(ctx)),
     ...(await summarizeUnpaidInvoices(ctx)),
     ...(await summarizeStock(ctx)),
+    cash: await getCashSummary(ctx),
     dueContainers: (await listContainers(ctx, dueQuery)).items,
   };
 }

@@ -5,6 +5,7 @@ import { sql, type SelectQueryBuilder } from "kysely";
 import type { Context } from "../../context";
 import { fetchPage } from "../../db/paging";
 import type { DB } from "../../db/schema.generated";
+import { selectBankLineId } from "../bank/matched-records";
 
 const allocations = sql<Payment["allocations"]>`(
   select json_agg(
@@ -21,6 +22,7 @@ function selectPayments(ctx: Context): SelectQueryBuilder<DB, "payments" | "stor
     .innerJoin("stores", "stores.id", "storeId")
     .select(["payments.id", "storeId", "stores.name as storeName"])
     .select(["method", "paidOn", "amount", "reference", allocations.as("allocations")])
+    .select(selectBankLineId("paymentId", "payments.id").as("bankLineId"))
     .select(sql<boolean>`reversed_at is not null`.as("isReversed"));
 }
 

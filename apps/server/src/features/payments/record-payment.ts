@@ -8,6 +8,7 @@ import { sumDecimals, toDecimal } from "@iom/core/money/decimal";
 import { fitsBalance } from "@iom/core/rules/receivables";
 import { assertNotFuture, type Context } from "../../context";
 import { assertExists, insertRecord } from "../../db/records";
+import { assertNotMatched } from "../bank/matched-records";
 import { lockInvoices, settleInvoices } from "../sales/settle-invoices";
 
 type PaymentInput = InputOf<"recordPayment">;
@@ -65,6 +66,8 @@ export async function reversePayment(ctx: Context, id: string): Promise<Saved> {
     .where("reversedAt", "is", null)
     .returning("id")
     .executeTakeFirstOrThrow(() => new AppError("invalid_transition"));
+  // After the update, whose row lock waits for a match in progress.
+  await assertNotMatched(ctx, "paymentId", id);
 
   const allocations = await ctx.db
     .selectFrom("paymentAllocations")

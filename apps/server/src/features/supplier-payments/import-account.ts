@@ -8,6 +8,7 @@ import { computeAmountsDue } from "@iom/core/rules/import-balance";
 import type { Selectable } from "kysely";
 import type { Context } from "../../context";
 import type { Imports } from "../../db/schema.generated";
+import { selectBankLineId } from "../bank/matched-records";
 import { selectStoredFile } from "../files/select-stored-file";
 
 /** An import with all that settles it. */
@@ -27,6 +28,7 @@ export async function loadImportAccount(ctx: Context, id: string): Promise<Impor
     .leftJoin("costEntries as fee", "fee.supplierPaymentId", "payment.id")
     .selectAll("payment")
     .select(["fee.amount as fee", selectStoredFile("payment.proofFileKey").as("proofFile")])
+    .select(selectBankLineId("supplierPaymentId", "payment.id").as("bankLineId"))
     .where("payment.importId", "=", id)
     .orderBy("paidOn")
     .orderBy("payment.createdAt")

@@ -6,6 +6,7 @@ import type { DecimalString } from "@iom/core/money/decimal";
 import { computeAmountsDue } from "@iom/core/rules/import-balance";
 import { assertNotFuture, type Context } from "../../context";
 import { insertRecord, updateVersioned } from "../../db/records";
+import { assertNotMatched } from "../bank/matched-records";
 import { setTransferFee } from "../costs/set-transfer-fee";
 import { lockCosts, revalueReceipts } from "../costs/value-receipts";
 import { findStoredFile } from "../files/stored-files";
@@ -71,12 +72,12 @@ export async function createSupplierPayment(
   return saved;
 }
 
-export async function updateSupplierPayment(
+/** Also changes a matched payment, so that its match can. The caller holds the cost lock. */
+export async function overwriteSupplierPayment(
   ctx: Context,
   input: InputOf<"updateSupplierPayment">,
 ): Promise<Saved> {
   const { fee, ...payment } = input;
-  await lockCosts(ctx);
   const importId = await getImportId(ctx, "supplierPayments", payment.id);
   const account = await loadImportAccount(ctx, importId);
   await assertValidPayment(ctx, input, account.currency);
@@ -88,9 +89,19 @@ export async function updateSupplierPayment(
   return saved;
 }
 
+export async function updateSupplierPayment(
+  ctx: Context,
+  input: InputOf<"updateSupplierPayment">,
+): Promise<Saved> {
+  await lockCosts(ctx);
+  await assertNotMatched(ctx, "supplierPaymentId", input.id);
+  return overwriteSupplierPayment(ctx, input);
+}
+
 /** The fee's cost entry is deleted with the payment, by its foreign key. */
 export async function deleteSupplierPayment(ctx: Context, id: string): Promise<Saved> {
   await lockCosts(ctx);
+  await assertNotMatched(ctx, "supplierPaymentId", id);
   const account = await loadImportAccount(ctx, await getImportId(ctx, "supplierPayments", id));
   await ctx.db.deleteFrom("supplierPayments").where("id", "=", id).execute();
   await applyPayments(ctx, account);

@@ -1,7 +1,7 @@
-import { groupBy } from "../collections";
-import type { CalendarDate } from "../dates";
-import { toDecimal, type DecimalString } from "../money/decimal";
-import { toComparisonKey } from "../text";
+import { groupBy } from "../../collections";
+import type { CalendarDate } from "../../dates";
+import { toDecimal, type DecimalString } from "../../money/decimal";
+import { toComparisonKey } from "../../text";
 
 export interface LineIdentity {
   /** The bank's own id. Some banks repeat one, so it counts only within a date and an amount. */

@@ -1,0 +1,122 @@
+import type { MatchSuggestion } from "@iom/core/contract/bank-lines";
+import { getMinorUnitDigits, type Currency } from "@iom/core/money/currency";
+import { toDecimal } from "@iom/core/money/decimal";
+import { isTypedPayment } from "@iom/core/rules/bank/match-targets";
+import { getPartCurrency } from "@iom/core/rules/bank/transfer";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import type { Action } from "../../ui/action";
+import { IconButton } from "../../ui/button";
+import { IsInTableContext } from "../../ui/form/field";
+import { NumberField } from "../../ui/form/number-field";
+import { XIcon } from "../../ui/icons";
+import { Section } from "../../ui/section";
+import { Row, Stack } from "../../ui/stack";
+import { Caption, Text } from "../../ui/text";
+import { createStyles, SPACE } from "../../ui/theme";
+import { useFormatter } from "../../ui/use-formatter";
+import { MatchTotals } from "./match-totals";
+import type { MatchForm } from "./use-match-form";
+import { useMatchText } from "./use-match-text";
+
+interface AmountRowProps {
+  match: MatchForm;
+  name: "fee" | `parts.${number}.amount`;
+  label: string;
+  notes?: readonly string[];
+  warning?: string;
+  currency: Currency;
+  onRemove?: () => void;
+}
+
+function AmountRow({ match, notes, currency, onRemove, ...field }: AmountRowProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <Row wrap align="flex-start" justify="flex-end" style={styles.row}>
+      <Stack justify="center" style={[styles.text, notes && styles.longText]}>
+        <Text>{field.label}</Text>
+        {notes?.map((note) => (
+          <Caption key={note}>{note}</Caption>
+        ))}
+      </Stack>
+      <Row align="flex-start" gap="xs">
+        {onRemove && (
+          <IconButton
+            label={t("common.removeLine", { line: field.label })}
+            icon={XIcon}
+            onPress={onRemove}
+          />
+        )}
+        <View style={styles.field}>
+          <NumberField
+            {...field}
+            control={match.form.control}
+            kind="decimal"
+            suffix={currency}
+            minScale={getMinorUnitDigits(currency)}
+          />
+        </View>
+      </Row>
+    </Row>
+  );
+}
+
+interface MatchPartsProps {
+  match: MatchForm;
+  addAction: Action;
+}
+
+export function MatchParts({ match, addAction }: MatchPartsProps): ReactNode {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const { getTargetTitle, describeTarget } = useMatchText();
+  const { transfer, parts } = match;
+
+  function renderPart(part: MatchSuggestion["parts"][number], index: number): ReactNode {
+    const { target, amount } = part;
+    const balance = formatter.formatMoney(target.balance, target.currency);
+    const isOverpaid = target.kind === "import" && toDecimal(amount ?? 0).gt(target.balance);
+    const hints = isTypedPayment(target) ? [t("matching.linkHint")] : [];
+    return (
+      <AmountRow
+        key={`${index}/${target.id}`}
+        match={match}
+        name={`parts.${index}.amount`}
+        label={getTargetTitle(target)}
+        notes={[describeTarget(target), ...hints]}
+        warning={isOverpaid ? t("matching.overpaid", { amount: balance }) : undefined}
+        currency={getPartCurrency(transfer, target)}
+        onRemove={() => match.removeTarget(target)}
+      />
+    );
+  }
+
+  return (
+    <Section title={t("matching.parts")} action={addAction}>
+      <IsInTableContext value>
+        {parts.map(renderPart)}
+        <AmountRow
+          match={match}
+          name="fee"
+          label={t("matching.feeInside")}
+          currency={transfer.currency}
+        />
+      </IsInTableContext>
+      <MatchTotals match={match} />
+    </Section>
+  );
+}
+
+const useStyles = createStyles(({ colors, controlHeight }) => ({
+  row: {
+    gap: SPACE.sm,
+    paddingVertical: SPACE.sm,
+    borderBottomWidth: 1,
+    borderColor: colors.border,
+  },
+  text: { flexGrow: 1, flexBasis: 120, minHeight: controlHeight },
+  longText: { flexBasis: 240 },
+  field: { width: 160 },
+}));

@@ -1,0 +1,95 @@
+import type { RequestOf } from "@iom/core/contract/api";
+import type { BankLine } from "@iom/core/contract/bank-lines";
+import { toDecimal } from "@iom/core/money/decimal";
+import { useTranslation } from "react-i18next";
+import { useDisabledReason } from "../../data/member";
+import type { WriteOutcome } from "../../data/outbox";
+import { writes } from "../../data/writes";
+import { useOpenAction } from "../../navigation/use-open-action";
+import type { Action, OptionalAction } from "../../ui/action";
+import { ArchiveIcon, ArchiveRestoreIcon, FileUpIcon, Undo2Icon } from "../../ui/icons";
+import { showToast, type Toast } from "../../ui/toast";
+
+interface LineActions {
+  confirmMatches: (lines: RequestOf<"confirmBankMatches">["lines"]) => Promise<void>;
+  /** Each applies to those of `lines` that it can, and is absent when there is none. */
+  getSetAsideAction: (lines: readonly BankLine[]) => OptionalAction;
+  getBringBackAction: (lines: readonly BankLine[]) => OptionalAction;
+  getUndoAction: (line: BankLine) => OptionalAction;
+}
+
+export function hasMatches(line: BankLine): boolean {
+  return !toDecimal(line.unmatchedAmount).eq(line.amount);
+}
+
+function listIds(lines: readonly BankLine[], status: BankLine["status"]): string[] {
+  return lines.filter((line) => line.status === status).map((line) => line.id);
+}
+
+export function useLineActions(): LineActions {
+  const { t } = useTranslation();
+  const disabledReason = useDisabledReason("confirmBankMatches");
+
+  function showOutcome(outcome: WriteOutcome, toast: Toast): void {
+    showToast(outcome === "saved" ? toast : { text: t("outbox.queued") });
+  }
+
+  return {
+    async confirmMatches(lines) {
+      showOutcome(await writes.confirmBankMatches({ lines }), {
+        text: t("matching.confirmed", { count: lines.length }),
+        onUndo: () => writes.undoBankMatches({ lineIds: lines.map((line) => line.id) }),
+      });
+    },
+
+    getSetAsideAction(lines) {
+      const lineIds = listIds(lines, "unmatched");
+      if (lineIds.length === 0) return null;
+      return {
+        label: t(lines.every(hasMatches) ? "matching.setRestAside" : "matching.setAside"),
+        icon: ArchiveIcon,
+        disabledReason,
+        async onPress() {
+          showOutcome(await writes.setBankLinesAside({ lineIds, isSetAside: true }), {
+            text: t("matching.setAsideCount", { count: lineIds.length }),
+            onUndo: () => writes.setBankLinesAside({ lineIds, isSetAside: false }),
+          });
+        },
+      };
+    },
+
+    getBringBackAction(lines) {
+      const lineIds = listIds(lines, "set_aside");
+      if (lineIds.length === 0) return null;
+      return {
+        label: t("matching.bringBack"),
+        icon: ArchiveRestoreIcon,
+        disabledReason,
+        onPress: () => writes.setBankLinesAside({ lineIds, isSetAside: false }),
+      };
+    },
+
+    getUndoAction(line) {
+      if (!hasMatches(line)) return null;
+      return {
+        label: t("matching.undo"),
+        icon: Undo2Icon,
+        disabledReason: line.hasHiddenMatches ? t("errors.forbidden") : disabledReason,
+        async onPress() {
+          const outcome = await writes.undoBankMatches({ lineIds: [line.id] });
+          showOutcome(outcome, { text: t("matching.undone") });
+        },
+      };
+    },
+  };
+}
+
+export function useStatementAction(): Action {
+  const { t } = useTranslation();
+  return useOpenAction({
+    label: t("bank.importStatement"),
+    icon: FileUpIcon,
+    to: { screen: "ImportStatement" },
+    endpoint: "importBankLines",
+  });
+}

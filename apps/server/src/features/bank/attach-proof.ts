@@ -1,0 +1,21 @@
+import type { InputOf } from "@iom/core/contract/api";
+import type { Context } from "../../context";
+import { lockCosts } from "../costs/value-receipts";
+import { findStoredFile } from "../files/stored-files";
+import { listMatches } from "./match-rows";
+import { refreshSupplierPayments } from "./match-supplier-payments";
+
+export async function attachBankProof(
+  ctx: Context,
+  { id, fileKey }: InputOf<"attachBankProof">,
+): Promise<void> {
+  await findStoredFile(ctx, fileKey, "proof");
+  await lockCosts(ctx);
+  await ctx.db
+    .updateTable("bankLines")
+    .set({ proofFileKey: fileKey, proofDownloadStatus: null })
+    .where("id", "=", id)
+    .returning("id")
+    .executeTakeFirstOrThrow();
+  await refreshSupplierPayments(ctx, await listMatches(ctx, "bankLineId", [id]));
+}

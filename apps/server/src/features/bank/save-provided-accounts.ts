@@ -1,0 +1,66 @@
+import { randomUUID } from "node:crypto";
+import { addDays, type CalendarDate } from "@iom/core/dates";
+import { toComparisonKey } from "@iom/core/text";
+import type { Context } from "../../context";
+import { anyOf } from "../../db/any-of";
+import { listBankAccounts, type StoredAccount } from "./bank-accounts";
+import type { CheckedAccount } from "./provided-data";
+
+const FIRST_SYNC_DAYS = 90;
+
+export interface ConnectedAccount {
+  id: string;
+  externalId: string;
+  syncFrom: CalendarDate;
+}
+
+export async function disconnectAccounts(
+  ctx: Context,
+  { exceptIds }: { exceptIds: readonly string[] },
+): Promise<void> {
+  await ctx.db
+    .updateTable("bankAccounts")
+    .set({ isConnected: false, balance: null, syncFrom: null })
+    .where("isConnected", "=", true)
+    .where((eb) => eb.not(eb("id", "=", anyOf(exceptIds))))
+    .execute();
+}
+
+function hasSameNumber(stored: StoredAccount, provided: CheckedAccount): boolean {
+  if (!stored.accountNumber || !provided.accountNumber) return false;
+  return (
+    stored.currency === provided.currency &&
+    toComparisonKey(stored.accountNumber) === toComparisonKey(provided.accountNumber)
+  );
+}
+
+/**
+ * Creates the accounts that the bank lists, or connects those that files have fed so far. These
+ * resume at their last line, since a file words the earlier ones differently.
+ */
+export async function saveProvidedAccounts(
+  ctx: Context,
+  provider: string,
+  providedAccounts: readonly CheckedAccount[],
+): Promise<ConnectedAccount[]> {
+  const storedAccounts = await listBankAccounts(ctx);
+  const accounts: ConnectedAccount[] = [];
+
+  for (const provided of providedAccounts) {
+    const { id: externalId, balance } = provided;
+    const stored =
+      storedAccounts.find((row) => row.provider === provider && row.externalId === externalId) ??
+      storedAccounts.find((row) => !row.isConnected && hasSameNumber(row, provided));
+    const id = stored?.id ?? randomUUID();
+    const syncFrom = stored?.syncFrom ?? stored?.lastLineOn ?? addDays(ctx.today, -FIRST_SYNC_DAYS);
+    const link = { provider, externalId, balance, syncFrom, isConnected: true };
+    await ctx.db
+      .insertInto("bankAccounts")
+      .values({ ...provided, ...link, id })
+      .onConflict((conflict) => conflict.columns(["companyId", "id"]).doUpdateSet(link))
+      .execute();
+    accounts.push({ id, externalId, syncFrom });
+  }
+  await disconnectAccounts(ctx, { exceptIds: accounts.map((account) => account.id) });
+  return accounts;
+}
