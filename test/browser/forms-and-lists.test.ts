@@ -95,3 +95,17 @@ test("an edit made offline shows at once, and is sent on reconnection", async ({
 
   await expect.poll(() => api.getSupplier({ id })).toMatchObject({ name: "Offline name" });
 });
+
+test("a digit typed before the page's timers run is kept", async ({ page, api }) => {
+  await page.clock.install();
+  await page.goto(`/products/${await addProduct(api)}/edit`);
+  const field = getField(page, "Units per carton");
+  await expect(field).toBeVisible();
+  await page.clock.pauseAt(Date.now() + 60_000);
+
+  await field.press("1");
+  await page.clock.runFor(10);
+  await page.keyboard.press("0");
+
+  await expect(field).toHaveValue("10");
+});

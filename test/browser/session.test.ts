@@ -12,7 +12,8 @@ test("signing out revokes the session", async ({ page, api }) => {
 });
 
 test("a revoked session returns to sign-in at the next request", async ({ page, api }) => {
-  await page.goto("/", { waitUntil: "networkidle" });
+  await page.goto("/stores");
+  await expect(page.getByRole("heading", { name: "No stores yet" })).toBeVisible();
   await api.signOut({});
 
   await page.getByRole("link", { name: "Suppliers" }).click();

@@ -4,6 +4,7 @@ import { use, type ReactNode } from "react";
 import { useController, useWatch, type Control } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { useCompany } from "../../data/member";
+import { SELECT_ON_FOCUS } from "../../platform/select-on-focus";
 import { EnterKeyContext, FieldFrame, IsInTableContext } from "../../ui/form/field";
 import { NumberField } from "../../ui/form/number-field";
 import { Input } from "../../ui/input";
@@ -69,7 +70,7 @@ export function CartonsCell({ control, line, index, label }: CellProps): ReactNo
         suffix={`× ${line.unitsPerCarton}`}
         inputMode="numeric"
         autoFocus={line.isNew}
-        selectTextOnFocus
+        {...SELECT_ON_FOCUS}
         onChangeText={handleChangeText}
         onSubmitEditing={() => handleEnter?.(field.name)}
         style={{ textAlign: "right" }}

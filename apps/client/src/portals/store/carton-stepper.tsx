@@ -2,6 +2,7 @@ import type { StoreProduct } from "@iom/core/contract/store-portal";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { TextInput } from "react-native";
+import { SELECT_ON_FOCUS } from "../../platform/select-on-focus";
 import { IconButton } from "../../ui/button";
 import { MinusIcon, PlusIcon, TrashIcon } from "../../ui/icons";
 import { Row, Stack } from "../../ui/stack";
@@ -44,7 +45,7 @@ export function CartonStepper({ product, qty, onChange }: CartonStepperProps): R
         aria-label={t(unitsPerCarton ? "storePortal.cartonsOf" : "storePortal.unitsOf", { name })}
         value={isBlank ? "" : String(count)}
         inputMode="numeric"
-        selectTextOnFocus
+        {...SELECT_ON_FOCUS}
         onChangeText={handleChangeText}
         onBlur={() => isBlank && onChange(0)}
         style={[textStyles.strong, styles.count]}
