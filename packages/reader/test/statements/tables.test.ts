@@ -50,6 +50,11 @@ const LAYOUTS = {
     '04 Mar 2026,PI-77,"£1,234.50",',
     "05 Mar 2026,INV-10,,£80.00",
   ],
+  "an unknown heading over its labels": [
+    "Data;Annotazione;Valuta;Importo",
+    "04/03/2026;PI-77;EUR;-1.234,50",
+    "05/03/2026;INV-10;EUR;80,00",
+  ],
   "tabs and currency suffixes": [
     "Concepto\tFecha\tImporte",
     "PI-77\t04/03/2026\t-1.234,50EUR",

@@ -87,7 +87,12 @@ function assignByHeadings(headings: string[], samples: string[][]): Assignment {
   // Two columns with equal claims to the amount are left for the user to choose between.
   if (matchHeadings(keys, "amount")[0]?.length !== 1) columns.amount = undefined;
   if (columns.debit !== undefined && columns.credit !== undefined) columns.amount = undefined;
-  return { columns, referenceColumns: matchHeadings(keys, "reference")[0] ?? [] };
+
+  // Under unknown headings, every text column is kept, so that no reference is lost.
+  const byContent = assignByContent(samples);
+  const referenceColumns = matchHeadings(keys, "reference")[0] ?? byContent.referenceColumns;
+  if (keys[byContent.columns.currency ?? -1] === "VALUTA") columns.currency = byContent.columns.currency;
+  return { columns: { ...columns, reference: referenceColumns[0] }, referenceColumns };
 }
 
 /** Without headings, the amount is known only when a single column can be it. */

@@ -1,3 +1,4 @@
+import { LIMITS } from "@iom/core/limits";
 import type { PrintedDate } from "../../text/dates";
 import { keepAlphanumerics } from "../../text/fold-text";
 import { StatementError } from "../statement-error";
@@ -60,8 +61,17 @@ function assertNotLine(row: TableRow, layout: TableLayout): void {
     throw new StatementError({ reason: "invalid_date", lineNumber, value });
 }
 
+/** Counts without parsing, so that a table past the limit is refused at once. */
+function assertLineCount({ rows, columns }: TableLayout): void {
+  const datedRows = rows.filter((row) => /\d/.test(getCell(row, columns.date)));
+  if (datedRows.length > LIMITS.statementLineCount) {
+    throw new StatementError({ reason: "too_many_lines" });
+  }
+}
+
 /** Separates the booked lines from pending and refused ones, balances, totals and notes. */
 export function selectRows(layout: TableLayout): { rows: BookedRow[]; skippedLineCount: number } {
+  assertLineCount(layout);
   const amountColumns = listAmountColumns(layout);
   const rows: BookedRow[] = [];
   let skippedLineCount = 0;
