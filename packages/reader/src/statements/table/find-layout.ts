@@ -91,7 +91,8 @@ function assignByHeadings(headings: string[], samples: string[][]): Assignment {
   // Under unknown headings, every text column is kept, so that no reference is lost.
   const byContent = assignByContent(samples);
   const referenceColumns = matchHeadings(keys, "reference")[0] ?? byContent.referenceColumns;
-  if (keys[byContent.columns.currency ?? -1] === "VALUTA") columns.currency = byContent.columns.currency;
+  if (keys[byContent.columns.currency ?? -1] === "VALUTA")
+    columns.currency = byContent.columns.currency;
   return { columns: { ...columns, reference: referenceColumns[0] }, referenceColumns };
 }
 
