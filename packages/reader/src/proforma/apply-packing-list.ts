@@ -5,11 +5,11 @@ import { isCartonUnit } from "./lines/read-unit";
 import { matchPackingLines } from "./match-packing-lines";
 import { parsePackingList, type PackingList } from "./parse-packing-list";
 
-const PACKING_FIELDS = ["unitsPerCarton", "cartonCm3"] as const;
+const PACKING_FIELDS = ["piecesPerUnit", "unitsPerCarton", "cartonCm3"] as const;
 type LinePacking = Pick<ProformaLine, (typeof PACKING_FIELDS)[number]>;
 
 /** Two documents round the same volume differently. */
-const RELATIVE_TOLERANCE = { unitsPerCarton: 0, cartonCm3: 0.05 };
+const RELATIVE_TOLERANCE = { piecesPerUnit: 0, unitsPerCarton: 0, cartonCm3: 0.05 };
 
 /**
  * Fills in the packing of a draft's lines. `firstPageIndex` is the index of the packing list's
@@ -69,10 +69,17 @@ export function convertPacking(
   const [isPricedByCarton, isCountedByCarton] = [line, packingLine].map(({ unit }) =>
     isCartonUnit(foldText(unit ?? "")),
   );
-  if (isPricedByCarton)
-    return { unitsPerCarton: isCountedByCarton ? unitsPerCarton : 1, cartonCm3 };
-  if (unitsPerCarton && piecesPerUnit && line.piecesPerUnit) {
-    return { unitsPerCarton: (unitsPerCarton * piecesPerUnit) / line.piecesPerUnit, cartonCm3 };
+  if (isPricedByCarton && isCountedByCarton) return { piecesPerUnit, unitsPerCarton, cartonCm3 };
+  if (isPricedByCarton) {
+    const pieceCount = (unitsPerCarton ?? 0) * (piecesPerUnit ?? 1);
+    // One unnamed unit per carton is the carton itself, and says nothing of its content.
+    const isKnown = pieceCount > 1 || pieceCount === piecesPerUnit;
+    return { piecesPerUnit: isKnown ? pieceCount : null, unitsPerCarton: 1, cartonCm3 };
   }
-  return { unitsPerCarton: isCountedByCarton ? piecesPerUnit : unitsPerCarton, cartonCm3 };
+  if (unitsPerCarton && piecesPerUnit && line.piecesPerUnit) {
+    const pricedUnitCount = (unitsPerCarton * piecesPerUnit) / line.piecesPerUnit;
+    return { piecesPerUnit: null, unitsPerCarton: pricedUnitCount, cartonCm3 };
+  }
+  const packSize = isCountedByCarton ? piecesPerUnit : unitsPerCarton;
+  return { piecesPerUnit: null, unitsPerCarton: packSize, cartonCm3 };
 }

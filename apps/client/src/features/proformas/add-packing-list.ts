@@ -7,7 +7,12 @@ import type { LineFacts } from "./complete-line";
 import type { LineStore } from "./line-store";
 import type { ReviewLine } from "./review-values";
 
-const PACKING_FIELDS = ["unitsPerCarton", "cartonCm3"] as const;
+const PACKING_FIELDS = [
+  { formField: "unitsPerPricedUnit", draftField: "piecesPerUnit" },
+  { formField: "unitsPerCarton", draftField: "unitsPerCarton" },
+  { formField: "cartonCm3", draftField: "cartonCm3" },
+] as const;
+type PackingField = (typeof PACKING_FIELDS)[number];
 
 /** The line as it now stands in the form, which may have been corrected or typed by hand. */
 function toDraftLine(line: ReviewLine, { printed }: LineFacts): ProformaLine {
@@ -38,15 +43,15 @@ export function addPackingList(
     evidence.pages.getValue().length,
   );
   // The draft had no regions, so those that it has now are the packing list's.
-  const listReadFields = (index: number): string[] =>
-    PACKING_FIELDS.filter((field) => `lines.${index}.${field}` in packed.regions);
+  const listReadFields = (index: number): PackingField[] =>
+    PACKING_FIELDS.filter(({ draftField }) => `lines.${index}.${draftField}` in packed.regions);
   const filledCount = lines.filter((_, index) => listReadFields(index).length > 0).length;
   if (filledCount === 0) return 0;
 
   const sources = lines.flatMap(({ id }, index) =>
-    listReadFields(index).map((field): FieldSource => [
-      `${id}.${field}`,
-      `lines.${index}.${field}`,
+    listReadFields(index).map(({ formField, draftField }): FieldSource => [
+      `${id}.${formField}`,
+      `lines.${index}.${draftField}`,
     ]),
   );
   evidence.addPages(document.pages);
@@ -54,7 +59,9 @@ export function addPackingList(
   store.updateFacts((facts, _, index) => ({
     ...facts,
     printed: packed.lines[index] ?? facts.printed,
-    typedFields: facts.typedFields.filter((field) => !listReadFields(index).includes(field)),
+    typedFields: facts.typedFields.filter((field) =>
+      listReadFields(index).every(({ formField }) => formField !== field),
+    ),
   }));
   return filledCount;
 }
