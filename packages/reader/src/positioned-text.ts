@@ -11,6 +11,8 @@ export interface TextBox extends Rectangle {
   text: string;
   /** From 0 to 1: the lowest character probability. Always 1 unless the origin is "ocr". */
   confidence: number;
+  /** The probability of each character other than a space, where the engine reports it. */
+  characterConfidences?: number[];
 }
 
 /** What every source is converted to, and the only input of the document parsers. */

@@ -35,3 +35,11 @@ export function findBest<Item>(
 export function sortBy<Item>(items: readonly Item[], getKey: (item: Item) => number): Item[] {
   return [...items].sort((first, second) => getKey(first) - getKey(second));
 }
+
+export function takeWhile<Item>(
+  items: readonly Item[],
+  predicate: (item: Item, index: number) => boolean,
+): Item[] {
+  const endIndex = items.findIndex((item, index) => !predicate(item, index));
+  return items.slice(0, endIndex < 0 ? undefined : endIndex);
+}

@@ -39,8 +39,10 @@ function readNotationDate({ layout }: Form, dateOrder: DateOrder): Reading<strin
   );
   if (!caption) return undefined;
   const { row, span } = caption;
+  // A caption that is alone on its row heads the whole width of the page.
+  const isInBlock = (other: Span): boolean => row.spans.length === 1 || isOverlapping(other, span);
   const [date] = listSpans(layout.rows.slice(row.index + 1, row.index + 8))
-    .filter((other) => other.y - span.y < 6 * span.height && isOverlapping(other, span))
+    .filter((other) => other.y - span.y < 6 * span.height && isInBlock(other))
     .flatMap((other) => readDate(other, dateOrder) ?? []);
   return date && doubtIf(true, date);
 }

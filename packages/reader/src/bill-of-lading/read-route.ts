@@ -30,13 +30,13 @@ interface VesselLine {
   span: Span;
 }
 
-const VESSEL_PREFIX = /^"?(?:M[./] ?[VS]\b\.? ?|M[VS][. ] ?)?"?/;
-const VOYAGE_PREFIX = /^(?:(?:VOYAGE|VOY)[ .:#]*(?:NO[ .:]+)?|V[.:] ?|V[ -])/;
+const VESSEL_PREFIX = /^"?(?:M[./] ?[VSN]\b\.? ?|M[VS][. ] ?)?"?/;
+const VOYAGE_PREFIX = /^(?:(?:VOYAGE|VOY)[ .:#]*(?:N[O°][ .:]+)?|V[.:] ?|V[ -])/;
 const VOYAGE_CODE =
   /^(?=[A-Z]{0,4}-?\d)[A-Z\d]+(?:-[A-Z\d]+|\/\d{1,4}[NSEW]?\b)*(?:[ /][NSEW])?\b(?![./]\d\d?[./])/;
 /** The voyage at the end of a vessel's line: after a mark, or else a last word with digits. */
 const MARKED_VOYAGE =
-  /(?:[ ,/(-]+(?:VOYAGE|VOY|V(?=[ .:#-]))[ .:#-]*(?:NO[ .:]+)?|V\.|\s?[/,] ?| - )(?=[A-Z.-]*\d)/;
+  /(?:[ ,/(-]+(?:VOYAGE|VOY|V(?=[ .:#-]))[ .:#-]*(?:N[O°][ .:]+)?|V\.|\s?[/,] ?| - )(?=[A-Z.-]*\d)/;
 const UNMARKED_VOYAGE =
   /[ -](?=[A-Z]{0,3}-?\d)(?=[A-Z\d-]{3,}(?:[ /][NSEW])?$)|(?<=[A-Z]{4})(?=\d{3,4}[NSEW]$)/;
 /** Where a name ends within a sentence: at a word in lower case, other than "Fos sur Mer". */
@@ -123,7 +123,7 @@ function findPortName(value: Span, label: Label): Span | undefined {
       /^[A-Z]{5}(?: ?= ?| [-/] (?=[A-Z]{3}.*,))|^(?:THE )?PORT OF (?!LOAD|DIS|DE)/,
     ),
   );
-  const name = truncateSpan(place, /[,(/]| - |\.$| (?:SEA ?)?PORT\b| (?:CY|CFS)$/);
+  const name = truncateSpan(place, /[,(/]| - |\.$| (?:SEA ?)?PORT\b| VIA | (?:CY|CFS)$/);
   return /[A-Z]{3}/.test(name.folded) && !/\d\d/.test(name.folded) && name.text.length <= 40
     ? name
     : undefined;

@@ -1,5 +1,5 @@
 import type { TextBox, TextPage } from "../positioned-text";
-import { computeMedian, sortBy } from "../statistics";
+import { computeMedian, computeSum, sortBy } from "../statistics";
 import { foldText } from "../text/fold-text";
 import { repairLookalikes } from "../text/lookalikes";
 import { detectNumberStyle, type NumberStyle } from "../text/numbers";
@@ -79,7 +79,20 @@ function convertBox(box: TextBox, origin: TextPage["origin"], pageIndex: number)
     if (text) spans.push({ text, folded, ...extent, y, height, pageIndex, confidence, origin });
     startIndex = separator.index + separator[0].length;
   }
-  return spans;
+  return box.characterConfidences ? assignConfidences(spans, box.characterConfidences) : spans;
+}
+
+/** Assigns none if normalising the text added or removed a character other than a space. */
+function assignConfidences(spans: Span[], boxConfidences: number[]): Span[] {
+  const characterCount = computeSum(spans.map(({ text }) => text.replace(/ /g, "").length));
+  if (characterCount !== boxConfidences.length) return spans;
+  const queue = [...boxConfidences];
+  const takeConfidence = (character: string): number =>
+    character === " " ? 1 : (queue.shift() ?? 0);
+  return spans.map((span) => ({
+    ...span,
+    characterConfidences: span.text.split("").map(takeConfidence),
+  }));
 }
 
 function normalizeText(rawText: string, origin: TextPage["origin"]): string {
@@ -131,7 +144,13 @@ function isMonospacedSpace(left: Span, right: Span, gap: number): boolean {
 function removeLetterSpacing(span: Span): Span {
   if (!LETTER_SPACED_TEXT.test(span.text) || /^L (X )?[WB] /.test(span.folded)) return span;
   const text = span.text.replace(/ /g, "");
-  return { ...span, text, folded: foldText(text), parts: undefined };
+  return {
+    ...span,
+    text,
+    folded: foldText(text),
+    parts: undefined,
+    characterConfidences: undefined,
+  };
 }
 
 function createRow(spans: Span[], index: number): Row {

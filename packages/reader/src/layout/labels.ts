@@ -23,7 +23,7 @@ const MAX_ROW_DISTANCE = 8;
 
 /** Punctuation, a translation or a parenthesis between a label and its value. */
 const LABEL_TAIL =
-  /^(?:\.? ?\/[^\d:]*(?::|$))?(?:[ :.#°=>,/\u0370-\u0E7F\u2E80-\uD7AF-]|\((?!\S*\d\S*\))[^)]*\)|[()])*/;
+  /^(?:\.? ?\/[^\d:]*(?::|$))?(?:[ :.#°=>,/\u0370-\u0E7F\u2E80-\uD7AF-]|\((?! ?\S*\d\S* ?\))[^)]*\)|[()])*/;
 
 /** A short last word, unless it is a label that is often written against its value. */
 const CODE_PREFIX = /\b(?!(?:NO|NR|IBAN|BIC|ET[AD]|VOY|IMO|DATE|CODE|ACCT)$)[A-Z]{2,4}$/;

@@ -10,10 +10,13 @@ const MAX_LINE_PITCH = 1.7;
 /** In character widths. */
 const MAX_TYPED_SPACE_WIDTH = 1.7;
 const MAX_GROUP_SPACE_WIDTH = 3;
+const MAX_GROUP_LENGTH = 6;
 /** A bullet, a number or a label. */
 const NEW_ITEM = /^(?:[-•*·] |\(?\d{1,2}[.)] ?[^\d ]|(?![a-z])[^:]{1,40}:)/;
 /** Ends a line that cannot stand alone, however short: "Port of", "Vessel /". */
 const BROKEN_PHRASE = /\S (?:OF|ON|AND|[/&=])$|\([^)]*$/;
+/** A whole label, though it ends like a broken phrase: "In favour of". */
+const PREPOSITIONAL_LABEL = /^(?:IN|ON|FOR) (?:THE )?[A-Z/]+ OF$/;
 const COMPANY_NAME_END = /^(?:\S+ CO\W*|CO\W*|PVT\W*)?(?:LTD|LIMITED)\.?$/;
 const UNFINISHED_LINE =
   /(?:[,&%]|\b(?:AND|OF|BY|IN|AS|AT|ON|THE|TO|WITH|FROM|BEFORE|AFTER|AGAINST|CO\.))$/;
@@ -46,7 +49,9 @@ function joinSpacedWords(row: Row): Row {
     const gap = (right.x - getRight(left)) / ((left.width + right.width) / text.length);
     const isTypedSpace =
       left.origin === "ocr" && !/[a-z]/.test(text) && gap < MAX_TYPED_SPACE_WIDTH;
-    const isGroupSpace = continuesNumber(left, right) && gap < MAX_GROUP_SPACE_WIDTH;
+    const isWholeNumber = right.origin === "sheet" && right.text.length > MAX_GROUP_LENGTH;
+    const isGroupSpace =
+      continuesNumber(left, right) && !isWholeNumber && gap < MAX_GROUP_SPACE_WIDTH;
     return isTypedSpace || isGroupSpace ? " " : undefined;
   });
   return { ...row, spans };
@@ -78,7 +83,7 @@ function listContinuations(layout: Layout, firstRow: Row, firstLine: Span): Span
 }
 
 function continuesOn(line: Span, nextLine: Span): boolean {
-  if (BROKEN_PHRASE.test(line.folded)) return true;
+  if (BROKEN_PHRASE.test(line.folded)) return !PREPOSITIONAL_LABEL.test(line.folded);
   if (continuesNumber(line, nextLine)) {
     const groupedNumber = /(?:\d{3,6}[ -]){2,8}\d*$/.exec(line.text)?.[0] ?? "";
     return nextLine.text.length < groupedNumber.length - 2;
@@ -86,9 +91,10 @@ function continuesOn(line: Span, nextLine: Span): boolean {
   if (line.text.length < MIN_WRAPPED_LENGTH || NEW_ITEM.test(nextLine.text)) return false;
   if (COMPANY_NAME_END.test(nextLine.folded)) return !/LTD|LIMITED|\d/.test(line.folded);
   const isProse = line.text.length > 70 && (line.text.match(/ [a-z]{2}/g)?.length ?? 0) >= 4;
-  return (
-    (isProse && !/[.:]$/.test(line.text)) ||
-    /^[a-z]/.test(nextLine.text) ||
-    UNFINISHED_LINE.test(line.folded)
-  );
+  return (isProse && !/[.:]$/.test(line.text)) || continuesPhrase(line, nextLine);
+}
+
+/** Whether the wording alone shows that `nextLine` goes on from `line`. */
+export function continuesPhrase(line: Span, nextLine: Span): boolean {
+  return /^[a-z]/.test(nextLine.text) || UNFINISHED_LINE.test(line.folded);
 }

@@ -7,6 +7,8 @@ export interface Span extends PageRegion {
   /** `text` through `foldText`. Patterns match this. */
   folded: string;
   confidence: number;
+  /** The probability at each index of `text`, where the engine reports it. */
+  characterConfidences?: number[];
   origin: TextPage["origin"];
   /** The two spans that this one joins, which locate its characters exactly. */
   parts?: [Span, Span];
@@ -17,6 +19,13 @@ const MIN_CONFIDENCE = 0.45;
 
 export function hasLowConfidence(span: Span): boolean {
   return span.confidence < MIN_CONFIDENCE;
+}
+
+/** The confidence of a span's own letters and digits, whatever else was read on its line. */
+export function getCodeConfidence({ parts, text, confidence, characterConfidences }: Span): number {
+  if (parts) return Math.min(...parts.map(getCodeConfidence));
+  if (!characterConfidences) return confidence;
+  return Math.min(...characterConfidences.filter((_, index) => /\w/.test(text.charAt(index))));
 }
 
 /** False for a bare number, which most cells are and no vocabulary matches. */
@@ -37,7 +46,8 @@ export function sliceSpan(span: Span, startIndex: number, endIndex = span.text.l
 
   const scale = span.width / estimateWidth(span.text);
   const x = span.x + scale * estimateWidth(span.text.slice(0, start));
-  return { ...span, text, folded, x, width: scale * estimateWidth(text) };
+  const characterConfidences = span.characterConfidences?.slice(start, end);
+  return { ...span, text, folded, characterConfidences, x, width: scale * estimateWidth(text) };
 }
 
 function sliceParts(span: Span, [first, second]: [Span, Span], start: number, end: number): Span {
@@ -69,7 +79,8 @@ export function removePrefix(span: Span, pattern: RegExp): Span {
 }
 
 export function appendSpan(first: Span, second: Span, separator = " "): Span {
-  const { x, y, width, height } = uniteRectangles(first, second);
+  const { x, y, width, height } =
+    first.pageIndex === second.pageIndex ? uniteRectangles(first, second) : first;
   return {
     text: first.text + separator + second.text,
     folded: first.folded + separator + second.folded,

@@ -1,4 +1,4 @@
-import type { TextPage } from "../positioned-text";
+import type { Rectangle, TextBox, TextPage } from "../positioned-text";
 import {
   chainTransforms,
   createTranslation,
@@ -11,9 +11,7 @@ import {
 import { estimatePerspective } from "./perspective";
 
 /** A run of text where it lies in the photo, with `box.angle` in its reading direction. */
-export interface RecognizedText {
-  text: string;
-  confidence: number;
+export interface RecognizedText extends Omit<TextBox, keyof Rectangle> {
   box: RotatedBox;
 }
 
@@ -30,7 +28,7 @@ export function rectifyPage(runs: RecognizedText[], image: Size): RectifiedPage 
   const { x, y, width, height } = transformBounds(perspective, image);
   const imageToPage = chainTransforms(perspective, createTranslation(-x, -y));
   const boxes = runs
-    .map(({ text, confidence, box }) => ({ text, confidence, ...transformBox(imageToPage, box) }))
+    .map(({ box, ...run }) => ({ ...run, ...transformBox(imageToPage, box) }))
     .sort((first, second) => first.y - second.y);
   return {
     text: { origin: "ocr", width: Math.round(width), height: Math.round(height), boxes },

@@ -33,9 +33,11 @@ export function splitLine(
   return cells.map((cell) => {
     const start = cell[0]?.position ?? 0;
     const end = cell.at(-1)?.position ?? 1;
+    const characterConfidences = cell.map(({ probability }) => probability);
     return {
       text: joinCharacters(cell),
-      confidence: Math.min(...cell.map(({ probability }) => probability)),
+      confidence: Math.min(...characterConfidences),
+      characterConfidences,
       box: sliceBox(box, start - margin, end + margin),
     };
   });

@@ -13,8 +13,8 @@ import type { RowGroup } from "./group-records";
 /** The pieces of text on each row of a record, before they are given to columns. */
 export type RecordPieces = Map<Row, Span[]>;
 
-/** "12 / 48" or "10 + 5". */
-const COMPOUND_FIGURE = /^[\d.,]+(?: ?[/+] ?[\d.,]+)+$/;
+/** "12 / 48", "10 + 5" or "21 - 45". */
+const COMPOUND_FIGURE = /^[\d.,]+(?: ?[/+] ?[\d.,]+)+$|^\d+ [-~] \d+$/;
 const LEADING_SERIAL = /^(?:\d{1,3}|0\d{3,5})\.?(?= )|^\d{4}(?= [A-Z]+\d)/;
 
 /** Separates the cells that the source merged because they nearly touch. */
@@ -59,7 +59,7 @@ function splitOffCodes(spans: Span[]): Span[] {
 function splitOffPrefix(span: Span, pattern: RegExp): Span[] {
   const prefix = findInSpan(span, pattern);
   const rest = sliceSpan(span, prefix?.text.length ?? 0);
-  if (!prefix || /^\S{0,4}$/.test(rest.text) || UNITS.exec(rest.folded)?.[0] === rest.folded)
+  if (!prefix || /^\S{0,4}$|^- /.test(rest.folded) || UNITS.exec(rest.folded)?.[0] === rest.folded)
     return [span];
   // The position of the cut is an estimate. A wider gap lets the cuts of all rows line up.
   return [{ ...prefix, width: 0.75 * prefix.width }, rest];

@@ -110,12 +110,13 @@ export function nameColumns(extents: Extent[], headerRows: Row[]): Column[] {
   // A heading aligned left may miss figures aligned right. Any other heads an empty column.
   const unnamedExtents = extents.filter((extent) => headings.get(extent)?.length === 0);
   for (const span of ownSpans.filter((candidate) => !isAboveColumn(candidate))) {
-    const candidates = listAdjacentExtents(span, extents).filter(
-      (extent) =>
-        unnamedExtents.includes(extent) ||
-        headings.get(extent)?.some((other) => isOverlapping(other, span)),
-    );
-    const extent = findNearestColumn(candidates, span);
+    const neighbours = listAdjacentExtents(span, extents);
+    const extent =
+      neighbours.find((each) => headings.get(each)?.some((other) => isOverlapping(other, span))) ??
+      findNearestColumn(
+        neighbours.filter((each) => unnamedExtents.includes(each)),
+        span,
+      );
     if (extent) headings.get(extent)?.push(span);
   }
 

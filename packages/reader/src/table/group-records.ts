@@ -84,6 +84,8 @@ export function groupRecords(rows: Row[], anchorRows: Row[]): RowGroup[] {
 
 function listAlignments(rows: Row[], anchorRows: Row[]): MeasureMisfit[] {
   if (computeShare(anchorRows, hasWords) > 0.5) return [TOP, MIDDLE, BOTTOM];
+  // With no text above or beside the first figures, each record's text follows its figures.
+  if (rows[0] === anchorRows[0] && !anchorRows.some(hasWords)) return [FIXED_LINE];
   // Figures that are centred beside no text lie between two of its lines.
   const isInterleaved = rows.slice(1).some((row, index) => areLevel(row, rows[index] ?? row));
   return isInterleaved ? [FIXED_LINE, MIDDLE, BOTTOM] : [FIXED_LINE, BOTTOM];

@@ -10,7 +10,7 @@ const MAX_HEADER_ROW_COUNT = 6;
 const MAX_HEADER_ROW_GAP = 1.7;
 /** Text that completes a heading: "(USD)", "L", "cm". */
 const HEADING_FRAGMENT = /^\(.*\)$|^[^\d-]{1,4}$/;
-const LABELLED_VALUE = /:|\d{4}(?<!1000)|\d[.,]\d/;
+const LABELLED_VALUE = /:|\d{4}(?<!1000)|\d[.,]\d|^\d+ ?[A-Z]+\//;
 
 /** The number of different kinds of column that a row names. */
 export function countHeadings(row: Row): number {

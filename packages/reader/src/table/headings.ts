@@ -8,6 +8,9 @@ const QUANTITY = terms`
   Q TY, QNTY, QUANTITY, QUANTITIES, QUANTIT[AE], QUANTIDADE, QUANT, QTE, Q TA, QTDE?, CANTIDAD, CANT
   MENGE, ANZAHL, AANTAL, ANTAL, MIKTAR, ILOSC, MNOZSTVI, SO LUONG, COUNT, ORDERED, 数量, 數量, 수량
 `;
+/** "Cajas / Boxes" is one heading in two languages, whereas "Boxes/Ctn" is a ratio. */
+const TRANSLATED_CARTONS = terms`${CARTON_UNITS} / (?:BOXES|CARTONS|CASES|PACKAGES|COLIS)`;
+export const CARTON_NUMBERS = terms`(?:CTN|CARTON|C|CASE) NOS?(?! OF)`;
 
 /** The words that head each kind of column. The first kind that matches wins. */
 export const HEADINGS = {
@@ -31,10 +34,10 @@ export const HEADINGS = {
     (?:USD|EUR|RMB|CNY|US\$|\$) / ${UNITS}, 单价, 單價, 単価, 단가
   `,
   pack: terms`
-    (?:${UNITS}|${QUANTITY}) (?:[/!I]|PER|PAR|POR|PRO|JE|X|IN|W) (?:MASTER |OUTER |EXPORT )?${PACKAGE}
+    (?!${TRANSLATED_CARTONS})(?:${UNITS}|${QUANTITY}) (?:[/!I]|PER|PAR|POR|PRO|JE|X|IN|W) (?:MASTER |OUTER |EXPORT )?${PACKAGE}
     (?:PCS|SETS|UDS|STK|PZ)\S? ${CARTON_UNITS}, (?:CASE|CARTON|CTN|MASTER) PACK, PER ${CARTON_UNITS}
     PACK(?:ING)? (?:QTY|RATE|RATIO), CASE SIZE, OUTER, MASTER, PCB, COLISAGE, VPE, KOLI ICI, 装箱, 每箱, 装量
-    入数, 입수
+    IN / OUT, 入数, 입수
   `,
   inner: terms`INNER, SPCB, 内盒, 中包`,
   discount: terms`
@@ -43,11 +46,12 @@ export const HEADINGS = {
   `,
   other: terms`
     HS, HSN, HTS, H S CODE, TARIFF, TARIC, NCM, GTIP, ZOLLTARIF\w*, EAN, UPC, GTIN, BAR CODE
-    MARKS?, REMARKS?, ORIGINE?, DATE, DELIVERY, MOQ, (?:CTN|CARTON|C|CASE) NOS?(?! OF)
+    MARKS?, REMARKS?, ORIGINE?, DATE, DELIVERY, MOQ, ${CARTON_NUMBERS}
     唛头, 备注, 海关编码, 箱号
   `,
   cartons: terms`
-    ${CARTON_UNITS}, PKGS?, PACKAGES, BULTOS, KARTONY, DOZEN AANTAL, 件数, 箱数
+    ${CARTON_UNITS}, PKGS?, PACKAGES, C/T, BULTOS, KARTONY, DOZEN AANTAL, 件数, 箱数
+    ${NUMBER} OF (?:BALE|CRATE|BUNDLE|OUTER|MASTER)S
   `,
   quantity: terms`
     ${QUANTITY}, PCS, PIECES, UNITS, SETS, PAIRS, PRS, ${DOZEN_UNITS}, UNIDADES, UDS, STUCK, STUKS

@@ -1,20 +1,22 @@
-import { groupByPage, type Layout, type Row } from "../layout/build-layout";
+import { groupByPage, listSpans, type Layout, type Row } from "../layout/build-layout";
 import type { Span } from "../layout/span";
+import { takeWhile } from "../statistics";
 import type { NumberStyle } from "../text/numbers";
 import { assignCells, readCellFigures, splitPieces } from "./cells";
-import {
-  addMissingExtents,
-  findColumnExtents,
-  inheritColumns,
-  nameColumns,
-  type Column,
-} from "./columns";
+import { addMissingExtents, findColumnExtents, inheritColumns, nameColumns } from "./columns";
 import { findFigures } from "./figures";
 import { groupRecords } from "./group-records";
 import { locateTable, type TableLocation } from "./locate-table";
+import { appendOverflow, findOverflowRows } from "./page-break";
 import { readList } from "./read-list";
 import { isTotalRow } from "./row-vocabulary";
 import type { Table } from "./table";
+
+interface PageContent {
+  table: Table | undefined;
+  /** The end of a description that started on the previous page. */
+  overflowRows: Row[];
+}
 
 const MAX_COLUMN_COUNT = 40;
 /** Some forms number their columns under the header: "(1) (2) (3) (4) (5)=(3)x(4)". */
@@ -23,17 +25,19 @@ const COLUMN_NUMBERS = /^(?:\(?[0A-D]\)? )*\(?1\)? \(?2\)? \(?3\b/;
 export function readTables(layout: Layout): Table[] {
   const tables: Table[] = [];
   for (const pageRows of groupByPage(layout.rows)) {
-    const table = readTable(pageRows, layout.numberStyle, tables.at(-1)?.columns ?? []);
+    const previousTable = tables.pop();
+    const { table, overflowRows } = readPage(pageRows, layout.numberStyle, previousTable);
+    if (previousTable) tables.push(appendOverflow(previousTable, listSpans(overflowRows)));
     if (table) tables.push(table);
   }
   return tables;
 }
 
-function readTable(
+function readPage(
   pageRows: Row[],
   style: NumberStyle,
-  previousColumns: Column[],
-): Table | undefined {
+  previousTable: Table | undefined,
+): PageContent {
   const rows = pageRows
     .filter((row) => !COLUMN_NUMBERS.test(row.folded))
     .map((row) => ({
@@ -42,10 +46,15 @@ function readTable(
     }));
   const location = locateTable(rows);
   const list = location?.headerRows.length ? undefined : readList(rows);
-  if (list || !location || location.anchorRows.length === 0) return list;
+  if (list || !location || location.anchorRows.length === 0)
+    return { table: list, overflowRows: [] };
 
   const { headerRows, anchorRows, keyColumns } = location;
-  const groups = groupRecords(selectBodyRows(rows, location), anchorRows).map((group) => ({
+  const bodyRows = selectBodyRows(rows, location);
+  const leadingRows = takeWhile(bodyRows, (row) => row !== anchorRows[0]);
+  const overflowRows = previousTable ? findOverflowRows(leadingRows, previousTable) : [];
+  const ownRows = bodyRows.filter((row) => !overflowRows.includes(row));
+  const groups = groupRecords(ownRows, anchorRows).map((group) => ({
     ...group,
     pieces: splitPieces(group, keyColumns, style),
   }));
@@ -57,13 +66,14 @@ function readTable(
   const columns =
     headerRows.length > 0
       ? nameColumns(extents, headerRows)
-      : inheritColumns(extents, previousColumns);
+      : inheritColumns(extents, previousTable?.columns ?? []);
 
   const records = groups.map(({ pieces, ...group }) => {
     const cells = assignCells(pieces, group.anchorRow, columns);
     return { ...group, cells, figures: readCellFigures(cells, group.anchorRow, style) };
   });
-  return { pageIndex: rows[0]?.pageIndex ?? 0, headerRows, columns, records };
+  const table = { pageIndex: rows[0]?.pageIndex ?? 0, headerRows, columns, records };
+  return { table, overflowRows };
 }
 
 function selectBodyRows(rows: Row[], { headerRows, anchorRows }: TableLocation): Row[] {

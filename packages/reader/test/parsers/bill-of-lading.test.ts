@@ -155,3 +155,32 @@ test.each([
 ])("%s gives telexRelease %s", (text, expected) => {
   expect(parseText(text).telexRelease).toBe(expected);
 });
+
+describe("less usual wording", () => {
+  test.each([
+    "Navire : CAP SPARTEL - VOY N° 2619",
+    "Nave: M/N CAP SPARTEL V.2619",
+    "2nd carrier / voyage: CAP SPARTEL / 2619",
+  ])("%s names the vessel and the voyage", (text) => {
+    expect(parseText(text)).toMatchObject({ vesselName: "CAP SPARTEL", voyage: "2619" });
+  });
+
+  test("a sentence gives the ports and the arrival", () => {
+    const draft = parseText(
+      "Shipped on 14 June 2026 from Santos to Le Havre, and expected on 6 July 2026.",
+    );
+    expect(draft).toMatchObject({
+      portLoading: "Santos",
+      portDischarge: "Le Havre",
+      eta: "2026-07-06",
+    });
+  });
+
+  test("an on-board notation can span the page", () => {
+    const draft = parseText(`
+      Laden on Board the Vessel
+      Vessel    HAKUCHO MARU             Date    OCT. 28, 2026
+    `);
+    expect(draft.etd).toBe("2026-10-28");
+  });
+});

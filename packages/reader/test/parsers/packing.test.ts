@@ -61,6 +61,41 @@ describe("packing on a proforma", () => {
     expect(line.unitsPerCarton).toBe(24);
   });
 
+  test.each([
+    ["Caixas / Boxes", "31"],
+    ["C/T", "31"],
+    ["No. of bales", "31"],
+    ["Carton Nos.", "10 - 40"],
+    ["In/Out", "6/24"],
+  ])("%s of %s for 744 units gives cartons of 24", (heading, cell) => {
+    const line = parseLine(`
+      Description     Qty   Price   Amount   ${heading}
+      Stoneware mug   744   0.50    372.00   ${cell}
+    `);
+    expect(line.unitsPerCarton).toBe(24);
+  });
+
+  test("an unknown column that divides every quantity is a doubtful pack size", () => {
+    const { lines, doubts } = parseProforma([
+      drawPage(`
+        Description     Buc/bax   Qty    Price   Amount
+        Stoneware mug   24        744    0.50    372.00
+        Salad bowl      12        204    2.00    408.00
+        Dinner plate    36        468    1.00    468.00
+      `),
+    ]);
+    expect(lines[0].unitsPerCarton).toBe(24);
+    expect(doubts).toContain("lines.0.unitsPerCarton");
+  });
+
+  test("the larger of two box sizes is the carton's", () => {
+    const line = parseLine(`
+      Description     Box size   Carton size   Qty   Price   Amount
+      Stoneware mug   12x10x9    50x40x30      744   0.50    372.00
+    `);
+    expect(line.cartonCm3).toBe(60_000);
+  });
+
   test("a quantity that is not printed is cartons × pack", () => {
     const line = parseLine(`
       Description     Ctns   Pcs/Ctn   Price   Amount
@@ -92,6 +127,15 @@ describe("a packing list", () => {
       { unitsPerCarton: 50, cartonCm3: 100_000 },
       { unitsPerCarton: 36, cartonCm3: 54_000 },
     ]);
+  });
+
+  test("gives the pieces in a carton to a line priced by the carton", () => {
+    const proforma = drawPage(`
+      Code     Description     Qty       Price   Amount
+      HM-339   Stoneware mug   20 CTNS   22.32   446.40
+    `);
+    const { lines } = applyPackingList(parseProforma([proforma]), [PACKING_LIST], 1);
+    expect(lines).toMatchObject([{ piecesPerUnit: 36, unitsPerCarton: 1 }]);
   });
 
   test("has its regions on its own pages", () => {

@@ -117,3 +117,70 @@ test("a correspondent bank named in the margin covers its whole block", () => {
 test("the label after a blank SWIFT code is not a code", () => {
   expect(parseText("SWIFT:\nBENEFICIARY: HENGMIAO LTD").bank.swift).toBeNull();
 });
+
+test("a choice between accounts side by side is doubted", () => {
+  const { doubts } = parseText(`
+    Currency: EUR
+
+    Bank                              USD account                 EUR account
+    Account No.    7044 1720 9981                 6014 5426 5328
+  `);
+  expect(doubts).toContain("bank.accountNumber");
+});
+
+test("an account in another currency than the invoice's is doubted", () => {
+  const { doubts } = parseText("Currency: EUR\n\nBank: Mandala Bank\nUSD account: 1350011882204");
+  expect(doubts).toContain("bank.accountNumber");
+});
+
+test("a sterling account is chosen for an invoice in GBP", () => {
+  const { bank } = parseText(`
+    Currency: GBP
+
+    Euro payments                    Sterling payments
+    IBAN DE89370400440532013000      IBAN GB29NWBK60161331926819
+  `);
+  expect(bank.iban).toBe("GB29NWBK60161331926819");
+});
+
+test("a nostro account is passed over", () => {
+  const { bank } = parseText(`
+    Main Clearing Bank, Nostro A/c No. 400887441700
+    For further credit to: Balaji Overseas, A/c No. 5020022936484
+  `);
+  expect(bank.accountNumber).toBe("5020022936484");
+});
+
+test("an unlabelled IBAN that fails its checksum is kept beside a SWIFT code", () => {
+  const { bank } = parseText("Konto: DE89 3704 0044 0532 0199 99\nSWIFT: COBADEFF");
+  expect(bank.iban).toBe("DE89370400440532019999");
+});
+
+test.each(["In favour of", "On behalf of", "In the name of", "For credit to", "For A/C of"])(
+  "%s labels the beneficiary",
+  (label) => {
+    const { bank } = parseText(`
+      Account No.       1350011882204
+      ${label.padEnd(18)}Sutrisno Hadi
+      Swift code        BMRYIDJA
+    `);
+    expect(bank).toMatchObject({ beneficiary: "Sutrisno Hadi", swift: "BMRYIDJA" });
+  },
+);
+
+test("a SWIFT code can follow its branch's name", () => {
+  expect(parseText("Branch & SWIFT Code: Deira & CRKBAEAD").bank.swift).toBe("CRKBAEAD");
+});
+
+test.each([
+  [":", false],
+  ["W", false],
+  ["B", true],
+])("with a weak %s in 'SWIFT: COBADEFF', the code's doubt is %s", (weakCharacter, expected) => {
+  const page = drawPage("SWIFT: COBADEFF", "ocr");
+  const characterConfidences = Array.from("SWIFT:COBADEFF", (character) =>
+    character === weakCharacter ? 0.6 : 1,
+  );
+  const boxes = [{ ...page.boxes[0], confidence: 0.6, characterConfidences }];
+  expect(parseProforma([{ ...page, boxes }]).doubts.includes("bank.swift")).toBe(expected);
+});

@@ -128,3 +128,30 @@ describe("supplier", () => {
     expect(supplierName).toBe("Van Dalen Woondeco B.V.");
   });
 });
+
+describe("less usual wording", () => {
+  test.each([
+    ["T/T: 30/70", 30],
+    ["Paiement : moitié à la commande, solde contre documents", 50],
+    ["Initial payment   $300.00", 30],
+    ["Due today (50%)", 50],
+  ])("%s is a deposit of %d", (text, expected) => {
+    expect(parseFoot(`Total   $1,000.00\n${text}`).depositPct).toBe(expected);
+  });
+
+  test.each([
+    ["Proforma Invoice No. ( EX-837-26 )", "EX-837-26"],
+    ["Contribuinte N.º 509441720\nFatura Pró-Forma FP 2026A/674", "FP 2026A/674"],
+  ])("%s has the reference %s", (text, expected) => {
+    expect(parseHead(text).ref).toBe(expected);
+  });
+
+  test("an Incoterm can include a commission", () => {
+    expect(parseFoot("CIFC3 LE HAVRE").incoterm).toBe("CIF");
+  });
+
+  test("a credit on an earlier order is a charge, not a payment", () => {
+    const { charges } = parseFoot("Less: claim on order SM-2509   -100.00\nTotal   900.00");
+    expect(charges).toMatchObject([{ amount: "-100.00" }]);
+  });
+});

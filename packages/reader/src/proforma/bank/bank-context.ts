@@ -15,6 +15,9 @@ export interface BankContext {
   currency: Currency | undefined;
 }
 
+/** Elsewhere on an invoice, "sterling" describes silver. */
+const ACCOUNT_CURRENCY = new RegExp(`${CURRENCY_MARK.source}|STERLING`);
+
 /** In line heights. */
 const MAX_BLOCK_HEIGHT = 9;
 const MAX_LINE_PITCH = 3;
@@ -72,12 +75,12 @@ function namesThirdParty(line: Span[], region: PageRegion): boolean | undefined 
 
 function findNearestCurrency(line: Span[], region: PageRegion): Currency | undefined {
   const spansWithoutAmounts = line.filter((span) => !/\d[.,]\d\d(?![\d.])/.test(span.text));
-  const marks = listMentions(spansWithoutAmounts, CURRENCY_MARK);
+  const marks = listMentions(spansWithoutAmounts, ACCOUNT_CURRENCY);
   const marksBefore = marks.filter((mark) => mark.x < getRight(region));
   const mark = findBest(marksBefore.length > 0 ? marksBefore : marks, (each) =>
     measureOverlap(each, region),
   );
-  return mark && parseCurrencyMark(mark.folded);
+  return mark && (mark.folded === "STERLING" ? "GBP" : parseCurrencyMark(mark.folded));
 }
 
 function listMentions(spans: Span[], pattern: RegExp): Span[] {

@@ -1,15 +1,19 @@
 import { countrySpecs, isValidBIC, isValidIBAN } from "ibantools";
 import { confirmReading, createReading, doubtIf, type Reading } from "../../evidence";
 import { listSpans, type Layout } from "../../layout/build-layout";
+import { getRight } from "../../layout/geometry";
 import { findLabels, listSpansBelow, readLabelledValues, type Label } from "../../layout/labels";
 import {
   findInSpan,
+  getCodeConfidence,
   getLastPart,
   joinSpans,
+  removePrefix,
   sliceMatch,
   sliceSpan,
   type Span,
 } from "../../layout/span";
+import { takeWhile } from "../../statistics";
 import { startsWithDate } from "../../text/dates";
 import { keepAlphanumerics, keepDigits } from "../../text/fold-text";
 import { coerceToDigits, coerceToLetters } from "../../text/lookalikes";
@@ -25,6 +29,8 @@ import {
 const IBAN_START = /(?<=^|[^A-Z\d]|IBAN)[A-Z1]{2} ?[\dO]{2}(?=[ .-]?[A-Z\d])/;
 const SWIFT_CODE =
   /^[A-Z\d]{4}[ -]?[A-Z\d]{2}[ -]?[A-Z\d]{2}(?:[ -]?[A-Z\d]{3}(?![:/]| ?:| [A-Z]))?(?![A-Z\d])|^[A-Z\d]{11}\b/;
+/** Under the label "Branch & SWIFT code". */
+const BRANCH_PREFIX = /^[A-Z ]+ & (?=\w{8,11}$)/;
 const MISSPACED_SWIFT_CODE = /^(?:[A-Z\d] ?){8,11}$/;
 /** Digits in groups, after at most a currency and a short prefix: "USD 045.1.37", "NRA1234". */
 const ACCOUNT_NUMBER =
@@ -36,7 +42,9 @@ const ACCOUNT_DIGIT_COUNT = { min: 6, max: 30 };
 const MIN_SWIFT_CONFIDENCE = 0.85;
 
 export function findIbans(layout: Layout): Reading<string>[] {
-  const isLabelled = layout.rows.some((row) => IBAN_LABEL.test(row.folded));
+  const isLabelled = layout.rows.some(
+    ({ folded }) => IBAN_LABEL.test(folded) || SWIFT_LABEL.test(folded),
+  );
   return layout.rows.flatMap((row) => {
     // The groups of an IBAN may be separate cells, but only a checksum can prove that.
     const line = joinSpans(row.spans);
@@ -85,7 +93,7 @@ export function findSwiftCodes(
   layout: Layout,
   iban: Reading<string> | undefined,
 ): Reading<string>[] {
-  const codes = readLabelledColumn(layout, findLabels(layout.rows, SWIFT_LABEL), readSwiftCode);
+  const codes = readLabelledCodes(layout, findLabels(layout.rows, SWIFT_LABEL), readSwiftCode);
   if (!iban) return codes;
 
   const { pageIndex, y, height } = iban.region;
@@ -102,7 +110,8 @@ export function findSwiftCodes(
     .map((code) => doubtIf(true, code));
 }
 
-function readSwiftCode(span: Span): Reading<string> | undefined {
+function readSwiftCode(value: Span): Reading<string> | undefined {
+  const span = removePrefix(value, BRANCH_PREFIX);
   const source = findInSpan(span, SWIFT_CODE) ?? findInSpan(span, MISSPACED_SWIFT_CODE);
   if (!source || /[A-Z][a-z]{4}|^\d{3}/.test(source.text)) return undefined;
   // "BENEFICIARY" has the form of a Finnish code.
@@ -115,7 +124,8 @@ function readSwiftCode(span: Span): Reading<string> | undefined {
   const code = printed
     .replace(/^.{6}[01]?/, coerceToLetters)
     .replace(/(?<=^.{8})(?=.*\d)[\dO]{3}$/, coerceToDigits);
-  const isUnverifiable = span.confidence < MIN_SWIFT_CONFIDENCE || hasAmbiguousEnding(printed);
+  const isUnverifiable =
+    getCodeConfidence(source) < MIN_SWIFT_CONFIDENCE || hasAmbiguousEnding(printed);
   return isValidBIC(code) ? doubtIf(isUnverifiable, createReading(code, source)) : undefined;
 }
 
@@ -131,7 +141,7 @@ export function findAccountNumbers(layout: Layout): Reading<string>[] {
     layout.rows
       .slice(Math.max(0, row.index - BANK_BLOCK_ROW_COUNT), row.index + BANK_BLOCK_ROW_COUNT)
       .some((other) => BANK_DETAILS.test(other.folded));
-  return readLabelledColumn(
+  return readLabelledCodes(
     layout,
     findLabels(layout.rows, ACCOUNT_LABEL).filter(isNearBank),
     readAccountNumber,
@@ -169,20 +179,21 @@ function mayBeIncomplete(number: Span, line: Span): boolean {
   return isWrapped || isFollowedByMore || isList || isRounded;
 }
 
-/** Reads each label's value, and the further values under it where it heads a table's column. */
-function readLabelledColumn(
+/** Reads each label's value, and the further values where it heads a table's row or column. */
+function readLabelledCodes(
   layout: Layout,
   labels: Label[],
   readValue: (span: Span) => Reading<string> | undefined,
 ): Reading<string>[] {
   return labels.flatMap((label) => {
     const [first] = readLabelledValues(layout, [label], readValue);
-    if (
-      !first ||
-      first.region.y < label.term.y + label.term.height * 0.9 ||
-      label.after.text.length > 8
-    )
-      return first ?? [];
-    return listSpansBelow(layout, label, 5).flatMap((span) => readValue(span) ?? []);
+    if (!first || label.after.text.length > 8) return first ?? [];
+    if (first.region.y >= label.term.y + label.term.height * 0.9) {
+      return listSpansBelow(layout, label, 5).flatMap((span) => readValue(span) ?? []);
+    }
+    const nextCells = label.row.spans.filter((span) => span.x >= getRight(first.region));
+    const isCode = (cell: Span): boolean =>
+      readValue(cell)?.value.length === keepAlphanumerics(cell.text).length;
+    return [first, ...takeWhile(nextCells, isCode).flatMap((cell) => readValue(cell) ?? [])];
   });
 }

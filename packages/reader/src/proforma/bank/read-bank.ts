@@ -69,18 +69,30 @@ function chooseCode(
     ownCodes,
   ];
   const finalists = tiers.find((tier) => tier.length > 0) ?? [];
-  const code = findBest(finalists, ({ region }) =>
-    accountRegion ? -measureDistance(region, accountRegion) : 0,
+  const code = findBest(finalists, ({ region, context }) =>
+    accountRegion
+      ? -measureDistance(region, accountRegion)
+      : Number(context.isThirdParty === false),
   );
   if (!code) return undefined;
 
-  const isContested = finalists.some(({ value }) => value !== code.value);
+  // The heading of one column of accounts can lie nearer to the account in the next.
+  const neighbours = ownCodes.filter(
+    ({ region }) =>
+      region.pageIndex === code.region.pageIndex &&
+      Math.abs(region.y - code.region.y) < region.height / 2,
+  );
+  const isContested = [...finalists, ...neighbours].some(({ value }) => value !== code.value);
   // A third party is named, yet no code was found to be its own: this one may be.
   const mayBeThirdParty =
     code.context.isThirdParty === undefined &&
     ownCodes.length === codes.length &&
     layout.rows.some((row) => THIRD_PARTY.test(row.folded));
-  return doubtIf(isContested || mayBeThirdParty, code);
+  const accountCurrency = code.context.currency;
+  // A SWIFT code serves every currency, and is chosen by its distance from the account.
+  const isOtherCurrency =
+    !accountRegion && Boolean(currency && accountCurrency) && accountCurrency !== currency;
+  return doubtIf(isContested || mayBeThirdParty || isOtherCurrency, code);
 }
 
 /** A valid IBAN contains its account number, and so verifies it. */

@@ -10,6 +10,7 @@ import {
   type Table,
   type TableRecord,
 } from "../../table/table";
+import { CARTON_UNITS } from "../../text/units";
 import { DIMENSIONS } from "./dimensions";
 import { sampleRecords, type PricingColumns } from "./pricing-columns";
 
@@ -17,6 +18,8 @@ export interface CountColumns {
   /** Units per carton. */
   pack: Column | undefined;
   cartons: Column | undefined;
+  /** Set when neither a heading nor a product of two columns says which count a column holds. */
+  isCountGuessed?: boolean;
 }
 
 const COUNT_KINDS: (ColumnKind | undefined)[] = [
@@ -29,6 +32,8 @@ const COUNT_KINDS: (ColumnKind | undefined)[] = [
   "amount",
 ];
 const MULTIPLE_OF_USUAL_PACKS = 36_000;
+/** Fewer quantities could all be multiples of a column by chance. */
+const MIN_DIVISOR_RECORD_COUNT = 3;
 
 /** `columns` are the numeric columns other than the price and the amount. */
 export function findCountColumns(
@@ -36,10 +41,13 @@ export function findCountColumns(
   columns: Column[],
   pricing: PricingColumns,
 ): CountColumns {
-  return (
-    findCountsByArithmetic(sampleRecords(table.records), columns, pricing.quantity) ??
-    findCountsByHeading(table, pricing)
-  );
+  const records = sampleRecords(table.records);
+  const counts =
+    findCountsByArithmetic(records, columns, pricing.quantity) ??
+    findCountsByHeading(table, pricing);
+  if (counts.pack || counts.cartons) return counts;
+  const divisor = findDivisorColumn(records, columns, pricing.quantity);
+  return divisor ? guessCountRole(records, divisor, pricing.quantity) : counts;
 }
 
 /** Finds pack × cartons = units, where either the cartons or the units are the priced quantity. */
@@ -61,14 +69,24 @@ function findCountsByArithmetic(
     ) >= 0.5;
 
   const candidates = numericColumns.flatMap((pack) =>
-    columns
+    // Beside a column that is named as the pack, the cartons may have any heading.
+    (pack.kind === "pack" ? numericColumns : columns)
       .filter((cartons) => columns.some((units) => multipliesOut(pack, cartons, units)))
       .map((cartons) => ({ pack, cartons })),
   );
-  return findBest(candidates, ({ pack, cartons }) => {
-    const headingScore = Number(pack.kind === "pack") + Number(cartons.kind === "cartons");
-    return headingScore + computeRoundShare(records.map((record) => getNumber(record, pack))) / 2;
+  const best = findBest(candidates, (candidate) => {
+    const packSizes = records.map((record) => getNumber(record, candidate.pack));
+    return countNamedRoles(records, candidate) + computeRoundShare(packSizes) / 2;
   });
+  // The product holds in either order, so arithmetic does not tell the two columns apart.
+  return best && { ...best, isCountGuessed: countNamedRoles(records, best) === 0 };
+}
+
+function countNamedRoles(records: TableRecord[], { pack, cartons }: CountColumns): number {
+  const hasCartonUnit = records.some((record) =>
+    CARTON_UNITS.test(getFigure(record, cartons)?.unit ?? ""),
+  );
+  return Number(pack?.kind === "pack") + Number(cartons?.kind === "cartons" || hasCartonUnit);
 }
 
 /** Pack sizes are round numbers far more often than carton counts are. */
@@ -87,14 +105,46 @@ function findCountsByHeading(table: Table, { quantity }: PricingColumns): CountC
   if (pack || !cartons || cartons === quantity) return { pack, cartons };
 
   // "Case qty" heads either the number of cases or their content.
-  const values = records.map((record) => getNumber(record, cartons));
-  const quotients = records.map(
-    (record) => getNumber(record, quantity) / getNumber(record, cartons),
+  return HEADINGS.quantity.test(cartons.heading)
+    ? guessCountRole(records, cartons, quantity)
+    : { pack, cartons };
+}
+
+/** The only column under an unknown heading whose whole numbers divide every quantity. */
+function findDivisorColumn(
+  records: TableRecord[],
+  columns: Column[],
+  quantity: Column | undefined,
+): Column | undefined {
+  const dividesQuantities = (column: Column): boolean =>
+    records.every((record) => {
+      const [count, unitCount] = [getNumber(record, column), getNumber(record, quantity)];
+      return Number.isInteger(count) && count > 1 && count < unitCount && unitCount % count === 0;
+    });
+  // A constant is the number of units that the prices are for.
+  const isConstant = (column: Column): boolean =>
+    new Set(records.map((record) => getNumber(record, column))).size === 1;
+  const divisors = columns.filter(
+    (column) => column.kind === undefined && dividesQuantities(column) && !isConstant(column),
   );
-  const isPack =
-    HEADINGS.quantity.test(cartons.heading) &&
-    computeRoundShare(values) > computeRoundShare(quotients);
-  return isPack ? { pack: cartons, cartons: undefined } : { pack, cartons };
+  return divisors.length === 1 && records.length >= MIN_DIVISOR_RECORD_COUNT
+    ? divisors[0]
+    : undefined;
+}
+
+/** Of a count and the quantity divided by it, takes the rounder for the pack size. */
+function guessCountRole(
+  records: TableRecord[],
+  column: Column,
+  quantity: Column | undefined,
+): CountColumns {
+  const counts = records.map((record) => getNumber(record, column));
+  const quotients = records.map(
+    (record) => getNumber(record, quantity) / getNumber(record, column),
+  );
+  return computeRoundShare(counts) > computeRoundShare(quotients)
+    ? { pack: column, cartons: undefined, isCountGuessed: true }
+    : { pack: undefined, cartons: column, isCountGuessed: true };
 }
 
 export function holdsSizes(records: TableRecord[], column: Column): boolean {

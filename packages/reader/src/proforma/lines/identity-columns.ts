@@ -10,10 +10,13 @@ import type { PricingColumns } from "./pricing-columns";
 export interface IdentityColumns {
   code: Column | undefined;
   description: Column | undefined;
+  /** Set when the serial numbers are so close to the codes that they share their column. */
+  hasNumberedCodes: boolean;
 }
 
 const BUYER_HEADING = terms`CUSTOMERS?, CUST, BUYERS?, CLIENTE?, YOUR, VOTRE, IHRE, KUNDEN\w*, 客户`;
 
+export const SERIAL_PREFIX = /^\d{1,3}\.? /;
 const BARCODE = /^\d{12,14}$/;
 
 /** How much a heading adds to the case for a column of descriptions. */
@@ -36,10 +39,13 @@ export function findIdentityColumns(table: Table, pricing: PricingColumns): Iden
     scoreDescriptions(column, listTexts(column)),
   );
   const otherColumns = table.columns.filter((column) => column !== description);
-  return {
-    description,
-    code: findBest(otherColumns, (column) => scoreCodes(column, listTexts(column))),
-  };
+  const code = findBest(otherColumns, (column) => scoreCodes(column, listTexts(column)));
+  if (code) return { description, code, hasNumberedCodes: false };
+  const numberedCode = otherColumns.find(
+    (column) =>
+      column.kind === "code" && listTexts(column).every((text) => SERIAL_PREFIX.test(text)),
+  );
+  return { description, code: numberedCode, hasNumberedCodes: numberedCode !== undefined };
 }
 
 /** A cell without the line's pricing: in two-row records, text and figures share columns. */

@@ -2,33 +2,32 @@ import { findBest } from "../../statistics";
 import type { Column } from "../../table/columns";
 import { getFigure, listCellLines, type TableRecord } from "../../table/table";
 import type { IdentityColumns } from "./identity-columns";
+import type { PackingColumns } from "./packing-columns";
 import type { PricingColumns } from "./pricing-columns";
 
-type Columns = IdentityColumns & PricingColumns;
+type Columns = IdentityColumns & PackingColumns & PricingColumns;
 
 /**
- * The colours or sizes of a product are often rows under one merged code and description. Gives
- * each of those rows the whole of both cells, wherever in them the text is printed.
+ * The colours or sizes of a product are often rows under one merged description, code or packing.
+ * Gives each of those rows the whole of each such cell, wherever in it the text is printed.
  */
 export function shareMergedCells(records: TableRecord[], columns: Columns): TableRecord[] {
   const heads = records.map((record, index) =>
     isVariant(record, columns) ? (findHead(records, index, columns) ?? record) : record,
   );
-  const sharedColumns = [columns.code, columns.description].filter(
-    (column) => column !== undefined,
-  );
   return records.map((record, index) => {
-    const head = heads[index];
+    const head = heads[index] ?? record;
     if (heads[index - 1] !== head && heads[index + 1] !== head) return record;
+
+    const { code, description, pack, dimensions, cartonVolume } = columns;
+    const isShared = ([column]: [Column, unknown]): boolean =>
+      [code, pack, cartonVolume, ...dimensions].includes(column);
+    const cells = new Map([...[...head.cells].filter(isShared), ...record.cells]);
+    const figures = new Map([...[...head.figures].filter(isShared), ...record.figures]);
     const group = records.filter((_, otherIndex) => heads[otherIndex] === head);
-    const cells = new Map(record.cells);
-    for (const column of sharedColumns) {
-      cells.set(
-        column,
-        group.flatMap((member) => listCellLines(member, column)),
-      );
-    }
-    return { ...record, cells };
+    const descriptionLines = group.flatMap((member) => listCellLines(member, description));
+    if (description) cells.set(description, descriptionLines);
+    return { ...record, cells, figures };
   });
 }
 
@@ -36,7 +35,9 @@ function isVariant(record: TableRecord, { code, description, price }: Columns): 
   const isEmpty = (column: Column | undefined): boolean =>
     listCellLines(record, column).length === 0;
   const hasMergedPrice = isEmpty(price) && getFigure(record, price) !== undefined;
-  return isEmpty(code) && (isEmpty(description) || (hasMergedPrice && code !== undefined));
+  if (isEmpty(code)) return isEmpty(description) || (hasMergedPrice && code !== undefined);
+  // A record with a code of its own may have its description on a row of its own.
+  return description !== undefined && isEmpty(description) && record.rowsBelow.length === 0;
 }
 
 /** The nearest full record on either side, preferring one at the same price. */

@@ -1,11 +1,17 @@
 import { computeMedian, findBest } from "../../statistics";
 import type { Column } from "../../table/columns";
 import { HEADINGS } from "../../table/headings";
-import { getNumber, listNumericColumns, type Table, type TableRecord } from "../../table/table";
+import {
+  getCell,
+  getNumber,
+  listNumericColumns,
+  type Table,
+  type TableRecord,
+} from "../../table/table";
 import { terms } from "../../text/terms";
 import { CARTON_UNITS } from "../../text/units";
 import { findCountColumns, holdsSizes, type CountColumns } from "./count-columns";
-import { convertToCm3 } from "./dimensions";
+import { computeBoxCm3, convertToCm3, parseSides } from "./dimensions";
 import { sampleRecords, type PricingColumns } from "./pricing-columns";
 
 export interface PackingColumns extends CountColumns {
@@ -21,7 +27,8 @@ const CARTON_HEADING = terms`
 const PRODUCT_HEADING = terms`
   ${HEADINGS.item}, ${HEADINGS.inner}, ${HEADINGS.description}, UNIT, (?:GIFT|COLOU?R) BOX
 `;
-const SIDE_HEADING = terms`L, W, H, B, D, LENGTH, WIDTH, HEIGHT, DEPTH, LONG, LARG, HAUT, 长, 宽, 高`;
+const HEIGHT_HEADING = terms`H, HEIGHT, HAUT, 高`;
+const SIDE_HEADING = terms`L, W, B, D, LENGTH, WIDTH, DEPTH, LONG, LARG, 长, 宽, ${HEIGHT_HEADING}`;
 const LINE_TOTAL_HEADING = terms`TOTAL[E]?, TTL, TOT, T, GESAMT, TOPLAM, 总, 總`;
 
 const TYPICAL_CARTON_CM3 = 60_000;
@@ -32,7 +39,8 @@ export function findPackingColumns(table: Table, pricing: PricingColumns): Packi
     (column) => column !== pricing.price && column !== pricing.amount,
   );
   const counts = findCountColumns(table, columns, pricing);
-  const dimensions = findSizeColumn(table) ?? findSideColumns(columns);
+  const measures = columns.filter((column) => column !== counts.pack && column !== counts.cartons);
+  const dimensions = findSizeColumn(table) ?? findSideColumns(measures);
   const volumes = columns.filter(
     (column) => !dimensions.includes(column) && isVolumeColumn(records, column),
   );
@@ -59,10 +67,17 @@ export function getFullHeading(column: Column | undefined): string {
   return column ? `${column.heading} ${column.groupHeading}` : "";
 }
 
+/** Where a retail box has its size printed too, the carton is the larger. */
 function findSizeColumn({ columns, records }: Table): Column[] | undefined {
-  const column = columns.find(
+  const candidates = columns.filter(
     (candidate) => isCartonHeading(getFullHeading(candidate)) && holdsSizes(records, candidate),
   );
+  const column = findBest(candidates, (candidate) => {
+    const sizes = records.map((record) => parseSides(getCell(record, candidate)?.folded ?? ""));
+    return computeMedian(
+      sizes.flatMap((sides) => (sides ? computeBoxCm3(sides, [getFullHeading(candidate)]) : [])),
+    );
+  });
   return column && [column];
 }
 
@@ -76,8 +91,10 @@ function findSideColumns(columns: Column[]): Column[] {
   const scoreTriple = (triple: Column[]): number => {
     const heading = triple.map(getFullHeading).join(" ");
     const startsWithLength = /^(?:L|长)/.test(triple[0]?.heading ?? "");
-    if (PRODUCT_HEADING.test(heading)) return -Infinity;
-    return isCartonHeading(heading) || startsWithLength ? Number(startsWithLength) : -Infinity;
+    const endsWithHeight = HEIGHT_HEADING.test(triple[2]?.heading ?? "");
+    const isCarton =
+      isCartonHeading(heading) || (startsWithLength && !PRODUCT_HEADING.test(heading));
+    return isCarton ? Number(startsWithLength) + Number(endsWithHeight) : -Infinity;
   };
   return findBest(triples, scoreTriple) ?? [];
 }

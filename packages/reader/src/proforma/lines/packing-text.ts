@@ -27,7 +27,7 @@ const PACK_PHRASES = [
   terms`(?:${UNITS}|QTY) ${PER} ${CARTON} [:=]? ${COUNT}`,
   terms`${CARTON} (?:OF|DE|DA|A|MIT|COM|CON|VAN|PO|C/) ${COUNT}(?! [X*] \d)(?: ${UNITS})?`,
   terms`
-    (?:(?:CASE|MASTER|CARTON|CTN) (?:PACK|QTY)|PCB|COLISAGE|VP?E(?!-)|KOLI ICI|装箱数|装箱量|入数) [:=]? ${COUNT}
+    (?:(?:CASE|MASTER|CARTON|CTN) (?:PACK|QTY)|PCB|COLISAGE|VP?E(?!\d*-)|KOLI ICI|装箱数|装箱量|入数) [:=]? ${COUNT}
   `,
   terms`${CARTON} [X@] ${COUNT}(?! [X*] \d)(?: ${UNITS})?`,
   terms`${CARTON} [:=] ${COUNT} ${UNITS}`,

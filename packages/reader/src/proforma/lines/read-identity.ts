@@ -15,9 +15,9 @@ import type { TableRecord } from "../../table/table";
 import { LEADING_CODE, NUMBER_WORD, resemblesCode } from "../../text/codes";
 import { hasLatinWord, hasNonLatinScript, preferLatinScript } from "../../text/fold-text";
 import { terms } from "../../text/terms";
-import { PIECE_UNITS, UNITS } from "../../text/units";
-import { listTextLines, type IdentityColumns } from "./identity-columns";
-import { mentionsPacking } from "./packing-text";
+import { PIECE_UNITS } from "../../text/units";
+import { listTextLines, SERIAL_PREFIX, type IdentityColumns } from "./identity-columns";
+import { findLabelledCode, isBareCodeLine, isNote } from "./note-lines";
 import type { PricingColumns } from "./pricing-columns";
 
 export interface Identity {
@@ -30,33 +30,23 @@ interface IdentitySpans {
   description: Span | undefined;
 }
 
-const CODE_LABEL = terms`
-  (?:ITEM|ART|ARTICLE|ARTIKEL|PART|PRODUCT|MODEL|STYLE|CAT) (?:NO|NR|NUMBER|NUMMER|CODE|#), SKU, REF
-  REFERENCE, P/N, MODEL, STYLE, (?<!(?:HS|HSN|TARIFF|CUSTOMS|BAR) )CODE?, CODIGO, ART, 货号, 型号
-`;
-const CODE = /^[A-Z\d]{1,4}(?: \d+){1,2}$|^[A-Z\d][A-Z\d./_-]*[A-Z\d]/;
 /** The unit of the column before, where the two cells were read as one. */
 const LEADING_UNIT = terms`^${PIECE_UNITS}\.?\s(?=[A-Z])`;
 const SPACED_CODE = /^(?:[A-Z]{1,4} )?\d\S{2,}(?= )/;
 const BRACKETED_CODE = /^\[[^\]]+\]|\((?=\S*\d)[A-Z][A-Z\d./_-]{2,}\)$/;
-
-/** Starts a line that is about the goods' packing or customs, not what they are. */
-const NOTE_LABEL = terms`
-  ^\W*(?:PACK(?:ING|AGING|AGE|ED)?|VERPACKUNG|CONDITIONNEMENT|EMBALAJE|EMBALAGEM|IMBALLO|ORIGINE?) :
-  ^\W*(?:(?:MASTER )?(?:CARTON|CTN|CASE) (?:SIZE|MEAS|DIM\w*|:)|PACK(?:ED|ING) \d+|MEAS|KARTONMAS+E?|[GN] W|CBM)
-  ^\W*(?:HS|HSN|HTS|NCM|EAN|GTIN|ZOLLTARIF\w*|(?:CUSTOMS )?TARIFF|COMMODITY CODE|COUNTRY OF ORIGIN|URSPRUNG\w*)
-`;
-const PACKING_WORD = terms`
-  ${UNITS}X?, PER, PAR, POR, PRO, PACK\w*, MASTER, OUTER, INNER, EXPORT, SIZE, MEAS, CUFT, CBM, QTY
-  POLYBAG, PCB, COLISAGE, VPE
-`;
 
 /** Takes a whole table, because a code in the descriptions is trusted only if most rows have one. */
 export function readIdentities(
   records: TableRecord[],
   columns: IdentityColumns & PricingColumns,
 ): Identity[] {
-  const identities = records.map((record) => findIdentitySpans(record, columns));
+  const codeLines = records.map((record) =>
+    listTextLines(record, columns.description, columns).slice(1).find(isBareCodeLine),
+  );
+  const hasCodeLines = !columns.code && computeShare(codeLines, Boolean) > 0.6;
+  const identities = records.map((record, index) =>
+    findIdentitySpans(record, columns, hasCodeLines ? codeLines[index] : undefined),
+  );
   const heading = columns.description?.heading ?? "";
   const isCodeExpected = HEADINGS.code.test(heading) || NUMBER_WORD.test(heading);
   const codePatterns = [LEADING_CODE, BRACKETED_CODE, ...(isCodeExpected ? [SPACED_CODE] : [])];
@@ -90,14 +80,19 @@ function describeShape({ folded }: Span): string {
 function findIdentitySpans(
   record: TableRecord,
   columns: IdentityColumns & PricingColumns,
+  codeLine: Span | undefined,
 ): IdentitySpans {
   const codeCell = listTextLines(record, columns.code, columns);
-  const descriptionCell = listTextLines(record, columns.description, columns);
+  const descriptionCell = listTextLines(record, columns.description, columns).filter(
+    (line) => line !== codeLine,
+  );
   const otherLines = listSpans([...record.rowsBelow, ...record.rowsAbove.slice(-1)]);
 
+  const codePrefix = columns.hasNumberedCodes ? SERIAL_PREFIX : LEADING_UNIT;
   const code =
-    joinCodeLines(codeCell.map((line) => removePrefix(line, LEADING_UNIT))) ??
-    findLabelledCode([...descriptionCell, ...listSpans(record.rowsBelow)]);
+    joinCodeLines(codeCell.map((line) => removePrefix(line, codePrefix))) ??
+    findLabelledCode([...descriptionCell, ...listSpans(record.rowsBelow)]) ??
+    (codeLine && findInSpan(codeLine, LEADING_CODE));
   const descriptionLines = descriptionCell.filter(
     (line, index) => !isNote(line) || continuesSentence(descriptionCell[index - 1]),
   );
@@ -130,26 +125,6 @@ function joinCodeLines(lines: Span[]): Span | undefined {
     code = appendSpan(code, line, "");
   }
   return code && /[A-Z\d]/.test(code.folded) && code.text.split(" ").length <= 3 ? code : undefined;
-}
-
-function findLabelledCode(lines: Span[]): Span | undefined {
-  for (const line of lines) {
-    const label = CODE_LABEL.exec(line.folded);
-    if (!label) continue;
-    const labelEnd = label.index + label[0].length;
-    const valueStart = labelEnd + line.folded.slice(labelEnd).search(/[^ .:#]|$/);
-    const code = findInSpan(sliceSpan(line, valueStart), CODE);
-    if (code && resemblesCode(code.folded)) return code;
-  }
-  return undefined;
-}
-
-function isNote(line: Span): boolean {
-  const isCodeLine =
-    CODE_LABEL.exec(line.folded)?.index === 0 && findLabelledCode([line]) !== undefined;
-  if (isCodeLine || NOTE_LABEL.test(line.folded)) return true;
-  const words = line.folded.match(/[A-Z]{3,}/g) ?? [];
-  return words.every((word) => PACKING_WORD.test(word)) && mentionsPacking(line.folded);
 }
 
 function continuesSentence(previousLine: Span | undefined): boolean {

@@ -26,15 +26,16 @@ const MAX_SERVICE_COUNT = 20;
 export function readLines(printedTable: Table): LineReading[] {
   const wholeTable = completeTable(printedTable);
   const pricingColumns = findPricingColumns(wholeTable);
-  const records = wholeTable.records.filter((record) => isGoods(record, pricingColumns));
-  const table = { ...wholeTable, records };
+  const goods = wholeTable.records.filter((record) => isGoods(record, pricingColumns));
+  const table = { ...wholeTable, records: goods };
   const columns = {
     ...pricingColumns,
     ...findPackingColumns(table, pricingColumns),
     ...findIdentityColumns(table, pricingColumns),
   };
 
-  const identities = readIdentities(shareMergedCells(records, columns), columns);
+  const records = shareMergedCells(goods, columns);
+  const identities = readIdentities(records, columns);
   return records.map((record, index) => {
     const pricing = readPricing(record, columns);
     const unit = readUnit(record, table, columns);

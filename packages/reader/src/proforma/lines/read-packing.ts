@@ -2,6 +2,7 @@ import { confirmReading, createReading, doubtIf, type Reading } from "../../evid
 import { listSpans } from "../../layout/build-layout";
 import { hasWording, joinSpans, type Span } from "../../layout/span";
 import type { Column } from "../../table/columns";
+import { CARTON_NUMBERS } from "../../table/headings";
 import { getCell, getFigure, type TableRecord } from "../../table/table";
 import { computeBoxCm3, convertToCm3, parseSides } from "./dimensions";
 import { getFullHeading, type PackingColumns } from "./packing-columns";
@@ -44,11 +45,12 @@ export function readPacking(line: Line): Packing {
   // A line priced by the dozen may be packed by the piece.
   const packScale = pieceCount ? (countPieces(packPhrase) ?? pieceCount) / pieceCount : 1;
   const scaledPack = pack && { ...pack, value: Math.round(pack.value * packScale * 1e6) / 1e6 };
-  const cartons = readNumber(record, line.columns.cartons) ?? note.cartonCount;
+  const cartons =
+    readNumber(record, line.columns.cartons) ?? note.cartonCount ?? countNumberedCartons(record);
   const unitsPerCarton = reconcilePack(scaledPack, cartons, line);
   return {
     piecesPerUnit: pieceCount ? { ...unit, value: pieceCount } : undefined,
-    unitsPerCarton,
+    unitsPerCarton: unitsPerCarton && doubtIf(Boolean(line.columns.isCountGuessed), unitsPerCarton),
     cartonCm3: readCartonCm3(line, countCartons(quantity, unitsPerCarton, cartons), note),
   };
 }
@@ -68,6 +70,15 @@ function readNumber(record: TableRecord, column: Column | undefined): Reading<nu
   return figure && Number(figure.value) > 0
     ? createReading(Number(figure.value), figure.span)
     : undefined;
+}
+
+/** Cartons numbered "21-45" are 25 cartons. */
+function countNumberedCartons(record: TableRecord): Reading<number> | undefined {
+  const column = [...record.cells.keys()].find(({ heading }) => CARTON_NUMBERS.test(heading));
+  const cell = getCell(record, column);
+  const range = cell && /^(\d+) ?(?:[-~]|TO) ?(\d+)$/.exec(cell.folded);
+  const count = Number(range?.[2]) - Number(range?.[1]) + 1;
+  return cell && count > 0 ? createReading(count, cell) : undefined;
 }
 
 /** "12/48" is an inner box of 12 in a carton of 48. */

@@ -12,6 +12,7 @@ import {
   BEFORE_SHIPMENT,
   DEPOSIT,
   FULL_PREPAYMENT,
+  HALF,
   OTHER_RATE,
   PAYMENT_LABEL,
   REMAINDER,
@@ -45,6 +46,7 @@ export function readDeposit(
   return (
     paymentSpans.map(readSplit).find(Boolean) ??
     deriveFromAmount(layout, total) ??
+    paymentSpans.map(readHalf).find(Boolean) ??
     readFullPrepayment(spans)
   );
 }
@@ -83,6 +85,11 @@ function readSplit(span: Span): Reading<number> | undefined {
   const match = SPLIT.exec(span.folded);
   if (!match || Number(match[1]) + Number(match[2]) !== 100) return undefined;
   return createReading(Number(match[1]), sliceMatch(span, match));
+}
+
+function readHalf(span: Span): Reading<number> | undefined {
+  const half = findInSpan(span, HALF);
+  return half && ADVANCE.test(span.folded) ? createReading(50, half) : undefined;
 }
 
 /** A deposit given as a sum of money is doubtful unless it is a whole percentage. */

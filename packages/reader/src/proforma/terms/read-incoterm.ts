@@ -22,7 +22,7 @@ const INCOTERM_NAMES: Record<Incoterm, RegExp> = {
   FOB: terms`F\.?O\.?B\w*, FREE ON BOARD`,
   CFR: terms`C\.?F\.?R\w*, C & F, C AND F, C\.?N\.?F, COST (?:AND|&) FREIGHT`,
   // In Spain, CIF also labels a tax number.
-  CIF: terms`C\.?I\.?F(?!\W*(?:NIF|VAT|(?:ES)?\W?[A-Z]?\W?\d\d\.?\d{3})), COST\W+INSURANCE`,
+  CIF: terms`C\.?I\.?F(?:C\d)?(?!\W*(?:NIF|VAT|(?:ES)?\W?[A-Z]?\W?\d\d\.?\d{3})), COST\W+INSURANCE`,
   CPT: terms`C\.?P\.?T\w*, CARRIAGE PAID TO`,
   CIP: terms`C\.?I\.?P, CARRIAGE AND INSURANCE`,
   DAP: terms`D\.?A\.?P, DDU, DELIVERED AT PLACE(?! UNLOADED)`,

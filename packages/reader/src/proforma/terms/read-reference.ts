@@ -20,7 +20,7 @@ const REFERENCE_LABELS = [
     ${NUMBER} (?:DE |DA |DE LA )?${PROFORMA_TITLE}
   `,
   terms`${INVOICE}S? ${NUMBER}${AND_DATE}?, ${NUMBER} (?:DE |DA )?${INVOICE}, 发票号码?, 发票编号`,
-  terms`(?:${PROFORMA_TITLE}|${INVOICE}|P I(?= :))(?= :? \S*\d)`,
+  terms`(?:${PROFORMA_TITLE}|${INVOICE}|P I(?= :))(?= :? (?:[A-Z]{2}\s(?=\d{4}\w?/))?\S*\d)`,
   terms`${CONTRACT} ${NUMBER}${AND_DATE}?, ${NUMBER} (?:DE )?${CONTRACT}, 合同号, 合同编号`,
   terms`(?:OUR )?${NUMBER}${AND_DATE}?, 编号, 单号`,
   terms`ORDER ${NUMBER}, ${PROFORMA_TITLE}, ${INVOICE}`,
@@ -30,7 +30,7 @@ const REFERENCE_LABELS = [
 const OTHER_NUMBER = terms`
   YOUR, BUYER S?, CUSTOMER S?, CUST, CLIENTE?, PURCHASE, P O, VOTRE, IHRE?, TEL, PHONE, FAX, MOBILE
   VAT, TVA, TAX, GST, REG\w*, LICEN[CS]E, A C, ACCOUNT, COMPANY, MERSIS, EORI, IEC, PLOT, ITEM, ART
-  PAGE, ADD, ADDRESS, L C
+  PAGE, ADD, ADDRESS, L C, CONTRIB\w*
 `;
 const STREET = terms`
   ROAD, RD, STREET, ST, LANE, AVENUE, AVE, BUILDING, DISTRICT, ZONE, SOKAK, SOK, CAD\w*, MAH\w*

@@ -5,7 +5,7 @@ import { areLevel } from "../../table/anchor-rows";
 import { findFigures, type Figure } from "../../table/figures";
 import { CURRENCY_MARK } from "../../text/currencies";
 import { UNITS } from "../../text/units";
-import { classifyAmount, type AmountKind } from "./amount-vocabulary";
+import { classifyAmount, FEE, SERVICE, type AmountKind } from "./amount-vocabulary";
 
 /** A sum of money outside the goods lines, with the words that name it. */
 export interface LabelledAmount {
@@ -68,11 +68,9 @@ function isLabel({ folded }: Span): boolean {
   const words = folded.match(/[A-Z]{3,}|[^\x20-\u2E7F]+/g) ?? [];
   const isMeaningful = (word: string): boolean =>
     classifyAmount(word) !== undefined || !(CURRENCY_MARK.test(word) || UNITS.test(word));
-  return (
-    folded.length <= MAX_LABEL_LENGTH &&
-    !/^[\d(]+[\d.,]* ?\S+$/.test(folded) &&
-    words.some(isMeaningful)
-  );
+  const isMeasurement =
+    /^[\d(]+[\d.,]* ?\S+$/.test(folded) && !SERVICE.test(folded) && !FEE.test(folded);
+  return folded.length <= MAX_LABEL_LENGTH && !isMeasurement && words.some(isMeaningful);
 }
 
 /** Nearest first. A wrapped label has its lines half a line above and below the figure. */
