@@ -1,4 +1,4 @@
-import { expect, type Page } from "@playwright/test";
+import { expect } from "@playwright/test";
 import { addProduct, addStockedProduct } from "../../apps/server/test/support/builders";
 import {
   addCatalogueLink,
@@ -6,18 +6,13 @@ import {
   addPriceList,
 } from "../../apps/server/test/support/stock-builders";
 import { test, VIEWPORTS } from "./support/browser-test";
-import { chooseOption, clickButton, clickOption, expectAccessible } from "./support/page-actions";
-
-/** The bytes that opening `path` takes on the wire, in kB. */
-async function measureFirstLoad(page: Page, path: string) {
-  await page.goto(path);
-  await expect(page.getByRole("heading", { level: 1 })).toBeVisible();
-  await page.waitForLoadState("networkidle");
-  const sizes = await page.evaluate(() =>
-    performance.getEntries().map((entry) => entry.transferSize ?? 0),
-  );
-  return sizes.reduce((total, size) => total + size) / 1000;
-}
+import {
+  chooseOption,
+  clickButton,
+  clickOption,
+  expectAccessible,
+  measureFirstLoad,
+} from "./support/page-actions";
 
 test("a link is created with prices, copied, opened and revoked", async ({
   page,

@@ -51,3 +51,14 @@ export async function expectAccessible(page: Page) {
   );
   expect.soft(findings, page.url()).toEqual([]);
 }
+
+/** The bytes that opening `path` takes on the wire, in kB. */
+export async function measureFirstLoad(page: Page, path: string) {
+  await page.goto(path);
+  await expect(page.getByRole("heading", { level: 1 })).toBeVisible();
+  await page.waitForLoadState("networkidle");
+  const sizes = await page.evaluate(() =>
+    performance.getEntries().map((entry) => entry.transferSize ?? 0),
+  );
+  return sizes.reduce((total, size) => total + size) / 1000;
+}

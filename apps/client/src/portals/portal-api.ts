@@ -47,7 +47,7 @@ export function usePortalRequest(): PortalRequest {
 export function usePortalQuery<Name extends PortalEndpointName>(
   name: Name,
   fields: Omit<RequestOf<Name>, "token">,
-  options?: Pick<SWRConfiguration, "refreshInterval">,
+  options?: Pick<SWRConfiguration, "keepPreviousData" | "refreshInterval">,
 ): Query<OutputOf<Name>> {
   const sendPortalRequest = usePortalRequest();
   const { data, error, mutate } = useSWR<OutputOf<Name>, AppError>(

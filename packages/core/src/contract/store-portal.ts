@@ -42,7 +42,10 @@ export const StoreCatalogue = z.object({
   watchedIds: z.array(Id),
   /** The watched products that came back recently. */
   restockedIds: z.array(Id),
+  families: z.array(z.string()),
   products: z.array(StoreProduct),
+  /** False when `limit` may have left products out. */
+  isComplete: z.boolean(),
 });
 export type StoreCatalogue = z.output<typeof StoreCatalogue>;
 
@@ -96,9 +99,9 @@ const CartLineInput = z.object({
 export const storePortalEndpoints = defineEndpoints({
   getStoreCatalogue: {
     ...PORTAL_ROUTES.getStoreCatalogue,
-    summary: "Get every active product, with the store's price and what it can order.",
+    summary: "Get the active products by name, with the store's price and what it can order.",
     access: STORE_LINK,
-    input: ByToken,
+    input: ByToken.extend({ limit: optional(z.int().min(1).max(LIMITS.pageSize)) }),
     output: StoreCatalogue,
   },
   setRestockWatch: {

@@ -21,6 +21,7 @@ export const storePortal = defineMessages({
     watchedHere: "It will be marked here when it is back.",
     cart: {
       title: "Cart",
+      titleFor: "Cart · {{storeName}}",
       open_one: "Cart · {{count, number}} product · {{total}}",
       open_other: "Cart · {{count, number}} products · {{total}}",
       empty: "Your cart is empty. Add products from the catalogue.",
@@ -93,8 +94,9 @@ export const storePortal = defineMessages({
     watchedHere: "Son retour sera signalé ici.",
     cart: {
       title: "Panier",
-      open_one: "Panier · {{count, number}} produit · {{total}}",
-      open_other: "Panier · {{count, number}} produits · {{total}}",
+      titleFor: "Panier · {{storeName}}",
+      open_one: "Panier · {{count, number}} produit · {{total}} HT",
+      open_other: "Panier · {{count, number}} produits · {{total}} HT",
       empty: "Votre panier est vide. Ajoutez des produits du catalogue.",
       full: "Une commande compte {{maximum, number}} produits au plus. Envoyez d’abord celle-ci.",
       notes: "Message (jour souhaité, accès…)",

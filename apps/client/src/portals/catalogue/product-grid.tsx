@@ -9,7 +9,7 @@ import { Touchable } from "../../ui/touchable";
 import { usePortalImage } from "../portal-api";
 
 const MIN_COLUMN_COUNT = 2;
-const COLUMN_WIDTH = 230;
+const COLUMN_WIDTH = 210;
 
 interface TileActions<Product> {
   renderOffer?: (product: Product) => ReactNode;
@@ -46,15 +46,17 @@ interface ProductGridProps<Product> extends TileActions<Product> {
   products: readonly Product[];
   /** The grid scrolls back to its top when this changes. */
   filterKey: string;
+  asideWidth: number;
+  onScroll?: () => void;
 }
 
 /** Renders only the rows near the viewport. */
 export function ProductGrid<Product extends CatalogueProduct>(
   props: ProductGridProps<Product>,
 ): ReactNode {
-  const { products, filterKey, ...actions } = props;
+  const { products, filterKey, asideWidth, onScroll, ...actions } = props;
   const styles = useStyles();
-  const { width } = useWindowDimensions();
+  const width = useWindowDimensions().width - asideWidth;
   const columnCount = Math.max(Math.floor(width / COLUMN_WIDTH), MIN_COLUMN_COUNT);
   const listRef = useRef<FlatList<Product>>(null);
   useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [filterKey]);
@@ -69,6 +71,7 @@ export function ProductGrid<Product extends CatalogueProduct>(
       renderItem={({ item }) => (
         <MemoizedTile product={item} columnCount={columnCount} {...actions} />
       )}
+      onScroll={onScroll}
       initialNumToRender={3}
       maxToRenderPerBatch={3}
       windowSize={5}

@@ -1,5 +1,5 @@
 import { AppError } from "@iom/core/errors";
-import { acceptChanges } from "@iom/core/rules/cart";
+import { acceptChanges, getCartQty } from "@iom/core/rules/cart";
 import { randomUUID } from "expo-crypto";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -37,7 +37,11 @@ export function Checkout({ onSent }: CheckoutProps): ReactNode {
         { id, notes: notes.trim() || null, lines: [...acceptedLines] },
         id,
       );
-      await cart.saveChanges(EMPTY_CART);
+      // A product added while the request was under way stays in the cart.
+      const unsentLines = cart
+        .getValue()
+        .lines.filter((line) => getCartQty(acceptedLines, line.productId) === 0);
+      await cart.saveChanges({ ...EMPTY_CART, lines: unsentLines });
       showToast({ text: t("storePortal.cart.sent") });
     } catch (error) {
       if (!(error instanceof AppError)) throw error;

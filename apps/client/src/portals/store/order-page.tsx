@@ -2,7 +2,7 @@ import type { PortalOrder } from "@iom/core/contract/store-portal";
 import { storeOrderLifecycle } from "@iom/core/lifecycles/store-order-lifecycle";
 import { addOrderToCart } from "@iom/core/rules/cart";
 import type { TFunction } from "i18next";
-import type { ReactNode } from "react";
+import { useEffect, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Banner } from "../../ui/banner";
@@ -41,11 +41,13 @@ function OrderActions({
 }): ReactNode {
   const { id, number, invoiceId } = order;
   const { t } = useTranslation();
-  const { cart, productsById } = useShop();
+  const { cart, productsById, isComplete, loadAllProducts } = useShop();
   const askConfirmation = useConfirm();
   const sendRequest = usePortalRequest();
   const downloadInvoice = useInvoiceDownload();
   const Layout = useTheme().isWide ? Row : Stack;
+  // Ordering again needs the current offer of any product.
+  useEffect(loadAllProducts, [loadAllProducts]);
 
   async function reorderLines(): Promise<void> {
     const { lines, shortLineCount: count } = addOrderToCart(
@@ -78,6 +80,7 @@ function OrderActions({
           variant="primary"
           label={t("storePortal.reorder")}
           icon={RepeatIcon}
+          disabledReason={isComplete ? undefined : t("common.loading")}
           onPress={reorderLines}
         />
       )}

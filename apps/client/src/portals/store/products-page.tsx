@@ -16,6 +16,8 @@ import { Checkout, type CheckoutProps } from "./checkout";
 import { ProductOffer } from "./product-offer";
 import { useCartLines, useShop } from "./shop";
 
+const CART_WIDTH = 320;
+
 function renderOffer(product: StoreProduct): ReactNode {
   return <ProductOffer product={product} />;
 }
@@ -62,19 +64,24 @@ interface ProductsPageProps {
 export function ProductsPage({ isCartOpen, openPath }: ProductsPageProps): ReactNode {
   const { t } = useTranslation();
   const { isWide } = useTheme();
-  const { products } = useShop();
+  const { storeName, products, families, isComplete, loadAllProducts, loadError } = useShop();
   const openOrder = (id: string): void => openPath(`orders/${id}`);
 
   return (
     <Row grow align="stretch">
       <Stack grow>
-        <ProductBrowser products={products} renderOffer={renderOffer} />
+        <ProductBrowser
+          products={products}
+          renderOffer={renderOffer}
+          asideWidth={isWide ? CART_WIDTH : 0}
+          remainder={isComplete ? undefined : { families, error: loadError, load: loadAllProducts }}
+        />
         {!isWide && <CartBar onPress={() => openPath("products/cart")} />}
       </Stack>
       {isWide && <CartColumn onSent={openOrder} />}
       {!isWide && isCartOpen && (
         <Dialog
-          title={t("storePortal.cart.title")}
+          title={t("storePortal.cart.titleFor", { storeName })}
           onClose={() => openPath("products")}
           footer={<Checkout onSent={openOrder} />}
         >
@@ -86,7 +93,7 @@ export function ProductsPage({ isCartOpen, openPath }: ProductsPageProps): React
 }
 
 const useStyles = createStyles(({ colors, gutter }) => ({
-  column: { width: 320, marginRight: gutter, paddingBottom: SPACE.xl },
+  column: { width: CART_WIDTH, marginRight: gutter, paddingBottom: SPACE.xl },
   heading: {
     paddingVertical: SPACE.sm + 2,
     flexShrink: 0,

@@ -1,4 +1,5 @@
 import type { StoreCatalogue, StoreProduct } from "@iom/core/contract/store-portal";
+import type { AppError } from "@iom/core/errors";
 import type { Currency } from "@iom/core/money/currency";
 import { checkCart, type CheckedCartLine } from "@iom/core/rules/cart";
 import { createContext, use } from "react";
@@ -10,6 +11,9 @@ export interface Shop extends StoreCatalogue {
   productsById: ReadonlyMap<string, StoreProduct>;
   currency: Currency;
   cart: CartStore;
+  loadAllProducts: () => void;
+  /** Why the latest request for the catalogue failed. */
+  loadError: AppError | undefined;
 }
 
 export const ShopContext = createContext<Shop | null>(null);

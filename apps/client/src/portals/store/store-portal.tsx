@@ -1,8 +1,7 @@
-import { indexById } from "@iom/core/collections";
 import type { PortalCompany } from "@iom/core/contract/links";
 import { addMessages } from "@iom/core/locales/i18n";
 import { storePortal } from "@iom/core/locales/store-portal";
-import { useMemo, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 import { usePortalPath } from "../../platform/use-portal-path";
@@ -11,12 +10,11 @@ import { Row } from "../../ui/stack";
 import { Tabs } from "../../ui/tabs";
 import { Text } from "../../ui/text";
 import { createStyles, SPACE, useTheme } from "../../ui/theme";
-import { usePortalQuery } from "../portal-api";
-import { useCartStore } from "./cart-store";
 import { InvoicesPage, OrdersPage } from "./history-pages";
 import { OrderPage } from "./order-page";
 import { ProductsPage } from "./products-page";
 import { ShopContext, useShop } from "./shop";
+import { useShopLoader } from "./use-shop-loader";
 
 addMessages({ storePortal });
 
@@ -64,16 +62,8 @@ function StorePages(): ReactNode {
 
 export function StorePortal({ company: { currency } }: { company: PortalCompany }): ReactNode {
   const { gutter } = useTheme();
-  const query = usePortalQuery("getStoreCatalogue", {});
-  const catalogue = query.data;
-  const cart = useCartStore(catalogue?.storeId);
-  const shop = useMemo(
-    () =>
-      catalogue &&
-      cart && { ...catalogue, productsById: indexById(catalogue.products), currency, cart },
-    [catalogue, currency, cart],
-  );
-
+  const query = useShopLoader(currency);
+  const shop = query.data;
   if (!shop) {
     return (
       <View style={{ paddingHorizontal: gutter }}>

@@ -19,7 +19,7 @@ async function loadPrices(
   { storeId, lines }: OrderRequest,
 ): Promise<Map<string, StorePrice>> {
   const productIds = lines.map((line) => line.productId);
-  return indexById(await listStorePrices(ctx, storeId, productIds));
+  return indexById(await listStorePrices(ctx, storeId, { productIds }));
 }
 
 function toOrderLine(

@@ -9,14 +9,14 @@ export interface StorePrice extends CatalogueProduct {
   onHand: number;
 }
 
-/** The active products at the store's prices, by name: those of `productIds`, or else all. */
+/** The active products at the store's prices, by name. */
 export async function listStorePrices(
   ctx: Context,
   storeId: string,
-  productIds?: readonly string[],
+  { productIds, limit = null }: { productIds?: readonly string[]; limit?: number | null },
 ): Promise<StorePrice[]> {
   const { id: priceListId, markupPct } = await getStorePriceList(ctx, storeId);
-  const products = selectPricedProducts(ctx, priceListId).select("onHand");
+  const products = selectPricedProducts(ctx, priceListId).select("onHand").limit(limit);
   const query = productIds ? products.where("products.id", "=", anyOf(productIds)) : products;
 
   return (await query.execute()).map((row) => {

@@ -1,3 +1,4 @@
+import type { InputOf } from "@iom/core/contract/api";
 import type { StoreCatalogue } from "@iom/core/contract/store-portal";
 import { DAY_MS } from "@iom/core/dates";
 import { getOrderableQty } from "@iom/core/rules/store-orders";
@@ -9,7 +10,14 @@ import { getLinkStoreId } from "./link-store";
 
 const RESTOCK_NOTICE_MS = 7 * DAY_MS;
 
-export async function getStoreCatalogue(ctx: LinkContext): Promise<StoreCatalogue> {
+const families = sql<string[]>`array(
+  select distinct family from products where not is_archived and family is not null
+)`;
+
+export async function getStoreCatalogue(
+  ctx: LinkContext,
+  { limit }: InputOf<"getStoreCatalogue">,
+): Promise<StoreCatalogue> {
   const storeId = getLinkStoreId(ctx);
   const noticeStart = new Date(ctx.now.getTime() - RESTOCK_NOTICE_MS);
   const watches = sql`select product_id from restock_watches where store_id = ${storeId}`;
@@ -21,16 +29,17 @@ export async function getStoreCatalogue(ctx: LinkContext): Promise<StoreCatalogu
       sql<boolean>`email is not null`.as("hasEmail"),
       sql<string[]>`array(${watches} and notified_at is null)`.as("watchedIds"),
       sql<string[]>`array(${watches} and notified_at > ${noticeStart})`.as("restockedIds"),
+      families.as("families"),
     ])
     .where("id", "=", storeId)
     .executeTakeFirstOrThrow();
 
   const reserved = await sumReservedUnits(ctx);
-  const products = (await listStorePrices(ctx, storeId)).map((product) => {
+  const products = (await listStorePrices(ctx, storeId, { limit })).map((product) => {
     const available = product.onHand - (reserved.get(product.id) ?? 0);
     return Object.assign(product, {
       orderableQty: getOrderableQty(available, product.unitsPerCarton),
     });
   });
-  return { ...store, products };
+  return { ...store, products, isComplete: products.length !== limit };
 }
