@@ -1,7 +1,13 @@
 import { randomUUID } from "node:crypto";
 import { expect } from "@playwright/test";
-import { addInvoice, addStockedProduct, addStore } from "../../apps/server/test/support/builders";
-import { addSale, reserveUnits } from "../../apps/server/test/support/sales-builders";
+import {
+  addInvoice,
+  addStockedProduct,
+  addStore,
+  getDate,
+} from "../../apps/server/test/support/builders";
+import { addOrder } from "../../apps/server/test/support/order-builders";
+import { addSale } from "../../apps/server/test/support/sales-builders";
 import { test } from "./support/browser-test";
 import {
   chooseOption,
@@ -50,13 +56,11 @@ test("an invoice is typed with the keyboard alone", async ({ page, api }) => {
 
 test("an invoice that takes reserved stock names the order and asks first", async ({
   page,
-  server,
-  company,
   api,
 }) => {
   const { id, productId } = await addSale(api, { qty: 40 }, { shouldIssue: false });
   const storeId = await addStore(api, { name: "Bazar" });
-  await reserveUnits(server, { companyId: company.id, storeId, productId, qty: 72 });
+  await addOrder(api, { storeId, deliveryDate: getDate(2), lines: [{ productId, qty: 72 }] });
   await page.goto(`/invoices/${id}`);
 
   await clickButton(page, "Issue the invoice");

@@ -46,12 +46,14 @@ create table store_order_lines (
   picked_qty int check (picked_qty between 0 and confirmed_qty),
   delivered_qty int check (delivered_qty between 0 and confirmed_qty),
   short_pick_reason text,
+  -- Follows the order's status and invoice, so that a product's reservations are summed without a join.
+  is_reserved boolean not null,
   unique (company_id, store_order_id, product_id),
   foreign key (company_id, store_order_id) references store_orders deferrable initially deferred,
   foreign key (company_id, product_id) references products
 );
-create index on store_order_lines (company_id, product_id);
-call internal.protect_table('store_order_lines');
+create index on store_order_lines (company_id, product_id) where is_reserved;
+call internal.protect_table('store_order_lines', 'select, insert, update', 'is_reserved');
 
 create table restock_watches (
   like internal.company_record including all,

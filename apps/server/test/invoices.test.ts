@@ -2,7 +2,8 @@ import { expect } from "vitest";
 import { test } from "./support/api-test";
 import { addInvoice, addStockedProduct, addStore, getDate, STORE_FIELDS } from "./support/builders";
 import { raceBehindLock } from "./support/race";
-import { addSale, reserveUnits } from "./support/sales-builders";
+import { addOrder } from "./support/order-builders";
+import { addSale } from "./support/sales-builders";
 
 test("the suggested price is the landed cost plus the list's markup", async ({ api }) => {
   const productIds = [await addStockedProduct(api, 10, "2.35")];
@@ -130,10 +131,10 @@ test("an invoice cannot fall due before it is issued", async ({ api }) => {
   });
 });
 
-test("an invoice that needs reserved units names the order", async ({ server, company, api }) => {
+test("an invoice that needs reserved units names the order", async ({ api }) => {
   const productId = await addStockedProduct(api, 100);
   const storeId = await addStore(api, { name: "Bazar" });
-  await reserveUnits(server, { companyId: company.id, storeId, productId, qty: 72 });
+  await addOrder(api, { storeId, deliveryDate: getDate(2), lines: [{ productId, qty: 72 }] });
 
   await expect(addInvoice(api, [{ productId, qty: 29 }])).rejects.toMatchObject({
     code: "stock_reserved",
@@ -147,9 +148,9 @@ test.for([
   { qty: 100, takesReservedStock: true },
 ])(
   "$qty of 100 units with 72 reserved are sold when takesReservedStock is $takesReservedStock",
-  async ({ qty, takesReservedStock }, { server, company, api }) => {
+  async ({ qty, takesReservedStock }, { api }) => {
     const [productId, storeId] = [await addStockedProduct(api, 100), await addStore(api)];
-    await reserveUnits(server, { companyId: company.id, storeId, productId, qty: 72 });
+    await addOrder(api, { storeId, deliveryDate: getDate(2), lines: [{ productId, qty: 72 }] });
     await addInvoice(api, [{ productId, qty }], { takesReservedStock });
     expect(await api.getProduct({ id: productId })).toMatchObject({ onHand: 100 - qty });
   },

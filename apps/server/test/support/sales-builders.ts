@@ -1,14 +1,6 @@
 import type { ApiClient } from "@iom/core/contract/client";
 import { createCanvas } from "@napi-rs/canvas";
-import {
-  addCreditNote,
-  addFile,
-  addInvoice,
-  addStockedProduct,
-  addStore,
-  getDate,
-} from "./builders";
-import type { TestServer } from "./test-server";
+import { addCreditNote, addFile, addInvoice, addStockedProduct, addStore } from "./builders";
 
 const LEGAL_DETAILS = {
   legalForm: "SAS",
@@ -63,18 +55,4 @@ export async function addTwoRateSale(api: ApiClient) {
     { qty: 7 },
   ]);
   return { invoiceId, creditNoteId, productIds };
-}
-
-/** A confirmed store order, to be delivered in two days. */
-export async function reserveUnits(server: TestServer, { companyId, storeId, productId, qty }) {
-  await server.query(
-    `with store_order as (
-       insert into store_orders (company_id, store_id, status, delivery_date, number)
-       values ($1, $2, 'confirmed', $5, 'ORD-0001') returning id
-     )
-     insert into store_order_lines
-       (company_id, store_order_id, position, product_id, units_per_carton, ordered_qty, confirmed_qty)
-     select $1, id, 0, $3, 1, $4, $4 from store_order`,
-    [companyId, storeId, productId, qty, getDate(2)],
-  );
 }

@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import type { ApiClient } from "@iom/core/contract/client";
+import { reservesUnits } from "@iom/core/lifecycles/store-order-lifecycle";
 import { parseLinkUrl } from "@iom/core/links";
 import { createCanvas } from "@napi-rs/canvas";
 import { addFile, addImport, addStore } from "./builders";
@@ -40,16 +41,24 @@ export async function insertStoreOrder({ server, company }, order) {
   );
   await server.query(
     `insert into store_order_lines (company_id, store_order_id, position, product_id,
-       units_per_carton, ordered_qty, confirmed_qty, picked_qty, delivered_qty)
-     values ($1, $2, 0, $3, 24, $4, $4, $5, $6)`,
-    [company.id, id, productId, qty, pickedQty, deliveredQty],
+       units_per_carton, ordered_qty, confirmed_qty, picked_qty, delivered_qty, is_reserved)
+     values ($1, $2, 0, $3, 24, $4, $4, $5, $6, $7)`,
+    [
+      company.id,
+      id,
+      productId,
+      qty,
+      pickedQty,
+      deliveredQty,
+      reservesUnits({ status, invoiceId: null }),
+    ],
   );
   return id;
 }
 
-export function markOrderInvoiced(server, orderId: string, invoiceId: string) {
-  return server.query("update store_orders set invoice_id = $2 where id = $1", [
+export async function markOrderInvoiced(server, orderId: string, invoiceId: string) {
+  await server.query("update store_order_lines set is_reserved = false where store_order_id = $1", [
     orderId,
-    invoiceId,
   ]);
+  await server.query("update store_orders set invoice_id = $2 where id = $1", [orderId, invoiceId]);
 }

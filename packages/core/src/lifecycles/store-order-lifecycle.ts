@@ -34,3 +34,18 @@ const TRANSITIONS = {
 export type StoreOrderAction = keyof typeof TRANSITIONS;
 
 export const storeOrderLifecycle = new Lifecycle(STORE_ORDER_STATUSES, TRANSITIONS);
+
+export function isOffShelf(status: StoreOrderStatus): boolean {
+  return status === "prepared" || status === "out_for_delivery" || status === "delivered";
+}
+
+/** An order holds its units from its confirmation until its invoice. */
+export function reservesUnits({
+  status,
+  invoiceId,
+}: {
+  status: StoreOrderStatus;
+  invoiceId: string | null;
+}): boolean {
+  return invoiceId === null && (status === "confirmed" || isOffShelf(status));
+}

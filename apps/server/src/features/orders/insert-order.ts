@@ -1,7 +1,7 @@
 import type { PricedQuantity } from "@iom/core/rules/store-orders";
 import type { Insertable } from "kysely";
 import type { Context } from "../../context";
-import { insertRecord } from "../../db/records";
+import { insertRecord, insertRows } from "../../db/records";
 import type { StoreOrders } from "../../db/schema.generated";
 import { takeNextNumber } from "../sales/document-numbers";
 
@@ -19,6 +19,7 @@ interface NewOrder extends Omit<Insertable<StoreOrders>, "number"> {
 
 /** Returns the order's number. Call it last: the counter stays locked until the commit. */
 export async function insertOrder(ctx: Context, { lines, ...order }: NewOrder): Promise<string> {
+  const isConfirmed = order.status === "confirmed";
   const rows = lines.map(({ productId, qty, unitPrice, unitsPerCarton }, position) => ({
     storeOrderId: order.id,
     position,
@@ -26,10 +27,11 @@ export async function insertOrder(ctx: Context, { lines, ...order }: NewOrder): 
     unitsPerCarton,
     unitPrice,
     orderedQty: qty,
-    confirmedQty: order.status === "confirmed" ? qty : null,
+    confirmedQty: isConfirmed ? qty : null,
+    isReserved: isConfirmed,
   }));
   // The lines go first, under a deferred foreign key, to shorten the counter's lock.
-  await ctx.db.insertInto("storeOrderLines").values(rows).execute();
+  await insertRows(ctx, "storeOrderLines", rows);
   const number = await takeNextNumber(ctx, "order");
   await insertRecord(ctx, "storeOrders", { ...order, number });
   return number;

@@ -1,11 +1,13 @@
 import { groupBy, indexById, listUnique } from "@iom/core/collections";
 import { AppError } from "@iom/core/errors";
 import {
+  isOffShelf,
+  reservesUnits,
   storeOrderLifecycle,
   type StoreOrderAction,
 } from "@iom/core/lifecycles/store-order-lifecycle";
 import { getCurrentQty } from "@iom/core/rules/store-orders";
-import type { Selectable, Updateable } from "kysely";
+import { sql, type Selectable, type Updateable } from "kysely";
 import type { Context } from "../../context";
 import { anyOf } from "../../db/any-of";
 import { updateRows } from "../../db/records";
@@ -98,6 +100,20 @@ function listReducedProductIds(
     .map((line) => line.productId);
 }
 
+async function updateReservations(
+  ctx: Context,
+  orders: readonly Pick<StoredOrder, "id" | "status" | "invoiceId">[],
+): Promise<void> {
+  const reservingIds = orders.filter(reservesUnits).map((order) => order.id);
+  const isReserved = sql<boolean>`(store_order_id = any(${reservingIds}))`;
+  await ctx.db
+    .updateTable("storeOrderLines")
+    .set({ isReserved })
+    .where("storeOrderId", "=", anyOf(orders.map((order) => order.id)))
+    .where("isReserved", "<>", isReserved)
+    .execute();
+}
+
 /** The only function that changes the status or the quantities of locked orders. */
 export async function applyOrderAction(
   ctx: Context,
@@ -107,12 +123,13 @@ export async function applyOrderAction(
 ): Promise<void> {
   const rows = orders.map((order) => {
     const status = storeOrderLifecycle.getNextStatus(order.status, action);
-    const isOffShelf = ["prepared", "out_for_delivery", "delivered"].includes(status);
-    const pickedAt = order.pickedAt ?? (isOffShelf ? ctx.now : null);
-    return { ...fields, id: order.id, version: order.version + 1, status, pickedAt };
+    const pickedAt = order.pickedAt ?? (isOffShelf(status) ? ctx.now : null);
+    const { id, version, invoiceId } = order;
+    return { invoiceId, ...fields, id, version: version + 1, status, pickedAt };
   });
   await updateRows(ctx, "storeOrders", rows);
   await updateRows(ctx, "storeOrderLines", lines);
+  await updateReservations(ctx, rows);
 
   const releasedIds =
     action === "cancel" ? listProductIds(orders) : listReducedProductIds(orders, lines);

@@ -6,16 +6,20 @@ import type { Context } from "../../context";
 import { anyOf } from "../../db/any-of";
 import { lockProducts } from "./stock-balances";
 
+const currentQty = sql`coalesce(delivered_qty, picked_qty, confirmed_qty, ordered_qty)`;
+
 /** The lines of the orders from confirmed through delivered, each with its latest quantity. */
 export const committedOrderLines = sql`(
   select store_order_id, store_id, delivery_date, picked_at, invoice_id, product_id,
-    coalesce(delivered_qty, picked_qty, confirmed_qty, ordered_qty) as qty
+    ${currentQty} as qty
   from store_orders join store_order_lines on store_order_id = store_orders.id
   where status in ('confirmed', 'prepared', 'out_for_delivery', 'delivered')
 )`;
 
 /** An order holds its units until it is invoiced. */
-const reservations = sql`(select * from ${committedOrderLines} line where invoice_id is null)`;
+const reservations = sql`(
+  select store_order_id, product_id, ${currentQty} as qty from store_order_lines where is_reserved
+)`;
 
 /** The units that open imports have yet to deliver. A quote is not an order. */
 const awaitedLines = sql`(
@@ -44,7 +48,9 @@ export async function listReservations(
 ): Promise<Reservation[]> {
   const { rows } = await sql<Reservation>`
     select store_order_id, store_id, stores.name as store_name, delivery_date, product_id, qty
-    from ${reservations} reservation join stores on stores.id = store_id
+    from ${reservations} reservation
+    join store_orders on store_orders.id = store_order_id
+    join stores on stores.id = store_id
     where product_id = any(${productIds}) and qty > 0
     order by delivery_date, store_order_id
   `.execute(ctx.db);
