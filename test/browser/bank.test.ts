@@ -1,8 +1,13 @@
 import { expect } from "@playwright/test";
-import { addBankLine, addInvoiceOf } from "../../apps/server/test/support/bank-builders";
+import {
+  addBankAccount,
+  addBankLine,
+  addInvoiceOf,
+} from "../../apps/server/test/support/bank-builders";
 import { addImport, addStore, getDate } from "../../apps/server/test/support/builders";
 import { createSimulatedBank } from "../../dev/bank/simulated-bank";
 import { test, VIEWPORTS } from "./support/browser-test";
+import { createFile, pickFiles } from "./support/document-actions";
 import {
   clickButton,
   clickOption,
@@ -148,4 +153,21 @@ test("without an adapter, accounts are added by hand", async ({ page, server, ap
 
   await expect(getRow(page, "Savings")).toContainText("Statement files");
   expect(await api.listBankAccounts({})).toMatchObject([{ currency: "EUR" }]);
+});
+
+test("a statement imported from the Bank screen comes back with its suggestions", async ({
+  page,
+  api,
+}) => {
+  await addInvoiceOf(api, "100");
+  await addBankAccount(api);
+  const statement = `Date;Libellé;Montant\n${getDate()};VIR inv 1 DUPONT;100,00\n${getDate()};LOYER;-900,00\n`;
+  await page.goto("/bank");
+
+  await clickButton(page, "Import a statement");
+  await pickFiles(page, createFile("statement.csv", statement, "text/csv"));
+  await page.getByRole("button", { name: "Import 2 lines" }).click();
+  await clickButton(page, "Match the lines");
+
+  await expect(getRow(page, "Invoice INV-0001")).toContainText("VIR inv 1 DUPONT");
 });

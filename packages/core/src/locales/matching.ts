@@ -128,7 +128,7 @@ export const matching = defineMessages({
     confirm: "Valider le rapprochement",
     confirmed_one: "{{count, number}} opération rapprochée",
     confirmed_other: "{{count, number}} opérations rapprochées",
-    matchedWith: "Rapprochée de",
+    matchedWith: "Rapprochée avec",
     hidden: "Un achat que vous n’avez pas le droit de voir",
     undo: "Annuler le rapprochement",
     undone: "Rapprochement annulé",

@@ -2,6 +2,7 @@ import type { BankAccount } from "@iom/core/contract/bank-accounts";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useQuery } from "../../data/use-query";
+import { useNavigator } from "../../navigation/use-navigator";
 import { Amount } from "../../ui/amount";
 import { PlusIcon } from "../../ui/icons";
 import type { Column } from "../../ui/list/columns";
@@ -55,7 +56,12 @@ export function BankAccountsScreen(): ReactNode {
   const query = useQuery("listBankAccounts", {});
   const cash = useQuery("getCashSummary", {}).data;
   const connection = useBankConnection();
-  const statementAction = useStatementAction();
+  const navigator = useNavigator();
+  // In place of this screen, so that leaving the statement leads to its lines.
+  const statementAction = {
+    ...useStatementAction(),
+    onPress: () => navigator.replace({ screen: "ImportStatement" }),
+  };
   const columns = useAccountColumns();
   const [dialog, setDialog] = useState<{ accountId?: string } | null>(null);
   const accounts = query.data;

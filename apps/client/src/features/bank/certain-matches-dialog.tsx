@@ -1,9 +1,10 @@
 import type { OutputOf } from "@iom/core/contract/api";
 import type { BankLine } from "@iom/core/contract/bank-lines";
 import { acceptSuggestion } from "@iom/core/contract/bank-suggestions";
+import { AppError } from "@iom/core/errors";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { runAction } from "../../ui/action";
+import { refreshQueries } from "../../data/query-cache";
 import { Button } from "../../ui/button";
 import { Checkbox } from "../../ui/checkbox";
 import { Dialog } from "../../ui/dialog";
@@ -31,8 +32,16 @@ export function CertainMatchesDialog({ certain, onClose }: CertainMatchesDialogP
   const tickedLines = lines.filter((line) => !skippedIds.includes(line.id));
 
   async function confirmTicked(): Promise<void> {
-    await runAction(() => confirmMatches(tickedLines.map(acceptSuggestion)));
-    onClose();
+    try {
+      await confirmMatches(tickedLines.map(acceptSuggestion));
+    } catch (error) {
+      await refreshQueries();
+      // Nothing is typed here, so an amount that no longer fits means that its target has changed.
+      const isOutdated = error instanceof AppError && error.code === "invalid_input";
+      throw isOutdated ? new AppError("version_conflict") : error;
+    } finally {
+      onClose();
+    }
   }
 
   function renderLine(line: BankLine): ReactNode {

@@ -36,6 +36,8 @@ function UnmatchedLine({ line, nextAction, ...header }: LineViewProps): ReactNod
   const [isSearching, setIsSearching] = useState(false);
   const match = useMatchForm(line);
 
+  const setAsideAction = getSetAsideAction([line]);
+  const hasSuggestions = line.suggestions.length > 0;
   const hasParts = match.parts.length > 0;
   const startSearch = (): void => setIsSearching(true);
   const addAction = { label: t("matching.add"), icon: PlusIcon, onPress: startSearch };
@@ -47,12 +49,16 @@ function UnmatchedLine({ line, nextAction, ...header }: LineViewProps): ReactNod
       {...header}
       form={match.form}
       submitAction={{ ...submitAction, disabledReason }}
-      actions={[getSetAsideAction([line]), getUndoAction(line), nextAction]}
+      actions={[(hasSuggestions || hasParts) && setAsideAction, getUndoAction(line), nextAction]}
       isFullWidth
     >
       <LineLayout line={line}>
-        {(line.suggestions.length > 0 || !hasParts) && (
-          <MatchSuggestions suggestions={line.suggestions} match={match} />
+        {(hasSuggestions || !hasParts) && (
+          <MatchSuggestions
+            suggestions={line.suggestions}
+            match={match}
+            setAsideAction={setAsideAction}
+          />
         )}
         {hasParts && <MatchParts match={match} addAction={addAction} />}
       </LineLayout>

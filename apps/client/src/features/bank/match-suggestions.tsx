@@ -1,6 +1,7 @@
 import type { MatchSuggestion } from "@iom/core/contract/bank-lines";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import type { OptionalAction } from "../../ui/action";
 import { EmptyNote } from "../../ui/empty-state";
 import { OptionRow } from "../../ui/option-row";
 import { Section } from "../../ui/section";
@@ -10,13 +11,19 @@ import { useMatchText } from "./use-match-text";
 interface MatchSuggestionsProps {
   suggestions: readonly MatchSuggestion[];
   match: MatchForm;
+  /** Offered where there is no suggestion. */
+  setAsideAction: OptionalAction;
 }
 
 function joinTargetIds({ parts }: Pick<MatchSuggestion, "parts">): string {
   return parts.map((part) => part.target.id).join();
 }
 
-export function MatchSuggestions({ suggestions, match }: MatchSuggestionsProps): ReactNode {
+export function MatchSuggestions({
+  suggestions,
+  match,
+  setAsideAction,
+}: MatchSuggestionsProps): ReactNode {
   const { t } = useTranslation();
   const { joinTargetTitles, describeReason, describeTarget } = useMatchText();
   const hasChoice = suggestions.length > 1;
@@ -35,7 +42,10 @@ export function MatchSuggestions({ suggestions, match }: MatchSuggestionsProps):
   }
 
   return (
-    <Section title={t(hasChoice ? "matching.chooseOne" : "matching.suggestions")}>
+    <Section
+      title={t(hasChoice ? "matching.chooseOne" : "matching.suggestions")}
+      action={suggestions.length === 0 && setAsideAction}
+    >
       {suggestions.map(renderSuggestion)}
       {suggestions.length === 0 && <EmptyNote>{t("matching.noSuggestionHint")}</EmptyNote>}
     </Section>
