@@ -1,4 +1,4 @@
-import { groupBy } from "../../collections";
+import { groupBy, listUnique } from "../../collections";
 
 const MAX_REFERENCE_TOKENS = 12;
 /** Fewer letters after a number are its suffix, as in PI-24A. */
@@ -106,19 +106,33 @@ function listDistinctiveWords(tokens: readonly Token[]): string[] {
   return [...new Set(words)].filter((word) => !/^\D$/.test(word) && !COMMON_WORDS.has(word));
 }
 
-/** Finds the names that a text spells most completely. Banks cut long names short. */
+/**
+ * Finds the names that a text spells most completely. Banks cut long names short, so two of a
+ * name's words are enough.
+ */
 export function createNameSearch(names: readonly string[]): (tokens: readonly Token[]) => string[] {
-  const entries = names.flatMap((name) => {
-    const words = listDistinctiveWords(tokenizeText(name));
-    return words.map((word) => ({ name, word, share: 1 / words.length }));
+  const parties = names.map((name) => ({ name, words: listDistinctiveWords(tokenizeText(name)) }));
+  const usesByWord = groupBy(
+    parties.flatMap((party) => party.words),
+    (word) => word,
+  );
+  const countUses = (word: string): number => usesByWord.get(word)?.length ?? 0;
+
+  // Leaving out each name's commonest word keeps "EPICERIE" from bringing up every grocer.
+  const entries = parties.flatMap((party) => {
+    const words = [...party.words].sort((a, b) => countUses(b) - countUses(a));
+    return (words.length > 1 ? words.slice(1) : words).map((word) => ({ word, party }));
   });
   const entriesByWord = groupBy(entries, (entry) => entry.word);
 
   return (tokens) => {
-    const hits = listDistinctiveWords(tokens).flatMap((word) => entriesByWord.get(word) ?? []);
-    const scores = [...groupBy(hits, (hit) => hit.name).values()]
-      .filter((group) => group.length > 1 || group[0].share === 1)
-      .map((group) => ({ name: group[0].name, score: group.length * group[0].share }));
+    const textWords = listDistinctiveWords(tokens);
+    const hits = textWords.flatMap((word) => entriesByWord.get(word) ?? []);
+    const scores = listUnique(hits.map((hit) => hit.party)).flatMap(({ name, words }) => {
+      const foundCount = words.filter((word) => textWords.includes(word)).length;
+      const isFound = foundCount > 1 || words.length === 1;
+      return isFound ? { name, score: foundCount / words.length } : [];
+    });
     const bestScore = Math.max(...scores.map(({ score }) => score));
     return scores.filter(({ score }) => score === bestScore).map(({ name }) => name);
   };
