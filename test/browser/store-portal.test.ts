@@ -145,6 +145,16 @@ test.describe("with 2,000 products", () => {
     expect(await measureFirstLoad(page, (await addLinkedStore(api)).path)).toBeLessThan(310);
   });
 
+  test("scrolling fetches the rest of the catalogue", async ({ page, api }) => {
+    await page.goto((await addLinkedStore(api)).path);
+    await getGroup(page, "Product 1").hover();
+    const [response] = await Promise.all([
+      page.waitForResponse("**/products"),
+      page.mouse.wheel(0, 600),
+    ]);
+    expect((await response.json()).products).toHaveLength(2000);
+  });
+
   test("the last product can be found, and stays in the cart over a reload", async ({
     page,
     api,

@@ -24,6 +24,8 @@ export function toDecimal(value: DecimalSource): Decimal {
 
 export const ZERO = toDecimal(0);
 
+const ONE_PERCENT = toDecimal("0.01");
+
 /** The only rounding rule: halves round away from zero. */
 export function roundDecimal(value: DecimalSource, scale: number): Decimal {
   return toDecimal(value).round(scale);
@@ -34,7 +36,7 @@ export function sumDecimals(values: readonly DecimalSource[]): Decimal {
 }
 
 export function applyPercent(value: DecimalSource, percent: DecimalSource): Decimal {
-  return toDecimal(value).times(percent).times("0.01");
+  return toDecimal(value).times(percent).times(ONE_PERCENT);
 }
 
 /** Null stands for unknown, and a sum with an unknown term is unknown. */

@@ -1,5 +1,12 @@
 import { roundMoney, type Currency } from "../money/currency";
-import { applyPercent, roundDecimal, UNIT_PRICE_SCALE, type DecimalString } from "../money/decimal";
+import {
+  applyPercent,
+  roundDecimal,
+  toDecimal,
+  UNIT_PRICE_SCALE,
+  ZERO,
+  type DecimalString,
+} from "../money/decimal";
 
 export interface PriceSources {
   override: DecimalString | null;
@@ -14,13 +21,14 @@ export function computeSuggestedPrice(
   currency: Currency,
 ): DecimalString | null {
   if (unitCost === null || markupPct === null) return null;
-  const markup = applyPercent(unitCost, markupPct);
-  if (markup.lte(0)) return null;
+  const cost = toDecimal(unitCost);
+  const markup = applyPercent(cost, markupPct);
+  if (markup.lte(ZERO)) return null;
 
-  const exactPrice = markup.plus(unitCost);
+  const exactPrice = markup.plus(cost);
   const price = roundMoney(exactPrice, currency);
   // Whole cents can round away the entire markup of a very cheap item.
-  return (price.gt(unitCost) ? price : roundDecimal(exactPrice, UNIT_PRICE_SCALE)).toString();
+  return (price.gt(cost) ? price : roundDecimal(exactPrice, UNIT_PRICE_SCALE)).toString();
 }
 
 export interface ResolvedPrice {
