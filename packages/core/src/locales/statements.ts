@@ -63,6 +63,8 @@ export const statements = defineMessages({
     currentAccount: "Current account",
     numberedAccount: "Account {{digits}}",
     otherAccount: "The file is for another account: {{accountNumber}}.",
+    connectedAccount:
+      "This account is synced. Import only earlier dates, or lines may be repeated.",
     importLines_one: "Import {{count, number}} line",
     importLines_other: "Import {{count, number}} lines",
     added_one: "{{count, number}} new",
@@ -138,6 +140,8 @@ export const statements = defineMessages({
     currentAccount: "Compte courant",
     numberedAccount: "Compte {{digits}}",
     otherAccount: "Le fichier concerne un autre compte : {{accountNumber}}.",
+    connectedAccount:
+      "Ce compte est synchronisé. N’importez que des dates antérieures, pour éviter les doublons.",
     importLines_one: "Importer {{count, number}} opération",
     importLines_other: "Importer {{count, number}} opérations",
     added_one: "{{count, number}} nouvelle opération",

@@ -53,7 +53,7 @@ export function AccountImport(props: AccountImportProps): ReactNode {
   const form = useForm({
     schema: Destination,
     initialValues: suggestion
-      ? { bankAccountId: rivals.length === 0 ? suggestion.id : null }
+      ? { bankAccountId: rivals.length === 0 && !suggestion.isConnected ? suggestion.id : null }
       : { bankAccountId: newId, newAccount: blankAccount },
     onSubmit: importLines,
   });
@@ -75,6 +75,12 @@ export function AccountImport(props: AccountImportProps): ReactNode {
     onImported(addedLineCount);
   }
 
+  function getWarning(chosen: BankAccount): string | undefined {
+    if (isOtherAccount(chosen, accountNumber))
+      return t("statements.otherAccount", { accountNumber });
+    return chosen.isConnected ? t("statements.connectedAccount") : undefined;
+  }
+
   function resetNewAccount(): void {
     form.setValue("newAccount", form.getValues("bankAccountId") === newId ? blankAccount : null);
   }
@@ -85,11 +91,7 @@ export function AccountImport(props: AccountImportProps): ReactNode {
         control={control}
         name="bankAccountId"
         label={t("statements.importInto")}
-        warning={
-          account && isOtherAccount(account, accountNumber)
-            ? t("statements.otherAccount", { accountNumber })
-            : undefined
-        }
+        warning={account && getWarning(account)}
         options={[
           ...candidates.map(({ id, name }) => ({ value: id, label: name })),
           { value: newId, label: t("statements.newAccount") },
