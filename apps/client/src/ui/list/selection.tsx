@@ -82,7 +82,7 @@ export function SelectionBar<Item>({ selection, bulk }: SelectionBarProps<Item>)
   const actions = listActions(bulk.getActions(selection));
   const buttonCount = isWide || actions.length <= NARROW_BUTTON_LIMIT ? actions.length : 1;
   return (
-    <Row role="toolbar" aria-label={title} gap="sm" wrap style={styles.bar}>
+    <Row role="toolbar" aria-label={title} gap={isWide ? "sm" : "xs"} wrap style={styles.bar}>
       <Stack grow style={styles.title}>
         <Text variant="strong">{title}</Text>
       </Stack>
@@ -103,5 +103,5 @@ const useStyles = createStyles(({ colors, gutter }) => ({
     borderColor: colors.text,
     backgroundColor: colors.surface,
   },
-  title: { minWidth: 120 },
+  title: { minWidth: 108 },
 }));
