@@ -1,14 +1,21 @@
 // Orders the stops of each JSON file {durations: [[…]]}, whose index 0 is the depot.
 import { readFileSync } from "node:fs";
+import { Durations } from "@iom/core/rules/durations";
 import { orderStops } from "@iom/core/rules/order-stops";
-import { measureTour } from "@iom/core/rules/tour-search";
 import { z } from "zod";
 
 const MAX_POINT_COUNT = 200;
 
 const RouteFile = z.object({
   durations: z
-    .array(z.array(z.number().min(0).max(1e12)))
+    .array(
+      z.array(
+        z
+          .number()
+          .min(0)
+          .max(2 ** 31 - 1),
+      ),
+    )
     .min(1)
     .max(MAX_POINT_COUNT)
     .refine((rows) => rows.every((row) => row.length === rows.length), "must be a square matrix"),
@@ -19,7 +26,7 @@ function orderFile(file: string): object {
   const start = performance.now();
   const order = orderStops(durations);
   const elapsedMs = Math.round(performance.now() - start);
-  return { order, duration: measureTour(durations, [0, ...order]), elapsedMs };
+  return { order, duration: new Durations(durations).measureTour([0, ...order]), elapsedMs };
 }
 
 const files = process.argv.slice(2);

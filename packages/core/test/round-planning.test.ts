@@ -3,12 +3,15 @@ import { describe, expect, test } from "vitest";
 import { parseCoordinates } from "../src/geography";
 import { orderStops } from "../src/rules/order-stops";
 import { computeEtas, isOutsideHours, selectSector } from "../src/rules/round-planning";
-import { measureTour } from "../src/rules/tour-search";
 
 const matrices = fc.integer({ min: 1, max: 11 }).chain((length) => {
   const size = { minLength: length, maxLength: length };
   return fc.array(fc.array(fc.nat(3600), size), size);
 });
+
+function measureTour(durations, tour) {
+  return tour.reduce((sum, to, index) => sum + durations[tour.at(index - 1)][to], 0);
+}
 
 /** Held–Karp: exact, and exponential in the number of points. */
 function findShortestDuration(durations) {

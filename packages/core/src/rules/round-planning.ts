@@ -2,7 +2,7 @@ import type { Coordinates } from "../contract/maps";
 import { MINUTE_MS, type ClockTime } from "../dates";
 import { measureBearing } from "../geography";
 import { LIMITS } from "../limits";
-import { getDuration, type DurationMatrix } from "./tour-search";
+import { Durations, type DurationMatrix } from "./durations";
 
 export interface Itinerary {
   durations: DurationMatrix;
@@ -18,11 +18,11 @@ export interface Itinerary {
 
 /** The arrival at each of `points`, to the second: driving, plus unloading at the stops before. */
 export function computeEtas(itinerary: Itinerary): Date[] {
-  const { durations, unloadMinutes, origin, leavesAt, points, now = leavesAt } = itinerary;
+  const { unloadMinutes, origin, leavesAt, points, now = leavesAt } = itinerary;
+  const durations = new Durations(itinerary.durations);
   let departureMs = leavesAt.getTime();
   return points.map((point, index) => {
-    const arrivalMs =
-      departureMs + 1000 * getDuration(durations, points[index - 1] ?? origin, point);
+    const arrivalMs = departureMs + 1000 * durations.getLeg(points[index - 1] ?? origin, point);
     departureMs = Math.max(arrivalMs + unloadMinutes * MINUTE_MS, now.getTime());
     return new Date(Math.max(arrivalMs, now.getTime()));
   });

@@ -1,69 +1,71 @@
 // Local search on a closed tour. No move assumes that a leg takes as long in both directions.
+import type { Durations } from "./durations";
 
-/** `[from][to]`, in whole seconds. */
-export type DurationMatrix = readonly (readonly number[])[];
-
-/** Every index of the matrix once. The last one leads back to the first. */
+/** Every point once. The last one leads back to the first. */
 export type Tour = number[];
 
-export function getDuration(durations: DurationMatrix, from = 0, to = 0): number {
-  return durations[from]?.[to] ?? Infinity;
+/** The points at which a move began new legs, or null when no move shortens the tour. */
+type MoveResult = (number | undefined)[] | null;
+
+export function rotateTour(tour: Tour, firstPoint: number): Tour {
+  const index = tour.indexOf(firstPoint);
+  return tour.slice(index).concat(tour.slice(0, index));
 }
 
-export function measureTour(durations: DurationMatrix, tour: Tour): number {
-  return tour.reduce((sum, to, index) => sum + getDuration(durations, tour.at(index - 1), to), 0);
+function getNextPoint(tour: Tour, index: number): number | undefined {
+  return tour[index + 1 < tour.length ? index + 1 : 0];
 }
 
-/** 2-opt: reverses the points from index 1 to some `end`. Returns whether that shortened `tour`. */
-function tryReversal(durations: DurationMatrix, tour: Tour): boolean {
-  let saving = getDuration(durations, tour[0], tour[1]);
+/** 2-opt: reverses the points from index 1 to some `end`, in place. */
+function tryReversal(durations: Durations, tour: Tour): MoveResult {
+  let saving = durations.getLeg(tour[0], tour[1]);
   for (let end = 2; end < tour.length; end++) {
     saving +=
-      getDuration(durations, tour[end - 1], tour[end]) -
-      getDuration(durations, tour[end], tour[end - 1]);
-    const next = tour[(end + 1) % tour.length];
-    const added =
-      getDuration(durations, tour[0], tour[end]) + getDuration(durations, tour[1], next);
-    if (added < saving + getDuration(durations, tour[end], next)) {
+      durations.getLeg(tour[end - 1], tour[end]) - durations.getLeg(tour[end], tour[end - 1]);
+    const next = getNextPoint(tour, end);
+    const added = durations.getLeg(tour[0], tour[end]) + durations.getLeg(tour[1], next);
+    if (added < saving + durations.getLeg(tour[end], next)) {
       tour.splice(1, end, ...tour.slice(1, end + 1).reverse());
-      return true;
+      return [tour[0], tour[1], tour[end]];
     }
   }
-  return false;
+  return null;
 }
 
-/**
- * Or-opt, for runs of any length: moves the points from some `start` to some `end` to index 1.
- * Returns whether that shortened `tour`.
- */
-function tryRelocation(durations: DurationMatrix, tour: Tour): boolean {
-  const firstLeg = getDuration(durations, tour[0], tour[1]);
+/** Or-opt, for runs of any length: moves the points from some `start` to some `end` to index 1. */
+function tryRelocation(durations: Durations, tour: Tour): MoveResult {
+  const firstLeg = durations.getLeg(tour[0], tour[1]);
   for (let start = 2; start < tour.length; start++) {
-    // An improving move has a rotation in which each partial saving is positive (Lin–Kernighan).
-    const firstSaving = firstLeg - getDuration(durations, tour[0], tour[start]);
+    // An improving move has a rotation in which the first new leg is shorter (Lin and Kernighan).
+    const firstSaving = firstLeg - durations.getLeg(tour[0], tour[start]);
     if (firstSaving <= 0) continue;
-    const saving = firstSaving + getDuration(durations, tour[start - 1], tour[start]);
+    const previous = tour[start - 1];
+    const saving = firstSaving + durations.getLeg(previous, tour[start]);
 
     for (let end = start; end < tour.length; end++) {
-      const next = tour[(end + 1) % tour.length];
-      const added =
-        getDuration(durations, tour[end], tour[1]) + getDuration(durations, tour[start - 1], next);
-      if (added < saving + getDuration(durations, tour[end], next)) {
+      const last = tour[end];
+      const next = getNextPoint(tour, end);
+      const secondSaving = saving - durations.getLeg(previous, next);
+      if (secondSaving <= 0) continue;
+      if (durations.getLeg(last, tour[1]) < secondSaving + durations.getLeg(last, next)) {
         tour.splice(1, 0, ...tour.splice(start, end - start + 1));
-        return true;
+        return [tour[0], previous, last];
       }
     }
   }
-  return false;
+  return null;
 }
 
-/** Shortens `tour` in place until no move helps. Rotating it makes each leg the first in turn. */
-export function improveTour(durations: DurationMatrix, tour: Tour): Tour {
-  let failureCount = 0;
-  while (failureCount < tour.length) {
-    const isImproved = tryReversal(durations, tour) || tryRelocation(durations, tour);
-    failureCount = isImproved ? 0 : failureCount + 1;
-    if (!isImproved) tour.push(tour.shift() ?? 0);
+/** Tries to replace the leg that leaves each of `points`, then each leg that a move adds. */
+export function improveTour(durations: Durations, start: Tour, points: readonly number[]): Tour {
+  let tour = start;
+  // Iterating a set also visits what is added meanwhile, which makes it a queue without repeats.
+  const queue = new Set(points);
+  for (const point of queue) {
+    queue.delete(point);
+    tour = rotateTour(tour, point);
+    const changedPoints = tryRelocation(durations, tour) ?? tryReversal(durations, tour);
+    changedPoints?.forEach((changed) => queue.add(changed ?? point));
   }
   return tour;
 }

@@ -1,8 +1,8 @@
 import type { Place } from "@iom/core/contract/addresses";
 import type { Timing } from "@iom/core/contract/rounds";
+import { Durations, type DurationMatrix } from "@iom/core/rules/durations";
 import { orderStops } from "@iom/core/rules/order-stops";
 import { computeEtas } from "@iom/core/rules/round-planning";
-import { getDuration, type DurationMatrix } from "@iom/core/rules/tour-search";
 import { z } from "zod";
 import type { Context } from "../../context";
 import { anyOf } from "../../db/any-of";
@@ -45,10 +45,11 @@ export function optimizeRoute(route: Route): Route {
   if (durations === null) return route;
   const order = orderStops(durations);
   const points = [0, ...order];
+  const legs = new Durations(durations);
   return {
     ...route,
     stops: order.flatMap((point) => stops[point - 1] ?? []),
-    durations: points.map((from) => points.map((to) => getDuration(durations, from, to))),
+    durations: points.map((from) => points.map((to) => legs.getLeg(from, to))),
   };
 }
 
