@@ -20,6 +20,14 @@ const config: ExpoConfig = {
     ["expo-localization", { supportedLocales: ["en", "fr"] }],
     ["expo-camera", { microphonePermission: false, recordAudioAndroid: false }],
     ["expo-image-picker", { microphonePermission: false }],
+    [
+      "expo-location",
+      {
+        locationWhenInUsePermission: "Stores see the van’s position while you drive a round.",
+        isIosBackgroundLocationEnabled: true,
+        isAndroidForegroundServiceEnabled: true,
+      },
+    ],
     "@maplibre/maplibre-react-native",
     "@react-native-community/datetimepicker",
     "@config-plugins/react-native-blob-util",

@@ -7,6 +7,7 @@ import { DEMO_TIME_ZONE, DemoSchedule } from "./demo-schedule";
 import { scheduleImports } from "./imports";
 import { enterLegalDetails } from "./legal-details";
 import { scheduleOrders } from "./orders";
+import { scheduleRounds } from "./rounds";
 import { scheduleSales } from "./sales";
 import { scheduleStock } from "./stock";
 import { createStores } from "./stores";
@@ -49,6 +50,7 @@ export async function seedDemoCompany({
   scheduleSales(schedule, api, storeIds);
   scheduleOrders(schedule, api, storeIds);
   scheduleStock(schedule, api);
+  scheduleRounds(schedule, api);
   await schedule.runSteps();
   await reconcileBank(api);
 }

@@ -3,6 +3,7 @@ import { addEventListener, getLinkingURL } from "expo-linking";
 import { useEffect, useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { BackOffice } from "./back-office";
+import "./portals/driver/background-sharing";
 import { Portal } from "./portals/portal";
 
 /** A link opens its portal in place of the back office, which stays mounted and keeps its state. */

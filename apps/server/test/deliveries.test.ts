@@ -4,12 +4,12 @@ import { describe, expect } from "vitest";
 import { test } from "./support/api-test";
 import { getDate } from "./support/builders";
 import { snapshotCompany } from "./support/company-snapshot";
+import { addStoreLink } from "./support/order-builders";
 import { listStrokedPaths, readPdf } from "./support/read-pdf";
 import {
   addActiveRound,
   addDraftRound,
   addPublishedRound,
-  addStoreToken,
   buildStopReport,
   planRound,
   publishRound,
@@ -23,9 +23,9 @@ async function getFirstOrder(api, round) {
   return (await api.getDriverRound(round.driver)).stops[0].orders[0];
 }
 
-async function followDelivery(context, { storeId, orderId }) {
-  const token = await addStoreToken(context, storeId);
-  return context.company.api.getStoreDelivery({ token, orderId });
+async function followDelivery(api, { storeId, orderId }) {
+  const { token } = await addStoreLink(api, storeId);
+  return api.getStoreDelivery({ token, orderId });
 }
 
 describe("the picker", () => {
@@ -159,14 +159,9 @@ describe("the van's position", () => {
     expect(await api.getRound({ id })).toMatchObject({ van: null });
   });
 
-  test("is exact only for the next store, away from the others", async ({
-    server,
-    company,
-    api,
-  }) => {
+  test("is exact only for the next store, away from the others", async ({ api }) => {
     const round = await addActiveRound(api, ["A", "B", "C"]);
-    const getVan = async (index) =>
-      (await followDelivery({ server, company }, round.stops[index])).van;
+    const getVan = async (index) => (await followDelivery(api, round.stops[index])).van;
     await api.endStop(buildStopReport(round, 0));
 
     await api.reportPosition({ ...round.driver, position: round.stops[0].pin });
@@ -180,26 +175,26 @@ describe("the van's position", () => {
 });
 
 describe("a store's link", () => {
-  test("counts the stops before its own, and names none", async ({ server, company, api }) => {
+  test("counts the stops before its own, and names none", async ({ api }) => {
     const { stops } = await addActiveRound(api, ["Rival", "Rival", "Own"]);
 
-    const delivery = await followDelivery({ server, company }, stops[2]);
+    const delivery = await followDelivery(api, stops[2]);
 
     expect(delivery).toMatchObject({ stopsBeforeCount: 2, destination: stops[2].pin });
     expect(JSON.stringify(delivery)).not.toMatch(/Rival|"lat":48.881|"lat":48.861/);
   });
 
-  test("shows nothing of a draft", async ({ server, company, api }) => {
+  test("shows nothing of a draft", async ({ api }) => {
     const { stops } = await addDraftRound(api);
-    expect(await followDelivery({ server, company }, stops[0])).toBeNull();
+    expect(await followDelivery(api, stops[0])).toBeNull();
   });
 
   test.for(["getStoreDelivery", "downloadStoreDeliveryNote"])(
     "cannot %s for another store",
-    async (name, { server, company, api }) => {
+    async (name, { api }) => {
       const round = await addActiveRound(api, ["Rival", "Own"]);
       await api.endStop(buildStopReport(round, 0));
-      const token = await addStoreToken({ server, company }, round.stops[1].storeId);
+      const { token } = await addStoreLink(api, round.stops[1].storeId);
       await expect(api[name]({ token, orderId: round.stops[0].orderId })).rejects.toMatchObject(
         NOT_FOUND,
       );

@@ -150,6 +150,20 @@ test("a round takes 25 stops, and a second round the rest", async ({ api }) => {
   });
 });
 
+test.for([
+  ["cancelOrders", {}],
+  ["handOverOrders", {}],
+  ["scheduleOrders", { deliveryDate: getDate(2) }],
+])("%s takes an order off its round", async ([name, fields], { api }) => {
+  const { id, stops, driver } = await addPublishedRound(api, ["A", "B"]);
+
+  await api[name]({ ids: [stops[0].orderId], ...fields });
+  expect(await listStopNames(api, id)).toEqual(["B"]);
+
+  await api.startRound({ ...driver, startedAt: new Date().toISOString() });
+  expect(await listStopNames(api, id)).toEqual(["B"]);
+});
+
 test("a store without a pin is listed instead of planned", async ({ api }) => {
   await addStopOrders(api);
   await addOrder(api, { storeId: await addStore(api, { name: "Lost", city: "Nulle-Part" }) });

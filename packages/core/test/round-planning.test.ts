@@ -1,8 +1,9 @@
 import fc from "fast-check";
 import { describe, expect, test } from "vitest";
 import { parseCoordinates } from "../src/geography";
+import { isOutsideHours } from "../src/rules/opening-hours";
 import { orderStops } from "../src/rules/order-stops";
-import { computeEtas, isOutsideHours, selectSector } from "../src/rules/round-planning";
+import { computeEtas, selectSector } from "../src/rules/round-planning";
 
 const matrices = fc.integer({ min: 1, max: 11 }).chain((length) => {
   const size = { minLength: length, maxLength: length };

@@ -1,11 +1,12 @@
 import { endpoints, type EndpointName } from "@iom/core/contract/api";
 import type { Member } from "@iom/core/contract/auth";
 import { listRequiredPermissions, type Endpoint } from "@iom/core/contract/endpoint";
-import { HOUR_MS, MINUTE_MS, toCalendarDate, type CalendarDate } from "@iom/core/dates";
+import { toCalendarDate, type CalendarDate } from "@iom/core/dates";
 import { hasPermissions } from "@iom/core/permissions";
 import { createContext, use, useSyncExternalStore } from "react";
 import { useTranslation } from "react-i18next";
 import { serverStatus } from "./api";
+import { subscribeToMinutes, useMinutesSince } from "./clock";
 import { useObservable } from "./use-observable";
 
 export type SignedInMember = Member & { email: string };
@@ -20,11 +21,6 @@ export function useMember(): SignedInMember {
 
 export function useCompany(): Member["company"] {
   return useMember().company;
-}
-
-function subscribeToMinutes(listener: () => void): () => void {
-  const timer = setInterval(listener, MINUTE_MS);
-  return () => clearInterval(timer);
 }
 
 /** The date in the company's time zone. It changes at midnight. */
@@ -42,9 +38,7 @@ export function useCanCall(name: EndpointName): boolean {
 
 /** Whole hours elapsed, kept current. */
 export function useHoursSince(timestamp: string): number {
-  return useSyncExternalStore(subscribeToMinutes, () =>
-    Math.floor((Date.now() - Date.parse(timestamp)) / HOUR_MS),
-  );
+  return Math.floor(useMinutesSince(timestamp) / 60);
 }
 
 /** Why the member cannot call the endpoint now, for a button's `disabledReason`. */

@@ -59,16 +59,17 @@ export class Outbox {
 
   /** Rejects if the server refuses the entry while its caller, who holds the typed data, waits. */
   async submit(write: Omit<OutboxEntry, "createdAt">): Promise<WriteOutcome> {
-    await this.loading;
-    const lastCreatedAt = this.entries.getValue().at(-1)?.createdAt ?? 0;
-    const entry = { ...write, createdAt: Math.max(Date.now(), lastCreatedAt + 1) };
-    await this.ports.saveEntry(entry);
-    this.updateEntries((entries) => [...entries, { ...entry, isAwaited: true }]);
-
+    await this.addEntry(write);
     return new Promise((resolve, reject) => {
-      this.submitters.set(entry.id, { resolve, reject });
+      this.submitters.set(write.id, { resolve, reject });
       void this.flush();
     });
+  }
+
+  /** Resolves once the entry is stored, without waiting for the server. A refusal parks it. */
+  async enqueue(write: Omit<OutboxEntry, "createdAt">): Promise<void> {
+    await this.addEntry(write);
+    void this.flush();
   }
 
   async retryEntry(entry: OutboxEntry): Promise<void> {
@@ -107,6 +108,14 @@ export class Outbox {
     clearTimeout(this.retryTimer);
   }
 
+  private async addEntry(write: Omit<OutboxEntry, "createdAt">): Promise<void> {
+    await this.loading;
+    const lastCreatedAt = this.entries.getValue().at(-1)?.createdAt ?? 0;
+    const entry = { ...write, createdAt: Math.max(Date.now(), lastCreatedAt + 1) };
+    await this.ports.saveEntry(entry);
+    this.updateEntries((entries) => [...entries, { ...entry, isAwaited: true }]);
+  }
+
   private async loadEntries(): Promise<void> {
     const stored = await this.ports.loadEntries();
     this.updateEntries(() => stored.sort((a, b) => a.createdAt - b.createdAt));
@@ -120,7 +129,9 @@ export class Outbox {
   private async deliverEntry(entry: OutboxEntry): Promise<void> {
     const refusal = await this.attemptSend(entry);
     const submitter = this.submitters.get(entry.id);
-    if (refusal && !submitter) return this.replaceEntry({ ...entry, refusal: refusal.toJSON() });
+    if (refusal && !submitter) {
+      return this.replaceEntry({ ...entry, isAwaited: undefined, refusal: refusal.toJSON() });
+    }
 
     await this.removeEntry(entry);
     this.submitters.delete(entry.id);

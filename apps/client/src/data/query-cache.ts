@@ -1,5 +1,8 @@
 import { useEffect } from "react";
 
+/** For a query that updates by itself while the page is in view. */
+export const LIVE_QUERY = { refreshInterval: 10_000 };
+
 type Refresh = () => Promise<unknown>;
 
 // SWR's own filter-based revalidation skips paged queries, so every query registers here.

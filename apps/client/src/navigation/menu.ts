@@ -20,6 +20,7 @@ import {
   SettingsIcon,
   ShipIcon,
   StoreIcon,
+  TruckIcon,
   Undo2Icon,
 } from "../ui/icons";
 import type { RootRouteName } from "./routes";
@@ -55,6 +56,7 @@ export const MENU: readonly { titleKey?: ParseKeys; items: readonly MenuItem[] }
     titleKey: "navigation.sales",
     items: [
       { screen: "Orders", labelKey: "orders.title", icon: InboxIcon },
+      { screen: "Rounds", labelKey: "rounds.title", icon: TruckIcon },
       { screen: "Quotes", labelKey: "sales.quote.list", icon: FileTextIcon },
       { screen: "Invoices", labelKey: "sales.invoice.list", icon: ReceiptTextIcon },
       { screen: "CreditNotes", labelKey: "sales.credit.list", icon: Undo2Icon },

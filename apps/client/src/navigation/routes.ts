@@ -51,6 +51,9 @@ export type RouteParams = {
   NewOrder: { storeId?: string } | undefined;
   Order: RecordRoute;
   ReviewOrder: RecordRoute;
+  Rounds: { date?: string } | undefined;
+  Round: RecordRoute;
+  Addresses: ListRoute;
 
   Quotes: ListRoute;
   NewQuote: NewSalesDocRoute;
@@ -126,6 +129,9 @@ export const ROUTE_PATHS: Record<RouteName, string> = {
   NewOrder: "orders/new",
   Order: "orders/:id",
   ReviewOrder: "orders/:id/review",
+  Rounds: "rounds",
+  Round: "rounds/:id",
+  Addresses: "addresses",
 
   Quotes: "quotes",
   NewQuote: "quotes/new",

@@ -1,4 +1,5 @@
 import type { ComponentType } from "react";
+import { AddressesScreen } from "../features/addresses/addresses-screen";
 import { BankAccountsScreen } from "../features/bank/accounts-screen";
 import { BankScreen } from "../features/bank/bank-screen";
 import { BankLineScreen } from "../features/bank/line-screen";
@@ -38,6 +39,8 @@ import { NewImportScreen } from "../features/proformas/new-import-screen";
 import { RatesScreen } from "../features/rates/rates-screen";
 import { ReceiveScreen } from "../features/receipts/receive-screen";
 import { RestockScreen } from "../features/restock/restock-screen";
+import { RoundDayScreen } from "../features/rounds/round-day-screen";
+import { RoundScreen } from "../features/rounds/round-screen";
 import { CreditInvoiceScreen } from "../features/sales/credit-invoice-screen";
 import { NewInvoiceScreen, NewQuoteScreen } from "../features/sales/new-sales-doc-screen";
 import {
@@ -97,6 +100,9 @@ const SCREENS: { [Name in RouteName]: ComponentType<RouteProps<Name>> } = {
   NewOrder: NewOrderScreen,
   Order: OrderScreen,
   ReviewOrder: ReviewOrderScreen,
+  Rounds: RoundDayScreen,
+  Round: RoundScreen,
+  Addresses: AddressesScreen,
 
   Quotes: QuoteListScreen,
   NewQuote: NewQuoteScreen,

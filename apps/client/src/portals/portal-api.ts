@@ -15,31 +15,36 @@ type PortalEndpointName = keyof typeof PORTAL_ROUTES;
 
 export const LinkTokenContext = createContext("");
 
-/** For a query that updates by itself while the page is in view. */
-export const LIVE_QUERY = { refreshInterval: 10_000 };
-
 type PortalRequest = <Name extends PortalEndpointName>(
   name: Name,
   fields: Omit<RequestOf<Name>, "token">,
   idempotencyKey?: string,
 ) => Promise<OutputOf<Name>>;
 
+/** Calls through a link, without the back office's schemas or session. */
+export async function callPortal<Name extends PortalEndpointName>(
+  token: string,
+  name: Name,
+  fields: Omit<RequestOf<Name>, "token">,
+  idempotencyKey?: string,
+): Promise<OutputOf<Name>> {
+  const route = PORTAL_ROUTES[name];
+  const connection = { ...getConnection(), headers: {} };
+  const key = isWrite(route) ? (idempotencyKey ?? randomUUID()) : undefined;
+  return (await sendRequest(connection, route, { ...fields, token }, key)) as OutputOf<Name>;
+}
+
 /**
- * Calls through the portal's link, without the back office's schemas or session. A write then
- * refetches what is on screen, also after a refusal, which means that the screen was outdated.
+ * Calls through the portal's link. A write then refetches what is on screen, also after a refusal,
+ * which means that the screen was outdated.
  */
 export function usePortalRequest(): PortalRequest {
   const token = use(LinkTokenContext);
   return async (name, fields, idempotencyKey) => {
-    const route = PORTAL_ROUTES[name];
-    const connection = { ...getConnection(), headers: {} };
-    const key = isWrite(route) ? (idempotencyKey ?? randomUUID()) : undefined;
     try {
-      return (await sendRequest(connection, route, { ...fields, token }, key)) as OutputOf<
-        typeof name
-      >;
+      return await callPortal(token, name, fields, idempotencyKey);
     } finally {
-      if (isWrite(route)) await refreshQueries();
+      if (isWrite(PORTAL_ROUTES[name])) await refreshQueries();
     }
   };
 }

@@ -18,6 +18,10 @@ function openUrl(url: string): void {
   void runAction(() => Linking.openURL(url));
 }
 
+export function callPhone(phone: string): void {
+  openUrl(`tel:${phone.replace(/[^+\d]/g, "")}`);
+}
+
 function CompanyIdentity({ company }: { company: PortalCompany }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -37,7 +41,7 @@ function CompanyIdentity({ company }: { company: PortalCompany }): ReactNode {
         <IconButton
           label={t("portal.call", { phone })}
           icon={PhoneIcon}
-          onPress={() => openUrl(`tel:${phone.replace(/[^+\d]/g, "")}`)}
+          onPress={() => callPhone(phone)}
         />
       )}
       {email !== null && (

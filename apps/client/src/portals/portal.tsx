@@ -13,15 +13,19 @@ import { QueryPlaceholder } from "../ui/query-placeholder";
 import { Stack } from "../ui/stack";
 import { useTheme } from "../ui/theme";
 import { CataloguePortal } from "./catalogue/catalogue-portal";
-import { LinkTokenContext, usePortalQuery } from "./portal-api";
+import { useOfflineQuery } from "./offline-query";
+import { LinkTokenContext } from "./portal-api";
 import { PortalHeader } from "./portal-header";
+import { LazyRoundPortal } from "./round/lazy-round-portal";
 import { StorePortal } from "./store/store-portal";
 
 addMessages({ common, errors, portal });
 
-const PAGES: Partial<Record<LinkKind, ComponentType<{ company: PortalCompany }>>> = {
+const PAGES: Record<LinkKind, ComponentType<{ company: PortalCompany }>> = {
   catalogue: CataloguePortal,
   store: StorePortal,
+  picker: () => <LazyRoundPortal name="PickerPortal" />,
+  driver: () => <LazyRoundPortal name="DriverPortal" />,
 };
 
 interface PortalProps {
@@ -33,9 +37,9 @@ interface PortalProps {
 function PortalContent({ link, onClose }: PortalProps): ReactNode {
   const { t } = useTranslation();
   const { gutter } = useTheme();
-  const query = usePortalQuery("getPortal", {});
+  const query = useOfflineQuery("getPortal");
   const Page = PAGES[link.kind];
-  const isInvalid = !Page || query.error?.code === "link_invalid";
+  const isInvalid = query.error?.code === "link_invalid";
   const company = isInvalid ? undefined : query.data;
 
   return (

@@ -4,11 +4,12 @@ import { runAction, type Action } from "./action";
 import { Icon, type IconShape } from "./icon";
 import { Stack } from "./stack";
 import { Caption, Text } from "./text";
-import { createStyles, RADIUS, SPACE, useTheme, type ColorName } from "./theme";
+import { createStyles, LARGE_TOUCH_TARGET, RADIUS, SPACE, useTheme, type ColorName } from "./theme";
 import { Touchable } from "./touchable";
 
 interface ButtonProps extends Action {
   variant?: "primary" | "secondary" | "quiet";
+  isLarge?: boolean;
 }
 
 export function Button(props: ButtonProps): ReactNode {
@@ -34,6 +35,7 @@ export function Button(props: ButtonProps): ReactNode {
       style={[
         styles.button,
         styles[variant],
+        props.isLarge && styles.large,
         variant === "primary" && { backgroundColor: colors[ink] },
         disabledReason !== undefined && styles.disabled,
       ]}
@@ -81,6 +83,7 @@ const useStyles = createStyles(({ colors, controlHeight, isWide }) => ({
   primary: { minHeight: isWide ? controlHeight : 48, paddingHorizontal: SPACE.lg },
   secondary: { paddingHorizontal: SPACE.md, borderWidth: 1, borderColor: colors.borderStrong },
   quiet: { paddingHorizontal: SPACE.sm },
+  large: { minHeight: LARGE_TOUCH_TARGET },
   square: { width: controlHeight },
   disabled: { opacity: 0.4 },
   spinner: { position: "absolute" },

@@ -50,6 +50,8 @@ const WIDE_MIN_WIDTH = 900;
 export const SPACE = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 export const RADIUS = 2;
 export const TOUCH_TARGET = 44;
+/** For a gloved hand, in the warehouse or the van. */
+export const LARGE_TOUCH_TARGET = 60;
 
 export type Space = keyof typeof SPACE;
 export type ColorName = keyof typeof LIGHT_COLORS;

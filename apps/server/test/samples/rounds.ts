@@ -1,11 +1,11 @@
 import { randomUUID } from "node:crypto";
 import { addStore, getDate } from "../support/builders";
+import { addStoreLink } from "../support/order-builders";
 import {
   addActiveRound,
   addDraftRound,
   addPublishedRound,
   addStopOrders,
-  addStoreToken,
   buildStopReport,
   DEPOT_PIN,
 } from "../support/round-builders";
@@ -23,9 +23,9 @@ async function addDeliveredStop(api) {
 
 const prepareDelivery = async (api) => ({ orderId: (await addDeliveredStop(api)).orderId });
 
-async function prepareStoreDelivery(api, context) {
+async function prepareStoreDelivery(api) {
   const { storeId, orderId } = await addDeliveredStop(api);
-  return { orderId, token: await addStoreToken(context, storeId) };
+  return { orderId, token: (await addStoreLink(api, storeId)).token };
 }
 
 export const roundSamples = {

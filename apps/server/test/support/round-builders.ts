@@ -74,12 +74,3 @@ export function buildStopReport(round, index: number, fields = {}) {
     ...fields,
   };
 }
-
-export async function addStoreToken({ server, company }, storeId: string) {
-  const token = randomUUID().replaceAll("-", "");
-  await server.query(
-    "insert into links (company_id, kind, token, store_id) values ($1, 'store', $2, $3)",
-    [company.id, token, storeId],
-  );
-  return token;
-}

@@ -1,3 +1,4 @@
+import { addresses } from "./addresses";
 import { auth } from "./auth";
 import { bank } from "./bank";
 import { billsOfLading } from "./bills-of-lading";
@@ -10,6 +11,7 @@ import { counts } from "./counts";
 import { creditNotes } from "./credit-notes";
 import { dailyChecks } from "./daily-checks";
 import { dashboard } from "./dashboard";
+import { deliveries } from "./deliveries";
 import { deliveryNote } from "./delivery-note";
 import { documents } from "./documents";
 import { errors } from "./errors";
@@ -32,6 +34,8 @@ import { proformas } from "./proformas";
 import { rates } from "./rates";
 import { receipts } from "./receipts";
 import { restock } from "./restock";
+import { roundPortals } from "./round-portals";
+import { rounds } from "./rounds";
 import { sales } from "./sales";
 import { salesPrint } from "./sales-print";
 import { statements } from "./statements";
@@ -45,6 +49,7 @@ import { tracking } from "./tracking";
 
 /** Every text of the screens, errors and emails, by feature. */
 export const messages = {
+  addresses,
   auth,
   bank,
   billsOfLading,
@@ -57,6 +62,7 @@ export const messages = {
   creditNotes,
   dailyChecks,
   dashboard,
+  deliveries,
   deliveryNote,
   documents,
   errors,
@@ -79,6 +85,8 @@ export const messages = {
   rates,
   receipts,
   restock,
+  roundPortals,
+  rounds,
   sales,
   salesPrint,
   statements,

@@ -1,8 +1,17 @@
 import type { Coordinates } from "../contract/maps";
-import { MINUTE_MS, type ClockTime } from "../dates";
+import {
+  MINUTE_MS,
+  toCalendarDate,
+  toClockTime,
+  type CalendarDate,
+  type ClockTime,
+} from "../dates";
 import { measureBearing } from "../geography";
 import { LIMITS } from "../limits";
 import { Durations, type DurationMatrix } from "./durations";
+
+const USUAL_DEPARTURE_TIME = "08:00";
+const QUARTER_HOUR_MS = 15 * MINUTE_MS;
 
 export interface Itinerary {
   durations: DurationMatrix;
@@ -28,16 +37,12 @@ export function computeEtas(itinerary: Itinerary): Date[] {
   });
 }
 
-export interface OpeningHours {
-  opensAt: ClockTime | null;
-  closesAt: ClockTime | null;
-}
-
-export function isOutsideHours(time: ClockTime, { opensAt, closesAt }: OpeningHours): boolean {
-  const isBeforeOpening = opensAt !== null && time < opensAt;
-  const isAfterClosing = closesAt !== null && time >= closesAt;
-  const closesNextDay = opensAt !== null && closesAt !== null && closesAt <= opensAt;
-  return closesNextDay ? isBeforeOpening && isAfterClosing : isBeforeOpening || isAfterClosing;
+/** The usual time, or the next quarter of an hour once that has passed. */
+export function suggestDepartureTime(date: CalendarDate, now: Date, timeZone: string): ClockTime {
+  const next = new Date(Math.ceil(now.getTime() / QUARTER_HOUR_MS) * QUARTER_HOUR_MS);
+  const time = toClockTime(next, timeZone);
+  const isPastUsualTime = toCalendarDate(next, timeZone) === date && time > USUAL_DEPARTURE_TIME;
+  return isPastUsualTime ? time : USUAL_DEPARTURE_TIME;
 }
 
 /** As many stores as a round holds, from one sector around the depot: the rest lie together too. */
@@ -56,9 +61,4 @@ export function selectSector<Store extends { pin: Coordinates }>(
   return [...sorted.slice(start), ...sorted.slice(0, start)]
     .slice(0, LIMITS.roundStopCount)
     .map(({ store }) => store);
-}
-
-/** A part carton counts as one. */
-export function countCartons(lines: readonly { qty: number; unitsPerCarton: number }[]): number {
-  return lines.reduce((count, line) => count + Math.ceil(line.qty / line.unitsPerCarton), 0);
 }

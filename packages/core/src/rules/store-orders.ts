@@ -21,6 +21,11 @@ export function getCurrentQty(line: OrderQuantities): number {
   return line.deliveredQty ?? line.pickedQty ?? line.confirmedQty ?? line.orderedQty;
 }
 
+/** A part carton counts as one. */
+export function countCartons(lines: readonly { qty: number; unitsPerCarton: number }[]): number {
+  return lines.reduce((count, line) => count + Math.ceil(line.qty / line.unitsPerCarton), 0);
+}
+
 /** Stores order whole cartons. Less than one carton is offered as a part carton. */
 export function getOrderableQty(available: number, unitsPerCarton: number | null): number {
   if (unitsPerCarton === null || available < unitsPerCarton) return Math.max(available, 0);

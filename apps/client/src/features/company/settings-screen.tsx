@@ -35,6 +35,14 @@ function SettingsForm({ company }: { company: Company }): ReactNode {
       <Section title={t("navigation.company")} isPadded>
         <TextField control={control} name="name" label={t("company.name")} />
         <TextField control={control} name="depotAddress" label={t("company.depotAddress")} />
+        <NumberField
+          control={control}
+          name="unloadMinutes"
+          kind="integer"
+          suffix="min"
+          label={t("rounds.unloadMinutes")}
+          hint={t("rounds.unloadHint")}
+        />
         <CurrencyField
           control={control}
           name="baseCurrency"

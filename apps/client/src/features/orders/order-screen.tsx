@@ -16,6 +16,7 @@ import { Columns, Section } from "../../ui/section";
 import { Row } from "../../ui/stack";
 import { Text } from "../../ui/text";
 import { useFormatter } from "../../ui/use-formatter";
+import { DeliverySection } from "../deliveries/delivery-section";
 import { MissingDetails } from "../sales/missing-details";
 import { OrderLines } from "./order-lines";
 import { DeliveryDate, hasDelivery, OrderStatus } from "./order-status";
@@ -104,6 +105,7 @@ function OrderView({ order }: { order: Order }): ReactNode {
       <OrderNotices order={order} />
       <Columns aside={<OrderDetails order={order} />}>
         <OrderLines order={order} />
+        <DeliverySection orderId={order.id} />
       </Columns>
       {dialog}
     </Screen>

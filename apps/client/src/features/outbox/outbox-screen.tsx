@@ -5,17 +5,15 @@ import { useCompany } from "../../data/member";
 import type { OutboxEntry } from "../../data/outbox";
 import { useObservable } from "../../data/use-observable";
 import { getOutbox, outboxEntries } from "../../data/writes";
-import { Button } from "../../ui/button";
-import { useConfirm } from "../../ui/confirm";
 import { describeErrorBody } from "../../ui/describe-error";
 import { EmptyState } from "../../ui/empty-state";
 import { CircleCheckIcon } from "../../ui/icons";
 import { Screen } from "../../ui/screen";
 import { Section } from "../../ui/section";
-import { Row } from "../../ui/stack";
 import { Status } from "../../ui/status";
 import { Text } from "../../ui/text";
 import { useFormatter } from "../../ui/use-formatter";
+import { EntryActions } from "./entry-actions";
 
 /** The texts and numbers of a write, without its ids. */
 function listTypedValues(value: unknown): string[] {
@@ -29,21 +27,10 @@ function listTypedValues(value: unknown): string[] {
 function EntrySection({ entry }: { entry: OutboxEntry }): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const askConfirmation = useConfirm();
   const time = formatter.formatDateTime(
     new Date(entry.createdAt).toISOString(),
     useCompany().timeZone,
   );
-
-  async function discardEntry(): Promise<void> {
-    const isConfirmed = await askConfirmation({
-      title: t("outbox.discardTitle"),
-      message: t("common.discard.message"),
-      confirmLabel: t("outbox.discard"),
-      isDestructive: true,
-    });
-    if (isConfirmed) await getOutbox().removeEntry(entry);
-  }
 
   return (
     <Section title={t("outbox.change", { time })} isPadded>
@@ -53,10 +40,7 @@ function EntrySection({ entry }: { entry: OutboxEntry }): ReactNode {
         <Status tone="warning" label={t("outbox.waiting")} />
       )}
       <Text selectable>{listTypedValues(entry.input).join(" · ")}</Text>
-      <Row gap="sm">
-        <Button label={t("common.retry")} onPress={() => getOutbox().retryEntry(entry)} />
-        <Button label={t("outbox.discard")} isDestructive onPress={discardEntry} />
-      </Row>
+      <EntryActions outbox={getOutbox()} entry={entry} />
     </Section>
   );
 }

@@ -3,16 +3,10 @@ import type { Store } from "@iom/core/contract/stores";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { writes } from "../../data/writes";
-import { Dialog } from "../../ui/dialog";
 import { FormDialog } from "../../ui/form/form-dialog";
 import { TextField } from "../../ui/form/text-field";
 import { useForm } from "../../ui/form/use-form";
-import { QrCode } from "../../ui/qr-code";
-import { Stack } from "../../ui/stack";
-import { Text } from "../../ui/text";
 import { showToast } from "../../ui/toast";
-
-const QR_CODE_SIZE = 280;
 
 interface StoreDialogProps {
   store: Store;
@@ -49,23 +43,5 @@ export function EmailLinkDialog({ store, onClose }: StoreDialogProps): ReactNode
         isOptional
       />
     </FormDialog>
-  );
-}
-
-export function QrCodeDialog({
-  store,
-  url,
-  onClose,
-}: StoreDialogProps & { url: string }): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <Dialog title={store.name} onClose={onClose}>
-      <Stack align="center" gap="md">
-        <QrCode text={url} label={t("storeLinks.qrCode")} size={QR_CODE_SIZE} />
-        <Text color="textMuted" align="center">
-          {t("storeLinks.qrHint")}
-        </Text>
-      </Stack>
-    </Dialog>
   );
 }

@@ -13,7 +13,8 @@ import { Section } from "../../ui/section";
 import { Stack } from "../../ui/stack";
 import { Text } from "../../ui/text";
 import { LinkPanel } from "../links/link-panel";
-import { EmailLinkDialog, QrCodeDialog } from "./store-link-dialogs";
+import { QrCodeDialog } from "../links/qr-code-dialog";
+import { EmailLinkDialog } from "./store-link-dialogs";
 
 function StoreLink({ store }: { store: Store }): ReactNode {
   const { t } = useTranslation();
@@ -61,7 +62,12 @@ function StoreLink({ store }: { store: Store }): ReactNode {
       <LinkPanel {...link} actions={actions} />
       {openDialog === "email" && <EmailLinkDialog store={store} onClose={closeDialog} />}
       {openDialog === "qrCode" && (
-        <QrCodeDialog store={store} url={link.url} onClose={closeDialog} />
+        <QrCodeDialog
+          title={store.name}
+          hint={t("storeLinks.qrHint")}
+          url={link.url}
+          onClose={closeDialog}
+        />
       )}
     </>
   );

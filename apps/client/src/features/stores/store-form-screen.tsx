@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { useQuery } from "../../data/use-query";
 import type { RouteProps } from "../../navigation/routes";
 import { useLeaveForm } from "../../navigation/use-leave-form";
+import { DateField } from "../../ui/form/date-field";
 import { FieldRow } from "../../ui/form/field";
 import { FormScreen } from "../../ui/form/form-screen";
 import { NumberField } from "../../ui/form/number-field";
@@ -23,6 +24,22 @@ function StoreForm({ store }: { store?: Store }): ReactNode {
     <FormScreen title={t(store ? "stores.edit" : "stores.new")} form={form}>
       <Section title={t("stores.address")} isPadded>
         <StoreAddressFields control={control} />
+        <FieldRow>
+          <DateField
+            control={control}
+            name="opensAt"
+            mode="time"
+            label={t("addresses.opensAt")}
+            isOptional
+          />
+          <DateField
+            control={control}
+            name="closesAt"
+            mode="time"
+            label={t("addresses.closesAt")}
+            isOptional
+          />
+        </FieldRow>
       </Section>
       <Section title={t("stores.contact")} isPadded>
         <TextField

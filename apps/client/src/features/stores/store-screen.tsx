@@ -19,6 +19,7 @@ import { Columns, Section } from "../../ui/section";
 import { Tabs } from "../../ui/tabs";
 import { useArchiving } from "../../ui/use-archiving";
 import { useFormatter } from "../../ui/use-formatter";
+import { StoreDeliverySection } from "../addresses/store-delivery-section";
 import { StoreOrdersSection } from "../orders/store-orders-section";
 import { StatementFigures } from "../payments/statement-figures";
 import { useNewSalesDocAction } from "../sales/sales-navigation";
@@ -101,7 +102,14 @@ function StoreView({ store }: { store: Store }): ReactNode {
     >
       {archiving.notice}
       <StoreBalance storeId={store.id} />
-      <Columns aside={<StoreDetails store={store} />}>
+      <Columns
+        aside={
+          <>
+            <StoreDetails store={store} />
+            <StoreDeliverySection store={store} />
+          </>
+        }
+      >
         <StoreLinkSection store={store} />
         <StoreOrdersSection storeId={store.id} />
         <StoreSalesDocs storeId={store.id} />

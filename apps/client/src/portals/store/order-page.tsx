@@ -5,6 +5,7 @@ import type { TFunction } from "i18next";
 import { useEffect, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { LIVE_QUERY } from "../../data/query-cache";
 import { Banner } from "../../ui/banner";
 import { Button, IconButton } from "../../ui/button";
 import { useConfirm } from "../../ui/confirm";
@@ -16,7 +17,8 @@ import { Text } from "../../ui/text";
 import { SPACE, useTheme } from "../../ui/theme";
 import { showToast } from "../../ui/toast";
 import { useFormatter } from "../../ui/use-formatter";
-import { LIVE_QUERY, usePortalQuery, usePortalRequest } from "../portal-api";
+import { usePortalQuery, usePortalRequest } from "../portal-api";
+import { DeliveryPanel } from "./delivery-panel";
 import { OrderLineRow, OrderTotal } from "./order-summary";
 import { PortalOrderStatus } from "./portal-order-status";
 import { useShop } from "./shop";
@@ -116,6 +118,7 @@ export function OrderPage({ id, openPath }: OrderPageProps): ReactNode {
         <PortalOrderStatus status={order.status} />
       </Row>
       {order.closingReason !== null && <Banner tone="info" title={order.closingReason} />}
+      <DeliveryPanel orderId={id} />
       <Stack>
         <Fact label={t("storePortal.orderedOn")}>{formatter.formatDate(order.orderedOn)}</Fact>
         <Fact label={t("storePortal.delivery")} isStrong>

@@ -1,6 +1,7 @@
 import type { OutputOf } from "@iom/core/contract/api";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { LIVE_QUERY } from "../../data/query-cache";
 import { runAction } from "../../ui/action";
 import { Button } from "../../ui/button";
 import { EmptyState, type EmptyStateProps } from "../../ui/empty-state";
@@ -10,7 +11,7 @@ import { Stack } from "../../ui/stack";
 import { Caption, Text } from "../../ui/text";
 import { createStyles, SPACE } from "../../ui/theme";
 import { Touchable } from "../../ui/touchable";
-import { LIVE_QUERY, usePortalQuery } from "../portal-api";
+import { usePortalQuery } from "../portal-api";
 
 type ListName = "listPortalOrders" | "listPortalInvoices";
 

@@ -1,8 +1,8 @@
-import type { CalendarDate } from "@iom/core/dates";
-
 export interface DateInputProps {
   label: string;
-  value: CalendarDate | null;
+  /** The value is a CalendarDate by default, and a ClockTime with "time". */
+  mode?: "date" | "time";
+  value: string | null;
   isInvalid: boolean;
-  onChange: (value: CalendarDate | null) => void;
+  onChange: (value: string | null) => void;
 }

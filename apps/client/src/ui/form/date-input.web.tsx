@@ -4,7 +4,13 @@ import { useTextStyles } from "../text";
 import { RADIUS, SPACE, useTheme } from "../theme";
 import type { DateInputProps } from "./date-input-props";
 
-export function DateInput({ label, value, isInvalid, onChange }: DateInputProps): ReactNode {
+export function DateInput({
+  label,
+  mode = "date",
+  value,
+  isInvalid,
+  onChange,
+}: DateInputProps): ReactNode {
   const { colors, controlHeight } = useTheme();
   const style: CSSProperties = {
     boxSizing: "border-box",
@@ -20,7 +26,7 @@ export function DateInput({ label, value, isInvalid, onChange }: DateInputProps)
   };
   return (
     <input
-      type="date"
+      type={mode}
       aria-label={label}
       aria-invalid={isInvalid}
       value={value ?? ""}

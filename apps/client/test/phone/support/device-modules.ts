@@ -1,4 +1,5 @@
 import { configure } from "@testing-library/react-native";
+import "react-native-gesture-handler/jestSetup";
 
 // The first render also transpiles React Native's lazily loaded components.
 configure({ asyncUtilTimeout: 60_000 });
@@ -21,6 +22,19 @@ jest.mock("expo-linking", () => ({
   getLinkingURL: jest.fn(() => null),
   addEventListener: () => ({ remove() {} }),
 }));
+
+jest.mock("expo-location", () => ({
+  Accuracy: {},
+  ActivityType: {},
+  requestForegroundPermissionsAsync: jest.fn(async () => ({ granted: true })),
+  hasServicesEnabledAsync: async () => true,
+  getCurrentPositionAsync: async () => ({ coords: { latitude: 48.9, longitude: 2.37 } }),
+  startLocationUpdatesAsync: jest.fn(async () => {}),
+  hasStartedLocationUpdatesAsync: async () => true,
+  stopLocationUpdatesAsync: jest.fn(async () => {}),
+}));
+
+jest.mock("expo-task-manager", () => ({ defineTask: jest.fn() }));
 
 jest.mock("@shopify/react-native-skia", () => ({}));
 

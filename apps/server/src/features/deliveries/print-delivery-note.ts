@@ -3,7 +3,7 @@ import { toCalendarDate, toClockTime } from "@iom/core/dates";
 import { AppError } from "@iom/core/errors";
 import { describeCartons } from "@iom/core/locales/cartons";
 import { getTranslator } from "@iom/core/locales/translator";
-import { countCartons } from "@iom/core/rules/round-planning";
+import { countCartons } from "@iom/core/rules/store-orders";
 import { SIGNATURE_BOX } from "@iom/core/signature";
 import type { Context } from "../../context";
 import {

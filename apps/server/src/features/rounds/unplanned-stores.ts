@@ -1,7 +1,7 @@
 import { groupBy } from "@iom/core/collections";
 import type { UnplannedStore } from "@iom/core/contract/rounds";
 import type { CalendarDate } from "@iom/core/dates";
-import { countCartons } from "@iom/core/rules/round-planning";
+import { countCartons } from "@iom/core/rules/store-orders";
 import { sql } from "kysely";
 import type { Context } from "../../context";
 import { PLACE_COLUMNS, toPlace } from "../addresses/read-places";

@@ -1,0 +1,140 @@
+import { sumIntegers } from "@iom/core/collections";
+import { CalendarDateInput } from "@iom/core/contract/fields";
+import type { Round } from "@iom/core/contract/rounds";
+import { toClockTime } from "@iom/core/dates";
+import { LIMITS } from "@iom/core/limits";
+import { suggestDepartureTime } from "@iom/core/rules/round-planning";
+import { useNavigation, type NavigationProp } from "@react-navigation/native";
+import { randomUUID } from "expo-crypto";
+import { useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { useCompany, useDisabledReason, useToday } from "../../data/member";
+import { LIVE_QUERY } from "../../data/query-cache";
+import { useQuery } from "../../data/use-query";
+import { writes } from "../../data/writes";
+import { Link } from "../../navigation/link";
+import { toRecord, type RouteParams, type RouteProps } from "../../navigation/routes";
+import { useNavigator } from "../../navigation/use-navigator";
+import { Banner } from "../../ui/banner";
+import { EmptyState } from "../../ui/empty-state";
+import { MapPinIcon, PlusIcon, TruckIcon } from "../../ui/icons";
+import { LedgerRow } from "../../ui/ledger-row";
+import { QueryPlaceholder } from "../../ui/query-placeholder";
+import { Screen } from "../../ui/screen";
+import { Section } from "../../ui/section";
+import { useFormatter } from "../../ui/use-formatter";
+import { usePinEditing } from "../addresses/pin-dialog";
+import { DayPicker } from "./day-picker";
+import { DepotBanner } from "./depot-banner";
+import { RoundDialog, type RoundValues } from "./round-dialog";
+import { MapColumns, RoundMap } from "./round-map";
+import { RoundStatus } from "./round-status";
+import { UnplannedStores } from "./unplanned-stores";
+
+function RoundRow({ round }: { round: Round }): ReactNode {
+  const { t } = useTranslation();
+  const { timeZone } = useCompany();
+  const times = [round.departsAt, round.returnsAt].flatMap((instant) =>
+    instant ? toClockTime(instant, timeZone) : [],
+  );
+  return (
+    <Link to={toRecord("Round", round.id)}>
+      <LedgerRow
+        label={t("deliveries.round", { number: round.number })}
+        isStrong
+        details={[
+          times.join("–"),
+          t("deliveries.stops", { count: round.stops.length }),
+          t("common.cartons", { count: sumIntegers(round.stops.map((stop) => stop.cartonCount)) }),
+        ]}
+      >
+        <RoundStatus status={round.status} />
+      </LedgerRow>
+    </Link>
+  );
+}
+
+export function RoundDayScreen({ route }: RouteProps<"Rounds">): ReactNode {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const { timeZone } = useCompany();
+  const navigation = useNavigation<NavigationProp<RouteParams, "Rounds">>();
+  const navigator = useNavigator();
+  const today = useToday();
+  const typedDate = route.params?.date ?? today;
+  const date = CalendarDateInput.safeParse(typedDate).data ?? today;
+  const query = useQuery("getRoundDay", { date }, LIVE_QUERY);
+  const pinEditing = usePinEditing();
+  const disabledReason = useDisabledReason("planRound");
+  const [suggestedTime, setSuggestedTime] = useState<string | null>(null);
+
+  const day = query.data;
+  const stores = day?.unplannedStores ?? [];
+  const isEmpty = day?.rounds.length === 0 && stores.length === 0;
+  const planAction = stores.length > 0 && {
+    label: t("rounds.plan"),
+    icon: PlusIcon,
+    onPress: () => setSuggestedTime(suggestDepartureTime(date, new Date(), timeZone)),
+    disabledReason: stores.some((store) => store.pin) ? disabledReason : t("rounds.needsPin"),
+  };
+  const addressesAction = {
+    label: t("addresses.title"),
+    icon: MapPinIcon,
+    onPress: () => navigator.open({ screen: "Addresses" }),
+  };
+
+  async function planRound(values: RoundValues): Promise<void> {
+    const id = randomUUID();
+    const outcome = await writes.planRound({ ...values, id, date });
+    if (outcome === "saved") navigator.open(toRecord("Round", id));
+  }
+
+  return (
+    <Screen
+      title={t("rounds.title")}
+      subtitle={formatter.formatWeekday(date)}
+      primaryAction={planAction}
+      actions={[addressesAction]}
+    >
+      <DayPicker
+        date={date}
+        typedDate={typedDate}
+        onChange={(value) => navigation.setParams({ date: value })}
+      />
+      {!day && <QueryPlaceholder query={query} />}
+      {day && <DepotBanner depot={day.depot} onPlace={() => pinEditing.open(null)} />}
+      {isEmpty && (
+        <EmptyState icon={TruckIcon} title={t("rounds.empty")} hint={t("rounds.emptyHint")} />
+      )}
+      {day && !isEmpty && (
+        <MapColumns map={<RoundMap {...day} />}>
+          {day.rounds.length > 0 && (
+            <Section title={t("rounds.title")}>
+              {day.rounds.map((round) => (
+                <RoundRow key={round.id} round={round} />
+              ))}
+            </Section>
+          )}
+          <UnplannedStores date={date} stores={stores} onPlacePin={pinEditing.open} />
+        </MapColumns>
+      )}
+      {day && suggestedTime && (
+        <RoundDialog
+          title={t("rounds.plan")}
+          submitLabel={t("rounds.propose")}
+          initialValues={{
+            departureTime: suggestedTime,
+            unloadMinutes: day.unloadMinutes,
+          }}
+          onSubmit={planRound}
+          onClose={() => setSuggestedTime(null)}
+        >
+          {stores.length > LIMITS.roundStopCount && (
+            <Banner tone="info" title={t("rounds.overflow", { maximum: LIMITS.roundStopCount })} />
+          )}
+        </RoundDialog>
+      )}
+      {pinEditing.dialog}
+    </Screen>
+  );
+}

@@ -1,0 +1,12 @@
+/**
+ * Lets the links of this page's kind reopen with no network. The service worker, which the
+ * production build writes, never serves the back office.
+ */
+export function keepPageOffline(): void {
+  // It is absent over plain HTTP and in private windows, where the page needs a network to open.
+  navigator.serviceWorker?.register("/service-worker.js", { scope: "./" }).catch(() => {});
+}
+
+export function getPhoneAppUrl(): string | null {
+  return `iom:/${location.pathname}`;
+}

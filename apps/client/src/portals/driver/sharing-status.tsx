@@ -1,0 +1,34 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Linking } from "react-native";
+import { getPhoneAppUrl } from "../../platform/offline-page";
+import { Button } from "../../ui/button";
+import { Row } from "../../ui/stack";
+import { Status } from "../../ui/status";
+import { useTheme } from "../../ui/theme";
+import type { PositionSharing } from "./use-position-sharing";
+
+const TONES = {
+  locating: undefined,
+  foreground: "success",
+  background: "success",
+  denied: "warning",
+} as const;
+
+export function SharingStatus({ state, sharePosition }: PositionSharing): ReactNode {
+  const { t } = useTranslation();
+  const { isWide } = useTheme();
+  const appUrl = isWide ? null : getPhoneAppUrl();
+  return (
+    <Row gap="md" justify="space-between">
+      <Status tone={TONES[state]} label={t(`roundPortals.driver.sharing.${state}`)} />
+      {state === "denied" && <Button label={t("common.retry")} onPress={sharePosition} />}
+      {state === "foreground" && appUrl !== null && (
+        <Button
+          label={t("roundPortals.driver.openInApp")}
+          onPress={() => Linking.openURL(appUrl)}
+        />
+      )}
+    </Row>
+  );
+}

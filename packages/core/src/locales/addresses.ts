@@ -1,0 +1,53 @@
+import { defineMessages } from "./define-messages";
+
+export const addresses = defineMessages({
+  en: {
+    title: "Delivery addresses",
+    delivery: "Delivery",
+    toCheck: "To check",
+    depot: "Depot",
+    pin: "Map pin",
+    precision: {
+      none: "Address not found",
+      town: "Provisional pin",
+      street: "Found at its door",
+      manual: "Placed by hand",
+    },
+    place: "Place the pin",
+    placeDepot: "Place the depot",
+    hint: "Tap the map at the door where deliveries go.",
+    coordinates: "Latitude, longitude",
+    coordinatesHint: "You can also paste them from a map app.",
+    coordinatesInvalid: "Tap the map, or type two numbers such as 48.86512, 2.37764.",
+    empty: "No pin to check",
+    emptyHint: "A store is listed here when its address is not found, or only its town.",
+    hours: "Opening hours",
+    opensAt: "Opens at",
+    closesAt: "Closes at",
+  },
+  fr: {
+    title: "Adresses de livraison",
+    delivery: "Livraison",
+    toCheck: "À vérifier",
+    depot: "Dépôt",
+    pin: "Repère",
+    precision: {
+      none: "Adresse introuvable",
+      town: "Repère provisoire",
+      street: "Trouvé au numéro",
+      manual: "Placé à la main",
+    },
+    place: "Placer le repère",
+    placeDepot: "Placer le dépôt",
+    hint: "Touchez la carte à l’entrée des livraisons.",
+    coordinates: "Latitude, longitude",
+    coordinatesHint: "Vous pouvez aussi les coller depuis une application de cartes.",
+    coordinatesInvalid: "Touchez la carte, ou saisissez deux nombres comme 48.86512, 2.37764.",
+    empty: "Aucun repère à vérifier",
+    emptyHint:
+      "Un magasin figure ici quand son adresse est introuvable, ou que seule sa ville est connue.",
+    hours: "Horaires",
+    opensAt: "Ouvre à",
+    closesAt: "Ferme à",
+  },
+});
