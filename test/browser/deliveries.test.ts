@@ -49,7 +49,7 @@ async function signAndConfirm(page: Page) {
 
 async function openStoreOrder(page: Page, api, { storeId, orderId }) {
   const { path } = await addStoreLink(api, storeId);
-  await page.goto(`${path}/orders/${orderId}`);
+  await page.goto(`${path}#orders/${orderId}`);
 }
 
 async function addTwoLineRound(api) {

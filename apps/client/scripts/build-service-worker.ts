@@ -1,5 +1,8 @@
 // Writes the service worker that lets the picker's and the driver's pages reopen with no network.
+import { readFileSync } from "node:fs";
 import { generateSW } from "workbox-build";
+
+const entryScripts = readFileSync("dist/index.html", "utf8").match(/_expo\/[^"]+\.js/g) ?? [];
 
 const { warnings } = await generateSW({
   globDirectory: "dist",
@@ -7,12 +10,10 @@ const { warnings } = await generateSW({
   // What those pages load, and so neither the back office nor the vendor files.
   globPatterns: [
     "index.html",
-    "_expo/static/js/web/{__,index-}*.js",
+    ...entryScripts,
     "_expo/static/js/web/round-portals-*.js",
     "assets/**/*.woff2",
   ],
-  // The default would leave out the fonts, whose path contains "node_modules".
-  globIgnores: [],
   navigateFallback: "/index.html",
   // Each visit checks for a new version, which takes over at once and serves the next load.
   skipWaiting: true,

@@ -43,6 +43,7 @@ describe("the bundled towns", () => {
     { postalCode: null, city: "Montreuil", lat: 48.86, lng: 2.44 },
     { postalCode: "75016", city: "Paris 16e", lat: 48.86, lng: 2.28 },
     { postalCode: "42 000", city: "St Etienne Cedex 1", lat: 45.43, lng: 4.39 },
+    { postalCode: "59140", city: "Dunkerque", lat: 51.03, lng: 2.38 },
     { postalCode: "20000", city: "Ajaccio", lat: 41.92, lng: 8.74 },
     { postalCode: "5000", city: "Namur", country: "BE", lat: 50.47, lng: 4.87 },
   ])("give $postalCode $city a provisional pin", async ({ lat, lng, ...address }, { api }) => {

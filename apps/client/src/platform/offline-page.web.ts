@@ -6,7 +6,3 @@ export function keepPageOffline(): void {
   // It is absent over plain HTTP and in private windows, where the page needs a network to open.
   navigator.serviceWorker?.register("/service-worker.js", { scope: "./" }).catch(() => {});
 }
-
-export function getPhoneAppUrl(): string | null {
-  return `iom:/${location.pathname}`;
-}

@@ -8,3 +8,7 @@ export async function openApp(appUrl: string, webUrl: string): Promise<void> {
   document.addEventListener("visibilitychange", () => clearTimeout(timer), options);
   location.assign(appUrl);
 }
+
+export function getPhoneAppUrl(): string | null {
+  return `iom:/${location.pathname}`;
+}

@@ -49,6 +49,13 @@ test("an immediate refusal goes to the caller, and is not parked", async () => {
   expect(stored.size).toBe(0);
 });
 
+test("an immediate refusal of an enqueued write is parked, since no caller waits", async () => {
+  const { outbox, stored } = createDevice({ a: "forbidden" });
+  await outbox.enqueue(createWrite("a"));
+  await vi.advanceTimersByTimeAsync(0);
+  expect(stored.get("a")).toMatchObject({ refusal: { code: "forbidden" } });
+});
+
 test.each(["unreachable", "internal", "unauthenticated"])(
   "%s keeps the write queued",
   async (code) => {

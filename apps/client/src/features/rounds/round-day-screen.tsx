@@ -1,7 +1,4 @@
-import { sumIntegers } from "@iom/core/collections";
 import { CalendarDateInput } from "@iom/core/contract/fields";
-import type { Round } from "@iom/core/contract/rounds";
-import { toClockTime } from "@iom/core/dates";
 import { LIMITS } from "@iom/core/limits";
 import { suggestDepartureTime } from "@iom/core/rules/round-planning";
 import { useNavigation, type NavigationProp } from "@react-navigation/native";
@@ -12,47 +9,21 @@ import { useCompany, useDisabledReason, useToday } from "../../data/member";
 import { LIVE_QUERY } from "../../data/query-cache";
 import { useQuery } from "../../data/use-query";
 import { writes } from "../../data/writes";
-import { Link } from "../../navigation/link";
 import { toRecord, type RouteParams, type RouteProps } from "../../navigation/routes";
 import { useNavigator } from "../../navigation/use-navigator";
 import { Banner } from "../../ui/banner";
 import { EmptyState } from "../../ui/empty-state";
 import { MapPinIcon, PlusIcon, TruckIcon } from "../../ui/icons";
-import { LedgerRow } from "../../ui/ledger-row";
 import { QueryPlaceholder } from "../../ui/query-placeholder";
 import { Screen } from "../../ui/screen";
-import { Section } from "../../ui/section";
 import { useFormatter } from "../../ui/use-formatter";
 import { usePinEditing } from "../addresses/pin-dialog";
 import { DayPicker } from "./day-picker";
 import { DepotBanner } from "./depot-banner";
 import { RoundDialog, type RoundValues } from "./round-dialog";
 import { MapColumns, RoundMap } from "./round-map";
-import { RoundStatus } from "./round-status";
+import { RoundSummary } from "./round-summary";
 import { UnplannedStores } from "./unplanned-stores";
-
-function RoundRow({ round }: { round: Round }): ReactNode {
-  const { t } = useTranslation();
-  const { timeZone } = useCompany();
-  const times = [round.departsAt, round.returnsAt].flatMap((instant) =>
-    instant ? toClockTime(instant, timeZone) : [],
-  );
-  return (
-    <Link to={toRecord("Round", round.id)}>
-      <LedgerRow
-        label={t("deliveries.round", { number: round.number })}
-        isStrong
-        details={[
-          times.join("–"),
-          t("deliveries.stops", { count: round.stops.length }),
-          t("common.cartons", { count: sumIntegers(round.stops.map((stop) => stop.cartonCount)) }),
-        ]}
-      >
-        <RoundStatus status={round.status} />
-      </LedgerRow>
-    </Link>
-  );
-}
 
 export function RoundDayScreen({ route }: RouteProps<"Rounds">): ReactNode {
   const { t } = useTranslation();
@@ -108,14 +79,10 @@ export function RoundDayScreen({ route }: RouteProps<"Rounds">): ReactNode {
       )}
       {day && !isEmpty && (
         <MapColumns map={<RoundMap {...day} />}>
-          {day.rounds.length > 0 && (
-            <Section title={t("rounds.title")}>
-              {day.rounds.map((round) => (
-                <RoundRow key={round.id} round={round} />
-              ))}
-            </Section>
-          )}
           <UnplannedStores date={date} stores={stores} onPlacePin={pinEditing.open} />
+          {day.rounds.map((round) => (
+            <RoundSummary key={round.id} round={round} />
+          ))}
         </MapColumns>
       )}
       {day && suggestedTime && (

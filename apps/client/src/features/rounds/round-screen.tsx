@@ -86,6 +86,7 @@ function RoundView({ round }: { round: OutputOf<"getRound"> }): ReactNode {
       <RoundStatus status={status} />
     </Row>
   );
+  const links = <RoundLinks id={id} canCreate={roundLifecycle.allowsAction(status, "share")} />;
   const map = (
     <>
       <RoundMap depot={round.depot} mapTiles={round.mapTiles} rounds={[round]} />
@@ -106,6 +107,8 @@ function RoundView({ round }: { round: OutputOf<"getRound"> }): ReactNode {
       <DepotBanner depot={round.depot} onPlace={() => pinEditing.open(null)} />
       <RoundFigures round={round} />
       <MapColumns map={map}>
+        {/* Sending them is the next step. */}
+        {status === "published" && links}
         <RoundStops round={round} isEditable={isEditable} onPlacePin={pinEditing.open} />
         <UnplannedStores
           date={date}
@@ -113,7 +116,7 @@ function RoundView({ round }: { round: OutputOf<"getRound"> }): ReactNode {
           onPlacePin={pinEditing.open}
           onAdd={(storeId) => writes.addStop({ id, storeId })}
         />
-        <RoundLinks id={id} canCreate={roundLifecycle.allowsAction(status, "share")} />
+        {status !== "published" && links}
       </MapColumns>
       {isEditingTimes && (
         <RoundDialog

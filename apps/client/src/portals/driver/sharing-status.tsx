@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Linking } from "react-native";
-import { getPhoneAppUrl } from "../../platform/offline-page";
+import { getPhoneAppUrl } from "../../platform/open-app";
 import { Button } from "../../ui/button";
 import { Row } from "../../ui/stack";
 import { Status } from "../../ui/status";

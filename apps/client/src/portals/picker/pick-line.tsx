@@ -21,7 +21,10 @@ export function PickLine({ line, ticks }: { line: CargoLine; ticks: Ticks }): Re
   const getQuantityText = useQuantityText();
   const [isShortOpen, setIsShortOpen] = useState(false);
   const tick = ticks.getTick(line);
-  const details = [line.sku, t("portal.cartonOf", { size: line.unitsPerCarton })];
+  const details = [
+    line.sku,
+    line.unitsPerCarton > 1 && t("portal.cartonOf", { size: line.unitsPerCarton }),
+  ];
 
   return (
     <Row align="stretch" style={styles.row}>
@@ -40,7 +43,7 @@ export function PickLine({ line, ticks }: { line: CargoLine; ticks: Ticks }): Re
             {getQuantityText({ ...line, ...tick })}
           </Text>
           <Text>{line.name}</Text>
-          <Caption>{details.join(" · ")}</Caption>
+          <Caption>{details.filter(Boolean).join(" · ")}</Caption>
           {tick?.reason && (
             <Caption color="warning">
               {t("roundPortals.picker.instead", {

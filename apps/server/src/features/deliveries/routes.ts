@@ -2,6 +2,7 @@ import type { deliveryEndpoints } from "@iom/core/contract/deliveries";
 import type { LinkContext } from "../../context";
 import type { Routes } from "../../http/handler";
 import { savePosition } from "../rounds/advance-round";
+import { getLinkStoreId } from "../store-portal/link-store";
 import { endStop, getDriverRound, startLinkRound } from "./drive-round";
 import { getDelivery } from "./get-delivery";
 import { getRoundId } from "./link-round";
@@ -14,7 +15,7 @@ async function assertOwnOrder(ctx: LinkContext, orderId: string): Promise<void> 
     .selectFrom("storeOrders")
     .select("id")
     .where("id", "=", orderId)
-    .where("storeId", "=", ctx.link.storeId)
+    .where("storeId", "=", getLinkStoreId(ctx))
     .executeTakeFirstOrThrow();
 }
 
