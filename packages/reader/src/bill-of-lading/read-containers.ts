@@ -7,9 +7,12 @@ import { coerceToDigits, coerceToLetters } from "../text/lookalikes";
 import { isWithinOneEdit } from "../text/similarity";
 import { findMatches, terms } from "../text/terms";
 
-/** Every freight container's owner code ends in U. Any character may be a lookalike. */
+/**
+ * Every freight container's owner code ends in U. Any character may be a lookalike, and recognition
+ * may lose the space before the container's size.
+ */
 const PRINTED_NUMBER =
-  /(?<![A-Z\d])[A-Z0158]{3} ?U[ .-]{0,3}[\dOILSB]{3}[ .,]{0,2}[\dOILSB]{3}[ ./(-]{0,3}(?:[\dOILSB](?!\d)|(?<=-)\d)/;
+  /(?<![A-Z\d])[A-Z0158]{3} ?U[ .-]{0,3}[\dOILSB]{3}[ .,]{0,2}[\dOILSB]{3}[ ./(-]{0,3}(?:[\dOILSB](?!\d)|\d(?=(?:20|40|45) ?(?:'|HQ|HC|GP|DV|FT))|(?<=-)\d)/;
 const OTHER_NUMBER_LABEL = terms`
   (?:SEALS?|PLOMB|BOOKING|BKG|B L|LADING|REF|CONTRACT)(?: NO| NUMBER)?\W*$
 `;

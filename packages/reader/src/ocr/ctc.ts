@@ -58,11 +58,14 @@ function continuesNumber(characters: DecodedCharacter[], nextText: string): bool
   return /\d[.,]?[\d.,]$/.test(ending.join("") + nextText);
 }
 
+/** Counts both cases of a letter: "X" and "x" differ only in size, and mean the same in a code. */
 function sumProbability(row: Float32Array, alphabet: string[], text: string): number {
+  const upperCaseText = text.toUpperCase();
   let sum = 0;
   for (let index = 0; index < row.length; index++) {
     const probability = row[index] ?? 0;
-    if (probability > NEGLIGIBLE_PROBABILITY && alphabet[index] === text) sum += probability;
+    if (probability <= NEGLIGIBLE_PROBABILITY) continue;
+    if (alphabet[index]?.toUpperCase() === upperCaseText) sum += probability;
   }
   return Math.min(sum, 1);
 }

@@ -3,7 +3,7 @@ import { classifyText, terms } from "../text/terms";
 import { CARTON_UNITS, DOZEN_UNITS, UNITS } from "../text/units";
 
 const NUMBER = terms`${NUMBER_WORD}, N`;
-const PACKAGE = terms`${CARTON_UNITS}, BALE, BAG, SACK, CRATE, BUNDLE, PKG, PACKAGE`;
+const PACKAGE = terms`${CARTON_UNITS}, BALE, BAG, SACK, CART, BULTO, CRATE, BUNDLE, PKG, PACKAGE`;
 const QUANTITY = terms`
   Q TY, QNTY, QUANTITY, QUANTITIES, QUANTIT[AE], QUANTIDADE, QUANT, QTE, Q TA, QTDE?, CANTIDAD, CANT
   MENGE, ANZAHL, AANTAL, ANTAL, MIKTAR, ILOSC, MNOZSTVI, SO LUONG, COUNT, ORDERED, 数量, 數量, 수량
@@ -20,6 +20,7 @@ export const HEADINGS = {
   `,
   volume: terms`
     CBM, M3, CU FT, CFT, CU M, CUBE, CUBAGE, CUBAGEM, VOL, VOLUMEN?, HACIM, 体积, 體積, 材积, 才数
+    ^(?:${CARTON_UNITS}|TOTAL)\sM$
   `,
   dimensions: terms`
     MEAS, MEASUREMENTS?, DIMENSIONS?, DIMENSION[EI]S?, DIMS?, (?<!CASE )SIZES?
@@ -50,7 +51,7 @@ export const HEADINGS = {
     唛头, 备注, 海关编码, 箱号
   `,
   cartons: terms`
-    ${CARTON_UNITS}, PKGS?, PACKAGES, C/T, BULTOS, KARTONY, DOZEN AANTAL, 件数, 箱数
+    ${CARTON_UNITS}, PKGS?, PACKAGES, C/T, CART, BULTOS, KARTONY, DOZEN AANTAL, 件数, 箱数
     ${NUMBER} OF (?:BALE|CRATE|BUNDLE|OUTER|MASTER)S
   `,
   quantity: terms`

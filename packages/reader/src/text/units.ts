@@ -8,7 +8,7 @@ export const PIECE_UNITS = terms`
 export const DOZEN_UNITS = terms`DOZENS?, DOZS?, DZNS?, DZS?, DOUZAINES?, DOCENAS?, 打`;
 export const GROSS_UNITS = terms`GROSS, GRS`;
 export const CARTON_UNITS = terms`
-  CARTONS?, CARTON[EI], CTNS?, (?<!NR )CRT, CT, CASES?, CS, BOX(?:ES)?, BXS?, KARTON(?:S|IE)?, KART, KTN?
+  CARTONS?, CARTON[EI], CTNS?, (?<!NR )CRT, CT, M/C, CASES?, CS, BOX(?:ES)?, BXS?, KARTON(?:S|IE)?, KART, KTN?
   COLIS, COLL[IO], CAJAS?, CAIXAS?, CXS?, CJ, KOLI, DOOS, THUNG, 箱
 `;
 const OTHER_UNITS = terms`

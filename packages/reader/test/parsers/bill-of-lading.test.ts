@@ -184,3 +184,7 @@ describe("less usual wording", () => {
     expect(draft.etd).toBe("2026-10-28");
   });
 });
+
+test("a container number can touch its size", () => {
+  expect(parseText("SEGU777722340'HQ FCL/FCL").containers).toEqual(["SEGU7777223"]);
+});

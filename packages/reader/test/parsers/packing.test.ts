@@ -12,6 +12,7 @@ describe("packing on a proforma", () => {
     ["Master carton (inches)", "20 x 10 x 10", 32_774],
     ["CBM/Ctn", "0.06", 60_000],
     ["Total CBM", "3.00", 60_000],
+    ["Carton m", "0.06", 60_000],
     ["CBM", "0.06", 60_000],
     ["CBM", "3.00", 60_000],
     ["Cu.ft/Ctn", "2.5", 70_792],
@@ -64,6 +65,8 @@ describe("packing on a proforma", () => {
   test.each([
     ["Caixas / Boxes", "31"],
     ["C/T", "31"],
+    ["No. of M/C", "31"],
+    ["Pz x cart.", "24"],
     ["No. of bales", "31"],
     ["Carton Nos.", "10 - 40"],
     ["In/Out", "6/24"],

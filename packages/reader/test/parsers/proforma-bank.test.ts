@@ -156,17 +156,21 @@ test("an unlabelled IBAN that fails its checksum is kept beside a SWIFT code", (
   expect(bank.iban).toBe("DE89370400440532019999");
 });
 
-test.each(["In favour of", "On behalf of", "In the name of", "For credit to", "For A/C of"])(
-  "%s labels the beneficiary",
-  (label) => {
-    const { bank } = parseText(`
+test.each([
+  "In favour of",
+  "On behalf of",
+  "In the name of",
+  "For credit to",
+  "For A/C of",
+  "Recipient",
+])("%s labels the beneficiary", (label) => {
+  const { bank } = parseText(`
       Account No.       1350011882204
       ${label.padEnd(18)}Sutrisno Hadi
       Swift code        BMRYIDJA
     `);
-    expect(bank).toMatchObject({ beneficiary: "Sutrisno Hadi", swift: "BMRYIDJA" });
-  },
-);
+  expect(bank).toMatchObject({ beneficiary: "Sutrisno Hadi", swift: "BMRYIDJA" });
+});
 
 test("a SWIFT code can follow its branch's name", () => {
   expect(parseText("Branch & SWIFT Code: Deira & CRKBAEAD").bank.swift).toBe("CRKBAEAD");
@@ -179,8 +183,23 @@ test.each([
 ])("with a weak %s in 'SWIFT: COBADEFF', the code's doubt is %s", (weakCharacter, expected) => {
   const page = drawPage("SWIFT: COBADEFF", "ocr");
   const characterConfidences = Array.from("SWIFT:COBADEFF", (character) =>
-    character === weakCharacter ? 0.6 : 1,
+    character === weakCharacter ? 0.3 : 1,
   );
-  const boxes = [{ ...page.boxes[0], confidence: 0.6, characterConfidences }];
+  const boxes = [{ ...page.boxes[0], confidence: 0.3, characterConfidences }];
   expect(parseProforma([{ ...page, boxes }]).doubts.includes("bank.swift")).toBe(expected);
+});
+
+test.each([
+  ["NWBKGB2L", false],
+  ["NWBKGB2l", true],
+])("the doubt of the recognised code %s is %s", (code, expected) => {
+  expect(parsePhoto(`SWIFT: ${code}`).doubts.includes("bank.swift")).toBe(expected);
+});
+
+test("accounts on one line that each follow their currency are not doubted", () => {
+  const { bank, doubts } = parseText(
+    "Currency: USD\n\nBank MYR A/C: 1070 4417 2099, USD A/C: 5070 8119 6614",
+  );
+  expect(bank.accountNumber).toBe("507081196614");
+  expect(doubts).not.toContain("bank.accountNumber");
 });

@@ -146,6 +146,11 @@ describe("less usual wording", () => {
     expect(parseHead(text).ref).toBe(expected);
   });
 
+  test("a test report is a charge, not an amount brought forward", () => {
+    const { charges } = parseFoot("LFGB test report   380.00\nTotal   1,380.00");
+    expect(charges).toMatchObject([{ amount: "380.00" }]);
+  });
+
   test("an Incoterm can include a commission", () => {
     expect(parseFoot("CIFC3 LE HAVRE").incoterm).toBe("CIF");
   });

@@ -13,6 +13,8 @@ export interface BankContext {
   /** Undefined if the text names no party. */
   isThirdParty: boolean | undefined;
   currency: Currency | undefined;
+  /** Where `currency` is printed. */
+  currencyMark: Span | undefined;
 }
 
 /** Elsewhere on an invoice, "sterling" describes silver. */
@@ -24,11 +26,13 @@ const MAX_LINE_PITCH = 3;
 
 export function readBankContext(layout: Layout, region: PageRegion): BankContext {
   const lines = listLeadingLines(layout, region);
+  const currencyMark = lines.map((line) => findNearestCurrencyMark(line, region)).find(Boolean);
   return {
     isThirdParty: lines
       .map((line) => namesThirdParty(line, region))
       .find((verdict) => verdict !== undefined),
-    currency: lines.map((line) => findNearestCurrency(line, region)).find(Boolean),
+    currency: currencyMark && parseCurrencyMark(currencyMark.folded.replace("STERLING", "GBP")),
+    currencyMark,
   };
 }
 
@@ -73,14 +77,13 @@ function namesThirdParty(line: Span[], region: PageRegion): boolean | undefined 
   return !ownParty || ownParty.x < getRight(thirdParty) + 2 * region.height;
 }
 
-function findNearestCurrency(line: Span[], region: PageRegion): Currency | undefined {
+function findNearestCurrencyMark(line: Span[], region: PageRegion): Span | undefined {
   const spansWithoutAmounts = line.filter((span) => !/\d[.,]\d\d(?![\d.])/.test(span.text));
   const marks = listMentions(spansWithoutAmounts, ACCOUNT_CURRENCY);
   const marksBefore = marks.filter((mark) => mark.x < getRight(region));
-  const mark = findBest(marksBefore.length > 0 ? marksBefore : marks, (each) =>
+  return findBest(marksBefore.length > 0 ? marksBefore : marks, (each) =>
     measureOverlap(each, region),
   );
-  return mark && (mark.folded === "STERLING" ? "GBP" : parseCurrencyMark(mark.folded));
 }
 
 function listMentions(spans: Span[], pattern: RegExp): Span[] {

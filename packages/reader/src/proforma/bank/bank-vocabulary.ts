@@ -8,7 +8,7 @@ const BENEFICIARY = terms`BENEFICIARY(?: S)?, BENEFICIAIRE, BENEFICIARIO, BENEF,
 export const IBAN_LABEL = terms`IBAN`;
 
 export const SWIFT_LABEL = terms`
-  (?:S W I F T|B I C)(?: (?:SWIFT|BIC))?(?: (?:CODE|ADDRESS|ADD|KODU|ID|${NUMBER_WORD}))?, 国际代码
+  (?:S W [IL1] F T|B I C)(?: (?:SWIFT|BIC))?(?: (?:CODE|ADDRESS|ADD|KOD[EU]?|ID|${NUMBER_WORD}))?, 国际代码
 `;
 
 export const ACCOUNT_LABEL = terms`
@@ -24,14 +24,14 @@ export const BENEFICIARY_LABEL = terms`
   ${ACCOUNT} (?:NAME|HOLDER(?: S)?(?: NAME)?|TITLE|OWNER), (?:TITLE|NAME) O[FN] ${ACCOUNT}
   IN FAVOU?R OF, PAYEE, PAYABLE TO, (?:FURTHER|FINAL|FOR) CREDIT (?:TO|OF)(?! ${ACCOUNT})
   TITULAIRE(?: DU COMPTE)?, A L ORDRE DE, KONTOINHABER, BEGUNSTIGTER, ZAHLUNGSEMPFANGER
-  INTESTAT(?:O A|ARIO), TITULAR, A NOMBRE DE, A FAVOR DE, FAVORECIDO, T\.N\.V, TEN NAME VAN
+  INTESTATO A, INTESTATARIO (?:DEL )?CONTO, TITULAR, A NOMBRE DE, A FAVOR DE, FAVORECIDO, T\.N\.V, TEN NAME VAN
   REKENINGHOUDER, HESAP (?:ADI|SAHIBI), 收款人(?:名称)?(?!账|帐|地), 户名, 受益人, 口座名義, 예금주
 `;
 
 /** Names the beneficiary only among bank details. */
 export const HOLDER_LABEL = terms`
-  ^(?:COMPANY(?: NAME)?|NAME|HOLDER|PAY TO|ON BEHALF OF|ATAS NAMA)(?= :|$), IN THE NAME OF
-  FOR (?:THE )?${ACCOUNT} OF, MADE TO(?= :)
+  ^(?:COMPANY(?: NAME)?|NAME|HOLDER|PAY TO|ON BEHALF OF|ATAS NAMA|RECIPIENT|INTESTATARIO)(?= :|$)
+  IN THE NAME OF, FOR (?:THE )?${ACCOUNT} OF, MADE TO(?= :)
 `;
 
 /** Introduces the details of a bank that the money passes through or comes from. */

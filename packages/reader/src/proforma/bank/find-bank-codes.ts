@@ -124,28 +124,30 @@ function readSwiftCode(value: Span): Reading<string> | undefined {
   const code = printed
     .replace(/^.{6}[01]?/, coerceToLetters)
     .replace(/(?<=^.{8})(?=.*\d)[\dO]{3}$/, coerceToDigits);
-  const isUnverifiable =
-    getCodeConfidence(source) < MIN_SWIFT_CONFIDENCE || hasAmbiguousEnding(printed);
-  return isValidBIC(code) ? doubtIf(isUnverifiable, createReading(code, source)) : undefined;
+  const isDoubtful =
+    getCodeConfidence(source) < MIN_SWIFT_CONFIDENCE || hasAmbiguousEnding(source.text);
+  return isValidBIC(code) ? { ...createReading(code, source), isDoubtful } : undefined;
 }
 
 /** Letters and digits are both valid at the end of a code, so lookalikes cannot be told apart. */
-function hasAmbiguousEnding(swiftCode: string): boolean {
+function hasAmbiguousEnding(recognisedText: string): boolean {
+  const swiftCode = keepAlphanumerics(recognisedText.replace(/l/g, "I"));
   const branch = swiftCode.slice(8);
-  return /[O0I1L]/.test(swiftCode.charAt(7)) || (/[O0I1L]/.test(branch) && /\D/.test(branch));
+  return /[O0I1]/.test(swiftCode.charAt(7)) || (/[O0I1]/.test(branch) && /\D/.test(branch));
+}
+
+export function isNearBank(layout: Layout, { row }: Label): boolean {
+  return layout.rows
+    .slice(Math.max(0, row.index - BANK_BLOCK_ROW_COUNT), row.index + BANK_BLOCK_ROW_COUNT)
+    .some((other) => BANK_DETAILS.test(other.folded));
 }
 
 /** An "account" with no bank near it is the buyer's account in the supplier's books. */
 export function findAccountNumbers(layout: Layout): Reading<string>[] {
-  const isNearBank = ({ row }: Label): boolean =>
-    layout.rows
-      .slice(Math.max(0, row.index - BANK_BLOCK_ROW_COUNT), row.index + BANK_BLOCK_ROW_COUNT)
-      .some((other) => BANK_DETAILS.test(other.folded));
-  return readLabelledCodes(
-    layout,
-    findLabels(layout.rows, ACCOUNT_LABEL).filter(isNearBank),
-    readAccountNumber,
+  const labels = findLabels(layout.rows, ACCOUNT_LABEL).filter((label) =>
+    isNearBank(layout, label),
   );
+  return readLabelledCodes(layout, labels, readAccountNumber);
 }
 
 function readAccountNumber(span: Span): Reading<string> | undefined {

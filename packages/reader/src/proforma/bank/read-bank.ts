@@ -14,7 +14,7 @@ import { terms } from "../../text/terms";
 import type { ProformaBank } from "../draft";
 import { truncateName } from "../terms/company-name";
 import { BANK, BUYER, SELLER } from "../terms/party-vocabulary";
-import { readBankContext } from "./bank-context";
+import { readBankContext, type BankContext } from "./bank-context";
 import {
   ACCOUNT_LABEL,
   BENEFICIARY_LABEL,
@@ -23,9 +23,13 @@ import {
   SWIFT_LABEL,
   THIRD_PARTY,
 } from "./bank-vocabulary";
-import { findAccountNumbers, findIbans, findSwiftCodes } from "./find-bank-codes";
+import { findAccountNumbers, findIbans, findSwiftCodes, isNearBank } from "./find-bank-codes";
 
 export type BankReading = Record<keyof ProformaBank, Reading<string> | undefined>;
+
+interface Candidate extends Reading<string> {
+  context: BankContext;
+}
 
 const BENEFICIARY_END = terms`
   (?:(?:BENEFICIARY(?: S)?|BANK|USD|EUR) )?(?:${ACCOUNT_LABEL}|${IBAN_LABEL}|${SWIFT_LABEL}|ADDRESS|ADD(?= :))
@@ -76,12 +80,7 @@ function chooseCode(
   );
   if (!code) return undefined;
 
-  // The heading of one column of accounts can lie nearer to the account in the next.
-  const neighbours = ownCodes.filter(
-    ({ region }) =>
-      region.pageIndex === code.region.pageIndex &&
-      Math.abs(region.y - code.region.y) < region.height / 2,
-  );
+  const neighbours = ownCodes.filter((other) => mayBeConfused(code, other));
   const isContested = [...finalists, ...neighbours].some(({ value }) => value !== code.value);
   // A third party is named, yet no code was found to be its own: this one may be.
   const mayBeThirdParty =
@@ -93,6 +92,18 @@ function chooseCode(
   const isOtherCurrency =
     !accountRegion && Boolean(currency && accountCurrency) && accountCurrency !== currency;
   return doubtIf(isContested || mayBeThirdParty || isOtherCurrency, code);
+}
+
+/** Codes side by side are told apart only if their currencies are printed in the same order. */
+function mayBeConfused(first: Candidate, second: Candidate): boolean {
+  if (!areLevel(first.region, second.region)) return false;
+  const [firstMark, secondMark] = [first.context.currencyMark, second.context.currencyMark];
+  if (!firstMark || !secondMark || !areLevel(firstMark, secondMark)) return true;
+  return Math.sign(firstMark.x - secondMark.x) !== Math.sign(first.region.x - second.region.x);
+}
+
+function areLevel(first: PageRegion, second: PageRegion): boolean {
+  return first.pageIndex === second.pageIndex && Math.abs(first.y - second.y) < first.height / 2;
 }
 
 /** A valid IBAN contains its account number, and so verifies it. */
@@ -123,8 +134,11 @@ function readBeneficiary(
   const getDistance = (span: Span): number =>
     accountRegion ? measureDistance(span, accountRegion) : 0;
   const holderLabels = findLabels(layout.rows, HOLDER_LABEL).filter(
-    ({ span, row }) =>
-      accountRegion && countHeadings(row) < 3 && getDistance(span) < MAX_HOLDER_DISTANCE,
+    (label) =>
+      accountRegion &&
+      countHeadings(label.row) < 3 &&
+      getDistance(label.span) < MAX_HOLDER_DISTANCE &&
+      isNearBank(layout, label),
   );
   const [name] = [findLabels(layout.rows, BENEFICIARY_LABEL), holderLabels].flatMap((labels) => {
     const ownLabels = labels.filter(
