@@ -2,18 +2,29 @@ import { groupBy } from "@iom/core/collections";
 import type { UnplannedStore } from "@iom/core/contract/rounds";
 import type { CalendarDate } from "@iom/core/dates";
 import { countCartons } from "@iom/core/rules/store-orders";
-import { sql } from "kysely";
 import type { Context } from "../../context";
+import { anyOf } from "../../db/any-of";
 import { PLACE_COLUMNS, toPlace } from "../addresses/read-places";
 import { addOrderLines } from "../orders/order-rows";
 
-const isOnOpenStop = sql<boolean>`exists (
-  select from planned_orders where store_order_id = store_orders.id and outcome is null
-)`;
-
-const wasAttempted = sql<boolean>`exists (
-  select from planned_orders where store_order_id = store_orders.id and outcome is not null
-)`;
+/** A query of its own: as a subquery, the view is joined again for each order of a new company. */
+async function filterUnplanned<Order extends { id: string; deliveryDate: CalendarDate }>(
+  ctx: Context,
+  orders: readonly Order[],
+  date: CalendarDate,
+): Promise<Order[]> {
+  const stops = await ctx.db
+    .selectFrom("plannedOrders")
+    .select(["storeOrderId", "outcome"])
+    .where("storeOrderId", "=", anyOf(orders.map((order) => order.id)))
+    .execute();
+  const stopsByOrder = groupBy(stops, (stop) => stop.storeOrderId);
+  return orders.filter(({ id, deliveryDate }) => {
+    const ownStops = stopsByOrder.get(id);
+    if (ownStops) return ownStops.every((stop) => stop.outcome !== null);
+    return deliveryDate === date || deliveryDate < ctx.today;
+  });
+}
 
 /** With their orders for `date`, and the earlier ones that are overdue or came back undelivered. */
 export async function listUnplannedStores(
@@ -25,18 +36,15 @@ export async function listUnplannedStores(
     .selectFrom("storeOrders")
     .innerJoin("stores", "stores.id", "storeId")
     .select(["storeOrders.id", "storeId", "number", "status", "deliveryDate", ...PLACE_COLUMNS])
-    .where(sql<boolean>`status in ('confirmed', 'prepared')`)
+    .where("status", "in", ["confirmed", "prepared"])
     .where("deliveryDate", "<=", date)
-    .where((eb) =>
-      eb.or([eb("deliveryDate", "=", date), eb("deliveryDate", "<", ctx.today), wasAttempted]),
-    )
-    .where((eb) => eb.not(isOnOpenStop))
     .orderBy("deliveryDate")
     .orderBy("seq")
     .$narrowType<{ deliveryDate: CalendarDate }>()
     .execute();
 
-  const ordersByStore = groupBy(await addOrderLines(ctx, rows), (order) => order.storeId);
+  const unplannedOrders = await addOrderLines(ctx, await filterUnplanned(ctx, rows, date));
+  const ordersByStore = groupBy(unplannedOrders, (order) => order.storeId);
   return [...ordersByStore].map(([id, orders]) => ({
     ...toPlace(orders[0]),
     id,
