@@ -68,7 +68,7 @@ const useStyles = createStyles(({ colors }) => ({
   groups: { gap: SPACE.md, paddingHorizontal: SPACE.sm, paddingBottom: SPACE.lg },
   groupTitle: { paddingHorizontal: SPACE.sm, paddingVertical: SPACE.xs },
   item: {
-    minHeight: 32,
+    minHeight: 28,
     flexDirection: "row",
     alignItems: "center",
     gap: SPACE.md,

@@ -79,6 +79,12 @@ export function PortalHeader({ company, onClose }: PortalHeaderProps): ReactNode
 
 const useStyles = createStyles(({ gutter, isWide }) => ({
   header: { minHeight: isWide ? 92 : 64, paddingLeft: gutter, paddingRight: gutter - SPACE.sm },
-  logo: { width: isWide ? 48 : 36, aspectRatio: 1, marginRight: SPACE.md },
+  // White in dark mode too: a logo is drawn for paper.
+  logo: {
+    height: isWide ? 48 : 36,
+    aspectRatio: 1.75,
+    marginRight: SPACE.md,
+    backgroundColor: "white",
+  },
   name: isWide ? {} : { fontSize: 18, lineHeight: 22 },
 }));

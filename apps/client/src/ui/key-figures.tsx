@@ -63,7 +63,9 @@ const useStyles = createStyles(({ colors, isWide }) => ({
   figures: { columnGap: isWide ? SPACE.xl : SPACE.lg, rowGap: SPACE.sm },
   figure: {
     flexGrow: 1,
-    flexBasis: isWide ? 200 : 150,
+    // At most four to a row.
+    flexBasis: "21%",
+    minWidth: isWide ? 200 : 150,
     gap: 2,
     paddingVertical: SPACE.sm,
     borderTopWidth: 2,

@@ -56,6 +56,7 @@ function Tiles({ dashboard }: { dashboard: Dashboard }): ReactNode {
       >
         {formatter.formatNumber(lowStockCount)}
       </KeyFigure>
+      <OrderTiles />
       <UnmatchedLinesTile cash={dashboard.cash} />
     </KeyFigures>
   );
@@ -91,7 +92,6 @@ export function DashboardScreen(): ReactNode {
         <>
           <PortAlerts />
           <Tiles dashboard={dashboard} />
-          <OrderTiles />
           <Columns
             aside={
               <>

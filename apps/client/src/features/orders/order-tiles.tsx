@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { KeyFigure, KeyFigures } from "../../ui/key-figures";
+import { KeyFigure } from "../../ui/key-figures";
 import { Text } from "../../ui/text";
 import { useFormatter } from "../../ui/use-formatter";
 import { useOrderCounts } from "./use-order-counts";
@@ -12,20 +12,16 @@ export function OrderTiles(): ReactNode {
   const formatter = useFormatter();
   const counts = useOrderCounts();
   if (!counts) return null;
-  return (
-    <KeyFigures>
-      {TILE_FILTERS.map((filter) => (
-        <KeyFigure
-          key={filter}
-          label={t(`orders.tiles.${filter}`)}
-          note={t(`orders.tiles.${filter}Note`, { due: counts.due })}
-          to={{ screen: "Orders", params: { filter } }}
-        >
-          {formatter.formatNumber(counts[filter])}
-        </KeyFigure>
-      ))}
-    </KeyFigures>
-  );
+  return TILE_FILTERS.map((filter) => (
+    <KeyFigure
+      key={filter}
+      label={t(`orders.tiles.${filter}`)}
+      note={t(`orders.tiles.${filter}Note`, { due: counts.due })}
+      to={{ screen: "Orders", params: { filter } }}
+    >
+      {formatter.formatNumber(counts[filter])}
+    </KeyFigure>
+  ));
 }
 
 /** The number of orders to confirm, beside the inbox's name in the sidebar. */
