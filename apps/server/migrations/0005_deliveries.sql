@@ -134,9 +134,11 @@ select so.stop_id, so.store_order_id, s.round_id, s.outcome, r.status as round_s
 from stop_orders so
 join stops s on (s.company_id, s.id) = (so.company_id, so.stop_id)
 join rounds r on (r.company_id, r.id) = (s.company_id, s.round_id)
-join store_orders o on (o.company_id, o.id) = (so.company_id, so.store_order_id)
-where r.status in ('active', 'done')
-  or (o.status in ('confirmed', 'prepared') and o.delivery_date = r.date);
+where r.status in ('active', 'done') or (
+  -- As a join, outdated statistics let the planner pair every order with every round.
+  select o.status in ('confirmed', 'prepared') and o.delivery_date = r.date
+  from store_orders o where (o.company_id, o.id) = (so.company_id, so.store_order_id)
+);
 grant select on planned_orders to iom_app;
 
 create type link_kind as enum ('store', 'catalogue', 'picker', 'driver');
