@@ -7,7 +7,6 @@ export const imports = defineMessages({
     scan: "Scan a proforma",
     empty: "No imports yet",
     emptyHint: "Scan a supplier’s proforma: its lines and bank details are read for you.",
-    open: "In progress",
     ref: "Reference",
     stage: "Stage",
     stages: "Stages",
@@ -83,7 +82,6 @@ export const imports = defineMessages({
     empty: "Aucun import pour l’instant",
     emptyHint:
       "Scannez la proforma d’un fournisseur : ses lignes et ses coordonnées bancaires sont lues pour vous.",
-    open: "En cours",
     ref: "Référence",
     stage: "Étape",
     stages: "Étapes",
