@@ -10,6 +10,8 @@ export const proformas = defineMessages({
     suppliersUnavailable:
       "Your suppliers cannot be loaded now, so the bank details have not been compared.",
     truncated: "Only the first {{maximum}} lines were read. Enter the others as a second import.",
+    linesInDoubt:
+      "The lines that were read did not add up to the printed total. Check the document for a missing line.",
     product: "Product",
     newProduct: "New product",
     nextLines: "Next lines",
@@ -65,6 +67,8 @@ export const proformas = defineMessages({
       "Vos fournisseurs ne peuvent pas être chargés : les coordonnées bancaires n’ont pas été comparées.",
     truncated:
       "Seules les {{maximum}} premières lignes ont été lues. Saisissez les autres dans un second import.",
+    linesInDoubt:
+      "Les lignes lues ne donnaient pas le total imprimé. Vérifiez sur le document qu’il n’en manque aucune.",
     product: "Produit",
     newProduct: "Nouveau produit",
     nextLines: "Lignes suivantes",

@@ -14,6 +14,7 @@ import {
   ARRIVAL_LABEL,
   FEEDER,
   IMO_LABEL,
+  MOTOR_VESSEL,
   OCEAN_VESSEL_LABEL,
   VESSEL_LABEL,
   VOYAGE_LABEL,
@@ -30,6 +31,8 @@ interface VesselLine {
   span: Span;
 }
 
+/** The number in the cell before, where the two nearly touch. */
+const LEADING_REFERENCE = /^[A-Z]*\d{6,} /;
 const VESSEL_PREFIX = /^"?(?:M[./] ?[VSN]\b\.? ?|M[VS][. ] ?)?"?/;
 const VOYAGE_PREFIX = /^(?:(?:VOYAGE|VOY)[ .:#]*(?:N[O°][ .:]+)?|V[.:] ?|V[ -])/;
 const VOYAGE_CODE =
@@ -38,13 +41,13 @@ const VOYAGE_CODE =
 const MARKED_VOYAGE =
   /(?:[ ,/(-]+(?:VOYAGE|VOY|V(?=[ .:#-]))[ .:#-]*(?:N[O°][ .:]+)?|V\.|\s?[/,] ?| - )(?=[A-Z.-]*\d)/;
 const UNMARKED_VOYAGE =
-  /[ -](?=[A-Z]{0,3}-?\d)(?=[A-Z\d-]{3,}(?:[ /][NSEW])?$)|(?<=[A-Z]{4})(?=\d{3,4}[NSEW]$)/;
+  /[ -](?=[A-Z]{0,3}-?\d)(?=[A-Z\d-]{3,}(?:[ /][NSEW])?$)|(?<=[A-Z]{4})(?=\d{3,4}[NSEW]$)| (?=\d{3,4}[NSEW] )/;
 /** Where a name ends within a sentence: at a word in lower case, other than "Fos sur Mer". */
 const NAME_END =
   /(?:^| )(?!(?:sur|de|del|do|da|la|le|es|el|al|of|voy|voyage|v)\b)[a-zà-ÿ]|\. [A-Z][a-z]+ [a-z]|;/;
 
 export function readVessel(form: Form): VesselReading {
-  const lines = [OCEAN_VESSEL_LABEL, VESSEL_LABEL].flatMap((pattern) =>
+  const lines = [OCEAN_VESSEL_LABEL, VESSEL_LABEL, MOTOR_VESSEL].flatMap((pattern) =>
     readFormValues(form, pattern, readVesselLine),
   );
   const line = lines.find(({ label }) => !FEEDER.test(label.before.folded)) ?? lines[0];
@@ -69,7 +72,7 @@ export function readVessel(form: Form): VesselReading {
 }
 
 function readVesselLine(value: Span, label: Label): VesselLine | undefined {
-  const span = truncateName(removePrefix(value, VESSEL_PREFIX));
+  const span = truncateName(removePrefix(removePrefix(value, LEADING_REFERENCE), VESSEL_PREFIX));
   return /^[A-Z].*[A-Z]{2}/.test(span.folded) && span.text.length <= 60
     ? { label, span }
     : undefined;

@@ -41,6 +41,8 @@ export const OCEAN_VESSEL_LABEL = terms`
   (?:SECOND|2ND) CARRIER(?: ${VOYAGE})?
 `;
 export const VESSEL_LABEL = terms`${VESSEL_AND_VOYAGE}, EXPORT(?:ING)? CARRIER`;
+/** Introduces the vessel in a letter, which has no captions. */
+export const MOTOR_VESSEL = terms`M[./]?V(?=\.?\s)`;
 export const VOYAGE_LABEL = VOYAGE;
 export const IMO_LABEL = terms`(?:IMO|LLOYD S)(?: ${NUMBER}| CODE)?`;
 /** Qualifies the vessel that only brings the goods to the ocean vessel. */
@@ -62,18 +64,18 @@ export const DISCHARGE_PORT_LABEL = terms`
 /** Weaker names for the ports, as letters and plain notices word them. */
 export const ORIGIN_LABEL = terms`
   ^FROM(?= :|$), ^ORIGIN, ^ORIGE[NM], (?:SAILED|SAILING|DEPARTED|SHIPPED) FROM, EN PROVENANCE DE, PARTI DE
-  (?<=20\d\d,?\s)FROM
+  (?<=(?:20\d\d|\d[NSEW]),?\s)FROM, ^LOAD(?:ING)?(?= :?$)
 `;
 export const DESTINATION_LABEL = terms`
   PORT (?:OF|DE) DESTINATION, DESTINATION PORT, (?:ARRIVE|ARRIVING|DUE) (?:AT|IN), ATTENDU (?:A|AU)
-  (?<=FROM\s[A-Z\s]{3,25})TO, ^TO$, ^DESTINO$, 目的港
+  (?<=FROM\s[A-Z\s]{3,25})TO, ^TO$, ^DESTINO$, ^DISCH(?:ARGE)?(?= :?$), 目的港
 `;
 
 export const ON_BOARD_LABEL = terms`
   (?:DATE )?(?:(?:SHIPPED|LADEN|LOADED|CLEAN) )?ON BOARD(?: THE VESSEL)?(?: DATE)?, S O B(?: DATE)?
   (?:SHIPPED|LOADED) ON, (?:EMBARQUE|CHARGE) LE, (?:DATE DE )?MISE? A BORD(?: LE)?
   DATE D EMBARQUEMENT, (?:FECHA|DATA|F\.) (?:D[EIO] )?(?:EMBARQUE|IMBARCO), VERSCHIFF(?:T AM|UNGSDATUM)
-  AN BORD, 装船日期
+  EMBARCAD[OA] (?:EL|EM), IMBARCAT[OA] IL, AN BORD, 装船日期
 `;
 export const DEPARTURE_LABEL = terms`
   [EA] T D, ETS(?= (?::|\d|$)), (?:SAILING|SAIL|DEPARTURE|SHIPMENT|LOADING|SHIPPED) DATE

@@ -18,6 +18,7 @@ const BROKEN_PHRASE = /\S (?:OF|ON|AND|[/&=])$|\([^)]*$/;
 /** A whole label, though it ends like a broken phrase: "In favour of". */
 const PREPOSITIONAL_LABEL = /^(?:IN|ON|FOR) (?:THE )?[A-Z/]+ OF$/;
 const COMPANY_NAME_END = /^(?:\S+ CO\W*|CO\W*|PVT\W*)?(?:LTD|LIMITED)\.?$/;
+const CODE_LABEL = /^(?:BANK|BRANCH|SORT|ROUTING|CLEARING|POST\w*|ZIP) (?:CODE|NO|NUMBER)\W*$/;
 const UNFINISHED_LINE =
   /(?:[,&%]|\b(?:AND|OF|BY|IN|AS|AT|ON|THE|TO|WITH|FROM|BEFORE|AFTER|AGAINST|CO\.))$/;
 
@@ -75,11 +76,16 @@ function listContinuations(layout: Layout, firstRow: Row, firstLine: Span): Span
         line.height,
     );
     if (!nextLine) continue;
-    if (!continuesOn(line, nextLine)) break;
+    if (!continuesOn(line, nextLine) || hasCodeLabel(row, nextLine)) break;
     lines.push(nextLine);
     length += nextLine.text.length;
   }
   return lines;
+}
+
+/** A bank code in the cell under an account number is not the end of that number. */
+function hasCodeLabel({ spans }: Row, span: Span): boolean {
+  return CODE_LABEL.test(spans[spans.indexOf(span) - 1]?.folded ?? "");
 }
 
 function continuesOn(line: Span, nextLine: Span): boolean {

@@ -55,7 +55,7 @@ function readProforma(layout: Layout, tables: Table[]): ProformaDraft {
   const supplierName = readSupplierName(layout, headRows, bank);
 
   const recorder = new EvidenceRecorder();
-  if (lines.length > LIMITS.documentLineCount) recorder.addDoubt("lines");
+  if (totals.mayLackLines || lines.length > LIMITS.documentLineCount) recorder.addDoubt("lines");
   const fields = {
     ref: recorder.recordField("ref", readReference(layout, headRows), FIELD_SCHEMAS.code),
     supplierName: recorder.recordField("supplierName", supplierName, FIELD_SCHEMAS.name),

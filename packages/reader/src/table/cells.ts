@@ -15,6 +15,7 @@ export type RecordPieces = Map<Row, Span[]>;
 
 /** "12 / 48", "10 + 5" or "21 - 45". */
 const COMPOUND_FIGURE = /^[\d.,]+(?: ?[/+] ?[\d.,]+)+$|^\d+ [-~] \d+$/;
+const LEADING_TARIFF_NUMBER = /^\d{4}(?:\.\d{2,4}){1,3}(?= [A-Z]\S{3})/;
 const LEADING_SERIAL = /^(?:\d{1,3}|0\d{3,5})\.?(?= )|^\d{4}(?= [A-Z]+\d)/;
 
 /** Separates the cells that the source merged because they nearly touch. */
@@ -29,7 +30,10 @@ export function splitPieces(
     if (row.spans[0]?.origin === "sheet") return row.spans;
     if (row !== group.anchorRow)
       return index === 0 && startsRecord(row) ? splitOffCodes(row.spans) : row.spans;
-    return splitOffCodes(row.spans.flatMap((span) => splitOffFigures(span, keyColumns, style)));
+    const pieces = row.spans
+      .flatMap((span) => splitOffFigures(span, keyColumns, style))
+      .flatMap(splitOffTariffNumber);
+    return splitOffCodes(pieces);
   };
   return new Map(group.cellRows.map((row, index) => [row, splitRow(row, index)]));
 }
@@ -44,13 +48,16 @@ function splitOffFigures(span: Span, keyColumns: Extent[], style: NumberStyle): 
   );
 }
 
+function splitOffTariffNumber(span: Span): Span[] {
+  const tariffNumber = findInSpan(span, LEADING_TARIFF_NUMBER);
+  return tariffNumber ? [tariffNumber, sliceSpan(span, tariffNumber.text.length)] : [span];
+}
+
 /** Splits a row's serial number and code from the text after them. */
 function splitOffCodes(spans: Span[]): Span[] {
   const [first, ...others] = spans;
   const pieces = first ? [...splitOffPrefix(first, LEADING_SERIAL), ...others] : [];
-  const codePiece = pieces.find(
-    ({ folded }) => LEADING_CODE.test(folded) && !/^(?:0\d+|\d{4})$/.test(folded),
-  );
+  const codePiece = pieces.find(({ folded }) => LEADING_CODE.test(folded) && !/^\d+$/.test(folded));
   return pieces.flatMap((piece) =>
     piece === codePiece ? splitOffPrefix(piece, LEADING_CODE) : piece,
   );

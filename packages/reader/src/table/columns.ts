@@ -160,3 +160,8 @@ export function inheritColumns(extents: Extent[], previousColumns: Column[]): Co
     return { heading: "", groupHeading: "", kind: undefined, ...source, ...extent };
   });
 }
+
+/** A column that the page implies without printing it. */
+export function createColumn(kind: ColumnKind): Column {
+  return { x: 0, width: 0, heading: "", groupHeading: "", kind };
+}

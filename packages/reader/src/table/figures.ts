@@ -39,7 +39,8 @@ function compileFigurePattern(number: string): RegExp {
       String.raw`(?<percentBefore>%)?(?<number>${number})(?:[.,]-{1,2})?`,
       String.raw`(?: ?(?:(?<suffix>${CURRENCY})(?! ?\d)|(?<percent>%)|(?<unit>${UNIT})(?:\(S\))?\.?))?`,
       String.raw`(?: ?(?:/|PER) ?(?:1000? ?)?(?<pricedUnit>${UNIT})\.?)?`,
-      String.raw`(?<closing>[-)])?(?= |$)`,
+      // QuickBooks marks a taxable amount with a T.
+      String.raw`(?<closing>[-)])?(?:(?<=\.\d\d)T)?(?= |$)`,
     ].join(""),
   );
 }

@@ -10,17 +10,17 @@ const MAX_HEADER_ROW_COUNT = 6;
 const MAX_HEADER_ROW_GAP = 1.7;
 /** Text that completes a heading: "(USD)", "L", "cm". */
 const HEADING_FRAGMENT = /^\(.*\)$|^[^\d-]{1,4}$/;
+/** "FOB Ningbo" can head the prices or stand outside the table, so it is no evidence either way. */
+const PRICE_BASIS = /^(?:EXW|FCA|FOB|CFR|CIF) (?!.*(?:PRICE|USD|EUR))[A-Z ]+$/;
 const LABELLED_VALUE = /:|\d{4}(?<!1000)|\d[.,]\d|^\d+ ?[A-Z]+\//;
 
 /** The number of different kinds of column that a row names. */
 export function countHeadings(row: Row): number {
-  const text = row.spans
-    .filter((span) => !LABELLED_VALUE.test(span.folded))
-    .map((span) => span.folded)
-    .join(" | ");
+  const spans = row.spans.filter((span) => !LABELLED_VALUE.test(span.folded));
+  const text = spans.map((span) => span.folded).join(" | ");
   const kindCount = Object.values(HEADINGS).filter((heading) => heading.test(text)).length;
   // A sentence can use several heading words too, but in a single span.
-  return Math.min(kindCount, 2 * row.spans.length);
+  return Math.min(kindCount, 2 * spans.length);
 }
 
 /** The consecutive rows, among `rows`, that best resemble a table's header. */
@@ -61,7 +61,8 @@ function measureGap(row: Row, other: Row): number {
 
 function isHeaderRow(row: Row): boolean {
   const isTranslation = row.spans.length >= 4 && !/\d/.test(row.folded);
-  return isTranslation || computeShare(row.spans, isHeading) > 0.5;
+  const spans = row.spans.filter(({ folded }) => !PRICE_BASIS.test(folded));
+  return isTranslation || computeShare(spans, isHeading) > 0.5;
 }
 
 function isHeading({ folded }: Span): boolean {

@@ -38,16 +38,17 @@ export const HEADINGS = {
     (?!${TRANSLATED_CARTONS})(?:${UNITS}|${QUANTITY}) (?:[/!I]|PER|PAR|POR|PRO|JE|X|IN|W) (?:MASTER |OUTER |EXPORT )?${PACKAGE}
     (?:PCS|SETS|UDS|STK|PZ)\S? ${CARTON_UNITS}, (?:CASE|CARTON|CTN|MASTER) PACK, PER ${CARTON_UNITS}
     PACK(?:ING)? (?:QTY|RATE|RATIO), CASE SIZE, OUTER, MASTER, PCB, COLISAGE, VPE, KOLI ICI, 装箱, 每箱, 装量
-    IN / OUT, 入数, 입수
+    IN / OUT, OUT BOX, 入数, 입수
   `,
-  inner: terms`INNER, SPCB, 内盒, 中包`,
+  inner: terms`INNER, ^INBOX, SPCB, 内盒, 中包`,
   discount: terms`
     DISCOUNT, DISC, REMISE, REM, RABATT?, SCONT[OI], SC, DESCUENTO, DESCONTO, DTO, KORTING, ISKONTO
     折扣
   `,
   other: terms`
     HS, HSN, HTS, H S CODE, TARIFF, TARIC, NCM, GTIP, ZOLLTARIF\w*, EAN, UPC, GTIN, BAR CODE
-    MARKS?, REMARKS?, ORIGINE?, DATE, DELIVERY, MOQ, ${CARTON_NUMBERS}
+    (?:CN|CUSTOMS?|COMMODITY) CODE, (?:KOD|CODE) (?:CN|NC|SH|DOUAN\w+), INTRASTAT
+    MARKS?, REMARKS?, ORIGINE?, DATE, DELIVERY, MOQ, ${CARTON_NUMBERS}, ^P O(?: ${NUMBER})?\.?$
     唛头, 备注, 海关编码, 箱号
   `,
   cartons: terms`
@@ -98,6 +99,12 @@ export const HEADINGS = {
 
 export type ColumnKind = keyof typeof HEADINGS;
 
+/** "Quantities and descriptions" heads one column of text. */
+export const QUANTIFIED_DESCRIPTION = terms`
+  ${QUANTITY} (?:AND|&) ${HEADINGS.description}, ${HEADINGS.description} (?:AND|&) ${QUANTITY}
+`;
+
 export function classifyHeading(foldedText: string): ColumnKind | undefined {
+  if (QUANTIFIED_DESCRIPTION.test(foldedText)) return "description";
   return classifyText(foldedText, HEADINGS);
 }

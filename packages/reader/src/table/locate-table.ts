@@ -1,6 +1,6 @@
 import type { Row } from "../layout/build-layout";
 import { isOverlapping, uniteExtents, type Extent } from "../layout/geometry";
-import { computeSum, findBest, sortBy } from "../statistics";
+import { computeShare, computeSum, findBest, sortBy } from "../statistics";
 import {
   areLevel,
   countKeyFigures,
@@ -12,6 +12,7 @@ import {
 import type { Figure } from "./figures";
 import { countHeadings, findHeaderRows } from "./header";
 import { classifyHeading, type ColumnKind } from "./headings";
+import { lacksQuantityHeading } from "./inline-quantities";
 import { findProduct, listPriceFactors } from "./products";
 import { isTotalRow } from "./row-vocabulary";
 
@@ -53,10 +54,16 @@ function locateByAlignment(rows: FigureRow[], alignment: Alignment): TableLocati
   const headerEnd = rows.findIndex((row) => row === headerRows.at(-1));
   const startIndex = headerEnd < 0 ? firstIndex : headerEnd + 1;
 
-  const keyColumns = alignment.columns;
+  const keyColumns = alignment.columns.slice(hasInlineQuantities(alignment, headerRows) ? 1 : 0);
   const bodyRows = rows.slice(startIndex, findEndIndex(rows, lastIndex + 1));
   const anchorRows = bodyRows.filter((row) => isAnchorRow(row, keyColumns));
   return { headerRows, keyColumns, anchorRows: mergeAnchorRows(anchorRows, keyColumns) };
+}
+
+/** Quantities within descriptions may line up by chance, and are no column to cut the text at. */
+function hasInlineQuantities({ rows, columns }: Alignment, headerRows: Row[]): boolean {
+  const isInline = (row: FigureRow): boolean => countKeyFigures(row, columns.slice(0, 1)) === 0;
+  return lacksQuantityHeading(headerRows) && computeShare(rows, isInline) > 0.5;
 }
 
 function locateByHeader(rows: FigureRow[]): TableLocation | undefined {

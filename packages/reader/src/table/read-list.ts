@@ -1,8 +1,8 @@
-import { removePrefix, sliceSpan, type Span } from "../layout/span";
-import type { FigureRow } from "./anchor-rows";
-import type { Column } from "./columns";
-import type { Figure } from "./figures";
-import type { ColumnKind } from "./headings";
+import { listSpans, type Row } from "../layout/build-layout";
+import { joinSpans, removePrefix, sliceSpan, truncateSpan, type Span } from "../layout/span";
+import type { NumberStyle } from "../text/numbers";
+import { createColumn, type Column } from "./columns";
+import { findFigures, type Figure } from "./figures";
 import { findProduct } from "./products";
 import type { Table, TableRecord } from "./table";
 
@@ -13,20 +13,33 @@ const AMOUNT = createColumn("amount");
 const LIST_MARKER = /^(?:\d{1,3}[.)]|[-•*]) /;
 
 /** Reads goods that are listed as sentences, "Mug 350 ml, 720 pcs x $0.62 = $446.40", as a table. */
-export function readList(rows: FigureRow[]): Table | undefined {
-  const records = rows.flatMap((row) => readSentence(row) ?? []);
+export function readList(rows: Row[], style: NumberStyle): Table | undefined {
+  const records: TableRecord[] = [];
+  for (const [index, row] of rows.entries()) {
+    const previousRow = rows[index - 1];
+    const isWrapped =
+      previousRow !== undefined &&
+      previousRow !== records.at(-1)?.anchorRow &&
+      LIST_MARKER.test(previousRow.folded) &&
+      !LIST_MARKER.test(row.folded);
+    const record = readSentence(isWrapped ? [previousRow, row] : [row], style);
+    if (record) records.push(record);
+  }
   const pageIndex = records[0]?.anchorRow.pageIndex;
   if (pageIndex === undefined) return undefined;
   return { pageIndex, headerRows: [], columns: [DESCRIPTION, QUANTITY, PRICE, AMOUNT], records };
 }
 
-function readSentence(row: FigureRow): TableRecord | undefined {
-  const [sentence, ...otherSpans] = row.spans;
-  const [quantity, price, amount] = row.figures.slice(-3);
-  if (!sentence || otherSpans.length > 0 || !quantity || !price || !amount) return undefined;
+function readSentence(cellRows: Row[], style: NumberStyle): TableRecord | undefined {
+  const anchorRow = cellRows.at(-1);
+  const sentence = joinSpans(listSpans(cellRows));
+  if (!sentence || anchorRow?.spans.length !== 1) return undefined;
+  const [quantity, price, amount] = findFigures(sentence, style).slice(-3);
+  if (!quantity || !price || !amount) return undefined;
   if (quantity.isStandalone || !findProduct(quantity, price, amount)) return undefined;
 
-  const description = removePrefix(sliceSpan(sentence, 0, quantity.startIndex), LIST_MARKER);
+  const subject = removePrefix(sliceSpan(sentence, 0, quantity.startIndex), LIST_MARKER);
+  const description = truncateSpan(subject, /[,:-]$/);
   const figures = new Map<Column, Figure>([
     [QUANTITY, quantity],
     [PRICE, price],
@@ -34,9 +47,5 @@ function readSentence(row: FigureRow): TableRecord | undefined {
   ]);
   const cells = new Map<Column, Span[]>([[DESCRIPTION, [description]]]);
   for (const [column, { span }] of figures) cells.set(column, [span]);
-  return { anchorRow: row, cellRows: [row], rowsAbove: [], rowsBelow: [], cells, figures };
-}
-
-function createColumn(kind: ColumnKind): Column {
-  return { x: 0, width: 0, heading: "", groupHeading: "", kind };
+  return { anchorRow, cellRows, rowsAbove: [], rowsBelow: [], cells, figures };
 }

@@ -1,11 +1,12 @@
 import { groupByPage, listSpans, type Layout, type Row } from "../layout/build-layout";
 import type { Span } from "../layout/span";
-import { takeWhile } from "../statistics";
+import { computeShare, takeWhile } from "../statistics";
 import type { NumberStyle } from "../text/numbers";
 import { assignCells, readCellFigures, splitPieces } from "./cells";
 import { addMissingExtents, findColumnExtents, inheritColumns, nameColumns } from "./columns";
 import { findFigures } from "./figures";
 import { groupRecords } from "./group-records";
+import { extractInlineQuantities, uniteDescriptionExtents } from "./inline-quantities";
 import { locateTable, type TableLocation } from "./locate-table";
 import { appendOverflow, findOverflowRows } from "./page-break";
 import { readList } from "./read-list";
@@ -45,7 +46,7 @@ function readPage(
       figures: row.spans.flatMap((span) => findFigures(span, style)),
     }));
   const location = locateTable(rows);
-  const list = location?.headerRows.length ? undefined : readList(rows);
+  const list = location && isHeadedTable(location) ? undefined : readList(rows, style);
   if (list || !location || location.anchorRows.length === 0)
     return { table: list, overflowRows: [] };
 
@@ -65,7 +66,7 @@ function readPage(
   ).slice(0, MAX_COLUMN_COUNT);
   const columns =
     headerRows.length > 0
-      ? nameColumns(extents, headerRows)
+      ? nameColumns(uniteDescriptionExtents(extents, headerRows, keyColumns), headerRows)
       : inheritColumns(extents, previousTable?.columns ?? []);
 
   const records = groups.map(({ pieces, ...group }) => {
@@ -73,7 +74,14 @@ function readPage(
     return { ...group, cells, figures: readCellFigures(cells, group.anchorRow, style) };
   });
   const table = { pageIndex: rows[0]?.pageIndex ?? 0, headerRows, columns, records };
-  return { table, overflowRows };
+  return { table: extractInlineQuantities(table, style), overflowRows };
+}
+
+/** Rows that spell out their arithmetic are sentences, whatever resembles a header above them. */
+function isHeadedTable({ headerRows, anchorRows }: TableLocation): boolean {
+  const isEquation = ({ spans, folded }: Row): boolean =>
+    spans.length === 1 && folded.includes("=");
+  return headerRows.length > 0 && computeShare(anchorRows, isEquation) < 0.5;
 }
 
 function selectBodyRows(rows: Row[], { headerRows, anchorRows }: TableLocation): Row[] {

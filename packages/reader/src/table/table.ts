@@ -4,6 +4,7 @@ import { computeShare } from "../statistics";
 import type { Column } from "./columns";
 import type { Figure } from "./figures";
 import type { RowGroup } from "./group-records";
+import type { ColumnKind } from "./headings";
 
 export interface TableRecord extends RowGroup {
   /** The lines of text in each column. */
@@ -17,6 +18,10 @@ export interface Table {
   headerRows: Row[];
   columns: Column[];
   records: TableRecord[];
+}
+
+export function findColumn({ columns }: Table, kind: ColumnKind): Column | undefined {
+  return columns.find((column) => column.kind === kind);
 }
 
 export function getFigure(record: TableRecord, column: Column | undefined): Figure | undefined {

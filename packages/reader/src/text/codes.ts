@@ -7,7 +7,7 @@ const MAX_CODE_LENGTH = 32;
 
 /** A product code as the first word of a text. A size such as "500ML" or "28-35" is none. */
 export const LEADING_CODE =
-  /^(?=\S*\d)(?![\d.,X*/-]+(?:ML|CL|L|MM|CM|M|G|KG|OZ|W|V|MAH|PCS?|PK|GSM|INCH)\b|\d+[X*]\d)(?:[A-Z][A-Z\d./_-]{2,}|\d{4,}(?= [A-Z]{4}|$)|\d[A-Z\d./_-]{5,})(?=:? |$)/;
+  /^(?=\S*\d)(?!X?\d[\d.,X*/-]*(?:ML|CL|L|MM|CM|M|G|KG|OZ|W|V|MAH|PCS?|PK|GSM|INCH)\b|\d+[X*]\d)(?:[A-Z][A-Z\d./_-]{2,}|\d{4,}(?= [A-Z]{4}|$)|\d[A-Z\d./_-]{5,})(?=:? |$)/;
 
 /** "HM-0339T", "TLV 90-640/S" and "8812" are codes; "Bath towel 70x140" is not. */
 export function resemblesCode(foldedText: string): boolean {

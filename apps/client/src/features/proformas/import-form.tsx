@@ -1,4 +1,3 @@
-import { LIMITS } from "@iom/core/limits";
 import { BANK_FIELDS } from "@iom/core/rules/bank-check";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -6,7 +5,6 @@ import { useDisabledReason } from "../../data/member";
 import { useQuery } from "../../data/use-query";
 import { createUpload, type Upload } from "../../data/writes";
 import { useScreenPosition } from "../../navigation/use-screen-position";
-import { Banner } from "../../ui/banner";
 import { FormScreen } from "../../ui/form/form-screen";
 import { FileUpIcon } from "../../ui/icons";
 import { Section } from "../../ui/section";
@@ -18,6 +16,7 @@ import { SourcedField } from "../documents/sourced-field";
 import { BankDetailField } from "../suppliers/bank-fields";
 import { toFieldName } from "./field-ids";
 import { LineBanners } from "./line-banners";
+import { MissingLinesBanner } from "./missing-lines-banner";
 import { PackingListDialog } from "./packing-list-dialog";
 import { ReviewBankCheck } from "./review-bank-check";
 import { ReviewCharges } from "./review-charges";
@@ -82,12 +81,7 @@ export function ImportForm({
       >
         {notice}
         {capture && <CaptureFailure capture={capture} control={control} />}
-        {draft?.doubts.includes("lines") && (
-          <Banner
-            tone="danger"
-            title={t("proformas.truncated", { maximum: LIMITS.documentLineCount })}
-          />
-        )}
+        {draft && <MissingLinesBanner draft={draft} />}
         <ReviewBankCheck
           control={control}
           suppliers={directory.data}

@@ -13,7 +13,7 @@ export const SWIFT_LABEL = terms`
 
 export const ACCOUNT_LABEL = terms`
   ${ACCOUNT}(?: ${NUMBER_WORD})?(?! (?:NAME|HOLDER|TITLE|WITH|MANAGER))
-  (?:${NUMBER_WORD} DE )?COMPTE(?: ${NUMBER_WORD})?, KONTO(?: ${NUMBER_WORD})?, KTO
+  (?:${NUMBER_WORD} DE )?COMPTE(?: BANCAIRE| COURANT)?(?: ${NUMBER_WORD})?, KONTO(?: ${NUMBER_WORD})?, KTO
   (?:CUENTA|CTA)(?: CORRIENTE| CTE)?(?: EN)?(?: DOLARES)?(?: ${NUMBER_WORD})?, CONTA(?: CORRENTE)?
   CONTO(?: CORRENTE)?, C/C, HESAP NO, REKENING, (?<!CLE )RIB, CLABE, TAI KHOAN, 账号, 帐号, 帳號
   口座番号, 계좌번호
@@ -33,6 +33,14 @@ export const HOLDER_LABEL = terms`
   ^(?:COMPANY(?: NAME)?|NAME|HOLDER|PAY TO|ON BEHALF OF|ATAS NAMA|RECIPIENT|INTESTATARIO)(?= :|$)
   IN THE NAME OF, FOR (?:THE )?${ACCOUNT} OF, MADE TO(?= :)
 `;
+
+/** Names the beneficiary only if a company follows. */
+export const PAYMENT_INSTRUCTION = terms`
+  (?:REMIT|REMITTANCE|PAY|PAYMENT|TRANSFER|WIRE)(?: TO|[^.]*IN THE NAME OF)
+`;
+
+/** The last step of a routing. Accounts before it are those that banks hold with each other. */
+export const FURTHER_CREDIT = terms`(?:FURTHER|FINAL) CREDIT`;
 
 /** Introduces the details of a bank that the money passes through or comes from. */
 export const THIRD_PARTY = terms`

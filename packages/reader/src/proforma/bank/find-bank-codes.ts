@@ -22,6 +22,7 @@ import {
   ACCOUNT_LABEL,
   BANK_DETAILS,
   BENEFICIARY_LABEL,
+  FURTHER_CREDIT,
   IBAN_LABEL,
   SWIFT_LABEL,
 } from "./bank-vocabulary";
@@ -144,9 +145,9 @@ export function isNearBank(layout: Layout, { row }: Label): boolean {
 
 /** An "account" with no bank near it is the buyer's account in the supplier's books. */
 export function findAccountNumbers(layout: Layout): Reading<string>[] {
-  const labels = findLabels(layout.rows, ACCOUNT_LABEL).filter((label) =>
-    isNearBank(layout, label),
-  );
+  const lastStepIndex = layout.rows.findIndex(({ folded }) => FURTHER_CREDIT.test(folded));
+  const rows = layout.rows.slice(Math.max(0, lastStepIndex));
+  const labels = findLabels(rows, ACCOUNT_LABEL).filter((label) => isNearBank(layout, label));
   return readLabelledCodes(layout, labels, readAccountNumber);
 }
 

@@ -2,7 +2,7 @@ import type { Currency } from "@iom/core/money/currency";
 import { extractIBAN } from "ibantools";
 import { confirmReading, createReading, doubtIf, type Reading } from "../../evidence";
 import type { Layout } from "../../layout/build-layout";
-import { findLabels, readLabelledValues } from "../../layout/labels";
+import { findLabels, readLabelledValues, trimLabelTail } from "../../layout/labels";
 import { joinParagraphs } from "../../layout/paragraphs";
 import { sliceSpan, truncateSpan, type Span } from "../../layout/span";
 import type { PageRegion } from "../../positioned-text";
@@ -12,7 +12,7 @@ import { keepAlphanumerics, preferLatinScript } from "../../text/fold-text";
 import { computeSimilarity } from "../../text/similarity";
 import { terms } from "../../text/terms";
 import type { ProformaBank } from "../draft";
-import { truncateName } from "../terms/company-name";
+import { isCompanyName, trimName } from "../terms/company-name";
 import { BANK, BUYER, SELLER } from "../terms/party-vocabulary";
 import { readBankContext, type BankContext } from "./bank-context";
 import {
@@ -20,6 +20,7 @@ import {
   BENEFICIARY_LABEL,
   HOLDER_LABEL,
   IBAN_LABEL,
+  PAYMENT_INSTRUCTION,
   SWIFT_LABEL,
   THIRD_PARTY,
 } from "./bank-vocabulary";
@@ -140,7 +141,12 @@ function readBeneficiary(
       getDistance(label.span) < MAX_HOLDER_DISTANCE &&
       isNearBank(layout, label),
   );
-  const [name] = [findLabels(layout.rows, BENEFICIARY_LABEL), holderLabels].flatMap((labels) => {
+  const instructions = findLabels(layout.rows, PAYMENT_INSTRUCTION).filter(({ after }) => {
+    const payee = extractBeneficiary(after);
+    return payee !== undefined && isCompanyName(payee);
+  });
+  const labelTiers = [findLabels(layout.rows, BENEFICIARY_LABEL), holderLabels, instructions];
+  const [name] = labelTiers.flatMap((labels) => {
     const ownLabels = labels.filter(
       ({ before }) => !/(?:BANK|ADDRESS|NO\.?) OF( THE)?$/.test(before.folded),
     );
@@ -156,9 +162,9 @@ function readBeneficiary(
 
 function extractBeneficiary(span: Span): Span | undefined {
   // The label may be repeated in a second language.
-  const label = BENEFICIARY_LABEL.exec(span.folded);
-  const value = label ? sliceSpan(span, label.index + label[0].length) : span;
-  const name = truncateName(truncateSpan(value, BENEFICIARY_END));
+  const label = BENEFICIARY_LABEL.exec(span.folded) ?? HOLDER_LABEL.exec(span.folded);
+  const value = label ? trimLabelTail(sliceSpan(span, label.index + label[0].length)) : span;
+  const name = trimName(truncateSpan(value, BENEFICIARY_END));
   const isName =
     /\p{L}{3}/u.test(name.text) && !name.text.endsWith(":") && !NOT_A_BENEFICIARY.test(name.folded);
   return isName ? name : undefined;

@@ -2,9 +2,8 @@ import { toDecimal } from "@iom/core/money/decimal";
 import { computeShare } from "../../statistics";
 import type { Column } from "../../table/columns";
 import type { Figure } from "../../table/figures";
-import type { ColumnKind } from "../../table/headings";
 import { findProduct } from "../../table/products";
-import { getFigure, type Table, type TableRecord } from "../../table/table";
+import { findColumn, getFigure, type Table, type TableRecord } from "../../table/table";
 
 /** How many records away the one printed price of a merged cell can be, nearest first. */
 const MERGED_CELL_OFFSETS = [-1, 1, -2, 2, -3, 3, -4, 4, -5, 5, -6, -7, -8];
@@ -12,10 +11,6 @@ const MERGED_CELL_OFFSETS = [-1, 1, -2, 2, -3, 3, -4, 4, -5, 5, -6, -7, -8];
 /** Fills in the figures that a table implies without printing them on each record. */
 export function completeTable(table: Table): Table {
   return shareMergedPrices(addImpliedQuantities(table));
-}
-
-function findColumn({ columns }: Table, kind: ColumnKind): Column | undefined {
-  return columns.find((column) => column.kind === kind);
 }
 
 /** Where cartons × pack × price = amount, the quantity is cartons × pack. */

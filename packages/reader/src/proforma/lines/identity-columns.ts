@@ -79,17 +79,21 @@ function scoreCodes(column: Column, allTexts: string[]): number {
   const texts = allTexts.filter((text) => text !== "");
   if (texts.length === 0 || isSerialSequence(texts)) return -Infinity;
   // A barcode serves as the code only where there is no other.
-  if (column.kind === "code" && computeShare(texts, (text) => BARCODE.test(text)) > 0.6) return 0;
+  const holdsBarcodes = computeShare(texts, (text) => BARCODE.test(text)) > 0.6;
+  if (holdsBarcodes && (column.kind === "code" || column.kind === "item")) return 0;
 
   const codeShare = computeShare(texts, resemblesCode);
   const isNamed = column.kind !== "other" && HEADINGS.code.test(column.heading);
-  if (isNamed) return (BUYER_HEADING.test(column.heading) ? 1 : 4) + codeShare;
+  const isBuyerColumn = BUYER_HEADING.test(column.heading);
+  if (isNamed) return (isBuyerColumn ? 1 : 4) + codeShare;
   if (codeShare < 0.6 || texts.length < allTexts.length / 2) return -Infinity;
 
   const mayHoldCodes =
     column.kind === "serial" ||
     (HEADINGS.item.test(column.heading) && column.kind !== "dimensions");
-  if (mayHoldCodes && column.kind !== "other" && column.kind !== "weight") return 2 + codeShare;
+  if (mayHoldCodes && column.kind !== "other" && column.kind !== "weight") {
+    return (isBuyerColumn ? 1 : 2) + codeShare;
+  }
   const isAlphanumeric = (text: string): boolean =>
     /^[A-Z]+[-./ ]?[A-Z\d]*\d|^\d+-\d|^\d{5}/.test(text);
   return column.kind === undefined && computeShare(texts, isAlphanumeric) > 0.6

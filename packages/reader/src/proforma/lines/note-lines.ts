@@ -1,4 +1,5 @@
 import { findInSpan, removePrefix, sliceSpan, type Span } from "../../layout/span";
+import { takeWhile } from "../../statistics";
 import { LEADING_CODE, resemblesCode } from "../../text/codes";
 import { terms } from "../../text/terms";
 import { UNITS } from "../../text/units";
@@ -15,11 +16,22 @@ const NOTE_LABEL = terms`
   ^\W*(?:PACK(?:ING|AGING|AGE|ED)?|VERPACKUNG|CONDITIONNEMENT|EMBALAJE|EMBALAGEM|IMBALLO|ORIGINE?|TOTAL) :
   ^\W*(?:(?:MASTER )?(?:CARTON|CTN|CASE) (?:SIZE|MEAS|DIM\w*|:)|PACK(?:ED|ING) \d+|MEAS|KARTONMAS+E?|[GN] W|CBM)
   ^\W*(?:HS|HSN|HTS|NCM|EAN|GTIN|ZOL+TARIF\w*|(?:CUSTOMS )?TARIFF|COMMODITY CODE|COUNTRY OF ORIGIN|URSPRUNG\w*)
+  ^\W*(?:LIEFER(?:TERMIN|ZEIT|DATUM)|(?:DELIVERY|SHIP) (?:DATE|TIME|WEEK)|LEAD TIME|DELAI) :
+  ^\W*\d+ (?:CTNS|CARTONS)\W*$
 `;
+/** "GW-154" and "HS-2210" are product codes, not a weight and a tariff number. */
+const PREFIXED_CODE = /^[A-Z]{2,3}-\d{2,5}[A-Z]?(?: (?!KG)|$)/;
 const PACKING_WORD = terms`
   ${UNITS}X?, PER, PAR, POR, PRO, PACK\w*, MASTER, OUTER, INNER, EXPORT, SIZE, MEAS, CUFT, CBM, QTY
-  POLYBAG, PCB, COLISAGE, VPE, KARTON\w+, DIM\w*, MEDIDAS?
+  POLYBAG, PCB, COLISAGE, VPE, KARTON\w+, DIM\w*, MEDIDAS?, CAR
 `;
+
+/** "Voltage: 220 V" or "- Speed 60 bags/min". */
+const ATTRIBUTE = /^(?:[-•*·] ?[A-Z]|[A-Z][A-Z ./]{1,24}:)/;
+/** Tells apart the lines of one product. */
+const VARIANT_ATTRIBUTE = terms`^\W*(?:COLOU?R|SIZE) :`;
+/** Fewer attributes are part of the product's name. */
+const MIN_SPECIFICATION_LINE_COUNT = 3;
 
 export function findLabelledCode(lines: Span[]): Span | undefined {
   for (const line of lines) {
@@ -33,10 +45,20 @@ export function findLabelledCode(lines: Span[]): Span | undefined {
   return undefined;
 }
 
+/** "Art. No. F630 Vacuum flask" is a description once its code is removed. */
+export function removeLabelledCode(line: Span): Span {
+  const code = CODE_LABEL.exec(line.folded)?.index === 0 ? findLabelledCode([line]) : undefined;
+  if (!code) return line;
+  const codeEnd = line.folded.indexOf(code.folded) + code.folded.length;
+  const rest = removePrefix(sliceSpan(line, codeEnd), /^[ ,:-]*/);
+  return /^[A-Z][^:]*[A-Z]{3}[^:]*$/.test(rest.folded) && !isNote(rest) ? rest : line;
+}
+
 export function isNote(line: Span): boolean {
   const isCodeLine =
     CODE_LABEL.exec(line.folded)?.index === 0 && findLabelledCode([line]) !== undefined;
-  if (isCodeLine || NOTE_LABEL.test(line.folded)) return true;
+  const hasNoteLabel = NOTE_LABEL.test(line.folded) && !PREFIXED_CODE.test(line.folded);
+  if (isCodeLine || hasNoteLabel) return true;
   const words = line.folded.match(/[A-Z]{3,}/g) ?? [];
   return words.every((word) => PACKING_WORD.test(word)) && mentionsPacking(line.folded);
 }
@@ -49,4 +71,12 @@ export function isBareCodeLine(line: Span): boolean {
     (rest.text === "" || isNote(rest)) &&
     !mentionsPacking(line.folded.split(" ")[0] ?? "")
   );
+}
+
+/** Keeps the name above a block of specifications, with its colour and size. */
+export function removeSpecifications(lines: Span[]): Span[] {
+  const attributes = lines.filter((line) => ATTRIBUTE.test(line.folded));
+  const nameLines = takeWhile(lines, (line) => !attributes.includes(line) || isNote(line));
+  if (attributes.length < MIN_SPECIFICATION_LINE_COUNT || nameLines.every(isNote)) return lines;
+  return [...nameLines, ...attributes.filter((line) => VARIANT_ATTRIBUTE.test(line.folded))];
 }

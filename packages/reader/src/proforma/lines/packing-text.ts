@@ -15,7 +15,8 @@ export interface PackingNote {
   cartonCm3: Reading<number> | undefined;
 }
 
-const COUNT = terms`(?<!\d[.,]?)(\d{1,2}[.,]\d{3}|\d{1,5})(?![.,]?\d)`;
+/** The 3 of "m3/ctn" is no count. */
+const COUNT = terms`(?<!\d[.,]?)(?!(?<=M|FT)3\D)(\d{1,2}[.,]\d{3}|\d{1,5})(?![.,]?\d)`;
 const PER = terms`/, PER, PAR, POR, PRO, JE, IN, IM, TO, X, W`;
 const CARTON = terms`
   (?:(?:AN?|ONE|EACH|1) )?(?:(?:MASTER|OUTER|EXPORT|M) )?${CARTON_UNITS}, MASTER, OUTER
@@ -29,7 +30,8 @@ const PACK_PHRASES = [
   terms`
     (?:(?:CASE|MASTER|CARTON|CTN) (?:PACK|QTY)|PCB|COLISAGE|VP?E(?!\d*-)|KOLI ICI|装箱数|装箱量|入数) [:=]? ${COUNT}
   `,
-  terms`${CARTON} [X@] ${COUNT}(?! [X*] \d)(?: ${UNITS})?`,
+  // "CAR" and "C/T" mean cartons only between two counts: "48 CAR @ 36 PC".
+  terms`(?:${CARTON}|(?<=\d )(?:CAR|C/T)) [X@] ${COUNT}(?! [X*] \d)(?: ${UNITS})?`,
   terms`${CARTON} [:=] ${COUNT} ${UNITS}`,
 ];
 const CARTON_COUNT_PHRASE = terms`

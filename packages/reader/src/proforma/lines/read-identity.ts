@@ -17,7 +17,13 @@ import { hasLatinWord, hasNonLatinScript, preferLatinScript } from "../../text/f
 import { terms } from "../../text/terms";
 import { PIECE_UNITS } from "../../text/units";
 import { listTextLines, SERIAL_PREFIX, type IdentityColumns } from "./identity-columns";
-import { findLabelledCode, isBareCodeLine, isNote } from "./note-lines";
+import {
+  findLabelledCode,
+  isBareCodeLine,
+  isNote,
+  removeLabelledCode,
+  removeSpecifications,
+} from "./note-lines";
 import type { PricingColumns } from "./pricing-columns";
 
 export interface Identity {
@@ -93,8 +99,11 @@ function findIdentitySpans(
     joinCodeLines(codeCell.map((line) => removePrefix(line, codePrefix))) ??
     findLabelledCode([...descriptionCell, ...listSpans(record.rowsBelow)]) ??
     (codeLine && findInSpan(codeLine, LEADING_CODE));
-  const descriptionLines = descriptionCell.filter(
-    (line, index) => !isNote(line) || continuesSentence(descriptionCell[index - 1]),
+  const textLines = descriptionCell.map((line, index) =>
+    index === 0 ? removeLabelledCode(line) : line,
+  );
+  const descriptionLines = removeSpecifications(textLines).filter(
+    (line, index, lines) => !isNote(line) || continuesSentence(lines[index - 1]),
   );
   const spareLines = [...codeCell, ...otherLines].filter(
     (line) => !isNote(line) && !resemblesCode(line.folded) && hasLatinWord(line.text),

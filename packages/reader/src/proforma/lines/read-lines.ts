@@ -56,10 +56,11 @@ function isGoods(record: TableRecord, columns: PricingColumns): boolean {
   if (amount?.isNegative || quantity?.isPercent || price?.isPercent) return false;
 
   const count = Number(quantity?.value ?? 1);
-  const servicePattern = count === 1 ? SERVICE : FEE;
   const isService =
     count <= MAX_SERVICE_COUNT &&
-    listSpans(record.cellRows).some((span) => servicePattern.test(span.folded));
+    listSpans(record.cellRows).some(
+      ({ folded }) => FEE.test(folded) || (count === 1 && SERVICE.test(folded)),
+    );
   if (count === 0 || isService) return false;
   if (quantity && price) return true;
 

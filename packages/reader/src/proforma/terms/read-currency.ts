@@ -37,6 +37,11 @@ const CURRENCIES_BY_SHARED_MARK: Record<string, Currency[]> = {
   "RS.": ["INR", "PKR", "LKR"],
 };
 
+/** The country, its ports, its calling code and its SWIFT codes. */
+const JAPAN = terms`
+  JAPAN\w*, TOKYO, YOKOHAMA, NAGOYA, OSAKA, KOBE, \+81, [A-Z]{4}JPJ[A-Z\d]{1,4}, 株式会社
+`;
+
 /** Bank details and conversions name other currencies, so the goods table outweighs the rest. */
 const TABLE_WEIGHT = 10;
 const LABEL_WEIGHT = 15;
@@ -121,7 +126,6 @@ function resolveMark(mention: Mention, allMentions: Mention[], layout: Layout): 
     allMentions.some((other) => other.currency === currency && !other.ambiguousMark),
   );
   if (namedCurrency) return { ...mention, currency: namedCurrency };
-  const isYen =
-    mention.ambiguousMark === "¥" && layout.rows.some((row) => row.folded.includes("JAPAN"));
+  const isYen = mention.ambiguousMark === "¥" && layout.rows.some((row) => JAPAN.test(row.folded));
   return isYen ? { ...mention, currency: "JPY" } : mention;
 }

@@ -4,7 +4,7 @@ import { listSpans, type Layout } from "../../layout/build-layout";
 import { findLabels, listValueSpans, readLabelledValues } from "../../layout/labels";
 import { findInSpan, sliceMatch, type Span } from "../../layout/span";
 import { findBest } from "../../statistics";
-import { findFigures } from "../../table/figures";
+import { findFigures, type Figure } from "../../table/figures";
 import { parseMeasure } from "../../text/numbers";
 import { findMatches } from "../../text/terms";
 import {
@@ -18,7 +18,7 @@ import {
   REMAINDER,
 } from "./payment-vocabulary";
 
-const PERCENTAGE = /(?<![\d.,])\d{1,3}(?:[.,]\d{1,2})? ?(?:%|PCT|PER ?CENT)|%\d{1,3}/;
+const PERCENTAGE = /(?<!\d[.,]?)\d{1,3}(?:[.,]\d{1,2})? ?(?:%|PCT|PER ?CENT)|% ?\d{1,3}/;
 const CLAUSE_BREAK = /[,;+&] ?|\. | (?:AND|ET|UND|Y|E) /;
 /** "T/T 30/70". */
 const SPLIT = /(?<![\d/])([1-9][05]) ?\/ ?([1-9][05])(?![\d/])/;
@@ -98,15 +98,22 @@ function deriveFromAmount(
   total: DecimalString | undefined,
 ): Reading<number> | undefined {
   if (!total) return undefined;
-  const [deposit] = readLabelledValues(layout, findLabels(layout.rows, DEPOSIT), (span) =>
+  const findAmount = (span: Span): Figure | undefined =>
     findFigures(span, layout.numberStyle).find(
       ({ value, currencyMark, isStandalone, isPercent }) =>
         !isPercent &&
         (currencyMark ?? isStandalone) &&
         toDecimal(total).gt(value) &&
         toDecimal(total).div(50).lt(value),
-    ),
-  );
+    );
+  const labels = findLabels(layout.rows, DEPOSIT);
+  // "USD 3,000.00 as deposit".
+  const leadingPhrases = labels
+    .map(({ before }) => before)
+    .filter(({ folded }) => / AS(?: AN?| THE)?$/.test(folded));
+  const deposit =
+    leadingPhrases.map(findAmount).find(Boolean) ??
+    readLabelledValues(layout, labels, findAmount)[0];
   if (!deposit) return undefined;
   const percentage = roundDecimal(toDecimal(deposit.value).times(100).div(total), 2).toNumber();
   return doubtIf(!Number.isInteger(percentage), createReading(percentage, deposit.span));

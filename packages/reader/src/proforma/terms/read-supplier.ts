@@ -9,7 +9,7 @@ import { computeSimilarity } from "../../text/similarity";
 import { classifyText, terms } from "../../text/terms";
 import type { BankReading } from "../bank/read-bank";
 import { extractName, isCompanyName } from "./company-name";
-import { BUYER, BUYER_COUNTRIES, IMPRINT, LEGAL_FORM, SELLER } from "./party-vocabulary";
+import { BUYER, BUYER_COUNTRIES, HONORIFIC, IMPRINT, LEGAL_FORM, SELLER } from "./party-vocabulary";
 
 const SELLER_LABEL = terms`(?:THE )?${SELLER}(?: [/&] (?:${SELLER}|BENEFICIARY))*(?: NAME)?(?!'S)`;
 const SENDER_LABEL = terms`^FROM`;
@@ -29,6 +29,7 @@ interface Clues {
   /** The names that a label introduces. */
   sellerNames: Span[];
   buyerNames: Span[];
+  addresseeNames: Span[];
   textHeight: number;
 }
 
@@ -66,6 +67,7 @@ function collectClues(layout: Layout, rows: Row[], bank: BankReading): Clues {
       .slice(-MAX_NAME_COUNT),
     sellerNames: [...listPartyNames(layout, findLabels(rows, SELLER_LABEL)), ...senderNames],
     buyerNames: listPartyNames(layout, findLabels(rows, BUYER)),
+    addresseeNames: listPartyNames(layout, findLabels(rows, HONORIFIC)),
     textHeight: computeMedian(layout.rows.map((row) => row.height)),
   };
 }
@@ -78,9 +80,12 @@ function scoreName(name: Span, clues: Clues): number {
   const addressCountry = classifyText(address, BUYER_COUNTRIES);
   const bankCountry = clues.bank.iban?.value.slice(0, 2) ?? clues.bank.swift?.value.slice(4, 6);
 
+  const isSeller = isAmong(clues.sellerNames);
+  const isBeneficiary = computeSimilarity(name.text, clues.bank.beneficiary?.value ?? "") > 0.75;
+
   const weightedSigns: [boolean, number][] = [
-    [isAmong(clues.sellerNames), 5],
-    [computeSimilarity(name.text, clues.bank.beneficiary?.value ?? "") > 0.75, 2.5],
+    [isSeller, 5],
+    [isBeneficiary, 2.5],
     [isCompanyName(name), 2],
     [rank === 0 && IMPRINT.test(address), 2],
     [spellsOutLogo(name, clues), 2],
@@ -90,6 +95,7 @@ function scoreName(name: Span, clues: Clues): number {
     [rank < 0 && !IMPRINT.test(address), -3],
     [!hasLatinWord(name.text), -4],
     [Boolean(addressCountry && bankCountry && addressCountry !== bankCountry), -4],
+    [isAmong(clues.addresseeNames) && rank > 0 && !isSeller && !isBeneficiary, -8],
     [isAmong(clues.buyerNames), -8],
   ];
   const positionScore = rank < 0 ? 0 : 6 / (2 + rank);

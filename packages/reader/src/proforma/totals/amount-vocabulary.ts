@@ -16,6 +16,9 @@ export const FEE = terms`
   (?:LOGO|PRINTING) (?:MOU?LD|PLATE|SCREEN|CYLINDER)S?$, (?:EXPORT|EURO?|EINWEG) (?:PALLETS?|PALETTE[NS]?)$
 `;
 
+/** Accounting packages print this in place of a total while nothing has been paid. */
+export const BALANCE_DUE = terms`^BALANCE DUE\W*$`;
+
 const PACKAGING = terms`
   PACKING, PACKAGING, PALLETS?, PALETTEN?S?, PALES, EMBALLAGES?, VERPACKUNG, IMBALL\w+, EMBALA\w+
   MOU?LDS?
@@ -34,7 +37,9 @@ const AMOUNT_KINDS = {
     (?:GESAMT|END|RECHNUNGS|BRUTTO)(?:BETRAG|SUMME), TE BETALEN, INVOICE (?:VALUE|AMOUNT)
     FINAL AMOUNT, ${TOTAL}.* (?:INCL|INCLUDING|WITH|AFTER|CIF|CFR|CNF), PAYABLE, TO PAY
   `,
-  payment: terms`${ADVANCE}, ${BALANCE}, (?:SECOND|FINAL) PAYMENT, PAID`,
+  payment: terms`
+    ${ADVANCE}, ${BALANCE}, (?:SECOND|FINAL) PAYMENT, (?<!(?:FEE|CHARGE|COST|SAMPLE)S? (?:ALREADY )?)PAID
+  `,
   subtotal: terms`${SUBTOTAL}, ${TOTAL}.* (?:EXCL|EXCLUDING|BEFORE|WITHOUT|OHNE|SEM|SIN|HT)`,
   discount: terms`
     DISCOUNTS?, LESS, REBATE, CREDIT, DEDUCT\w*, REFUND, ALLOWANCE, REMISE, RABAIS, ESCOMPTE, AVOIR

@@ -5,7 +5,7 @@ import { areLevel } from "../../table/anchor-rows";
 import { findFigures, type Figure } from "../../table/figures";
 import { CURRENCY_MARK } from "../../text/currencies";
 import { UNITS } from "../../text/units";
-import { classifyAmount, FEE, SERVICE, type AmountKind } from "./amount-vocabulary";
+import { BALANCE_DUE, classifyAmount, FEE, SERVICE, type AmountKind } from "./amount-vocabulary";
 
 /** A sum of money outside the goods lines, with the words that name it. */
 export interface LabelledAmount {
@@ -18,13 +18,26 @@ export interface LabelledAmount {
 const MAX_LABEL_LENGTH = 140;
 
 export function findLabelledAmounts(layout: Layout, rows: Row[]): LabelledAmount[] {
-  return rows.flatMap((row) => {
-    const amounts = row.spans.flatMap((span) => readAmount(layout, row, span) ?? []);
-    // A total's row also sums cartons and weights, all candidates. A charge is its last figure.
-    return amounts.filter(
-      (amount, index) => isTotal(amount) || amounts[index + 1]?.label.text !== amount.label.text,
-    );
-  });
+  const amounts = rows.flatMap((row) => readRowAmounts(layout, row));
+  if (amounts.some(({ kind }) => kind === "total" || kind === "grandTotal")) return amounts;
+  return amounts.map((amount) =>
+    isUnpaidBalance(amount, amounts) ? { ...amount, kind: "total" } : amount,
+  );
+}
+
+/** A balance that follows a payment is smaller than the total. */
+function isUnpaidBalance(balance: LabelledAmount, amounts: LabelledAmount[]): boolean {
+  const isEarlierPayment = ({ kind, figure, rowIndex }: LabelledAmount): boolean =>
+    kind === "payment" && rowIndex < balance.rowIndex && Number(figure.value) > 0;
+  return BALANCE_DUE.test(balance.label.folded) && !amounts.some(isEarlierPayment);
+}
+
+function readRowAmounts(layout: Layout, row: Row): LabelledAmount[] {
+  const amounts = row.spans.flatMap((span) => readAmount(layout, row, span) ?? []);
+  // A total's row also sums cartons and weights, all candidates. A charge is its last figure.
+  return amounts.filter(
+    (amount, index) => isTotal(amount) || amounts[index + 1]?.label.text !== amount.label.text,
+  );
 }
 
 export function isTotal({ kind }: LabelledAmount): boolean {
@@ -76,7 +89,10 @@ function isLabel({ folded }: Span): boolean {
 /** Nearest first. A wrapped label has its lines half a line above and below the figure. */
 function listLabelsOnLeft(layout: Layout, row: Row, span: Span): Span[] {
   const isOnLeft = (other: Span): boolean => other.x < span.x && isLabel(other);
-  const levelLabels = row.spans.filter(isOnLeft).reverse();
+  const levelLabels = row.spans
+    .filter(isOnLeft)
+    .map((label) => qualifyLabel(layout, row, label))
+    .reverse();
   const wrappedLines = layout.rows
     .slice(Math.max(0, row.index - 1), row.index + 2)
     .filter((other) => other !== row && areLevel(row, other))
@@ -84,6 +100,16 @@ function listLabelsOnLeft(layout: Layout, row: Row, span: Span): Span[] {
     .filter((line) => levelLabels.every((label) => line.x > getRight(label)));
   const wrappedLabel = joinSpans(wrappedLines);
   return wrappedLabel ? [wrappedLabel, ...levelLabels] : levelLabels;
+}
+
+/** A bare "Amount" takes its meaning from a heading right above it, such as "Freight cost". */
+function qualifyLabel(layout: Layout, row: Row, label: Span): Span {
+  const rowAbove = layout.rows[row.index - 1];
+  if (label.folded !== "AMOUNT" || !rowAbove || /\d/.test(rowAbove.folded)) return label;
+  const heading = rowAbove.spans.find(
+    ({ x, folded }) => Math.abs(x - label.x) < label.height && FEE.test(folded),
+  );
+  return heading ?? label;
 }
 
 /** The caption of the box that holds a figure: captions start at the left, figures at the right. */

@@ -22,9 +22,12 @@ export interface ChargeReading {
 export interface Totals {
   total: Reading<DecimalString> | undefined;
   charges: ChargeReading[];
+  /** Set when the lines and the charges do not account for the printed total. */
+  mayLackLines: boolean;
 }
 
 const MAX_TOTAL_COUNT = 10;
+const MAX_UNKNOWN_CHARGE_SHARE = "0.1";
 
 /** Finds the total and the charges as the amounts that add up with the goods. */
 export function readTotals(layout: Layout, lines: LineReading[]): Totals {
@@ -51,11 +54,12 @@ export function readTotals(layout: Layout, lines: LineReading[]): Totals {
     return {
       total: { ...readTotal(explanation.total), isDoubtful: isFollowedByCharge },
       charges: explanation.charges.map((charge) => readCharge(charge, confirmReading)),
+      mayLackLines: mayIncludeGoods(explanation.charges, sumLines(lines)),
     };
   }
 
   const bareTotal = printedTotal ? undefined : findBareTotal(layout, otherRows, sumLines(lines));
-  if (bareTotal) return { total: bareTotal, charges: [] };
+  if (bareTotal) return { total: bareTotal, charges: [], mayLackLines: false };
   return {
     total: printedTotal && doubtIf(true, readTotal(printedTotal)),
     charges: namedCharges
@@ -63,7 +67,15 @@ export function readTotals(layout: Layout, lines: LineReading[]): Totals {
       .slice(0, MAX_CHARGE_COUNT)
       .flatMap((charge) => listSignedAmounts(charge).slice(0, 1))
       .map((charge) => readCharge(charge, (amount) => doubtIf(true, amount))),
+    mayLackLines: printedTotal !== undefined,
   };
+}
+
+/** A line that was not read as goods still adds up, as a large charge of no known kind. */
+function mayIncludeGoods(charges: SignedAmount[], goodsValue: Decimal): boolean {
+  const unknownCharges = charges.filter(({ kind }) => kind === undefined);
+  const unknownValue = sumDecimals(unknownCharges.map(({ value }) => value));
+  return unknownValue.gt(goodsValue.times(MAX_UNKNOWN_CHARGE_SHARE));
 }
 
 /** The total that takes in the most charges. Adding up makes a total of an unknown label. */
@@ -95,10 +107,16 @@ function findBareTotal(
   rows: Row[],
   goodsValue: Decimal,
 ): Reading<DecimalString> | undefined {
-  const figure = listSpans(rows)
-    .flatMap((span) => findFigures(span, layout.numberStyle))
-    .find(({ value }) => goodsValue.gt(0) && goodsValue.eq(value));
-  return figure && confirmReading(createReading(figure.value, figure.span));
+  const figures = listSpans(rows).flatMap((span) => findFigures(span, layout.numberStyle));
+  const figure = figures.find(({ value }) => goodsValue.gt(0) && goodsValue.eq(value));
+  if (!figure) return undefined;
+  const mayBeSubtotal = figures
+    .slice(figures.indexOf(figure))
+    .some(
+      ({ value, isStandalone }) =>
+        isStandalone && goodsValue.lt(value) && goodsValue.times(2).gt(value),
+    );
+  return { ...createReading(figure.value, figure.span), isDoubtful: mayBeSubtotal };
 }
 
 function computeLineValue({ amount, quantity, unitPrice }: LineReading): Decimal {
