@@ -6,6 +6,7 @@ import { detectNumberStyle, type NumberStyle } from "../text/numbers";
 import { restoreSpaces } from "../text/restore-spaces";
 import { getCenterY, getRight, measureOverlap } from "./geometry";
 import { mergeNeighbours, type Span } from "./span";
+import { joinWrappedAmounts } from "./wrapped-amounts";
 
 /** The spans that share a line of a page, from left to right. */
 export interface Row {
@@ -43,10 +44,9 @@ const LETTER_SPACED_TEXT = /^(?:\p{L} ){2,}\p{L}$/u;
 
 export function buildLayout(pages: readonly TextPage[]): Layout {
   const rows = pages
-    .flatMap((page, pageIndex) =>
-      groupByLine(page.boxes.flatMap((box) => convertBox(box, page.origin, pageIndex))),
-    )
-    .map((spans, index) => createRow(mergeFragments(spans), index));
+    .map((page, pageIndex) => page.boxes.flatMap((box) => convertBox(box, page.origin, pageIndex)))
+    .flatMap((spans) => joinWrappedAmounts(groupByLine(spans).map(mergeFragments)))
+    .map(createRow);
   const texts = rows.flatMap((row) => row.spans.map((span) => span.text));
   return { rows, numberStyle: detectNumberStyle(texts) };
 }

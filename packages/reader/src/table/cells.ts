@@ -15,7 +15,9 @@ export type RecordPieces = Map<Row, Span[]>;
 
 /** "12 / 48", "10 + 5" or "21 - 45". */
 const COMPOUND_FIGURE = /^[\d.,]+(?: ?[/+] ?[\d.,]+)+$|^\d+ [-~] \d+$/;
-const LEADING_TARIFF_NUMBER = /^\d{4}(?:\.\d{2,4}){1,3}(?= [A-Z]\S{3})/;
+const BRACKETED_NOTE = /^\([^)]*\)$/;
+/** One of six digits resembles an amount, so it counts only before a text. */
+const TARIFF_NUMBER = /(?<=^| )\d{4}(?:\.\d{2,4}){2,3}(?= |$)|^\d{4}\.\d{2,4}(?= [A-Z]\S{3})/;
 const LEADING_SERIAL = /^(?:\d{1,3}|0\d{3,5})\.?(?= )|^\d{4}(?= [A-Z]+\d)/;
 
 /** Separates the cells that the source merged because they nearly touch. */
@@ -39,7 +41,8 @@ export function splitPieces(
 }
 
 function splitOffFigures(span: Span, keyColumns: Extent[], style: NumberStyle): Span[] {
-  if (!span.text.includes(" ") || COMPOUND_FIGURE.test(span.text)) return [span];
+  const isOneCell = COMPOUND_FIGURE.test(span.text) || BRACKETED_NOTE.test(span.text);
+  if (isOneCell || !span.text.includes(" ")) return [span];
   const figures = findFigures(span, style);
   const keyFigures = listKeyFigures(figures, keyColumns);
   return splitAtFigures(
@@ -49,8 +52,11 @@ function splitOffFigures(span: Span, keyColumns: Extent[], style: NumberStyle): 
 }
 
 function splitOffTariffNumber(span: Span): Span[] {
-  const tariffNumber = findInSpan(span, LEADING_TARIFF_NUMBER);
-  return tariffNumber ? [tariffNumber, sliceSpan(span, tariffNumber.text.length)] : [span];
+  const match = TARIFF_NUMBER.exec(span.folded);
+  if (!match) return [span];
+  return splitAtFigures(span, [
+    { startIndex: match.index, endIndex: match.index + match[0].length },
+  ]);
 }
 
 /** Splits a row's serial number and code from the text after them. */

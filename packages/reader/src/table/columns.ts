@@ -9,7 +9,7 @@ import {
 import { sliceMatch, sliceSpan, type Span } from "../layout/span";
 import { findBest, sortBy } from "../statistics";
 import { findMatches } from "../text/terms";
-import { classifyHeading, type ColumnKind } from "./headings";
+import { classifyColumn, type ColumnKind } from "./headings";
 
 export interface Column extends Extent {
   /** The folded text of the column's own heading. */
@@ -125,7 +125,7 @@ export function nameColumns(extents: Extent[], headerRows: Row[]): Column[] {
     const groupHeading = joinHeadings(
       groupSpans.filter((span) => measureOverlap(span, extent) > -span.height),
     );
-    const kind = classifyHeading(heading) ?? classifyHeading(groupHeading);
+    const kind = classifyColumn(heading, groupHeading);
     return { ...extent, heading, groupHeading, kind };
   });
 }

@@ -3,8 +3,8 @@ import { sliceMatch, sliceSpan, type Span } from "../layout/span";
 import { CURRENCY_MARK_SOURCE } from "../text/currencies";
 import { restoreCurrencySign } from "../text/lookalikes";
 import { parseNumber, type NumberStyle } from "../text/numbers";
-import { embedTerms, findMatches } from "../text/terms";
-import { UNITS } from "../text/units";
+import { embedTerms, findMatches, terms } from "../text/terms";
+import { UNITS, VOLUME_UNITS } from "../text/units";
 
 /** A printed number with its sign, currency and unit: "-US$412.53", "4,200 PCS", "1.39/pc". */
 export interface Figure {
@@ -28,7 +28,7 @@ export interface Figure {
 
 const MAX_DIGIT_COUNT = 18;
 const CURRENCY = `(?:${CURRENCY_MARK_SOURCE})`;
-const UNIT = embedTerms(UNITS);
+const UNIT = embedTerms(terms`${VOLUME_UNITS}, ${UNITS}`);
 
 function compileFigurePattern(number: string): RegExp {
   return new RegExp(
@@ -105,7 +105,10 @@ function createFigure(
 }
 
 /** Cuts a span into the given figures of it and the text between them. */
-export function splitAtFigures(span: Span, figures: readonly Figure[]): Span[] {
+export function splitAtFigures(
+  span: Span,
+  figures: readonly Pick<Figure, "startIndex" | "endIndex">[],
+): Span[] {
   const cuts = [0, ...figures.flatMap(({ startIndex, endIndex }) => [startIndex, endIndex])];
   return cuts
     .map((startIndex, index) => sliceSpan(span, startIndex, cuts[index + 1]))

@@ -1,6 +1,6 @@
 import { NUMBER_WORD } from "../text/codes";
 import { classifyText, terms } from "../text/terms";
-import { CARTON_UNITS, DOZEN_UNITS, UNITS } from "../text/units";
+import { CARTON_UNITS, DOZEN_UNITS, UNITS, VOLUME_UNITS } from "../text/units";
 
 const NUMBER = terms`${NUMBER_WORD}, N`;
 const PACKAGE = terms`${CARTON_UNITS}, BALE, BAG, SACK, CART, BULTO, CRATE, BUNDLE, PKG, PACKAGE`;
@@ -19,7 +19,7 @@ export const HEADINGS = {
     KGS? ${CARTON_UNITS}, 毛重, 净重, 重量
   `,
   volume: terms`
-    CBM, M3, CU FT, CFT, CU M, CUBE, CUBAGE, CUBAGEM, VOL, VOLUMEN?, HACIM, 体积, 體積, 材积, 才数
+    ${VOLUME_UNITS}, CU M, CUBE, CUBAGE, CUBAGEM, VOL, VOLUMEN?, HACIM, 体积, 體積, 材积, 才数
     ^(?:${CARTON_UNITS}|TOTAL)\sM$
   `,
   dimensions: terms`
@@ -107,4 +107,18 @@ export const QUANTIFIED_DESCRIPTION = terms`
 export function classifyHeading(foldedText: string): ColumnKind | undefined {
   if (QUANTIFIED_DESCRIPTION.test(foldedText)) return "description";
   return classifyText(foldedText, HEADINGS);
+}
+
+/** Under a shared heading such as "Carton info", these describe one carton. */
+const CARTON_SUBHEADINGS = {
+  pack: terms`^(?:PCS|PIECES|UNITS|SETS|PAIRS)$`,
+  dimensions: terms`^[LWHDB]$`,
+  weight: terms`^KGS?$`,
+};
+
+export function classifyColumn(heading: string, groupHeading: string): ColumnKind | undefined {
+  const groupKind = classifyHeading(groupHeading);
+  const cartonKind =
+    groupKind === "cartons" ? classifyText(heading, CARTON_SUBHEADINGS) : undefined;
+  return cartonKind ?? classifyHeading(heading) ?? groupKind;
 }

@@ -1,7 +1,7 @@
 import { terms } from "./terms";
 
 /** The word that ends the label of a number or a code. */
-export const NUMBER_WORD = terms`NUMBER, NUMERO, NUMMER, NUMER, NUM, NBR, N\.?[O0], NR, N\.?°, #`;
+export const NUMBER_WORD = terms`NUMBER, NUMERO, NUMMER, NUMER, NOMOR, NUM, NBR, N\.?[O0], NR, N\.?°, #`;
 
 const MAX_CODE_LENGTH = 32;
 

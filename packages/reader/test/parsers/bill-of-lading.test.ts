@@ -188,3 +188,35 @@ describe("less usual wording", () => {
 test("a container number can touch its size", () => {
   expect(parseText("SEGU777722340'HQ FCL/FCL").containers).toEqual(["SEGU7777223"]);
 });
+
+describe("route", () => {
+  test.each(["KAIYO BRIDGE 118W PANAMA", "SELA2698582 KAIYO BRIDGE / 118W"])(
+    "the vessel and the voyage are cut out of %s",
+    (line) => {
+      const draft = parseText(`Vessel / Voy. No. / Flag\n${line}`);
+      expect(draft).toMatchObject({ vesselName: "KAIYO BRIDGE", voyage: "118W" });
+    },
+  );
+
+  test("a letter gives it in a sentence", () => {
+    const draft = parseText(
+      "Your goods were shipped on MV INDUS STAR Voy. 021W from KARACHI to LE HAVRE on March 18, 2026.",
+    );
+    expect(draft).toMatchObject({ vesselName: "INDUS STAR", portLoading: "KARACHI" });
+  });
+
+  test.each([
+    ["Load", "Disch."],
+    ["Port of Lading", "Port of Unlading"],
+  ])("%s and %s head the ports", (loadingLabel, dischargeLabel) => {
+    const draft = parseText(`
+      ${loadingLabel.padEnd(20)}${dischargeLabel}
+      XIAMEN              FELIXSTOWE
+    `);
+    expect(draft).toMatchObject({ portLoading: "XIAMEN", portDischarge: "FELIXSTOWE" });
+  });
+});
+
+test("a Spanish on-board notation gives the departure", () => {
+  expect(parseText("Embarcado el 14 de mayo de 2026").etd).toBe("2026-05-14");
+});

@@ -177,3 +177,42 @@ describe("matchPackingLines", () => {
     expect(matchPackingLines([{ ...mug, sku: "A-1" }], [{ ...mug, sku: "A-2" }])).toEqual([null]);
   });
 });
+
+describe("packing in shorthand", () => {
+  test.each(["50 CAR @ 36 PC", "(50 c/t x 36 pcs, 0.06 M3/ctn)"])("%s is 36 a carton", (note) => {
+    const line = parseLine(`
+      Description                        Qty     Price   Amount
+      Stoneware mug                      1,800   0.62    1116.00
+      ${note}
+    `);
+    expect(line.unitsPerCarton).toBe(36);
+  });
+
+  test("a pack of 1 x 36 is 36 a carton", () => {
+    const line = parseLine(`
+      Description     Pcs/Ctn   Qty     Price   Amount
+      Stoneware mug   1 x 36    1,800   0.62    1116.00
+    `);
+    expect(line.unitsPerCarton).toBe(36);
+  });
+
+  test.each([
+    ["3.000CBM", 60_000],
+    ["127.5 CFT", 72_208],
+  ])("the volume %s names its own unit", (cell, expected) => {
+    const line = parseLine(`
+      Description     Ctns   Qty     Price   Amount    Meas.
+      Stoneware mug   50     1,800   0.62    1116.00   ${cell}
+    `);
+    expect(line.cartonCm3).toBe(expected);
+  });
+
+  test("short headings under a shared one describe the carton", () => {
+    const line = parseLine(`
+                                                Carton information
+      Description     Qty     Price   Amount    pcs   L    W    H
+      Stoneware mug   1,800   0.62    1116.00   36    60   40   30
+    `);
+    expect(line).toMatchObject({ unitsPerCarton: 36, cartonCm3: 72_000 });
+  });
+});

@@ -203,3 +203,44 @@ test("accounts on one line that each follow their currency are not doubted", () 
   expect(bank.accountNumber).toBe("507081196614");
   expect(doubts).not.toContain("bank.accountNumber");
 });
+
+test("a bank code under the account number is not joined to it", () => {
+  const { bank } = parseText(`
+    Account no.   432-467367-838
+    Bank code     004
+  `);
+  expect(bank.accountNumber).toBe("432467367838");
+});
+
+test("an account before the last step of a routing is a bank's", () => {
+  const { bank } = parseText(`
+    For credit to: Banco Gaucho - Account 3544034644001
+    For further credit to: Cutelaria Pampa S/A
+  `);
+  expect(bank.accountNumber).toBeNull();
+});
+
+test("the shipper's account is read beside the buyer's bank", () => {
+  const { bank } = parseText(`
+    Buyer's Bank        Shipper's Bank
+    Banque Armor        Bangla Bank
+                        A/C: 2129403024881
+  `);
+  expect(bank.accountNumber).toBe("2129403024881");
+});
+
+test("a code in brackets after a bank's name is a doubtful SWIFT code", () => {
+  const draft = parseText("Advising bank: Nakdong Bank (NKDGKRSE)");
+  expect(draft.bank.swift).toBe("NKDGKRSE");
+  expect(draft.doubts).toContain("bank.swift");
+});
+
+test.each([
+  ["Please remit to Siam Craft Ltd", "Siam Craft Ltd"],
+  ["Please pay in the name of Holland Traders V.O.F.", "Holland Traders V.O.F."],
+  ["户名 Name: Yiwu Senda Ltd", "Yiwu Senda Ltd"],
+  ["Account title: M/s Karim Salt Works", "Karim Salt Works"],
+  ["Please remit to the following account", null],
+])("the beneficiary in %s is %s", (line, expected) => {
+  expect(parseText(line).bank.beneficiary).toBe(expected);
+});

@@ -79,3 +79,72 @@ test.each(["Logo mould", "Export pallets"])("a few of %s are a charge, not goods
   `);
   expect(lines).toHaveLength(1);
 });
+
+test("a block of specifications is left out, except for the colour", () => {
+  const [line] = parseLines(`
+    Description           Qty   Price   Amount
+    Electric kettle       192   2.00    384.00
+    Material: SUS304
+    Colour: black
+    Voltage: 220-240V
+  `);
+  expect(line.description).toBe("Electric kettle Colour: black");
+});
+
+test.each(["4 CAR @ 48 PC", "Liefertermin: KW 14/2026", "Schedule B: 8205.59.0000"])(
+  "the note %s is no part of the description",
+  (note) => {
+    const [line] = parseLines(`
+      Description                  Qty   Price   Amount
+      Canvas bag                   192   2.00    384.00
+      ${note}
+    `);
+    expect(line.description).toBe("Canvas bag");
+  },
+);
+
+test.each([
+  ["XL-565 Canvas bag", "XL-565"],
+  ["9S622:Canvas bag", "9S622"],
+  ["Art. No. F630 Canvas bag", "F630"],
+])("the description %s starts with the code %s", (text, sku) => {
+  const lines = parseLines(`
+    Description                   Qty   Price   Amount
+    ${text.padEnd(30)}192   2.00    384.00
+  `);
+  expect(lines).toMatchObject([{ sku, description: "Canvas bag" }]);
+});
+
+test.each(["GW-154", "HS-2210"])("%s above a description is a code, not a note", (sku) => {
+  const lines = parseLines(`
+    Code / Description   Qty   Price   Amount
+    ${sku.padEnd(21)}192   2.00    384.00
+    Canvas bag
+  `);
+  expect(lines).toMatchObject([{ sku, description: "Canvas bag" }]);
+});
+
+test.each(["Your item", "PO No"])("the supplier's code is preferred to %s", (heading) => {
+  const [line] = parseLines(`
+    ${heading.padEnd(12)}Our item   Description   Qty   Price   Amount
+    44718       SS058      Canvas bag    192   2.00    384.00
+  `);
+  expect(line.sku).toBe("SS058");
+});
+
+test("a tariff number that touches the description is separated from it", () => {
+  const [line] = parseLines(`
+    Ref.     NCM        Description   Qty   Price   Amount
+    SS058    4202.22.00 Canvas bag    192   2.00    384.00
+  `);
+  expect(line.description).toBe("Canvas bag");
+});
+
+test("a single logo mould is a charge, not goods", () => {
+  const lines = parseLines(`
+    Description   Qty   Price   Amount
+    Canvas bag    192   2.00    384.00
+    Logo mould    1     60.00   60.00
+  `);
+  expect(lines).toHaveLength(1);
+});

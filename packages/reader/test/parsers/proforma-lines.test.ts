@@ -221,3 +221,21 @@ describe("prices", () => {
     expect(doubts).toEqual(["lines.0.qty"]);
   });
 });
+
+test("figures that wrap under their currency marks stay in their line", () => {
+  const { lines } = parseText(`
+    Description   Qty      Price       Amount
+    Storage box   580      US$ 5.91    US$ 3,427.80
+    Yoga mat      12,200   US$         US$
+                           13.15       160,430.00
+  `);
+  expect(lines[1]).toMatchObject({ description: "Yoga mat", qty: 12_200, unitPrice: "13.15" });
+});
+
+test("an amount can carry the mark of a taxable line", () => {
+  const { lines } = parseText(`
+    Description   Qty   Price   Amount
+    Canvas bag    192   2.00    384.00T
+  `);
+  expect(lines[0].amount).toBe("384.00");
+});

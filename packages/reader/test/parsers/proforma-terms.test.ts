@@ -160,3 +160,38 @@ describe("less usual wording", () => {
     expect(charges).toMatchObject([{ amount: "-100.00" }]);
   });
 });
+
+test.each([
+  ["M/s Balaji Handloom Overseas\n\nM/s Terval SAS", "Balaji Handloom Overseas"],
+  ["M/s Terval SAS\n\nExporter:\nM/s. Sahiwal Industries", "Sahiwal Industries"],
+  ["Siam Craft Co., Ltd. (Head Office)", "Siam Craft Co., Ltd."],
+  ["Remit To:\nPrairie Foods, Inc.", "Prairie Foods, Inc."],
+])("the supplier of %j is %s", (head, expected) => {
+  expect(parseHead(head).supplierName).toBe(expected);
+});
+
+test.each([
+  ["Proforma PRF A/441", "PRF A/441"],
+  ["Nomor: PI/2026/III/580", "PI/2026/III/580"],
+])("the reference in %s is %s", (head, expected) => {
+  expect(parseHead(head).ref).toBe(expected);
+});
+
+test.each([
+  ["Payment: % 25 advance, % 75 against documents", 25],
+  ["Payment: 70% before shipment,30% deposit", 30],
+  ["Payment: USD 300.00 as deposit, the balance before loading", 30],
+  ["Avance de 50 %", 50],
+  ["Full payment before production", 100],
+])("the terms %s ask for a deposit of %d percent", (terms, expected) => {
+  expect(parseFoot(`Total: $1,000.00\n\n${terms}`).depositPct).toBe(expected);
+});
+
+test("¥ is the yen on an invoice from a Japanese port", () => {
+  const page = drawPage(`
+    Description   Qty   Price   Amount
+    Rice bowl     200   ¥450    ¥90,000
+    Total FOB Nagoya            ¥90,000
+  `);
+  expect(parseProforma([page]).currency).toBe("JPY");
+});

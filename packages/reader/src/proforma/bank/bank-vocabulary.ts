@@ -1,6 +1,6 @@
 import { NUMBER_WORD } from "../../text/codes";
 import { terms } from "../../text/terms";
-import { BANK } from "../terms/party-vocabulary";
+import { BANK, SELLER } from "../terms/party-vocabulary";
 
 const ACCOUNT = terms`ACCOUNT, ACCT, ACC, (?<!S\.)A[/.I]C, AC(?= N)`;
 const BENEFICIARY = terms`BENEFICIARY(?: S)?, BENEFICIAIRE, BENEFICIARIO, BENEF, BNF`;
@@ -53,7 +53,7 @@ export const THIRD_PARTY = terms`
 `;
 
 export const OWN_PARTY = terms`
-  ${BENEFICIARY}, (?:OUR|SELLER S?|EXPORTER S?|RECEIVING|ADVISING) (?:BANK\w*|${ACCOUNT})
+  ${BENEFICIARY}, (?:OUR|${SELLER}(?: S)?|RECEIVING|ADVISING) (?:BANK\w*|${ACCOUNT})
   ${ACCOUNT} (?:WITH|NAME|HOLDER), (?:FURTHER|FINAL|FOR) CREDIT, IN FAVOU?R
   BANK(?:ING)? (?:DETAILS|INFO\w*), (?:NS|NOSTRA|NOTRE|UNSERE) BAN\w+, 收款, 开户
 `;

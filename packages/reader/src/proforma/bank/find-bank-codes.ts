@@ -32,6 +32,7 @@ const SWIFT_CODE =
   /^[A-Z\d]{4}[ -]?[A-Z\d]{2}[ -]?[A-Z\d]{2}(?:[ -]?[A-Z\d]{3}(?![:/]| ?:| [A-Z]))?(?![A-Z\d])|^[A-Z\d]{11}\b/;
 /** Under the label "Branch & SWIFT code". */
 const BRANCH_PREFIX = /^[A-Z ]+ & (?=\w{8,11}$)/;
+const BRACKETED_SWIFT_CODE = /(?<=BANK[^(]{0,40}\()[A-Z\d]{8,11}(?=\))/;
 const MISSPACED_SWIFT_CODE = /^(?:[A-Z\d] ?){8,11}$/;
 /** Digits in groups, after at most a currency and a short prefix: "USD 045.1.37", "NRA1234". */
 const ACCOUNT_NUMBER =
@@ -95,7 +96,7 @@ export function findSwiftCodes(
   iban: Reading<string> | undefined,
 ): Reading<string>[] {
   const codes = readLabelledCodes(layout, findLabels(layout.rows, SWIFT_LABEL), readSwiftCode);
-  if (!iban) return codes;
+  if (!iban) return codes.length > 0 ? codes : findBracketedSwiftCodes(layout);
 
   const { pageIndex, y, height } = iban.region;
   const domesticCode = new RegExp(String.raw`\b[A-Z]{4}${iban.value.slice(0, 2)}[A-Z\d]{2,5}\b`);
@@ -107,6 +108,14 @@ export function findSwiftCodes(
   );
   return listSpans(nearbyRows)
     .flatMap((span) => findInSpan(span, domesticCode) ?? [])
+    .flatMap((span) => readSwiftCode(span) ?? [])
+    .map((code) => doubtIf(true, code));
+}
+
+/** "Nakdong Bank (NKDGKRSE)". The name of a branch can have the same form. */
+function findBracketedSwiftCodes(layout: Layout): Reading<string>[] {
+  return listSpans(layout.rows)
+    .flatMap((span) => findInSpan(span, BRACKETED_SWIFT_CODE) ?? [])
     .flatMap((span) => readSwiftCode(span) ?? [])
     .map((code) => doubtIf(true, code));
 }

@@ -110,7 +110,7 @@ function findCountsByHeading(table: Table, { quantity }: PricingColumns): CountC
     : { pack, cartons };
 }
 
-/** The only column under an unknown heading whose whole numbers divide every quantity. */
+/** The only column under a vague heading whose whole numbers divide every quantity. */
 function findDivisorColumn(
   records: TableRecord[],
   columns: Column[],
@@ -125,7 +125,10 @@ function findDivisorColumn(
   const isConstant = (column: Column): boolean =>
     new Set(records.map((record) => getNumber(record, column))).size === 1;
   const divisors = columns.filter(
-    (column) => column.kind === undefined && dividesQuantities(column) && !isConstant(column),
+    (column) =>
+      (column.kind === undefined || column.kind === quantity?.kind) &&
+      dividesQuantities(column) &&
+      !isConstant(column),
   );
   return divisors.length === 1 && records.length >= MIN_DIVISOR_RECORD_COUNT
     ? divisors[0]

@@ -96,9 +96,9 @@ function scoreCodes(column: Column, allTexts: string[]): number {
   }
   const isAlphanumeric = (text: string): boolean =>
     /^[A-Z]+[-./ ]?[A-Z\d]*\d|^\d+-\d|^\d{5}/.test(text);
-  return column.kind === undefined && computeShare(texts, isAlphanumeric) > 0.6
-    ? codeShare
-    : -Infinity;
+  // Codes that start the descriptions form a column under the heading of those.
+  const isUnheaded = column.kind === undefined || column.kind === "description";
+  return isUnheaded && computeShare(texts, isAlphanumeric) > 0.6 ? codeShare : -Infinity;
 }
 
 /** 1, 2, 3; or 10, 20, 30; or 1.1, 1.2. */

@@ -17,7 +17,7 @@ const NOTE_LABEL = terms`
   ^\W*(?:(?:MASTER )?(?:CARTON|CTN|CASE) (?:SIZE|MEAS|DIM\w*|:)|PACK(?:ED|ING) \d+|MEAS|KARTONMAS+E?|[GN] W|CBM)
   ^\W*(?:HS|HSN|HTS|NCM|EAN|GTIN|ZOL+TARIF\w*|(?:CUSTOMS )?TARIFF|COMMODITY CODE|COUNTRY OF ORIGIN|URSPRUNG\w*)
   ^\W*(?:LIEFER(?:TERMIN|ZEIT|DATUM)|(?:DELIVERY|SHIP) (?:DATE|TIME|WEEK)|LEAD TIME|DELAI) :
-  ^\W*\d+ (?:CTNS|CARTONS)\W*$
+  ^\W*(?:SCHEDULE B|ECCN|COO) :, ^\W*\d+ (?:CTNS|CARTONS)\W*$
 `;
 /** "GW-154" and "HS-2210" are product codes, not a weight and a tariff number. */
 const PREFIXED_CODE = /^[A-Z]{2,3}-\d{2,5}[A-Z]?(?: (?!KG)|$)/;

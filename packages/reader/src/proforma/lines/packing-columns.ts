@@ -3,13 +3,14 @@ import type { Column } from "../../table/columns";
 import { HEADINGS } from "../../table/headings";
 import {
   getCell,
+  getFigure,
   getNumber,
   listNumericColumns,
   type Table,
   type TableRecord,
 } from "../../table/table";
 import { terms } from "../../text/terms";
-import { CARTON_UNITS } from "../../text/units";
+import { CARTON_UNITS, VOLUME_UNITS } from "../../text/units";
 import { findCountColumns, holdsSizes, type CountColumns } from "./count-columns";
 import { computeBoxCm3, convertToCm3, parseSides } from "./dimensions";
 import { sampleRecords, type PricingColumns } from "./pricing-columns";
@@ -106,6 +107,8 @@ function isCartonHeading(heading: string): boolean {
 /** "Meas." heads volumes as well as sizes, and "Size" heads neither: 38, 40, 42. */
 function isVolumeColumn(records: TableRecord[], column: Column): boolean {
   if (column.kind !== "dimensions") return column.kind === "volume";
+  if (records.some((record) => VOLUME_UNITS.test(getFigure(record, column)?.unit ?? "")))
+    return true;
   const hasFractions = records.some((record) => getNumber(record, column) % 1 > 0);
   return hasFractions && CARTON_HEADING.test(column.heading);
 }

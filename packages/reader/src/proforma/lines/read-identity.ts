@@ -39,6 +39,7 @@ interface IdentitySpans {
 /** The unit of the column before, where the two cells were read as one. */
 const LEADING_UNIT = terms`^${PIECE_UNITS}\.?\s(?=[A-Z])`;
 const SPACED_CODE = /^(?:[A-Z]{1,4} )?\d\S{2,}(?= )/;
+const CODE_BEFORE_COLON = /^(?=[^ :]*\d)[A-Z\d./_-]{4,}(?=:)/;
 const BRACKETED_CODE = /^\[[^\]]+\]|\((?=\S*\d)[A-Z][A-Z\d./_-]{2,}\)$/;
 
 /** Takes a whole table, because a code in the descriptions is trusted only if most rows have one. */
@@ -55,7 +56,12 @@ export function readIdentities(
   );
   const heading = columns.description?.heading ?? "";
   const isCodeExpected = HEADINGS.code.test(heading) || NUMBER_WORD.test(heading);
-  const codePatterns = [LEADING_CODE, BRACKETED_CODE, ...(isCodeExpected ? [SPACED_CODE] : [])];
+  const codePatterns = [
+    LEADING_CODE,
+    CODE_BEFORE_COLON,
+    BRACKETED_CODE,
+    ...(isCodeExpected ? [SPACED_CODE] : []),
+  ];
   const separated = identities.map((identity) => separateCode(identity, codePatterns));
   const hasInlineCodes = computeShare(separated, ({ code }) => code !== undefined) > 0.6;
   const chosen = hasInlineCodes ? separated : identities;

@@ -26,6 +26,7 @@ interface Line {
 
 /** A box may be the carton, or the retail unit that a carton holds several of. */
 const BOX = /^(?:BOX|BX)/;
+const OUTER_COUNT = /^(?:(?:\d+ ?\/ ?)+|1 ?[X*] ?(?=\d+ ?(?:PCS)?$))(\d+)\D*$/;
 const PLAUSIBLE_CARTON_CM3 = { min: 1000, max: 3_000_000 };
 /** Printed volumes are rounded, often to a hundredth of a cubic metre. */
 const VOLUME_TOLERANCE = { relative: 0.04, absoluteCm3: 5500 };
@@ -81,11 +82,11 @@ function countNumberedCartons(record: TableRecord): Reading<number> | undefined 
   return cell && count > 0 ? createReading(count, cell) : undefined;
 }
 
-/** "12/48" is an inner box of 12 in a carton of 48. */
+/** "12/48" is an inner box of 12 in a carton of 48, and "1 x 48" is one carton of 48. */
 function readPackCell({ record, columns }: Line): Reading<number> | undefined {
   const cell = getCell(record, columns.pack);
   if (cell && mentionsPacking(cell.folded)) return readPackingNote([cell]).pack;
-  const outerCount = cell && /^(?:\d+ ?\/ ?)+(\d+)\D*$/.exec(cell.text)?.[1];
+  const outerCount = cell && OUTER_COUNT.exec(cell.folded)?.[1];
   return outerCount ? createReading(Number(outerCount), cell) : readNumber(record, columns.pack);
 }
 
@@ -130,9 +131,8 @@ function readCartonCm3(
     const figure = getFigure(record, column);
     // No volume reaches a thousands separator, so "1,250" is one and a quarter.
     const volume = Math.min(...(figure?.approximations ?? []));
-    return (
-      figure && createReading(convertToCm3(volume, getFullHeading(column)) / count, figure.span)
-    );
+    const unitHint = figure?.unit ?? getFullHeading(column);
+    return figure && createReading(convertToCm3(volume, unitHint) / count, figure.span);
   };
   const [best, ...others] = [
     readSize(line) ?? note.cartonCm3,
