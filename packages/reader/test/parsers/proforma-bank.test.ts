@@ -240,6 +240,7 @@ test.each([
   ["Please pay in the name of Holland Traders V.O.F.", "Holland Traders V.O.F."],
   ["户名 Name: Yiwu Senda Ltd", "Yiwu Senda Ltd"],
   ["Account title: M/s Karim Salt Works", "Karim Salt Works"],
+  ["Acc. 1234567890 a/n Lombok Pottery", "Lombok Pottery"],
   ["Please remit to the following account", null],
 ])("the beneficiary in %s is %s", (line, expected) => {
   expect(parseText(line).bank.beneficiary).toBe(expected);

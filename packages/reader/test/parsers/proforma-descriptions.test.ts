@@ -148,3 +148,12 @@ test("a single logo mould is a charge, not goods", () => {
   `);
   expect(lines).toHaveLength(1);
 });
+
+test("a code can be labelled as the item", () => {
+  const lines = parseLines(`
+    Description     Qty   Price   Amount
+    Canvas bag      192   2.00    384.00
+    Item: HS-5982
+  `);
+  expect(lines).toMatchObject([{ sku: "HS-5982", description: "Canvas bag" }]);
+});

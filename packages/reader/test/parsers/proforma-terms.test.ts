@@ -195,3 +195,7 @@ test("¥ is the yen on an invoice from a Japanese port", () => {
   `);
   expect(parseProforma([page]).currency).toBe("JPY");
 });
+
+test("a supplier can be named only in the footer, above its registration number", () => {
+  expect(parseFoot("\nFaro Candles OÜ\nReg. no 14471002").supplierName).toBe("Faro Candles OÜ");
+});

@@ -55,3 +55,17 @@ test("a total without a label is doubted when a larger figure follows it", () =>
   const { doubts } = parseTotals(["", "1,000.00"], ["", "90.00"], ["", "1,090.00"]);
   expect(doubts).toContain("total");
 });
+
+test("the balance after a deduction is the total", () => {
+  const draft = parseTotals(
+    ["Total", "1,000.00"],
+    ["Less compensation", "40.00"],
+    ["Balance", "960.00"],
+  );
+  expect(draft.total).toBe("960.00");
+});
+
+test("a bare amount takes its label from the heading above it", () => {
+  const { charges } = parseTotals(["Freight cost", ""], ["Amount", "90.00"], ["Total", "1,090.00"]);
+  expect(charges).toEqual([{ label: "Freight cost", amount: "90.00" }]);
+});

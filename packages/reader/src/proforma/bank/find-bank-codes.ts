@@ -1,5 +1,5 @@
-import { countrySpecs, isValidBIC, isValidIBAN } from "ibantools";
-import { confirmReading, createReading, doubtIf, type Reading } from "../../evidence";
+import { countrySpecs, isValidBIC } from "ibantools";
+import { createReading, doubtIf, type Reading } from "../../evidence";
 import { listSpans, type Layout } from "../../layout/build-layout";
 import { getRight } from "../../layout/geometry";
 import { findLabels, listSpansBelow, readLabelledValues, type Label } from "../../layout/labels";
@@ -7,27 +7,22 @@ import {
   findInSpan,
   getCodeConfidence,
   getLastPart,
-  joinSpans,
   removePrefix,
   sliceMatch,
-  sliceSpan,
   type Span,
 } from "../../layout/span";
 import { takeWhile } from "../../statistics";
 import { startsWithDate } from "../../text/dates";
 import { keepAlphanumerics, keepDigits } from "../../text/fold-text";
 import { coerceToDigits, coerceToLetters } from "../../text/lookalikes";
-import { findMatches } from "../../text/terms";
 import {
   ACCOUNT_LABEL,
   BANK_DETAILS,
   BENEFICIARY_LABEL,
   FURTHER_CREDIT,
-  IBAN_LABEL,
   SWIFT_LABEL,
 } from "./bank-vocabulary";
 
-const IBAN_START = /(?<=^|[^A-Z\d]|IBAN)[A-Z1]{2} ?[\dO]{2}(?=[ .-]?[A-Z\d])/;
 const SWIFT_CODE =
   /^[A-Z\d]{4}[ -]?[A-Z\d]{2}[ -]?[A-Z\d]{2}(?:[ -]?[A-Z\d]{3}(?![:/]| ?:| [A-Z]))?(?![A-Z\d])|^[A-Z\d]{11}\b/;
 /** Under the label "Branch & SWIFT code". */
@@ -42,53 +37,6 @@ const BANK_BLOCK_ROW_COUNT = 7;
 const ACCOUNT_DIGIT_COUNT = { min: 6, max: 30 };
 /** A SWIFT code has no check digit, so recognition must be all but certain of it. */
 const MIN_SWIFT_CONFIDENCE = 0.85;
-
-export function findIbans(layout: Layout): Reading<string>[] {
-  const isLabelled = layout.rows.some(
-    ({ folded }) => IBAN_LABEL.test(folded) || SWIFT_LABEL.test(folded),
-  );
-  return layout.rows.flatMap((row) => {
-    // The groups of an IBAN may be separate cells, but only a checksum can prove that.
-    const line = joinSpans(row.spans);
-    const validIbans = line ? listIbans(line).filter((iban) => !iban.isDoubtful) : [];
-    return validIbans.length > 0 || !isLabelled ? validIbans : row.spans.flatMap(listIbans);
-  });
-}
-
-function listIbans(span: Span): Reading<string>[] {
-  return findMatches(span.folded, IBAN_START).flatMap(({ index }) => readIban(span, index) ?? []);
-}
-
-function readIban(line: Span, startIndex: number): Reading<string> | undefined {
-  const country = coerceToLetters(line.folded.slice(startIndex, startIndex + 2));
-  const length = countrySpecs[country]?.chars;
-  if (!length) return undefined;
-
-  const rest = line.folded.slice(startIndex);
-  const printed =
-    new RegExp(`^(?:[ .-]?[A-Z\\d]){${length - 2},${length}}\\d*`).exec(rest)?.[0] ?? "";
-  const characters = keepAlphanumerics(printed).slice(2);
-  const hasWord = /[a-z]{3}/.test(line.text.slice(startIndex, startIndex + length - 2));
-  if (hasWord || keepDigits(characters).length < length / 2) return undefined;
-
-  const span = sliceSpan(line, startIndex, startIndex + printed.length);
-  const variants = line.origin === "ocr" ? listRepairs(characters) : [characters];
-  const iban = variants.map((variant) => country + variant).find((variant) => isValidIBAN(variant));
-  return iban
-    ? confirmReading(createReading(iban, span))
-    : doubtIf(true, createReading(country + characters, span));
-}
-
-/** Most countries have only digits after the country code; some have one or four letters first. */
-function listRepairs(characters: string): string[] {
-  const repairs = [0, 1, 4].map(
-    (letterCount) =>
-      coerceToDigits(characters.slice(0, 2)) +
-      coerceToLetters(characters.slice(2, 2 + letterCount)) +
-      coerceToDigits(characters.slice(2 + letterCount)),
-  );
-  return [characters, ...repairs];
-}
 
 /** A code without a label is recognised beside an IBAN of the same country. */
 export function findSwiftCodes(

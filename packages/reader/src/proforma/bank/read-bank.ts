@@ -24,7 +24,8 @@ import {
   SWIFT_LABEL,
   THIRD_PARTY,
 } from "./bank-vocabulary";
-import { findAccountNumbers, findIbans, findSwiftCodes, isNearBank } from "./find-bank-codes";
+import { findAccountNumbers, findSwiftCodes, isNearBank } from "./find-bank-codes";
+import { findIbans } from "./find-ibans";
 
 export type BankReading = Record<keyof ProformaBank, Reading<string> | undefined>;
 

@@ -7,7 +7,8 @@ import { mentionsPacking } from "./packing-text";
 
 const CODE_LABEL = terms`
   (?:ITEM|ART|ARTICLE|ARTIKEL|PART|PRODUCT|MODEL|STYLE|CAT) (?:NO|NR|NUMBER|NUMMER|CODE|#), SKU, REF
-  REFERENCE, P/N, MODEL, STYLE, (?<!(?:HS|HSN|TARIFF|CUSTOMS|BAR) )CODE?, CODIGO, ART, 货号, 型号
+  REFERENCE, P/N, MODEL, STYLE, (?<!(?:HS|HSN|TARIFF|CUSTOMS|BAR) )CODE?, CODIGO, ART
+  ^(?:ITEM|ARTICLE)(?= :), 货号, 型号
 `;
 const CODE = /^[A-Z\d]{1,4}(?: \d+){1,2}$|^[A-Z\d][A-Z\d./_-]*[A-Z\d]/;
 

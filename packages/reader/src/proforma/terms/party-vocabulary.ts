@@ -39,7 +39,7 @@ export const TRADE_WORD = terms`
 `;
 
 /** What a company prints about itself in its letterhead or footer. */
-export const IMPRINT = terms`IBAN, KVK, HR[AB], SIRET, RCS, CAPITAL, REGISTERED, WWW`;
+export const IMPRINT = terms`IBAN, KVK, HR[AB], SIRET, RCS, CAPITAL, REGISTERED, REG (?:NO|CODE), WWW`;
 
 /** The countries that importers are in, by ISO 3166 code. */
 export const BUYER_COUNTRIES = {

@@ -16,8 +16,8 @@ export const FEE = terms`
   (?:LOGO|PRINTING) (?:MOU?LD|PLATE|SCREEN|CYLINDER)S?$, (?:EXPORT|EURO?|EINWEG) (?:PALLETS?|PALETTE[NS]?)$
 `;
 
-/** Accounting packages print this in place of a total while nothing has been paid. */
-export const BALANCE_DUE = terms`^BALANCE DUE\W*$`;
+/** Stands for the total while nothing has been paid. */
+export const BALANCE_DUE = terms`^BALANCE(?: DUE)?\W*$`;
 
 const PACKAGING = terms`
   PACKING, PACKAGING, PALLETS?, PALETTEN?S?, PALES, EMBALLAGES?, VERPACKUNG, IMBALL\w+, EMBALA\w+
@@ -38,7 +38,8 @@ const AMOUNT_KINDS = {
     FINAL AMOUNT, ${TOTAL}.* (?:INCL|INCLUDING|WITH|AFTER|CIF|CFR|CNF), PAYABLE, TO PAY
   `,
   payment: terms`
-    ${ADVANCE}, ${BALANCE}, (?:SECOND|FINAL) PAYMENT, (?<!(?:FEE|CHARGE|COST|SAMPLE)S? (?:ALREADY )?)PAID
+    ${ADVANCE}, ${BALANCE}, (?:SECOND|FINAL) PAYMENT, PAYMENTS? (?:CREDITS|RECEIVED|MADE)
+    (?<!(?:FEE|CHARGE|COST|SAMPLE)S? (?:ALREADY )?)PAID
   `,
   subtotal: terms`${SUBTOTAL}, ${TOTAL}.* (?:EXCL|EXCLUDING|BEFORE|WITHOUT|OHNE|SEM|SIN|HT)`,
   discount: terms`

@@ -16,20 +16,22 @@ export interface LabelledAmount {
 }
 
 const MAX_LABEL_LENGTH = 140;
+const ADJUSTMENT_KINDS: (AmountKind | undefined)[] = ["charge", "discount", "packaging"];
 
 export function findLabelledAmounts(layout: Layout, rows: Row[]): LabelledAmount[] {
   const amounts = rows.flatMap((row) => readRowAmounts(layout, row));
-  if (amounts.some(({ kind }) => kind === "total" || kind === "grandTotal")) return amounts;
   return amounts.map((amount) =>
     isUnpaidBalance(amount, amounts) ? { ...amount, kind: "total" } : amount,
   );
 }
 
-/** A balance that follows a payment is smaller than the total. */
+/** A balance is the total if charges or deductions lead to it, and no payment does. */
 function isUnpaidBalance(balance: LabelledAmount, amounts: LabelledAmount[]): boolean {
-  const isEarlierPayment = ({ kind, figure, rowIndex }: LabelledAmount): boolean =>
-    kind === "payment" && rowIndex < balance.rowIndex && Number(figure.value) > 0;
-  return BALANCE_DUE.test(balance.label.folded) && !amounts.some(isEarlierPayment);
+  if (!BALANCE_DUE.test(balance.label.folded)) return false;
+  const earlierKinds = amounts
+    .filter(({ figure, rowIndex }) => rowIndex < balance.rowIndex && Number(figure.value) > 0)
+    .map(({ kind }) => kind);
+  return !earlierKinds.includes("payment") && ADJUSTMENT_KINDS.includes(earlierKinds.at(-1));
 }
 
 function readRowAmounts(layout: Layout, row: Row): LabelledAmount[] {
