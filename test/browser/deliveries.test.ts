@@ -171,6 +171,28 @@ test("a delivery made offline survives a reload, and is recorded exactly once", 
   expect(deliveries).toHaveLength(1);
 });
 
+test("a delivery made offline under a revoked link is sent through the new link", async ({
+  page,
+  context,
+  api,
+}) => {
+  const { id, driver, stops } = await addActiveRound(api, ["Alpha", "Bravo"]);
+  await page.goto(driver.path);
+  await clickButton(page, "Delivered");
+  await context.setOffline(true);
+  await signAndConfirm(page);
+  const replacement = await api.replaceRoundLink({ id, kind: "driver" });
+  await context.setOffline(false);
+  await expect(page.getByText("Anything not yet sent is kept")).toBeVisible();
+
+  const { url } = (await api.listRoundLinks({ id })).find((link) => link.id === replacement.id);
+  await page.goto(new URL(url).pathname);
+
+  await expect
+    .poll(() => api.getOrder({ id: stops[0].orderId }))
+    .toMatchObject({ status: "delivered" });
+});
+
 test("a delivery that the server refuses stays on screen with what was typed", async ({
   page,
   context,

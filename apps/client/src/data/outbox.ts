@@ -1,10 +1,13 @@
 import type { WriteName } from "@iom/core/contract/api";
-import { AppError, type ErrorBody } from "@iom/core/errors";
+import { AppError, type ErrorBody, type ErrorCode } from "@iom/core/errors";
 import type { FileKind } from "@iom/core/file-kinds";
 import { Observable } from "./observable";
 
 const FIRST_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 30_000;
+
+/** These say nothing about the write: a connection, a sign-in or a new link lets it through. */
+const TRANSIENT_ERROR_CODES: ErrorCode[] = ["unreachable", "unauthenticated", "link_invalid"];
 
 /** A write that keeps crashing the server is parked, so that it does not hold up the others. */
 const MAX_INTERNAL_ERROR_COUNT = 8;
@@ -146,7 +149,7 @@ export class Outbox {
       return null;
     } catch (cause) {
       const error = cause instanceof AppError ? cause : new AppError("internal");
-      if (error.code === "unreachable" || error.code === "unauthenticated") throw error;
+      if (TRANSIENT_ERROR_CODES.includes(error.code)) throw error;
       if (error.code === "internal" && ++this.internalErrorCount < MAX_INTERNAL_ERROR_COUNT)
         throw error;
       return error;

@@ -24,8 +24,8 @@ addMessages({ common, errors, portal });
 const PAGES: Record<LinkKind, ComponentType<{ company: PortalCompany }>> = {
   catalogue: CataloguePortal,
   store: StorePortal,
-  picker: () => <LazyRoundPortal name="PickerPortal" />,
-  driver: () => <LazyRoundPortal name="DriverPortal" />,
+  picker: ({ company }) => <LazyRoundPortal name="PickerPortal" roundId={company.roundId} />,
+  driver: ({ company }) => <LazyRoundPortal name="DriverPortal" roundId={company.roundId} />,
 };
 
 interface PortalProps {
@@ -40,6 +40,7 @@ function PortalContent({ link, onClose }: PortalProps): ReactNode {
   const query = useOfflineQuery("getPortal");
   const Page = PAGES[link.kind];
   const isInvalid = query.error?.code === "link_invalid";
+  const hasOutbox = link.kind === "picker" || link.kind === "driver";
   const company = isInvalid ? undefined : query.data;
 
   return (
@@ -50,7 +51,7 @@ function PortalContent({ link, onClose }: PortalProps): ReactNode {
           <EmptyState
             icon={Link2OffIcon}
             title={t("errors.link_invalid")}
-            hint={t("portal.invalidHint")}
+            hint={t(hasOutbox ? "portal.invalidRoundHint" : "portal.invalidHint")}
           />
         )}
         {!isInvalid && (company ? <Page company={company} /> : <QueryPlaceholder query={query} />)}

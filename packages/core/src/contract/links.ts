@@ -14,6 +14,8 @@ export const PortalCompany = z.object({
   email: z.string().nullable(),
   phone: z.string().nullable(),
   currency: CurrencyCode,
+  /** The round of a picker's or a driver's link. */
+  roundId: Id.nullable(),
 });
 export type PortalCompany = z.output<typeof PortalCompany>;
 

@@ -12,7 +12,12 @@ import { Stack } from "../../ui/stack";
 import { Caption } from "../../ui/text";
 import { RoundHeading, RoundPage } from "../round/round-page";
 import { OfflineBar, RefusedWrites } from "../round/unsent-writes";
-import { useOfflineRound, type OfflineRound, type RoundWrite } from "../round/use-offline-round";
+import {
+  useOfflineRound,
+  type OfflineRound,
+  type RoundWrite,
+  type RoundPortalProps,
+} from "../round/use-offline-round";
 import { CurrentStop } from "./current-stop";
 import { OutcomeDialog } from "./outcome-dialog";
 import { applyPendingReports } from "./pending-reports";
@@ -135,8 +140,8 @@ function DriverPage({ round, offlineRound }: DriverPageProps): ReactNode {
   );
 }
 
-export function DriverPortal(): ReactNode {
-  const offlineRound = useOfflineRound("getDriverRound");
+export function DriverPortal({ roundId }: RoundPortalProps): ReactNode {
+  const offlineRound = useOfflineRound("getDriverRound", roundId);
   const { query, entries } = offlineRound;
   if (!query.data) {
     return (

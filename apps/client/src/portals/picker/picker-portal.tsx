@@ -10,7 +10,11 @@ import { QueryPlaceholder } from "../../ui/query-placeholder";
 import { Text } from "../../ui/text";
 import { RoundHeading, RoundPage } from "../round/round-page";
 import { OfflineBar, RefusedWrites } from "../round/unsent-writes";
-import { listPendingWrites, useOfflineRound } from "../round/use-offline-round";
+import {
+  listPendingWrites,
+  useOfflineRound,
+  type RoundPortalProps,
+} from "../round/use-offline-round";
 import { PickOrder } from "./pick-order";
 import { useTicks } from "./use-ticks";
 
@@ -30,9 +34,9 @@ function applyPendingPicks(
   });
 }
 
-export function PickerPortal(): ReactNode {
+export function PickerPortal({ roundId }: RoundPortalProps): ReactNode {
   const { t } = useTranslation();
-  const offlineRound = useOfflineRound("getPickList");
+  const offlineRound = useOfflineRound("getPickList", roundId);
   const ticks = useTicks();
   const { query, entries, enqueueWrite } = offlineRound;
   if (!query.data || !ticks) {

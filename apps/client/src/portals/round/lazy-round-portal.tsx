@@ -3,9 +3,14 @@ import type { ReactNode } from "react";
 import useSWRImmutable from "swr/immutable";
 import { useRefreshAfterWrites } from "../../data/query-cache";
 import { QueryPlaceholder } from "../../ui/query-placeholder";
+import type { RoundPortalProps } from "./use-offline-round";
+
+interface LazyRoundPortalProps extends RoundPortalProps {
+  name: "PickerPortal" | "DriverPortal";
+}
 
 /** Through SWR, so that a failed download is shown and retried. */
-export function LazyRoundPortal({ name }: { name: "PickerPortal" | "DriverPortal" }): ReactNode {
+export function LazyRoundPortal({ name, roundId }: LazyRoundPortalProps): ReactNode {
   const {
     data: pages,
     error,
@@ -17,5 +22,5 @@ export function LazyRoundPortal({ name }: { name: "PickerPortal" | "DriverPortal
       error && <QueryPlaceholder query={{ data: pages, error: new AppError("unreachable") }} />
     );
   const Page = pages[name];
-  return <Page />;
+  return <Page roundId={roundId} />;
 }

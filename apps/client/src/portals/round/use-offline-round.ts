@@ -16,6 +16,8 @@ type RoundWriteName = "validatePick" | "startRound" | "endStop";
 
 export type RoundWrite<Name extends RoundWriteName> = Omit<RequestOf<Name>, "token">;
 
+export type RoundPortalProps = Pick<OutputOf<"getPortal">, "roundId">;
+
 export interface OfflineRound<Data> {
   query: Query<Data>;
   outbox: Outbox;
@@ -25,20 +27,26 @@ export interface OfflineRound<Data> {
 }
 
 /** Never closed, so that the phone app goes on sending after the portal is left. */
-const outboxesByToken = new Map<string, Outbox>();
+const outboxesByOwner = new Map<string, Outbox>();
 
-function getLinkOutbox(token: string, queryName: RoundQueryName): Outbox {
+/** The link opened last, which may have replaced the one that a write was made through. */
+const tokensByOwner = new Map<string, string>();
+
+function getRoundOutbox(token: string, queryName: RoundQueryName, roundId: string | null): Outbox {
+  const ownerId = `${queryName}/${roundId}`;
+  tokensByOwner.set(ownerId, token);
   const outbox =
-    outboxesByToken.get(token) ??
+    outboxesByOwner.get(ownerId) ??
     new Outbox({
-      ...createOutboxStorage(token),
+      ...createOutboxStorage(ownerId),
       async sendEntry({ id, endpointName, input }) {
-        await callPortal(token, endpointName as RoundWriteName, input, id);
+        const latestToken = tokensByOwner.get(ownerId) ?? token;
+        await callPortal(latestToken, endpointName as RoundWriteName, input, id);
         // The entry stays laid over the stored round until that round holds its result.
-        await refetchOfflineQuery(token, queryName);
+        await refetchOfflineQuery(latestToken, queryName);
       },
     });
-  outboxesByToken.set(token, outbox);
+  outboxesByOwner.set(ownerId, outbox);
   return outbox;
 }
 
@@ -55,8 +63,9 @@ export function listPendingWrites<Name extends RoundWriteName>(
 /** The link's round and its writes, both of which work with no network. */
 export function useOfflineRound<Name extends RoundQueryName>(
   name: Name,
+  roundId: string | null,
 ): OfflineRound<OutputOf<Name>> {
-  const outbox = getLinkOutbox(use(LinkTokenContext), name);
+  const outbox = getRoundOutbox(use(LinkTokenContext), name, roundId);
   const query = useOfflineQuery(name, { ...LIVE_QUERY, onSuccess: () => void outbox.flush() });
 
   useEffect(() => {

@@ -5,11 +5,12 @@ import { sql, type RawBuilder } from "kysely";
 import type { Link, LinkContext } from "../../context";
 import { downloadFile } from "../files/stored-files";
 
-export function getPortal(ctx: LinkContext): Promise<PortalCompany> {
-  return ctx.db
+export async function getPortal(ctx: LinkContext): Promise<PortalCompany> {
+  const company = await ctx.db
     .selectFrom("companies")
     .select(["name as companyName", "logoFileKey", "email", "phone", "baseCurrency as currency"])
     .executeTakeFirstOrThrow();
+  return { ...company, roundId: ctx.link.roundId };
 }
 
 /** A round's link shows the products of its orders. The others show the active products. */
