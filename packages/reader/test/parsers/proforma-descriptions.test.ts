@@ -80,7 +80,7 @@ test.each(["Logo mould", "Export pallets"])("a few of %s are a charge, not goods
   expect(lines).toHaveLength(1);
 });
 
-test("a block of specifications is left out, except for the colour", () => {
+test("a block of specifications stays in the description", () => {
   const [line] = parseLines(`
     Description           Qty   Price   Amount
     Electric kettle       192   2.00    384.00
@@ -88,7 +88,7 @@ test("a block of specifications is left out, except for the colour", () => {
     Colour: black
     Voltage: 220-240V
   `);
-  expect(line.description).toBe("Electric kettle Colour: black");
+  expect(line.description).toBe("Electric kettle Material: SUS304 Colour: black Voltage: 220-240V");
 });
 
 test.each(["4 CAR @ 48 PC", "Liefertermin: KW 14/2026", "Schedule B: 8205.59.0000"])(

@@ -1,5 +1,4 @@
 import { findInSpan, removePrefix, sliceSpan, type Span } from "../../layout/span";
-import { takeWhile } from "../../statistics";
 import { LEADING_CODE, resemblesCode } from "../../text/codes";
 import { terms } from "../../text/terms";
 import { UNITS } from "../../text/units";
@@ -26,13 +25,6 @@ const PACKING_WORD = terms`
   ${UNITS}X?, PER, PAR, POR, PRO, PACK\w*, MASTER, OUTER, INNER, EXPORT, SIZE, MEAS, CUFT, CBM, QTY
   POLYBAG, PCB, COLISAGE, VPE, KARTON\w+, DIM\w*, MEDIDAS?, CAR
 `;
-
-/** "Voltage: 220 V" or "- Speed 60 bags/min". */
-const ATTRIBUTE = /^(?:[-•*·] ?[A-Z]|[A-Z][A-Z ./]{1,24}:)/;
-/** Tells apart the lines of one product. */
-const VARIANT_ATTRIBUTE = terms`^\W*(?:COLOU?R|SIZE) :`;
-/** Fewer attributes are part of the product's name. */
-const MIN_SPECIFICATION_LINE_COUNT = 3;
 
 export function findLabelledCode(lines: Span[]): Span | undefined {
   for (const line of lines) {
@@ -72,12 +64,4 @@ export function isBareCodeLine(line: Span): boolean {
     (rest.text === "" || isNote(rest)) &&
     !mentionsPacking(line.folded.split(" ")[0] ?? "")
   );
-}
-
-/** Keeps the name above a block of specifications, with its colour and size. */
-export function removeSpecifications(lines: Span[]): Span[] {
-  const attributes = lines.filter((line) => ATTRIBUTE.test(line.folded));
-  const nameLines = takeWhile(lines, (line) => !attributes.includes(line) || isNote(line));
-  if (attributes.length < MIN_SPECIFICATION_LINE_COUNT || nameLines.every(isNote)) return lines;
-  return [...nameLines, ...attributes.filter((line) => VARIANT_ATTRIBUTE.test(line.folded))];
 }

@@ -17,13 +17,7 @@ import { hasLatinWord, hasNonLatinScript, preferLatinScript } from "../../text/f
 import { terms } from "../../text/terms";
 import { PIECE_UNITS } from "../../text/units";
 import { listTextLines, SERIAL_PREFIX, type IdentityColumns } from "./identity-columns";
-import {
-  findLabelledCode,
-  isBareCodeLine,
-  isNote,
-  removeLabelledCode,
-  removeSpecifications,
-} from "./note-lines";
+import { findLabelledCode, isBareCodeLine, isNote, removeLabelledCode } from "./note-lines";
 import type { PricingColumns } from "./pricing-columns";
 
 export interface Identity {
@@ -108,7 +102,7 @@ function findIdentitySpans(
   const textLines = descriptionCell.map((line, index) =>
     index === 0 ? removeLabelledCode(line) : line,
   );
-  const descriptionLines = removeSpecifications(textLines).filter(
+  const descriptionLines = textLines.filter(
     (line, index, lines) => !isNote(line) || continuesSentence(lines[index - 1]),
   );
   const spareLines = [...codeCell, ...otherLines].filter(
