@@ -7,6 +7,9 @@ const PDFJS_URL = new URL("pdfjs/", import.meta.url).href;
 
 pdfjs.GlobalWorkerOptions.workerSrc = `${PDFJS_URL}worker.js`;
 
+/** Shared by all documents, so that it starts once, as this module loads. */
+const worker = new pdfjs.PDFWorker();
+
 /** Runs in the page, where pdf.js can load fonts; pdf.js parses in a worker of its own. */
 export function readPdf(
   data: Uint8Array,
@@ -14,6 +17,7 @@ export function readPdf(
 ): Promise<Outcome<PdfPage<string>[]>> {
   const source = {
     data,
+    worker,
     cMapUrl: `${PDFJS_URL}cmaps/`,
     standardFontDataUrl: `${PDFJS_URL}standard_fonts/`,
     wasmUrl: `${PDFJS_URL}wasm/`,

@@ -12,6 +12,7 @@ export type PdfLibrary = Pick<typeof PdfJs, "getDocument" | "OPS">;
 /** The document, and where pdf.js finds its character maps, fonts and image decoders. */
 export interface PdfSource {
   data: Uint8Array;
+  worker?: PdfJs.PDFWorker;
   cMapUrl?: string;
   standardFontDataUrl?: string;
   wasmUrl?: string;

@@ -1,6 +1,11 @@
-import type { ReactNode } from "react";
+import { useEffect, type ReactNode } from "react";
+import { loadPdfReader } from "./read-pdf.web";
 
-/** Browsers run pdf.js themselves and need no WebView. */
+/** Browsers need no WebView. This starts pdf.js while the person is still choosing a file. */
 export function DocumentReaderHost(): ReactNode {
+  useEffect(() => {
+    // Reading a PDF loads it too, and reports a failure.
+    if (navigator.onLine) loadPdfReader().catch(() => {});
+  }, []);
   return null;
 }
