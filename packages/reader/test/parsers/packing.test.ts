@@ -8,6 +8,19 @@ const parseLine = (layout: string) => parseProforma([drawPage(layout)]).lines[0]
 
 describe("packing on a proforma", () => {
   test.each([
+    ["Pkgs", true],
+    ["Ctns", false],
+  ])("a pack size derived from a count of %s is doubted: %s", (heading, isDoubted) => {
+    const { doubts } = parseProforma([
+      drawPage(`
+      Description     ${heading}   Qty     Price   Amount
+      Stoneware mug   50     1,800   0.62    1116.00
+    `),
+    ]);
+    expect(doubts.includes("lines.0.unitsPerCarton")).toBe(isDoubted);
+  });
+
+  test.each([
     ["Carton size (mm)", "500x400x300", 60_000],
     ["Master carton (inches)", "20 x 10 x 10", 32_774],
     ["CBM/Ctn", "0.06", 60_000],

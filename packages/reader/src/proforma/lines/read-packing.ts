@@ -26,6 +26,8 @@ interface Line {
 
 /** A box may be the carton, or the retail unit that a carton holds several of. */
 const BOX = /^(?:BOX|BX)/;
+/** A package may be a pallet or a bundle, unless the heading also names cartons. */
+const PACKAGE_HEADING = /^(?!.*(?:CTN|CARTON)).*(?:PKG|PACKAGE)/;
 const OUTER_COUNT = /^(?:(?:\d+ ?\/ ?)+|1 ?[X*] ?(?=\d+ ?(?:PCS)?$))(\d+)\D*$/;
 const PLAUSIBLE_CARTON_CM3 = { min: 1000, max: 3_000_000 };
 /** Printed volumes are rounded, often to a hundredth of a cubic metre. */
@@ -49,9 +51,11 @@ export function readPacking(line: Line): Packing {
   const cartons =
     readNumber(record, line.columns.cartons) ?? note.cartonCount ?? countNumberedCartons(record);
   const unitsPerCarton = reconcilePack(scaledPack, cartons, line);
+  const isDerivedFromPackages = !pack && PACKAGE_HEADING.test(getFullHeading(line.columns.cartons));
+  const isDoubtful = Boolean(line.columns.isCountGuessed) || isDerivedFromPackages;
   return {
     piecesPerUnit: pieceCount ? { ...unit, value: pieceCount } : undefined,
-    unitsPerCarton: unitsPerCarton && doubtIf(Boolean(line.columns.isCountGuessed), unitsPerCarton),
+    unitsPerCarton: unitsPerCarton && doubtIf(isDoubtful, unitsPerCarton),
     cartonCm3: readCartonCm3(line, countCartons(quantity, unitsPerCarton, cartons), note),
   };
 }
