@@ -5,7 +5,7 @@ import type { Column } from "../../ui/list/columns";
 import { Stack } from "../../ui/stack";
 import { Status } from "../../ui/status";
 import { Caption } from "../../ui/text";
-import { SPACE, useTheme, type Tone } from "../../ui/theme";
+import { SPACE, type Tone } from "../../ui/theme";
 import { useFormatter } from "../../ui/use-formatter";
 import { LineAmount } from "./line-amount";
 import { hasMatches } from "./use-line-actions";
@@ -15,7 +15,6 @@ import { useMatchText } from "./use-match-text";
 function MatchSummary({ line }: { line: BankLine }): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const { isWide } = useTheme();
   const { joinTargetTitles, describeReason } = useMatchText();
 
   function summarizeLine(): { tone?: Tone; label: string; note?: string } {
@@ -34,7 +33,7 @@ function MatchSummary({ line }: { line: BankLine }): ReactNode {
       return { tone: "warning", label: t("matching.choiceCount", { count: suggestions.length }) };
     }
     const label = joinTargetTitles(suggestion.parts);
-    return { tone: "info", label, note: isWide ? describeReason(suggestion) : undefined };
+    return { tone: "info", label, note: describeReason(suggestion) };
   }
 
   const { note, ...status } = summarizeLine();
