@@ -35,6 +35,7 @@ await runProcess(async () => {
     settings: {
       databaseUrl,
       publicUrl,
+      companyCreators: ["*"],
       mapTiles: readMapTiles(process.env),
       credentialsKey: CREDENTIALS_KEY,
     },

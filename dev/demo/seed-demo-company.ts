@@ -11,6 +11,7 @@ import { scheduleRounds } from "./rounds";
 import { scheduleSales } from "./sales";
 import { scheduleStock } from "./stock";
 import { createStores } from "./stores";
+import { createTeam } from "./team";
 
 export const DEMO_EMAIL = "demo@example.com";
 
@@ -41,6 +42,7 @@ export async function seedDemoCompany({
     language: "fr",
     markupPct: "60",
   });
+  const team = await createTeam(api, url, inbox);
   const catalogue = await createCatalogue(api);
   await enterLegalDetails(api);
   const storeIds = await createStores(api);
@@ -48,9 +50,9 @@ export async function seedDemoCompany({
   const schedule = new DemoSchedule(clock);
   scheduleImports(schedule, api, catalogue);
   scheduleSales(schedule, api, storeIds);
-  scheduleOrders(schedule, api, storeIds);
-  scheduleStock(schedule, api);
-  scheduleRounds(schedule, api);
+  scheduleOrders(schedule, team.seller, storeIds);
+  scheduleStock(schedule, api, team.storekeeper);
+  scheduleRounds(schedule, team.seller);
   await schedule.runSteps();
   await reconcileBank(api);
 }

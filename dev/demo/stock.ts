@@ -36,21 +36,27 @@ async function fixPrices(api: ApiClient, priceListId: string): Promise<void> {
   }
 }
 
-export function scheduleStock(schedule: DemoSchedule, api: ApiClient): void {
+export function scheduleStock(
+  schedule: DemoSchedule,
+  api: ApiClient,
+  storekeeper: ApiClient,
+): void {
   schedule.addStep(-75, async () => {
     const productId = await findProductId(api, "LIN-402");
     await api.addOpeningStock({ productId, qty: 640, unitCost: "6.85" });
   });
-  schedule.addStep(-20, async () => api.postStockCount(await countFamily(api, "Art de la table")));
+  schedule.addStep(-20, async () =>
+    storekeeper.postStockCount(await countFamily(storekeeper, "Art de la table")),
+  );
   schedule.addStep(-10, () => shareCatalogue(api));
   schedule.addStep(-8, async () => {
     const productId = await findProductId(api, "TAB-101");
-    await api.adjustStock({
+    await storekeeper.adjustStock({
       productId,
       reason: "damaged",
       qty: 14,
       note: "Carton tombé du transpalette",
     });
   });
-  schedule.addStep(0, () => countFamily(api, "Cuisson"));
+  schedule.addStep(0, () => countFamily(storekeeper, "Cuisson"));
 }

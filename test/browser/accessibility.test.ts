@@ -1,9 +1,6 @@
 import { expect, type Page } from "@playwright/test";
 import { ROUTE_PATHS } from "../../apps/client/src/navigation/routes";
-import { createSimulatedBank } from "../../dev/bank/simulated-bank";
-import { DEMO_EMAIL, seedDemoCompany } from "../../dev/demo/seed-demo-company";
-import { createSimulatedTracker } from "../../dev/vessels/simulated-tracker";
-import { test, VIEWPORTS } from "./support/browser-test";
+import { setSessionCookie, test, VIEWPORTS } from "./support/browser-test";
 import { expectAccessible } from "./support/page-actions";
 
 const VARIANTS = [
@@ -16,16 +13,6 @@ const SECTIONS = [...new Set(PATHS.map((path) => path.split("/")[0]))];
 
 // One worker, so that the demo company is built once.
 test.describe.configure({ mode: "default" });
-
-let demoToken: string;
-
-test.beforeAll(async ({ server }) => {
-  server.ports.vessels = createSimulatedTracker(server.clock);
-  server.ports.bank = createSimulatedBank(server.pool, server.clock);
-  await seedDemoCompany(server);
-  server.ports.vessels = undefined;
-  demoToken = (await server.signIn(DEMO_EMAIL)).token;
-});
 
 /** The id in the first link of the list on screen. */
 async function readFirstId(page: Page, section: string) {
@@ -48,10 +35,9 @@ for (const variant of VARIANTS) {
         page,
         context,
         server,
+        demo,
       }) => {
-        await context.addCookies([
-          { name: "iom_session", value: demoToken, url: `${server.url}/api/` },
-        ]);
+        await setSessionCookie(context, server, demo.token);
         const paths = PATHS.filter((path) => path.split("/")[0] === section);
         let id = "";
         for (const path of paths) {

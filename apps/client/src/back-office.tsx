@@ -11,7 +11,8 @@ import { useSession } from "./data/session";
 import { openOutbox } from "./data/writes";
 import { EntryLayout } from "./features/auth/entry-layout";
 import { SignInScreen } from "./features/auth/sign-in-screen";
-import { CompanySetupScreen } from "./features/company/company-setup-screen";
+import { JoinScreen } from "./features/team/join-screen";
+import { useRightsRefresh } from "./features/team/use-rights-refresh";
 import { Shell } from "./navigation/shell";
 import { QueryPlaceholder } from "./ui/query-placeholder";
 
@@ -30,6 +31,7 @@ const QUERY_OPTIONS: SWRConfiguration = {
 function MemberApp({ email, member }: { email: string; member: Member }): ReactNode {
   const signedInMember = useMemo(() => ({ ...member, email }), [member, email]);
   useEffect(() => openOutbox(member.id), [member.id]);
+  useRightsRefresh();
   useEffect(() => {
     const subscription = AppState.addEventListener("change", (state) => {
       if (state === "active") void refreshQueries();
@@ -61,7 +63,7 @@ export function BackOffice(): ReactNode {
     );
   }
   if (session === null) return <SignInScreen />;
-  if (session.member === null) return <CompanySetupScreen />;
+  if (session.member === null) return <JoinScreen email={session.email} />;
 
   const { email, member } = session;
   // Another person, or other rights, start from an empty cache.

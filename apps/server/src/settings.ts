@@ -12,6 +12,20 @@ const MapEnvironment = z.object({
   MAP_ATTRIBUTION: z.string().default("© OpenStreetMap contributors"),
 });
 
+function isCompanyCreator(entry: string): boolean {
+  const address = entry.startsWith("@") ? `user${entry}` : entry;
+  return entry === "*" || z.regexes.email.test(address);
+}
+
+const CompanyCreators = z
+  .string()
+  .toLowerCase()
+  .transform((text) => text.split(/[\s,]+/).filter(Boolean))
+  .refine(
+    (entries) => entries.every(isCompanyCreator),
+    "must list addresses, @domains or *, as in ana@example.com,@example.org",
+  );
+
 const Environment = z.object({
   DATABASE_URL: z.string("is required, as in postgres://user:password@host/database").min(1),
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: "is required, as in smtps://user:password@host" }),
@@ -20,6 +34,7 @@ const Environment = z.object({
   HOST: z.string().default("127.0.0.1"),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   FILES_DIRECTORY: z.string().default(".data/files"),
+  COMPANY_CREATORS: CompanyCreators.default([]),
   TRUSTED_PROXIES: z.string().optional(),
   CREDENTIALS_KEY: z
     .string()
@@ -33,6 +48,8 @@ export interface ServerSettings {
   databaseUrl: string;
   /** The origin that people open, for links in emails and the cookie's Secure flag. */
   publicUrl: string;
+  /** Who may create a company: lower-case addresses, `@domain`s, or `*`. */
+  companyCreators: readonly string[];
   /** Comma-separated addresses or CIDR ranges whose X-Forwarded-For header is believed. */
   trustedProxies?: string;
   /** Null draws maps on the bundled outline alone. */
@@ -75,6 +92,7 @@ export function readSettings(environment: NodeJS.ProcessEnv): Settings {
   return {
     databaseUrl: data.DATABASE_URL,
     publicUrl: new URL(data.PUBLIC_URL).origin,
+    companyCreators: data.COMPANY_CREATORS,
     trustedProxies: data.TRUSTED_PROXIES,
     mapTiles: readMapTiles(environment),
     credentialsKey: data.CREDENTIALS_KEY,

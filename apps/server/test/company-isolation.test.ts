@@ -86,7 +86,7 @@ test.for(WRITE_NAMES)(
   },
 );
 
-test("only sign-in and company creation run outside a company's scope", () => {
+test("only sessions, company creation and membership run outside a company's scope", () => {
   const scopedNames = [...MEMBER_ENDPOINT_NAMES, ...LINK_ENDPOINT_NAMES];
   const unscopedNames = ENDPOINT_NAMES.filter((name) => !scopedNames.includes(name));
   expect(unscopedNames).toEqual([
@@ -94,7 +94,14 @@ test("only sign-in and company creation run outside a company's scope", () => {
     "signIn",
     "getSession",
     "signOut",
+    "listDevices",
+    "signOutDevice",
+    "signOutOtherDevices",
     "createCompany",
+    "getJoinOptions",
+    "acceptInvitation",
+    "declineInvitation",
+    "leaveCompany",
   ]);
 });
 

@@ -4,7 +4,13 @@ import { expect } from "vitest";
 import { test } from "./support/api-test";
 
 /** The log itself, request bookkeeping, and bulk data from the ECB and the tracking service. */
-const UNAUDITED_TABLES = ["audit_entries", "ecb_rates", "idempotency_keys", "vessel_positions"];
+const UNAUDITED_TABLES = [
+  "audit_entries",
+  "ecb_rates",
+  "idempotency_keys",
+  "invitation_mails",
+  "vessel_positions",
+];
 
 const PUBLIC_TABLES = "pg_class c where relkind = 'r' and relnamespace = 'public'::regnamespace";
 

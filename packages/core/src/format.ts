@@ -77,6 +77,11 @@ export class Formatter {
     return this.formatInstant(new Date(date), options);
   }
 
+  /** The date on which `timestamp` falls in `timeZone`. */
+  formatDateOf(timestamp: string, timeZone: string): string {
+    return this.formatInstant(new Date(timestamp), { dateStyle: "medium", timeZone });
+  }
+
   formatDateTime(timestamp: string, timeZone: string): string {
     const options = { dateStyle: "medium", timeStyle: "short", timeZone } as const;
     return this.formatInstant(new Date(timestamp), options);

@@ -33,6 +33,11 @@ export const LIMITS = {
   signInCodesPerEmailPerHour: 10,
   signInCodesPerIpPerHour: 60,
   sessionDays: 90,
+  sessionActivityMinutes: 5,
+  teamSize: 50,
+  invitationDays: 14,
+  invitationMailsPerEmailPerDay: 5,
+  invitationMailsPerCompanyPerDay: 100,
   mailRetryCount: 3,
   idempotencyKeyDays: 90,
 } as const;

@@ -3,6 +3,10 @@ export const RIGHTS = ["purchasePrices", "costs", "cash", "sell", "stock"] as co
 /** What an owner can grant to a member. */
 export type Right = (typeof RIGHTS)[number];
 
+export const ROLES = ["member", "owner"] as const;
+
+export type Role = (typeof ROLES)[number];
+
 export const PERMISSIONS = [...RIGHTS, "owner"] as const;
 
 export type Permission = (typeof PERMISSIONS)[number];
@@ -10,7 +14,7 @@ export type Permission = (typeof PERMISSIONS)[number];
 /** Landed cost, margin, markup, suggested price and stock value each reveal both. */
 export const LANDED_COST_RIGHTS = ["purchasePrices", "costs"] as const;
 
-export function listPermissions(user: { role: string; rights: readonly string[] }): Permission[] {
+export function listPermissions(user: { role: Role; rights: readonly string[] }): Permission[] {
   if (user.role === "owner") return [...PERMISSIONS];
   return RIGHTS.filter((right) => user.rights.includes(right));
 }

@@ -2,12 +2,15 @@ import { fileURLToPath } from "node:url";
 import type { ApiClient } from "@iom/core/contract/client";
 import type { MapTiles } from "@iom/core/contract/maps";
 import { serveWebApp } from "@iom/server/http/serve-web-app";
-import { test as baseTest, expect } from "@playwright/test";
+import { test as baseTest, expect, type BrowserContext } from "@playwright/test";
 import {
   startTestServer,
   type TestCompany,
   type TestServer,
 } from "../../../apps/server/test/support/test-server";
+import { createSimulatedBank } from "../../../dev/bank/simulated-bank";
+import { DEMO_EMAIL, seedDemoCompany } from "../../../dev/demo/seed-demo-company";
+import { createSimulatedTracker } from "../../../dev/vessels/simulated-tracker";
 
 const WEB_ROOT = fileURLToPath(new URL("../../../apps/client/dist", import.meta.url));
 
@@ -16,10 +19,14 @@ export const VIEWPORTS = {
   desktop: { width: 1440, height: 900 },
 };
 
+export function setSessionCookie(context: BrowserContext, server: TestServer, token: string) {
+  return context.addCookies([{ name: "iom_session", value: token, url: `${server.url}/api/` }]);
+}
+
 /** Runs the production web build. Asking for `company` or `api` signs the page in as a new owner. */
 export const test = baseTest.extend<
   { company: TestCompany; api: ApiClient },
-  { server: TestServer; mapTiles: MapTiles | null }
+  { server: TestServer; demo: Pick<TestCompany, "id" | "api" | "token">; mapTiles: MapTiles | null }
 >({
   mapTiles: [null, { scope: "worker", option: true }],
   server: [
@@ -30,12 +37,21 @@ export const test = baseTest.extend<
     },
     { scope: "worker" },
   ],
+  demo: [
+    async ({ server }, provide) => {
+      server.ports.vessels = createSimulatedTracker(server.clock);
+      server.ports.bank = createSimulatedBank(server.pool, server.clock);
+      await seedDemoCompany(server);
+      server.ports.vessels = undefined;
+      const owner = await server.signIn(DEMO_EMAIL);
+      await provide({ ...owner, id: (await owner.api.getCompany({})).id });
+    },
+    { scope: "worker" },
+  ],
   baseURL: ({ server }, provide) => provide(server.url),
   async company({ server, context }, provide) {
     const company = await server.createCompany();
-    await context.addCookies([
-      { name: "iom_session", value: company.token, url: `${server.url}/api/` },
-    ]);
+    await setSessionCookie(context, server, company.token);
     await provide(company);
   },
   api: ({ company }, provide) => provide(company.api),

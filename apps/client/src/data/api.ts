@@ -10,6 +10,9 @@ export type ServerStatus = "reachable" | "unreachable" | "unauthenticated";
 /** What the latest request showed. */
 export const serverStatus = new Observable<ServerStatus>("reachable");
 
+/** How many requests the server has refused for lack of a right. */
+export const forbiddenCount = new Observable(0);
+
 /** Calls the server at once. Screens read with `useQuery` and write with `writes` instead. */
 export const api = createApiClient({
   createId: randomUUID,
@@ -23,6 +26,7 @@ export const api = createApiClient({
       serverStatus.setValue(
         code === "unreachable" || code === "unauthenticated" ? code : "reachable",
       );
+      if (code === "forbidden") forbiddenCount.setValue(forbiddenCount.getValue() + 1);
       throw error;
     }
   },

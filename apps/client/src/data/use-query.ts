@@ -40,9 +40,12 @@ export function useQuery<Name extends ReadName>(
 export function useUncachedQuery<Name extends ReadName>(
   name: Name,
   input: RequestOf<Name>,
+  options?: Pick<SWRConfiguration, "refreshInterval">,
 ): Query<OutputOf<Name>> {
-  const { data, error, mutate } = useSWR<OutputOf<Name>, AppError>([name, input, useId()], () =>
-    api[name](input),
+  const { data, error, mutate } = useSWR<OutputOf<Name>, AppError>(
+    [name, input, useId()],
+    () => api[name](input),
+    options,
   );
   useRefreshAfterWrites(mutate);
   return { data, error };

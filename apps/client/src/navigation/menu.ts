@@ -1,3 +1,4 @@
+import type { Permission } from "@iom/core/permissions";
 import type { ParseKeys } from "i18next";
 import type { IconShape } from "../ui/icon";
 import {
@@ -22,7 +23,9 @@ import {
   StoreIcon,
   TruckIcon,
   Undo2Icon,
+  UsersIcon,
 } from "../ui/icons";
+import { canOpenRoute } from "./route-access";
 import type { RootRouteName } from "./routes";
 
 export interface MenuItem {
@@ -31,8 +34,13 @@ export interface MenuItem {
   icon: IconShape;
 }
 
+interface MenuGroup {
+  titleKey?: ParseKeys;
+  items: readonly MenuItem[];
+}
+
 /** The sidebar. On phones, the More tab lists the items that have no tab. */
-export const MENU: readonly { titleKey?: ParseKeys; items: readonly MenuItem[] }[] = [
+const MENU: readonly MenuGroup[] = [
   { items: [{ screen: "Home", labelKey: "navigation.home", icon: HouseIcon }] },
   {
     titleKey: "navigation.buying",
@@ -71,10 +79,19 @@ export const MENU: readonly { titleKey?: ParseKeys; items: readonly MenuItem[] }
     titleKey: "navigation.company",
     items: [
       { screen: "Bank", labelKey: "bank.title", icon: LandmarkIcon },
+      { screen: "Team", labelKey: "team.title", icon: UsersIcon },
       { screen: "Settings", labelKey: "company.settings", icon: SettingsIcon },
     ],
   },
 ];
+
+/** The menu without the screens that `permissions` cannot open. */
+export function getMenu(permissions: readonly Permission[]): MenuGroup[] {
+  return MENU.map(({ titleKey, items }) => ({
+    titleKey,
+    items: items.filter((item) => canOpenRoute(permissions, item.screen)),
+  }));
+}
 
 export function isInMenu(name: string): boolean {
   return MENU.some(({ items }) => items.some((item) => item.screen === name));

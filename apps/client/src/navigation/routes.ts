@@ -80,6 +80,7 @@ export type RouteParams = {
   BankAccounts: undefined;
   BankLine: RecordRoute;
 
+  Team: undefined;
   Settings: undefined;
   LegalDetails: undefined;
   Outbox: undefined;
@@ -158,6 +159,7 @@ export const ROUTE_PATHS: Record<RouteName, string> = {
   BankAccounts: "bank/accounts",
   BankLine: "bank/:id",
 
+  Team: "team",
   Settings: "settings",
   LegalDetails: "settings/invoices",
   Outbox: "unsent",

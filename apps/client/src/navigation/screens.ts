@@ -56,6 +56,7 @@ import { StoreScreen } from "../features/stores/store-screen";
 import { EditSupplierScreen, NewSupplierScreen } from "../features/suppliers/supplier-form-screen";
 import { SupplierListScreen } from "../features/suppliers/supplier-list-screen";
 import { SupplierScreen } from "../features/suppliers/supplier-screen";
+import { TeamScreen } from "../features/team/team-screen";
 import { MoreScreen } from "./more-screen";
 import { NotFoundScreen } from "./not-found-screen";
 import type { RouteName, RouteProps } from "./routes";
@@ -129,6 +130,7 @@ const SCREENS: { [Name in RouteName]: ComponentType<RouteProps<Name>> } = {
   BankAccounts: BankAccountsScreen,
   BankLine: BankLineScreen,
 
+  Team: TeamScreen,
   Settings: SettingsScreen,
   LegalDetails: LegalDetailsScreen,
   Outbox: OutboxScreen,

@@ -9,11 +9,13 @@ import {
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { Activity, type ReactNode } from "react";
 import { SafeAreaView } from "react-native-safe-area-context";
-import { useCompany } from "../data/member";
+import { useMember } from "../data/member";
 import { OutboxBar } from "../features/outbox/outbox-bar";
 import { Stack } from "../ui/stack";
 import { useTheme } from "../ui/theme";
 import { linking, STACKED_ROUTE_NAMES } from "./linking";
+import { NotAllowedScreen } from "./not-allowed-screen";
+import { canOpenRoute } from "./route-access";
 import { showsTabBar, TAB_NAVIGATOR_NAME, type RouteName } from "./routes";
 import { getScreen } from "./screens";
 import { Sidebar } from "./sidebar";
@@ -64,7 +66,7 @@ function StackedScreen({
 /** The signed-in app: tabs on phones, a sidebar on wide screens, and one stack for both. */
 export function Shell(): ReactNode {
   const { colors, isDark } = useTheme();
-  const company = useCompany();
+  const { company, permissions } = useMember();
   const { background, text, border } = colors;
   const navigationColors = {
     ...DefaultTheme.colors,
@@ -92,7 +94,11 @@ export function Shell(): ReactNode {
       >
         <RootStack.Screen name={TAB_NAVIGATOR_NAME} component={TabNavigator} />
         {STACKED_ROUTE_NAMES.map((name) => (
-          <RootStack.Screen key={name} name={name} component={getScreen(name)} />
+          <RootStack.Screen
+            key={name}
+            name={name}
+            component={canOpenRoute(permissions, name) ? getScreen(name) : NotAllowedScreen}
+          />
         ))}
       </RootStack.Navigator>
     </NavigationContainer>

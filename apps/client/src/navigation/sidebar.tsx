@@ -9,13 +9,13 @@ import { Row, Stack } from "../ui/stack";
 import { Caption, Text } from "../ui/text";
 import { createStyles, RADIUS, SPACE } from "../ui/theme";
 import { Link } from "./link";
-import { MENU, type MenuItem } from "./menu";
+import { getMenu, type MenuItem } from "./menu";
 import { ROUTE_PATHS, type RouteName } from "./routes";
 
 export function Sidebar({ routeName }: { routeName: RouteName }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { email, company } = useMember();
+  const { email, company, permissions } = useMember();
   const [currentSection] = ROUTE_PATHS[routeName].split("/");
 
   function renderItem({ screen, labelKey, icon }: MenuItem): ReactNode {
@@ -46,7 +46,7 @@ export function Sidebar({ routeName }: { routeName: RouteName }): ReactNode {
         </Stack>
       </Row>
       <ScrollView contentContainerStyle={styles.groups}>
-        {MENU.map(({ titleKey, items }, index) => (
+        {getMenu(permissions).map(({ titleKey, items }, index) => (
           <View key={index}>
             {titleKey && <Caption style={styles.groupTitle}>{t(titleKey)}</Caption>}
             {items.map(renderItem)}

@@ -2,7 +2,8 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { Icon } from "./icon";
 import { CheckIcon } from "./icons";
-import { Text } from "./text";
+import { Stack } from "./stack";
+import { Caption, Text } from "./text";
 import { createStyles, RADIUS, SPACE } from "./theme";
 import { Touchable } from "./touchable";
 
@@ -10,11 +11,13 @@ interface CheckboxProps {
   label: string;
   /** In a table row, where only screen readers need the label. */
   isLabelHidden?: boolean;
+  hint?: string;
   isChecked: boolean;
   onChange: (isChecked: boolean) => void;
 }
 
-export function Checkbox({ label, isLabelHidden, isChecked, onChange }: CheckboxProps): ReactNode {
+export function Checkbox(props: CheckboxProps): ReactNode {
+  const { label, isLabelHidden, hint, isChecked, onChange } = props;
   const styles = useStyles();
   return (
     <Touchable
@@ -28,7 +31,12 @@ export function Checkbox({ label, isLabelHidden, isChecked, onChange }: Checkbox
       <View style={[styles.box, isChecked && styles.checked]}>
         {isChecked && <Icon shape={CheckIcon} color="background" size={14} />}
       </View>
-      {!isLabelHidden && <Text>{label}</Text>}
+      {!isLabelHidden && (
+        <Stack style={styles.text}>
+          <Text>{label}</Text>
+          {hint !== undefined && <Caption>{hint}</Caption>}
+        </Stack>
+      )}
     </Touchable>
   );
 }
@@ -50,5 +58,6 @@ const useStyles = createStyles(({ colors, controlHeight, isWide }) => ({
     borderRadius: RADIUS,
     borderColor: colors.borderStrong,
   },
+  text: { flexShrink: 1 },
   checked: { borderColor: colors.text, backgroundColor: colors.text },
 }));

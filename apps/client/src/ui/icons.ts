@@ -40,6 +40,7 @@ export { default as InfoIcon } from "lucide-react-native/icons/info";
 export { default as LandmarkIcon } from "lucide-react-native/icons/landmark";
 export { default as LanguagesIcon } from "lucide-react-native/icons/languages";
 export { default as Link2OffIcon } from "lucide-react-native/icons/link-2-off";
+export { default as LockIcon } from "lucide-react-native/icons/lock";
 export { default as LogOutIcon } from "lucide-react-native/icons/log-out";
 export { default as MailIcon } from "lucide-react-native/icons/mail";
 export { default as MapPinIcon } from "lucide-react-native/icons/map-pin";
@@ -75,6 +76,7 @@ export { default as TriangleAlertIcon } from "lucide-react-native/icons/triangle
 export { default as TruckIcon } from "lucide-react-native/icons/truck";
 export { default as Undo2Icon } from "lucide-react-native/icons/undo-2";
 export { default as UploadIcon } from "lucide-react-native/icons/upload";
+export { default as UsersIcon } from "lucide-react-native/icons/users";
 export { default as XIcon } from "lucide-react-native/icons/x";
 export { default as ZoomInIcon } from "lucide-react-native/icons/zoom-in";
 export { default as ZoomOutIcon } from "lucide-react-native/icons/zoom-out";

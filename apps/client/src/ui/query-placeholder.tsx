@@ -5,7 +5,7 @@ import { refreshQueries } from "../data/query-cache";
 import type { Query } from "../data/use-query";
 import { describeError } from "./describe-error";
 import { EmptyState } from "./empty-state";
-import { CircleAlertIcon } from "./icons";
+import { CircleAlertIcon, LockIcon } from "./icons";
 import { Stack } from "./stack";
 import { createStyles, SPACE } from "./theme";
 
@@ -15,6 +15,9 @@ const SKELETON_WIDTHS = ["60%", "90%", "75%", "85%"] as const;
 export function QueryPlaceholder({ query }: { query: Query<unknown> }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  if (query.error?.code === "forbidden") {
+    return <EmptyState icon={LockIcon} title={describeError(query.error)} />;
+  }
   if (query.error) {
     const retryAction = { label: t("common.retry"), onPress: refreshQueries };
     return (

@@ -33,6 +33,7 @@ import { storePortalRoutes } from "./store-portal/routes";
 import { storeRoutes } from "./stores/routes";
 import { supplierPaymentRoutes } from "./supplier-payments/routes";
 import { supplierRoutes } from "./suppliers/routes";
+import { teamRoutes } from "./team/routes";
 import { trackingRoutes } from "./tracking/routes";
 
 export const routes: Routes<Endpoints> = {
@@ -69,5 +70,6 @@ export const routes: Routes<Endpoints> = {
   ...storeRoutes,
   ...supplierPaymentRoutes,
   ...supplierRoutes,
+  ...teamRoutes,
   ...trackingRoutes,
 };

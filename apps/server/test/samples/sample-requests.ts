@@ -12,6 +12,7 @@ import { importProgressSamples } from "./import-progress";
 import { roundSamples } from "./rounds";
 import { sellingSamples } from "./selling";
 import { stockSamples } from "./stock";
+import { teamSamples } from "./team";
 
 /**
  * For each scoped endpoint, a function that creates the records it needs and returns a valid input.
@@ -29,6 +30,7 @@ const samples = {
   ...roundSamples,
   ...sellingSamples,
   ...stockSamples,
+  ...teamSamples,
 };
 
 export const MEMBER_ENDPOINT_NAMES = ENDPOINT_NAMES.filter((name) =>

@@ -3,6 +3,7 @@ import { mkdtemp, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { setTimeout } from "node:timers/promises";
+import type { ApiClient } from "@iom/core/contract/client";
 import type { MapTiles } from "@iom/core/contract/maps";
 import type { FastifyPluginAsync } from "fastify";
 import pg from "pg";
@@ -49,14 +50,16 @@ export async function startTestServer(
     mail: createSmtpMailer({ url: inbox.url, from: "app@example.com" }),
     routing: straightLineRouting,
   };
+  const settings = {
+    databaseUrl: database.url,
+    publicUrl: "http://127.0.0.1",
+    companyCreators: ["*"],
+    trustedProxies: "127.0.0.1",
+    mapTiles,
+    credentialsKey: randomBytes(32).toString("hex"),
+  };
   const server = await createServer({
-    settings: {
-      databaseUrl: database.url,
-      publicUrl: "http://127.0.0.1",
-      trustedProxies: "127.0.0.1",
-      mapTiles,
-      credentialsKey: randomBytes(32).toString("hex"),
-    },
+    settings,
     logger: pino({ level: "info" }, { write: recordLog }),
     webApp,
     ports,
@@ -99,14 +102,26 @@ export async function startTestServer(
     return { ...owner, id: (await owner.api.getCompany({})).id };
   }
 
-  async function addMember(company: { id: string }, rights: string[]) {
-    const email = createEmail();
-    await query(
-      `insert into users (company_id, email, role, rights, language, joined_at)
-       values ($1, $2, 'member', $3, 'en', now())`,
-      [company.id, email, rights],
-    );
-    return signIn(email);
+  /** Waits for the email, so that it cannot be taken for a later sign-in code. */
+  async function inviteMember({ api }: { api: ApiClient }, fields = {}) {
+    const defaults = { email: createEmail(), role: "member", rights: [], language: "en" } as const;
+    const invitation = { id: randomUUID(), ...defaults, ...fields };
+    const [mail] = await Promise.all([
+      inbox.waitForMail(invitation.email),
+      api.inviteMember(invitation),
+    ]);
+    return { ...invitation, mail };
+  }
+
+  async function addMember(
+    company: { id: string; api: ApiClient },
+    rights: string[],
+    role = "member",
+  ) {
+    const member = await signIn();
+    const { id } = await inviteMember(company, { email: member.email, role, rights });
+    await member.api.acceptInvitation({ companyId: company.id, language: "en" });
+    return { ...member, id };
   }
 
   /** Skips the backoff delays, and resolves once no job is left. */
@@ -132,6 +147,7 @@ export async function startTestServer(
   return {
     url,
     clock,
+    settings,
     ports,
     inbox,
     errorLogs,
@@ -141,6 +157,7 @@ export async function startTestServer(
     createVisitor,
     signIn,
     createCompany,
+    inviteMember,
     addMember,
     drainJobs,
     stop,

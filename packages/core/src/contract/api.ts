@@ -34,6 +34,7 @@ import { storePortalEndpoints } from "./store-portal";
 import { storeEndpoints } from "./stores";
 import { supplierPaymentEndpoints } from "./supplier-payments";
 import { supplierEndpoints } from "./suppliers";
+import { teamEndpoints } from "./team";
 import { trackingEndpoints } from "./tracking";
 
 /** The whole API. Routes, the typed client and the OpenAPI document derive from it. */
@@ -73,6 +74,7 @@ export const endpoints = {
   ...storeEndpoints,
   ...supplierPaymentEndpoints,
   ...supplierEndpoints,
+  ...teamEndpoints,
   ...trackingEndpoints,
 };
 

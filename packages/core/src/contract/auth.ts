@@ -3,7 +3,7 @@ import { PERMISSIONS } from "../permissions";
 import { Company } from "./company";
 import { ANY_MEMBER, defineEndpoints } from "./endpoint";
 import { toIssue } from "./field-errors";
-import { Email, Id, LanguageCode, NoInput, NoOutput } from "./fields";
+import { ById, Email, Id, LanguageCode, NoInput, NoOutput, optional } from "./fields";
 
 export const SIGN_IN_CODE_LENGTH = 6;
 
@@ -30,6 +30,22 @@ export type Member = z.output<typeof Member>;
 export const Session = z.object({ email: z.string(), member: Member.nullable() });
 export type Session = z.output<typeof Session>;
 
+const AppPlatform = z.enum(["android", "ios"]);
+export type AppPlatform = z.output<typeof AppPlatform>;
+
+/** One session of the signed-in person. */
+export const Device = z.object({
+  id: Id,
+  isPhoneApp: z.boolean(),
+  browser: z.string().nullable(),
+  system: z.string().nullable(),
+  signedInAt: z.string(),
+  /** Up to `LIMITS.sessionActivityMinutes` earlier than its latest request. */
+  lastActiveAt: z.string(),
+  isCurrent: z.boolean(),
+});
+export type Device = z.output<typeof Device>;
+
 export const authEndpoints = defineEndpoints({
   requestSignInCode: {
     summary: "Email a sign-in code. The answer is the same for known and unknown addresses.",
@@ -48,6 +64,8 @@ export const authEndpoints = defineEndpoints({
       email: Email,
       code: SignInCode,
       transport: z.enum(["cookie", "token"]).default("token"),
+      /** Sent by the phone app, whose user agent names only an HTTP library. */
+      appPlatform: optional(AppPlatform),
     }),
     output: z.object({ token: z.string().nullable() }),
   },
@@ -64,6 +82,32 @@ export const authEndpoints = defineEndpoints({
     method: "DELETE",
     path: "/api/session",
     access: "signedIn",
+    input: NoInput,
+    output: NoOutput,
+  },
+  listDevices: {
+    summary: "List the signed-in person's sessions, the current one first.",
+    method: "GET",
+    path: "/api/session/devices",
+    access: "signedIn",
+    input: NoInput,
+    output: z.array(Device),
+  },
+  signOutDevice: {
+    summary: "Revoke one of the signed-in person's sessions. No effect on anyone else's.",
+    method: "DELETE",
+    path: "/api/session/devices/:id",
+    access: "signedIn",
+    isOnlineOnly: true,
+    input: ById,
+    output: NoOutput,
+  },
+  signOutOtherDevices: {
+    summary: "Revoke all the signed-in person's sessions but the current one.",
+    method: "DELETE",
+    path: "/api/session/devices",
+    access: "signedIn",
+    isOnlineOnly: true,
     input: NoInput,
     output: NoOutput,
   },

@@ -13,6 +13,7 @@ import { dailyChecks } from "./daily-checks";
 import { dashboard } from "./dashboard";
 import { deliveries } from "./deliveries";
 import { deliveryNote } from "./delivery-note";
+import { devices } from "./devices";
 import { documents } from "./documents";
 import { errors } from "./errors";
 import { fields } from "./fields";
@@ -45,6 +46,7 @@ import { storePortal } from "./store-portal";
 import { stores } from "./stores";
 import { supplierPayments } from "./supplier-payments";
 import { suppliers } from "./suppliers";
+import { team } from "./team";
 import { tracking } from "./tracking";
 
 /** Every text of the screens, errors and emails, by feature. */
@@ -64,6 +66,7 @@ export const messages = {
   dashboard,
   deliveries,
   deliveryNote,
+  devices,
   documents,
   errors,
   fields,
@@ -96,5 +99,6 @@ export const messages = {
   stores,
   supplierPayments,
   suppliers,
+  team,
   tracking,
 };

@@ -1,6 +1,7 @@
-import { authEndpoints } from "@iom/core/contract/auth";
+import { authEndpoints, type AppPlatform } from "@iom/core/contract/auth";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { Platform } from "react-native";
 import { api } from "../../data/api";
 import { signIn } from "../../data/session";
 import { Button } from "../../ui/button";
@@ -11,6 +12,8 @@ import { showToast } from "../../ui/toast";
 import { useFormatter } from "../../ui/use-formatter";
 import { EntryForm } from "./entry-form";
 import { EntryLayout } from "./entry-layout";
+
+const APP_PLATFORM = Platform.select<AppPlatform>({ android: "android", ios: "ios" });
 
 function EmailStep({ onCodeSent }: { onCodeSent: (email: string) => void }): ReactNode {
   const { t } = useTranslation();
@@ -52,7 +55,7 @@ function CodeStep({
   const { language } = useFormatter();
   const form = useForm({
     schema: authEndpoints.signIn.input,
-    initialValues: { email },
+    initialValues: { email, appPlatform: APP_PLATFORM },
     onSubmit: signIn,
   });
 

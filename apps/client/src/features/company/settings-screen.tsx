@@ -1,7 +1,7 @@
 import { companyEndpoints, type Company } from "@iom/core/contract/company";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { useDisabledReason } from "../../data/member";
+import { useCanCall, useDisabledReason } from "../../data/member";
 import { useQuery } from "../../data/use-query";
 import { writes } from "../../data/writes";
 import { FieldRow } from "../../ui/form/field";
@@ -14,9 +14,11 @@ import { useRecordForm } from "../../ui/form/use-record-form";
 import { LoadingScreen } from "../../ui/loading-screen";
 import { Section } from "../../ui/section";
 import { showToast } from "../../ui/toast";
+import { DevicesSection } from "../auth/devices-section";
 import { DailyChecksSection } from "../daily-checks/daily-checks-section";
 import { AccountSection } from "./account-section";
 import { LegalDetailsSection } from "./legal-details-section";
+import { MemberSettings } from "./member-settings";
 import { TIME_ZONE_OPTIONS } from "./time-zones";
 
 function SettingsForm({ company }: { company: Company }): ReactNode {
@@ -73,6 +75,7 @@ function SettingsForm({ company }: { company: Company }): ReactNode {
       <LegalDetailsSection company={company} />
       <DailyChecksSection />
       <AccountSection />
+      <DevicesSection />
     </FormScreen>
   );
 }
@@ -80,6 +83,7 @@ function SettingsForm({ company }: { company: Company }): ReactNode {
 export function SettingsScreen(): ReactNode {
   const { t } = useTranslation();
   const query = useQuery("getCompany", {});
+  const canEdit = useCanCall("updateCompany");
   if (!query.data) return <LoadingScreen title={t("company.settings")} query={query} />;
-  return <SettingsForm company={query.data} />;
+  return canEdit ? <SettingsForm company={query.data} /> : <MemberSettings company={query.data} />;
 }

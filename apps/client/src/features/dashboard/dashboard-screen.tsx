@@ -22,6 +22,7 @@ import { UnpaidInvoicesTile } from "../payments/unpaid-invoices-tile";
 import { PortAlerts } from "../daily-checks/port-alerts";
 import { useScanAction } from "../proformas/use-scan-action";
 import { useNewSupplierAction } from "../suppliers/use-new-supplier-action";
+import { ReceivedInvitations } from "../team/received-invitations";
 import { ImportsByStage } from "./imports-by-stage";
 
 function Tiles({ dashboard }: { dashboard: Dashboard }): ReactNode {
@@ -78,6 +79,7 @@ export function DashboardScreen(): ReactNode {
       subtitle={formatter.formatInstant(new Date(today), { dateStyle: "full", timeZone: "UTC" })}
       primaryAction={dashboard?.hasImport && scanAction}
     >
+      <ReceivedInvitations />
       {!dashboard && <QueryPlaceholder query={query} />}
       {dashboard?.hasImport === false && (
         <EmptyState

@@ -2,8 +2,8 @@ import type { InputOf } from "@iom/core/contract/api";
 import type { SalesDocKind } from "@iom/core/lifecycles/sales-lifecycle";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { useCanCall } from "../../data/member";
-import { MENU } from "../../navigation/menu";
+import { useCanCall, useMember } from "../../data/member";
+import { getMenu } from "../../navigation/menu";
 import { useNavigator } from "../../navigation/use-navigator";
 import type { Action } from "../../ui/action";
 import { FileTextIcon, ReceiptTextIcon, Undo2Icon } from "../../ui/icons";
@@ -50,8 +50,10 @@ function SalesDocList({ kind, filters = [], ...actions }: SalesDocListProps): Re
 function useSalesSectionActions(): Action[] {
   const { t } = useTranslation();
   const navigator = useNavigator();
+  const { permissions } = useMember();
   if (useTheme().isWide) return [];
-  return MENU.filter((group) => group.titleKey === "navigation.sales")
+  return getMenu(permissions)
+    .filter((group) => group.titleKey === "navigation.sales")
     .flatMap((group) => group.items)
     .filter((item) => item.screen !== "Invoices")
     .map(({ screen, labelKey, icon }) => ({

@@ -15,6 +15,7 @@ export const purgeExpiredJob: Job = {
       .deleteFrom("internal.signInCodes")
       .where("createdAt", "<", subtractDays(1))
       .execute();
+    await database.deleteFrom("invitationMails").where("createdAt", "<", subtractDays(1)).execute();
     await database
       .deleteFrom("idempotencyKeys")
       .where("createdAt", "<", subtractDays(LIMITS.idempotencyKeyDays))

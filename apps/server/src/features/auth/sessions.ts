@@ -1,15 +1,17 @@
 import { createHash, randomBytes } from "node:crypto";
-import type { Member } from "@iom/core/contract/auth";
-import { DAY_MS } from "@iom/core/dates";
+import type { AppPlatform, Member } from "@iom/core/contract/auth";
+import { DAY_MS, MINUTE_MS } from "@iom/core/dates";
 import { AppError } from "@iom/core/errors";
 import { LIMITS } from "@iom/core/limits";
 import { listPermissions } from "@iom/core/permissions";
 import type { Database } from "../../db/database";
 import type { PublicContext, SessionContext } from "../../http/handler";
+import { IS_ACTIVE_MEMBER } from "../team/user-status";
 
 const COOKIE_NAME = "iom_session";
 const COOKIE_PATH = "/api";
 const SESSION_LIFETIME_MS = LIMITS.sessionDays * DAY_MS;
+const ACTIVITY_INTERVAL_MS = LIMITS.sessionActivityMinutes * MINUTE_MS;
 
 function hashToken(token: string): Buffer {
   return createHash("sha256").update(token).digest();
@@ -18,6 +20,7 @@ function hashToken(token: string): Buffer {
 export async function createSession(
   { services, request }: PublicContext,
   email: string,
+  appPlatform: AppPlatform | null,
 ): Promise<string> {
   const token = randomBytes(32).toString("base64url");
   const createdAt = services.ports.clock.now();
@@ -27,7 +30,9 @@ export async function createSession(
       tokenHash: hashToken(token),
       email,
       userAgent: request.headers["user-agent"]?.slice(0, LIMITS.nameLength),
+      appPlatform,
       createdAt,
+      lastActiveAt: createdAt,
       expiresAt: new Date(createdAt.getTime() + SESSION_LIFETIME_MS),
     })
     .execute();
@@ -56,8 +61,7 @@ async function findMember(database: Database, email: string): Promise<Member | n
     .select(["users.id as userId", "role", "rights", "language"])
     .select(["companies.id", "name", "baseCurrency", "timeZone", "defaultVatPct"])
     .where("users.email", "=", email)
-    .where("joinedAt", "is not", null)
-    .where("removedAt", "is", null)
+    .where(IS_ACTIVE_MEMBER)
     .executeTakeFirst();
   if (!row) return null;
 
@@ -74,11 +78,21 @@ export async function authenticateRequest({
     request.headers.authorization?.replace(/^Bearer /i, "") ?? request.cookies[COOKIE_NAME];
   if (!token) throw new AppError("unauthenticated");
 
-  const session = await services.database
+  const { database, ports } = services;
+  const now = ports.clock.now();
+  const { id, email, lastActiveAt } = await database
     .selectFrom("internal.sessions")
-    .select(["id", "email"])
+    .select(["id", "email", "lastActiveAt"])
     .where("tokenHash", "=", hashToken(token))
-    .where("expiresAt", ">", services.ports.clock.now())
+    .where("expiresAt", ">", now)
     .executeTakeFirstOrThrow(() => new AppError("unauthenticated"));
-  return { ...session, member: await findMember(services.database, session.email) };
+
+  if (now.getTime() - lastActiveAt.getTime() >= ACTIVITY_INTERVAL_MS) {
+    await database
+      .updateTable("internal.sessions")
+      .set({ lastActiveAt: now })
+      .where("id", "=", id)
+      .execute();
+  }
+  return { id, email, member: await findMember(database, email) };
 }

@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import type { InputOf } from "@iom/core/contract/api";
+import { AppError } from "@iom/core/errors";
 import { getTranslator } from "@iom/core/locales/translator";
 import { PERMISSIONS } from "@iom/core/permissions";
 import { runInScope } from "../../context";
@@ -7,6 +8,7 @@ import type { SessionContext } from "../../http/handler";
 import { locateDepot } from "../addresses/save-pins";
 import { createDefaultPriceList } from "../pricing/price-lists";
 import { insertBundledRates } from "../rates/insert-bundled-rates";
+import { canCreateCompany } from "./company-creators";
 
 const INITIAL_VAT_PCT = "20";
 
@@ -15,8 +17,9 @@ export async function createCompany(
   { language, markupPct, ...fields }: InputOf<"createCompany">,
 ): Promise<void> {
   if (session.member) return;
-
   const { email } = session;
+  if (!canCreateCompany(services.settings.companyCreators, email)) throw new AppError("forbidden");
+
   const company = { ...fields, id: randomUUID(), defaultVatPct: INITIAL_VAT_PCT };
   const actor = { userId: randomUUID(), label: email, permissions: PERMISSIONS };
 

@@ -9,6 +9,7 @@ import { queueMail } from "../../mail/queue-mail";
 import { renderMail, type MailBlock } from "../../mail/render-mail";
 import type { Mail } from "../../ports";
 import { isContainerDue } from "../containers/read-containers";
+import { IS_ACTIVE_MEMBER } from "../team/user-status";
 import { announcedEta, listPortAlerts } from "./port-alerts";
 
 interface Recipient {
@@ -56,8 +57,7 @@ export async function sendPortAlerts(ctx: Context): Promise<number> {
     .selectFrom("users")
     .select(["email", "language"])
     .where("role", "=", "owner")
-    .where("joinedAt", "is not", null)
-    .where("removedAt", "is", null)
+    .where(IS_ACTIVE_MEMBER)
     .execute();
   for (const alert of alerts) {
     for (const owner of owners) await queueMail(ctx, composeMail(ctx, alert, owner));

@@ -1,0 +1,61 @@
+import type { SentInvitation } from "@iom/core/contract/team";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { useCanCall, useCompany, useDisabledReason } from "../../data/member";
+import { writes } from "../../data/writes";
+import { ActionMenu } from "../../ui/action-menu";
+import { BanIcon, MailIcon, PencilIcon } from "../../ui/icons";
+import { LedgerRow } from "../../ui/ledger-row";
+import { Row } from "../../ui/stack";
+import { Status } from "../../ui/status";
+import { useFormatter } from "../../ui/use-formatter";
+import { describeAccess } from "./describe-access";
+import { showOutcome } from "./show-outcome";
+
+interface InvitationRowProps {
+  invitation: SentInvitation;
+  onEdit: () => void;
+}
+
+export function InvitationRow({ invitation, onEdit }: InvitationRowProps): ReactNode {
+  const { t } = useTranslation();
+  const { id, email, role, isExpired } = invitation;
+  const date = useFormatter().formatDateOf(invitation.expiresAt, useCompany().timeZone);
+  const canManage = useCanCall("resendInvitation");
+  const disabledReason = useDisabledReason("resendInvitation");
+
+  async function resendInvitation(): Promise<void> {
+    showOutcome(await writes.resendInvitation({ id }), t("team.invitationSent", { email }));
+  }
+
+  async function cancelInvitation(): Promise<void> {
+    showOutcome(await writes.cancelInvitation({ id }), t("team.invitationCancelled"));
+  }
+
+  const actions = [
+    { label: t("team.resend"), icon: MailIcon, onPress: resendInvitation, disabledReason },
+    { label: t("team.changeRights"), icon: PencilIcon, onPress: onEdit, disabledReason },
+    {
+      label: t("team.cancelInvitation"),
+      icon: BanIcon,
+      isDestructive: true,
+      onPress: cancelInvitation,
+      disabledReason,
+    },
+  ];
+  return (
+    <LedgerRow
+      label={email}
+      details={[
+        t(`team.roles.${role}`),
+        describeAccess(invitation, t),
+        !isExpired && t("team.validUntil", { date }),
+      ]}
+    >
+      <Row gap="sm">
+        {isExpired && <Status tone="warning" label={t("team.expired")} />}
+        {canManage && <ActionMenu actions={actions} />}
+      </Row>
+    </LedgerRow>
+  );
+}
