@@ -1,7 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { ENDPOINT_NAMES, endpoints } from "@iom/core/contract/api";
 import { isWrite } from "@iom/core/contract/endpoint";
-import { Id } from "@iom/core/contract/fields";
 import { expect } from "vitest";
 import {
   LINK_ENDPOINT_NAMES,
@@ -10,27 +9,10 @@ import {
 } from "./samples/sample-requests";
 import { test } from "./support/api-test";
 import { snapshotCompany } from "./support/company-snapshot";
+import { listIds, mapIds } from "./support/map-values";
 
 const READ_NAMES = MEMBER_ENDPOINT_NAMES.filter((name) => !isWrite(endpoints[name]));
 const WRITE_NAMES = MEMBER_ENDPOINT_NAMES.filter((name) => isWrite(endpoints[name]));
-
-/** Copies `input` with each UUID replaced by `replace(uuid, index)`. */
-function mapIds(input, replace) {
-  let index = 0;
-  function mapValue(value) {
-    if (Id.safeParse(value).success) return replace(value, index++);
-    if (Array.isArray(value)) return value.map(mapValue);
-    if (value?.constructor !== Object) return value;
-    return Object.fromEntries(Object.entries(value).map(([key, child]) => [key, mapValue(child)]));
-  }
-  return mapValue(input);
-}
-
-function listIds(input) {
-  const ids: string[] = [];
-  mapIds(input, (id) => ids.push(id));
-  return ids;
-}
 
 function captureOutcome(request: Promise<unknown>) {
   return request.then(

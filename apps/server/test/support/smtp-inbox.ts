@@ -33,6 +33,7 @@ export async function startSmtpInbox() {
 
   return {
     url: `smtp://127.0.0.1:${listener.address().port}`,
+    mails,
     listMails: (address: string) => mails.filter((mail) => mail.to === address),
     waitForMail: async (address: string) => (await once(arrivals, address))[0],
     failDeliveries: (address: string, count: number) => failuresLeft.set(address, count),

@@ -87,8 +87,8 @@ export async function listOrders(ctx: Context, query: Query): Promise<Page<Order
 }
 
 export function countOrders(ctx: Context): Promise<OrderCounts> {
-  // An order arrives with a higher seq, changes to a higher version, or leaves the count.
-  const revision = sql<string>`concat_ws('.', max(seq), count(*), sum(version))`;
+  // An order arrives with a later time, changes to a higher version, or leaves the count.
+  const revision = sql<string>`concat_ws('.', max(created_at), count(*), sum(version))`;
   return ctx.db
     .selectFrom("storeOrders")
     .select(({ fn }) => [

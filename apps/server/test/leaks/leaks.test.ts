@@ -1,0 +1,150 @@
+// Two companies are planted alike, except for the secrets that a viewer may not read. If the viewer
+// gets the same answers from both, then no figure, sort order, filter, file, email or error text
+// gives those secrets away. An endpoint joins through its sample request in test/samples.
+import { endpoints } from "@iom/core/contract/api";
+import { isWrite } from "@iom/core/contract/endpoint";
+import { LINK_KINDS } from "@iom/core/links";
+import { RIGHTS } from "@iom/core/permissions";
+import { expect, vi } from "vitest";
+import { connectApi } from "../../../../dev/api-session";
+import {
+  LINK_ENDPOINT_NAMES,
+  MEMBER_ENDPOINT_NAMES,
+  prepareSampleRequest,
+} from "../samples/sample-requests";
+import { test as apiTest } from "../support/api-test";
+import { overrideMugPrice, plantSecrets } from "./plant-secrets";
+import { readMailText, readResponseText } from "./readable-text";
+import { listInputVariants, listRecords, retargetInput } from "./request-variants";
+import {
+  ALL_CLEARANCES,
+  findSecrets,
+  listMemberClearances,
+  selectSecrets,
+  type Clearance,
+} from "./secrets";
+
+// Each case sends several thousand requests.
+vi.setConfig({ testTimeout: 600_000 });
+
+const ACTION_RIGHTS = ["sell", "stock"];
+const READ_RIGHTS = RIGHTS.filter((right) => !ACTION_RIGHTS.includes(right));
+
+const SCOPED_NAMES = [...LINK_ENDPOINT_NAMES, ...MEMBER_ENDPOINT_NAMES];
+const READ_NAMES = SCOPED_NAMES.filter((name) => !isWrite(endpoints[name]));
+const WRITE_NAMES = SCOPED_NAMES.filter((name) => isWrite(endpoints[name]));
+
+const test = apiTest.extend({
+  samples: [
+    async ({ server }, provide) => {
+      const company = await server.createCompany();
+      const inputsByName = new Map();
+      for (const name of SCOPED_NAMES) {
+        const input = await prepareSampleRequest(name, company.api, { server, company });
+        inputsByName.set(name, listInputVariants(name, input));
+      }
+      await provide({ inputsByName, records: await listRecords(server, company.id) });
+    },
+    { scope: "file" },
+  ],
+});
+
+function listSubsets(items: readonly string[]): string[][] {
+  return items.reduce(
+    (subsets, item) => subsets.flatMap((subset) => [subset, [...subset, item]]),
+    [[]],
+  );
+}
+
+async function createPlantedCompany(server, clearances: Clearance[]) {
+  const company = await server.createCompany();
+  const tokens = await plantSecrets(company.api, selectSecrets(clearances));
+  await server.drainJobs();
+  return { ...company, tokens, records: await listRecords(server, company.id) };
+}
+
+/** The text of each answer that `viewers` get from the endpoints `names`. */
+async function collectResponses(samples, company, viewers, names: string[]) {
+  const responses = [];
+  for (const name of names) {
+    const variants = samples.inputsByName.get(name);
+    const inputs = variants.flatMap((input) =>
+      retargetInput(input, samples.records, company.records),
+    );
+    for (const { label, api, token } of viewers) {
+      const callEndpoint = async (input) => ({
+        source: `${name} as ${label}`,
+        text: await readResponseText(api[name]({ ...input, token })),
+      });
+      if (isWrite(endpoints[name])) {
+        for (const input of inputs) responses.push(await callEndpoint(input));
+      } else {
+        responses.push(...(await Promise.all(inputs.map(callEndpoint))));
+      }
+    }
+  }
+  return responses;
+}
+
+/** Everything that reaches the viewers of a new company, or anyone but its owner by email. */
+async function collectOutputs({ server, samples }, clearances: Clearance[], createViewers) {
+  await server.drainJobs();
+  const earlierMailCount = server.inbox.mails.length;
+  const company = await createPlantedCompany(server, clearances);
+  const viewers = await createViewers(company);
+  const reads = await collectResponses(samples, company, viewers, READ_NAMES);
+  await overrideMugPrice(company.api);
+  const writes = await collectResponses(samples, company, viewers, WRITE_NAMES);
+
+  await server.drainJobs();
+  const mails = server.inbox.mails
+    .slice(earlierMailCount)
+    .filter(({ to, subject }) => to !== company.email && !subject.includes("sign-in code"));
+  const mailTexts = await Promise.all(mails.map(readMailText));
+  return [...reads, ...writes, ...mailTexts.toSorted().map((text) => ({ source: "email", text }))];
+}
+
+async function expectNoLeak(fixtures, clearances: Clearance[], createViewers) {
+  const outputs = await collectOutputs(fixtures, ALL_CLEARANCES, createViewers);
+  const twinOutputs = await collectOutputs(fixtures, clearances, createViewers);
+
+  const missingClearances = ALL_CLEARANCES.filter((clearance) => !clearances.includes(clearance));
+  for (const [index, { source, text }] of outputs.entries()) {
+    expect.soft(findSecrets(text, missingClearances), source).toEqual([]);
+    expect.soft(twinOutputs[index]?.text, source).toBe(text);
+    expect.soft(text, source).not.toContain('"code": "internal"');
+  }
+  expect(twinOutputs).toHaveLength(outputs.length);
+}
+
+test("the owner reads every planted secret", async ({ server, samples }) => {
+  const company = await createPlantedCompany(server, ALL_CLEARANCES);
+  const responses = await collectResponses(samples, company, [company], READ_NAMES);
+
+  const text = responses.map((response) => response.text).join();
+  expect(findSecrets(text, ALL_CLEARANCES)).toEqual(Object.values(selectSecrets(ALL_CLEARANCES)));
+});
+
+test.for(listSubsets(READ_RIGHTS).map((readRights) => ({ readRights })))(
+  "a member with $readRights learns nothing that needs another right",
+  async ({ readRights }, { server, samples }) => {
+    await expectNoLeak({ server, samples }, listMemberClearances(readRights), async (company) => {
+      const members = [];
+      for (const actionRights of listSubsets(ACTION_RIGHTS)) {
+        const rights = [...readRights, ...actionRights];
+        members.push({ label: `[${rights}]`, api: (await server.addMember(company, rights)).api });
+      }
+      return members;
+    });
+  },
+);
+
+test("no link reveals a cost, a payment or a supplier", async ({ server, samples }) => {
+  await expectNoLeak({ server, samples }, [], ({ tokens }) =>
+    LINK_KINDS.map((kind) => ({
+      label: `${kind} link`,
+      api: connectApi(server.url, { authorization: `Bearer ${tokens[kind]}` }),
+      token: tokens[kind],
+    })),
+  );
+});
