@@ -97,6 +97,23 @@ export async function insertRows<Table extends TableWith<"id">>(
   `.execute(ctx.db);
 }
 
+/** Whole rows, of which the updated ones are locked and carry their stored `version`. */
+export interface RowChanges<Row> {
+  created: Row[];
+  updated: Row[];
+}
+
+/** Locks every row of the company, in id order. */
+export async function lockAllRows(ctx: Context, table: TableWith<"id">): Promise<void> {
+  await sql`
+    select count(*) from (select from ${sql.table(table)} order by id for no key update) locked
+  `.execute(ctx.db);
+}
+
+export function incrementVersions<Row extends { version: number }>(rows: readonly Row[]): Row[] {
+  return rows.map((row) => ({ ...row, version: row.version + 1 }));
+}
+
 function toRecordSet(table: keyof DB, rows: readonly object[]): RawBuilder<unknown> {
   const records = rows.map((row) =>
     Object.fromEntries(Object.entries(row).map(([key, value]) => [toSnakeCase(key), value])),

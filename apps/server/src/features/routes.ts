@@ -17,6 +17,7 @@ import { importFileRoutes } from "./import-files/routes";
 import { importRoutes } from "./imports/routes";
 import { linkRoutes } from "./links/routes";
 import { marginRoutes } from "./margins/routes";
+import { onboardingRoutes } from "./onboarding/routes";
 import { orderRoutes } from "./orders/routes";
 import { paymentDraftRoutes } from "./payment-drafts/routes";
 import { paymentRoutes } from "./payments/routes";
@@ -27,6 +28,7 @@ import { receiptRoutes } from "./receipts/routes";
 import { restockRoutes } from "./restock/routes";
 import { roundRoutes } from "./rounds/routes";
 import { salesRoutes } from "./sales/routes";
+import { spreadsheetImportRoutes } from "./spreadsheet-imports/routes";
 import { stockRoutes } from "./stock/routes";
 import { storeLinkRoutes } from "./store-links/routes";
 import { storePortalRoutes } from "./store-portal/routes";
@@ -54,6 +56,7 @@ export const routes: Routes<Endpoints> = {
   ...importRoutes,
   ...linkRoutes,
   ...marginRoutes,
+  ...onboardingRoutes,
   ...orderRoutes,
   ...paymentDraftRoutes,
   ...paymentRoutes,
@@ -64,6 +67,7 @@ export const routes: Routes<Endpoints> = {
   ...restockRoutes,
   ...roundRoutes,
   ...salesRoutes,
+  ...spreadsheetImportRoutes,
   ...stockRoutes,
   ...storeLinkRoutes,
   ...storePortalRoutes,

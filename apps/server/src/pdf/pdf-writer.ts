@@ -104,7 +104,7 @@ export class PdfWriter {
   async toDownload(name: string): Promise<Download> {
     this.document.end();
     const bytes = new Uint8Array(await buffer(this.document));
-    return { name: `${name}.pdf`, contentType: "application/pdf", bytes };
+    return { name: `${name.replaceAll("/", "-")}.pdf`, contentType: "application/pdf", bytes };
   }
 
   private measureRow({ cells, padding }: Row): number {

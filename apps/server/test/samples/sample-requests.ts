@@ -5,6 +5,7 @@ import { bankSamples } from "./bank";
 import { buyingSamples } from "./buying";
 import { companySamples } from "./company";
 import { documentSamples } from "./documents";
+import { onboardingSamples } from "./onboarding";
 import { orderSamples } from "./orders";
 import { paymentDraftSamples } from "./payment-drafts";
 import { portalSamples } from "./portals";
@@ -24,6 +25,7 @@ const samples = {
   ...companySamples,
   ...importProgressSamples,
   ...documentSamples,
+  ...onboardingSamples,
   ...orderSamples,
   ...paymentDraftSamples,
   ...portalSamples,

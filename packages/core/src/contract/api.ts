@@ -18,6 +18,7 @@ import { importFileEndpoints } from "./import-files";
 import { importEndpoints } from "./imports";
 import { linkEndpoints } from "./links";
 import { marginEndpoints } from "./margins";
+import { onboardingEndpoints } from "./onboarding";
 import { orderEndpoints } from "./orders";
 import { paymentDraftEndpoints } from "./payment-drafts";
 import { paymentEndpoints } from "./payments";
@@ -28,6 +29,7 @@ import { receiptEndpoints } from "./receipts";
 import { restockEndpoints } from "./restock";
 import { roundEndpoints } from "./rounds";
 import { salesEndpoints } from "./sales";
+import { spreadsheetImportEndpoints } from "./spreadsheet-imports";
 import { stockEndpoints } from "./stock";
 import { storeLinkEndpoints } from "./store-links";
 import { storePortalEndpoints } from "./store-portal";
@@ -58,6 +60,7 @@ export const endpoints = {
   ...importEndpoints,
   ...linkEndpoints,
   ...marginEndpoints,
+  ...onboardingEndpoints,
   ...orderEndpoints,
   ...paymentDraftEndpoints,
   ...paymentEndpoints,
@@ -68,6 +71,7 @@ export const endpoints = {
   ...restockEndpoints,
   ...roundEndpoints,
   ...salesEndpoints,
+  ...spreadsheetImportEndpoints,
   ...stockEndpoints,
   ...storeLinkEndpoints,
   ...storePortalEndpoints,

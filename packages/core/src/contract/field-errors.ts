@@ -47,6 +47,13 @@ function toFieldError(issue: z.core.$ZodIssue): FieldError {
   }
 }
 
+/** The first error of each field. `error` must come from a parse with `reportInput`. */
+export function toFieldErrors(error: z.ZodError): FieldErrors {
+  const fields: FieldErrors = {};
+  for (const issue of error.issues) fields[issue.path.join(".")] ??= toFieldError(issue);
+  return fields;
+}
+
 /** Validates for forms and for the server alike. Throws `invalid_input` with each field's error. */
 export function parseInput<Schema extends z.ZodType>(
   schema: Schema,
@@ -54,8 +61,5 @@ export function parseInput<Schema extends z.ZodType>(
 ): z.output<Schema> {
   const result = schema.safeParse(input, { reportInput: true });
   if (result.success) return result.data;
-
-  const fields: FieldErrors = {};
-  for (const issue of result.error.issues) fields[issue.path.join(".")] ??= toFieldError(issue);
-  throw new AppError("invalid_input", {}, fields);
+  throw new AppError("invalid_input", {}, toFieldErrors(result.error));
 }

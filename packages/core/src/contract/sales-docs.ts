@@ -67,6 +67,8 @@ export const SalesDocSummary = z.object({
   total: DecimalText,
   /** True for a quote that has an invoice. */
   isConverted: z.boolean(),
+  /** Issued by the previous software: it has no lines, and its total is what was still due. */
+  isCarriedOver: z.boolean(),
   /** Null on all but issued invoices. */
   settlement: restricted(["cash"], Settlement.nullable()),
 });

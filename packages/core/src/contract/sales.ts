@@ -3,6 +3,7 @@ import { SALES_DOC_KINDS } from "../lifecycles/sales-lifecycle";
 import { LIMITS } from "../limits";
 import { toDecimal } from "../money/decimal";
 import { CREDIT_REASONS } from "../rules/credit-notes";
+import { parseNextNumber } from "../rules/number-series";
 import { ANY_MEMBER, defineEndpoints } from "./endpoint";
 import { toIssue } from "./field-errors";
 import {
@@ -12,6 +13,7 @@ import {
   Id,
   LongText,
   Name,
+  NoOutput,
   optional,
   Percent,
   Quantity,
@@ -91,6 +93,15 @@ export const CreditNoteFields = z.object({
 
 export const SalesMailFields = z.object({ to: Email, message: optional(LongText) });
 
+const NextNumber = z
+  .string()
+  .trim()
+  .max(LIMITS.documentNumberLength, { abort: true })
+  .refine(
+    (number) => /^[\w./-]+$/.test(number) && parseNextNumber(number).lastNumber >= 0,
+    toIssue("invalid_next_number"),
+  );
+
 export const salesEndpoints = defineEndpoints({
   listSalesDocs: {
     summary: "List quotes, invoices or credit notes. The unpaid and overdue filters need `cash`.",
@@ -162,6 +173,17 @@ export const salesEndpoints = defineEndpoints({
     isOnlineOnly: true,
     input: z.object({ id: Id, quoteId: Id }),
     output: Saved,
+  },
+  setNextInvoiceNumber: {
+    summary:
+      "Set the next invoice's number, with its prefix and zeros. " +
+      "Once an invoice has been issued, it can only start a new series at 1.",
+    method: "PUT",
+    path: "/api/next-invoice-number",
+    access: ["owner"],
+    isOnlineOnly: true,
+    input: z.object({ nextNumber: NextNumber }),
+    output: NoOutput,
   },
   getCreditable: {
     summary: "Get what is left to credit on an invoice.",

@@ -19,6 +19,8 @@ import {
 import { Siret, VatNumber } from "./legal-fields";
 import { ArchiveFilter, definePage, PageQuery } from "./paging";
 
+export const DEFAULT_PAYMENT_TERM_DAYS = 30;
+
 const StoreDetails = z.object({
   name: Name,
   street: Name,
@@ -45,10 +47,14 @@ const StoreDetails = z.object({
 });
 
 /** An intra-EU sale is exempt only when the buyer has a VAT number. */
-export const StoreFields = StoreDetails.refine(
-  (store) => store.vatTreatment !== "intra_eu" || store.vatNumber !== null,
-  { ...toIssue("required"), path: ["vatNumber"] },
-);
+export function lacksVatNumber(store: { vatTreatment: string; vatNumber: string | null }): boolean {
+  return store.vatTreatment === "intra_eu" && store.vatNumber === null;
+}
+
+export const StoreFields = StoreDetails.refine((store) => !lacksVatNumber(store), {
+  ...toIssue("required"),
+  path: ["vatNumber"],
+});
 
 export const Store = StoreDetails.extend({
   id: Id,

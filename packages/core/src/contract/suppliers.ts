@@ -22,10 +22,11 @@ import {
 import { ArchiveFilter, definePage, PageQuery } from "./paging";
 
 export const BankCode = z.string().max(LIMITS.codeLength).overwrite(toComparisonKey).min(1);
+export const SwiftCode = BankCode.regex(/^[A-Z0-9]{8}([A-Z0-9]{3})?$/, toIssue("invalid_swift"));
 
 const AccountFields = z.object({
   accountNumber: BankCode,
-  swift: optional(BankCode.regex(/^[A-Z0-9]{8}([A-Z0-9]{3})?$/, toIssue("invalid_swift"))),
+  swift: optional(SwiftCode),
   beneficiary: optional(Name),
 });
 

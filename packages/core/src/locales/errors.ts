@@ -59,6 +59,9 @@ export const errors = defineMessages({
     order_invoiced: "Order {{number}} is already invoiced.",
     too_many_open_orders:
       "{{maximum, number}} of your orders are waiting for an answer. Contact us before sending another.",
+    invoice_carried_over:
+      "This invoice was issued by your previous software, which has the original.",
+    spreadsheet_has_errors: "Some rows have errors, so nothing was imported.",
     quote_converted: "This quote has already become an invoice.",
     nothing_overdue: "This store has no overdue invoice.",
     store_email_missing: "This store has no email address. Add one on its page.",
@@ -147,6 +150,9 @@ export const errors = defineMessages({
     order_invoiced: "La commande {{number}} est déjà facturée.",
     too_many_open_orders:
       "{{maximum, number}} de vos commandes attendent une réponse. Contactez-nous avant d’en envoyer une autre.",
+    invoice_carried_over:
+      "Cette facture vient de votre ancien logiciel, qui en détient l’original.",
+    spreadsheet_has_errors: "Des lignes sont en erreur : rien n’a été repris.",
     quote_converted: "Ce devis a déjà été facturé.",
     nothing_overdue: "Ce magasin n’a aucune facture en retard.",
     store_email_missing: "Ce magasin n’a pas d’adresse e-mail. Ajoutez-la sur sa fiche.",

@@ -23,6 +23,7 @@ import { links } from "./links";
 import { margins } from "./margins";
 import { matching } from "./matching";
 import { navigation } from "./navigation";
+import { onboarding } from "./onboarding";
 import { orderMail } from "./order-mail";
 import { orders } from "./orders";
 import { outbox } from "./outbox";
@@ -39,6 +40,7 @@ import { roundPortals } from "./round-portals";
 import { rounds } from "./rounds";
 import { sales } from "./sales";
 import { salesPrint } from "./sales-print";
+import { spreadsheetImports } from "./spreadsheet-imports";
 import { statements } from "./statements";
 import { stock } from "./stock";
 import { storeLinks } from "./store-links";
@@ -76,6 +78,7 @@ export const messages = {
   margins,
   matching,
   navigation,
+  onboarding,
   orderMail,
   orders,
   outbox,
@@ -92,6 +95,7 @@ export const messages = {
   rounds,
   sales,
   salesPrint,
+  spreadsheetImports,
   statements,
   stock,
   storeLinks,

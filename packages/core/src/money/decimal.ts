@@ -48,6 +48,11 @@ export function toNullableDecimal(value: DecimalSource | null): Decimal | null {
   return value === null ? null : toDecimal(value);
 }
 
+/** Unknown equals only unknown. */
+export function isSameDecimal(a: DecimalSource | null, b: DecimalSource | null): boolean {
+  return a === null || b === null ? a === b : toDecimal(a).eq(b);
+}
+
 export function minDecimal(a: Decimal, b: Decimal): Decimal {
   return a.lte(b) ? a : b;
 }

@@ -29,7 +29,7 @@ export function normalizeBankField(field: BankField, value: string | null): stri
 }
 
 /** A field counts only where both sides have it. */
-function listChangedFields(details: BankDetails, usual: BankDetails): BankField[] {
+export function listChangedFields(details: BankDetails, usual: BankDetails): BankField[] {
   return BANK_FIELDS.filter((field) => {
     const value = normalizeBankField(field, details[field]);
     const usualValue = normalizeBankField(field, usual[field]);

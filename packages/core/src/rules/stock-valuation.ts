@@ -1,5 +1,13 @@
-import { roundMoney, type Currency } from "../money/currency";
-import { roundDecimal, sumIfKnown, UNIT_PRICE_SCALE, ZERO, type Decimal } from "../money/decimal";
+import { getMinorUnitDigits, roundMoney, type Currency } from "../money/currency";
+import {
+  roundDecimal,
+  sumIfKnown,
+  toDecimal,
+  UNIT_PRICE_SCALE,
+  ZERO,
+  type Decimal,
+  type DecimalString,
+} from "../money/decimal";
 
 /** Decimals kept in a receipt's value, whose goods are converted at a rate without rounding. */
 export const STOCK_VALUE_SCALE = 12;
@@ -60,4 +68,14 @@ export function applyMove(balance: StockBalance, qty: number, value: Decimal | n
   const stockValue = sumIfKnown([balance.stockValue, value]);
   const unitCost = stockValue && roundDecimal(stockValue.div(onHand), UNIT_PRICE_SCALE);
   return { onHand, stockValue, unitCost };
+}
+
+/** Whether `value` is `qty` times `unitCost`, allowing for both having been rounded to the cent. */
+export function agreesWithUnitCost(
+  { qty, unitCost, value }: { qty: number; unitCost: DecimalString; value: DecimalString },
+  currency: Currency,
+): boolean {
+  const halfMinorUnit = toDecimal(`0.5e-${getMinorUnitDigits(currency)}`);
+  const difference = toDecimal(unitCost).times(qty).minus(value).abs();
+  return difference.lte(halfMinorUnit.times(qty + 1));
 }

@@ -1,4 +1,4 @@
-import { StoreFields, type Store } from "@iom/core/contract/stores";
+import { DEFAULT_PAYMENT_TERM_DAYS, StoreFields, type Store } from "@iom/core/contract/stores";
 import { VAT_TREATMENTS } from "@iom/core/rules/sales-totals";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -26,7 +26,12 @@ export function useStoreForm({
   return useRecordForm({
     schema: StoreFields,
     record: store,
-    blankValues: { name: initialName, country: "FR", language, paymentTermDays: 30 },
+    blankValues: {
+      name: initialName,
+      country: "FR",
+      language,
+      paymentTermDays: DEFAULT_PAYMENT_TERM_DAYS,
+    },
     create: writes.createStore,
     update: writes.updateStore,
     onSaved,

@@ -3,7 +3,7 @@ import type { Coordinates } from "@iom/core/contract/maps";
 import { sql } from "kysely";
 import type { Context } from "../../context";
 import { parseStreet, toTownKey, type PostalAddress } from "./address-text";
-import { findTown, readTownLists } from "./towns";
+import { findTown, loadNamesakes } from "./towns";
 
 /** The only country that has street data. */
 const STREET_COUNTRY = "FR";
@@ -33,11 +33,17 @@ export async function geocodeAddresses(
   addresses: readonly PostalAddress[],
   near: Coordinates | null,
 ): Promise<(Pin | null)[]> {
-  const townLists = await readTownLists(addresses.map((address) => address.country));
-  const queries = addresses.map(({ street, city, country, ...address }, index) => {
-    const townKey = toTownKey(city);
+  const keyedAddresses = addresses.map(({ street, postalCode, city, country }) => ({
+    street,
+    postalCode,
+    country,
+    townKey: toTownKey(city),
+  }));
+  const listNamesakes = await loadNamesakes(keyedAddresses);
+  const queries = keyedAddresses.map((address, index) => {
+    const { street, country, townKey } = address;
     const postalCode = address.postalCode?.replace(/\D/g, "") || null;
-    const town = findTown(townLists.get(country) ?? "", { townKey, postalCode, near });
+    const town = findTown(listNamesakes(address), { postalCode, near });
     return {
       ...parseStreet(street),
       index,

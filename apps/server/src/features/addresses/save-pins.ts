@@ -25,12 +25,21 @@ async function saveDepotPin(ctx: Context, pin: Pin | null): Promise<void> {
 
 async function saveStorePins(
   ctx: Context,
-  stores: readonly { id: string; pin: Pin | null }[],
+  stores: readonly (PinColumns & { id: string })[],
 ): Promise<void> {
-  const rows = stores.map(({ id, pin }) => ({ id, ...toPinColumns(pin) }));
+  const rows = stores.map(({ id, lat, lng, pinPrecision }) => ({ id, lat, lng, pinPrecision }));
   const storeIds = stores.map((store) => store.id);
   await updateRows(ctx, "stores", rows);
   await rescheduleRounds(ctx, storeIds);
+}
+
+/** Each store with the pin of its address. Saves nothing. */
+export async function attachPins<Store extends PostalAddress>(
+  ctx: Context,
+  stores: readonly Store[],
+): Promise<(Store & PinColumns)[]> {
+  const pins = await geocodeAddresses(ctx, stores, (await getDepot(ctx)).pin);
+  return stores.map((store, index) => ({ ...store, ...toPinColumns(pins[index] ?? null) }));
 }
 
 /** Replaces the pin, even one placed by hand: call it when the address has changed. */
@@ -45,9 +54,7 @@ export async function locateStores(
   ctx: Context,
   stores: readonly (PostalAddress & { id: string })[],
 ): Promise<void> {
-  const pins = await geocodeAddresses(ctx, stores, (await getDepot(ctx)).pin);
-  const located = stores.map(({ id }, index) => ({ id, pin: pins[index] ?? null }));
-  await saveStorePins(ctx, located);
+  await saveStorePins(ctx, await attachPins(ctx, stores));
 }
 
 export async function setPin(
@@ -57,7 +64,7 @@ export async function setPin(
   const pin: Pin = { ...point, precision: "manual" };
   if (storeId === null) return saveDepotPin(ctx, pin);
   await assertExists(ctx, "stores", storeId);
-  await saveStorePins(ctx, [{ id: storeId, pin }]);
+  await saveStorePins(ctx, [{ id: storeId, ...toPinColumns(pin) }]);
 }
 
 /** After new street data is loaded. Pins placed by hand stay. */

@@ -1,4 +1,5 @@
 import { readFile } from "node:fs/promises";
+import { groupBy } from "@iom/core/collections";
 import type { Coordinates } from "@iom/core/contract/maps";
 import { measureDistanceKm } from "@iom/core/geography";
 import { strFromU8, unzipSync } from "fflate";
@@ -16,33 +17,40 @@ export interface Town extends Coordinates {
 }
 
 export interface TownQuery {
-  townKey: string;
   postalCode: string | null;
   /** Settles namesakes that the postal code does not. */
   near: Coordinates | null;
 }
 
-/** The lines of each country. Read at every call, which keeps them out of the server's memory. */
-export async function readTownLists(countries: readonly string[]): Promise<Map<string, string>> {
-  const entries = unzipSync(await readFile(TOWNS_PATH), {
-    filter: ({ name }) => countries.includes(name),
-  });
-  return new Map(Object.entries(entries).map(([country, bytes]) => [country, strFromU8(bytes)]));
-}
+type TownName = { country: string; townKey: string };
 
-function listNamesakes(townList: string, townKey: string): Town[] {
-  // A key holds only letters, digits and spaces, so it needs no escaping.
-  const lines = townList.matchAll(new RegExp(`^${townKey};(.*);(.*);(.*)$`, "gm"));
-  return Array.from(lines, ([, postalPrefix = "", lat, lng]) => ({
-    postalPrefix,
-    lat: Number(lat),
-    lng: Number(lng),
-  }));
+/**
+ * Returns a search for the towns called by one of `names`. The file is read at every call, which
+ * keeps it out of the server's memory, and each country is scanned once whatever the names' count.
+ */
+export async function loadNamesakes(
+  names: readonly TownName[],
+): Promise<(name: TownName) => Town[]> {
+  const countries = new Set(names.map(({ country }) => country));
+  const townKeys = new Set(names.map(({ townKey }) => townKey));
+  const entries = unzipSync(await readFile(TOWNS_PATH), {
+    filter: ({ name }) => countries.has(name),
+  });
+  const towns = Object.entries(entries).flatMap(([country, bytes]) =>
+    strFromU8(bytes)
+      .split("\n")
+      .filter((line) => line !== "" && townKeys.has(line.slice(0, line.indexOf(";"))))
+      .map((line) => {
+        const [townKey, postalPrefix = "", lat, lng] = line.split(";");
+        return { name: `${country}/${townKey}`, postalPrefix, lat: Number(lat), lng: Number(lng) };
+      }),
+  );
+  const townsByName = groupBy(towns, ({ name }) => name);
+  return ({ country, townKey }) => townsByName.get(`${country}/${townKey}`) ?? [];
 }
 
 /** Null when no town has the name, or when nothing says which of several is meant. */
-export function findTown(townList: string, { townKey, postalCode, near }: TownQuery): Town | null {
-  const namesakes = listNamesakes(townList, townKey);
+export function findTown(namesakes: readonly Town[], { postalCode, near }: TownQuery): Town | null {
   const district = namesakes.find((town) => town.postalPrefix === postalCode);
   if (district) return district;
 

@@ -48,3 +48,14 @@ export async function updateLegalDetails(
   // The depot is looked for in the company's country, which may just have been corrected.
   if ((await getDepot(ctx)).pin === null) await locateDepot(ctx);
 }
+
+export async function dismissChecklist(
+  ctx: Context,
+  { isDismissed }: InputOf<"dismissChecklist">,
+): Promise<void> {
+  await ctx.db
+    .updateTable("companies")
+    .set({ isChecklistDismissed: isDismissed })
+    .where("id", "=", ctx.company.id)
+    .execute();
+}

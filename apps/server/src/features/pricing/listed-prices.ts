@@ -2,6 +2,7 @@ import type { InputOf } from "@iom/core/contract/api";
 import type { Page } from "@iom/core/contract/paging";
 import type { ListedPrice } from "@iom/core/contract/pricing";
 import type { ProductIdentity, ProductQuery } from "@iom/core/contract/products";
+import type { DecimalString } from "@iom/core/money/decimal";
 import { resolvePrice, type PriceSources } from "@iom/core/rules/pricing";
 import { sql, type SelectQueryBuilder } from "kysely";
 import type { Context } from "../../context";
@@ -45,6 +46,24 @@ export async function listPrices(
   return { ...page, items };
 }
 
+export interface PriceOverride {
+  priceListId: string;
+  productId: string;
+  price: DecimalString;
+}
+
+export async function savePriceOverrides(
+  ctx: Context,
+  overrides: readonly PriceOverride[],
+): Promise<void> {
+  await sql`
+    insert into price_overrides (price_list_id, product_id, price)
+    select * from json_to_recordset(${JSON.stringify(overrides)})
+      override ("priceListId" uuid, "productId" uuid, price numeric)
+    on conflict (company_id, price_list_id, product_id) do update set price = excluded.price
+  `.execute(ctx.db);
+}
+
 export async function setPriceOverride(
   ctx: Context,
   { price, ...key }: InputOf<"setPriceOverride">,
@@ -56,11 +75,5 @@ export async function setPriceOverride(
       .execute();
     return;
   }
-  await ctx.db
-    .insertInto("priceOverrides")
-    .values({ ...key, price })
-    .onConflict((conflict) =>
-      conflict.columns(["companyId", "priceListId", "productId"]).doUpdateSet({ price }),
-    )
-    .execute();
+  await savePriceOverrides(ctx, [{ ...key, price }]);
 }

@@ -7,7 +7,7 @@ import type { DecimalString } from "@iom/core/money/decimal";
 import { sql, type SelectQueryBuilder } from "kysely";
 import type { Context } from "../../context";
 import { fetchPage, matchesSearch } from "../../db/paging";
-import { insertRecord, setArchived } from "../../db/records";
+import { insertRecord, insertRows, setArchived } from "../../db/records";
 import type { DB } from "../../db/schema.generated";
 
 /** What pricing needs of a list. */
@@ -72,6 +72,14 @@ export async function createDefaultPriceList(
   fields: { name: string; markupPct: DecimalString },
 ): Promise<void> {
   await insertRecord(ctx, "priceLists", { ...fields, isDefault: true });
+}
+
+/** Lists without a markup, which give a product its override or else its base price. */
+export function createPriceLists(
+  ctx: Context,
+  lists: readonly { id: string; name: string }[],
+): Promise<void> {
+  return insertRows(ctx, "priceLists", lists);
 }
 
 /** The store's own list, else the default one. */

@@ -1,10 +1,19 @@
+import { indexById, listUnique } from "@iom/core/collections";
 import type { InputOf } from "@iom/core/contract/api";
 import type { Saved } from "@iom/core/contract/fields";
 import { AppError } from "@iom/core/errors";
-import type { DecimalString } from "@iom/core/money/decimal";
+import { isSameDecimal, type DecimalString } from "@iom/core/money/decimal";
 import type { Context } from "../../context";
 import { anyOf } from "../../db/any-of";
-import { insertRecord, updateVersioned } from "../../db/records";
+import {
+  incrementVersions,
+  insertRecord,
+  insertRows,
+  lockAllRows,
+  updateRows,
+  updateVersioned,
+  type RowChanges,
+} from "../../db/records";
 import { lockCosts, revalueReceipts } from "../costs/value-receipts";
 import { findStoredFile } from "../files/stored-files";
 import { lockProducts } from "../stock/stock-balances";
@@ -22,25 +31,21 @@ async function assertPhotos(ctx: Context, product: InputOf<"createProduct">): Pr
 /** The imports of the products whose cost factors differ from those given. */
 async function findImportsToRevalue(
   ctx: Context,
-  productIds: readonly string[],
-  factors: CostFactors,
+  factorsByProduct: ReadonlyMap<string, CostFactors>,
 ): Promise<string[]> {
-  const givenFactors = COST_FACTORS.filter((name) => factors[name] !== undefined);
   const lines = await ctx.db
     .selectFrom("products")
     .innerJoin("importLines", "productId", "products.id")
-    .select("importId")
-    .distinct()
-    .where("products.id", "=", anyOf(productIds))
-    .where((eb) =>
-      eb.or(
-        givenFactors.map((name) =>
-          eb(`products.${name}`, "is distinct from", factors[name] ?? null),
-        ),
-      ),
-    )
+    .select(["importId", "productId", "products.dutyPct", "products.cartonKg"])
+    .where("products.id", "=", anyOf([...factorsByProduct.keys()]))
     .execute();
-  return lines.map((line) => line.importId);
+  const changedLines = lines.filter((line) =>
+    COST_FACTORS.some((name) => {
+      const factor = factorsByProduct.get(line.productId)?.[name];
+      return factor !== undefined && !isSameDecimal(factor, line[name]);
+    }),
+  );
+  return listUnique(changedLines.map((line) => line.importId));
 }
 
 /** Every product that travels with these imports, and so shares their bills. */
@@ -62,7 +67,7 @@ async function updateAndRevalue(
   update: () => Promise<unknown>,
 ): Promise<void> {
   await lockCosts(ctx);
-  const importIds = await findImportsToRevalue(ctx, ids, factors);
+  const importIds = await findImportsToRevalue(ctx, new Map(ids.map((id) => [id, factors])));
   // All at once, because locking in two steps could deadlock with an invoice.
   await lockProducts(ctx, [...ids, ...(await findCoShippedProductIds(ctx, importIds))]);
   await update();
@@ -93,4 +98,27 @@ export function updateProducts(ctx: Context, input: InputOf<"updateProducts">): 
       .executeTakeFirstOrThrow();
     if (numUpdatedRows < new Set(ids).size) throw new AppError("not_found");
   });
+}
+
+export interface ProductRow extends Omit<
+  InputOf<"updateProduct">,
+  "photoFileKey" | "thumbnailFileKey"
+> {
+  isArchived: boolean;
+}
+
+export async function lockAllProducts(ctx: Context): Promise<void> {
+  await lockCosts(ctx);
+  await lockAllRows(ctx, "products");
+}
+
+/** Gives each product its own values. Call `lockAllProducts` before reading the rows. */
+export async function saveProductRows(
+  ctx: Context,
+  { created, updated }: RowChanges<ProductRow>,
+): Promise<void> {
+  const importIds = await findImportsToRevalue(ctx, indexById(updated));
+  await updateRows(ctx, "products", incrementVersions(updated));
+  await insertRows(ctx, "products", created);
+  if (importIds.length > 0) await revalueReceipts(ctx, { importIds });
 }

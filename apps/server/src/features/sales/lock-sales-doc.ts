@@ -1,3 +1,4 @@
+import { AppError } from "@iom/core/errors";
 import { SALES_LIFECYCLES, type SalesAction } from "@iom/core/lifecycles/sales-lifecycle";
 import type { Selectable } from "kysely";
 import type { Context } from "../../context";
@@ -17,5 +18,6 @@ export async function lockSalesDoc(
     .where("id", "=", id)
     .forNoKeyUpdate()
     .executeTakeFirstOrThrow();
+  if (doc.isCarriedOver) throw new AppError("invoice_carried_over");
   return { ...doc, nextStatus: SALES_LIFECYCLES[doc.kind].getNextStatus(doc.status, action) };
 }

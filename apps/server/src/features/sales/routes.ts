@@ -1,5 +1,6 @@
 import type { salesEndpoints } from "@iom/core/contract/sales";
 import type { Routes } from "../../http/handler";
+import { setNextInvoiceNumber } from "./document-numbers";
 import { getCreditable } from "./get-creditable";
 import { getSalesDoc } from "./get-sales-doc";
 import { issueCreditNote } from "./issue-credit-note";
@@ -18,6 +19,7 @@ export const salesRoutes: Routes<typeof salesEndpoints> = {
   voidSalesDoc: (ctx, { id }) => changeStatus(ctx, id, "void"),
   acceptQuote: (ctx, { id }) => changeStatus(ctx, id, "accept"),
   convertQuote,
+  setNextInvoiceNumber,
   getCreditable: (ctx, { id }) => getCreditable(ctx, id),
   issueCreditNote,
   downloadSalesDoc: (ctx, { id }) => printSalesDoc(ctx, id),

@@ -4,6 +4,7 @@ import { toDecimal } from "@iom/core/money/decimal";
 import { sql } from "kysely";
 import type { Context } from "../../context";
 import { moveStock } from "./move-stock";
+import { addOpeningStocks } from "./opening-stock";
 import { revalueStock } from "./revalue-stock";
 
 /** Opening stock, and units counted or found before the product had any cost to take. */
@@ -25,9 +26,7 @@ export async function addOpeningStock(
   ctx: Context,
   { productId, qty, unitCost }: InputOf<"addOpeningStock">,
 ): Promise<void> {
-  const line = { productId, qty, value: toDecimal(unitCost).times(qty) };
-  // With the product as its reference, the unique index on moves refuses a second opening.
-  await moveStock(ctx, { kind: "opening", refId: productId, lines: [line] });
+  await addOpeningStocks(ctx, [{ productId, qty, value: toDecimal(unitCost).times(qty) }]);
 }
 
 export async function setMoveCost(

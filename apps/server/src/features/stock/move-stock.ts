@@ -4,6 +4,7 @@ import { LIMITS } from "@iom/core/limits";
 import { sumIfKnown, type Decimal } from "@iom/core/money/decimal";
 import { applyMove, computeAverageValue, type StockBalance } from "@iom/core/rules/stock-valuation";
 import type { Context } from "../../context";
+import { insertRows } from "../../db/records";
 import type { AdjustmentReason, StockMoveKind } from "../../db/schema.generated";
 import { notifyWatchers } from "../restock-watches/restock-watches";
 import {
@@ -26,7 +27,8 @@ export interface StockLine {
 
 export interface StockChange {
   kind: StockMoveKind;
-  refId: string;
+  /** Null when each move refers to its own product, as opening stock does. */
+  refId: string | null;
   reason?: AdjustmentReason;
   note?: string | null;
   lines: readonly StockLine[];
@@ -56,7 +58,7 @@ function assertQuantity({ name, onHand }: LockedProduct, qty: number): void {
   }
 }
 
-/** The only function that changes stock. Returns each move's signed value, by product id. */
+/** The only function that adds moves. Returns each move's signed value, by product id. */
 export async function moveStock(
   ctx: Context,
   { lines, ...cause }: StockChange,
@@ -84,10 +86,11 @@ export async function moveStock(
     values.set(productId, value);
     balances.set(productId, after);
     const move = { ...cause, productId, qty, movedOn: ctx.today, onHandAfter: after.onHand };
-    moves.push({ ...move, sourceMoveId, ...serializeValuation(value, after) });
+    const refId = cause.refId ?? productId;
+    moves.push({ ...move, refId, sourceMoveId, ...serializeValuation(value, after) });
   }
 
-  await ctx.db.insertInto("stockMoves").values(moves).execute();
+  await insertRows(ctx, "stockMoves", moves);
   await saveBalances(ctx, balances);
   const restockedIds = moves.filter((move) => move.qty > 0).map((move) => move.productId);
   await notifyWatchers(ctx, restockedIds);

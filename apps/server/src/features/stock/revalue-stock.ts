@@ -10,6 +10,7 @@ import {
 } from "@iom/core/rules/stock-valuation";
 import { sql, type Selectable } from "kysely";
 import type { Context } from "../../context";
+import { anyOf } from "../../db/any-of";
 import { updateRows } from "../../db/records";
 import type { StockMoves } from "../../db/schema.generated";
 import { isValuedAtAverage } from "./move-stock";
@@ -19,9 +20,13 @@ export interface MoveValue {
   refId: string;
   productId: string;
   value: Decimal | null;
+  /** For opening stock only. Zero removes the move. */
+  correctedQty?: number;
 }
 
 type Move = Selectable<StockMoves>;
+
+const REPLAYED_COLUMNS = ["value", "onHandAfter", "stockValueAfter", "unitCostAfter"] as const;
 
 function getMoveKey({ refId, productId }: Pick<Move, "refId" | "productId">): string {
   return `${refId}/${productId}`;
@@ -81,22 +86,28 @@ export async function revalueStock(ctx: Context, changes: readonly MoveValue[]):
 
   const balances = new Map<string, StockBalance>();
   const updatedMoves = [];
+  const removedIds = [];
   for (const [productId, history] of groupBy(moves, (move) => move.productId)) {
     const startsEmpty = changesByMove.has(getMoveKey(history[0]));
     let balance = startsEmpty ? EMPTY_BALANCE : getBalanceAfter(history[0]);
 
     for (const move of startsEmpty ? history : history.slice(1)) {
+      const qty = changesByMove.get(getMoveKey(move))?.correctedQty ?? move.qty;
       const value = computeValue(move, balance);
       trackReturns(move, value);
-      balance = applyMove(balance, move.qty, value);
-      const valuation = serializeValuation(value, balance);
-      if (valuation.value !== move.value || valuation.stockValueAfter !== move.stockValueAfter) {
-        updatedMoves.push({ id: move.id, ...valuation });
+      balance = applyMove(balance, qty, value);
+      const replayed = { qty, onHandAfter: balance.onHand, ...serializeValuation(value, balance) };
+      if (qty === 0) removedIds.push(move.id);
+      else if (REPLAYED_COLUMNS.some((column) => replayed[column] !== move[column])) {
+        updatedMoves.push({ id: move.id, ...replayed });
       }
     }
     balances.set(productId, balance);
   }
 
+  if (removedIds.length > 0) {
+    await ctx.db.deleteFrom("stockMoves").where("id", "=", anyOf(removedIds)).execute();
+  }
   await updateRows(ctx, "stockMoves", updatedMoves);
   await saveBalances(ctx, balances);
 }

@@ -9,6 +9,7 @@ import type { DB } from "../../db/schema.generated";
 import { printSalesDoc } from "../sales/print/print-sales-doc";
 import { getLinkStoreId } from "./link-store";
 
+/** A carried-over invoice has no PDF to offer. */
 function selectOwnInvoices(ctx: LinkContext): SelectQueryBuilder<DB, "salesDocs", PortalInvoice> {
   return ctx.db
     .selectFrom("salesDocs")
@@ -16,6 +17,7 @@ function selectOwnInvoices(ctx: LinkContext): SelectQueryBuilder<DB, "salesDocs"
     .where("storeId", "=", getLinkStoreId(ctx))
     .where("kind", "in", ["invoice", "credit"])
     .where("status", "=", "sent")
+    .where("isCarriedOver", "=", false)
     .$narrowType<{ number: NotNull; issuedOn: NotNull }>();
 }
 

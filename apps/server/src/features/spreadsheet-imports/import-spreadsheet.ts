@@ -1,0 +1,67 @@
+import type { InputOf } from "@iom/core/contract/api";
+import type { SpreadsheetReport } from "@iom/core/contract/spreadsheet-imports";
+import { AppError, createFieldError } from "@iom/core/errors";
+import {
+  listFieldPermissions,
+  SPREADSHEET_FIELDS,
+  SPREADSHEETS,
+  type SpreadsheetKind,
+} from "@iom/core/spreadsheets";
+import { assertPermissions, type Context } from "../../context";
+import { acquireLock } from "../../db/advisory-lock";
+import type { Importer, ImportPlan } from "./importer";
+import { invoiceImporter } from "./invoice-importer";
+import { priceImporter } from "./price-importer";
+import { productImporter } from "./product-importer";
+import { RowLog } from "./row-log";
+import { storeImporter } from "./store-importer";
+import { supplierImporter } from "./supplier-importer";
+
+type Input = InputOf<"importSpreadsheet">;
+
+const IMPORTERS: Record<SpreadsheetKind, Importer> = {
+  products: productImporter,
+  suppliers: supplierImporter,
+  stores: storeImporter,
+  prices: priceImporter,
+  invoices: invoiceImporter,
+};
+
+/** A dry run is checked too, because "unchanged" would confirm a guess at a hidden figure. */
+function assertWritableFields(ctx: Context, { kind, rows }: Input): void {
+  const { permissions, fields } = SPREADSHEETS[kind];
+  assertPermissions(ctx.actor, permissions);
+  for (const field of SPREADSHEET_FIELDS) {
+    const index = rows.findIndex((row) => field in row.values);
+    if (index === -1) continue;
+    if (!fields.includes(field)) throw createFieldError(`rows.${index}.values.${field}`, "invalid");
+    assertPermissions(ctx.actor, listFieldPermissions(field));
+  }
+}
+
+async function planImport(
+  ctx: Context,
+  { kind, rows }: Input,
+): Promise<Pick<ImportPlan, "applyChanges"> & { report: SpreadsheetReport }> {
+  const log = new RowLog();
+  const { applyChanges, ...totals } = await IMPORTERS[kind].planRows(ctx, rows, log);
+  const defaults = { openingStock: null, amountDue: null, newPriceListNames: [] };
+  return { applyChanges, report: { ...log.summarizeRows(), ...defaults, ...totals } };
+}
+
+export async function checkSpreadsheet(ctx: Context, input: Input): Promise<SpreadsheetReport> {
+  assertWritableFields(ctx, input);
+  return (await planImport(ctx, input)).report;
+}
+
+export async function importSpreadsheet(ctx: Context, input: Input): Promise<SpreadsheetReport> {
+  assertWritableFields(ctx, input);
+  // Names have no unique index, so two imports at once could each create the same store.
+  await acquireLock(ctx.db, `spreadsheet-imports:${ctx.company.id}`);
+  await IMPORTERS[input.kind].lockRecords(ctx);
+
+  const { report, applyChanges } = await planImport(ctx, input);
+  if (report.errorCount > 0) throw new AppError("spreadsheet_has_errors");
+  await applyChanges();
+  return report;
+}

@@ -1,0 +1,8 @@
+import type { spreadsheetImportEndpoints } from "@iom/core/contract/spreadsheet-imports";
+import type { Routes } from "../../http/handler";
+import { checkSpreadsheet, importSpreadsheet } from "./import-spreadsheet";
+
+export const spreadsheetImportRoutes: Routes<typeof spreadsheetImportEndpoints> = {
+  checkSpreadsheet,
+  importSpreadsheet,
+};
