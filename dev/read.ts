@@ -1,10 +1,13 @@
 // Prints what the product's readers make of each file, one JSON line per file.
 import { readFile } from "node:fs/promises";
+import { SPREADSHEET_KINDS, SPREADSHEETS, type SpreadsheetKind } from "@iom/core/spreadsheets";
 import { parseBillOfLading } from "@iom/reader/bill-of-lading/parse-bill-of-lading";
 import type { TextPage } from "@iom/reader/positioned-text";
 import { parsePackingList } from "@iom/reader/proforma/parse-packing-list";
 import { parseProforma } from "@iom/reader/proforma/parse-proforma";
 import { DocumentError } from "@iom/reader/sources/document-error";
+import { openSpreadsheet } from "@iom/reader/spreadsheets/open-spreadsheet";
+import { readSheet } from "@iom/reader/spreadsheets/read-sheet";
 import { readStatement } from "@iom/reader/statements/read-statement";
 import { extractPages } from "./reading/extract-pages";
 
@@ -27,6 +30,18 @@ function readTransactions(bytes: Uint8Array): object {
   };
 }
 
+/** Reads the sheet that the app would open on, for a company that counts in euros. */
+function readRecords(bytes: Uint8Array, kind: SpreadsheetKind): object {
+  const opening = openSpreadsheet(bytes, kind);
+  const options = { kind, fields: SPREADSHEETS[kind].fields, baseCurrency: "EUR" } as const;
+  const result = "sheets" in opening ? readSheet(opening.guessedSheet, options).result : opening;
+  if ("rows" in result && result.errors.length === 0) {
+    return { rows: result.rows.map(({ values }) => values) };
+  }
+  process.exitCode = 1;
+  return "rows" in result ? { errors: result.errors } : result;
+}
+
 const READERS: Record<string, Reader> = {
   proforma: createPageReader(parseProforma),
   "packing-list": createPageReader(parsePackingList),
@@ -34,6 +49,7 @@ const READERS: Record<string, Reader> = {
   pages: createPageReader((pages) => ({ pages })),
   statement: readTransactions,
 };
+for (const kind of SPREADSHEET_KINDS) READERS[kind] = (bytes) => readRecords(bytes, kind);
 
 const [kind = "", ...files] = process.argv.slice(2);
 const readBytes = READERS[kind];

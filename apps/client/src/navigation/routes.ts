@@ -83,6 +83,8 @@ export type RouteParams = {
   Team: undefined;
   Settings: undefined;
   LegalDetails: undefined;
+  Onboarding: undefined;
+  SpreadsheetImport: { kind?: string } | undefined;
   Outbox: undefined;
   NotFound: undefined;
 };
@@ -162,6 +164,8 @@ export const ROUTE_PATHS: Record<RouteName, string> = {
   Team: "team",
   Settings: "settings",
   LegalDetails: "settings/invoices",
+  Onboarding: "settings/moving-in",
+  SpreadsheetImport: "settings/moving-in/spreadsheet",
   Outbox: "unsent",
   NotFound: "*",
 };

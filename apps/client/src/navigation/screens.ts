@@ -20,6 +20,7 @@ import { ImportListScreen } from "../features/imports/import-list-screen";
 import { ImportScreen } from "../features/imports/import-screen";
 import { MarginsScreen } from "../features/margins/margins-screen";
 import { SplitImportScreen } from "../features/imports/split-import-screen";
+import { OnboardingScreen } from "../features/onboarding/onboarding-screen";
 import { NewOrderScreen } from "../features/orders/new-order-screen";
 import { OrderListScreen } from "../features/orders/order-list-screen";
 import { OrderScreen } from "../features/orders/order-screen";
@@ -49,6 +50,7 @@ import {
   QuoteListScreen,
 } from "../features/sales/sales-doc-list-screen";
 import { SalesDocScreen } from "../features/sales/sales-doc-screen";
+import { SpreadsheetImportScreen } from "../features/spreadsheet-imports/spreadsheet-import-screen";
 import { ImportStatementScreen } from "../features/statements/import-statement-screen";
 import { EditStoreScreen, NewStoreScreen } from "../features/stores/store-form-screen";
 import { StoreListScreen } from "../features/stores/store-list-screen";
@@ -133,6 +135,8 @@ const SCREENS: { [Name in RouteName]: ComponentType<RouteProps<Name>> } = {
   Team: TeamScreen,
   Settings: SettingsScreen,
   LegalDetails: LegalDetailsScreen,
+  Onboarding: OnboardingScreen,
+  SpreadsheetImport: SpreadsheetImportScreen,
   Outbox: OutboxScreen,
   NotFound: NotFoundScreen,
 };

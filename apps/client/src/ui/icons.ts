@@ -17,6 +17,7 @@ export { default as CheckIcon } from "lucide-react-native/icons/check";
 export { default as ChevronDownIcon } from "lucide-react-native/icons/chevron-down";
 export { default as ChevronLeftIcon } from "lucide-react-native/icons/chevron-left";
 export { default as ChevronRightIcon } from "lucide-react-native/icons/chevron-right";
+export { default as CircleIcon } from "lucide-react-native/icons/circle";
 export { default as CircleAlertIcon } from "lucide-react-native/icons/circle-alert";
 export { default as CircleCheckIcon } from "lucide-react-native/icons/circle-check";
 export { default as ClipboardListIcon } from "lucide-react-native/icons/clipboard-list";

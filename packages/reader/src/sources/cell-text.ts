@@ -12,8 +12,18 @@ const DISPLAYED_NUMBER = /\d*\.?\d+(?:E[+-]\d+|(?: +\d+)?\/\d+)?/;
 export function formatCell(cell: CellObject, options: { date1904: boolean }): string {
   if (cell.t === "e" || cell.v === undefined) return "";
   if (typeof cell.v !== "number") return String(cell.v);
-  if (SSF.is_date(cell.z ?? "General")) return SSF.format("yyyy-mm-dd", cell.v, options);
+  if (hasDateFormat(cell)) return SSF.format("yyyy-mm-dd", cell.v, options);
   return restorePrecision(cell.w ?? "", cell.v);
+}
+
+/** Undefined for text and dates. */
+export function getCellNumber(cell: CellObject): string | undefined {
+  if (typeof cell.v !== "number" || hasDateFormat(cell)) return undefined;
+  return String(removeRoundingError(cell.v));
+}
+
+function hasDateFormat(cell: CellObject): boolean {
+  return SSF.is_date(cell.z ?? "General");
 }
 
 function restorePrecision(displayed: string, value: number): string {
@@ -22,7 +32,9 @@ function restorePrecision(displayed: string, value: number): string {
   if (displayedNumber === undefined) return String(removeRoundingError(value));
 
   const magnitude = removeRoundingError(Math.abs(text.includes("%") ? value * 100 : value));
-  const isGroupedInteger = text.replace(/[^\d.E/]/g, "") === String(magnitude);
+  // Such as a phone number, which its format may also pad with a zero: 04 65 71 55 66.
+  const isGroupedInteger =
+    !/[E/]/.test(displayedNumber) && Number(text.replace(/\D/g, "")) === magnitude;
   if (isGroupedInteger) return text;
   const isExact = !displayedNumber.includes("E") && Number(displayedNumber) === magnitude;
   return isExact ? text : text.replace(displayedNumber, String(magnitude));

@@ -1,6 +1,8 @@
 import { read, utils, type CellObject, type WorkBook, type WorkSheet } from "@e965/xlsx";
+import { LIMITS } from "@iom/core/limits";
+import type { DecimalString } from "@iom/core/money/decimal";
 import type { TextPage } from "../positioned-text";
-import { formatCell } from "./cell-text";
+import { formatCell, getCellNumber } from "./cell-text";
 import { DocumentError, type DocumentErrorReason } from "./document-error";
 import { appendCell, layOutGrid, type GridCell } from "./grid";
 import { assertInflatedSize } from "./inflated-size";
@@ -11,22 +13,42 @@ export function readWorkbook(bytes: Uint8Array): TextPage[] {
   const workbook = parseWorkbook(bytes, PARSED_ROW_COUNT);
   const date1904 = workbook.Workbook?.WBProps?.date1904 ?? false;
   const grids = listVisibleSheets(workbook)
-    .map((sheet) => listVisibleCells(sheet, { date1904 }))
+    .map(({ sheet }) => listVisibleCells(sheet, { date1904 }))
     .filter((cells) => cells.length > 0);
   assertPageCount(grids.length);
   return grids.map(layOutGrid);
 }
 
-/** The first `rowCount` rows of each visible worksheet, with numbers unformatted. */
-export function readWorkbookRows(bytes: Uint8Array, rowCount: number): string[][][] {
+export interface WorkbookCell {
+  /** As displayed, with the leading zeros that its format adds. Empty for a formula's error. */
+  text: string;
+  /** The value of a number, whose sign a format may show by colour alone. A date has none. */
+  number?: DecimalString;
+  error?: string;
+}
+
+/** The first `rowCount` rows of each visible worksheet. */
+export function readWorkbookSheets(
+  bytes: Uint8Array,
+  rowCount: number,
+): { name: string; rows: WorkbookCell[][] }[] {
   const workbook = parseWorkbook(bytes, rowCount);
-  const date1904 = workbook.Workbook?.WBProps?.date1904 ?? false;
-  // The displayed text is dropped, because a format may show a negative number by colour alone.
-  const toText = (cell?: CellObject): string =>
-    cell ? formatCell({ ...cell, w: undefined }, { date1904 }) : "";
-  return listVisibleSheets(workbook).map((sheet) =>
-    Array.from(sheet["!data"] ?? [], (row?: CellObject[]) => Array.from(row ?? [], toText)),
-  );
+  const options = { date1904: workbook.Workbook?.WBProps?.date1904 ?? false };
+
+  function toCell(cell?: CellObject): WorkbookCell {
+    if (!cell) return { text: "" };
+    if (cell.t === "e") return { text: "", error: cell.w ?? "#N/A" };
+    return { text: formatCell(cell, options), number: getCellNumber(cell) };
+  }
+
+  function toCells(row: CellObject[] = []): WorkbookCell[] {
+    return Array.from(row.slice(0, LIMITS.spreadsheetColumnCount), toCell);
+  }
+
+  return listVisibleSheets(workbook).map(({ name, sheet }) => ({
+    name,
+    rows: Array.from(sheet["!data"] ?? [], toCells),
+  }));
 }
 
 function parseWorkbook(bytes: Uint8Array, rowCount: number): WorkBook {
@@ -58,10 +80,10 @@ function classifyFailure(message: string): DocumentErrorReason {
   return "unreadable";
 }
 
-function listVisibleSheets(workbook: WorkBook): WorkSheet[] {
+function listVisibleSheets(workbook: WorkBook): { name: string; sheet: WorkSheet }[] {
   return workbook.SheetNames.flatMap((name, sheetIndex) => {
     const sheet = workbook.Sheets[name];
-    return sheet && !workbook.Workbook?.Sheets?.[sheetIndex]?.Hidden ? [sheet] : [];
+    return sheet && !workbook.Workbook?.Sheets?.[sheetIndex]?.Hidden ? [{ name, sheet }] : [];
   });
 }
 

@@ -1,8 +1,5 @@
-import type { CalendarDate } from "@iom/core/dates";
-import type { DecimalString } from "@iom/core/money/decimal";
-import type { DecimalMark } from "../text/numbers";
-
-export type DateOrder = "dayFirst" | "monthFirst";
+import type { ColumnPreview } from "../tabular/columns";
+import type { Notation, NotationQuestion } from "../tabular/notation";
 
 /** Column indexes. */
 export type ColumnChoice = Partial<
@@ -15,35 +12,25 @@ export function isChoiceComplete({ date, amount, debit, credit }: ColumnChoice):
 }
 
 /** What the user said of a table that can be read in several ways. */
-export interface StatementAnswers {
+export interface StatementAnswers extends Notation {
   columns?: ColumnChoice;
-  dateOrder?: DateOrder;
-  decimalMark?: DecimalMark;
 }
 
 /** A table's columns, and those that were recognised or chosen. */
 export interface TablePreview {
-  columns: { heading: string; examples: string[] }[];
+  columns: ColumnPreview[];
   choice: ColumnChoice;
 }
 
-interface AmbiguousCell {
-  lineNumber: number;
-  value: string;
-}
+export type StatementQuestion = { kind: "columns"; table: TablePreview } | NotationQuestion;
 
-export type StatementQuestion =
-  | { kind: "columns"; table: TablePreview }
-  | (AmbiguousCell & { kind: "dateOrder"; readings: Record<DateOrder, CalendarDate> })
-  | (AmbiguousCell & { kind: "decimalMark"; readings: Record<DecimalMark, DecimalString> });
-
-/** Stops the reading of a table until `question` is answered. */
-export class AmbiguityError extends Error {
-  override readonly name = "AmbiguityError";
+/** Stops the reading of a table until its columns are chosen. */
+export class AmbiguousColumnsError extends Error {
+  override readonly name = "AmbiguousColumnsError";
   readonly question: StatementQuestion;
 
-  constructor(question: StatementQuestion) {
-    super(`answers.${question.kind} is required`);
-    this.question = question;
+  constructor(table: TablePreview) {
+    super("answers.columns is required");
+    this.question = { kind: "columns", table };
   }
 }

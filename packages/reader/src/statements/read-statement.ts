@@ -5,12 +5,14 @@ import { decodeText } from "../sources/decode-text";
 import { DocumentError } from "../sources/document-error";
 import { inspectFile } from "../sources/inspect-file";
 import { assertSize } from "../sources/source-limits";
+import { AmbiguousNotationError } from "../tabular/notation";
+import type { TableRow } from "../tabular/rows";
 import { readCamt } from "./camt";
 import { readCfonb } from "./cfonb";
 import { readMt940 } from "./mt940";
 import { readOfx } from "./ofx";
 import {
-  AmbiguityError,
+  AmbiguousColumnsError,
   type StatementAnswers,
   type StatementQuestion,
   type TablePreview,
@@ -19,7 +21,7 @@ import type { AccountStatement, StatementLine } from "./statement";
 import { StatementError, type StatementFailure } from "./statement-error";
 import { applyChoice, findLayout, isHeadingRow, previewTable } from "./table/find-layout";
 import { readTable } from "./table/read-table";
-import { readCsvRows, readSheetRows, type TableRow } from "./table/rows";
+import { readCsvRows, readSheetRows } from "./table/rows";
 
 export interface Statement {
   accounts: AccountStatement[];
@@ -107,7 +109,9 @@ export function readStatement(bytes: Uint8Array, answers: StatementAnswers = {})
     }
     return { statement: { ...statement, accounts } };
   } catch (error) {
-    if (error instanceof AmbiguityError) return { question: error.question };
+    if (error instanceof AmbiguousColumnsError || error instanceof AmbiguousNotationError) {
+      return { question: error.question };
+    }
     return { failure: describeFailure(error) };
   }
 }

@@ -16,6 +16,7 @@ import { Section } from "../../ui/section";
 import { showToast } from "../../ui/toast";
 import { DevicesSection } from "../auth/devices-section";
 import { DailyChecksSection } from "../daily-checks/daily-checks-section";
+import { OnboardingSection } from "../onboarding/onboarding-section";
 import { AccountSection } from "./account-section";
 import { LegalDetailsSection } from "./legal-details-section";
 import { MemberSettings } from "./member-settings";
@@ -73,6 +74,7 @@ function SettingsForm({ company }: { company: Company }): ReactNode {
         </FieldRow>
       </Section>
       <LegalDetailsSection company={company} />
+      <OnboardingSection />
       <DailyChecksSection />
       <AccountSection />
       <DevicesSection />

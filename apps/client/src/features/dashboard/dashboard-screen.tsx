@@ -17,6 +17,7 @@ import { useFormatter } from "../../ui/use-formatter";
 import { CashSection, UnmatchedLinesTile } from "../bank/cash-figures";
 import { useContainerTable } from "../containers/use-container-table";
 import { RecentSales } from "../margins/recent-sales";
+import { DashboardChecklist } from "../onboarding/dashboard-checklist";
 import { OrderTiles } from "../orders/order-tiles";
 import { UnpaidInvoicesTile } from "../payments/unpaid-invoices-tile";
 import { PortAlerts } from "../daily-checks/port-alerts";
@@ -93,6 +94,7 @@ export function DashboardScreen(): ReactNode {
       {dashboard && (
         <>
           <PortAlerts />
+          <DashboardChecklist />
           <Tiles dashboard={dashboard} />
           <Columns
             aside={

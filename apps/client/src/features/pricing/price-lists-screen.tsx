@@ -7,6 +7,7 @@ import { PercentIcon, PlusIcon } from "../../ui/icons";
 import type { Column } from "../../ui/list/columns";
 import { List } from "../../ui/list/list";
 import { Screen } from "../../ui/screen";
+import { useSpreadsheetAction } from "../spreadsheet-imports/use-spreadsheet-action";
 import { PriceListDialog } from "./price-list-dialog";
 import { useMarkupText } from "./use-markup-text";
 
@@ -14,6 +15,7 @@ export function PriceListsScreen(): ReactNode {
   const { t } = useTranslation();
   const getMarkupText = useMarkupText();
   const [isCreating, setIsCreating] = useState(false);
+  const spreadsheetAction = useSpreadsheetAction("prices");
   const newAction = {
     label: t("pricing.new"),
     icon: PlusIcon,
@@ -43,7 +45,12 @@ export function PriceListsScreen(): ReactNode {
   ];
 
   return (
-    <Screen title={t("pricing.title")} primaryAction={newAction} isFixed>
+    <Screen
+      title={t("pricing.title")}
+      primaryAction={newAction}
+      actions={[spreadsheetAction]}
+      isFixed
+    >
       <List
         endpoint="listPriceLists"
         filters={[

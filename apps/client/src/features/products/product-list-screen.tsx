@@ -14,6 +14,7 @@ import { List } from "../../ui/list/list";
 import { Screen } from "../../ui/screen";
 import { Status } from "../../ui/status";
 import { useTheme } from "../../ui/theme";
+import { useSpreadsheetAction } from "../spreadsheet-imports/use-spreadsheet-action";
 import { Units } from "../stock/units";
 import { ProductControls } from "./product-controls";
 import { useBulkEditing } from "./use-bulk-editing";
@@ -83,6 +84,7 @@ export function ProductListScreen(): ReactNode {
   const navigator = useNavigator();
   const columns = useColumns();
   const { bulk, dialog } = useBulkEditing();
+  const spreadsheetAction = useSpreadsheetAction("products");
   const newAction = useOpenAction({
     label: t("products.new"),
     icon: PlusIcon,
@@ -114,7 +116,7 @@ export function ProductListScreen(): ReactNode {
     <Screen
       title={t("products.title")}
       primaryAction={newAction}
-      actions={isWide ? [] : shortcuts}
+      actions={[...(isWide ? [] : shortcuts), spreadsheetAction]}
       isFixed
     >
       <List

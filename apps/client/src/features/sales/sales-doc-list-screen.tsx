@@ -10,6 +10,7 @@ import { FileTextIcon, ReceiptTextIcon, Undo2Icon } from "../../ui/icons";
 import { List } from "../../ui/list/list";
 import { Screen, type ScreenProps } from "../../ui/screen";
 import { useTheme } from "../../ui/theme";
+import { useSpreadsheetAction } from "../spreadsheet-imports/use-spreadsheet-action";
 import { useNewSalesDocAction } from "./sales-navigation";
 import { useSalesDocTable } from "./use-sales-doc-table";
 
@@ -66,13 +67,14 @@ function useSalesSectionActions(): Action[] {
 export function InvoiceListScreen(): ReactNode {
   const seesPayments = useCanCall("listPayments");
   const newAction = useNewSalesDocAction("invoice");
+  const spreadsheetAction = useSpreadsheetAction("invoices");
   const sectionActions = useSalesSectionActions();
   return (
     <SalesDocList
       kind="invoice"
       filters={seesPayments ? ["all", "unpaid", "overdue", "draft"] : ["all", "draft"]}
       primaryAction={newAction}
-      actions={sectionActions}
+      actions={[...sectionActions, spreadsheetAction]}
     />
   );
 }

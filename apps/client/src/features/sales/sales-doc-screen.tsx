@@ -9,6 +9,7 @@ import { useQuery } from "../../data/use-query";
 import { TextLink } from "../../navigation/link";
 import { toRecord, type RouteProps } from "../../navigation/routes";
 import { Amount } from "../../ui/amount";
+import { Banner } from "../../ui/banner";
 import { Fact } from "../../ui/fact";
 import { KeyFigure, KeyFigures } from "../../ui/key-figures";
 import type { Column } from "../../ui/list/columns";
@@ -35,9 +36,12 @@ function SalesDocFigures({ doc }: { doc: SalesDoc }): ReactNode {
   const marginNote = useMarginNote(margin);
   const isCredited = doc.relatedDocs.some((related) => related.kind === "credit");
   const isRevalued = omitHidden(margin)?.amount !== omitHidden(marginAtIssue)?.amount;
+  const totalText = doc.isCarriedOver
+    ? { label: t("spreadsheetImports.carriedAmount") }
+    : { label: t("sales.gross"), note: t("sales.netNote", { amount: net }) };
   return (
     <KeyFigures>
-      <KeyFigure label={t("sales.gross")} note={t("sales.netNote", { amount: net })}>
+      <KeyFigure {...totalText}>
         <Amount variant="figure" value={doc.total} />
       </KeyFigure>
       <BalanceFigure invoice={doc} />
@@ -115,7 +119,13 @@ function SalesDocView({ doc }: { doc: SalesDoc }): ReactNode {
     <Screen title={doc.number ?? t("sales.state.draft")} subtitle={subtitle} {...actions}>
       <SalesDocFigures doc={doc} />
       <Columns aside={<SalesDocAside doc={doc} />}>
-        <SalesDocLines doc={doc} />
+        {doc.isCarriedOver ? (
+          <Banner tone="info" title={t("spreadsheetImports.carriedOver")}>
+            {t("spreadsheetImports.carriedOverHint")}
+          </Banner>
+        ) : (
+          <SalesDocLines doc={doc} />
+        )}
         {omitHidden(doc.settlement) && (
           <PaymentsSection title={t("payments.title")} invoiceId={doc.id} />
         )}

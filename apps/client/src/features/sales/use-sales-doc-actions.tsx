@@ -55,16 +55,20 @@ export function useSalesDocActions(doc: SalesDoc): SalesDocActions {
     onPress: async () => saveDownload(await api.downloadSalesDoc({ id })),
   };
 
-  const [primaryAction, ...actions] = listActions([
-    quote.convert,
-    payment.action,
-    isOverdue && reminderAction,
+  const documentActions = [
     lifecycle.allowsAction(status, "send") && sendAction,
     doc.number !== null && pdfAction,
     lifecycle.allowsAction(status, "settle") && creditAction,
     quote.accept,
     kind !== "credit" && { ...copyAction, label: t("sales.duplicate"), icon: CopyIcon },
     quote.decline,
+  ];
+  const [primaryAction, ...actions] = listActions([
+    quote.convert,
+    payment.action,
+    isOverdue && reminderAction,
+    // A carried-over invoice is only a debt: it has no lines and no PDF.
+    ...(doc.isCarriedOver ? [] : documentActions),
   ]);
   const sendDialog = <SendDialog doc={doc} onClose={() => setIsSending(false)} />;
   return { primaryAction, actions, dialog: isSending ? sendDialog : payment.dialog };

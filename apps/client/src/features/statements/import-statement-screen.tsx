@@ -1,28 +1,22 @@
 import { LIMITS } from "@iom/core/limits";
 import type { StatementFailure } from "@iom/reader/statements/statement-error";
-import { useIsFocused } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { useDroppedFiles } from "../../platform/documents/use-dropped-files";
-import type { LocalFile } from "../../platform/local-file";
-import { pickFiles } from "../../platform/pick-files";
-import { runAction } from "../../ui/action";
 import { Banner } from "../../ui/banner";
 import { Button } from "../../ui/button";
 import { DropZone } from "../../ui/drop-zone";
 import { FORM_MAX_WIDTH } from "../../ui/form/form-screen";
-import { Icon } from "../../ui/icon";
-import { FileUpIcon } from "../../ui/icons";
 import { Screen } from "../../ui/screen";
 import { Stack } from "../../ui/stack";
-import { Caption, Text } from "../../ui/text";
+import { Text } from "../../ui/text";
 import { useTheme } from "../../ui/theme";
-import { StatementQuestionView } from "./statement-question";
+import { FilePrompt } from "../documents/file-prompt";
+import { NotationQuestionView } from "../documents/notation-question";
+import { useFileChoice } from "../documents/use-file-choice";
+import { ColumnChoiceForm } from "./column-choice";
 import { StatementReview } from "./statement-review";
 import { useStatementFile } from "./use-statement-file";
 
-/** Most statement formats have no registered content type. */
-const ANY_CONTENT_TYPE = "*/*";
 const QUOTED_VALUE_LENGTH = 60;
 
 function FailureBanner({
@@ -45,49 +39,24 @@ function FailureBanner({
   );
 }
 
-function FilePrompt({ onChoose }: { onChoose: () => Promise<void> }): ReactNode {
-  const { t } = useTranslation();
-  const { isWide } = useTheme();
-  return (
-    <>
-      <Stack gap="sm" align="center">
-        <Icon shape={FileUpIcon} color="textMuted" size={32} />
-        <Text variant="heading" align="center">
-          {t(isWide ? "statements.dropPrompt" : "statements.prompt")}
-        </Text>
-        <Text color="textMuted" align="center">
-          {t("statements.formats")}
-        </Text>
-      </Stack>
-      <Button variant="primary" label={t("documents.pickFile")} onPress={onChoose} />
-      <Caption align="center">{t("statements.privacy")}</Caption>
-    </>
-  );
-}
-
 export function ImportStatementScreen(): ReactNode {
   const { t } = useTranslation();
   const { current, isReading, readFile, cancelReading, askColumns } = useStatementFile();
-  const { isDragging } = useDroppedFiles({
-    enabled: useIsFocused() && !isReading,
-    onFiles: (files) => void runAction(() => readFirstFile(files)),
-  });
+  const { isDragging, chooseFile } = useFileChoice(readFile, isReading);
+  const { isWide } = useTheme();
   const title = t("statements.title");
-
-  async function readFirstFile([file]: LocalFile[]): Promise<void> {
-    if (file) await readFile(file);
-  }
-
-  async function chooseFile(): Promise<void> {
-    await readFirstFile(await pickFiles({ contentTypes: [ANY_CONTENT_TYPE] }));
-  }
 
   function renderPrompt(banner?: ReactNode): ReactNode {
     return (
       <Screen title={title}>
         {banner}
         <DropZone isDragging={isDragging}>
-          <FilePrompt onChoose={chooseFile} />
+          <FilePrompt
+            title={t(isWide ? "statements.dropPrompt" : "statements.prompt")}
+            hint={t("statements.formats")}
+            footnote={t("statements.privacy")}
+            onChoose={chooseFile}
+          />
         </DropZone>
       </Screen>
     );
@@ -113,13 +82,21 @@ export function ImportStatementScreen(): ReactNode {
 
   const otherFileAction = { label: t("statements.otherFile"), onPress: chooseFile };
   if ("question" in reading) {
+    const { question } = reading;
     return (
       <Screen title={title} subtitle={file.name} actions={[otherFileAction]}>
         <Stack style={{ maxWidth: FORM_MAX_WIDTH }}>
-          <StatementQuestionView
-            question={reading.question}
-            onAnswer={(answer) => readFile(file, { ...answers, ...answer })}
-          />
+          {question.kind === "columns" ? (
+            <ColumnChoiceForm
+              table={question.table}
+              onChoose={(columns) => readFile(file, { ...answers, columns })}
+            />
+          ) : (
+            <NotationQuestionView
+              question={question}
+              onAnswer={(answer) => readFile(file, { ...answers, ...answer })}
+            />
+          )}
         </Stack>
       </Screen>
     );

@@ -5,9 +5,11 @@ import { useOpenAction } from "../../navigation/use-open-action";
 import { PlusIcon, StoreIcon } from "../../ui/icons";
 import { List } from "../../ui/list/list";
 import { Screen } from "../../ui/screen";
+import { useSpreadsheetAction } from "../spreadsheet-imports/use-spreadsheet-action";
 
 export function StoreListScreen(): ReactNode {
   const { t } = useTranslation();
+  const spreadsheetAction = useSpreadsheetAction("stores");
   const newAction = useOpenAction({
     label: t("stores.new"),
     icon: PlusIcon,
@@ -15,7 +17,12 @@ export function StoreListScreen(): ReactNode {
     endpoint: "createStore",
   });
   return (
-    <Screen title={t("stores.title")} primaryAction={newAction} isFixed>
+    <Screen
+      title={t("stores.title")}
+      primaryAction={newAction}
+      actions={[spreadsheetAction]}
+      isFixed
+    >
       <List
         endpoint="listStores"
         filters={[

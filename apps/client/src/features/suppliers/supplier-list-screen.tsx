@@ -6,14 +6,21 @@ import { FactoryIcon } from "../../ui/icons";
 import { List } from "../../ui/list/list";
 import { Screen } from "../../ui/screen";
 import { useFormatter } from "../../ui/use-formatter";
+import { useSpreadsheetAction } from "../spreadsheet-imports/use-spreadsheet-action";
 import { useNewSupplierAction } from "./use-new-supplier-action";
 
 export function SupplierListScreen(): ReactNode {
   const { t } = useTranslation();
   const { language } = useFormatter();
+  const spreadsheetAction = useSpreadsheetAction("suppliers");
   const newAction = useNewSupplierAction();
   return (
-    <Screen title={t("suppliers.title")} primaryAction={newAction} isFixed>
+    <Screen
+      title={t("suppliers.title")}
+      primaryAction={newAction}
+      actions={[spreadsheetAction]}
+      isFixed
+    >
       <List
         endpoint="listSuppliers"
         filters={[

@@ -3,7 +3,7 @@ import type { SheetFormat } from "@iom/reader/sources/inspect-file";
 import type { SheetWorker } from "../../../workers/sheet-worker";
 import { WorkerClient } from "./worker-client.web";
 
-const sheetWorker = new WorkerClient<SheetWorker>("/vendor/sheet-worker.js");
+export const sheetWorker = new WorkerClient<SheetWorker>("/vendor/sheet-worker.js");
 
 export function readSheets(
   bytes: Uint8Array,

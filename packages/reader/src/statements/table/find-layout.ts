@@ -1,8 +1,9 @@
 import { isCurrency } from "@iom/core/money/currency";
+import { isAmountCell, parseDateCell } from "../../tabular/cells";
+import { previewColumns, sampleColumns } from "../../tabular/columns";
+import { getCell, isRepeatedHeading, SAMPLE_ROW_COUNT, type TableRow } from "../../tabular/rows";
 import { keepAlphanumerics } from "../../text/fold-text";
 import type { ColumnChoice, TablePreview } from "../questions";
-import { isAmountCell, isBlankCell, parseDateCell } from "./cells";
-import { getCell, type TableRow } from "./rows";
 import { CREDIT_WORD, DEBIT_WORD, HEADINGS, toHeadingKey, type ColumnRole } from "./vocabulary";
 
 export type Columns = Partial<Record<ColumnRole, number>>;
@@ -20,17 +21,6 @@ export interface TableLayout {
 
 const ROLES = Object.keys(HEADINGS) as ColumnRole[];
 const AMOUNT_ROLES: ColumnRole[] = ["amount", "debit", "credit"];
-const SAMPLE_ROW_COUNT = 60;
-const EXAMPLE_COUNT = 2;
-
-/** The filled cells of each column, in the first rows. */
-function sampleColumns(headings: readonly string[], rows: readonly TableRow[]): string[][] {
-  const sample = rows.slice(0, SAMPLE_ROW_COUNT);
-  const length = Math.max(headings.length, ...sample.map(({ cells }) => cells.length));
-  return Array.from({ length }, (_, index) =>
-    sample.map((row) => getCell(row, index)).filter((cell) => !isBlankCell(cell)),
-  );
-}
 
 function findIndexes<Item>(items: readonly Item[], predicate: (item: Item) => boolean): number[] {
   return items.flatMap((item, index) => (predicate(item) ? [index] : []));
@@ -53,10 +43,6 @@ export function isHeadingRow({ cells }: Pick<TableRow, "cells">): boolean {
   const keys = cells.map(toHeadingKey);
   const hasRole = (role: ColumnRole): boolean => matchHeadings(keys, role).length > 0;
   return hasRole("date") && AMOUNT_ROLES.some(hasRole) && !cells.some(parseDateCell);
-}
-
-function isRepeatedHeading({ cells }: TableRow, headings: readonly string[]): boolean {
-  return cells.every((cell, index) => cell === headings[index]);
 }
 
 /** Looks at every row: the first debit may come late, and missing it would flip its sign. */
@@ -155,10 +141,7 @@ export function applyChoice(layout: TableLayout, choice: ColumnChoice): TableLay
 export function previewTable({ headings, rows, columns }: TableLayout): TablePreview {
   const { date, amount, debit, credit, reference, counterparty } = columns;
   return {
-    columns: sampleColumns(headings, rows).map((cells, index) => ({
-      heading: headings[index] ?? "",
-      examples: cells.slice(0, EXAMPLE_COUNT),
-    })),
+    columns: previewColumns(headings, rows),
     choice: { date, amount, debit, credit, reference, counterparty },
   };
 }

@@ -2,13 +2,13 @@ import { groupBy } from "@iom/core/collections";
 import type { Decimal } from "@iom/core/money/decimal";
 import { parseTypedDecimal } from "@iom/core/money/parse-number";
 import { isValidIBAN } from "ibantools";
+import { findCurrency } from "../../tabular/cells";
+import { getCell, type TableRow } from "../../tabular/rows";
 import { keepAlphanumerics } from "../../text/fold-text";
-import { AmbiguityError, isChoiceComplete, type StatementAnswers } from "../questions";
+import { AmbiguousColumnsError, isChoiceComplete, type StatementAnswers } from "../questions";
 import { buildLine, type AccountStatement, type LineSource } from "../statement";
-import { findCurrency } from "./cells";
 import { previewTable, type TableLayout } from "./find-layout";
-import { detectNotation, readAmount, resolveDate } from "./notation";
-import { getCell, type TableRow } from "./rows";
+import { detectNotation, readAmount, readDate } from "./notation";
 import { computeRunningGap } from "./running-balance";
 import { selectRows } from "./select-rows";
 import { createAmountReader } from "./signed-amounts";
@@ -65,7 +65,7 @@ function readTexts(
 /** Reads a CSV file or a worksheet. It gives a statement per account and currency. */
 export function readTable(layout: TableLayout, answers: StatementAnswers): AccountStatement[] {
   if (!isChoiceComplete(layout.columns)) {
-    throw new AmbiguityError({ kind: "columns", table: previewTable(layout) });
+    throw new AmbiguousColumnsError(previewTable(layout));
   }
   const { columns, headings, preamble } = layout;
   const { rows, skippedLineCount } = selectRows(layout);
@@ -83,7 +83,7 @@ export function readTable(layout: TableLayout, answers: StatementAnswers): Accou
     const fees = readAmount(row, columns.fees, notation)?.abs();
     const line = buildLine({
       ...readTexts(row, layout, amount),
-      date: resolveDate(row.printedDate, row.lineNumber, notation),
+      date: readDate(row.printedDate, row.lineNumber, notation),
       amount: deductsFee ? amount.minus(fees ?? 0) : amount,
       currency: headingCurrency ?? readCurrency(row, layout) ?? null,
       foreignAmount: readAmount(row, columns.foreignAmount, notation),

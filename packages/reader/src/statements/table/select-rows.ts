@@ -1,10 +1,10 @@
 import { LIMITS } from "@iom/core/limits";
+import { isAmountCell, isBlankCell, parseDateCell } from "../../tabular/cells";
+import { getCell, type TableRow } from "../../tabular/rows";
 import type { PrintedDate } from "../../text/dates";
 import { keepAlphanumerics } from "../../text/fold-text";
 import { StatementError } from "../statement-error";
-import { isAmountCell, isBlankCell, parseDateCell } from "./cells";
 import { isHeadingRow, type TableLayout } from "./find-layout";
-import { getCell, type TableRow } from "./rows";
 import { BALANCE_LABEL, TOTAL_LABEL, UNBOOKED_STATUS } from "./vocabulary";
 
 export interface BookedRow extends TableRow {

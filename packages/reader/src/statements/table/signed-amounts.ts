@@ -1,10 +1,11 @@
 import { sumDecimals, ZERO, type Decimal } from "@iom/core/money/decimal";
+import { parseAmountCell } from "../../tabular/cells";
+import type { Notation } from "../../tabular/notation";
+import { getCell, type TableRow } from "../../tabular/rows";
 import { keepAlphanumerics } from "../../text/fold-text";
 import { StatementError } from "../statement-error";
-import { parseAmountCell } from "./cells";
 import type { TableLayout } from "./find-layout";
-import { readAmount, type Notation } from "./notation";
-import { getCell, type TableRow } from "./rows";
+import { readAmount } from "./notation";
 import { CREDIT_WORD, DEBIT_WORD } from "./vocabulary";
 
 /** Returns a row's amount, negative for a debit. */

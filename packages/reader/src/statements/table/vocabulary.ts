@@ -1,5 +1,6 @@
 // The words of banks' exports in French, English, German, Dutch, Spanish, Italian and Portuguese.
 import { CURRENCIES } from "@iom/core/money/currency";
+import { matchAny } from "../../tabular/columns";
 import { foldText } from "../../text/fold-text";
 
 const FILLER_WORDS = "DE DU DES D L LA LE EN DI DEL OF THE UTC EURO EUROS".split(" ");
@@ -15,11 +16,6 @@ export function toHeadingKey(heading: string): string {
     .split(/[^A-Z]+/);
   const isInitials = words.every((word) => word.length <= 1);
   return words.filter((word) => isInitials || !IGNORED_WORDS.has(word)).join("");
-}
-
-/** Matches a whole key against any of the patterns, which are separated by white space. */
-function matchAny(patterns: string): RegExp {
-  return new RegExp(`^(?:${patterns.trim().split(/\s+/).join("|")})$`);
 }
 
 /** The heading keys of each role. An earlier pattern is preferred to a later one. */

@@ -1,4 +1,4 @@
-import type { StatementAnswers, StatementQuestion } from "@iom/reader/statements/questions";
+import type { Notation, NotationQuestion } from "@iom/reader/tabular/notation";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import type { Action } from "../../ui/action";
@@ -7,23 +7,16 @@ import { Section } from "../../ui/section";
 import { Row } from "../../ui/stack";
 import { Text } from "../../ui/text";
 import { useFormatter } from "../../ui/use-formatter";
-import { ColumnChoiceForm } from "./column-choice";
 
 interface QuestionProps {
-  question: StatementQuestion;
-  onAnswer: (answer: StatementAnswers) => Promise<void>;
+  question: NotationQuestion;
+  onAnswer: (answer: Notation) => Promise<void>;
 }
 
 /** Asks what the file leaves ambiguous, by showing what each answer would make of one cell. */
-export function StatementQuestionView({ question, onAnswer }: QuestionProps): ReactNode {
+export function NotationQuestionView({ question, onAnswer }: QuestionProps): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  if (question.kind === "columns") {
-    return (
-      <ColumnChoiceForm table={question.table} onChoose={(columns) => onAnswer({ columns })} />
-    );
-  }
-
   const answers: Action[] =
     question.kind === "dateOrder"
       ? (["dayFirst", "monthFirst"] as const).map((dateOrder) => ({

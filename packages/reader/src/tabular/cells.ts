@@ -1,8 +1,8 @@
 import { toDecimal, type Decimal } from "@iom/core/money/decimal";
-import { CURRENCY_MARK, isAmbiguousCurrencyMark, parseCurrencyMark } from "../../text/currencies";
-import { findDate, type PrintedDate } from "../../text/dates";
-import { foldText } from "../../text/fold-text";
-import { parseNumberAs, type DecimalMark } from "../../text/numbers";
+import { CURRENCY_MARK, isAmbiguousCurrencyMark, parseCurrencyMark } from "../text/currencies";
+import { findDate, type PrintedDate } from "../text/dates";
+import { foldText } from "../text/fold-text";
+import { parseNumberAs, type DecimalMark } from "../text/numbers";
 
 const MAX_VALUE_LENGTH = 48;
 const TIME =
