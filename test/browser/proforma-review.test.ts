@@ -158,10 +158,12 @@ test("saving 200 lines turns to the one that is refused", async ({ page, api }) 
   expect((await api.getImport({ id: await saveImport(page) })).lines).toHaveLength(200);
 });
 
-test("a review made while the server is unreachable is queued, then sent", async ({
+test("a review made while the server is unreachable is queued, then sent to its existing supplier", async ({
   page,
   api,
 }) => {
+  const supplierId = await addSupplier(api, GLASS_SUPPLIER);
+  await page.route("**/api/supplier-directory", (route) => route.abort());
   await page.goto("/imports");
   await expect(page.getByRole("heading", { name: "No imports yet" })).toBeVisible();
   await page.route("**/api/**", (route) => route.abort());
@@ -173,10 +175,10 @@ test("a review made while the server is unreachable is queued, then sent", async
   await clickButton(page, "Save the import");
   await expect(page.getByText("Kept on this device")).toBeVisible();
 
-  await page.unroute("**/api/**");
+  await page.unrouteAll();
   await expect
     .poll(async () => (await api.listImports({})).items)
-    .toMatchObject([{ total: "19722.00" }]);
+    .toMatchObject([{ total: "19722.00", supplierId }]);
 });
 
 test("the saved proforma opens in the app", async ({ page, api }) => {

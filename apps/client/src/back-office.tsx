@@ -2,18 +2,23 @@ import type { Member } from "@iom/core/contract/auth";
 import type { AppError } from "@iom/core/errors";
 import { addMessages } from "@iom/core/locales/i18n";
 import { messages } from "@iom/core/locales/messages";
-import { useEffect, useMemo, type ReactNode } from "react";
+import { useEffect, useMemo, useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 import { AppState } from "react-native";
 import { SWRConfig, type SWRConfiguration } from "swr";
 import { MemberContext } from "./data/member";
+import { getCacheScope } from "./data/member-cache";
+import { useIsReadOnly } from "./data/offline-status";
 import { refreshQueries } from "./data/query-cache";
 import { useSession } from "./data/session";
+import { useBackgroundSync } from "./data/use-background-sync";
 import { openOutbox } from "./data/writes";
 import { EntryLayout } from "./features/auth/entry-layout";
 import { SignInScreen } from "./features/auth/sign-in-screen";
 import { JoinScreen } from "./features/team/join-screen";
 import { useRightsRefresh } from "./features/team/use-rights-refresh";
 import { Shell } from "./navigation/shell";
+import { ReadOnlyReasonContext } from "./ui/form/read-only-context";
 import { QueryPlaceholder } from "./ui/query-placeholder";
 
 addMessages(messages);
@@ -29,8 +34,12 @@ const QUERY_OPTIONS: SWRConfiguration = {
 };
 
 function MemberApp({ email, member }: { email: string; member: Member }): ReactNode {
+  const { t } = useTranslation();
   const signedInMember = useMemo(() => ({ ...member, email }), [member, email]);
-  useEffect(() => openOutbox(member.id), [member.id]);
+  const readOnlyReason = useIsReadOnly() ? t("errors.offline_too_long") : undefined;
+  const [isOutboxLoaded, setIsOutboxLoaded] = useState(false);
+  useEffect(() => openOutbox(member.id, () => setIsOutboxLoaded(true)), [member.id]);
+  useBackgroundSync();
   useRightsRefresh();
   useEffect(() => {
     const subscription = AppState.addEventListener("change", (state) => {
@@ -39,10 +48,14 @@ function MemberApp({ email, member }: { email: string; member: Member }): ReactN
     return () => subscription.remove();
   }, []);
 
+  // A form must start from the unsent changes of its record.
+  if (!isOutboxLoaded) return null;
   return (
     <MemberContext value={signedInMember}>
       <SWRConfig value={QUERY_OPTIONS}>
-        <Shell />
+        <ReadOnlyReasonContext value={readOnlyReason}>
+          <Shell />
+        </ReadOnlyReasonContext>
       </SWRConfig>
     </MemberContext>
   );
@@ -66,8 +79,5 @@ export function BackOffice(): ReactNode {
   if (session.member === null) return <JoinScreen email={session.email} />;
 
   const { email, member } = session;
-  // Another person, or other rights, start from an empty cache.
-  return (
-    <MemberApp key={[member.id, ...member.permissions].join()} email={email} member={member} />
-  );
+  return <MemberApp key={getCacheScope(member)} email={email} member={member} />;
 }

@@ -52,6 +52,7 @@ export const ERROR_STATUS = {
   nothing_to_plan: 409,
   round_full: 409,
   stop_ended: 409,
+  similar_supplier: 409,
   payload_too_large: 413,
   unsupported_file_type: 415,
   invalid_reference: 422,
@@ -67,6 +68,8 @@ export const ERROR_STATUS = {
   rate_limited: 429,
   internal: 500,
   unreachable: 503,
+  offline_too_long: 503,
+  bank_details_offline: 503,
 } as const;
 
 export type ErrorCode = keyof typeof ERROR_STATUS;

@@ -12,7 +12,7 @@ import { createSimulatedBank } from "../../../dev/bank/simulated-bank";
 import { DEMO_EMAIL, seedDemoCompany } from "../../../dev/demo/seed-demo-company";
 import { createSimulatedTracker } from "../../../dev/vessels/simulated-tracker";
 
-const WEB_ROOT = fileURLToPath(new URL("../../../apps/client/dist", import.meta.url));
+export const WEB_ROOT = fileURLToPath(new URL("../../../apps/client/dist", import.meta.url));
 
 export const VIEWPORTS = {
   phone: { width: 390, height: 844 },

@@ -5,9 +5,9 @@ import { toCalendarDate, type CalendarDate } from "@iom/core/dates";
 import { hasPermissions } from "@iom/core/permissions";
 import { createContext, use, useSyncExternalStore } from "react";
 import { useTranslation } from "react-i18next";
-import { serverStatus } from "./api";
+import { ReadOnlyReasonContext } from "../ui/form/read-only-context";
 import { subscribeToMinutes, useMinutesSince } from "./clock";
-import { useObservable } from "./use-observable";
+import { useIsOffline } from "./offline-status";
 
 export type SignedInMember = Member & { email: string };
 
@@ -45,10 +45,11 @@ export function useHoursSince(timestamp: string): number {
 export function useDisabledReason(name: EndpointName): string | undefined {
   const { t } = useTranslation();
   const canCall = useCanCall(name);
-  const status = useObservable(serverStatus);
+  const isOffline = useIsOffline();
+  const readOnlyReason = use(ReadOnlyReasonContext);
   const { isOnlineOnly }: Endpoint = endpoints[name];
 
   if (!canCall) return t("errors.forbidden");
-  if (isOnlineOnly && status === "unreachable") return t("outbox.needsConnection");
-  return undefined;
+  if (isOnlineOnly && isOffline) return t("outbox.needsConnection");
+  return readOnlyReason;
 }

@@ -1,6 +1,8 @@
+import { notifyOtherTabs, runExclusive, subscribeToOtherTabs } from "../platform/browser-tabs";
 import { deleteValue, listKeys, readValue, writeValue } from "../platform/device-storage";
 import { deleteUpload } from "../platform/upload-storage";
-import type { OutboxEntry, OutboxPorts } from "./outbox";
+import type { OutboxPorts } from "./outbox";
+import type { OutboxEntry } from "./outbox-entry";
 
 /** Each entry has a storage key of its own, so that two browser tabs cannot overwrite each other. */
 export function createOutboxStorage(ownerId: string): Omit<OutboxPorts, "sendEntry"> {
@@ -12,11 +14,19 @@ export function createOutboxStorage(ownerId: string): Omit<OutboxPorts, "sendEnt
       return entries.filter((entry) => entry !== null);
     },
 
-    saveEntry: (entry) => writeValue(prefix + entry.id, entry),
+    async saveEntry(entry) {
+      await writeValue(prefix + entry.id, entry);
+      notifyOtherTabs(prefix);
+    },
 
     async deleteEntry(entry) {
       await deleteValue(prefix + entry.id);
+      notifyOtherTabs(prefix);
       for (const { key } of entry.uploads) await deleteUpload(key);
     },
+
+    runExclusive: (task) => runExclusive(prefix, task),
+
+    subscribe: (listener) => subscribeToOtherTabs(prefix, listener),
   };
 }

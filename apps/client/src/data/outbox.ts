@@ -1,7 +1,13 @@
-import type { WriteName } from "@iom/core/contract/api";
-import { AppError, type ErrorBody, type ErrorCode } from "@iom/core/errors";
-import type { FileKind } from "@iom/core/file-kinds";
+import { AppError, type ErrorCode } from "@iom/core/errors";
 import { Observable } from "./observable";
+import {
+  listAmendments,
+  listBlockedEntries,
+  listDependents,
+  mergeAmendment,
+  type OutboxEntry,
+} from "./outbox-entry";
+import { OutboxQueue, type QueueStorage } from "./outbox-queue";
 
 const FIRST_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 30_000;
@@ -12,29 +18,17 @@ const TRANSIENT_ERROR_CODES: ErrorCode[] = ["unreachable", "unauthenticated", "l
 /** A write that keeps crashing the server is parked, so that it does not hold up the others. */
 const MAX_INTERNAL_ERROR_COUNT = 8;
 
-export interface OutboxEntry {
-  /** Also the idempotency key, so that sending it again has no second effect. */
-  id: string;
-  /** Milliseconds since the epoch, which orders the entries. */
-  createdAt: number;
-  endpointName: WriteName;
-  input: Record<string, unknown>;
-  /** Sent before the write that cites them. */
-  uploads: { key: string; kind: FileKind; name: string }[];
-  /** Set once the server has refused the entry, which parks it. */
-  refusal?: ErrorBody;
-  /** True during the first attempt, while a form shows its progress. Never stored. */
-  isAwaited?: boolean;
-}
-
-export interface OutboxPorts {
-  loadEntries(): Promise<OutboxEntry[]>;
-  saveEntry(entry: OutboxEntry): Promise<void>;
-  deleteEntry(entry: OutboxEntry): Promise<void>;
-  sendEntry(entry: OutboxEntry): Promise<void>;
+export interface OutboxPorts extends QueueStorage {
+  sendEntry(entry: OutboxEntry, queue: OutboxQueue): Promise<void>;
+  /** Runs `task` while no other browser tab runs one. */
+  runExclusive(task: () => Promise<void>): Promise<void>;
+  /** Reports that another browser tab changed the stored entries. Returns how to unsubscribe. */
+  subscribe(listener: () => void): () => void;
 }
 
 export type WriteOutcome = "saved" | "queued";
+
+type Write = Omit<OutboxEntry, "createdAt">;
 
 interface Submitter {
   resolve(outcome: WriteOutcome): void;
@@ -43,12 +37,17 @@ interface Submitter {
 
 /** One person's writes: stored before they are sent, sent in order, retried with backoff. */
 export class Outbox {
+  /** Resolves once `entries` holds what was stored. */
+  readonly loading: Promise<void>;
+
   /** The callers that still wait for the outcome of their entry, by entry id. */
   private readonly submitters = new Map<string, Submitter>();
-  private readonly loading: Promise<void>;
+  private readonly queue: OutboxQueue;
+  private readonly unsubscribe: () => void;
   private retryTimer?: ReturnType<typeof setTimeout>;
   private failureCount = 0;
   private internalErrorCount = 0;
+  private isFlushRequested = false;
   private isSending = false;
   private isClosed = false;
 
@@ -56,13 +55,19 @@ export class Outbox {
     private readonly ports: OutboxPorts,
     readonly entries = new Observable<readonly OutboxEntry[]>([]),
   ) {
-    this.loading = this.loadEntries();
+    this.queue = new OutboxQueue(ports, entries);
+    this.loading = this.queue.reload();
+    this.unsubscribe = ports.subscribe(() => {
+      void this.queue.reload();
+      // The other tab sends its own writes first, unless it is closed before that.
+      this.scheduleFlush(FIRST_RETRY_DELAY_MS);
+    });
     void this.flush();
   }
 
   /** Rejects if the server refuses the entry while its caller, who holds the typed data, waits. */
-  async submit(write: Omit<OutboxEntry, "createdAt">): Promise<WriteOutcome> {
-    await this.addEntry(write);
+  async submit(write: Write): Promise<WriteOutcome> {
+    await this.queue.addEntry({ ...write, isAwaited: true });
     return new Promise((resolve, reject) => {
       this.submitters.set(write.id, { resolve, reject });
       void this.flush();
@@ -70,32 +75,35 @@ export class Outbox {
   }
 
   /** Resolves once the entry is stored, without waiting for the server. A refusal parks it. */
-  async enqueue(write: Omit<OutboxEntry, "createdAt">): Promise<void> {
-    await this.addEntry(write);
+  async enqueue(write: Write): Promise<void> {
+    await this.queue.addEntry(write);
     void this.flush();
   }
 
-  async retryEntry(entry: OutboxEntry): Promise<void> {
-    await this.replaceEntry({ ...entry, refusal: undefined });
+  /** Sends a parked entry again. New `input` needs a new `id`, which is the idempotency key. */
+  async retryEntry(entry: OutboxEntry, changes?: Partial<OutboxEntry>): Promise<void> {
+    await this.queue.replaceEntries([entry], { ...entry, ...changes, refusal: undefined });
     await this.flush();
   }
 
-  async removeEntry(entry: OutboxEntry): Promise<void> {
-    await this.ports.deleteEntry(entry);
-    this.updateEntries((entries) => entries.filter(({ id }) => id !== entry.id));
+  /** Also discards the entries that depend on it. */
+  async discardEntry(entry: OutboxEntry): Promise<void> {
+    const dependents = listDependents(this.entries.getValue(), [entry]);
+    for (const discarded of [entry, ...dependents].reverse()) {
+      await this.queue.removeEntry(discarded);
+    }
   }
 
   /** Sends what is pending now, without waiting for the backoff delay. */
   async flush(): Promise<void> {
-    await this.loading;
+    this.isFlushRequested = true;
     if (this.isSending) return;
     this.isSending = true;
     clearTimeout(this.retryTimer);
     try {
-      for (let entry = this.findNextEntry(); entry; entry = this.findNextEntry()) {
-        await this.deliverEntry(entry);
-        this.failureCount = 0;
-        this.internalErrorCount = 0;
+      while (this.isFlushRequested && !this.isClosed) {
+        this.isFlushRequested = false;
+        await this.ports.runExclusive(() => this.sendEntries());
       }
     } catch {
       this.scheduleRetry();
@@ -106,46 +114,52 @@ export class Outbox {
 
   /** Stops sending. Stored entries wait for this person's next sign-in. */
   close(): void {
-    this.updateEntries(() => []);
     this.isClosed = true;
+    this.queue.close();
+    this.unsubscribe();
     clearTimeout(this.retryTimer);
+    this.releaseSubmitters();
   }
 
-  private async addEntry(write: Omit<OutboxEntry, "createdAt">): Promise<void> {
-    await this.loading;
-    const lastCreatedAt = this.entries.getValue().at(-1)?.createdAt ?? 0;
-    const entry = { ...write, createdAt: Math.max(Date.now(), lastCreatedAt + 1) };
-    await this.ports.saveEntry(entry);
-    this.updateEntries((entries) => [...entries, { ...entry, isAwaited: true }]);
-  }
-
-  private async loadEntries(): Promise<void> {
-    const stored = await this.ports.loadEntries();
-    this.updateEntries(() => stored.sort((a, b) => a.createdAt - b.createdAt));
+  /** Throws when an entry must be sent again later. */
+  private async sendEntries(): Promise<void> {
+    await this.queue.reload();
+    await this.mergeAmendments();
+    for (let entry = this.findNextEntry(); entry; entry = this.findNextEntry()) {
+      const refusal = await this.attemptSend(entry);
+      this.failureCount = 0;
+      this.internalErrorCount = 0;
+      if (refusal) await this.queue.updateEntry(entry.id, { refusal: refusal.toJSON() });
+      else await this.queue.removeEntry(entry);
+      await this.reportOutcome(entry.id);
+      await this.mergeAmendments();
+    }
+    // These entries were sent by another tab, or wait for a parked one.
+    await Promise.all([...this.submitters.keys()].map((id) => this.reportOutcome(id)));
   }
 
   private findNextEntry(): OutboxEntry | undefined {
-    return this.isClosed ? undefined : this.entries.getValue().find((entry) => !entry.refusal);
+    if (this.isClosed) return undefined;
+    const entries = this.entries.getValue();
+    const blockedEntries = new Set(listBlockedEntries(entries));
+    return entries.find((entry) => !entry.refusal && !blockedEntries.has(entry));
   }
 
-  /** Throws when the entry must be sent again later. */
-  private async deliverEntry(entry: OutboxEntry): Promise<void> {
-    const refusal = await this.attemptSend(entry);
-    const submitter = this.submitters.get(entry.id);
-    if (refusal && !submitter) {
-      return this.replaceEntry({ ...entry, isAwaited: undefined, refusal: refusal.toJSON() });
+  /** The later edits of a refused record may correct it, and must not be sent without it. */
+  private async mergeAmendments(): Promise<void> {
+    const entries = this.queue.getEntries();
+    for (const parked of entries.filter((entry) => entry.refusal)) {
+      const amendments = listAmendments(entries, parked);
+      if (amendments.length === 0) continue;
+      const merged = amendments.reduce(mergeAmendment, parked);
+      await this.queue.replaceEntries([parked, ...amendments], merged);
     }
-
-    await this.removeEntry(entry);
-    this.submitters.delete(entry.id);
-    if (refusal) submitter?.reject(refusal);
-    else submitter?.resolve("saved");
   }
 
   /** Returns the refusal, or null on success. */
   private async attemptSend(entry: OutboxEntry): Promise<AppError | null> {
     try {
-      await this.ports.sendEntry(entry);
+      await this.ports.sendEntry(entry, this.queue);
       return null;
     } catch (cause) {
       const error = cause instanceof AppError ? cause : new AppError("internal");
@@ -156,20 +170,33 @@ export class Outbox {
     }
   }
 
-  private scheduleRetry(): void {
+  private async reportOutcome(id: string): Promise<void> {
+    const submitter = this.submitters.get(id);
+    const entry = this.queue.getEntries().find((candidate) => candidate.id === id);
+    // The caller's form holds what it sent, but not the earlier entries that were merged into it.
+    if (submitter && entry?.refusal && !entry.amendedId) await this.queue.removeEntry(entry);
+    this.submitters.delete(id);
+    this.queue.clearAwaited([id]);
+
+    const refusal = entry?.refusal;
+    if (refusal) submitter?.reject(new AppError(refusal.code, refusal.params, refusal.fields));
+    else submitter?.resolve(entry ? "queued" : "saved");
+  }
+
+  private releaseSubmitters(): void {
     for (const submitter of this.submitters.values()) submitter.resolve("queued");
     this.submitters.clear();
-    this.updateEntries((entries) => entries.map((entry) => ({ ...entry, isAwaited: undefined })));
+  }
+
+  private scheduleRetry(): void {
+    this.queue.clearAwaited(this.queue.getEntries().map((entry) => entry.id));
+    this.releaseSubmitters();
     const delayMs = Math.min(FIRST_RETRY_DELAY_MS * 2 ** this.failureCount++, MAX_RETRY_DELAY_MS);
-    this.retryTimer = setTimeout(() => void this.flush(), delayMs);
+    this.scheduleFlush(delayMs);
   }
 
-  private async replaceEntry(entry: OutboxEntry): Promise<void> {
-    await this.ports.saveEntry(entry);
-    this.updateEntries((entries) => entries.map((old) => (old.id === entry.id ? entry : old)));
-  }
-
-  private updateEntries(update: (entries: readonly OutboxEntry[]) => readonly OutboxEntry[]): void {
-    if (!this.isClosed) this.entries.setValue(update(this.entries.getValue()));
+  private scheduleFlush(delayMs: number): void {
+    clearTimeout(this.retryTimer);
+    if (!this.isClosed) this.retryTimer = setTimeout(() => void this.flush(), delayMs);
   }
 }

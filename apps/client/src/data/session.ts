@@ -2,13 +2,20 @@ import type { Session } from "@iom/core/contract/auth";
 import type { AppError } from "@iom/core/errors";
 import { useEffect } from "react";
 import useSWR, { mutate } from "swr";
+import { subscribeToOtherTabs } from "../platform/browser-tabs";
 import { SESSION_TRANSPORT, storeSessionToken } from "../platform/connection";
 import { api, serverStatus } from "./api";
 import { useRefreshAfterWrites } from "./query-cache";
+import { restoreSession, SESSION_TOPIC, storeSession } from "./stored-session";
 import { useObservable } from "./use-observable";
 import type { Query } from "./use-query";
 
 const SESSION_KEY = "session";
+
+/** How long the app waits for the server at start-up before it opens offline. */
+const START_TIMEOUT_MS = 5000;
+
+let signOutCount = 0;
 
 async function fetchSession(): Promise<Session | null> {
   try {
@@ -19,14 +26,40 @@ async function fetchSession(): Promise<Session | null> {
   }
 }
 
+/** The server's answer, or the stored session while the server is unreachable. */
+async function loadSession(): Promise<Session | null> {
+  const signOutCountAtStart = signOutCount;
+  try {
+    const session = await fetchSession();
+    // An answer that was in flight during a sign-out must not be stored.
+    if (signOutCount === signOutCountAtStart) await storeSession(session);
+    return session;
+  } catch (error) {
+    const session = (error as AppError).code === "unreachable" && (await restoreSession());
+    if (!session) throw error;
+    return session;
+  }
+}
+
+async function startOffline(): Promise<void> {
+  const session = await restoreSession();
+  if (!session) return;
+  serverStatus.setValue("unreachable");
+  await mutate(SESSION_KEY, session, { revalidate: false });
+}
+
 export async function refreshSession(): Promise<void> {
   await mutate(SESSION_KEY);
 }
 
 /** The data is null while nobody is signed in. */
 export function useSession(): Query<Session | null> {
-  const { data, error } = useSWR<Session | null, AppError>(SESSION_KEY, fetchSession);
+  const { data, error } = useSWR<Session | null, AppError>(SESSION_KEY, loadSession, {
+    loadingTimeout: START_TIMEOUT_MS,
+    onLoadingSlow: () => void startOffline(),
+  });
   useRefreshAfterWrites(refreshSession);
+  useEffect(() => subscribeToOtherTabs(SESSION_TOPIC, () => void refreshSession()), []);
 
   const isRevoked = useObservable(serverStatus) === "unauthenticated" && Boolean(data);
   useEffect(() => {
@@ -43,6 +76,8 @@ export async function signIn(credentials: { email: string; code: string }): Prom
 
 export async function signOut(): Promise<void> {
   await api.signOut({});
+  signOutCount++;
   await storeSessionToken(null);
+  await storeSession(null);
   await mutate(SESSION_KEY, null, { revalidate: false });
 }

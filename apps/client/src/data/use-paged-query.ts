@@ -4,11 +4,9 @@ import { indexById } from "@iom/core/collections";
 import type { AppError } from "@iom/core/errors";
 import { useMemo } from "react";
 import useSWRInfinite from "swr/infinite";
-import { applyPendingEdits } from "./pending-edits";
 import { useRefreshAfterWrites } from "./query-cache";
-import { useObservable } from "./use-observable";
-import { fetchQuery, type Query } from "./use-query";
-import { outboxEntries } from "./writes";
+import { fetchQuery } from "./reads";
+import { usePendingWrites, type Query } from "./use-query";
 
 export type ListName = {
   [Name in ReadName]: OutputOf<Name> extends Page<{ id: string }> ? Name : never;
@@ -43,12 +41,14 @@ export function usePagedQuery<Name extends ListName>(
   });
   useRefreshAfterWrites(mutate);
 
-  const entries = useObservable(outboxEntries);
-  const data = useMemo(() => {
-    const items = pages?.flatMap((page) => applyPendingEdits(page, entries).items);
+  // Nothing is cached for this input, and the previous input's rows must not pass for its answer.
+  const isMissing = error?.code === "unreachable";
+  const list = useMemo(() => {
+    if (!pages || isMissing) return undefined;
     // A record added between two fetches can push a row onto both pages.
-    return items && [...indexById(items).values()];
-  }, [pages, entries]);
+    return { items: [...indexById(pages.flatMap((page) => page.items)).values()] };
+  }, [pages, isMissing]);
+  const data = usePendingWrites(name, input, list)?.items;
 
   const hasMore = typeof pages?.at(-1)?.nextOffset === "number";
   function loadMore(): void {

@@ -4,8 +4,8 @@ import { useCallback, useId, useMemo } from "react";
 import useSWR, { type SWRConfiguration } from "swr";
 import useSWRImmutable from "swr/immutable";
 import { api } from "./api";
-import { applyPendingEdits } from "./pending-edits";
 import { useRefreshAfterWrites } from "./query-cache";
+import { applyPendingWrites, fetchQuery, readQuery } from "./reads";
 import { useObservable } from "./use-observable";
 import { outboxEntries } from "./writes";
 
@@ -14,10 +14,15 @@ export interface Query<Data> {
   error: AppError | undefined;
 }
 
-export function fetchQuery<Name extends ReadName>([name, input]: [Name, RequestOf<Name>]): Promise<
-  OutputOf<Name>
-> {
-  return api[name](input);
+/** `data` as it will be once the outbox is sent. */
+export function usePendingWrites<Data>(name: ReadName, input: object | null, data: Data): Data {
+  const entries = useObservable(outboxEntries);
+  // Callers build `input` anew on each render.
+  const inputJson = input && JSON.stringify(input);
+  return useMemo(() => {
+    if (inputJson === null) return data;
+    return applyPendingWrites({ name, input: JSON.parse(inputJson) }, data, entries);
+  }, [name, inputJson, data, entries]);
 }
 
 /** Cached data at once, then fresh data. A null `input` fetches nothing. */
@@ -32,8 +37,9 @@ export function useQuery<Name extends ReadName>(
     options,
   );
   useRefreshAfterWrites(mutate);
-  const entries = useObservable(outboxEntries);
-  return { data: useMemo(() => applyPendingEdits(data, entries), [data, entries]), error };
+  // Nothing is cached for this input, and the previous input's data must not pass for its answer.
+  const isMissing = options?.keepPreviousData && error?.code === "unreachable";
+  return { data: usePendingWrites(name, input, isMissing ? undefined : data), error };
 }
 
 /** Never shows an earlier visit's data, and refetches like `useQuery`. */
@@ -51,7 +57,7 @@ export function useUncachedQuery<Name extends ReadName>(
   return { data, error };
 }
 
-/** Fetches once per mount and never from the cache, for the initial values of a form. */
+/** Reads once per mount, and from the cache only when offline, for the initial values of a form. */
 export function useSnapshot<Name extends ReadName>(
   name: Name,
   input: RequestOf<Name>,
@@ -59,7 +65,7 @@ export function useSnapshot<Name extends ReadName>(
   const mountId = useId();
   const { data, error, mutate } = useSWRImmutable<OutputOf<Name>, AppError>(
     [name, input, mountId],
-    () => api[name](input),
+    () => readQuery(name, input),
   );
   useRefreshAfterWrites(useCallback(async () => data ?? mutate(), [data, mutate]));
   return { data, error };

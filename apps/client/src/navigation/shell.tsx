@@ -11,6 +11,7 @@ import { Activity, type ReactNode } from "react";
 import { SafeAreaView } from "react-native-safe-area-context";
 import { useMember } from "../data/member";
 import { OutboxBar } from "../features/outbox/outbox-bar";
+import { UpdateBar } from "../features/outbox/update-bar";
 import { Stack } from "../ui/stack";
 import { useTheme } from "../ui/theme";
 import { linking, STACKED_ROUTE_NAMES } from "./linking";
@@ -39,6 +40,7 @@ function Frame({ state, children }: { state: NavigationState; children: ReactNod
     <SafeAreaView edges={["top", "left", "right"]} style={{ flex: 1, flexDirection: "row" }}>
       {isWide && <Sidebar routeName={routeName} />}
       <Stack grow>
+        <UpdateBar />
         <OutboxBar />
         {children}
         {!isWide && showsTabBar(routeName) && (

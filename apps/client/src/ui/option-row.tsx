@@ -10,6 +10,8 @@ interface OptionRowProps {
   label: string;
   detail?: string;
   icon?: IconShape;
+  /** At the end of the row. */
+  accessory?: ReactNode;
   color?: ColorName;
   isSelected?: boolean;
   isDisabled?: boolean;
@@ -21,6 +23,7 @@ export function OptionRow({
   label,
   detail,
   icon,
+  accessory,
   color,
   isSelected,
   isDisabled,
@@ -37,6 +40,7 @@ export function OptionRow({
         </Text>
         {detail !== undefined && <Caption>{detail}</Caption>}
       </Stack>
+      {accessory}
       {isSelected && <Icon shape={CheckIcon} />}
     </Touchable>
   );

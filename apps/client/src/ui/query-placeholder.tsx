@@ -5,7 +5,7 @@ import { refreshQueries } from "../data/query-cache";
 import type { Query } from "../data/use-query";
 import { describeError } from "./describe-error";
 import { EmptyState } from "./empty-state";
-import { CircleAlertIcon, LockIcon } from "./icons";
+import { CircleAlertIcon, CloudOffIcon, LockIcon } from "./icons";
 import { Stack } from "./stack";
 import { createStyles, SPACE } from "./theme";
 
@@ -18,8 +18,18 @@ export function QueryPlaceholder({ query }: { query: Query<unknown> }): ReactNod
   if (query.error?.code === "forbidden") {
     return <EmptyState icon={LockIcon} title={describeError(query.error)} />;
   }
+  const retryAction = { label: t("common.retry"), onPress: refreshQueries };
+  if (query.error?.code === "unreachable") {
+    return (
+      <EmptyState
+        icon={CloudOffIcon}
+        title={t("common.notOnDevice")}
+        hint={describeError(query.error)}
+        actions={[retryAction]}
+      />
+    );
+  }
   if (query.error) {
-    const retryAction = { label: t("common.retry"), onPress: refreshQueries };
     return (
       <EmptyState
         icon={CircleAlertIcon}

@@ -11,6 +11,7 @@ import { ArrowLeftIcon } from "./icons";
 import { Row, Stack } from "./stack";
 import { Text, TextOrNode } from "./text";
 import { createStyles, SPACE, useTheme } from "./theme";
+import { UnsentRouteMark } from "./unsent-route-mark";
 
 const WIDE_BUTTON_COUNT = 2;
 
@@ -50,6 +51,7 @@ function ScreenHeader({ title, subtitle, primaryAction, actions }: ScreenProps):
         <TextOrNode color="textMuted" numberOfLines={1}>
           {subtitle}
         </TextOrNode>
+        <UnsentRouteMark />
       </Stack>
       <ActionMenu actions={secondaryActions.slice(buttonCount)} />
       {secondaryActions.slice(0, buttonCount).map((action) => (

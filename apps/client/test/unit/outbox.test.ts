@@ -5,8 +5,14 @@ import { Outbox } from "../../src/data/outbox";
 beforeEach(() => void vi.useFakeTimers());
 afterEach(() => void vi.useRealTimers());
 
-function createWrite(id: string) {
-  return { id, endpointName: "createSupplier" as const, input: { name: id }, uploads: [] };
+function createWrite(id: string, fields = {}) {
+  return {
+    id,
+    endpointName: "createSupplier" as const,
+    input: { name: id },
+    uploads: [],
+    ...fields,
+  };
 }
 
 /** A device's storage, and a server that answers each entry with `errorCodes[id]` or success. */
@@ -14,7 +20,10 @@ function createDevice(errorCodes = {}) {
   const stored = new Map();
   const acceptedIds: string[] = [];
   const attemptTimes: number[] = [];
+  let lock = Promise.resolve();
   const ports = {
+    runExclusive: (task) => (lock = lock.then(task, task)),
+    subscribe: () => () => {},
     loadEntries: async () => [...stored.values()].reverse(),
     saveEntry: async (entry) => void stored.set(entry.id, entry),
     deleteEntry: async (entry) => void stored.delete(entry.id),
@@ -99,3 +108,84 @@ test.each(["version_conflict", "internal"])(
     expect([...stored.values()]).toMatchObject([{ input: { name: "a" }, refusal: { code } }]);
   },
 );
+
+async function parkFirstWrite(fields = {}) {
+  const device = createDevice({ a: "forbidden" });
+  await device.outbox.enqueue(createWrite("a", fields));
+  await vi.advanceTimersByTimeAsync(0);
+  return device;
+}
+
+test("a write that depends on a parked one waits, and an unrelated one does not", async () => {
+  const { outbox, acceptedIds } = await parkFirstWrite();
+
+  expect(await outbox.submit(createWrite("b", { prerequisiteIds: ["a"] }))).toBe("queued");
+  expect(await outbox.submit(createWrite("c", { prerequisiteIds: ["b"] }))).toBe("queued");
+  expect(await outbox.submit(createWrite("d"))).toBe("saved");
+  expect(acceptedIds).toEqual(["d"]);
+});
+
+test("dependents follow a parked write that is retried", async () => {
+  const { outbox, stored, errorCodes, acceptedIds } = await parkFirstWrite();
+  await outbox.submit(createWrite("b", { prerequisiteIds: ["a"] }));
+  delete errorCodes.a;
+
+  await outbox.retryEntry(stored.get("a"));
+  await vi.advanceTimersByTimeAsync(0);
+
+  expect(acceptedIds).toEqual(["a", "b"]);
+});
+
+test("dependents still wait when the retry, under a new id, is refused too", async () => {
+  const { outbox, stored, errorCodes, acceptedIds } = await parkFirstWrite();
+  await outbox.submit(createWrite("b", { prerequisiteIds: ["a"] }));
+  errorCodes.a2 = "version_conflict";
+
+  await outbox.retryEntry(stored.get("a"), { id: "a2" });
+  await vi.advanceTimersByTimeAsync(0);
+
+  expect(acceptedIds).toEqual([]);
+  expect([...stored.keys()].sort()).toEqual(["a2", "b"]);
+});
+
+test("discarding a write discards its dependents", async () => {
+  const { outbox, stored } = await parkFirstWrite();
+  await outbox.submit(createWrite("b", { prerequisiteIds: ["a"] }));
+
+  await outbox.discardEntry(stored.get("a"));
+
+  expect(stored.size).toBe(0);
+});
+
+test("an edit on top of a parked one is merged into it, at the first version", async () => {
+  const { outbox, stored, errorCodes } = await parkFirstWrite({
+    input: { version: 1, name: "First" },
+    uploads: [{ key: "photo" }],
+  });
+  errorCodes.b = "version_conflict";
+
+  const amendment = createWrite("b", { amendedId: "a", input: { version: 2, name: "Second" } });
+  await expect(outbox.submit(amendment)).rejects.toMatchObject({ code: "version_conflict" });
+
+  expect([...stored.values()]).toMatchObject([
+    { input: { version: 1, name: "Second" }, uploads: [{ key: "photo" }] },
+  ]);
+});
+
+test("two tabs send each write once, in the order that they were made", async () => {
+  const { outbox, ports, errorCodes, acceptedIds } = createDevice({ a: "unreachable" });
+  const otherOutbox = new Outbox(ports);
+  for (const [tab, id] of [
+    [outbox, "a"],
+    [otherOutbox, "b"],
+    [outbox, "c"],
+  ]) {
+    await tab.submit(createWrite(id));
+    await vi.advanceTimersByTimeAsync(10);
+  }
+  delete errorCodes.a;
+
+  await Promise.all([otherOutbox.flush(), outbox.flush()]);
+
+  expect(acceptedIds).toEqual(["a", "b", "c"]);
+});

@@ -37,6 +37,7 @@ export type StockCount = z.output<typeof StockCount>;
 
 /** A product in a count. Its quantities are null until it is counted. */
 export const CountLine = ProductIdentity.extend({
+  barcode: z.string().nullable(),
   countedQty: z.int().nullable(),
   /** What should have been on the shelf at the time of counting. */
   expectedQty: z.int().nullable(),

@@ -110,7 +110,7 @@ export const productEndpoints = defineEndpoints({
       filter: z.enum(["active", "low", "archived"]).default("active"),
       sort: z.enum(["name", "sku", "family", "onHand"]).default("name"),
     }),
-    output: definePage(ProductSummary),
+    output: definePage(Product),
   },
   listFamilies: {
     summary: "List the families of the active products. A family's id is its name.",

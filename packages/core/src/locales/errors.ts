@@ -86,6 +86,10 @@ export const errors = defineMessages({
     rate_limited: "Too many attempts. Try again within the hour.",
     internal: "Something went wrong on our side. Try again.",
     unreachable: "The server cannot be reached. Check your connection.",
+    offline_too_long: "Offline for over 24 hours: read-only until the server answers.",
+    bank_details_offline: "Bank details can only be entered or changed with a connection.",
+    similar_supplier:
+      "The supplier “{{name}}” already exists. Choose it, or try again to create another.",
   },
   fr: {
     invalid_input: "Certains champs sont à corriger.",
@@ -179,5 +183,11 @@ export const errors = defineMessages({
     rate_limited: "Trop de tentatives. Réessayez dans une heure au plus.",
     internal: "Une erreur est survenue de notre côté. Réessayez.",
     unreachable: "Le serveur est injoignable. Vérifiez votre connexion.",
+    offline_too_long:
+      "Hors ligne depuis plus de 24 heures : lecture seule jusqu’à la réponse du serveur.",
+    bank_details_offline:
+      "Il faut une connexion pour saisir ou modifier des coordonnées bancaires.",
+    similar_supplier:
+      "Le fournisseur « {{name}} » existe déjà. Choisissez-le, ou réessayez pour en créer un autre.",
   },
 });

@@ -50,6 +50,7 @@ import { supplierPayments } from "./supplier-payments";
 import { suppliers } from "./suppliers";
 import { team } from "./team";
 import { tracking } from "./tracking";
+import { writeTitles } from "./write-titles";
 
 /** Every text of the screens, errors and emails, by feature. */
 export const messages = {
@@ -105,4 +106,5 @@ export const messages = {
   suppliers,
   team,
   tracking,
+  writeTitles,
 };

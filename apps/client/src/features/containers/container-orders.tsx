@@ -3,7 +3,7 @@ import type { CostSheet } from "@iom/core/contract/costs";
 import type { ImportSummary } from "@iom/core/contract/imports";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { api } from "../../data/api";
+import { readQuery } from "../../data/reads";
 import { writes } from "../../data/writes";
 import { toRecord } from "../../navigation/routes";
 import { useNavigator } from "../../navigation/use-navigator";
@@ -30,7 +30,7 @@ export function ContainerOrders({ container, costSheet }: ContainerOrdersProps):
 
   /** For an import that is in another container, the person says which units move. */
   async function addImport({ id }: ImportSummary): Promise<void> {
-    const lots = await api.listLots({ importId: id });
+    const lots = await readQuery("listLots", { importId: id });
     const params = { id, containerId: container.id };
     const isElsewhere = lots.some(
       (lot) => lot.containerId !== null && lot.containerId !== container.id,

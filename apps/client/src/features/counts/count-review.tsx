@@ -3,7 +3,8 @@ import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useDisabledReason } from "../../data/member";
-import { writes } from "../../data/writes";
+import { useObservable } from "../../data/use-observable";
+import { outboxEntries, writes } from "../../data/writes";
 import { useScreenPosition } from "../../navigation/use-screen-position";
 import type { Action } from "../../ui/action";
 import { Amount } from "../../ui/amount";
@@ -19,7 +20,6 @@ import { FamilyFilter } from "../products/product-controls";
 import { useProductColumns } from "../products/use-product-columns";
 import { Units } from "../stock/units";
 import { CountLineDialog } from "./count-line-dialog";
-import { useUnsentCounts } from "./use-unsent-counts";
 
 const FIGURE_LAYOUT = { width: 90, align: "right" } as const;
 
@@ -61,7 +61,9 @@ function usePostAction({ id, differenceCount }: StockCount): Action {
   const { t } = useTranslation();
   const askConfirmation = useConfirm();
   const { goBack } = useScreenPosition();
-  const hasUnsentCounts = useUnsentCounts(id).size > 0;
+  const hasUnsentCounts = useObservable(outboxEntries).some(
+    ({ input }) => input.stockCountId === id,
+  );
   const disabledReason = useDisabledReason("postStockCount");
 
   async function postCount(): Promise<void> {

@@ -1,8 +1,9 @@
 import type { CountLine, StockCount } from "@iom/core/contract/counts";
-import { useState, type ReactNode } from "react";
+import { useEffect, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { api } from "../../data/api";
 import { useDisabledReason } from "../../data/member";
+import { prefetchList, schedulePrefetch } from "../../data/prefetch";
+import { readQuery } from "../../data/reads";
 import { writes } from "../../data/writes";
 import { toRecord } from "../../navigation/routes";
 import { useNavigator } from "../../navigation/use-navigator";
@@ -20,7 +21,6 @@ import { useCartonText } from "../products/use-carton-text";
 import { useProductColumns } from "../products/use-product-columns";
 import { Units } from "../stock/units";
 import { CountLineDialog } from "./count-line-dialog";
-import { useUnsentCounts } from "./use-unsent-counts";
 
 function CountedQuantity({ line }: { line: CountLine }): ReactNode {
   const { t } = useTranslation();
@@ -67,19 +67,19 @@ export function CountSheet({ count }: { count: StockCount }): ReactNode {
   const { t } = useTranslation();
   const navigator = useNavigator();
   const { name, sku } = useProductColumns();
-  const unsentCounts = useUnsentCounts(count.id);
   const discardAction = useDiscardAction(count.id);
   const canCount = useDisabledReason("saveCountLine") === undefined;
   const [openLine, setOpenLine] = useState<CountLine>();
 
-  function applyUnsentCount(line: CountLine): CountLine {
-    const countedQty = unsentCounts.get(line.id);
-    return countedQty === undefined ? line : { ...line, countedQty };
-  }
+  // The network may end at the next aisle, so the cached lines follow the count.
+  useEffect(
+    () => schedulePrefetch(() => prefetchList("listCountLines", { stockCountId: count.id })),
+    [count],
+  );
 
   async function openByCode(code: string): Promise<boolean> {
-    const [line] = (await api.listCountLines({ stockCountId: count.id, code })).items;
-    if (line) setOpenLine(applyUnsentCount(line));
+    const [line] = (await readQuery("listCountLines", { stockCountId: count.id, code })).items;
+    if (line) setOpenLine(line);
     return line !== undefined;
   }
 
@@ -92,7 +92,7 @@ export function CountSheet({ count }: { count: StockCount }): ReactNode {
       width: 190,
       align: "right",
       slot: "value",
-      render: (line) => <CountedQuantity line={applyUnsentCount(line)} />,
+      render: (line) => <CountedQuantity line={line} />,
     },
   ];
 
@@ -120,7 +120,7 @@ export function CountSheet({ count }: { count: StockCount }): ReactNode {
         controls={<ProductControls openByCode={openByCode} />}
         onSubmitSearch={openByCode}
         columns={columns}
-        getTarget={(line) => (canCount ? () => setOpenLine(applyUnsentCount(line)) : undefined)}
+        getTarget={(line) => (canCount ? () => setOpenLine(line) : undefined)}
         empty={{ icon: PackageIcon, title: t("products.empty"), hint: t("products.emptyHint") }}
       />
       {openLine && (

@@ -1,6 +1,7 @@
 import type { Download, StoredFile } from "@iom/core/contract/files";
 import { useState, type ReactNode } from "react";
 import { api } from "../../data/api";
+import { readUnsentFile } from "../../data/unsent-files";
 import { saveDownload } from "../../platform/save-download";
 import { runAction } from "../../ui/action";
 import { DownloadIcon, FileTextIcon } from "../../ui/icons";
@@ -12,7 +13,8 @@ export function FileLink({ label, file }: { label: string; file: StoredFile }): 
   const [openFile, setOpenFile] = useState<Download | null>(null);
 
   async function fetchFile(): Promise<void> {
-    const download = await api.downloadFile({ key: file.key });
+    const download =
+      (await readUnsentFile(file.key)) ?? (await api.downloadFile({ key: file.key }));
     if (isViewable(file)) setOpenFile(download);
     else await saveDownload(download);
   }

@@ -2,6 +2,7 @@ import type { Import } from "@iom/core/contract/imports";
 import { importLifecycle } from "@iom/core/lifecycles/import-lifecycle";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { isUnsent } from "../../data/fields";
 import { useQuery } from "../../data/use-query";
 import type { RouteProps } from "../../navigation/routes";
 import { Amount } from "../../ui/amount";
@@ -33,6 +34,7 @@ import { ImportLines } from "./import-lines";
 import { ImportStatusLabel } from "./import-status";
 import { ImportTimeline } from "./import-timeline";
 import { StageDialog } from "./stage-dialog";
+import { UnsentImport } from "./unsent-import";
 import { useImportActions, type ImportDialog, type ImportState } from "./use-import-actions";
 import { useLotLocation } from "./use-lot-location";
 
@@ -133,5 +135,6 @@ export function ImportScreen({ route }: RouteProps<"Import">): ReactNode {
     return <ImportView order={order.data} account={account.data} lots={lots.data} />;
   }
   const failedQuery = [order, account, lots].find((query) => query.error);
+  if (order.data && failedQuery && isUnsent(order.data)) return <UnsentImport order={order.data} />;
   return <LoadingScreen title={t("imports.one")} query={failedQuery ?? order} />;
 }

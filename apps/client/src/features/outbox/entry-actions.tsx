@@ -1,27 +1,40 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import type { Outbox, OutboxEntry } from "../../data/outbox";
+import type { Outbox } from "../../data/outbox";
+import { listDependents, type OutboxEntry } from "../../data/outbox-entry";
+import type { OptionalAction } from "../../ui/action";
 import { Button } from "../../ui/button";
 import { useConfirm } from "../../ui/confirm";
 import { Row } from "../../ui/stack";
 
-export function EntryActions({ outbox, entry }: { outbox: Outbox; entry: OutboxEntry }): ReactNode {
+interface EntryActionsProps {
+  outbox: Outbox;
+  entry: OutboxEntry;
+  primaryAction?: OptionalAction;
+}
+
+export function EntryActions({ outbox, entry, primaryAction }: EntryActionsProps): ReactNode {
   const { t } = useTranslation();
   const askConfirmation = useConfirm();
 
   async function discardEntry(): Promise<void> {
+    const count = listDependents(outbox.entries.getValue(), [entry]).length;
     const isConfirmed = await askConfirmation({
       title: t("outbox.discardTitle"),
-      message: t("common.discard.message"),
+      message:
+        count > 0 ? t("outbox.discardWithDependents", { count }) : t("common.discard.message"),
       confirmLabel: t("outbox.discard"),
       isDestructive: true,
     });
-    if (isConfirmed) await outbox.removeEntry(entry);
+    if (isConfirmed) await outbox.discardEntry(entry);
   }
 
   return (
-    <Row gap="sm" wrap>
-      <Button label={t("common.retry")} onPress={() => outbox.retryEntry(entry)} />
+    <Row gap="sm" align="flex-start" wrap>
+      {primaryAction && <Button variant="primary" {...primaryAction} />}
+      {entry.refusal && entry.refusal.code !== "version_conflict" && (
+        <Button label={t("common.retry")} onPress={() => outbox.retryEntry(entry)} />
+      )}
       <Button label={t("outbox.discard")} isDestructive onPress={discardEntry} />
     </Row>
   );

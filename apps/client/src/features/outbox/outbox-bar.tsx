@@ -1,9 +1,10 @@
-import type { ReactNode } from "react";
+import { use, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { serverStatus } from "../../data/api";
+import { useIsOffline } from "../../data/offline-status";
 import { useObservable } from "../../data/use-observable";
 import { outboxEntries } from "../../data/writes";
 import { Link } from "../../navigation/link";
+import { ReadOnlyReasonContext } from "../../ui/form/read-only-context";
 import { Icon } from "../../ui/icon";
 import { CloudOffIcon } from "../../ui/icons";
 import { Text } from "../../ui/text";
@@ -13,13 +14,14 @@ import { createStyles, SPACE } from "../../ui/theme";
 export function OutboxBar(): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const isOffline = useObservable(serverStatus) === "unreachable";
+  const isOffline = useIsOffline();
+  const readOnlyReason = use(ReadOnlyReasonContext);
   const entries = useObservable(outboxEntries).filter((entry) => !entry.isAwaited);
   const parkedCount = entries.filter((entry) => entry.refusal).length;
   const pendingCount = entries.length - parkedCount;
 
   const notes = [
-    isOffline && t("outbox.offline"),
+    isOffline && t(readOnlyReason ? "outbox.readOnly" : "outbox.offline"),
     pendingCount > 0 && t("outbox.pending", { count: pendingCount }),
     parkedCount > 0 && t("outbox.parked", { count: parkedCount }),
   ].filter(Boolean);
@@ -42,6 +44,7 @@ const useStyles = createStyles(({ colors, controlHeight, gutter }) => ({
     alignItems: "center",
     gap: SPACE.sm,
     paddingHorizontal: gutter,
+    paddingVertical: SPACE.xs,
     backgroundColor: colors.warningSurface,
   },
 }));

@@ -1,61 +1,49 @@
-import { Id } from "@iom/core/contract/fields";
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { useCompany } from "../../data/member";
-import type { OutboxEntry } from "../../data/outbox";
+import useSWRImmutable from "swr/immutable";
+import { getMemberCache } from "../../data/member-cache";
+import { listBlockedEntries } from "../../data/outbox-entry";
 import { useObservable } from "../../data/use-observable";
-import { getOutbox, outboxEntries } from "../../data/writes";
-import { describeErrorBody } from "../../ui/describe-error";
+import { outboxEntries } from "../../data/writes";
+import { Button } from "../../ui/button";
 import { EmptyState } from "../../ui/empty-state";
+import { FORM_MAX_WIDTH } from "../../ui/form/form-screen";
 import { CircleCheckIcon } from "../../ui/icons";
 import { Screen } from "../../ui/screen";
-import { Section } from "../../ui/section";
-import { Status } from "../../ui/status";
-import { Text } from "../../ui/text";
-import { useFormatter } from "../../ui/use-formatter";
-import { EntryActions } from "./entry-actions";
+import { Stack } from "../../ui/stack";
+import { EntrySection } from "./entry-section";
 
-/** The texts and numbers of a write, without its ids. */
-function listTypedValues(value: unknown): string[] {
-  if (typeof value === "number") return [String(value)];
-  if (typeof value === "string") return Id.safeParse(value).success ? [] : [value];
-  return Object.entries(value ?? {}).flatMap(([key, child]) =>
-    key === "version" ? [] : listTypedValues(child),
-  );
-}
+const PAGE_SIZE = 20;
 
-function EntrySection({ entry }: { entry: OutboxEntry }): ReactNode {
-  const { t } = useTranslation();
-  const formatter = useFormatter();
-  const time = formatter.formatDateTime(
-    new Date(entry.createdAt).toISOString(),
-    useCompany().timeZone,
-  );
-
-  return (
-    <Section title={t("outbox.change", { time })} isPadded>
-      {entry.refusal ? (
-        <Status tone="danger" label={describeErrorBody(entry.refusal)} />
-      ) : (
-        <Status tone="warning" label={t("outbox.waiting")} />
-      )}
-      <Text selectable>{listTypedValues(entry.input).join(" · ")}</Text>
-      <EntryActions outbox={getOutbox()} entry={entry} />
-    </Section>
-  );
-}
-
+/** The parked changes, which need a decision, then the others in the order that they are sent. */
 export function OutboxScreen(): ReactNode {
   const { t } = useTranslation();
+  const [shownCount, setShownCount] = useState(PAGE_SIZE);
+  // The cache holds the names of the records that the changes cite.
+  const { isLoading } = useSWRImmutable("response-cache", () => getMemberCache()?.cache.load());
   const entries = useObservable(outboxEntries);
+  const blockedEntries = new Set(listBlockedEntries(entries));
+  const sortedEntries = [
+    ...entries.filter((entry) => entry.refusal),
+    ...entries.filter((entry) => !entry.refusal),
+  ];
+
   return (
     <Screen title={t("outbox.title")}>
-      {entries.map((entry) => (
-        <EntrySection key={entry.id} entry={entry} />
-      ))}
       {entries.length === 0 && (
         <EmptyState icon={CircleCheckIcon} title={t("outbox.empty")} hint={t("outbox.emptyHint")} />
       )}
+      <Stack gap="xxl" style={{ maxWidth: FORM_MAX_WIDTH }}>
+        {sortedEntries.slice(0, isLoading ? 0 : shownCount).map((entry) => (
+          <EntrySection key={entry.id} entry={entry} isBlocked={blockedEntries.has(entry)} />
+        ))}
+        {entries.length > shownCount && (
+          <Button
+            label={t("common.showMore")}
+            onPress={() => setShownCount(shownCount + PAGE_SIZE)}
+          />
+        )}
+      </Stack>
     </Screen>
   );
 }

@@ -2,7 +2,7 @@ import type { ProductSummary } from "@iom/core/contract/products";
 import { UNIT_PRICE_SCALE } from "@iom/core/money/decimal";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { api } from "../../data/api";
+import { readQuery } from "../../data/reads";
 import { toRecord } from "../../navigation/routes";
 import { useNavigator } from "../../navigation/use-navigator";
 import { useOpenAction } from "../../navigation/use-open-action";
@@ -107,7 +107,7 @@ export function ProductListScreen(): ReactNode {
   ];
 
   async function openByCode(code: string): Promise<boolean> {
-    const [product] = (await api.listProducts({ code })).items;
+    const [product] = (await readQuery("listProducts", { code })).items;
     if (product) navigator.open(toRecord("Product", product.id));
     return product !== undefined;
   }

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { api } from "../../data/api";
+import { readQuery } from "../../data/reads";
 import { RecordPicker } from "../../ui/form/record-picker";
 import { Icon } from "../../ui/icon";
 import { ChevronDownIcon, PackageIcon, PlusIcon } from "../../ui/icons";
@@ -23,7 +23,7 @@ export function LineProduct({ product, onChange }: LineProductProps): ReactNode 
   const color = product ? "text" : "info";
 
   async function linkProduct({ id }: { id: string }): Promise<void> {
-    onChange({ ...(await api.getProduct({ id })), productId: id });
+    onChange({ ...(await readQuery("getProduct", { id })), productId: id });
   }
 
   return (

@@ -4,7 +4,7 @@ import type { SalesDocFields } from "@iom/core/contract/sales";
 import { toDecimal } from "@iom/core/money/decimal";
 import { useMemo, useState } from "react";
 import { useWatch } from "react-hook-form";
-import { api } from "../../data/api";
+import { readQuery } from "../../data/reads";
 import { useQuery } from "../../data/use-query";
 import type { DraftOf, Form } from "../../ui/form/use-form";
 
@@ -42,14 +42,14 @@ export function useOffers(form: SalesForm): Offers {
   );
 
   async function loadOffer(productId: string): Promise<Offer | undefined> {
-    const [offer] = await api.findOffers({ storeId, productIds: [productId] });
+    const [offer] = await readQuery("findOffers", { storeId, productIds: [productId] });
     const isNewProduct = offer && !productIds.includes(productId);
     if (isNewProduct) setAddedOffers((previous) => [...previous, { ...offer, storeId }]);
     return offer;
   }
 
   async function applyStorePrices(newStoreId: string): Promise<void> {
-    const newOffers = indexById(await api.findOffers({ storeId: newStoreId, productIds }));
+    const newOffers = indexById(await readQuery("findOffers", { storeId: newStoreId, productIds }));
     for (const [index, { productId, unitPrice }] of (form.getValues("lines") ?? []).entries()) {
       if (!productId || isTypedPrice(unitPrice, byProductId.get(productId))) continue;
       const price = newOffers.get(productId)?.price ?? null;

@@ -2,7 +2,7 @@ import type { DriverRound, DriverStop } from "@iom/core/contract/deliveries";
 import type { DriverOutcome } from "@iom/core/lifecycles/round-lifecycle";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import type { OutboxEntry } from "../../data/outbox";
+import type { OutboxEntry } from "../../data/outbox-entry";
 import { Banner } from "../../ui/banner";
 import { Button } from "../../ui/button";
 import { EmptyState } from "../../ui/empty-state";

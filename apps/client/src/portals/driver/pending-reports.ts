@@ -1,5 +1,5 @@
 import type { DriverRound } from "@iom/core/contract/deliveries";
-import type { OutboxEntry } from "../../data/outbox";
+import type { OutboxEntry } from "../../data/outbox-entry";
 import { listPendingWrites } from "../round/use-offline-round";
 
 /** The round as it will be once the writes that wait on this device are sent. */

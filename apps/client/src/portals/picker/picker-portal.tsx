@@ -2,7 +2,7 @@ import type { PickList } from "@iom/core/contract/deliveries";
 import { countCartons } from "@iom/core/rules/store-orders";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import type { OutboxEntry } from "../../data/outbox";
+import type { OutboxEntry } from "../../data/outbox-entry";
 import { Banner } from "../../ui/banner";
 import { EmptyState } from "../../ui/empty-state";
 import { PackageIcon } from "../../ui/icons";

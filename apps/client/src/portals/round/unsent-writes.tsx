@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import type { OutboxEntry } from "../../data/outbox";
+import type { OutboxEntry } from "../../data/outbox-entry";
 import { EntryActions } from "../../features/outbox/entry-actions";
 import { Banner } from "../../ui/banner";
 import { describeErrorBody } from "../../ui/describe-error";

@@ -2,7 +2,8 @@ import type { OutputOf, RequestOf } from "@iom/core/contract/api";
 import { randomUUID } from "expo-crypto";
 import { use, useEffect } from "react";
 import { AppState } from "react-native";
-import { Outbox, type OutboxEntry } from "../../data/outbox";
+import { Outbox } from "../../data/outbox";
+import type { OutboxEntry } from "../../data/outbox-entry";
 import { createOutboxStorage } from "../../data/outbox-storage";
 import { LIVE_QUERY, refreshQueries } from "../../data/query-cache";
 import { useObservable } from "../../data/use-observable";
@@ -88,6 +89,6 @@ export function useOfflineRound<Name extends RoundQueryName>(
     outbox,
     entries: useObservable(outbox.entries),
     enqueueWrite: (endpointName, input) =>
-      outbox.enqueue({ id: randomUUID(), endpointName, input, uploads: [] }),
+      outbox.enqueue({ id: randomUUID(), endpointName, input, uploads: [], isAwaited: true }),
   };
 }

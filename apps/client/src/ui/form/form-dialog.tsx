@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from "react";
+import { use, useState, type ReactNode } from "react";
 import { useFormState, type FieldValues } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import type { OptionalAction } from "../action";
@@ -8,6 +8,7 @@ import { ConfirmDialog } from "../confirm";
 import { Dialog } from "../dialog";
 import { getDiscardQuestion } from "./discard-question";
 import { EnterKeyContext, IsInTableContext } from "./field";
+import { ReadOnlyReasonContext } from "./read-only-context";
 import type { Form } from "./use-form";
 
 interface FormDialogProps<Values extends FieldValues> {
@@ -24,6 +25,7 @@ export function FormDialog<Values extends FieldValues>(props: FormDialogProps<Va
   const { title, form, submitLabel, secondaryAction, onClose, children } = props;
   const { t } = useTranslation();
   const { dirtyFields } = useFormState({ control: form.control });
+  const disabledReason = use(ReadOnlyReasonContext);
   const [isAsking, setIsAsking] = useState(false);
 
   function requestClose(): void {
@@ -39,7 +41,12 @@ export function FormDialog<Values extends FieldValues>(props: FormDialogProps<Va
   const footer = (
     <>
       {secondaryAction && <Button {...secondaryAction} />}
-      <Button variant="primary" label={submitLabel ?? t("common.save")} onPress={form.submit} />
+      <Button
+        variant="primary"
+        label={submitLabel ?? t("common.save")}
+        disabledReason={disabledReason}
+        onPress={form.submit}
+      />
     </>
   );
   return (

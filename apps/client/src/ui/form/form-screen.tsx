@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
-import type { ReactNode } from "react";
+import { use, type ReactNode } from "react";
 import { useFormState, type FieldValues } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { useUnloadWarning } from "../../platform/page";
@@ -10,6 +10,7 @@ import { Screen, type ScreenProps } from "../screen";
 import { Stack } from "../stack";
 import { getDiscardQuestion } from "./discard-question";
 import { EnterKeyContext } from "./field";
+import { ReadOnlyReasonContext } from "./read-only-context";
 import type { Form } from "./use-form";
 
 export const FORM_MAX_WIDTH = 640;
@@ -31,6 +32,7 @@ export function FormScreen<Values extends FieldValues>(props: FormScreenProps<Va
   const { t } = useTranslation();
   const navigation = useNavigation();
   const askConfirmation = useConfirm();
+  const disabledReason = use(ReadOnlyReasonContext);
   const { dirtyFields, isSubmitting } = useFormState({ control: form.control });
   const hasUnsavedWork = Object.keys(dirtyFields).length > 0 && !isSubmitting;
 
@@ -44,7 +46,12 @@ export function FormScreen<Values extends FieldValues>(props: FormScreenProps<Va
   return (
     <Screen
       {...screen}
-      primaryAction={{ label: t("common.save"), onPress: form.submit, ...submitAction }}
+      primaryAction={{
+        label: t("common.save"),
+        onPress: form.submit,
+        disabledReason,
+        ...submitAction,
+      }}
       notice={form.errorText !== null && <Banner tone="danger" title={form.errorText} />}
     >
       <EnterKeyContext value={isFullWidth ? undefined : form.submit}>

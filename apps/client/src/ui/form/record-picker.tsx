@@ -1,8 +1,8 @@
 import type { RequestOf } from "@iom/core/contract/api";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { readQuery } from "../../data/reads";
 import { usePagedQuery, type ItemOf, type ListName } from "../../data/use-paged-query";
-import { fetchQuery } from "../../data/use-query";
 import { runAction } from "../action";
 import { Button } from "../button";
 import { Dialog } from "../dialog";
@@ -12,6 +12,7 @@ import { SearchInput } from "../input";
 import { OptionRow } from "../option-row";
 import { QueryPlaceholder } from "../query-placeholder";
 import { Stack } from "../stack";
+import { UnsentMark } from "../unsent-mark";
 
 export interface RecordSource<Name extends ListName> {
   endpoint: Name;
@@ -43,7 +44,7 @@ export function RecordPicker<Name extends ListName>(props: RecordPickerProps<Nam
 
   /** Asks again, because the rows on screen may still be those of the previous keystroke. */
   async function selectFirstMatch(): Promise<void> {
-    selectItem((await fetchQuery([endpoint, input])).items[0]);
+    selectItem((await readQuery(endpoint, input)).items[0]);
   }
 
   function createRecord(): void {
@@ -63,7 +64,12 @@ export function RecordPicker<Name extends ListName>(props: RecordPickerProps<Nam
       <Stack>
         {creation && <OptionRow icon={PlusIcon} label={creation.label} onPress={createRecord} />}
         {results.data?.map((item) => (
-          <OptionRow key={item.id} {...describe(item)} onPress={() => selectItem(item)} />
+          <OptionRow
+            key={item.id}
+            {...describe(item)}
+            accessory={<UnsentMark record={item} />}
+            onPress={() => selectItem(item)}
+          />
         ))}
         {!results.data && <QueryPlaceholder query={results} />}
         {results.data?.length === 0 && search !== "" && (

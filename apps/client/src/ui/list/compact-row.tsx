@@ -3,6 +3,7 @@ import { View } from "react-native";
 import { Row, Stack } from "../stack";
 import { Caption, TextOrNode, type TextProps } from "../text";
 import { createStyles, SPACE, TOUCH_TARGET } from "../theme";
+import { UnsentMark } from "../unsent-mark";
 import type { Column } from "./columns";
 import { RowTouchable, type RowProps } from "./table-row";
 
@@ -34,6 +35,7 @@ export function CompactRow<Item>({ item, columns, target }: RowProps<Item>): Rea
           {renderSlot("title", { variant: "strong", numberOfLines: 2 })}
           <Row wrap style={styles.subtitles}>
             {renderSlot("subtitle", SECONDARY_TEXT)}
+            <UnsentMark record={item} />
           </Row>
         </Stack>
         <Stack align="flex-end" style={styles.trailing}>

@@ -6,6 +6,7 @@ import { useNavigator } from "../../navigation/use-navigator";
 import { TextOrNode } from "../text";
 import { createStyles, SPACE } from "../theme";
 import { Touchable, type TouchableProps } from "../touchable";
+import { UnsentMark } from "../unsent-mark";
 import { COLUMN_GAP, getColumnStyle, type Column } from "./columns";
 
 /** What pressing a row does: open a screen, or call a function. */
@@ -57,6 +58,7 @@ export function TableRow<Item>({ item, columns, target }: RowProps<Item>): React
         {isTitle && target ? (
           <RowTouchable target={target} feedback="fade" style={styles.link}>
             {content}
+            <UnsentMark record={item} />
           </RowTouchable>
         ) : (
           content

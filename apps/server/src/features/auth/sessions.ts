@@ -49,9 +49,14 @@ export function setSessionCookie({ services, reply }: PublicContext, token: stri
   });
 }
 
+/** A page can delete neither its HttpOnly cookie nor the photos in the HTTP cache. */
+function clearBrowserSession(reply: PublicContext["reply"]): void {
+  reply.clearCookie(COOKIE_NAME, { path: COOKIE_PATH }).header("clear-site-data", '"cache"');
+}
+
 export async function revokeSession({ services, session, reply }: SessionContext): Promise<void> {
   await services.database.deleteFrom("internal.sessions").where("id", "=", session.id).execute();
-  reply.clearCookie(COOKIE_NAME, { path: COOKIE_PATH });
+  clearBrowserSession(reply);
 }
 
 async function findMember(database: Database, email: string): Promise<Member | null> {
@@ -73,6 +78,7 @@ async function findMember(database: Database, email: string): Promise<Member | n
 export async function authenticateRequest({
   services,
   request,
+  reply,
 }: PublicContext): Promise<SessionContext["session"]> {
   const token =
     request.headers.authorization?.replace(/^Bearer /i, "") ?? request.cookies[COOKIE_NAME];
@@ -80,13 +86,18 @@ export async function authenticateRequest({
 
   const { database, ports } = services;
   const now = ports.clock.now();
-  const { id, email, lastActiveAt } = await database
+  const session = await database
     .selectFrom("internal.sessions")
     .select(["id", "email", "lastActiveAt"])
     .where("tokenHash", "=", hashToken(token))
     .where("expiresAt", ">", now)
-    .executeTakeFirstOrThrow(() => new AppError("unauthenticated"));
+    .executeTakeFirst();
+  if (!session) {
+    if (token === request.cookies[COOKIE_NAME]) clearBrowserSession(reply);
+    throw new AppError("unauthenticated");
+  }
 
+  const { id, email, lastActiveAt } = session;
   if (now.getTime() - lastActiveAt.getTime() >= ACTIVITY_INTERVAL_MS) {
     await database
       .updateTable("internal.sessions")

@@ -50,7 +50,7 @@ function selectLines(ctx: Context, query: LineQuery): SelectQueryBuilder<DB, "pr
     .leftJoin("stockMoves as move", (join) =>
       join.onRef("move.productId", "=", "products.id").on("refId", "=", query.stockCountId),
     )
-    .select(["countedQty", "expectedQty", "onHand", "stockValue", "unitCost"])
+    .select(["barcode", "countedQty", "expectedQty", "onHand", "stockValue", "unitCost"])
     .select(["move.id as moveId", "move.value as moveValue"])
     .select(sql<number>`coalesce(counted_qty - expected_qty, 0)`.as("difference"))
     .where(LINE_FILTERS[query.filter]);

@@ -1,11 +1,12 @@
 import type { InputOf, OutputOf } from "@iom/core/contract/api";
 import type { Page } from "@iom/core/contract/paging";
-import type { Product, ProductSummary } from "@iom/core/contract/products";
+import type { Product } from "@iom/core/contract/products";
 import { AppError } from "@iom/core/errors";
 import { computeSuggestedPrice } from "@iom/core/rules/pricing";
-import { sql } from "kysely";
+import { sql, type Selectable } from "kysely";
 import type { Context } from "../../context";
 import { fetchPage, matchesSearch } from "../../db/paging";
+import type { Products } from "../../db/schema.generated";
 import { getStorePriceList } from "../pricing/price-lists";
 import { addStockLevels } from "../stock/stock-levels";
 import { selectProducts } from "./select-products";
@@ -16,18 +17,34 @@ const hasOpeningStock = sql<boolean>`exists (
   select from stock_moves where ref_id = products.id and kind = 'opening'
 )`;
 
+type ProductRow = Selectable<Products> & Pick<Product, "isLow" | "hasOpeningStock">;
+
+const PRODUCT_FLAGS = [isLowOnStock.as("isLow"), hasOpeningStock.as("hasOpeningStock")];
+
+async function toProducts(ctx: Context, rows: ProductRow[]): Promise<Product[]> {
+  const products = await addStockLevels(ctx, rows);
+  const { markupPct } = await getStorePriceList(ctx, null);
+  return products.map((product) => {
+    const sources = { unitCost: product.unitCost, markupPct };
+    return { ...product, suggestedPrice: computeSuggestedPrice(sources, ctx.company.baseCurrency) };
+  });
+}
+
+/** Whole products, so that a device that has cached the list can open and edit them offline. */
 export async function listProducts(
   ctx: Context,
   query: InputOf<"listProducts">,
-): Promise<Page<ProductSummary>> {
+): Promise<Page<Product>> {
   const products = selectProducts(ctx, query)
-    .select(["isArchived", "onHand", "threshold", "unitCost", isLowOnStock.as("isLow")])
+    .clearSelect()
+    .selectAll()
+    .select(PRODUCT_FLAGS)
     .where("isArchived", "=", query.filter === "archived")
     .$if(query.filter === "low", (builder) => builder.where(isLowOnStock))
     .orderBy(query.sort === "name" ? "searchText" : query.sort, query.direction)
     .orderBy("id", query.direction);
   const page = await fetchPage(products, query);
-  return { ...page, items: await addStockLevels(ctx, page.items) };
+  return { ...page, items: await toProducts(ctx, page.items) };
 }
 
 export function listFamilies(
@@ -57,13 +74,10 @@ export async function getProduct(ctx: Context, id: string): Promise<Product> {
   const rows = await ctx.db
     .selectFrom("products")
     .selectAll()
-    .select([isLowOnStock.as("isLow"), hasOpeningStock.as("hasOpeningStock")])
+    .select(PRODUCT_FLAGS)
     .where("id", "=", id)
     .execute();
-  const [product] = await addStockLevels(ctx, rows);
+  const [product] = await toProducts(ctx, rows);
   if (!product) throw new AppError("not_found");
-
-  const { markupPct } = await getStorePriceList(ctx, null);
-  const sources = { unitCost: product.unitCost, markupPct };
-  return { ...product, suggestedPrice: computeSuggestedPrice(sources, ctx.company.baseCurrency) };
+  return product;
 }
