@@ -35,11 +35,11 @@ for (const [device, viewport] of Object.entries(VIEWPORTS)) {
     const id = await addSupplier(company.api);
     const colleague = await server.addMember(company, []);
     await page.setViewportSize(viewport);
-    await reopenOffline(page, `/suppliers/${id}`);
-    await clickButton(page, "Edit");
+    await reopenOffline(page, `/suppliers/${id}/edit`);
     await saveFields(page, { Name: "Ningbo Export", Notes: "Pays in 30 days" });
     await page.reload();
-    await clickButton(page, "Edit");
+    await expect(page.getByRole("heading", { name: "Ningbo Export" })).toBeVisible();
+    await page.goto(`/suppliers/${id}/edit`);
     await saveFields(page, { Name: "Ningbo Export Ltd" });
 
     const theirs = { email: "li@ningbo.example", notes: "Pays in 60 days" };
@@ -92,6 +92,7 @@ test("a refused record is reopened and corrected, and its stock waits with it", 
   await getRow(page, "Teapot").click();
   await clickButton(page, "Enter opening stock");
   await getField(page, "Units").fill("12");
+  await getField(page, "Unit cost").fill("2");
   await clickButton(page, "Add to stock");
   await addProduct(api, { sku: "TEA" });
   await context.setOffline(false);

@@ -9,3 +9,8 @@ export function isObject(value: unknown): value is Fields {
 export function isUnsent(record: unknown): boolean {
   return isObject(record) && record.isUnsent === true;
 }
+
+/** Whether `record` was built from its unsent creation, and so lacks what the server adds. */
+export function isLocalOnly(record: unknown): boolean {
+  return isObject(record) && record.isLocalOnly === true;
+}

@@ -6,6 +6,8 @@ import { RECORD_TYPES, type RecordContext, type RecordType } from "./record-type
 import { normalizeRequest, type ReadRequest } from "./response-cache";
 import { matchesRequest } from "./row-filters";
 
+const NEW_RECORD_FIELDS = { version: 1, isArchived: false, isUnsent: true, isLocalOnly: true };
+
 /** Beside the filter named after its status. */
 const NEW_RECORD_FILTERS = [undefined, "all", "active", "open"];
 
@@ -124,7 +126,7 @@ export class PendingWrites {
       const type = types.find(({ create }) => create === endpointName);
       if (!type) continue;
       const fields = { ...type.defaults, ...input, ...type.deriveFields?.(input, this.context) };
-      recordsById.set(input.id, { ...fields, version: 1, isArchived: false, isUnsent: true });
+      recordsById.set(input.id, { ...fields, ...NEW_RECORD_FIELDS });
     }
     return [...recordsById.values()].reverse();
   }

@@ -145,7 +145,7 @@ test("dependents still wait when the retry, under a new id, is refused too", asy
   await vi.advanceTimersByTimeAsync(0);
 
   expect(acceptedIds).toEqual([]);
-  expect([...stored.keys()].sort()).toEqual(["a2", "b"]);
+  expect(new Set(stored.keys())).toEqual(new Set(["a2", "b"]));
 });
 
 test("discarding a write discards its dependents", async () => {

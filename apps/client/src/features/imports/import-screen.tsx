@@ -2,7 +2,7 @@ import type { Import } from "@iom/core/contract/imports";
 import { importLifecycle } from "@iom/core/lifecycles/import-lifecycle";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { isUnsent } from "../../data/fields";
+import { isLocalOnly } from "../../data/fields";
 import { useQuery } from "../../data/use-query";
 import type { RouteProps } from "../../navigation/routes";
 import { Amount } from "../../ui/amount";
@@ -131,10 +131,10 @@ export function ImportScreen({ route }: RouteProps<"Import">): ReactNode {
   const order = useQuery("getImport", { id });
   const account = useQuery("getImportBalance", { id });
   const lots = useQuery("listLots", { importId: id });
+  if (order.data && isLocalOnly(order.data)) return <UnsentImport order={order.data} />;
   if (order.data && account.data && lots.data) {
     return <ImportView order={order.data} account={account.data} lots={lots.data} />;
   }
   const failedQuery = [order, account, lots].find((query) => query.error);
-  if (order.data && failedQuery && isUnsent(order.data)) return <UnsentImport order={order.data} />;
   return <LoadingScreen title={t("imports.one")} query={failedQuery ?? order} />;
 }
