@@ -1,7 +1,7 @@
-import { expect, type Page } from "@playwright/test";
+import { expect } from "@playwright/test";
 import { ROUTE_PATHS } from "../../apps/client/src/navigation/routes";
 import { setSessionCookie, test, VIEWPORTS } from "./support/browser-test";
-import { expectAccessible } from "./support/page-actions";
+import { expectAccessible, readFirstId } from "./support/page-actions";
 
 const VARIANTS = [
   { viewport: VIEWPORTS.desktop, colorScheme: "light", locale: "en" },
@@ -13,12 +13,6 @@ const SECTIONS = [...new Set(PATHS.map((path) => path.split("/")[0]))];
 
 // One worker, so that the demo company is built once.
 test.describe.configure({ mode: "default" });
-
-/** The id in the first link of the list on screen. */
-async function readFirstId(page: Page, section: string) {
-  const links = page.getByRole("main").locator(`a[href^="/${section}/"]`);
-  return (await links.first().getAttribute("href"))?.split("/")[2];
-}
 
 for (const variant of VARIANTS) {
   test.describe(`${variant.viewport.width} px, ${variant.colorScheme}`, () => {

@@ -1,6 +1,6 @@
 import { expect } from "@playwright/test";
 import { test } from "./support/browser-test";
-import { clickButton } from "./support/page-actions";
+import { clickButton, getGroup } from "./support/page-actions";
 
 test("signing out revokes the session", async ({ page, api }) => {
   await page.goto("/settings");
@@ -20,6 +20,20 @@ test("a revoked session returns to sign-in at the next request", async ({ page, 
 
   await expect(page.getByRole("heading", { name: "Sign in" })).toBeVisible();
 });
+
+for (const action of ["Sign it out", "Sign out all other devices"]) {
+  test(`"${action}" revokes the other device's session`, async ({ page, server, company }) => {
+    const otherDevice = await server.signIn(company.email);
+    await page.goto("/settings");
+    const devices = getGroup(page, "Signed-in devices");
+
+    await clickButton(devices, action);
+
+    await expect(devices.getByRole("button")).toHaveCount(0);
+    await expect(devices).toContainText("This device");
+    await expect(otherDevice.api.getSession({})).rejects.toMatchObject({ code: "unauthenticated" });
+  });
+}
 
 test("the chosen language survives a reload", async ({ page, api }) => {
   await page.goto("/settings");

@@ -43,6 +43,12 @@ export async function pickSamples(page: Page, buttonName: string, ...fileNames: 
   );
 }
 
+/** The id in the first link of the list on screen. */
+export async function readFirstId(page: Page, section: string) {
+  const links = page.getByRole("main").locator(`a[href^="/${section}/"]`);
+  return (await links.first().getAttribute("href"))?.split("/")[2];
+}
+
 export async function expectAccessible(page: Page) {
   const tags = ["wcag2a", "wcag2aa", "wcag21a", "wcag21aa", "wcag22aa"];
   const { violations } = await new AxeBuilder({ page }).withTags(tags).analyze();

@@ -1,4 +1,5 @@
 import { AppError } from "@iom/core/errors";
+import { i18n } from "@iom/core/locales/i18n";
 import { describeError } from "./describe-error";
 import type { IconShape } from "./icon";
 import { showToast } from "./toast";
@@ -18,6 +19,11 @@ export type OptionalAction = Action | false | null | undefined;
 
 export function listActions(actions: readonly OptionalAction[] = []): Action[] {
   return actions.flatMap((action) => (action ? [action] : []));
+}
+
+/** Disabled for lack of a right, as opposed to for now. */
+export function isForbidden(action: Action): boolean {
+  return action.disabledReason === i18n.t("errors.forbidden");
 }
 
 export async function runAction(onPress: () => unknown): Promise<void> {

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useScreenPosition } from "../navigation/use-screen-position";
-import { listActions, type OptionalAction } from "./action";
+import { isForbidden, listActions, type Action, type OptionalAction } from "./action";
 import { ActionMenu } from "./action-menu";
 import { Button, IconButton } from "./button";
 import { ArrowLeftIcon } from "./icons";
@@ -29,13 +29,34 @@ export interface ScreenProps {
   children: ReactNode;
 }
 
-function ScreenHeader({ title, subtitle, primaryAction, actions }: ScreenProps): ReactNode {
+interface ActionLayout {
+  primaryAction: Action | undefined;
+  buttons: Action[];
+  menu: Action[];
+}
+
+/** An action that the member may never take gets no button. The menu lists it, and says why. */
+function layOutActions(
+  { primaryAction, actions = [] }: ScreenProps,
+  isWide: boolean,
+): ActionLayout {
+  const allowedActions = listActions(actions).filter((action) => !isForbidden(action));
+  const forbiddenActions = listActions([primaryAction, ...actions]).filter(isForbidden);
+  const buttonCount = isWide ? WIDE_BUTTON_COUNT : 0;
+  return {
+    primaryAction: primaryAction && !isForbidden(primaryAction) ? primaryAction : undefined,
+    buttons: allowedActions.slice(0, buttonCount),
+    menu: [...allowedActions.slice(buttonCount), ...forbiddenActions],
+  };
+}
+
+function ScreenHeader(props: ScreenProps): ReactNode {
+  const { title, subtitle } = props;
   const { t } = useTranslation();
   const styles = useStyles();
   const { isWide } = useTheme();
   const { isRoot, goBack } = useScreenPosition();
-  const secondaryActions = listActions(actions);
-  const buttonCount = isWide ? WIDE_BUTTON_COUNT : 0;
+  const { primaryAction, buttons, menu } = layOutActions(props, isWide);
 
   return (
     <Row gap="sm" style={styles.header}>
@@ -53,8 +74,8 @@ function ScreenHeader({ title, subtitle, primaryAction, actions }: ScreenProps):
         </TextOrNode>
         <UnsentRouteMark />
       </Stack>
-      <ActionMenu actions={secondaryActions.slice(buttonCount)} />
-      {secondaryActions.slice(0, buttonCount).map((action) => (
+      <ActionMenu actions={menu} />
+      {buttons.map((action) => (
         <Button key={action.label} {...action} />
       ))}
       {isWide && primaryAction && <Button variant="primary" {...primaryAction} />}
@@ -63,9 +84,10 @@ function ScreenHeader({ title, subtitle, primaryAction, actions }: ScreenProps):
 }
 
 export function Screen(props: ScreenProps): ReactNode {
-  const { title, primaryAction, notice, isFixed, children } = props;
+  const { title, notice, isFixed, children } = props;
   const styles = useStyles();
   const { isWide } = useTheme();
+  const { primaryAction } = layOutActions(props, isWide);
   const insets = useSafeAreaInsets();
   const { hasTabBar } = useScreenPosition();
   const navigation = useNavigation();

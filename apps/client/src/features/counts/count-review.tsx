@@ -2,7 +2,7 @@ import type { CountLine, StockCount } from "@iom/core/contract/counts";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { useDisabledReason } from "../../data/member";
+import { useCanCall, useDisabledReason } from "../../data/member";
 import { useObservable } from "../../data/use-observable";
 import { outboxEntries, writes } from "../../data/writes";
 import { useScreenPosition } from "../../navigation/use-screen-position";
@@ -92,6 +92,7 @@ export function CountReview({ count }: { count: StockCount }): ReactNode {
   const { gutter } = useTheme();
   const columns = useColumns();
   const postAction = usePostAction(count);
+  const canCount = useCanCall("saveCountLine");
   const [openLine, setOpenLine] = useState<CountLine>();
   const { postedOn, missingCostCount } = count;
   const isOpen = postedOn === null;
@@ -132,7 +133,7 @@ export function CountReview({ count }: { count: StockCount }): ReactNode {
         ]}
         controls={<FamilyFilter />}
         columns={columns}
-        getTarget={(line) => (isOpen ? () => setOpenLine(line) : undefined)}
+        getTarget={(line) => (isOpen && canCount ? () => setOpenLine(line) : undefined)}
         empty={{
           icon: CircleCheckIcon,
           title: t("counts.noDifference"),

@@ -16,7 +16,7 @@ import { List } from "../../ui/list/list";
 import { Screen } from "../../ui/screen";
 import { Stack } from "../../ui/stack";
 import { Caption, Text } from "../../ui/text";
-import { ProductControls } from "../products/product-controls";
+import { FamilyFilter, ProductControls } from "../products/product-controls";
 import { useCartonText } from "../products/use-carton-text";
 import { useProductColumns } from "../products/use-product-columns";
 import { Units } from "../stock/units";
@@ -117,8 +117,8 @@ export function CountSheet({ count }: { count: StockCount }): ReactNode {
           { value: "uncounted", label: t("counts.toCount") },
           { value: "counted", label: t("counts.countedFilter") },
         ]}
-        controls={<ProductControls openByCode={openByCode} />}
-        onSubmitSearch={openByCode}
+        controls={canCount ? <ProductControls openByCode={openByCode} /> : <FamilyFilter />}
+        onSubmitSearch={canCount ? openByCode : undefined}
         columns={columns}
         getTarget={(line) => (canCount ? () => setOpenLine(line) : undefined)}
         empty={{ icon: PackageIcon, title: t("products.empty"), hint: t("products.emptyHint") }}

@@ -2,6 +2,7 @@ import type { ProductSummary } from "@iom/core/contract/products";
 import { UNIT_PRICE_SCALE } from "@iom/core/money/decimal";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { useCanCall } from "../../data/member";
 import { readQuery } from "../../data/reads";
 import { toRecord } from "../../navigation/routes";
 import { useNavigator } from "../../navigation/use-navigator";
@@ -84,6 +85,7 @@ export function ProductListScreen(): ReactNode {
   const navigator = useNavigator();
   const columns = useColumns();
   const { bulk, dialog } = useBulkEditing();
+  const canEdit = useCanCall("updateProducts");
   const spreadsheetAction = useSpreadsheetAction("products");
   const newAction = useOpenAction({
     label: t("products.new"),
@@ -128,7 +130,7 @@ export function ProductListScreen(): ReactNode {
         ]}
         controls={<ProductControls openByCode={openByCode} />}
         onSubmitSearch={openByCode}
-        bulk={isWide ? bulk : undefined}
+        bulk={isWide && canEdit ? bulk : undefined}
         columns={columns}
         getTarget={(row) => toRecord("Product", row.id)}
         empty={{ icon: PackageIcon, title: t("products.empty"), hint: t("products.emptyHint") }}

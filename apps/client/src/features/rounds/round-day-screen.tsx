@@ -46,7 +46,8 @@ export function RoundDayScreen({ route }: RouteProps<"Rounds">): ReactNode {
     label: t("rounds.plan"),
     icon: PlusIcon,
     onPress: () => setSuggestedTime(suggestDepartureTime(date, new Date(), timeZone)),
-    disabledReason: stores.some((store) => store.pin) ? disabledReason : t("rounds.needsPin"),
+    disabledReason:
+      disabledReason ?? (stores.some((store) => store.pin) ? undefined : t("rounds.needsPin")),
   };
   const addressesAction = {
     label: t("addresses.title"),

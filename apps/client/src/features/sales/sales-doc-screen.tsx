@@ -4,7 +4,7 @@ import { omitHidden } from "@iom/core/permissions";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { useCompany } from "../../data/member";
+import { useCanCall, useCompany } from "../../data/member";
 import { useQuery } from "../../data/use-query";
 import { TextLink } from "../../navigation/link";
 import { toRecord, type RouteProps } from "../../navigation/routes";
@@ -140,9 +140,12 @@ export function SalesDocScreen({
 }: RouteProps<"Quote" | "Invoice" | "CreditNote">): ReactNode {
   const { t } = useTranslation();
   const query = useQuery("getSalesDoc", route.params);
+  const canEdit = useCanCall("updateSalesDoc");
   const doc = query.data;
   if (!doc) return <LoadingScreen title={t("navigation.sales")} query={query} />;
-  if (doc.kind !== "credit" && SALES_LIFECYCLES[doc.kind].allowsAction(doc.status, "edit")) {
+
+  const isEditable = canEdit && SALES_LIFECYCLES[doc.kind].allowsAction(doc.status, "edit");
+  if (isEditable && doc.kind !== "credit") {
     return <SalesDocEditor kind={doc.kind} draft={doc} />;
   }
   return <SalesDocView doc={doc} />;
