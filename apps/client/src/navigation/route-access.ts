@@ -34,6 +34,7 @@ const REQUIRED_ENDPOINTS: Partial<Record<RouteName, EndpointName>> = {
   ImportStatement: "importBankLines",
 
   LegalDetails: "updateLegalDetails",
+  Onboarding: "getChecklist",
 };
 
 export function listMissingPermissions(

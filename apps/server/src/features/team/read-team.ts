@@ -10,7 +10,7 @@ export async function getTeam(ctx: Context): Promise<OutputOf<"getTeam">> {
     .select(["id", "version", "email", "role", "rights", "joinedAt", "invitedAt"])
     .$narrowType<{ rights: Right[] }>()
     .orderBy("role")
-    .orderBy("email");
+    .orderBy("createdAt");
   const members = await users
     .where(IS_ACTIVE_MEMBER)
     .$narrowType<{ joinedAt: NotNull }>()
