@@ -100,7 +100,7 @@ async function collectOutputs({ server, samples }, clearances: Clearance[], crea
   const mails = server.inbox.mails
     .slice(earlierMailCount)
     .filter(({ to, subject }) => to !== company.email && !subject.includes("sign-in code"));
-  const mailTexts = await Promise.all(mails.map(readMailText));
+  const mailTexts: string[] = await Promise.all(mails.map(readMailText));
   return [...reads, ...writes, ...mailTexts.toSorted().map((text) => ({ source: "email", text }))];
 }
 
@@ -132,7 +132,10 @@ test.for(listSubsets(READ_RIGHTS).map((readRights) => ({ readRights })))(
       const members = [];
       for (const actionRights of listSubsets(ACTION_RIGHTS)) {
         const rights = [...readRights, ...actionRights];
-        members.push({ label: `[${rights}]`, api: (await server.addMember(company, rights)).api });
+        members.push({
+          label: JSON.stringify(rights),
+          api: (await server.addMember(company, rights)).api,
+        });
       }
       return members;
     });
