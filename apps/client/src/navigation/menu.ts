@@ -10,6 +10,7 @@ import {
   FactoryIcon,
   FileTextIcon,
   HandCoinsIcon,
+  HistoryIcon,
   HouseIcon,
   InboxIcon,
   LandmarkIcon,
@@ -80,6 +81,7 @@ const MENU: readonly MenuGroup[] = [
     items: [
       { screen: "Bank", labelKey: "bank.title", icon: LandmarkIcon },
       { screen: "Team", labelKey: "team.title", icon: UsersIcon },
+      { screen: "Activity", labelKey: "audit.title", icon: HistoryIcon },
       { screen: "Settings", labelKey: "company.settings", icon: SettingsIcon },
     ],
   },

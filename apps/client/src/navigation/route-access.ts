@@ -35,6 +35,7 @@ const REQUIRED_ENDPOINTS: Partial<Record<RouteName, EndpointName>> = {
 
   LegalDetails: "updateLegalDetails",
   Onboarding: "getChecklist",
+  Activity: "listActivity",
 };
 
 export function listMissingPermissions(

@@ -1,3 +1,5 @@
+import type { ActivityFilters } from "@iom/core/contract/audit";
+
 export interface ListParams {
   search?: string;
   filter?: string;
@@ -5,6 +7,8 @@ export interface ListParams {
   sort?: string;
   direction?: "asc" | "desc";
 }
+
+export type ActivityParams = Partial<Record<keyof ActivityFilters, string>>;
 
 type ListRoute = ListParams | undefined;
 type RecordRoute = { id: string };
@@ -85,6 +89,7 @@ export type RouteParams = {
   LegalDetails: undefined;
   Onboarding: undefined;
   SpreadsheetImport: { kind?: string } | undefined;
+  Activity: ActivityParams | undefined;
   Outbox: undefined;
   NotFound: undefined;
 };
@@ -166,6 +171,7 @@ export const ROUTE_PATHS: Record<RouteName, string> = {
   LegalDetails: "settings/invoices",
   Onboarding: "settings/moving-in",
   SpreadsheetImport: "settings/moving-in/spreadsheet",
+  Activity: "activity",
   Outbox: "unsent",
   NotFound: "*",
 };

@@ -1,5 +1,6 @@
 import type { ComponentType } from "react";
 import { AddressesScreen } from "../features/addresses/addresses-screen";
+import { ActivityScreen } from "../features/audit/activity-screen";
 import { BankAccountsScreen } from "../features/bank/accounts-screen";
 import { BankScreen } from "../features/bank/bank-screen";
 import { BankLineScreen } from "../features/bank/line-screen";
@@ -137,6 +138,7 @@ const SCREENS: { [Name in RouteName]: ComponentType<RouteProps<Name>> } = {
   LegalDetails: LegalDetailsScreen,
   Onboarding: OnboardingScreen,
   SpreadsheetImport: SpreadsheetImportScreen,
+  Activity: ActivityScreen,
   Outbox: OutboxScreen,
   NotFound: NotFoundScreen,
 };

@@ -18,6 +18,7 @@ export { default as ChevronDownIcon } from "lucide-react-native/icons/chevron-do
 export { default as ChevronLeftIcon } from "lucide-react-native/icons/chevron-left";
 export { default as ChevronRightIcon } from "lucide-react-native/icons/chevron-right";
 export { default as CircleIcon } from "lucide-react-native/icons/circle";
+export { default as ChevronUpIcon } from "lucide-react-native/icons/chevron-up";
 export { default as CircleAlertIcon } from "lucide-react-native/icons/circle-alert";
 export { default as CircleCheckIcon } from "lucide-react-native/icons/circle-check";
 export { default as ClipboardListIcon } from "lucide-react-native/icons/clipboard-list";
@@ -34,6 +35,7 @@ export { default as FileTextIcon } from "lucide-react-native/icons/file-text";
 export { default as FileUpIcon } from "lucide-react-native/icons/file-up";
 export { default as GripVerticalIcon } from "lucide-react-native/icons/grip-vertical";
 export { default as HandCoinsIcon } from "lucide-react-native/icons/hand-coins";
+export { default as HistoryIcon } from "lucide-react-native/icons/history";
 export { default as HouseIcon } from "lucide-react-native/icons/house";
 export { default as ImageIcon } from "lucide-react-native/icons/image";
 export { default as InboxIcon } from "lucide-react-native/icons/inbox";

@@ -1,6 +1,7 @@
 import type { Endpoints } from "@iom/core/contract/api";
 import type { Routes } from "../http/handler";
 import { addressRoutes } from "./addresses/routes";
+import { auditRoutes } from "./audit/routes";
 import { authRoutes } from "./auth/routes";
 import { bankRoutes } from "./bank/routes";
 import { billOfLadingRoutes } from "./bills-of-lading/routes";
@@ -40,6 +41,7 @@ import { trackingRoutes } from "./tracking/routes";
 
 export const routes: Routes<Endpoints> = {
   ...addressRoutes,
+  ...auditRoutes,
   ...authRoutes,
   ...bankRoutes,
   ...billOfLadingRoutes,

@@ -7,6 +7,8 @@ const VOLATILE_PATTERNS = [
   /[\da-f-]{13}@example\.com/g,
   /\b[\da-f]{32}\b/g,
   /\d\d:\d\d(:\d\d(\.\d+)?)?/g,
+  // An audit event's id is a time in microseconds.
+  /(?<![\d.])\d{16}(?![\d.])/g,
 ];
 
 function maskVolatileValues(text: string) {

@@ -1,6 +1,7 @@
 import { ENDPOINT_NAMES, endpoints } from "@iom/core/contract/api";
 import type { ApiClient } from "@iom/core/contract/client";
 import { isLinkAccess } from "@iom/core/contract/endpoint";
+import { auditSamples } from "./audit";
 import { bankSamples } from "./bank";
 import { buyingSamples } from "./buying";
 import { companySamples } from "./company";
@@ -20,6 +21,7 @@ import { teamSamples } from "./team";
  * The tests that cover the whole API fail on an endpoint that has none.
  */
 const samples = {
+  ...auditSamples,
   ...bankSamples,
   ...buyingSamples,
   ...companySamples,

@@ -1,5 +1,6 @@
 import type { z } from "zod";
 import { addressEndpoints } from "./addresses";
+import { auditEndpoints } from "./audit";
 import { authEndpoints } from "./auth";
 import { bankAccountEndpoints } from "./bank-accounts";
 import { bankConnectionEndpoints } from "./bank-connection";
@@ -42,6 +43,7 @@ import { trackingEndpoints } from "./tracking";
 /** The whole API. Routes, the typed client and the OpenAPI document derive from it. */
 export const endpoints = {
   ...addressEndpoints,
+  ...auditEndpoints,
   ...authEndpoints,
   ...bankAccountEndpoints,
   ...bankConnectionEndpoints,

@@ -1,7 +1,7 @@
 import { z } from "zod";
 import type { Permission } from "../permissions";
 
-const HiddenMarker = z.object({ hidden: z.literal(true) });
+export const HiddenMarker = z.object({ hidden: z.literal(true) });
 
 const permissionsBySchema = new WeakMap<z.core.$ZodType, readonly Permission[]>();
 

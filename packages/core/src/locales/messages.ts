@@ -1,4 +1,5 @@
 import { addresses } from "./addresses";
+import { audit } from "./audit";
 import { auth } from "./auth";
 import { bank } from "./bank";
 import { billsOfLading } from "./bills-of-lading";
@@ -55,6 +56,7 @@ import { writeTitles } from "./write-titles";
 /** Every text of the screens, errors and emails, by feature. */
 export const messages = {
   addresses,
+  audit,
   auth,
   bank,
   billsOfLading,

@@ -8,6 +8,7 @@ import { Row, Stack } from "../../ui/stack";
 import { Status } from "../../ui/status";
 import { Text } from "../../ui/text";
 import { useFormatter } from "../../ui/use-formatter";
+import { HistorySection } from "../audit/record-history";
 import { LineAmount } from "./line-amount";
 import { LineMatches } from "./line-matches";
 import { LineProof } from "./line-proof";
@@ -60,6 +61,7 @@ export function LineLayout({ line, children }: LineLayoutProps): ReactNode {
         {hasMatches(line) && <LineMatches line={line} />}
         {children}
       </Columns>
+      <HistorySection kind="bank_lines" recordId={line.id} />
     </Stack>
   );
 }

@@ -14,6 +14,7 @@ import { useRecordForm } from "../../ui/form/use-record-form";
 import { LoadingScreen } from "../../ui/loading-screen";
 import { Section } from "../../ui/section";
 import { showToast } from "../../ui/toast";
+import { HistorySection } from "../audit/record-history";
 import { DevicesSection } from "../auth/devices-section";
 import { DailyChecksSection } from "../daily-checks/daily-checks-section";
 import { OnboardingSection } from "../onboarding/onboarding-section";
@@ -76,6 +77,7 @@ function SettingsForm({ company }: { company: Company }): ReactNode {
       <LegalDetailsSection company={company} />
       <OnboardingSection />
       <DailyChecksSection />
+      <HistorySection kind="companies" recordId={company.id} />
       <AccountSection />
       <DevicesSection />
     </FormScreen>

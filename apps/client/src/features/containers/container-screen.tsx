@@ -13,6 +13,7 @@ import { Screen } from "../../ui/screen";
 import { Columns, Section } from "../../ui/section";
 import { Caption, Text } from "../../ui/text";
 import { useFormatter } from "../../ui/use-formatter";
+import { HistorySection } from "../audit/record-history";
 import { useBillOfLadingAction } from "../bills-of-lading/use-bill-of-lading-action";
 import { CostEntries } from "../costs/cost-entries";
 import { CostEntryDialog } from "../costs/cost-entry-dialog";
@@ -100,6 +101,7 @@ function ContainerView({ container }: { container: Container }): ReactNode {
         )}
         {hasOrders && <CostSheetSection query={costSheet} />}
       </Columns>
+      <HistorySection kind="containers" recordId={container.id} />
       {dialog === "addCost" && sheet && (
         <CostEntryDialog sheet={sheet} owner={owner} onClose={() => setDialog(null)} />
       )}

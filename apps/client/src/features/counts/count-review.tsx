@@ -16,6 +16,7 @@ import { List } from "../../ui/list/list";
 import { Screen } from "../../ui/screen";
 import { SPACE, useTheme } from "../../ui/theme";
 import { useFormatter } from "../../ui/use-formatter";
+import { useHistoryDialog } from "../audit/record-history";
 import { FamilyFilter } from "../products/product-controls";
 import { useProductColumns } from "../products/use-product-columns";
 import { Units } from "../stock/units";
@@ -88,6 +89,7 @@ function usePostAction({ id, differenceCount }: StockCount): Action {
 /** A count's differences: to check before posting, and as its record afterwards. */
 export function CountReview({ count }: { count: StockCount }): ReactNode {
   const { t } = useTranslation();
+  const history = useHistoryDialog({ kind: "stock_counts", recordId: count.id });
   const formatter = useFormatter();
   const { gutter } = useTheme();
   const columns = useColumns();
@@ -102,6 +104,7 @@ export function CountReview({ count }: { count: StockCount }): ReactNode {
       title={t(isOpen ? "counts.review" : "counts.one")}
       subtitle={postedOn && t("counts.postedOn", { date: formatter.formatDate(postedOn) })}
       primaryAction={isOpen && postAction}
+      actions={[history.action]}
       isFixed
     >
       <View style={{ paddingHorizontal: gutter, paddingBottom: SPACE.md }}>
@@ -147,6 +150,7 @@ export function CountReview({ count }: { count: StockCount }): ReactNode {
           onClose={() => setOpenLine(undefined)}
         />
       )}
+      {history.dialog}
     </Screen>
   );
 }

@@ -16,6 +16,7 @@ import { List } from "../../ui/list/list";
 import { Screen } from "../../ui/screen";
 import { Stack } from "../../ui/stack";
 import { Caption, Text } from "../../ui/text";
+import { useHistoryDialog } from "../audit/record-history";
 import { FamilyFilter, ProductControls } from "../products/product-controls";
 import { useCartonText } from "../products/use-carton-text";
 import { useProductColumns } from "../products/use-product-columns";
@@ -65,6 +66,7 @@ function useDiscardAction(id: string): Action {
 /** It does not show the expected quantities, which would sway whoever counts. */
 export function CountSheet({ count }: { count: StockCount }): ReactNode {
   const { t } = useTranslation();
+  const history = useHistoryDialog({ kind: "stock_counts", recordId: count.id });
   const navigator = useNavigator();
   const { name, sku } = useProductColumns();
   const discardAction = useDiscardAction(count.id);
@@ -106,7 +108,7 @@ export function CountSheet({ count }: { count: StockCount }): ReactNode {
           onPress: () => navigator.open(toRecord("ReviewStockCount", count.id)),
         }
       }
-      actions={[discardAction]}
+      actions={[history.action, discardAction]}
       isFixed
     >
       <List
@@ -130,6 +132,7 @@ export function CountSheet({ count }: { count: StockCount }): ReactNode {
           onClose={() => setOpenLine(undefined)}
         />
       )}
+      {history.dialog}
     </Screen>
   );
 }

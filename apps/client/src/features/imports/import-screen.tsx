@@ -13,6 +13,7 @@ import { Columns } from "../../ui/section";
 import { Stack } from "../../ui/stack";
 import { Text } from "../../ui/text";
 import { useTheme } from "../../ui/theme";
+import { HistorySection } from "../audit/record-history";
 import { CostSheetSection } from "../costs/cost-sheet";
 import { ImportCosts } from "../costs/import-costs";
 import { LandedTotalFigure } from "../costs/landed-total";
@@ -117,6 +118,7 @@ function ImportView(state: ImportState): ReactNode {
         <ImportLines order={order} />
         {!isCancelled && <ReceivedLots lots={lots} action={actions.receiveAction} />}
       </Columns>
+      <HistorySection kind="imports" recordId={order.id} />
       {dialog && renderDialog(dialog)}
       {photoIndex !== null && (
         <PhotoViewer files={files} initialIndex={photoIndex} onClose={() => setPhotoIndex(null)} />

@@ -16,6 +16,7 @@ import { Columns, Section } from "../../ui/section";
 import { Row } from "../../ui/stack";
 import { Text } from "../../ui/text";
 import { useFormatter } from "../../ui/use-formatter";
+import { HistorySection } from "../audit/record-history";
 import { DeliverySection } from "../deliveries/delivery-section";
 import { MissingDetails } from "../sales/missing-details";
 import { OrderLines } from "./order-lines";
@@ -107,6 +108,7 @@ function OrderView({ order }: { order: Order }): ReactNode {
         <OrderLines order={order} />
         <DeliverySection orderId={order.id} />
       </Columns>
+      <HistorySection kind="store_orders" recordId={order.id} />
       {dialog}
     </Screen>
   );

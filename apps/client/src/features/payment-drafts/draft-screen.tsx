@@ -21,6 +21,7 @@ import { Columns, Section } from "../../ui/section";
 import { Stack } from "../../ui/stack";
 import { Text } from "../../ui/text";
 import { useFormatter } from "../../ui/use-formatter";
+import { HistorySection } from "../audit/record-history";
 import { DRAFT_TONES, DraftStatusLabel } from "./draft-status";
 import { TransferFields } from "./transfer-fields";
 import { TransferFileDialog } from "./transfer-file-dialog";
@@ -113,6 +114,7 @@ function DraftView({ draft }: { draft: PaymentDraft }): ReactNode {
         )}
         {payee && <TransferFields draft={draft} payee={payee} />}
       </Columns>
+      <HistorySection kind="payment_drafts" recordId={draft.id} />
       {isDialogOpen && payee && company && (
         <TransferFileDialog
           draftId={draft.id}

@@ -13,6 +13,7 @@ import { LoadingScreen } from "../../ui/loading-screen";
 import { Screen } from "../../ui/screen";
 import { Status } from "../../ui/status";
 import { useArchiving } from "../../ui/use-archiving";
+import { useHistoryDialog } from "../audit/record-history";
 import { FamilyFilter } from "../products/product-controls";
 import { useProductColumns } from "../products/use-product-columns";
 import { OverrideDialog } from "./override-dialog";
@@ -72,6 +73,7 @@ function useColumns(): Column<ListedPrice>[] {
 
 function PriceListView({ priceList }: { priceList: PriceList }): ReactNode {
   const { t } = useTranslation();
+  const history = useHistoryDialog({ kind: "price_lists", recordId: priceList.id });
   const columns = useColumns();
   const getMarkupText = useMarkupText();
   const archiving = useArchiving("archivePriceList", priceList);
@@ -93,7 +95,7 @@ function PriceListView({ priceList }: { priceList: PriceList }): ReactNode {
       title={priceList.name}
       subtitle={subtitleParts.join(" · ")}
       primaryAction={editAction}
-      actions={[!priceList.isDefault && archiving.action]}
+      actions={[!priceList.isDefault && archiving.action, history.action]}
       notice={archiving.notice}
       isFixed
     >
@@ -117,6 +119,7 @@ function PriceListView({ priceList }: { priceList: PriceList }): ReactNode {
           onClose={() => setOpenProduct(undefined)}
         />
       )}
+      {history.dialog}
     </Screen>
   );
 }

@@ -12,6 +12,7 @@ import { Screen } from "../../ui/screen";
 import { Columns } from "../../ui/section";
 import { useTheme } from "../../ui/theme";
 import { useArchiving } from "../../ui/use-archiving";
+import { HistorySection } from "../audit/record-history";
 import { StoredImage } from "../files/stored-image";
 import { CostHistory } from "../stock/cost-history";
 import { AdjustmentDialog, OpeningStockDialog } from "../stock/move-dialogs";
@@ -82,6 +83,7 @@ function ProductView({ product }: { product: Product }): ReactNode {
         <CostHistory productId={product.id} />
         <StockMoves productId={product.id} />
       </Columns>
+      <HistorySection kind="products" recordId={product.id} />
       {dialog === "adjustment" && <AdjustmentDialog product={product} onClose={closeDialog} />}
       {dialog === "opening" && <OpeningStockDialog product={product} onClose={closeDialog} />}
     </Screen>

@@ -18,6 +18,7 @@ import { Row } from "../../ui/stack";
 import { Caption, Text } from "../../ui/text";
 import { useFormatter } from "../../ui/use-formatter";
 import { usePinEditing } from "../addresses/pin-dialog";
+import { HistorySection } from "../audit/record-history";
 import { PositionAge } from "../deliveries/position-age";
 import { DepotBanner } from "./depot-banner";
 import { RoundDialog } from "./round-dialog";
@@ -118,6 +119,7 @@ function RoundView({ round }: { round: OutputOf<"getRound"> }): ReactNode {
         />
         {status !== "published" && links}
       </MapColumns>
+      <HistorySection kind="rounds" recordId={id} />
       {isEditingTimes && (
         <RoundDialog
           title={t("rounds.editTimes")}

@@ -13,6 +13,7 @@ import { FormScreen } from "../../ui/form/form-screen";
 import type { DraftOf } from "../../ui/form/use-form";
 import { useRecordForm } from "../../ui/form/use-record-form";
 import { useFormatter } from "../../ui/use-formatter";
+import { HistorySection } from "../audit/record-history";
 import { SalesDocFormFields } from "./sales-doc-fields";
 import { RECORD_SCREENS, type DraftKind } from "./sales-navigation";
 
@@ -123,6 +124,7 @@ export function SalesDocEditor({ kind, draft, blankValues }: SalesDocEditorProps
       isFullWidth
     >
       <SalesDocFormFields kind={kind} form={form} />
+      {draft && <HistorySection kind="sales_docs" recordId={draft.id} />}
     </FormScreen>
   );
 }

@@ -20,6 +20,7 @@ import { Columns, Section } from "../../ui/section";
 import { Row } from "../../ui/stack";
 import { Text } from "../../ui/text";
 import { useFormatter } from "../../ui/use-formatter";
+import { HistorySection } from "../audit/record-history";
 import { BalanceFigure } from "../payments/invoice-settlement";
 import { PaymentsSection } from "../payments/payments-section";
 import { MarginAmount, useMarginNote } from "./margin-amount";
@@ -130,6 +131,7 @@ function SalesDocView({ doc }: { doc: SalesDoc }): ReactNode {
           <PaymentsSection title={t("payments.title")} invoiceId={doc.id} />
         )}
       </Columns>
+      <HistorySection kind="sales_docs" recordId={doc.id} />
       {dialog}
     </Screen>
   );

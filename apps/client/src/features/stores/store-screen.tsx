@@ -20,6 +20,7 @@ import { Tabs } from "../../ui/tabs";
 import { useArchiving } from "../../ui/use-archiving";
 import { useFormatter } from "../../ui/use-formatter";
 import { StoreDeliverySection } from "../addresses/store-delivery-section";
+import { HistorySection } from "../audit/record-history";
 import { StoreOrdersSection } from "../orders/store-orders-section";
 import { StatementFigures } from "../payments/statement-figures";
 import { useNewSalesDocAction } from "../sales/sales-navigation";
@@ -114,6 +115,7 @@ function StoreView({ store }: { store: Store }): ReactNode {
         <StoreOrdersSection storeId={store.id} />
         <StoreSalesDocs storeId={store.id} />
       </Columns>
+      <HistorySection kind="stores" recordId={store.id} />
     </Screen>
   );
 }

@@ -14,6 +14,7 @@ import { Screen } from "../../ui/screen";
 import { Columns, Section } from "../../ui/section";
 import { useArchiving } from "../../ui/use-archiving";
 import { useFormatter } from "../../ui/use-formatter";
+import { HistorySection } from "../audit/record-history";
 import { useImportTable } from "../imports/use-import-table";
 import { useScanAction } from "../proformas/use-scan-action";
 import { SupplierAccounts } from "./supplier-accounts";
@@ -58,6 +59,7 @@ function SupplierView({ supplier }: { supplier: Supplier }): ReactNode {
           />
         </Section>
       </Columns>
+      <HistorySection kind="suppliers" recordId={supplier.id} />
     </Screen>
   );
 }

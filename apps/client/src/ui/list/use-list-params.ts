@@ -5,7 +5,9 @@ import type { ListName } from "../../data/use-paged-query";
 import type { ListParams } from "../../navigation/routes";
 
 /** The search, filter and order live in the URL, so that back and reload keep them. */
-export function useListParams(name: ListName): [ListParams, (changes: ListParams) => void] {
+export function useListParams<Params = ListParams>(
+  name: ListName,
+): [Params, (changes: Params) => void] {
   const navigation = useNavigation();
   const { params = {} } = useRoute();
   const { input }: Endpoint = endpoints[name];
@@ -13,5 +15,8 @@ export function useListParams(name: ListName): [ListParams, (changes: ListParams
   const validParams = Object.entries(params).filter(
     ([key, value]) => input.shape[key]?.safeParse(value).success,
   );
-  return [Object.fromEntries(validParams), (changes) => navigation.setParams(changes as never)];
+  return [
+    Object.fromEntries(validParams) as Params,
+    (changes) => navigation.setParams(changes as never),
+  ];
 }

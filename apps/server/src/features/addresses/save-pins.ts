@@ -2,7 +2,7 @@ import type { Pin } from "@iom/core/contract/addresses";
 import type { InputOf } from "@iom/core/contract/api";
 import type { Context } from "../../context";
 import { assertExists, updateRows } from "../../db/records";
-import { runAsSystem } from "../../jobs/company-scope";
+import { runAsJob } from "../../jobs/company-scope";
 import type { Job } from "../../jobs/job";
 import { rescheduleRounds } from "../rounds/schedule-round";
 import { parseAddressLine, type PostalAddress } from "./address-text";
@@ -72,7 +72,7 @@ export const refreshPinsJob: Job<{ companyId: string }> = {
   name: "refresh-pins",
   retryCount: 3,
   run: (services, { companyId }) =>
-    runAsSystem(services, companyId, async (ctx) => {
+    runAsJob(services, companyId, "geocoding", async (ctx) => {
       if ((await getDepot(ctx)).pin?.precision !== "manual") await locateDepot(ctx);
       const stores = await ctx.db
         .selectFrom("stores")

@@ -3,7 +3,7 @@ import { LIMITS } from "@iom/core/limits";
 import { fileTypeFromBuffer } from "file-type";
 import type { Context } from "../../context";
 import { anyOf } from "../../db/any-of";
-import { runAsSystem } from "../../jobs/company-scope";
+import { runAsJob } from "../../jobs/company-scope";
 import { enqueueJob, type Job } from "../../jobs/job";
 import { lockCosts } from "../costs/value-receipts";
 import { uploadFile } from "../files/stored-files";
@@ -69,7 +69,7 @@ export const downloadProofJob: Job<{ companyId: string; lineId: string }> = {
   // A failure shows on the line, which offers to try again.
   retryCount: 0,
   async run(services, { companyId, lineId }) {
-    const { connection, proof } = await runAsSystem(services, companyId, async (ctx) => ({
+    const { connection, proof } = await runAsJob(services, companyId, "bank_sync", async (ctx) => ({
       connection: await openConnection(ctx),
       proof: await findPendingProof(ctx, lineId),
     }));
@@ -82,11 +82,13 @@ export const downloadProofJob: Job<{ companyId: string; lineId: string }> = {
       const signal = AbortSignal.timeout(LIMITS.proofDownloadSeconds * 1000);
       const access = { companyId, credentials: connection.credentials, signal };
       const bytes = await readLimited(connection.provider.downloadProof(access, proof.proofUrl));
-      await runAsSystem(services, companyId, (ctx) => storeProof(ctx, lineId, bytes, proof));
+      await runAsJob(services, companyId, "bank_sync", (ctx) =>
+        storeProof(ctx, lineId, bytes, proof),
+      );
     } catch (error) {
       const cause = describeFailure(error, connection?.credentials ?? {});
       services.logger.error({ cause, companyId, lineId }, "proof download failed");
-      await runAsSystem(services, companyId, (ctx) => markFailed(ctx, lineId));
+      await runAsJob(services, companyId, "bank_sync", (ctx) => markFailed(ctx, lineId));
     }
   },
 };

@@ -3,7 +3,7 @@ import { LIMITS } from "@iom/core/limits";
 import { sql } from "kysely";
 import type { Context, Services } from "../../context";
 import type { BankConnectionStatus } from "../../db/schema.generated";
-import { listCompanyIds, runAsSystem } from "../../jobs/company-scope";
+import { listCompanyIds, runAsJob } from "../../jobs/company-scope";
 import { enqueueJob, type Job } from "../../jobs/job";
 import type { BankAccess, BankProvider } from "../../ports";
 import { describeFailure } from "./credentials";
@@ -20,7 +20,7 @@ type RunIfConnected = <Result>(work: (ctx: Context) => Promise<Result>) => Promi
 
 function createRunner(services: Services, companyId: string, connectionId: string): RunIfConnected {
   return (work) =>
-    runAsSystem(services, companyId, async (ctx) => {
+    runAsJob(services, companyId, "bank_sync", async (ctx) => {
       const connection = await ctx.db
         .selectFrom("bankConnections")
         .select("id")
@@ -73,7 +73,7 @@ export const syncBankJob: Job<{ companyId: string }> = {
   // An outage is shown at once, and the next scheduled sync is its retry.
   retryCount: 0,
   async run(services, { companyId }) {
-    const connection = await runAsSystem(services, companyId, openConnection);
+    const connection = await runAsJob(services, companyId, "bank_sync", openConnection);
     if (!connection) return;
     const { provider, credentials } = connection;
     const runIfConnected = createRunner(services, companyId, connection.id);
@@ -110,7 +110,7 @@ export const scheduleBankSyncsJob: Job = {
   async run(services) {
     if (!services.ports.bank) return;
     for (const companyId of await listCompanyIds(services)) {
-      await runAsSystem(services, companyId, queueScheduledSync);
+      await runAsJob(services, companyId, "bank_sync", queueScheduledSync);
     }
   },
 };

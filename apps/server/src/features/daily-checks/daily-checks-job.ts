@@ -1,5 +1,5 @@
 import type { Context } from "../../context";
-import { listCompanyIds, runAsSystem } from "../../jobs/company-scope";
+import { listCompanyIds, runAsJob } from "../../jobs/company-scope";
 import { enqueueJob, type Job } from "../../jobs/job";
 import { trackVessels } from "../tracking/track-vessels";
 import { sendPortAlerts } from "./send-port-alerts";
@@ -19,7 +19,7 @@ export const dailyChecksJob: Job<{ companyId: string }> = {
   name: "daily-checks",
   retryCount: 3,
   async run(services, { companyId }) {
-    const { trackingErrors } = await runAsSystem(services, companyId, runDailyChecks);
+    const { trackingErrors } = await runAsJob(services, companyId, "daily_checks", runDailyChecks);
     for (const err of trackingErrors) {
       services.logger.error({ err, companyId }, "vessel tracking failed");
     }

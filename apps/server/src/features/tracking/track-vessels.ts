@@ -4,7 +4,7 @@ import { toCalendarDate, type CalendarDate } from "@iom/core/dates";
 import { z } from "zod";
 import type { Context } from "../../context";
 import { anyOf } from "../../db/any-of";
-import { runAsSystem } from "../../jobs/company-scope";
+import { runAsJob } from "../../jobs/company-scope";
 import { enqueueJob, type Job } from "../../jobs/job";
 import type { VesselTracker, Voyage } from "../../ports";
 import { recordEta } from "../containers/record-eta";
@@ -100,7 +100,9 @@ export const trackVesselsJob: Job<{ companyId: string; containerIds?: readonly s
   name: "track-vessels",
   retryCount: 0,
   async run(services, { companyId, containerIds }) {
-    const errors = await runAsSystem(services, companyId, (ctx) => trackVessels(ctx, containerIds));
+    const errors = await runAsJob(services, companyId, "vessel_tracking", (ctx) =>
+      trackVessels(ctx, containerIds),
+    );
     for (const err of errors) services.logger.error({ err, companyId }, "vessel tracking failed");
   },
 };

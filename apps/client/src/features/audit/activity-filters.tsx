@@ -1,0 +1,89 @@
+import { AUDIT_ACTIONS, RecordKind } from "@iom/core/contract/audit";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { useQuery } from "../../data/use-query";
+import type { ActivityParams } from "../../navigation/routes";
+import { FilterButton } from "../../ui/list/filter-button";
+import { Row } from "../../ui/stack";
+import type { Option } from "../../ui/tabs";
+import { createStyles, SPACE } from "../../ui/theme";
+import { useFormatter } from "../../ui/use-formatter";
+import { PeriodFilter } from "./period-filter";
+import { RecordFilter } from "./record-filter";
+
+interface ChoiceFilterProps {
+  label: string;
+  options: readonly Option<string>[] | undefined;
+  value: string | undefined;
+  onChange: (value: string | undefined) => void;
+}
+
+function ChoiceFilter({ options = [], ...props }: ChoiceFilterProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <FilterButton
+      {...props}
+      options={[{ value: undefined, label: t("common.all") }, ...options]}
+      valueText={options.find(({ value }) => value === props.value)?.label}
+    />
+  );
+}
+
+interface ActivityFiltersProps {
+  params: ActivityParams;
+  onChange: (changes: ActivityParams) => void;
+}
+
+export function ActivityFilters({ params, onChange }: ActivityFiltersProps): ReactNode {
+  const { kind, recordId, from, to } = params;
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { language } = useFormatter();
+  const { data: options } = useQuery(
+    "getActivityOptions",
+    { kind, recordId, language },
+    { keepPreviousData: true },
+  );
+  const recordKind = RecordKind.safeParse(kind).data;
+
+  return (
+    <Row gap="sm" wrap style={styles.filters}>
+      <ChoiceFilter
+        label={t("audit.filters.actor")}
+        options={options?.actors}
+        value={params.actor}
+        onChange={(actor) => onChange({ actor })}
+      />
+      <ChoiceFilter
+        label={t("audit.filters.kind")}
+        options={options?.kinds}
+        value={kind}
+        onChange={(value) => onChange({ kind: value, recordId: undefined })}
+      />
+      {recordKind && (
+        <RecordFilter
+          kind={recordKind}
+          recordId={recordId}
+          recordName={options?.recordName ?? undefined}
+          onChange={(value) => onChange({ recordId: value })}
+        />
+      )}
+      <ChoiceFilter
+        label={t("audit.filters.action")}
+        options={AUDIT_ACTIONS.map((value) => ({ value, label: t(`audit.actions.${value}`) }))}
+        value={params.action}
+        onChange={(action) => onChange({ action })}
+      />
+      <PeriodFilter period={{ from, to }} onChange={onChange} />
+    </Row>
+  );
+}
+
+const useStyles = createStyles(({ colors, gutter }) => ({
+  filters: {
+    marginHorizontal: gutter,
+    paddingBottom: SPACE.sm,
+    borderBottomWidth: 1,
+    borderColor: colors.text,
+  },
+}));

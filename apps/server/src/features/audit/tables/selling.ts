@@ -1,0 +1,168 @@
+import { ANY_MEMBER } from "@iom/core/contract/endpoint";
+import { LANDED_COST_RIGHTS } from "@iom/core/permissions";
+import { INTERNAL, type RowChange, type Tables, type Verb } from "../declaration";
+import {
+  choice,
+  clockTime,
+  country,
+  date,
+  duration,
+  flag,
+  getArchiveVerb,
+  getBaseCurrency,
+  getProductName,
+  getStoreName,
+  money,
+  number,
+  percent,
+  reference,
+  restricted,
+  text,
+  timestamp,
+  unitPrice,
+} from "./columns";
+
+function getSalesDocVerb({ written, replaced }: RowChange): Verb | undefined {
+  if (written.is_carried_over === "true") return "imported";
+  if (written.number) return "issued";
+  if (written.status === "accepted") return "accepted";
+  if (written.status === "void") return replaced.status === "draft" ? "cancelled" : "declined";
+  if (written.emailed_on) return "emailed";
+  return written.reminded_on ? "reminded" : undefined;
+}
+
+export const sellingTables: Tables = {
+  sales_docs: {
+    title: "audit.titles.salesDoc",
+    rights: ANY_MEMBER,
+    parents: ["source_doc_id"],
+    getName: (row, view) =>
+      row.number ?? view.t("audit.draftName", { store: getStoreName(row, view) }),
+    getVerb: getSalesDocVerb,
+    columns: {
+      store_id: reference("stores.one", "stores"),
+      total: money("sales.gross", getBaseCurrency),
+      due_on: date("sales.invoice.dueOn"),
+      number: text("sales.number"),
+      status: choice("common.status", "audit.values.salesStatus"),
+      source_doc_id: reference("audit.fields.sourceDoc", "sales_docs"),
+      issued_on: date("common.date"),
+      net_total: money("sales.net", getBaseCurrency),
+      vat_total: money("sales.vat", getBaseCurrency),
+      vat_treatment: choice("stores.vatTreatment", "stores.vatTreatments"),
+      notes: text("common.notes"),
+      emailed_on: date("sales.emailedOn"),
+      reminded_on: restricted(["cash"], date("payments.remindedOn")),
+      is_carried_over: flag("audit.fields.carriedOver"),
+      kind: INTERNAL,
+      issued_to: INTERNAL,
+    },
+  },
+  sales_parties: INTERNAL,
+  sales_lines: {
+    title: "audit.titles.salesLine",
+    rights: ANY_MEMBER,
+    parents: ["sales_doc_id"],
+    getName: (row) => row.description,
+    isRewritten: true,
+    columns: {
+      sales_doc_id: reference("audit.titles.salesDoc", "sales_docs"),
+      description: text("sales.description"),
+      qty: number("common.quantity"),
+      unit_price: unitPrice("sales.unitPrice", getBaseCurrency),
+      discount_pct: percent("sales.discount"),
+      net: money("sales.lineNet", getBaseCurrency),
+      vat_pct: percent("products.vatRate"),
+      cost_at_issue: restricted(LANDED_COST_RIGHTS, money("products.landedCost", getBaseCurrency)),
+      credit_reason: choice("creditNotes.reason", "creditNotes.reasons"),
+      sku: text("products.sku"),
+      product_id: INTERNAL,
+      units_per_carton: INTERNAL,
+      credited_line_id: INTERNAL,
+      position: INTERNAL,
+    },
+  },
+  payments: {
+    title: "audit.titles.storePayment",
+    rights: ["cash"],
+    noun: "payment",
+    parents: ["store_id"],
+    getName: getStoreName,
+    getVerb: ({ written }) => (written.reversed_at ? "reversedPayment" : "receivedPayment"),
+    columns: {
+      store_id: reference("stores.one", "stores"),
+      amount: money("common.amount", getBaseCurrency),
+      method: choice("payments.method", "payments.methods"),
+      paid_on: date("common.date"),
+      reference: text("payments.reference"),
+      reversed_at: timestamp("payments.reversed"),
+      seq: INTERNAL,
+    },
+  },
+  payment_allocations: {
+    title: "audit.titles.allocation",
+    rights: ["cash"],
+    noun: "payment",
+    parents: ["sales_doc_id"],
+    getName: (row, view) => view.getRow("sales_docs", row.sales_doc_id).number,
+    columns: {
+      sales_doc_id: reference("sales.invoice.one", "sales_docs"),
+      amount: money("common.amount", getBaseCurrency),
+      payment_id: INTERNAL,
+    },
+  },
+  stores: {
+    title: "stores.one",
+    rights: ANY_MEMBER,
+    getName: (row) => row.name,
+    getVerb: getArchiveVerb,
+    columns: {
+      name: text("common.name"),
+      street: text("stores.street"),
+      postal_code: text("stores.postalCode"),
+      city: text("stores.city"),
+      country: country("common.country"),
+      contact_name: text("stores.contactName"),
+      email: text("common.email"),
+      phone: text("stores.phone"),
+      language: choice("common.language", "audit.values.language"),
+      billing_email: text("stores.billingEmail"),
+      legal_name: text("stores.legalName"),
+      siret: text("company.details.siret"),
+      vat_number: text("company.details.vatNumber"),
+      vat_treatment: choice("stores.vatTreatment", "stores.vatTreatments"),
+      payment_term_days: duration("stores.paymentTerm", "days"),
+      price_list_id: reference("pricing.one", "price_lists"),
+      opens_at: clockTime("audit.fields.opensAt"),
+      closes_at: clockTime("addresses.closesAt"),
+      pin_precision: choice("addresses.pin", "addresses.precision"),
+      lat: number("audit.fields.latitude"),
+      lng: number("audit.fields.longitude"),
+      is_archived: flag("audit.fields.archived"),
+    },
+  },
+  price_lists: {
+    title: "pricing.one",
+    rights: ANY_MEMBER,
+    getName: (row) => row.name,
+    getVerb: getArchiveVerb,
+    columns: {
+      name: text("common.name"),
+      markup_pct: restricted(LANDED_COST_RIGHTS, percent("pricing.markup")),
+      is_default: flag("pricing.default"),
+      is_archived: flag("audit.fields.archived"),
+    },
+  },
+  price_overrides: {
+    title: "pricing.sources.override",
+    rights: ["sell"],
+    noun: "fixedPrice",
+    parents: ["price_list_id", "product_id"],
+    getName: getProductName,
+    columns: {
+      price_list_id: reference("pricing.one", "price_lists"),
+      product_id: reference("products.one", "products"),
+      price: unitPrice("pricing.price", getBaseCurrency),
+    },
+  },
+};
