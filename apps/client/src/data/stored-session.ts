@@ -1,7 +1,7 @@
 import { Session } from "@iom/core/contract/auth";
 import { notifyOtherTabs } from "../platform/browser-tabs";
 import { deleteValue, readValue, writeValue } from "../platform/device-storage";
-import { clearMemberCache, getCacheScope, openMemberCache } from "./member-cache";
+import { clearMemberCache, getCacheScope, getMemberCache, openMemberCache } from "./member-cache";
 import { Observable } from "./observable";
 
 const STORAGE_KEY = "session";
@@ -20,8 +20,10 @@ export const sessionConfirmedAt = new Observable(0);
 async function replaceStoredSession(next: StoredSession | null): Promise<void> {
   const previous = await readValue<StoredSession>(STORAGE_KEY);
   const hasScopeChanged = previous?.scope !== next?.scope;
+  // Another tab may have replaced the stored session while this one's cache was still open.
+  const cachedScopes = [previous?.scope, getMemberCache()?.cache.scope];
   try {
-    if (previous && hasScopeChanged) await clearMemberCache();
+    if (cachedScopes.some((scope) => scope && scope !== next?.scope)) await clearMemberCache();
   } finally {
     await (next ? writeValue(STORAGE_KEY, next) : deleteValue(STORAGE_KEY));
     if (hasScopeChanged) notifyOtherTabs(SESSION_TOPIC);

@@ -6,12 +6,8 @@ const workers: ServiceWorkerContainer | undefined = navigator.serviceWorker;
 
 const isUpdateReady = new Observable(false);
 
-async function findWaitingWorker(): Promise<ServiceWorker | null> {
-  return (await workers?.getRegistration("/"))?.waiting ?? null;
-}
-
 async function installUpdate(): Promise<void> {
-  const worker = await findWaitingWorker();
+  const worker = (await workers?.getRegistration("/"))?.waiting;
   if (!worker) return location.reload();
   worker.addEventListener("statechange", () => location.reload(), { once: true });
   worker.postMessage({ type: "SKIP_WAITING" });
@@ -19,10 +15,9 @@ async function installUpdate(): Promise<void> {
 
 async function registerWorker(): Promise<void> {
   const registration = await workers?.register("/back-office-worker.js");
-  if (!registration) return;
-  await registration.update();
   // The first worker of a browser replaces none, so it is no update.
-  if (!registration.active) return;
+  if (!registration?.active) return;
+  await registration.update();
   if (registration.waiting) isUpdateReady.setValue(true);
   registration.installing?.addEventListener("statechange", () => {
     if (registration.waiting) isUpdateReady.setValue(true);
@@ -38,11 +33,6 @@ export function keepBackOfficeOffline(): void {
 export function useAppUpdate(): (() => void) | null {
   return useObservable(isUpdateReady) ? () => void installUpdate() : null;
 }
-
-// A release that was downloaded during an earlier visit takes over now, before anything is typed.
-findWaitingWorker()
-  .then((worker) => worker && installUpdate())
-  .catch(() => {});
 
 // Another tab has installed a release, which deleted the lazy chunks of this one.
 if (workers?.controller) {

@@ -73,11 +73,17 @@ export function CountSheet({ count }: { count: StockCount }): ReactNode {
   const canCount = useDisabledReason("saveCountLine") === undefined;
   const [openLine, setOpenLine] = useState<CountLine>();
 
-  // The network may end at the next aisle, so the cached lines follow the count.
+  // The network may end at the next aisle.
   useEffect(
     () => schedulePrefetch(() => prefetchList("listCountLines", { stockCountId: count.id })),
-    [count],
+    [count.id],
   );
+
+  function closeLine({ sku: code }: CountLine): void {
+    setOpenLine(undefined);
+    // A scanned line may not be among the rows on screen, which alone are refetched.
+    schedulePrefetch(() => prefetchList("listCountLines", { stockCountId: count.id, code }));
+  }
 
   async function openByCode(code: string): Promise<boolean> {
     const [line] = (await readQuery("listCountLines", { stockCountId: count.id, code })).items;
@@ -129,7 +135,7 @@ export function CountSheet({ count }: { count: StockCount }): ReactNode {
         <CountLineDialog
           stockCountId={count.id}
           line={openLine}
-          onClose={() => setOpenLine(undefined)}
+          onClose={() => closeLine(openLine)}
         />
       )}
       {history.dialog}

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import type { Outbox } from "../../data/outbox";
 import { listDependents, type OutboxEntry } from "../../data/outbox-entry";
-import type { OptionalAction } from "../../ui/action";
+import type { Action } from "../../ui/action";
 import { Button } from "../../ui/button";
 import { useConfirm } from "../../ui/confirm";
 import { Row } from "../../ui/stack";
@@ -10,7 +10,7 @@ import { Row } from "../../ui/stack";
 interface EntryActionsProps {
   outbox: Outbox;
   entry: OutboxEntry;
-  primaryAction?: OptionalAction;
+  primaryAction?: Action;
 }
 
 export function EntryActions({ outbox, entry, primaryAction }: EntryActionsProps): ReactNode {
@@ -30,7 +30,7 @@ export function EntryActions({ outbox, entry, primaryAction }: EntryActionsProps
   }
 
   return (
-    <Row gap="sm" align="flex-start" wrap>
+    <Row gap="sm" align={primaryAction?.disabledReason ? "flex-start" : "stretch"} wrap>
       {primaryAction && <Button variant="primary" {...primaryAction} />}
       {entry.refusal && entry.refusal.code !== "version_conflict" && (
         <Button label={t("common.retry")} onPress={() => outbox.retryEntry(entry)} />

@@ -28,7 +28,7 @@ export function OutboxBar(): ReactNode {
   if (notes.length === 0) return null;
 
   return (
-    <Link to={{ screen: "Outbox" }} feedback="fade" style={styles.bar}>
+    <Link to={{ screen: "Outbox" }} style={styles.bar}>
       <Icon shape={CloudOffIcon} color="warning" />
       <Text variant="strong" color="warning">
         {notes.join(" · ")}

@@ -1,5 +1,6 @@
 import { CurrencyCode } from "@iom/core/contract/fields";
 import { getCountryName } from "@iom/core/locales/countries";
+import type { Currency } from "@iom/core/money/currency";
 import { isHidden } from "@iom/core/permissions";
 import { useTranslation } from "react-i18next";
 import { isObject, type Fields } from "../../data/fields";
@@ -23,22 +24,33 @@ export interface FieldTexts {
   listFields: (fields: Fields) => FieldText[];
 }
 
+/** Undefined for a supplier's payment or credit whose import is no longer cached. */
+function findCurrency(entry: OutboxEntry, baseCurrency: Currency): Currency | undefined {
+  const { endpointName, input, origin } = entry;
+  const currency = /Supplier(Payment|Credit)$|PaymentDraft$/.test(endpointName)
+    ? findRecord(input.importId ?? origin?.source.input.id, "currency")?.currency
+    : (input.currency ?? baseCurrency);
+  return CurrencyCode.safeParse(currency).data;
+}
+
 /** Shows the fields of a write as its form did. The contract names fields by their format. */
-export function useFieldTexts({ input, origin }: OutboxEntry): FieldTexts {
+export function useFieldTexts(entry: OutboxEntry): FieldTexts {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { baseCurrency, timeZone } = useCompany();
-  const order = findRecord(input.importId ?? origin?.source.input.id, "currency");
-  const currency = CurrencyCode.safeParse(input.currency ?? order?.currency).data ?? baseCurrency;
+  const currency = findCurrency(entry, baseCurrency);
+
+  function formatAmount(value: string): string {
+    return currency ? formatter.formatUnitPrice(value, currency) : formatter.formatNumber(value, 2);
+  }
 
   const formats: [namePattern: RegExp, format: (value: string) => string][] = [
     [/^ids$|Id$|FileKeys?$|^fileKey$/, (id) => findRecordName(id) ?? t("outbox.unnamed")],
     [/On$|^date$|Date$|^etd$|^eta$|Eta$/, (date) => formatter.formatDate(date)],
     [/^countedAt$/, (timestamp) => formatter.formatDateTime(timestamp, timeZone)],
     [/Pct$/, (value) => formatter.formatPercent(value)],
-    [/^(amount|vatAmount)$/, (value) => formatter.formatMoney(value, currency)],
+    [/^(amount|vatAmount|unitPrice|unitReduction)$/, formatAmount],
     [/^(baseAmount|fee)$/, (value) => formatter.formatMoney(value, baseCurrency)],
-    [/^(unitPrice|unitReduction)$/, (value) => formatter.formatUnitPrice(value, currency)],
     [/^(price|basePrice|unitCost)$/, (value) => formatter.formatUnitPrice(value, baseCurrency)],
     [/^(rate|fxRate|lat|lng)$/, (value) => formatter.formatEditableNumber(value)],
     [/qty$|^unitsPer/i, (value) => formatter.formatNumber(value)],
@@ -60,7 +72,7 @@ export function useFieldTexts({ input, origin }: OutboxEntry): FieldTexts {
     if (isObject(value)) {
       return listFields(value)
         .map(({ label, text }) => t("outbox.field", { label, text }))
-        .join(" · ");
+        .join("\n");
     }
 
     const text = String(value as string | number);
