@@ -97,6 +97,7 @@ export class PendingWrites {
       // Lines have another shape in each of the other reads that repeat their document's id.
       const isOwnRead = type?.read === request.name || type?.lists.includes(request.name);
       if ("lines" in input && !isOwnRead) return null;
+      if (type?.isLocked?.(record)) return null;
 
       const fields = { ...input, ...type?.deriveFields?.(input, this.context) };
       const changes = Object.entries(fields).filter(([key]) => key in record);

@@ -3,6 +3,7 @@ import type { Member } from "@iom/core/contract/auth";
 import { ImportFields } from "@iom/core/contract/imports";
 import { SalesDocFields } from "@iom/core/contract/sales";
 import type { Store } from "@iom/core/contract/stores";
+import { isHidden } from "@iom/core/permissions";
 import {
   computeImportTotal,
   computeLineAmount,
@@ -27,6 +28,8 @@ export interface RecordType {
   defaults: Fields;
   /** What the server computes from the fields that a write sends. */
   deriveFields?: (input: Fields, context: RecordContext) => Fields;
+  /** True once the member can no longer edit the record, which then shows as the server has it. */
+  isLocked?: (record: Fields) => boolean;
 }
 
 function deriveImportFields(input: Fields, { findRecord }: RecordContext): Fields {
@@ -121,6 +124,7 @@ export const RECORD_TYPES: readonly RecordType[] = [
     lists: ["listImports"],
     defaults: { eta: null },
     deriveFields: deriveImportFields,
+    isLocked: ({ total }) => isHidden(total),
   },
   {
     create: "createSalesDoc",
@@ -135,5 +139,6 @@ export const RECORD_TYPES: readonly RecordType[] = [
       settlement: null,
     },
     deriveFields: deriveSalesDocFields,
+    isLocked: ({ status }) => status !== "draft",
   },
 ];

@@ -73,3 +73,9 @@ test("an unsent quote is listed with its totals", () => {
   const { items } = applyEntries(entries, "listSalesDocs", { kind: "quote" }, { items: [] });
   expect(items).toMatchObject([{ netTotal: "10.01", total: "12.01" }]);
 });
+
+test("a draft's edit is not laid over the invoice that a colleague has issued", () => {
+  const entries = [{ endpointName: "updateSalesDoc", input: { id: "4", version: 1, lines: [] } }];
+  const invoice = { id: "4", version: 2, status: "sent", total: "12.00" };
+  expect(applyEntries(entries, "getSalesDoc", { id: "4" }, invoice)).toEqual(invoice);
+});
