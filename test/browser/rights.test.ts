@@ -14,10 +14,11 @@ function getSection(routeName: string) {
   return ROUTE_PATHS[routeName].split("/")[0];
 }
 
+/** Ignores 409, which an owner gets too, such as for a draft on the credit note screen. */
 function recordFailedRequests(page: Page) {
   const urls: string[] = [];
   page.on("response", (response) => {
-    if (response.status() >= 400) urls.push(response.url());
+    if (response.status() >= 400 && response.status() !== 409) urls.push(response.url());
   });
   return urls;
 }
