@@ -39,8 +39,8 @@ export function outlineEvent(
 /** The row itself if it has a page, or else its nearest ancestor that has one. */
 function findPage({ entity, entityId }: RowKey, row: Row, view: View): RecordLink | null {
   const kind = RecordKind.options.find((name) => name === entity);
-  if (kind)
-    return { kind, recordId: entityId, salesDocKind: findSalesDocKind(entity, row) ?? null };
+  const salesDocKind = findSalesDocKind(entity, row) ?? null;
+  if (kind) return { kind, recordId: entityId, salesDocKind };
 
   const table = getRequired(SHOWN_TABLES, entity);
   const [parent] = listReferences(table, row, table.parents ?? []);

@@ -1,4 +1,4 @@
-import { getRequired, groupBy } from "@iom/core/collections";
+import { getRequired, groupBy, listUnique } from "@iom/core/collections";
 import type { InputOf } from "@iom/core/contract/api";
 import {
   RecordKey,
@@ -67,11 +67,10 @@ export async function listEvents(ctx: Context, query: EventQuery): Promise<Page<
     (eventId) => outlineEvent(entriesByEvent.get(eventId) ?? [], ctx.actor.permissions) ?? [],
   );
 
+  const shownEntries = listUnique(outlines.flatMap(({ headline, preview }) => [headline, preview]));
   const reader = await createLogReader(ctx, query.language, [
-    ...outlines
-      .flatMap(({ headline, preview }) => [...new Set([headline, preview])])
-      .flatMap(listCitedRows),
-    ...outlines.flatMap(({ headline }) => findActorKey(headline) ?? []),
+    ...shownEntries.flatMap(listCitedRows),
+    ...shownEntries.flatMap((entry) => findActorKey(entry) ?? []),
   ]);
   const record = RecordKey.safeParse(query).data;
   return {

@@ -41,6 +41,8 @@ export async function listRecordIds(ctx: Context, id: string): Promise<string[]>
   const { rows } = await sql<{ id: string }>`
     select id from import_lines where import_id = ${id}
     union all select id from receipts where import_id = ${id}
+    union all select id from supplier_payments where import_id = ${id}
+    union all select id from cost_entries where container_id = ${id}
     union all select id from stops where round_id = ${id}
     union all select payment_id from payment_allocations where sales_doc_id = ${id}
   `.execute(ctx.db);
@@ -96,23 +98,23 @@ export async function sampleEntries(
   eventIds: readonly number[],
   isMatch: Condition,
 ): Promise<SampledEntry[]> {
+  // Rewritten rows are all read, because most of them cancel out.
+  const isRewritten = sql`
+    entity = any(${REWRITTEN_TABLE_NAMES}) and bool_or(action = 'delete') over (partition by event_id, entity)
+  `;
+  const sampleSize = sql`case when ${isRewritten} then count(*) else ${SAMPLE_SIZE} end`;
   const { rows } = await sql<SampledEntry>`
-    with groups as (
-      select event_id, entity, action, ${isMatch} as is_match,
-        count(distinct record_id) as record_count, array_agg(seq order by seq) as seqs,
-        -- Rewritten rows are all read, because most of them cancel out.
-        entity = any(${REWRITTEN_TABLE_NAMES})
-          and bool_or(action = 'delete') over (partition by event_id, entity) as is_rewritten
+    with samples as materialized (
+      select event_id, ${isMatch} as is_match, count(distinct record_id) as record_count,
+        unnest((array_agg(seq order by seq))[1:${sampleSize}]) as seq
       from audit_entries
       where event_id = any(${eventIds}) and ${buildReadableCondition(ctx)}
       group by event_id, entity, action, is_match
     )
     select entry.*, is_match, record_count
-    from groups, lateral (
+    from samples, lateral (
       select ${ENTRY_COLUMNS} from audit_entries
-      where event_id = groups.event_id
-        and seq = any(case when is_rewritten then seqs else seqs[1:${sql.lit(SAMPLE_SIZE)}] end)
-      order by seq
+      where event_id = samples.event_id and seq = samples.seq limit 1
     ) entry
     order by seq
   `.execute(ctx.db);
