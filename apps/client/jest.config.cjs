@@ -3,7 +3,11 @@ function defineProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ["<rootDir>/test/phone/**/*.test.{ts,tsx}"],
-    setupFilesAfterEnv: ["<rootDir>/test/phone/support/device-modules.ts"],
+    setupFilesAfterEnv: [
+      "<rootDir>/test/phone/support/hermes-globals.ts",
+      "<rootDir>/test/phone/support/device-modules.ts",
+      "<rootDir>/test/phone/support/document-modules.ts",
+    ],
     transform: {
       "\\.m?[jt]sx?$": [
         "babel-jest",
@@ -21,4 +25,9 @@ function defineProject(platform) {
   };
 }
 
-module.exports = { testTimeout: 120_000, projects: ["ios", "android"].map(defineProject) };
+module.exports = {
+  testTimeout: 120_000,
+  // Each flow test file opens a connection pool, and PostgreSQL allows 100 connections by default.
+  maxWorkers: 4,
+  projects: ["ios", "android"].map(defineProject),
+};

@@ -14,6 +14,7 @@ import { useSession } from "./data/session";
 import { useBackgroundSync } from "./data/use-background-sync";
 import { openOutbox } from "./data/writes";
 import { EntryLayout } from "./features/auth/entry-layout";
+import { ServerSetting } from "./features/auth/server-setting";
 import { SignInScreen } from "./features/auth/sign-in-screen";
 import { JoinScreen } from "./features/team/join-screen";
 import { useRightsRefresh } from "./features/team/use-rights-refresh";
@@ -71,6 +72,7 @@ export function BackOffice(): ReactNode {
       query.error && (
         <EntryLayout>
           <QueryPlaceholder query={query} />
+          <ServerSetting />
         </EntryLayout>
       )
     );

@@ -1,13 +1,11 @@
 import { fromBase64 } from "@exodus/bytes/base64.js";
-import { captureOutcome, type Outcome } from "@iom/reader/sources/outcome";
-import { readPdfPages, type PdfPage } from "@iom/reader/sources/pdf-document";
+import { captureOutcome } from "@iom/reader/sources/outcome";
+import { readPdfPages } from "@iom/reader/sources/pdf-document";
 import * as pdfjs from "pdfjs-dist/legacy/build/pdf.mjs";
 // Importing the worker makes pdf.js run it on this thread: a file:// page cannot start workers.
 import "pdfjs-dist/legacy/build/pdf.worker.mjs";
+import type { PdfWebViewMessage } from "../src/platform/documents/pdf-requests";
 import { renderPdfPage } from "./render-pdf-page";
-
-/** What the page posts to the app, as JSON. Each image is a JPEG data URL. */
-export type PdfWebViewMessage = Outcome<PdfPage<string>[]>;
 
 /** Base64 content by file name, inlined by `scripts/build-vendor.ts`. */
 declare const PDFJS_FILES: Record<string, string>;

@@ -14,6 +14,7 @@ import { handleError } from "./http/handle-error";
 import { redactLinkTokens } from "./http/redact-tokens";
 import { buildSecurityHeaders } from "./http/security-headers";
 import { serveApi } from "./http/serve-api";
+import { serveAppLinks } from "./http/serve-app-links";
 import { startJobRunner } from "./jobs/job-runner";
 import type { Ports } from "./ports";
 import { StartupError } from "./run-process";
@@ -52,6 +53,7 @@ export async function createServer(options: ServerOptions): Promise<FastifyInsta
   await server.register(helmet, buildSecurityHeaders(settings));
   await server.register(cookie);
   await server.register(serveApi(services));
+  await server.register(serveAppLinks(settings));
   if (webApp) await server.register(webApp);
   return server;
 }

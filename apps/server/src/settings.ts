@@ -26,6 +26,35 @@ const CompanyCreators = z
     "must list addresses, @domains or *, as in ana@example.com,@example.org",
   );
 
+const FINGERPRINT_PATTERN = /^[\dA-F]{2}(:[\dA-F]{2}){31}$/;
+
+const Fingerprint = z
+  .string()
+  .trim()
+  .toUpperCase()
+  .regex(FINGERPRINT_PATTERN, "must be a SHA-256 fingerprint, as in 14:6D:…:E5");
+
+const PhoneAppEnvironment = z
+  .object({
+    IOS_APP_ID: z
+      .string()
+      .regex(/^[\dA-Z]{10}\.[\w.-]+$/, "must be as in ABCDE12345.com.example.app")
+      .optional(),
+    ANDROID_APP_ID: z.string().min(1).optional(),
+    ANDROID_CERT_FINGERPRINTS: z
+      .string()
+      .transform((list) => list.split(","))
+      .pipe(z.array(Fingerprint))
+      .optional(),
+  })
+  .refine(
+    (values) => Boolean(values.ANDROID_APP_ID) === Boolean(values.ANDROID_CERT_FINGERPRINTS),
+    {
+      path: ["ANDROID_APP_ID"],
+      error: "and ANDROID_CERT_FINGERPRINTS must be set together",
+    },
+  );
+
 const Environment = z.object({
   DATABASE_URL: z.string("is required, as in postgres://user:password@host/database").min(1),
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: "is required, as in smtps://user:password@host" }),
@@ -43,8 +72,15 @@ const Environment = z.object({
   LOG_LEVEL: z.enum(["debug", "info", "warn", "error"]).default("info"),
 });
 
+/** The phone apps that may open this server's URLs. */
+export interface PhoneAppSettings {
+  /** The Apple team id and the bundle identifier, joined by a dot. */
+  iosAppId?: string;
+  androidApp?: { id: string; fingerprints: string[] };
+}
+
 /** What `createServer` needs. */
-export interface ServerSettings {
+export interface ServerSettings extends PhoneAppSettings {
   databaseUrl: string;
   /** The origin that people open, for links in emails and the cookie's Secure flag. */
   publicUrl: string;
@@ -87,6 +123,15 @@ export function readMapTiles(environment: NodeJS.ProcessEnv): MapTiles | null {
   return url === "" ? null : { url, attribution };
 }
 
+export function readPhoneAppSettings(environment: NodeJS.ProcessEnv): PhoneAppSettings {
+  const {
+    IOS_APP_ID: iosAppId,
+    ANDROID_APP_ID: id,
+    ANDROID_CERT_FINGERPRINTS: fingerprints,
+  } = parseEnvironment(PhoneAppEnvironment, environment);
+  return { iosAppId, androidApp: id && fingerprints ? { id, fingerprints } : undefined };
+}
+
 export function readSettings(environment: NodeJS.ProcessEnv): Settings {
   const data = parseEnvironment(Environment, environment);
   return {
@@ -96,6 +141,7 @@ export function readSettings(environment: NodeJS.ProcessEnv): Settings {
     trustedProxies: data.TRUSTED_PROXIES,
     mapTiles: readMapTiles(environment),
     credentialsKey: data.CREDENTIALS_KEY,
+    ...readPhoneAppSettings(environment),
     smtpUrl: data.SMTP_URL,
     mailFrom: data.MAIL_FROM,
     host: data.HOST,

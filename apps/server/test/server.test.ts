@@ -19,7 +19,7 @@ function runMain(env: Record<string, string>) {
 
 test("the health check answers", async ({ server }) => {
   const response = await fetch(`${server.url}/api/health`);
-  expect(await response.json()).toEqual({ status: "ok" });
+  expect(await response.json()).toEqual({ status: "ok", service: "import-order-management" });
 });
 
 test("the OpenAPI document describes every endpoint", async ({ server }) => {

@@ -1,4 +1,5 @@
 import { notifyOtherTabs } from "../platform/browser-tabs";
+import { scopeToServer } from "../platform/connection";
 import { readUpload } from "../platform/upload-storage";
 import { api } from "./api";
 import { reconcileNewSupplier } from "./new-suppliers";
@@ -10,7 +11,7 @@ export const WRITE_TOPIC = "write";
 
 export function createOutboxPorts(userId: string): OutboxPorts {
   return {
-    ...createOutboxStorage(userId),
+    ...createOutboxStorage(scopeToServer(userId)),
     async sendEntry(entry, queue) {
       const input = await reconcileNewSupplier(entry, queue, () => api.getSupplierDirectory({}));
       for (const { key, kind, name } of entry.uploads) {

@@ -3,7 +3,7 @@ import type { AppError } from "@iom/core/errors";
 import { useEffect } from "react";
 import useSWR, { mutate } from "swr";
 import { subscribeToOtherTabs } from "../platform/browser-tabs";
-import { SESSION_TRANSPORT, storeSessionToken } from "../platform/connection";
+import { isSignedOut, SESSION_TRANSPORT, storeSessionToken } from "../platform/connection";
 import { api, serverStatus } from "./api";
 import { useRefreshAfterWrites } from "./query-cache";
 import { restoreSession, SESSION_TOPIC, storeSession } from "./stored-session";
@@ -18,6 +18,7 @@ const START_TIMEOUT_MS = 5000;
 let signOutCount = 0;
 
 async function fetchSession(): Promise<Session | null> {
+  if (isSignedOut()) return null;
   try {
     return await api.getSession({});
   } catch (error) {

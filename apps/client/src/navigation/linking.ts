@@ -1,10 +1,9 @@
-import { parseLinkUrl } from "@iom/core/links";
 import type {
   LinkingOptions,
   NavigatorScreenParams,
   ParamListBase,
 } from "@react-navigation/native";
-import { createURL } from "expo-linking";
+import { screenLinkOptions } from "../platform/screen-links";
 import {
   isTabName,
   ROUTE_NAMES,
@@ -23,8 +22,7 @@ function listPaths(names: readonly RouteName[]): Record<string, string> {
 export const linking: LinkingOptions<{
   [TAB_NAVIGATOR_NAME]: NavigatorScreenParams<ParamListBase>;
 }> = {
-  prefixes: [createURL("/")],
-  filter: (url) => parseLinkUrl(url) === null,
+  ...screenLinkOptions,
   config: {
     screens: {
       [TAB_NAVIGATOR_NAME]: { screens: listPaths(TAB_NAMES) },

@@ -63,6 +63,7 @@ import { TeamScreen } from "../features/team/team-screen";
 import { MoreScreen } from "./more-screen";
 import { NotFoundScreen } from "./not-found-screen";
 import type { RouteName, RouteProps } from "./routes";
+import { withErrorBoundary } from "./with-error-boundary";
 
 const SCREENS: { [Name in RouteName]: ComponentType<RouteProps<Name>> } = {
   Home: DashboardScreen,
@@ -143,7 +144,10 @@ const SCREENS: { [Name in RouteName]: ComponentType<RouteProps<Name>> } = {
   NotFound: NotFoundScreen,
 };
 
+const screensWithBoundary: Partial<Record<RouteName, ComponentType>> = {};
+
 /** The navigators register screens in a loop, where each one's own parameter type is lost. */
 export function getScreen(name: RouteName): ComponentType {
-  return SCREENS[name] as ComponentType;
+  screensWithBoundary[name] ??= withErrorBoundary(SCREENS[name] as ComponentType);
+  return screensWithBoundary[name];
 }

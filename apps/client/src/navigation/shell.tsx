@@ -8,11 +8,10 @@ import {
 } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { Activity, type ReactNode } from "react";
-import { SafeAreaView } from "react-native-safe-area-context";
 import { useMember } from "../data/member";
 import { OutboxBar } from "../features/outbox/outbox-bar";
 import { UpdateBar } from "../features/outbox/update-bar";
-import { Stack } from "../ui/stack";
+import { Row, Stack } from "../ui/stack";
 import { useTheme } from "../ui/theme";
 import { linking, STACKED_ROUTE_NAMES } from "./linking";
 import { NotAllowedScreen } from "./not-allowed-screen";
@@ -37,7 +36,7 @@ function Frame({ state, children }: { state: NavigationState; children: ReactNod
   const routeName = getScreenName(state.routes[state.index]);
   const tabsRoute = state.routes.findLast((route) => route.name === TAB_NAVIGATOR_NAME);
   return (
-    <SafeAreaView edges={["top", "left", "right"]} style={{ flex: 1, flexDirection: "row" }}>
+    <Row grow align="stretch">
       {isWide && <Sidebar routeName={routeName} />}
       <Stack grow>
         <UpdateBar />
@@ -47,7 +46,7 @@ function Frame({ state, children }: { state: NavigationState; children: ReactNod
           <TabBar currentTab={tabsRoute && getScreenName(tabsRoute)} />
         )}
       </Stack>
-    </SafeAreaView>
+    </Row>
   );
 }
 

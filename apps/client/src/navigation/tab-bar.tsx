@@ -1,7 +1,6 @@
 import { useSyncExternalStore, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Icon } from "../ui/icon";
 import { HouseIcon, MenuIcon, PackageIcon, ReceiptTextIcon, ShipIcon } from "../ui/icons";
 import { Text } from "../ui/text";
@@ -30,12 +29,11 @@ function subscribeToKeyboard(listener: () => void): () => void {
 export function TabBar({ currentTab }: { currentTab: string | undefined }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { bottom } = useSafeAreaInsets();
   const isKeyboardVisible = useSyncExternalStore(subscribeToKeyboard, () => Keyboard.isVisible());
   if (isKeyboardVisible) return null;
 
   return (
-    <View role="navigation" style={[styles.bar, { paddingBottom: bottom }]}>
+    <View role="navigation" style={styles.bar}>
       {TAB_NAMES.map((screen) => {
         const isCurrent = screen === currentTab;
         const color = isCurrent ? "text" : "textMuted";

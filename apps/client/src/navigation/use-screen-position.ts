@@ -1,20 +1,12 @@
 import { useNavigation, useRoute } from "@react-navigation/native";
 import { useTheme } from "../ui/theme";
 import { isInMenu } from "./menu";
-import {
-  isTabName,
-  ROUTE_NAMES,
-  ROUTE_PATHS,
-  showsTabBar,
-  type Destination,
-  type RouteName,
-} from "./routes";
+import { isTabName, ROUTE_NAMES, ROUTE_PATHS, type Destination, type RouteName } from "./routes";
 import { useNavigator } from "./use-navigator";
 
 interface ScreenPosition {
   /** Reached from the tab bar or the sidebar, so it has no back button. */
   isRoot: boolean;
-  hasTabBar: boolean;
   goBack: () => void;
 }
 
@@ -36,7 +28,6 @@ export function useScreenPosition(): ScreenPosition {
 
   return {
     isRoot: isTabName(name) || (isWide && isInMenu(name)),
-    hasTabBar: showsTabBar(name as RouteName) && !isWide,
     goBack() {
       // A screen opened from its URL has nothing under it.
       if (navigation.canGoBack()) navigation.goBack();

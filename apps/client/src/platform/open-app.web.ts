@@ -10,5 +10,5 @@ export async function openApp(appUrl: string, webUrl: string): Promise<void> {
 }
 
 export function getPhoneAppUrl(): string | null {
-  return `iom:/${location.pathname}`;
+  return `iom:/${location.pathname}?server=${encodeURIComponent(location.origin)}`;
 }

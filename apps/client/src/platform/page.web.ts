@@ -8,6 +8,10 @@ export function setPageTitle(title: string): void {
   document.title = title;
 }
 
+export function reloadPage(): void {
+  location.reload();
+}
+
 /** Makes the browser ask before a reload or a closed tab loses typed work. */
 export function useUnloadWarning(isEnabled: boolean): void {
   useEffect(() => {

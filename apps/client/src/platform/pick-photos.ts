@@ -1,13 +1,9 @@
 import { AppError } from "@iom/core/errors";
-import {
-  launchCameraAsync,
-  launchImageLibraryAsync,
-  requestCameraPermissionsAsync,
-} from "expo-image-picker";
+import { launchImageLibraryAsync } from "expo-image-picker";
 import { compressPhoto } from "./documents/compress-photo";
 import { createTemporaryFile } from "./documents/temporary-file";
 import type { LocalFile } from "./local-file";
-import { pickFiles } from "./pick-files";
+import { takePhoto } from "./take-photo";
 
 export type PhotoSource = "camera" | "library";
 
@@ -18,14 +14,14 @@ interface PhotoOptions {
   multiple?: boolean;
 }
 
-async function pickOriginals({ source, multiple }: PhotoOptions): Promise<{ uri: string }[]> {
-  if (source === "library") {
-    // The system's photo picker needs no permission.
-    return (await launchImageLibraryAsync({ allowsMultipleSelection: multiple })).assets ?? [];
+async function pickOriginalUris({ source, multiple }: PhotoOptions): Promise<string[]> {
+  if (source === "camera") {
+    const uri = await takePhoto();
+    return uri === null ? [] : [uri];
   }
-  const { granted } = await requestCameraPermissionsAsync();
-  if (!granted) return pickFiles({ contentTypes: ["image/*"], multiple });
-  return (await launchCameraAsync()).assets ?? [];
+  // The system's photo picker needs no permission.
+  const { assets } = await launchImageLibraryAsync({ allowsMultipleSelection: multiple });
+  return (assets ?? []).map(({ uri }) => uri);
 }
 
 /** An upright JPEG whose longer side is at most `maxLength` pixels. */
@@ -40,7 +36,7 @@ export async function resizePhoto(uri: string, maxLength: number): Promise<Local
 export async function pickPhotos(options: PhotoOptions): Promise<LocalFile[]> {
   const photos = [];
   // One at a time, because each decoded original takes tens of megabytes.
-  for (const { uri } of await pickOriginals(options)) {
+  for (const uri of await pickOriginalUris(options)) {
     photos.push(await resizePhoto(uri, options.maxLength));
   }
   return photos;

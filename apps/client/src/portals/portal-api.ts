@@ -9,7 +9,7 @@ import { createContext, use, useMemo } from "react";
 import useSWR, { type SWRConfiguration } from "swr";
 import { refreshQueries, useRefreshAfterWrites } from "../data/query-cache";
 import type { Query } from "../data/use-query";
-import { getConnection } from "../platform/connection";
+import { getLinkOrigin } from "../platform/connection";
 
 type PortalEndpointName = keyof typeof PORTAL_ROUTES;
 
@@ -29,7 +29,7 @@ export async function callPortal<Name extends PortalEndpointName>(
   idempotencyKey?: string,
 ): Promise<OutputOf<Name>> {
   const route = PORTAL_ROUTES[name];
-  const connection = { ...getConnection(), headers: {} };
+  const connection = { baseUrl: getLinkOrigin(token), headers: {} };
   const key = isWrite(route) ? (idempotencyKey ?? randomUUID()) : undefined;
   return (await sendRequest(connection, route, { ...fields, token }, key)) as OutputOf<Name>;
 }
@@ -69,6 +69,6 @@ export function usePortalImage(key: string | null): ImageSource | null {
   return useMemo(() => {
     if (key === null) return null;
     const path = buildUrl(PORTAL_ROUTES.getPortalImage.path, { token, key });
-    return { uri: getConnection().baseUrl + path };
+    return { uri: getLinkOrigin(token) + path };
   }, [token, key]);
 }

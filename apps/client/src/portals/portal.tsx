@@ -6,7 +6,6 @@ import { addMessages } from "@iom/core/locales/i18n";
 import { portal } from "@iom/core/locales/portal";
 import type { ComponentType, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { SafeAreaView } from "react-native-safe-area-context";
 import { EmptyState } from "../ui/empty-state";
 import { Link2OffIcon } from "../ui/icons";
 import { QueryPlaceholder } from "../ui/query-placeholder";
@@ -64,9 +63,7 @@ function PortalContent({ link, onClose }: PortalProps): ReactNode {
 export function Portal(props: PortalProps): ReactNode {
   return (
     <LinkTokenContext value={props.link.token}>
-      <SafeAreaView style={{ flex: 1 }}>
-        <PortalContent {...props} />
-      </SafeAreaView>
+      <PortalContent {...props} />
     </LinkTokenContext>
   );
 }

@@ -1,10 +1,12 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { Platform, Pressable, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useFocusRestoration } from "../platform/page";
 import { IconButton } from "./button";
 import { XIcon } from "./icons";
+import { ModalWindow } from "./modal-window";
+import { ScrollArea } from "./scroll-area";
 import { Row } from "./stack";
 import { Text } from "./text";
 import { createStyles, RADIUS, SPACE, useTheme } from "./theme";
@@ -26,32 +28,27 @@ export function Dialog({ title, onClose, toolbar, footer, children }: DialogProp
   const insets = useSafeAreaInsets();
   useFocusRestoration();
   return (
-    <Modal
+    <ModalWindow
       transparent
       aria-label={title}
-      animationType={isWide ? "none" : "fade"}
+      // iOS cannot present the next dialog or a picker while this one is fading out.
+      animationType={isWide || Platform.OS === "ios" ? "none" : "fade"}
       onRequestClose={onClose}
+      style={styles.backdrop}
     >
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.backdrop, { paddingTop: insets.top }]}
+      <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+      <View
+        style={[styles.panel, Boolean(toolbar) && styles.tall, { paddingBottom: insets.bottom }]}
       >
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-        <View
-          style={[styles.panel, Boolean(toolbar) && styles.tall, { paddingBottom: insets.bottom }]}
-        >
-          <Row justify="space-between" style={styles.header}>
-            <Text variant="heading">{title}</Text>
-            <IconButton label={t("common.close")} icon={XIcon} onPress={onClose} />
-          </Row>
-          {toolbar && <View style={styles.toolbar}>{toolbar}</View>}
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
-          </ScrollView>
-          {footer && <View style={styles.footer}>{footer}</View>}
-        </View>
-      </KeyboardAvoidingView>
-    </Modal>
+        <Row justify="space-between" style={styles.header}>
+          <Text variant="heading">{title}</Text>
+          <IconButton label={t("common.close")} icon={XIcon} onPress={onClose} />
+        </Row>
+        {toolbar && <View style={styles.toolbar}>{toolbar}</View>}
+        <ScrollArea contentContainerStyle={styles.content}>{children}</ScrollArea>
+        {footer && <View style={styles.footer}>{footer}</View>}
+      </View>
+    </ModalWindow>
   );
 }
 
@@ -59,7 +56,8 @@ const useStyles = createStyles(({ colors, isWide }) => {
   const padding = isWide ? SPACE.xl : SPACE.lg;
   return {
     backdrop: {
-      flex: 1,
+      // The panel takes the bottom inset, so that its background reaches the edge.
+      paddingBottom: 0,
       alignItems: "center",
       justifyContent: isWide ? "center" : "flex-end",
       backgroundColor: colors.backdrop,

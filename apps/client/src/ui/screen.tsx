@@ -1,17 +1,18 @@
-import { useNavigation } from "@react-navigation/native";
+import { useIsFocused, useNavigation } from "@react-navigation/native";
 import { useEffect, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { View } from "react-native";
 import { useScreenPosition } from "../navigation/use-screen-position";
 import { isForbidden, listActions, type Action, type OptionalAction } from "./action";
 import { ActionMenu } from "./action-menu";
 import { Button, IconButton } from "./button";
 import { ArrowLeftIcon } from "./icons";
+import { ScrollArea } from "./scroll-area";
 import { Row, Stack } from "./stack";
 import { Text, TextOrNode } from "./text";
 import { createStyles, SPACE, useTheme } from "./theme";
 import { UnsentRouteMark } from "./unsent-route-mark";
+import { useBackButton } from "./use-back-button";
 
 const WIDE_BUTTON_COUNT = 2;
 
@@ -26,6 +27,8 @@ export interface ScreenProps {
   notice?: ReactNode;
   /** For content that scrolls by itself. */
   isFixed?: boolean;
+  /** False turns pull to refresh off. */
+  isRefreshable?: boolean;
   children: ReactNode;
 }
 
@@ -57,6 +60,7 @@ function ScreenHeader(props: ScreenProps): ReactNode {
   const { isWide } = useTheme();
   const { isRoot, goBack } = useScreenPosition();
   const { primaryAction, buttons, menu } = layOutActions(props, isWide);
+  useBackButton(useIsFocused() && !isRoot, goBack);
 
   return (
     <Row gap="sm" style={styles.header}>
@@ -84,25 +88,23 @@ function ScreenHeader(props: ScreenProps): ReactNode {
 }
 
 export function Screen(props: ScreenProps): ReactNode {
-  const { title, notice, isFixed, children } = props;
+  const { title, notice, isFixed, isRefreshable = true, children } = props;
   const styles = useStyles();
   const { isWide } = useTheme();
   const { primaryAction } = layOutActions(props, isWide);
-  const insets = useSafeAreaInsets();
-  const { hasTabBar } = useScreenPosition();
   const navigation = useNavigation();
   useEffect(() => navigation.setOptions({ title }), [navigation, title]);
 
   return (
-    <View role="main" style={[styles.screen, { paddingBottom: hasTabBar ? 0 : insets.bottom }]}>
+    <View role="main" style={styles.screen}>
       <ScreenHeader {...props} />
       {isWide && notice && <View style={styles.notice}>{notice}</View>}
       {isFixed ? (
         <Stack grow>{children}</Stack>
       ) : (
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <ScrollArea isRefreshable={isRefreshable} contentContainerStyle={styles.content}>
           {children}
-        </ScrollView>
+        </ScrollArea>
       )}
       {!isWide && (primaryAction || notice) && (
         <Stack gap="sm" style={styles.footer}>

@@ -12,10 +12,8 @@ import { Touchable } from "./touchable";
 
 const TOAST_DURATION_MS = 6000;
 
+/** Mounted once: announces each toast, and removes it after a while. */
 export function ToastHost(): ReactNode {
-  const { t } = useTranslation();
-  const styles = useStyles();
-  const { bottom } = useSafeAreaInsets();
   const toast = useObservable(currentToast);
 
   useEffect(() => {
@@ -24,6 +22,15 @@ export function ToastHost(): ReactNode {
     const timer = setTimeout(() => currentToast.setValue(null), TOAST_DURATION_MS);
     return () => clearTimeout(timer);
   }, [toast]);
+
+  return <ToastView />;
+}
+
+export function ToastView(): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  const toast = useObservable(currentToast);
 
   function undoChange(): void {
     currentToast.setValue(null);

@@ -46,7 +46,7 @@ function openDriverLink() {
     return { ok, headers: new Headers(), json: async () => answer };
   };
   AppState.currentState = "active";
-  jest.mocked(getLinkingURL).mockReturnValue(`iom://p/driver/${TOKEN}`);
+  jest.mocked(getLinkingURL).mockReturnValue(`https://app.example.com/p/driver/${TOKEN}`);
   render(<App />);
   return server;
 }
@@ -83,6 +83,15 @@ test("with location denied, the position is withdrawn and no task starts", async
 
   expect(server.positions).toEqual([null]);
   expect(Location.startLocationUpdatesAsync).not.toHaveBeenCalled();
+});
+
+test("with location denied, a button opens the system settings", async () => {
+  jest.mocked(Location.requestForegroundPermissionsAsync).mockResolvedValueOnce({ granted: false });
+  openDriverLink();
+
+  await userEvent.press(await screen.findByRole("button", { name: "Open settings" }));
+
+  expect(jest.mocked(Linking).openSettings.mock.calls).toHaveLength(1);
 });
 
 test("Navigate opens Waze's site when its app is not installed", async () => {

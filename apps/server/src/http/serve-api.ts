@@ -2,6 +2,7 @@ import compress from "@fastify/compress";
 import { ENDPOINT_NAMES, endpoints } from "@iom/core/contract/api";
 import type { Endpoint } from "@iom/core/contract/endpoint";
 import { Download } from "@iom/core/contract/files";
+import { HEALTH_PATH, HEALTH_RESPONSE } from "@iom/core/contract/health";
 import { AppError } from "@iom/core/errors";
 import { LIMITS } from "@iom/core/limits";
 import { encodeExtended } from "content-disposition";
@@ -56,9 +57,9 @@ export function serveApi(services: Services): FastifyPluginAsync {
 
     const openApiDocument = buildOpenApiDocument();
     server.get("/api/openapi.json", async () => openApiDocument);
-    server.get("/api/health", async () => {
+    server.get(HEALTH_PATH, async () => {
       await sql`select 1`.execute(services.database);
-      return { status: "ok" };
+      return HEALTH_RESPONSE;
     });
     server.all("/api/*", async () => {
       throw new AppError("not_found");

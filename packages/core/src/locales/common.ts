@@ -12,6 +12,11 @@ export const common = defineMessages({
     delete: "Delete",
     undo: "Undo",
     retry: "Try again",
+    crash: {
+      title: "Error",
+      message: "This page could not be shown",
+      hint: "What you had saved is safe.",
+    },
     search: "Search",
     choose: "Choose",
     none: "None",
@@ -77,6 +82,11 @@ export const common = defineMessages({
     delete: "Supprimer",
     undo: "Annuler",
     retry: "Réessayer",
+    crash: {
+      title: "Erreur",
+      message: "Cette page n’a pas pu s’afficher",
+      hint: "Ce que vous aviez enregistré est conservé.",
+    },
     search: "Rechercher",
     choose: "Choisir",
     none: "Aucun",

@@ -85,6 +85,7 @@ export const errors = defineMessages({
     invalid_reference: "This refers to a record that does not exist.",
     rate_limited: "Too many attempts. Try again within the hour.",
     internal: "Something went wrong on our side. Try again.",
+    sharing_unavailable: "This device cannot share files. Download this one from a browser.",
     unreachable: "The server cannot be reached. Check your connection.",
     offline_too_long: "Offline for over 24 hours: read-only until the server answers.",
     bank_details_offline: "Bank details can only be entered or changed with a connection.",
@@ -182,6 +183,8 @@ export const errors = defineMessages({
     invalid_reference: "Cela fait référence à une fiche qui n’existe pas.",
     rate_limited: "Trop de tentatives. Réessayez dans une heure au plus.",
     internal: "Une erreur est survenue de notre côté. Réessayez.",
+    sharing_unavailable:
+      "Cet appareil ne peut pas partager de fichier. Téléchargez-le depuis un navigateur.",
     unreachable: "Le serveur est injoignable. Vérifiez votre connexion.",
     offline_too_long:
       "Hors ligne depuis plus de 24 heures : lecture seule jusqu’à la réponse du serveur.",

@@ -30,6 +30,7 @@ import { orders } from "./orders";
 import { outbox } from "./outbox";
 import { paymentDrafts } from "./payment-drafts";
 import { payments } from "./payments";
+import { phone } from "./phone";
 import { portal } from "./portal";
 import { pricing } from "./pricing";
 import { products } from "./products";
@@ -87,6 +88,7 @@ export const messages = {
   outbox,
   paymentDrafts,
   payments,
+  phone,
   portal,
   pricing,
   products,

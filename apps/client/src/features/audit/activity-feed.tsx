@@ -1,12 +1,12 @@
 import type { AuditEvent } from "@iom/core/contract/audit";
-import { useState, type ReactElement, type ReactNode } from "react";
+import { type ReactElement, type ReactNode } from "react";
 import { FlatList, type ListRenderItemInfo } from "react-native";
 import { useCompany } from "../../data/member";
-import { refreshQueries } from "../../data/query-cache";
 import { GroupHeading } from "../../ui/list/group-heading";
 import { Stack } from "../../ui/stack";
 import { useTheme } from "../../ui/theme";
 import { useFormatter } from "../../ui/use-formatter";
+import { usePullToRefresh } from "../../ui/use-pull-to-refresh";
 import { EventRow } from "./event-row";
 
 interface ActivityFeedProps {
@@ -19,15 +19,10 @@ export function ActivityFeed({ events, onEndReached }: ActivityFeedProps): React
   const { gutter } = useTheme();
   const formatter = useFormatter();
   const { timeZone } = useCompany();
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const refreshControl = usePullToRefresh();
   const days = events.map(({ at }) =>
     formatter.formatInstant(new Date(at), { dateStyle: "long", timeZone }),
   );
-
-  function refreshEvents(): void {
-    setIsRefreshing(true);
-    void refreshQueries().finally(() => setIsRefreshing(false));
-  }
 
   function renderEvent({ item, index }: ListRenderItemInfo<AuditEvent>): ReactElement {
     const day = days[index];
@@ -49,8 +44,7 @@ export function ActivityFeed({ events, onEndReached }: ActivityFeedProps): React
         renderItem={renderEvent}
         initialNumToRender={20}
         onEndReached={onEndReached}
-        refreshing={isRefreshing}
-        onRefresh={refreshEvents}
+        refreshControl={refreshControl}
         contentContainerStyle={{ paddingHorizontal: gutter, paddingBottom: gutter }}
       />
     </Stack>

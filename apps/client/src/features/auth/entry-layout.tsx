@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, View } from "react-native";
-import { SafeAreaView } from "react-native-safe-area-context";
+import { View } from "react-native";
 import { chooseLanguage } from "../../data/language";
 import { LANGUAGE_OPTIONS } from "../../ui/form/standard-fields";
 import { Logo } from "../../ui/logo";
+import { ScrollArea } from "../../ui/scroll-area";
 import { Row, Stack } from "../../ui/stack";
 import { Tabs } from "../../ui/tabs";
 import { Caption, Text } from "../../ui/text";
@@ -17,8 +17,8 @@ export function EntryLayout({ children }: { children: ReactNode }): ReactNode {
   const { language } = useFormatter();
   const styles = useStyles();
   return (
-    <SafeAreaView role="main" style={styles.screen}>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+    <Stack role="main" grow>
+      <ScrollArea contentContainerStyle={styles.content}>
         <Stack gap="xl" style={styles.column}>
           <Row gap="md" style={styles.masthead}>
             <Logo size={48} />
@@ -32,13 +32,12 @@ export function EntryLayout({ children }: { children: ReactNode }): ReactNode {
             <Tabs options={LANGUAGE_OPTIONS} value={language} onChange={chooseLanguage} />
           </View>
         </Stack>
-      </ScrollView>
-    </SafeAreaView>
+      </ScrollArea>
+    </Stack>
   );
 }
 
 const useStyles = createStyles(({ colors, isWide }) => ({
-  screen: { flex: 1 },
   content: {
     flexGrow: 1,
     alignItems: "center",

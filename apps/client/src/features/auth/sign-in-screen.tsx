@@ -12,6 +12,7 @@ import { showToast } from "../../ui/toast";
 import { useFormatter } from "../../ui/use-formatter";
 import { EntryForm } from "./entry-form";
 import { EntryLayout } from "./entry-layout";
+import { ServerSetting } from "./server-setting";
 
 const APP_PLATFORM = Platform.select<AppPlatform>({ android: "android", ios: "ios" });
 
@@ -93,7 +94,10 @@ export function SignInScreen(): ReactNode {
   return (
     <EntryLayout>
       {email === null ? (
-        <EmailStep onCodeSent={setEmail} />
+        <>
+          <EmailStep onCodeSent={setEmail} />
+          <ServerSetting />
+        </>
       ) : (
         <CodeStep email={email} onChangeEmail={() => setEmail(null)} />
       )}

@@ -1,7 +1,8 @@
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard, ScrollView, StyleSheet, View } from "react-native";
+import { Keyboard, StyleSheet, View } from "react-native";
 import { useObservable } from "../../data/use-observable";
+import { ScrollArea } from "../../ui/scroll-area";
 import { Stack } from "../../ui/stack";
 import { Tabs } from "../../ui/tabs";
 import { createStyles, SPACE, useTheme } from "../../ui/theme";
@@ -63,13 +64,9 @@ export function ReviewLayout({ evidence, onFocusField, children }: ReviewLayoutP
           <DoubtBar onFocusField={onFocusField} />
           <Stack grow>
             {/* Covered rather than unmounted, so that it keeps its scroll position. */}
-            <ScrollView
-              aria-hidden={isFormCovered}
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={styles.form}
-            >
+            <ScrollArea aria-hidden={isFormCovered} contentContainerStyle={styles.form}>
               {children}
-            </ScrollView>
+            </ScrollArea>
             {isFormCovered && (
               <View style={StyleSheet.absoluteFill}>
                 <SourcePane evidence={evidence} />

@@ -1,14 +1,14 @@
 import type { Download } from "@iom/core/contract/files";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Modal, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { View } from "react-native";
 import { PdfView } from "../../platform/documents/pdf-view";
 import { createTemporaryFile } from "../../platform/documents/temporary-file";
 import { saveDownload } from "../../platform/save-download";
 import { Button, IconButton } from "../../ui/button";
 import { EmptyState } from "../../ui/empty-state";
 import { CircleAlertIcon, DownloadIcon, XIcon } from "../../ui/icons";
+import { ModalWindow } from "../../ui/modal-window";
 import { Row, Stack } from "../../ui/stack";
 import { Text } from "../../ui/text";
 import { createStyles, SPACE } from "../../ui/theme";
@@ -24,7 +24,6 @@ export function isViewable({ contentType }: { contentType: string }): boolean {
 export function FileViewer({ file, onClose }: { file: Download; onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
   // Not under the file's own name, which may hold a path separator.
   const [{ uri }] = useState(() =>
     createTemporaryFile(file.contentType.replace("/", "."), file.contentType, file.bytes),
@@ -33,30 +32,33 @@ export function FileViewer({ file, onClose }: { file: Download; onClose: () => v
   const Viewer = file.contentType === PDF_TYPE ? PdfView : ZoomablePhoto;
 
   return (
-    <Modal aria-label={file.name} animationType="fade" onRequestClose={onClose}>
-      <View style={[styles.viewer, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
-        <Row gap="sm" style={styles.header}>
-          <IconButton label={t("common.close")} icon={XIcon} onPress={onClose} />
-          <Stack grow>
-            <Text variant="heading" numberOfLines={1}>
-              {file.name}
-            </Text>
-          </Stack>
-          <Button
-            label={t("documents.download")}
-            icon={DownloadIcon}
-            onPress={() => saveDownload(file)}
-          />
-        </Row>
-        <View style={styles.content}>
-          {hasFailed ? (
-            <EmptyState icon={CircleAlertIcon} title={t("documents.cannotShow")} />
-          ) : (
-            <Viewer uri={uri} title={file.name} onError={() => setHasFailed(true)} />
-          )}
-        </View>
+    <ModalWindow
+      aria-label={file.name}
+      animationType="fade"
+      onRequestClose={onClose}
+      style={styles.viewer}
+    >
+      <Row gap="sm" style={styles.header}>
+        <IconButton label={t("common.close")} icon={XIcon} onPress={onClose} />
+        <Stack grow>
+          <Text variant="heading" numberOfLines={1}>
+            {file.name}
+          </Text>
+        </Stack>
+        <Button
+          label={t("documents.download")}
+          icon={DownloadIcon}
+          onPress={() => saveDownload(file)}
+        />
+      </Row>
+      <View style={styles.content}>
+        {hasFailed ? (
+          <EmptyState icon={CircleAlertIcon} title={t("documents.cannotShow")} />
+        ) : (
+          <Viewer uri={uri} title={file.name} onError={() => setHasFailed(true)} />
+        )}
       </View>
-    </Modal>
+    </ModalWindow>
   );
 }
 

@@ -10,6 +10,8 @@ import { Dialog } from "../../ui/dialog";
 import { FieldFrame } from "../../ui/form/field";
 import { ScanBarcodeIcon } from "../../ui/icons";
 import { Input } from "../../ui/input";
+import { SystemSettingsButton } from "../../ui/system-settings-button";
+import { Text } from "../../ui/text";
 
 const BARCODE_TYPES: BarcodeType[] = [
   "ean13",
@@ -52,7 +54,8 @@ function ScannerDialog({ onScan, onClose }: ScannerProps & { onClose: () => void
     <Dialog title={t("products.scan")} onClose={onClose}>
       {status === "unavailable" ? (
         <Banner tone="warning" title={t("products.noCamera")}>
-          {t("products.noCameraHint")}
+          <Text>{t("products.noCameraHint")}</Text>
+          <SystemSettingsButton />
         </Banner>
       ) : (
         <View aria-hidden style={styles.viewfinder}>

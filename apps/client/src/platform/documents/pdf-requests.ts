@@ -1,3 +1,9 @@
+import type { Outcome } from "@iom/reader/sources/outcome";
+import type { PdfPage } from "@iom/reader/sources/pdf-document";
+
+/** What the WebView's page posts to the app, as JSON. Each image is a JPEG data URL. */
+export type PdfWebViewMessage = Outcome<PdfPage<string>[]>;
+
 /** A PDF waiting for `DocumentReaderHost` to read it in a WebView. */
 export interface PdfRequest {
   id: string;

@@ -3,9 +3,8 @@ import { unwrapOutcome } from "@iom/reader/sources/outcome";
 import type { PdfPage } from "@iom/reader/sources/pdf-document";
 import { Asset } from "expo-asset";
 import { randomUUID } from "expo-crypto";
-import type { PdfWebViewMessage } from "../../../workers/pdf-webview";
 import { runUntilAborted } from "./abort";
-import { addPdfRequest, removePdfRequest } from "./pdf-requests";
+import { addPdfRequest, removePdfRequest, type PdfWebViewMessage } from "./pdf-requests";
 
 const TIMEOUT_MS = 120_000;
 

@@ -6,6 +6,7 @@ import { Picture } from "../../ui/picture";
 import { Caption, Text } from "../../ui/text";
 import { createStyles, SPACE } from "../../ui/theme";
 import { Touchable } from "../../ui/touchable";
+import { usePullToRefresh } from "../../ui/use-pull-to-refresh";
 import { usePortalImage } from "../portal-api";
 
 const MIN_COLUMN_COUNT = 2;
@@ -58,6 +59,7 @@ export function ProductGrid<Product extends CatalogueProduct>(
   const styles = useStyles();
   const width = useWindowDimensions().width - asideWidth;
   const columnCount = Math.max(Math.floor(width / COLUMN_WIDTH), MIN_COLUMN_COUNT);
+  const refreshControl = usePullToRefresh();
   const listRef = useRef<FlatList<Product>>(null);
   useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [filterKey]);
 
@@ -72,6 +74,7 @@ export function ProductGrid<Product extends CatalogueProduct>(
         <MemoizedTile product={item} columnCount={columnCount} {...actions} />
       )}
       onScroll={onScroll}
+      refreshControl={refreshControl}
       initialNumToRender={3}
       maxToRenderPerBatch={3}
       windowSize={5}

@@ -2,16 +2,23 @@ import type { AppError } from "@iom/core/errors";
 import { i18n } from "@iom/core/locales/i18n";
 import * as Location from "expo-location";
 import { defineTask } from "expo-task-manager";
+import { getLinkOrigin, setLinkOrigin } from "../../platform/connection";
 import { deleteValue, readValue, writeValue } from "../../platform/device-storage";
 import { callPortal } from "../portal-api";
 
 const TASK_NAME = "share-van-position";
-const TOKEN_KEY = "shared-round-token";
+const LINK_KEY = "shared-round-link";
+
+interface DriverLink {
+  token: string;
+  origin: string;
+}
 
 /** Leaves the sharing of any other round running. */
 export async function stopBackgroundSharing(token: string | null): Promise<void> {
-  if (token !== (await readValue<string>(TOKEN_KEY))) return;
-  await deleteValue(TOKEN_KEY);
+  const link = await readValue<DriverLink>(LINK_KEY);
+  if (link && link.token !== token) return;
+  await deleteValue(LINK_KEY);
   if (await Location.hasStartedLocationUpdatesAsync(TASK_NAME)) {
     await Location.stopLocationUpdatesAsync(TASK_NAME);
   }
@@ -22,7 +29,7 @@ export async function stopBackgroundSharing(token: string | null): Promise<void>
  * needs only the "while using the app" permission.
  */
 export async function startBackgroundSharing(token: string): Promise<boolean> {
-  await writeValue(TOKEN_KEY, token);
+  await writeValue(LINK_KEY, { token, origin: getLinkOrigin(token) });
   const options: Location.LocationTaskOptions = {
     accuracy: Location.Accuracy.High,
     activityType: Location.ActivityType.AutomotiveNavigation,
@@ -44,11 +51,13 @@ export async function startBackgroundSharing(token: string): Promise<boolean> {
 
 // Defined as the app loads, because the system may start it for this task alone.
 defineTask<{ locations: Location.LocationObject[] } | null>(TASK_NAME, async ({ data }) => {
-  const token = await readValue<string>(TOKEN_KEY);
+  const link = await readValue<DriverLink>(LINK_KEY);
   const coords = data?.locations.at(-1)?.coords;
-  if (token === null) return stopBackgroundSharing(token);
+  if (link === null) return stopBackgroundSharing(null);
   if (!coords) return undefined;
 
+  const { token, origin } = link;
+  setLinkOrigin(token, origin);
   const position = { lat: coords.latitude, lng: coords.longitude };
   return callPortal(token, "reportPosition", { position }).catch(async ({ code }: AppError) => {
     if (code === "invalid_transition" || code === "link_invalid")

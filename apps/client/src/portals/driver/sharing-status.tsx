@@ -5,6 +5,7 @@ import { getPhoneAppUrl } from "../../platform/open-app";
 import { Button } from "../../ui/button";
 import { Row } from "../../ui/stack";
 import { Status } from "../../ui/status";
+import { SystemSettingsButton } from "../../ui/system-settings-button";
 import { useTheme } from "../../ui/theme";
 import type { PositionSharing } from "./use-position-sharing";
 
@@ -20,9 +21,14 @@ export function SharingStatus({ state, sharePosition }: PositionSharing): ReactN
   const { isWide } = useTheme();
   const appUrl = isWide ? null : getPhoneAppUrl();
   return (
-    <Row gap="md" justify="space-between">
+    <Row gap="md" justify="space-between" wrap={state === "denied"}>
       <Status tone={TONES[state]} label={t(`roundPortals.driver.sharing.${state}`)} />
-      {state === "denied" && <Button label={t("common.retry")} onPress={sharePosition} />}
+      {state === "denied" && (
+        <Row gap="sm">
+          <SystemSettingsButton />
+          <Button label={t("common.retry")} onPress={sharePosition} />
+        </Row>
+      )}
       {state === "foreground" && appUrl !== null && (
         <Button
           label={t("roundPortals.driver.openInApp")}

@@ -2,8 +2,9 @@ import type { DriverRound } from "@iom/core/contract/deliveries";
 import { toClockTime } from "@iom/core/dates";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, View } from "react-native";
+import { View } from "react-native";
 import { ProgressBar } from "../../ui/progress-bar";
+import { ScrollArea } from "../../ui/scroll-area";
 import { Row, Stack } from "../../ui/stack";
 import { Text } from "../../ui/text";
 import { createStyles, SPACE } from "../../ui/theme";
@@ -45,9 +46,13 @@ export function RoundPage({
   const styles = useStyles();
   return (
     <>
-      <ScrollView tabIndex={0} contentContainerStyle={[styles.column, styles.content]}>
+      <ScrollArea
+        isRefreshable
+        tabIndex={0}
+        contentContainerStyle={[styles.column, styles.content]}
+      >
         {children}
-      </ScrollView>
+      </ScrollArea>
       {footer && (
         <View style={styles.footer}>
           <Row gap="sm" style={styles.column}>

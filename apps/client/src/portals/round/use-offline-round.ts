@@ -8,6 +8,7 @@ import { createOutboxStorage } from "../../data/outbox-storage";
 import { LIVE_QUERY, refreshQueries } from "../../data/query-cache";
 import { useObservable } from "../../data/use-observable";
 import type { Query } from "../../data/use-query";
+import { getLinkOrigin, scopeToServer } from "../../platform/connection";
 import { keepPageOffline } from "../../platform/offline-page";
 import { deleteOldCopies, refetchOfflineQuery, useOfflineQuery } from "../offline-query";
 import { callPortal, LinkTokenContext } from "../portal-api";
@@ -34,7 +35,7 @@ const outboxesByOwner = new Map<string, Outbox>();
 const tokensByOwner = new Map<string, string>();
 
 function getRoundOutbox(token: string, queryName: RoundQueryName, roundId: string | null): Outbox {
-  const ownerId = `${queryName}/${roundId}`;
+  const ownerId = scopeToServer(`${queryName}/${roundId}`, getLinkOrigin(token));
   tokensByOwner.set(ownerId, token);
   const outbox =
     outboxesByOwner.get(ownerId) ??

@@ -2,10 +2,11 @@ import type { StoreProduct } from "@iom/core/contract/store-portal";
 import { computeOrderTotal } from "@iom/core/rules/store-orders";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, View } from "react-native";
+import { View } from "react-native";
 import { Button } from "../../ui/button";
 import { Dialog } from "../../ui/dialog";
 import { ShoppingCartIcon } from "../../ui/icons";
+import { ScrollArea } from "../../ui/scroll-area";
 import { Row, Stack } from "../../ui/stack";
 import { Text } from "../../ui/text";
 import { createStyles, SPACE, useTheme } from "../../ui/theme";
@@ -30,9 +31,9 @@ function CartColumn({ onSent }: CheckoutProps): ReactNode {
       <Text variant="heading" style={styles.heading}>
         {t("storePortal.cart.title")}
       </Text>
-      <ScrollView style={styles.lines} contentContainerStyle={{ paddingBottom: SPACE.lg }}>
+      <ScrollArea style={styles.lines} contentContainerStyle={{ paddingBottom: SPACE.lg }}>
         <CartLines />
-      </ScrollView>
+      </ScrollArea>
       <Checkout onSent={onSent} />
     </View>
   );

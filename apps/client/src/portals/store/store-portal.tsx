@@ -3,9 +3,10 @@ import { addMessages } from "@iom/core/locales/i18n";
 import { storePortal } from "@iom/core/locales/store-portal";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, View } from "react-native";
+import { View } from "react-native";
 import { usePortalPath } from "../../platform/use-portal-path";
 import { QueryPlaceholder } from "../../ui/query-placeholder";
+import { ScrollArea } from "../../ui/scroll-area";
 import { Row } from "../../ui/stack";
 import { Tabs } from "../../ui/tabs";
 import { Text } from "../../ui/text";
@@ -52,9 +53,9 @@ function StorePages(): ReactNode {
         <ProductsPage isCartOpen={detail === "cart"} openPath={openPath} />
       </View>
       {tab !== "products" && (
-        <ScrollView key={path} contentContainerStyle={styles.history}>
+        <ScrollArea key={path} isRefreshable contentContainerStyle={styles.history}>
           {renderHistory()}
-        </ScrollView>
+        </ScrollArea>
       )}
     </>
   );

@@ -1,4 +1,4 @@
-import DateTimePicker from "@react-native-community/datetimepicker";
+import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform } from "react-native";
@@ -24,7 +24,6 @@ export function DateInput({
   const [isOpen, setIsOpen] = useState(false);
   const isTime = mode === "time";
   const shownDate = new Date(isTime ? `${today}T${value ?? "08:00"}Z` : (value ?? today));
-  const iosDisplay = isTime ? "spinner" : "inline";
 
   function changeDate(date: Date): void {
     const timestamp = date.toISOString();
@@ -36,39 +35,35 @@ export function DateInput({
     changeDate(date);
   }
 
-  // A spinner reports each turn of a wheel, which must not close it.
-  const handleChange = isTime && Platform.OS === "ios" ? changeDate : selectDate;
-
   // In UTC, so that the day picked is the day serialised.
-  const picker = (
-    <DateTimePicker
-      value={shownDate}
-      timeZoneName="UTC"
-      mode={mode}
-      display={Platform.OS === "ios" ? iosDisplay : "default"}
-      onValueChange={(_, date) => handleChange(date)}
-      onDismiss={() => setIsOpen(false)}
-    />
+  const pickerProps = { value: shownDate, timeZoneName: "UTC", mode };
+
+  function openPicker(): void {
+    if (Platform.OS !== "android") return setIsOpen(true);
+    // As a component, Android's dialog would jump back to `value` on every render.
+    DateTimePickerAndroid.open({ ...pickerProps, onValueChange: (_, date) => changeDate(date) });
+  }
+
+  const iosDialog = (
+    <Dialog
+      title={label}
+      onClose={() => setIsOpen(false)}
+      footer={
+        <Button
+          variant="primary"
+          label={t("common.choose")}
+          onPress={() => selectDate(shownDate)}
+        />
+      }
+    >
+      <DateTimePicker
+        {...pickerProps}
+        display={isTime ? "spinner" : "inline"}
+        // A spinner reports each turn of a wheel, which must not close it.
+        onValueChange={(_, date) => (isTime ? changeDate(date) : selectDate(date))}
+      />
+    </Dialog>
   );
-  // Android's picker is a dialog by itself.
-  const pickerDialog =
-    Platform.OS === "android" ? (
-      picker
-    ) : (
-      <Dialog
-        title={label}
-        onClose={() => setIsOpen(false)}
-        footer={
-          <Button
-            variant="primary"
-            label={t("common.choose")}
-            onPress={() => selectDate(shownDate)}
-          />
-        }
-      >
-        {picker}
-      </Dialog>
-    );
 
   return (
     <Row>
@@ -78,13 +73,13 @@ export function DateInput({
           valueText={value === null || isTime ? (value ?? undefined) : formatter.formatDate(value)}
           icon={isTime ? ChevronDownIcon : CalendarIcon}
           isInvalid={isInvalid}
-          onPress={() => setIsOpen(true)}
+          onPress={openPicker}
         />
       </Stack>
       {value !== null && (
         <IconButton label={t("common.clear")} icon={XIcon} onPress={() => onChange(null)} />
       )}
-      {isOpen && pickerDialog}
+      {isOpen && iosDialog}
     </Row>
   );
 }

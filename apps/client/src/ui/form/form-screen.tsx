@@ -46,6 +46,7 @@ export function FormScreen<Values extends FieldValues>(props: FormScreenProps<Va
   return (
     <Screen
       {...screen}
+      isRefreshable={false}
       primaryAction={{
         label: t("common.save"),
         onPress: form.submit,

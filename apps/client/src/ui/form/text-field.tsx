@@ -9,6 +9,7 @@ const KIND_PROPS = {
   multiline: { multiline: true },
   code: { autoCapitalize: "characters", autoCorrect: false },
   email: { inputMode: "email", autoComplete: "email", autoCapitalize: "none", autoCorrect: false },
+  url: { inputMode: "url", autoCapitalize: "none", autoCorrect: false },
   phone: { inputMode: "tel" },
   oneTimeCode: { inputMode: "numeric", autoComplete: "one-time-code" },
 } satisfies Record<string, Partial<InputProps>>;

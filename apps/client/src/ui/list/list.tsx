@@ -1,11 +1,11 @@
 import type { InputOf, RequestOf } from "@iom/core/contract/api";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { usePagedQuery, type ItemOf, type ListName } from "../../data/use-paged-query";
 import { EmptyState, type EmptyStateProps } from "../empty-state";
 import { SearchIcon } from "../icons";
 import { QueryPlaceholder } from "../query-placeholder";
+import { ScrollArea } from "../scroll-area";
 import { Tabs, type Option } from "../tabs";
 import { useTheme } from "../theme";
 import { ListSearch } from "./list-search";
@@ -82,13 +82,13 @@ export function List<Name extends ListName>(props: ListProps<Name>): ReactNode {
           columns={[...selectionColumns, ...table.columns]}
         />
       ) : (
-        <View style={{ paddingHorizontal: gutter }}>
+        <ScrollArea isRefreshable contentContainerStyle={{ paddingHorizontal: gutter }}>
           {query.data ? (
             <EmptyState {...(isFiltered ? noResults : empty)} />
           ) : (
             <QueryPlaceholder query={query} />
           )}
-        </View>
+        </ScrollArea>
       )}
       {bulk && <SelectionBar selection={selection} bulk={bulk} />}
     </>

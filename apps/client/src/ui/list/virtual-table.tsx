@@ -1,8 +1,8 @@
-import { useState, type ReactElement, type ReactNode } from "react";
+import { type ReactElement, type ReactNode } from "react";
 import { FlatList, View, type ListRenderItemInfo } from "react-native";
-import { refreshQueries } from "../../data/query-cache";
 import { Stack } from "../stack";
 import { useTheme } from "../theme";
+import { usePullToRefresh } from "../use-pull-to-refresh";
 import { CompactRow } from "./compact-row";
 import { GroupHeading } from "./group-heading";
 import type { TableDefinition } from "./table";
@@ -25,12 +25,7 @@ export function VirtualTable<Item extends { id: string }>(
   const { items, getTarget, getGroup, order, onSort, onEndReached } = props;
   const { gutter } = useTheme();
   const { isTable, columns, onLayout } = useTableLayout(props.columns, 2 * gutter);
-  const [isRefreshing, setIsRefreshing] = useState(false);
-
-  function refreshRows(): void {
-    setIsRefreshing(true);
-    void refreshQueries().finally(() => setIsRefreshing(false));
-  }
+  const refreshControl = usePullToRefresh();
 
   const ItemRow = isTable ? TableRow : CompactRow;
   const groups = items.map((item) => getGroup?.(item));
@@ -60,8 +55,7 @@ export function VirtualTable<Item extends { id: string }>(
           renderItem={renderItem}
           initialNumToRender={25}
           onEndReached={onEndReached}
-          refreshing={isRefreshing}
-          onRefresh={refreshRows}
+          refreshControl={refreshControl}
           keyboardDismissMode="on-drag"
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={{ paddingHorizontal: gutter, paddingBottom: gutter }}

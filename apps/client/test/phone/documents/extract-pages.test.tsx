@@ -1,4 +1,4 @@
-import { mockImageContext, mockJpegHeader, mockManipulate } from "./document-modules";
+import { mockImageContext, mockJpegHeader, mockManipulate } from "../support/document-modules";
 import { readFileSync } from "node:fs";
 import TextRecognition from "@react-native-ml-kit/text-recognition";
 import { act, render, screen, waitFor } from "@testing-library/react-native";

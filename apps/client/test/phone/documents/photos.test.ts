@@ -1,4 +1,5 @@
-import { mockFiles, mockManipulate } from "./document-modules";
+import { mockManipulate } from "../support/document-modules";
+import { mockFiles } from "../support/file-system";
 import { PDFDocument } from "@cantoo/pdf-lib";
 import { getDocumentAsync } from "expo-document-picker";
 import { launchCameraAsync, requestCameraPermissionsAsync } from "expo-image-picker";
@@ -17,10 +18,19 @@ test("a photo from the camera is compressed to a JPEG", async () => {
 });
 
 test("the file picker replaces a denied camera", async () => {
-  jest.mocked(requestCameraPermissionsAsync).mockResolvedValue({ granted: false });
+  jest
+    .mocked(requestCameraPermissionsAsync)
+    .mockResolvedValue({ granted: false, canAskAgain: true });
   jest.mocked(getDocumentAsync).mockResolvedValue({ assets: [PHOTO] });
   expect(await capturePhoto()).toMatchObject({ mimeType: "image/jpeg" });
   expect(launchCameraAsync).not.toHaveBeenCalled();
+});
+
+test("the file picker replaces a camera that cannot start", async () => {
+  jest.mocked(requestCameraPermissionsAsync).mockResolvedValue({ granted: true });
+  jest.mocked(launchCameraAsync).mockRejectedValue(new Error("No camera app"));
+  jest.mocked(getDocumentAsync).mockResolvedValue({ assets: [PHOTO] });
+  expect(await capturePhoto()).toMatchObject({ mimeType: "image/jpeg" });
 });
 
 test("closing the camera gives no photo", async () => {

@@ -18,14 +18,15 @@ jest.mock(
 jest.mock("expo-crypto", () => ({ randomUUID: require("node:crypto").randomUUID }));
 
 jest.mock("expo-linking", () => ({
-  createURL: (path: string) => `iom:/${path}`,
   getLinkingURL: jest.fn(() => null),
-  addEventListener: () => ({ remove() {} }),
+  addEventListener: (name, listener) =>
+    require("react-native").DeviceEventEmitter.addListener(name, listener),
 }));
 
 jest.mock("expo-location", () => ({
   Accuracy: {},
   ActivityType: {},
+  getForegroundPermissionsAsync: jest.fn(async () => ({ granted: false })),
   requestForegroundPermissionsAsync: jest.fn(async () => ({ granted: true })),
   hasServicesEnabledAsync: async () => true,
   getCurrentPositionAsync: async () => ({ coords: { latitude: 48.9, longitude: 2.37 } }),
@@ -45,17 +46,34 @@ jest.mock("@maplibre/maplibre-react-native", () => {
 
 jest.mock("victory-native", () => ({ CartesianChart: () => null }));
 
-jest.mock("@react-native-community/datetimepicker", () => () => null);
+jest.mock("@react-native-community/datetimepicker", () => ({
+  __esModule: true,
+  default: () => null,
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
 
 jest.mock("react-native-pdf", () => () => null);
 
 jest.mock("react-native-webview", () => ({ WebView: () => null }));
 
+jest.mock("expo-camera", () => ({
+  Camera: { requestCameraPermissionsAsync: jest.fn(async () => ({ granted: true })) },
+  CameraView: () => null,
+}));
+
+jest.mock("expo-image", () => ({
+  Image: Object.assign(() => null, { clearMemoryCache: jest.fn(), clearDiskCache: jest.fn() }),
+}));
+
+jest.mock("expo-sharing", () => ({
+  isAvailableAsync: jest.fn(async () => true),
+  shareAsync: jest.fn(async () => {}),
+}));
+
 jest.mock("expo-secure-store", () => {
   const values = new Map();
   return {
-    getItem: (key: string) => values.get(key) ?? null,
-    setItemAsync: async (key: string, value: string) => void values.set(key, value),
-    deleteItemAsync: async (key: string) => void values.delete(key),
+    getItem: jest.fn((key: string) => values.get(key) ?? null),
+    setItemAsync: jest.fn(async (key: string, value: string) => void values.set(key, value)),
   };
 });

@@ -1,7 +1,5 @@
 // Stand-ins for the native modules that read documents, written from their type declarations.
-
-/** The content of each file, by URI. */
-export const mockFiles = new Map<string, Uint8Array>();
+import { mockFiles } from "./file-system";
 
 /** A JPEG of 3000 × 4000 pixels, up to the end of its frame header. */
 export const mockJpegHeader = Uint8Array.from(
@@ -31,27 +29,7 @@ jest.mock("expo-image-manipulator", () => ({
   ImageManipulator: { manipulate: mockManipulate },
 }));
 
-jest.mock("expo-file-system", () => ({
-  Paths: { cache: "file:///cache" },
-  File: class {
-    uri: string;
-    constructor(...segments: string[]) {
-      this.uri = segments.join("/");
-    }
-    get size() {
-      return mockFiles.get(this.uri)?.length;
-    }
-    create() {
-      mockFiles.set(this.uri, new Uint8Array());
-    }
-    write(content: string | Uint8Array) {
-      mockFiles.set(this.uri, Uint8Array.from(Buffer.from(content)));
-    }
-    async bytes() {
-      return mockFiles.get(this.uri);
-    }
-  },
-}));
+jest.mock("expo-file-system", () => require("./file-system"));
 
 jest.mock("expo-asset", () => ({
   Asset: { fromModule: () => ({ downloadAsync: async () => ({ localUri: "file:///page.html" }) }) },

@@ -1,0 +1,2 @@
+/** React Navigation reads the address bar by itself. */
+export const screenLinkOptions = { prefixes: [] };

@@ -1,0 +1,2 @@
+/** react-native-web does not implement the gesture. */
+export function usePullToRefresh(): undefined {}
