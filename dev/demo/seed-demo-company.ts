@@ -45,6 +45,7 @@ export async function seedDemoCompany({
   const team = await createTeam(api, url, inbox);
   const catalogue = await createCatalogue(api);
   await enterLegalDetails(api);
+  await api.dismissChecklist({ isDismissed: true });
   const storeIds = await createStores(api);
 
   const schedule = new DemoSchedule(clock);

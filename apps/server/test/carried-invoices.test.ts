@@ -135,3 +135,9 @@ test("it cannot take a number that is or will be issued here", async ({ api }) =
     "number_reserved",
   ]);
 });
+
+test("an amount in another currency is refused", async ({ api }) => {
+  const { record } = await addCarriedInvoice(api, { currency: "EUR" });
+  const { errors } = await checkRecords(api, "invoices", { ...record, currency: "CHF" });
+  expect(errors).toMatchObject([{ field: "currency", code: "foreign_currency" }]);
+});

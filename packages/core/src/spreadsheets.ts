@@ -105,6 +105,7 @@ export const SPREADSHEETS: Record<SpreadsheetKind, SpreadsheetDefinition> = {
       "tariffCode",
       "dutyPct",
       "threshold",
+      "currency",
     ],
     requiredFields: [["sku"]],
   },
@@ -146,12 +147,22 @@ export const SPREADSHEETS: Record<SpreadsheetKind, SpreadsheetDefinition> = {
   },
   prices: {
     permissions: ["sell"],
-    fields: ["sku", "priceList", "price"],
+    fields: ["sku", "priceList", "price", "currency"],
     requiredFields: [["sku"], ["priceList"], ["price"]],
   },
   invoices: {
     permissions: ["sell", "cash"],
-    fields: ["number", "store", "city", "issuedOn", "dueOn", "amountDue", "total", "paidAmount"],
+    fields: [
+      "number",
+      "store",
+      "city",
+      "issuedOn",
+      "dueOn",
+      "amountDue",
+      "total",
+      "paidAmount",
+      "currency",
+    ],
     requiredFields: [["number"], ["store"], ["issuedOn"], ["amountDue", "total"]],
   },
 };

@@ -115,9 +115,12 @@ export function incrementVersions<Row extends { version: number }>(rows: readonl
 }
 
 function toRecordSet(table: keyof DB, rows: readonly object[]): RawBuilder<unknown> {
-  const records = rows.map((row) =>
-    Object.fromEntries(Object.entries(row).map(([key, value]) => [toSnakeCase(key), value])),
-  );
+  const columns = Object.keys(rows[0] ?? {}).map((key) => ({ key, name: toSnakeCase(key) }));
+  const records = rows.map((row) => {
+    const record: Record<string, unknown> = {};
+    for (const { key, name } of columns) record[name] = row[key as keyof typeof row];
+    return record;
+  });
   return sql`json_populate_recordset(null::${sql.table(table)}, ${JSON.stringify(records)})`;
 }
 

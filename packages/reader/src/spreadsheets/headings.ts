@@ -46,6 +46,7 @@ const SKU = rankPatterns(
   `CODE`,
 );
 const COUNTRY = rankPatterns(`(CODE)?PAYS COUNTRY(CODE)?`);
+const CURRENCY = rankPatterns(`DEVISE(ACHAT)? MONNAIE CURRENCY(CODE)? CCY`);
 const CITY = rankPatterns(`VILLE COMMUNE LOCALITE CITY TOWN(CITY)?`);
 const EMAIL = rankPatterns(`(ADRESSE|CONTACT)?(E?MAIL|COURRIEL)(ADDRESS|CONTACT)?`);
 const PRICE_LIST = `(GRILLE|CATEGORIE)TARIFAIRE GRILLE LISTE(PRIX)? (CODE|NOM)TARIF
@@ -91,11 +92,12 @@ const VOCABULARIES: Record<SpreadsheetKind, Vocabulary> = {
     dutyPct: rankPatterns(`(TAUX)?DROITS?(DOUANE)? (CUSTOMS)?DUTY(RATE)?`),
     threshold: rankPatterns(`SEUIL(ALERTE|MINI?|STOCK)* STOCK(ALERTE|MINI?(MUM)?) (ALERT)?THRESHOLD
       REORDER(POINT|LEVEL) MIN(IMUM)?STOCK`),
+    currency: CURRENCY,
   },
   suppliers: {
     name: rankPatterns(`NOM${SUPPLIER} ${SUPPLIER}NAME`, `${SUPPLIER} ${COMPANY}`, `NOM NAME`),
     country: COUNTRY,
-    currency: rankPatterns(`DEVISE MONNAIE CURRENCY(CODE)? CCY`),
+    currency: CURRENCY,
     email: EMAIL,
     accountNumber: rankPatterns(
       `IBAN(OU|OR)?(NO)?(COMPTE|ACCOUNT)?(NO)? (NO)?COMPTEBANCAIRE BANKACCOUNT(NO)?`,
@@ -133,6 +135,7 @@ const VOCABULARIES: Record<SpreadsheetKind, Vocabulary> = {
     sku: SKU,
     priceList: rankPatterns(PRICE_LIST, `TARIF LIST`),
     price: rankPatterns(`PRIXFIXE${NET} FIXEDPRICE${NET}`, PRICE, SALE_PRICE),
+    currency: CURRENCY,
   },
   invoices: {
     number: rankPatterns(`NO${INVOICE} ${INVOICE}NO`, `${INVOICE} (NO)?PIECE NO`, `REF(ERENCE)?`),
@@ -155,6 +158,7 @@ const VOCABULARIES: Record<SpreadsheetKind, Vocabulary> = {
     paidAmount: rankPatterns(
       `(MONTANT|DEJA|TOTAL)?(REGLE|PAYE|ENCAISSE) ACOMPTES? (AMOUNT|ALREADY)?PAID(AMOUNT)?`,
     ),
+    currency: CURRENCY,
   },
 };
 

@@ -26,7 +26,7 @@ function useImportAction({ review, flow }: ReviewProps): OptionalAction {
   const { report, reading } = review;
   if (flow.stage !== null || !("rows" in reading.result)) return null;
   if (!report) return { label: t("common.retry"), onPress: () => flow.changeSelection(review) };
-  if (listErrors(review).length > 0 || report.createdCount + report.updatedCount === 0) return null;
+  if (report.createdCount + report.updatedCount === 0) return null;
 
   const { rows } = reading.result;
   return {
@@ -80,12 +80,20 @@ function ReadingResult({ review, flow }: ReviewProps): ReactNode {
   );
 }
 
-interface ReviewScreenProps extends ReviewProps, Pick<ScreenProps, "title" | "actions"> {
+interface ReviewScreenProps extends ReviewProps, Pick<ScreenProps, "title"> {
+  otherFileAction: OptionalAction;
   kind: SpreadsheetKind;
 }
 
-export function ReviewScreen({ kind, review, flow, ...screen }: ReviewScreenProps): ReactNode {
+export function ReviewScreen({
+  kind,
+  review,
+  flow,
+  title,
+  otherFileAction,
+}: ReviewScreenProps): ReactNode {
   const importAction = useImportAction({ review, flow });
+  const hasErrors = review.report !== null && listErrors(review).length > 0;
   const mapping = (
     <ColumnMappingSection
       kind={kind}
@@ -96,9 +104,10 @@ export function ReviewScreen({ kind, review, flow, ...screen }: ReviewScreenProp
   );
   return (
     <Screen
-      {...screen}
+      title={title}
       subtitle={review.fileName}
-      primaryAction={importAction}
+      primaryAction={hasErrors ? otherFileAction : importAction}
+      actions={[!hasErrors && otherFileAction]}
       notice={flow.stage && <StageProgress stage={flow.stage} onCancel={flow.cancelTask} />}
     >
       <Columns aside={mapping}>

@@ -24,13 +24,20 @@ function ImportFlow({ kind }: { kind: SpreadsheetKind }): ReactNode {
   const { state, stage } = flow;
   const { isDragging, chooseFile } = useFileChoice(flow.openFile, stage !== null);
   const title = t(`spreadsheetImports.title.${kind}`);
-  const actions = [
-    stage !== "importing" && { label: t("statements.otherFile"), onPress: chooseFile },
-  ];
+  const otherFileAction = stage !== "importing" && {
+    label: t("statements.otherFile"),
+    onPress: chooseFile,
+  };
 
   if (state.status === "inReview") {
     return (
-      <ReviewScreen title={title} actions={actions} kind={kind} review={state.review} flow={flow} />
+      <ReviewScreen
+        title={title}
+        otherFileAction={otherFileAction}
+        kind={kind}
+        review={state.review}
+        flow={flow}
+      />
     );
   }
   if (stage !== null) {
@@ -45,7 +52,7 @@ function ImportFlow({ kind }: { kind: SpreadsheetKind }): ReactNode {
   if (state.status === "imported") {
     const continueAction = { label: t("spreadsheetImports.continue"), onPress: goBack };
     return (
-      <Screen title={title} actions={actions} primaryAction={continueAction}>
+      <Screen title={title} actions={[otherFileAction]} primaryAction={continueAction}>
         <Banner tone="success" title={t("spreadsheetImports.imported")} />
         <ReportFigures report={state.report} />
       </Screen>

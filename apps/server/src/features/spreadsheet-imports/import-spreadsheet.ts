@@ -39,11 +39,21 @@ function assertWritableFields(ctx: Context, { kind, rows }: Input): void {
   }
 }
 
+/** Beside amounts, a currency column is read only so that another currency is refused. */
+function checkCurrencies(ctx: Context, rows: Input["rows"], log: RowLog): void {
+  const { baseCurrency } = ctx.company;
+  for (const row of rows) {
+    const { currency = baseCurrency } = row.values;
+    if (currency !== baseCurrency) log.addError(row, "currency", "foreign_currency");
+  }
+}
+
 async function planImport(
   ctx: Context,
   { kind, rows }: Input,
 ): Promise<Pick<ImportPlan, "applyChanges"> & { report: SpreadsheetReport }> {
   const log = new RowLog();
+  if (kind !== "suppliers") checkCurrencies(ctx, rows, log);
   const { applyChanges, ...totals } = await IMPORTERS[kind].planRows(ctx, rows, log);
   const defaults = { openingStock: null, amountDue: null, newPriceListNames: [] };
   return { applyChanges, report: { ...log.summarizeRows(), ...defaults, ...totals } };

@@ -15,10 +15,13 @@ import { agreesWithUnitCost, STOCK_VALUE_SCALE } from "@iom/core/rules/stock-val
 import type { SpreadsheetField } from "@iom/core/spreadsheets";
 import { sql } from "kysely";
 import type { Context } from "../../context";
+import type { RowChanges } from "../../db/records";
+import { saveProductRows, type ProductRow } from "../products/save-products";
 import {
   addOpeningStocks,
   correctOpeningStocks,
   loadStockHistories,
+  openNewProducts,
   setInitialCosts,
   type OpeningStock,
   type StockHistory,
@@ -96,9 +99,16 @@ class OpeningStockPlan {
     };
   }
 
-  async applyChanges(): Promise<void> {
+  /** Saves `changes` too, because a new product is inserted with its balance. */
+  async applyChanges(changes: RowChanges<ProductRow>): Promise<void> {
+    const isStored = ({ productId }: OpeningStock): boolean => this.products.has(productId);
+    const firstOpenings = this.additions.filter((opening) => !isStored(opening));
+    await openNewProducts(this.ctx, firstOpenings, (getBalance) => {
+      const created = changes.created.map((product) => ({ ...product, ...getBalance(product.id) }));
+      return saveProductRows(this.ctx, { ...changes, created });
+    });
     await setInitialCosts(this.ctx, this.initialCosts);
-    await addOpeningStocks(this.ctx, this.additions);
+    await addOpeningStocks(this.ctx, this.additions.filter(isStored));
     await correctOpeningStocks(this.ctx, this.corrections);
   }
 
@@ -112,15 +122,14 @@ class OpeningStockPlan {
 
   private checkNewQuantity(row: StockRow, qty: number, product: ProductStock): void {
     const { openingQty = 0, minOpeningQty: minimum = 0 } = product.history ?? {};
+    const maximum = LIMITS.quantity + openingQty - product.onHand;
     // A count has already set the stock to what is on the shelf.
     if (product.isCounted) this.log.addError(row, "openingQty", "already_counted");
     else if (qty < minimum) this.log.addError(row, "openingQty", "already_sold", { minimum });
-    else if (product.onHand + qty - openingQty > LIMITS.quantity) {
-      const maximum = LIMITS.quantity + openingQty - product.onHand;
-      this.log.addError(row, "openingQty", "too_large", { maximum });
-    } else if (openingQty === 0 && product.onHand > 0) {
-      this.log.addWarning(row, "openingQty", "stock_added");
-    }
+    else if (qty > maximum) this.log.addError(row, "openingQty", "too_large", { maximum });
+
+    const hasOtherStock = openingQty === 0 && product.onHand > 0;
+    if (hasOtherStock) this.log.addWarning(row, "openingQty", "stock_added");
   }
 
   private addInitialCost(row: StockRow, product: ProductStock): SpreadsheetField[] {

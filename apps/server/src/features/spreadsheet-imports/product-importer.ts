@@ -15,7 +15,7 @@ import { sql } from "kysely";
 import { z } from "zod";
 import type { Context } from "../../context";
 import type { RowChanges } from "../../db/records";
-import { lockAllProducts, saveProductRows, type ProductRow } from "../products/save-products";
+import { lockAllProducts, type ProductRow } from "../products/save-products";
 import type { Importer, ImportPlan } from "./importer";
 import { removeLeadingZeros, restoreTariffCode } from "./leading-zeros";
 import { mergeValues } from "./merge-values";
@@ -168,10 +168,7 @@ async function planRows(
 
   return {
     openingStock: stockPlan.computeTotals(),
-    async applyChanges() {
-      await saveProductRows(ctx, changes);
-      await stockPlan.applyChanges();
-    },
+    applyChanges: () => stockPlan.applyChanges(changes),
   };
 }
 

@@ -58,7 +58,7 @@ function assertQuantity({ name, onHand }: LockedProduct, qty: number): void {
   }
 }
 
-/** The only function that adds moves. Returns each move's signed value, by product id. */
+/** The only way to move existing products. Returns each move's signed value, by product id. */
 export async function moveStock(
   ctx: Context,
   { lines, ...cause }: StockChange,

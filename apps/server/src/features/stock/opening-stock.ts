@@ -1,11 +1,17 @@
 import { ZERO, type Decimal, type DecimalString } from "@iom/core/money/decimal";
-import { EMPTY_BALANCE } from "@iom/core/rules/stock-valuation";
+import { applyMove, EMPTY_BALANCE } from "@iom/core/rules/stock-valuation";
 import { sql } from "kysely";
 import type { Context } from "../../context";
+import { insertRows } from "../../db/records";
 import { notifyWatchers } from "../restock-watches/restock-watches";
 import { moveStock } from "./move-stock";
 import { revalueStock } from "./revalue-stock";
-import { saveBalances } from "./stock-balances";
+import {
+  saveBalances,
+  serializeBalance,
+  serializeValuation,
+  type StoredBalance,
+} from "./stock-balances";
 
 export interface OpeningStock {
   productId: string;
@@ -50,6 +56,34 @@ export async function addOpeningStocks(
   openings: readonly OpeningStock[],
 ): Promise<void> {
   await moveStock(ctx, { kind: "opening", refId: null, lines: openings });
+}
+
+/**
+ * `addOpeningStocks` for products that do not exist yet. `insertProducts` must insert each one with
+ * the balance that it is given, which spares an update of every new row.
+ */
+export async function openNewProducts(
+  ctx: Context,
+  openings: readonly OpeningStock[],
+  insertProducts: (getBalance: (productId: string) => StoredBalance) => Promise<void>,
+): Promise<void> {
+  const balances = new Map<string, StoredBalance>();
+  const moves = [];
+  for (const { productId, qty, value } of openings) {
+    const balance = applyMove(EMPTY_BALANCE, qty, value);
+    balances.set(productId, serializeBalance(balance));
+    moves.push({
+      kind: "opening" as const,
+      refId: productId,
+      productId,
+      qty,
+      movedOn: ctx.today,
+      onHandAfter: qty,
+      ...serializeValuation(value, balance),
+    });
+  }
+  await insertProducts((productId) => balances.get(productId) ?? serializeBalance(EMPTY_BALANCE));
+  await insertRows(ctx, "stockMoves", moves);
 }
 
 /** Replaces opening moves, as if they had been entered so. A quantity of zero removes one. */

@@ -23,7 +23,7 @@ export function parseBalance({ onHand, stockValue, unitCost }: StoredBalance): S
   };
 }
 
-function serializeBalance({ onHand, stockValue, unitCost }: StockBalance): StoredBalance {
+export function serializeBalance({ onHand, stockValue, unitCost }: StockBalance): StoredBalance {
   return {
     onHand,
     stockValue: stockValue?.toString() ?? null,
