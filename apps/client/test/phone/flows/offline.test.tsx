@@ -1,0 +1,37 @@
+/** @jest-environment <rootDir>/test/phone/support/server-environment.cjs */
+import { screen, waitFor } from "@testing-library/react-native";
+import { SWRConfig } from "swr";
+import { addSupplier } from "../../../../server/test/support/builders";
+import { getMemberCache, openMemberCache } from "../../../src/data/member-cache";
+import { fillField, launchApp, pressButton, signInAsNewOwner } from "../support/phone-actions";
+
+/** Drops what the app holds in memory, and keeps what it has stored. */
+async function quitApp() {
+  const { cache, member } = getMemberCache();
+  await cache.flush();
+  screen.unmount();
+  SWRConfig.defaultValue.cache.clear();
+  openMemberCache({ ...member, id: "nobody" });
+}
+
+test("the app starts with no network, and keeps an edit until it returns", async () => {
+  const { api } = await signInAsNewOwner();
+  const id = await addSupplier(api);
+  launchApp(`iom://suppliers/${id}`);
+  await screen.findByRole("heading", { name: "Ningbo Trading" });
+  await quitApp();
+
+  globalThis.fetch = () => Promise.reject(new TypeError("Network request failed"));
+  launchApp(`iom://suppliers/${id}/edit`);
+  await fillField("Name", "Ningbo Export");
+  await pressButton("Save");
+  await screen.findByText("Offline · 1 change to send");
+  await quitApp();
+
+  launchApp(`iom://suppliers/${id}`);
+  expect(await screen.findByRole("heading", { name: "Ningbo Export" })).toBeOnTheScreen();
+
+  globalThis.fetch = nodeFetch;
+  await waitFor(() => expect(screen.queryByText(/to send/)).not.toBeOnTheScreen());
+  expect(await api.getSupplier({ id })).toMatchObject({ name: "Ningbo Export" });
+});
