@@ -39,3 +39,7 @@ export function computeVolumeCm3({ qty, unitsPerCarton, cartonCm3 }: Packing): D
   if (unitsPerCarton === null || cartonCm3 === null) return null;
   return toDecimal(qty).times(cartonCm3).div(unitsPerCarton);
 }
+
+export function computeVolumeM3(packing: Packing): Decimal | null {
+  return computeVolumeCm3(packing)?.times("1e-6") ?? null;
+}
