@@ -1,4 +1,11 @@
-import { read, utils, type CellObject, type WorkBook, type WorkSheet } from "@e965/xlsx";
+import {
+  read,
+  utils,
+  type CellObject,
+  type ParsingOptions,
+  type WorkBook,
+  type WorkSheet,
+} from "@e965/xlsx";
 import { LIMITS } from "@iom/core/limits";
 import type { DecimalString } from "@iom/core/money/decimal";
 import type { TextPage } from "../positioned-text";
@@ -10,7 +17,8 @@ import { assertPageCount, PARSED_ROW_COUNT } from "./source-limits";
 
 /** Converts an .xlsx or .xls file to one page per visible worksheet that holds text. */
 export function readWorkbook(bytes: Uint8Array): TextPage[] {
-  const workbook = parseWorkbook(bytes, PARSED_ROW_COUNT);
+  // SheetJS reports hidden rows and columns only with `cellStyles`.
+  const workbook = parseWorkbook(bytes, { sheetRows: PARSED_ROW_COUNT, cellStyles: true });
   const date1904 = workbook.Workbook?.WBProps?.date1904 ?? false;
   const grids = listVisibleSheets(workbook)
     .map(({ sheet }) => listVisibleCells(sheet, { date1904 }))
@@ -32,7 +40,7 @@ export function readWorkbookSheets(
   bytes: Uint8Array,
   rowCount: number,
 ): { name: string; rows: WorkbookCell[][] }[] {
-  const workbook = parseWorkbook(bytes, rowCount);
+  const workbook = parseWorkbook(bytes, { sheetRows: rowCount });
   const options = { date1904: workbook.Workbook?.WBProps?.date1904 ?? false };
 
   function toCell(cell?: CellObject): WorkbookCell {
@@ -51,7 +59,7 @@ export function readWorkbookSheets(
   }));
 }
 
-function parseWorkbook(bytes: Uint8Array, rowCount: number): WorkBook {
+function parseWorkbook(bytes: Uint8Array, options: ParsingOptions): WorkBook {
   try {
     assertInflatedSize(bytes);
     return read(bytes, {
@@ -59,11 +67,9 @@ function parseWorkbook(bytes: Uint8Array, rowCount: number): WorkBook {
       // In an HTML table saved as .xls, SheetJS would otherwise read "12,50" as 1250.
       raw: true,
       cellNF: true,
-      // SheetJS reports hidden rows and columns only with this option.
-      cellStyles: true,
       cellFormula: false,
       cellHTML: false,
-      sheetRows: rowCount,
+      ...options,
     });
   } catch (cause) {
     if (cause instanceof DocumentError) throw cause;

@@ -54,13 +54,14 @@ function loadDefaults(ctx: Context): Promise<StoreDefaults> {
 function buildStore(row: Row, defaults: StoreDefaults, log: RowLog): StoreRow | undefined {
   if (!requireFields(row, ["street", "city"], log)) return undefined;
   return {
-    ...defaults,
     id: randomUUID(),
     version: 1,
     name: row.name,
     street: row.street,
     postalCode: null,
     city: row.city,
+    country: defaults.country,
+    language: defaults.language,
     isArchived: false,
     contactName: null,
     email: null,
