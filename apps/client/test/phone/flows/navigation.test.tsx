@@ -4,6 +4,7 @@ import {
   addStockedProduct,
   addSupplier,
   addImport,
+  addInvoice,
 } from "../../../../server/test/support/builders";
 import { addLinkedStore } from "../../../../server/test/support/order-builders";
 import { addPublishedRound } from "../../../../server/test/support/round-builders";
@@ -56,6 +57,15 @@ describe("portal links", () => {
     launchApp(`iom:/${path}?server=${encodeURIComponent(server.url)}`);
 
     expect(await findHeading("Test Imports")).toBeOnTheScreen();
+  });
+
+  test("a store link opens the page that its fragment names", async () => {
+    const link = await addLinkedStore(api);
+    const lines = [{ productId: await addStockedProduct(api, 10), qty: 1 }];
+    await addInvoice(api, lines, { storeId: link.storeId });
+    launchApp(`${toPortalUrl(link)}#invoices`);
+
+    expect(await screen.findByText(/INV-0001/)).toBeOnTheScreen();
   });
 
   test("a portal's requests carry no session token", async () => {
