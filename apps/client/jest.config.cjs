@@ -29,5 +29,7 @@ module.exports = {
   testTimeout: 120_000,
   // Each flow test file opens a connection pool, and PostgreSQL allows 100 connections by default.
   maxWorkers: 4,
+  // Restarts a worker after each file: a second flow test file in the same process hangs.
+  workerIdleMemoryLimit: "1MB",
   projects: ["ios", "android"].map(defineProject),
 };
