@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { expect } from "vitest";
+import { describe, expect } from "vitest";
 import { test } from "./support/api-test";
 import {
   addContainer,
@@ -12,10 +12,10 @@ import {
 import { addPhoto } from "./support/stock-builders";
 
 /** Two imports of 100 units at 1.00 that share a container and a customs bill of 100. */
-async function receiveSharedBill(api, basis: string) {
+async function receiveSharedBill(api, basis: string, firstProductFields = {}) {
   const factors = { dutyPct: "5", cartonKg: "10" };
   const ids = [
-    await addProduct(api, { ...factors, name: "A" }),
+    await addProduct(api, { ...factors, name: "A", ...firstProductFields }),
     await addProduct(api, { ...factors, name: "B" }),
   ];
   const importIds = [];
@@ -29,23 +29,54 @@ async function listUnitCosts(api) {
   return (await api.listProducts({})).items.map((product) => product.unitCost);
 }
 
-test.for([
-  { basis: "duty", change: { dutyPct: "15" } },
-  { basis: "weight", change: { cartonKg: "30" } },
-])(
-  "$change reshares a bill spread by $basis over both imports",
-  async ({ basis, change }, { api }) => {
+async function editProduct(api, id: string, changes) {
+  await api.updateProduct({ ...(await api.getProduct({ id })), ...changes });
+}
+
+describe.for([
+  { basis: "duty", factor: "dutyPct", tripledValue: "15" },
+  { basis: "weight", factor: "cartonKg", tripledValue: "30" },
+])("with a received bill shared by $basis", ({ basis, factor, tripledValue }) => {
+  test("a new factor leaves the costs as they were", async ({ api }) => {
     const id = await receiveSharedBill(api, basis);
+    await editProduct(api, id, { [factor]: "1" });
+    await editProduct(api, id, { [factor]: tripledValue });
     expect(await listUnitCosts(api)).toEqual(["1.5", "1.5"]);
+  });
 
-    await api.updateProduct({ ...(await api.getProduct({ id })), ...change });
-
+  test("a correction reshares the bill over both imports", async ({ api }) => {
+    const id = await receiveSharedBill(api, basis);
+    await editProduct(api, id, { [factor]: tripledValue });
+    await editProduct(api, id, { isCorrection: true });
     expect(await listUnitCosts(api)).toEqual(["1.75", "1.25"]);
-  },
-);
+  });
 
-test("a bulk change of duty rate revalues the receipts", async ({ api }) => {
+  test("a factor that was missing completes the costs", async ({ api }) => {
+    const id = await receiveSharedBill(api, basis, { [factor]: null });
+    await editProduct(api, id, { [factor]: tripledValue });
+    expect(await listUnitCosts(api)).toEqual(["1.75", "1.25"]);
+  });
+});
+
+test("a bulk change of duty rate leaves received costs as they were", async ({ api }) => {
   await api.updateProducts({ ids: [await receiveSharedBill(api, "duty")], dutyPct: "15" });
+  expect(await listUnitCosts(api)).toEqual(["1.5", "1.5"]);
+});
+
+test("a new duty rate applies to goods not yet received", async ({ api }) => {
+  const ids = [
+    await addProduct(api, { dutyPct: "5", name: "A" }),
+    await addProduct(api, { dutyPct: "5", name: "B" }),
+  ];
+  const importId = await addImport(api, { lines: ids.map((productId) => ({ productId })) });
+  await addCost(api, await addContainer(api, [importId]), "100", {
+    type: "customs",
+    basis: "duty",
+  });
+
+  await editProduct(api, ids[0], { dutyPct: "15" });
+  await receiveAll(api, importId);
+
   expect(await listUnitCosts(api)).toEqual(["1.75", "1.25"]);
 });
 

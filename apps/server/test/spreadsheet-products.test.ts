@@ -159,19 +159,27 @@ test("a SKU that lost its leading zeros is the same product", async ({ api }) =>
   });
 });
 
-test("new carton weights reshare a bill that follows weight", async ({ api }) => {
-  const productIds = [
-    await addProduct(api, { sku: "A", cartonKg: "1" }),
-    await addProduct(api, { sku: "B", cartonKg: "1" }),
-  ];
-  const importId = await addImport(api, { lines: productIds.map((productId) => ({ productId })) });
-  await addCost(api, await addContainer(api, [importId]), "400", { basis: "weight" });
-  await receiveAll(api, importId);
+test.for([
+  { formerKg: null, unitCost: "4" },
+  { formerKg: "1", unitCost: "3" },
+])(
+  "goods received with a carton weight of $formerKg cost $unitCost after a new one",
+  async ({ formerKg, unitCost }, { api }) => {
+    const productIds = [
+      await addProduct(api, { sku: "A", cartonKg: formerKg }),
+      await addProduct(api, { sku: "B", cartonKg: "1" }),
+    ];
+    const importId = await addImport(api, {
+      lines: productIds.map((productId) => ({ productId })),
+    });
+    await addCost(api, await addContainer(api, [importId]), "400", { basis: "weight" });
+    await receiveAll(api, importId);
 
-  await importRecords(api, "products", { sku: "A", cartonKg: "3" });
+    await importRecords(api, "products", { sku: "A", cartonKg: "3" });
 
-  expect((await findProduct(api, "A")).unitCost).toBe("4");
-});
+    expect((await findProduct(api, "A")).unitCost).toBe(unitCost);
+  },
+);
 
 test.for(["openingQty", "unitCost", "stockValue"])(
   "a member without cost rights can neither check nor import %s",

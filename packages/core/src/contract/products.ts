@@ -42,6 +42,11 @@ export const ProductFields = z.object({
   vatPct: Percent,
 });
 
+export const ProductEditFields = ProductFields.extend({
+  /** Applies the duty rate and the carton weight to the goods already received too. */
+  isCorrection: z.boolean().default(false),
+});
+
 /** A field that is left out stays as it is, and null clears it. */
 export const ProductChanges = z
   .object({
@@ -137,11 +142,12 @@ export const productEndpoints = defineEndpoints({
     output: Saved,
   },
   updateProduct: {
-    summary: "Change a product. A new duty rate or carton weight revalues its receipts.",
+    summary:
+      "Change a product. With `isCorrection`, its duty rate and carton weight revalue its receipts.",
     method: "PUT",
     path: "/api/products/:id",
     access: ["stock"],
-    input: ProductFields.extend({ id: Id, version: Version }),
+    input: ProductEditFields.extend({ id: Id, version: Version }),
     output: Saved,
   },
   updateProducts: {

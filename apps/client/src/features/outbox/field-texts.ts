@@ -58,6 +58,7 @@ export const FIELD_LABEL_KEYS: Record<string, ParseKeys | undefined> = {
   invoiceId: "sales.invoice.one",
   invoiceLineId: "products.one",
   isArchived: "common.archived",
+  isCorrection: "products.isCorrection",
   isEstimate: "costs.estimate",
   isTelexReleased: "billsOfLading.telexRelease",
   label: "costs.label",

@@ -1,4 +1,4 @@
-import { ProductFields, type Product } from "@iom/core/contract/products";
+import { ProductEditFields, type Product } from "@iom/core/contract/products";
 import { useState, type ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -7,6 +7,7 @@ import { useQuery } from "../../data/use-query";
 import { writes } from "../../data/writes";
 import type { RouteProps } from "../../navigation/routes";
 import { useLeaveForm } from "../../navigation/use-leave-form";
+import { CheckboxField } from "../../ui/form/checkbox-field";
 import { FieldRow } from "../../ui/form/field";
 import { FormScreen } from "../../ui/form/form-screen";
 import { TextField } from "../../ui/form/text-field";
@@ -25,7 +26,7 @@ function ProductForm({ product }: { product?: Product }): ReactNode {
   const [newPhoto, setNewPhoto] = useState<NewPhoto | null>(null);
   const uploads = newPhoto ? [newPhoto.photo, newPhoto.thumbnail] : [];
   const form = useRecordForm({
-    schema: ProductFields,
+    schema: ProductEditFields,
     record: product,
     blankValues: { vatPct: defaultVatPct },
     create: (input) => writes.createProduct(input, uploads),
@@ -34,6 +35,7 @@ function ProductForm({ product }: { product?: Product }): ReactNode {
   });
   const { control } = form;
   const thumbnailFileKey = useWatch({ control, name: "thumbnailFileKey" }) ?? null;
+  const hasCostFactor = Boolean(product?.dutyPct ?? product?.cartonKg);
 
   function changePhoto(picked: NewPhoto | null): void {
     setNewPhoto(picked);
@@ -82,6 +84,14 @@ function ProductForm({ product }: { product?: Product }): ReactNode {
           <ProductField control={control} name="tariffCode" />
           <ProductField control={control} name="dutyPct" />
         </FieldRow>
+        {hasCostFactor && (
+          <CheckboxField
+            control={control}
+            name="isCorrection"
+            label={t("products.isCorrection")}
+            hint={t("products.isCorrectionHint")}
+          />
+        )}
       </Section>
     </FormScreen>
   );

@@ -97,7 +97,11 @@ function loadLots(ctx: Context, importIds: readonly string[]): Promise<LoadedLot
     ])
     .select(["line.qty as lineQty", "line.amount as lineAmount"])
     .select(["line.unitsPerCarton", "line.cartonCm3"])
-    .select(["productId", "sku", "name", "cartonKg", "dutyPct"])
+    .select(["productId", "sku", "name"])
+    .select(({ fn }) => [
+      fn.coalesce("lots.cartonKg", "products.cartonKg").as("cartonKg"),
+      fn.coalesce("lots.dutyPct", "products.dutyPct").as("dutyPct"),
+    ])
     .where("importId", "=", anyOf(importIds))
     .orderBy("line.position")
     .orderBy("lots.seq")

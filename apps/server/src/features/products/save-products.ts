@@ -1,4 +1,4 @@
-import { indexById, listUnique } from "@iom/core/collections";
+import { indexById } from "@iom/core/collections";
 import type { InputOf } from "@iom/core/contract/api";
 import type { Saved } from "@iom/core/contract/fields";
 import { AppError } from "@iom/core/errors";
@@ -14,6 +14,7 @@ import {
   updateVersioned,
   type RowChanges,
 } from "../../db/records";
+import { freezeCostFactors, unfreezeCostFactors } from "../costs/cost-factors";
 import { lockCosts, revalueReceipts } from "../costs/value-receipts";
 import { findStoredFile } from "../files/stored-files";
 import { lockProducts } from "../stock/stock-balances";
@@ -28,24 +29,33 @@ async function assertPhotos(ctx: Context, product: InputOf<"createProduct">): Pr
   await findStoredFile(ctx, product.thumbnailFileKey, "product_photo");
 }
 
-/** The imports of the products whose cost factors differ from those given. */
-async function findImportsToRevalue(
+/** The products whose cost factors differ from those given. */
+async function findChangedProductIds(
   ctx: Context,
   factorsByProduct: ReadonlyMap<string, CostFactors>,
 ): Promise<string[]> {
-  const lines = await ctx.db
+  const products = await ctx.db
     .selectFrom("products")
-    .innerJoin("importLines", "productId", "products.id")
-    .select(["importId", "productId", "products.dutyPct", "products.cartonKg"])
-    .where("products.id", "=", anyOf([...factorsByProduct.keys()]))
+    .select(["id", ...COST_FACTORS])
+    .where("id", "=", anyOf([...factorsByProduct.keys()]))
     .execute();
-  const changedLines = lines.filter((line) =>
+  const changedProducts = products.filter((product) =>
     COST_FACTORS.some((name) => {
-      const factor = factorsByProduct.get(line.productId)?.[name];
-      return factor !== undefined && !isSameDecimal(factor, line[name]);
+      const factor = factorsByProduct.get(product.id)?.[name];
+      return factor !== undefined && !isSameDecimal(factor, product[name]);
     }),
   );
-  return listUnique(changedLines.map((line) => line.importId));
+  return changedProducts.map((product) => product.id);
+}
+
+async function findImportIds(ctx: Context, productIds: readonly string[]): Promise<string[]> {
+  const lines = await ctx.db
+    .selectFrom("importLines")
+    .select("importId")
+    .distinct()
+    .where("productId", "=", anyOf(productIds))
+    .execute();
+  return lines.map((line) => line.importId);
 }
 
 /** Every product that travels with these imports, and so shares their bills. */
@@ -60,16 +70,25 @@ async function findCoShippedProductIds(ctx: Context, importIds: string[]): Promi
   return rows.map((row) => row.productId);
 }
 
-/** Runs `update`, then revalues the receipts whose share of a bill it has changed. */
+/** Runs `update`. Goods already received take a new cost factor only if they had none, or on a correction. */
 async function updateAndRevalue(
   ctx: Context,
-  { ids, ...factors }: CostFactors & { ids: readonly string[] },
+  {
+    ids,
+    isCorrection,
+    ...factors
+  }: CostFactors & { ids: readonly string[]; isCorrection?: boolean },
   update: () => Promise<unknown>,
 ): Promise<void> {
   await lockCosts(ctx);
-  const importIds = await findImportsToRevalue(ctx, new Map(ids.map((id) => [id, factors])));
+  const changedIds = isCorrection
+    ? ids
+    : await findChangedProductIds(ctx, new Map(ids.map((id) => [id, factors])));
+  const importIds = await findImportIds(ctx, changedIds);
   // All at once, because locking in two steps could deadlock with an invoice.
   await lockProducts(ctx, [...ids, ...(await findCoShippedProductIds(ctx, importIds))]);
+  if (isCorrection) await unfreezeCostFactors(ctx, changedIds);
+  else await freezeCostFactors(ctx, changedIds);
   await update();
   if (importIds.length > 0) await revalueReceipts(ctx, { importIds });
 }
@@ -79,11 +98,14 @@ export async function createProduct(ctx: Context, input: InputOf<"createProduct"
   return insertRecord(ctx, "products", input);
 }
 
-export async function updateProduct(ctx: Context, input: InputOf<"updateProduct">): Promise<Saved> {
-  const { id, dutyPct, cartonKg } = input;
-  await assertPhotos(ctx, input);
-  await updateAndRevalue(ctx, { ids: [id], dutyPct, cartonKg }, () =>
-    updateVersioned(ctx, "products", input),
+export async function updateProduct(
+  ctx: Context,
+  { isCorrection, ...product }: InputOf<"updateProduct">,
+): Promise<Saved> {
+  const { id, dutyPct, cartonKg } = product;
+  await assertPhotos(ctx, product);
+  await updateAndRevalue(ctx, { ids: [id], dutyPct, cartonKg, isCorrection }, () =>
+    updateVersioned(ctx, "products", product),
   );
   return { id };
 }
@@ -102,7 +124,7 @@ export function updateProducts(ctx: Context, input: InputOf<"updateProducts">): 
 
 export interface ProductRow extends Omit<
   InputOf<"updateProduct">,
-  "photoFileKey" | "thumbnailFileKey"
+  "photoFileKey" | "thumbnailFileKey" | "isCorrection"
 > {
   isArchived: boolean;
 }
@@ -117,7 +139,9 @@ export async function saveProductRows(
   ctx: Context,
   { created, updated }: RowChanges<ProductRow>,
 ): Promise<void> {
-  const importIds = await findImportsToRevalue(ctx, indexById(updated));
+  const changedIds = await findChangedProductIds(ctx, indexById(updated));
+  const importIds = await findImportIds(ctx, changedIds);
+  await freezeCostFactors(ctx, changedIds);
   await updateRows(ctx, "products", incrementVersions(updated));
   await insertRows(ctx, "products", created);
   if (importIds.length > 0) await revalueReceipts(ctx, { importIds });

@@ -7,9 +7,11 @@ import {
   getRowCurrency,
   money,
   number,
+  percent,
   rate,
   reference,
   text,
+  weight,
 } from "./columns";
 
 export const shippingTables: Tables = {
@@ -70,6 +72,8 @@ export const shippingTables: Tables = {
       import_line_id: reference("audit.titles.importLine", "import_lines"),
       container_id: reference("containers.one", "containers"),
       qty: number("common.quantity"),
+      carton_kg: weight("products.cartonWeight"),
+      duty_pct: percent("products.dutyRate"),
     },
   },
   cost_entries: {
