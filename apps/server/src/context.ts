@@ -61,12 +61,13 @@ export function runInScope<Result>(
   { database, ports, settings }: Services,
   { company, actor }: Scope,
   work: (ctx: Context) => Promise<Result>,
+  transaction = database.transaction(),
 ): Promise<Result> {
   const { publicUrl, mapTiles, credentialsKey } = settings;
   const now = ports.clock.now();
   const today = toCalendarDate(now, company.timeZone);
 
-  return database.transaction().execute(async (db) => {
+  return transaction.execute(async (db) => {
     await sql`
       select
         set_config('role', 'iom_app', true),
@@ -77,6 +78,19 @@ export function runInScope<Result>(
     `.execute(db);
     return work({ db, company, actor, ports, publicUrl, mapTiles, credentialsKey, now, today });
   });
+}
+
+/** Like `runInScope`, but read-only, and every query sees the data as of the first one. */
+export function runInSnapshot<Result>(
+  services: Services,
+  scope: Scope,
+  work: (ctx: Context) => Promise<Result>,
+): Promise<Result> {
+  const transaction = services.database
+    .transaction()
+    .setIsolationLevel("repeatable read")
+    .setAccessMode("read only");
+  return runInScope(services, scope, work, transaction);
 }
 
 export function assertPermissions(actor: Actor, required: readonly Permission[]): void {

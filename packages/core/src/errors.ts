@@ -21,6 +21,7 @@ export const ERROR_STATUS = {
   last_owner: 409,
   team_full: 409,
   too_many_invitations: 409,
+  too_many_documents: 409,
   already_in_company: 409,
   invitation_invalid: 410,
   bank_details_unacknowledged: 409,

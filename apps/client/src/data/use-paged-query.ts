@@ -15,6 +15,8 @@ export type ListName = {
 export type ItemOf<Name extends ListName> = OutputOf<Name>["items"][number];
 
 export interface PagedQuery<Item> extends Query<Item[]> {
+  name: ListName;
+  input: object;
   hasMore: boolean;
   loadMore: () => void;
 }
@@ -54,5 +56,5 @@ export function usePagedQuery<Name extends ListName>(
   function loadMore(): void {
     if (pages && hasMore) void setSize(pages.length + 1);
   }
-  return { data, error, hasMore, loadMore };
+  return { name, input, data, error, hasMore, loadMore };
 }

@@ -4,6 +4,7 @@ import type { IconShape } from "../ui/icon";
 import {
   ArrowLeftRightIcon,
   BookOpenIcon,
+  CalculatorIcon,
   ClipboardListIcon,
   ChartColumnIcon,
   ContainerIcon,
@@ -80,6 +81,7 @@ const MENU: readonly MenuGroup[] = [
     titleKey: "navigation.company",
     items: [
       { screen: "Bank", labelKey: "bank.title", icon: LandmarkIcon },
+      { screen: "Accounting", labelKey: "accounting.title", icon: CalculatorIcon },
       { screen: "Team", labelKey: "team.title", icon: UsersIcon },
       { screen: "Activity", labelKey: "audit.title", icon: HistoryIcon },
       { screen: "Settings", labelKey: "company.settings", icon: SettingsIcon },

@@ -33,6 +33,7 @@ const REQUIRED_ENDPOINTS: Partial<Record<RouteName, EndpointName>> = {
   BankLine: "getBankLine",
   ImportStatement: "importBankLines",
 
+  Accounting: "getAccountingSummary",
   LegalDetails: "updateLegalDetails",
   Onboarding: "getChecklist",
   Activity: "listActivity",

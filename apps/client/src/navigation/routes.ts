@@ -89,6 +89,7 @@ export type RouteParams = {
   LegalDetails: undefined;
   Onboarding: undefined;
   SpreadsheetImport: { kind?: string } | undefined;
+  Accounting: { from?: string; to?: string } | undefined;
   Activity: ActivityParams | undefined;
   Outbox: undefined;
   NotFound: undefined;
@@ -171,6 +172,7 @@ export const ROUTE_PATHS: Record<RouteName, string> = {
   LegalDetails: "settings/invoices",
   Onboarding: "settings/moving-in",
   SpreadsheetImport: "settings/moving-in/spreadsheet",
+  Accounting: "accounting",
   Activity: "activity",
   Outbox: "unsent",
   NotFound: "*",

@@ -1,4 +1,5 @@
 import type { ComponentType } from "react";
+import { AccountingScreen } from "../features/accounting/accounting-screen";
 import { AddressesScreen } from "../features/addresses/addresses-screen";
 import { ActivityScreen } from "../features/audit/activity-screen";
 import { BankAccountsScreen } from "../features/bank/accounts-screen";
@@ -139,6 +140,7 @@ const SCREENS: { [Name in RouteName]: ComponentType<RouteProps<Name>> } = {
   LegalDetails: LegalDetailsScreen,
   Onboarding: OnboardingScreen,
   SpreadsheetImport: SpreadsheetImportScreen,
+  Accounting: AccountingScreen,
   Activity: ActivityScreen,
   Outbox: OutboxScreen,
   NotFound: NotFoundScreen,

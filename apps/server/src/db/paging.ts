@@ -1,11 +1,22 @@
 import type { Page, PageQuery } from "@iom/core/contract/paging";
 import { sql, type Expression, type SelectQueryBuilder, type SqlBool } from "kysely";
+import type { Cursor } from "./cursor";
+
+export interface PageRange extends Pick<PageQuery, "offset" | "limit"> {
+  /** Set by a caller that reads every page in order, for which offsets would take quadratic time. */
+  cursor?: Cursor;
+}
 
 /** Fetches one extra row to learn whether a next page exists, without counting. */
 export async function fetchPage<Tables, Table extends keyof Tables, Row>(
   query: SelectQueryBuilder<Tables, Table, Row>,
-  { offset, limit }: Pick<PageQuery, "offset" | "limit">,
+  { offset, limit, cursor }: PageRange,
 ): Promise<Page<Row>> {
+  if (cursor) {
+    const items = await cursor.fetchRows<Row>(query, limit);
+    return { items, nextOffset: items.length === limit ? offset + limit : null };
+  }
+
   const rows = await query
     .offset(offset)
     .limit(limit + 1)

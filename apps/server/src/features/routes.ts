@@ -1,5 +1,6 @@
 import type { Endpoints } from "@iom/core/contract/api";
 import type { Routes } from "../http/handler";
+import { accountingRoutes } from "./accounting/routes";
 import { addressRoutes } from "./addresses/routes";
 import { auditRoutes } from "./audit/routes";
 import { authRoutes } from "./auth/routes";
@@ -13,6 +14,7 @@ import { countRoutes } from "./counts/routes";
 import { dailyCheckRoutes } from "./daily-checks/routes";
 import { dashboardRoutes } from "./dashboard/routes";
 import { deliveryRoutes } from "./deliveries/routes";
+import { createExportRoutes } from "./exports/routes";
 import { fileRoutes } from "./files/routes";
 import { importFileRoutes } from "./import-files/routes";
 import { importRoutes } from "./imports/routes";
@@ -40,6 +42,7 @@ import { teamRoutes } from "./team/routes";
 import { trackingRoutes } from "./tracking/routes";
 
 export const routes: Routes<Endpoints> = {
+  ...accountingRoutes,
   ...addressRoutes,
   ...auditRoutes,
   ...authRoutes,
@@ -53,6 +56,7 @@ export const routes: Routes<Endpoints> = {
   ...dailyCheckRoutes,
   ...dashboardRoutes,
   ...deliveryRoutes,
+  ...createExportRoutes(() => routes),
   ...fileRoutes,
   ...importFileRoutes,
   ...importRoutes,

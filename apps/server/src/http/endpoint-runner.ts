@@ -10,10 +10,11 @@ import {
 } from "../context";
 import { resolveLink } from "../features/auth/resolve-link";
 import { authenticateRequest } from "../features/auth/sessions";
-import type { PublicContext, SessionContext } from "./handler";
+import type { PublicContext, SessionContext, StreamedFile } from "./handler";
 import { createFigureGuard } from "./hidden-figures";
 import { getIdempotencyKey, runIdempotently } from "./idempotency";
 import { readRequestInput } from "./request-input";
+import { streamInScope } from "./stream-runner";
 
 type AnyContext = PublicContext | SessionContext | Context | LinkContext;
 
@@ -33,11 +34,19 @@ export function createEndpointRunner(
   }
 
   async function callInScope(
-    { services, request }: PublicContext,
+    { services, request, reply }: PublicContext,
     scope: Scope & { link?: Link },
   ): Promise<unknown> {
     const input = readRequestInput(endpoint, request);
     figureGuard.assertWritable(scope.actor, input);
+
+    if (endpoint.isStreamed) {
+      return streamInScope(
+        { services, request, reply },
+        scope,
+        (ctx) => handler(ctx, input) as Promise<StreamedFile>,
+      );
+    }
 
     const output = await runInScope(services, scope, (ctx) => {
       const runHandler = (): Promise<unknown> => callHandler({ ...ctx, ...scope }, input);

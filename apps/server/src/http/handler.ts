@@ -26,6 +26,13 @@ type ContextFor<Access> = Access extends keyof UnscopedContexts
   ? UnscopedContexts[Access]
   : ScopedContext<Access>;
 
+/** What the handler of an `isStreamed` endpoint returns. `chunks` may query until it ends. */
+export interface StreamedFile {
+  name: string;
+  contentType: string;
+  chunks: AsyncIterable<Uint8Array | string>;
+}
+
 /** A handler whose endpoint has no output returns nothing. */
 type ResultFor<Output> = [Output] extends [null] ? void : Output;
 
@@ -34,5 +41,9 @@ export type Routes<Endpoints extends Record<string, Endpoint>> = {
   [Name in keyof Endpoints]: (
     ctx: ContextFor<Endpoints[Name]["access"]>,
     input: z.output<Endpoints[Name]["input"]>,
-  ) => Promise<ResultFor<z.output<Endpoints[Name]["output"]>>>;
+  ) => Promise<
+    Endpoints[Name] extends { isStreamed: true }
+      ? StreamedFile
+      : ResultFor<z.output<Endpoints[Name]["output"]>>
+  >;
 };

@@ -5,24 +5,13 @@ import { Download } from "@iom/core/contract/files";
 import { HEALTH_PATH, HEALTH_RESPONSE } from "@iom/core/contract/health";
 import { AppError } from "@iom/core/errors";
 import { LIMITS } from "@iom/core/limits";
-import { encodeExtended } from "content-disposition";
-import type { FastifyPluginAsync, FastifyReply } from "fastify";
+import type { FastifyPluginAsync } from "fastify";
 import { sql } from "kysely";
 import type { Services } from "../context";
 import { routes } from "../features/routes";
+import { sendDownload } from "./downloads";
 import { createEndpointRunner, type AnyHandler } from "./endpoint-runner";
 import { buildOpenApiDocument } from "./openapi";
-
-/** An attachment in a sandbox cannot run as a page of our origin, whatever its bytes are. */
-function sendDownload(reply: FastifyReply, download: Download): FastifyReply {
-  const { name, contentType, bytes, isCacheable } = download;
-  if (isCacheable) reply.header("cache-control", "private, max-age=31536000, immutable");
-  return reply
-    .type(contentType)
-    .header("content-disposition", `attachment; filename*=${encodeExtended(name)}`)
-    .header("content-security-policy", "default-src 'none'; sandbox")
-    .send(bytes);
-}
 
 function getBodyLimit(endpoint: Endpoint): number {
   if ("bytes" in endpoint.input.shape) return LIMITS.fileBytes;
@@ -50,6 +39,7 @@ export function serveApi(services: Services): FastifyPluginAsync {
         bodyLimit: getBodyLimit(endpoint),
         async handler(request, reply) {
           const output = await runEndpoint({ services, request, reply });
+          if (endpoint.isStreamed) return reply;
           return endpoint.output === Download ? sendDownload(reply, output as Download) : output;
         },
       });

@@ -10,9 +10,14 @@ export interface XmlElement {
 /** Everything outside XML 1.0's Char production, which no escape can carry. */
 const FORBIDDEN_CHARACTERS = /[^\t\n\r\u0020-\ud7ff\ue000-\ufffd\u{10000}-\u{10ffff}]/gu;
 
+export const XML_DECLARATION = '<?xml version="1.0" encoding="UTF-8"?>';
+
+export function escapeXmlText(text: string): string {
+  return escapeHtml(text.replace(FORBIDDEN_CHARACTERS, ""));
+}
+
 function serializeContent(content: XmlText | XmlElement): string {
-  if (typeof content !== "object")
-    return escapeHtml(String(content).replace(FORBIDDEN_CHARACTERS, ""));
+  if (typeof content !== "object") return escapeXmlText(String(content));
   return Object.entries(content)
     .filter(([key]) => !key.startsWith("@"))
     .map(([key, value]) => serializeNode(key, value))
@@ -33,5 +38,5 @@ function serializeNode(key: string, value: XmlElement[string]): string {
 
 /** Not xmlbuilder2, which takes text that looks like an entity for markup and so alters it. */
 export function serializeXml(root: XmlElement): string {
-  return `<?xml version="1.0" encoding="UTF-8"?>${serializeContent(root)}`;
+  return XML_DECLARATION + serializeContent(root);
 }

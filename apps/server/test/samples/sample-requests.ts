@@ -6,6 +6,7 @@ import { bankSamples } from "./bank";
 import { buyingSamples } from "./buying";
 import { companySamples } from "./company";
 import { documentSamples } from "./documents";
+import { createExportSamples } from "./exports";
 import { onboardingSamples } from "./onboarding";
 import { orderSamples } from "./orders";
 import { paymentDraftSamples } from "./payment-drafts";
@@ -27,6 +28,7 @@ const samples = {
   ...companySamples,
   ...importProgressSamples,
   ...documentSamples,
+  ...createExportSamples(prepareSampleRequest),
   ...onboardingSamples,
   ...orderSamples,
   ...paymentDraftSamples,

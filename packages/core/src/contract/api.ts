@@ -1,4 +1,5 @@
 import type { z } from "zod";
+import { accountingEndpoints } from "./accounting";
 import { addressEndpoints } from "./addresses";
 import { auditEndpoints } from "./audit";
 import { authEndpoints } from "./auth";
@@ -14,6 +15,7 @@ import { countEndpoints } from "./counts";
 import { dailyCheckEndpoints } from "./daily-checks";
 import { dashboardEndpoints } from "./dashboard";
 import { deliveryEndpoints } from "./deliveries";
+import { exportEndpoints } from "./exports";
 import { fileEndpoints } from "./files";
 import { importFileEndpoints } from "./import-files";
 import { importEndpoints } from "./imports";
@@ -42,6 +44,7 @@ import { trackingEndpoints } from "./tracking";
 
 /** The whole API. Routes, the typed client and the OpenAPI document derive from it. */
 export const endpoints = {
+  ...accountingEndpoints,
   ...addressEndpoints,
   ...auditEndpoints,
   ...authEndpoints,
@@ -57,6 +60,7 @@ export const endpoints = {
   ...dailyCheckEndpoints,
   ...dashboardEndpoints,
   ...deliveryEndpoints,
+  ...exportEndpoints,
   ...fileEndpoints,
   ...importFileEndpoints,
   ...importEndpoints,

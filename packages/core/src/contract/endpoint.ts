@@ -34,6 +34,8 @@ export interface Endpoint {
   access: Access;
   /** Not offered while the server is unreachable, because its outcome matters at once. */
   isOnlineOnly?: true;
+  /** Marks a `Download` of any size, which the server writes as the client reads it. */
+  isStreamed?: true;
   /** For a JSON body that may exceed `LIMITS.jsonBodyBytes`. */
   bodyLimitBytes?: number;
   /**

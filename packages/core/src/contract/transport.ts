@@ -13,6 +13,13 @@ export interface Connection {
   headers: Record<string, string>;
 }
 
+export interface DownloadStream {
+  name: string;
+  contentType: string;
+  /** Fails if the connection ends before the file does. */
+  body: ReadableStream<Uint8Array>;
+}
+
 type Route = Pick<Endpoint, "method" | "path">;
 type Fields = Record<string, unknown>;
 
@@ -51,7 +58,7 @@ function encodeRequest(
   return { url: fillPath(path, fields), contentType: "application/json", body };
 }
 
-async function decodeResponse(response: Response): Promise<unknown> {
+async function assertSuccess(response: Response): Promise<void> {
   // A proxy with a lower limit than ours answers with a page of its own.
   if (response.status === 413) throw new AppError("payload_too_large");
 
@@ -59,14 +66,34 @@ async function decodeResponse(response: Response): Promise<unknown> {
     const { code, params, fields } = (await response.json()) as ErrorBody;
     throw code in ERROR_STATUS ? new AppError(code, params, fields) : new AppError("internal");
   }
+}
 
-  const disposition = response.headers.get("content-disposition");
-  if (disposition === null) return response.json();
+function describeAttachment({ headers }: Response): Omit<DownloadStream, "body"> {
   return {
-    name: decodeURIComponent(disposition.split("''")[1] ?? ""),
-    contentType: response.headers.get("content-type"),
-    bytes: new Uint8Array(await response.arrayBuffer()),
+    name: decodeURIComponent(headers.get("content-disposition")?.split("''")[1] ?? ""),
+    contentType: headers.get("content-type") ?? "",
   };
+}
+
+async function decodeResponse(response: Response): Promise<unknown> {
+  await assertSuccess(response);
+  if (!response.headers.has("content-disposition")) return response.json();
+  return { ...describeAttachment(response), bytes: new Uint8Array(await response.arrayBuffer()) };
+}
+
+/** Starts a download of any size. It has no timeout: `signal` cancels it. */
+export async function openDownload(
+  { baseUrl, headers }: Connection,
+  { path }: Route,
+  input: Fields,
+  signal: AbortSignal,
+): Promise<DownloadStream> {
+  const response = await fetch(baseUrl + buildUrl(path, input), { headers, signal });
+  await assertSuccess(response);
+  // A captive portal answers 200 with a page of its own.
+  if (!response.body || !response.headers.has("content-disposition"))
+    throw new AppError("unreachable");
+  return { ...describeAttachment(response), body: response.body };
 }
 
 /** Rejects with an AppError only: `unreachable` when no valid answer came back in time. */

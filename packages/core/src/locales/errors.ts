@@ -9,6 +9,8 @@ export const errors = defineMessages({
     forbidden: "Not allowed. Ask the owner for this right.",
     last_owner: "A company needs an owner. Make someone else an owner first.",
     team_full: "A team holds at most {{maximum}} people, pending invitations included.",
+    too_many_documents:
+      "An archive holds up to {{maximum, number}} documents. Choose a shorter period.",
     too_many_invitations: "Too many invitations have been sent. Try again tomorrow.",
     already_in_company: "Leave your current company before you join another.",
     invitation_invalid: "This invitation has expired, or has been answered or cancelled.",
@@ -100,6 +102,8 @@ export const errors = defineMessages({
     forbidden: "Non autorisé. Demandez ce droit au propriétaire.",
     last_owner: "Une société doit avoir un propriétaire. Nommez-en d’abord un autre.",
     team_full: "Une équipe compte au plus {{maximum}} personnes, invitations en attente comprises.",
+    too_many_documents:
+      "Une archive contient au plus {{maximum, number}} documents. Choisissez une période plus courte.",
     too_many_invitations: "Trop d’invitations ont été envoyées. Réessayez demain.",
     already_in_company: "Quittez votre société actuelle avant d’en rejoindre une autre.",
     invitation_invalid: "Cette invitation a expiré, a déjà reçu une réponse ou a été annulée.",

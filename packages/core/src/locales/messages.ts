@@ -1,3 +1,4 @@
+import { accounting } from "./accounting";
 import { addresses } from "./addresses";
 import { audit } from "./audit";
 import { auth } from "./auth";
@@ -17,6 +18,7 @@ import { deliveryNote } from "./delivery-note";
 import { devices } from "./devices";
 import { documents } from "./documents";
 import { errors } from "./errors";
+import { dataExports } from "./exports";
 import { fields } from "./fields";
 import { importFiles } from "./import-files";
 import { imports } from "./imports";
@@ -56,6 +58,7 @@ import { writeTitles } from "./write-titles";
 
 /** Every text of the screens, errors and emails, by feature. */
 export const messages = {
+  accounting,
   addresses,
   audit,
   auth,
@@ -75,6 +78,7 @@ export const messages = {
   devices,
   documents,
   errors,
+  exports: dataExports,
   fields,
   importFiles,
   imports,

@@ -15,11 +15,11 @@ export function getCell({ cells }: TableRow, columnIndex: number | undefined): s
   return columnIndex === undefined ? "" : (cells[columnIndex] ?? "");
 }
 
-/** Exports write `="0123"` or `'0123` to stop a spreadsheet from reading a number. */
+/** Exports write `="0123"` or `'0123` to stop a spreadsheet from reading a number or a formula. */
 export function unquoteCell(cell: string): string {
   return cell
     .trim()
-    .replace(/^=?"([^"]*)"$|^'(?=[\d+-])/, "$1")
+    .replace(/^=?"([^"]*)"$|^'(?='*[\d=+@-])/, "$1")
     .trim();
 }
 

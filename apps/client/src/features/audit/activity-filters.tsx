@@ -32,9 +32,11 @@ function ChoiceFilter({ options = [], ...props }: ChoiceFilterProps): ReactNode 
 interface ActivityFiltersProps {
   params: ActivityParams;
   onChange: (changes: ActivityParams) => void;
+  /** After the filters. */
+  children: ReactNode;
 }
 
-export function ActivityFilters({ params, onChange }: ActivityFiltersProps): ReactNode {
+export function ActivityFilters({ params, onChange, children }: ActivityFiltersProps): ReactNode {
   const { kind, recordId, from, to } = params;
   const { t } = useTranslation();
   const styles = useStyles();
@@ -75,6 +77,7 @@ export function ActivityFilters({ params, onChange }: ActivityFiltersProps): Rea
         onChange={(action) => onChange({ action })}
       />
       <PeriodFilter period={{ from, to }} onChange={onChange} />
+{children}
     </Row>
   );
 }

@@ -6,6 +6,7 @@ import { usePagedQuery } from "../../data/use-paged-query";
 import type { ActivityParams } from "../../navigation/routes";
 import { EmptyState } from "../../ui/empty-state";
 import { SearchIcon, XIcon } from "../../ui/icons";
+import { ExportButton } from "../../ui/list/export-button";
 import { useListParams } from "../../ui/list/use-list-params";
 import { QueryPlaceholder } from "../../ui/query-placeholder";
 import { Screen } from "../../ui/screen";
@@ -36,7 +37,7 @@ export function ActivityScreen(): ReactNode {
 
   return (
     <Screen title={t("audit.title")} actions={[clearAction]} isFixed>
-      <ActivityFilters params={params} onChange={setParams} />
+      <ActivityFilters params={params} onChange={setParams}><ExportButton query={query} /></ActivityFilters>
       {query.data?.length ? (
         <ActivityFeed
           key={JSON.stringify(params)}

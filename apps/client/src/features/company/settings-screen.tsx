@@ -17,6 +17,7 @@ import { showToast } from "../../ui/toast";
 import { HistorySection } from "../audit/record-history";
 import { DevicesSection } from "../auth/devices-section";
 import { DailyChecksSection } from "../daily-checks/daily-checks-section";
+import { CompanyArchiveSection } from "../exports/company-archive-section";
 import { OnboardingSection } from "../onboarding/onboarding-section";
 import { AccountSection } from "./account-section";
 import { LegalDetailsSection } from "./legal-details-section";
@@ -76,6 +77,7 @@ function SettingsForm({ company }: { company: Company }): ReactNode {
       </Section>
       <LegalDetailsSection company={company} />
       <OnboardingSection />
+      <CompanyArchiveSection />
       <DailyChecksSection />
       <HistorySection kind="companies" recordId={company.id} />
       <AccountSection />

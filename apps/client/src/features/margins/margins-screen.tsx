@@ -16,6 +16,7 @@ import { Screen } from "../../ui/screen";
 import { Stack } from "../../ui/stack";
 import { Tabs } from "../../ui/tabs";
 import { useFormatter } from "../../ui/use-formatter";
+import { getPeriod } from "../accounting/periods";
 import { MarginAmount, useMarginNote } from "../sales/margin-amount";
 import { MarginBreakdown } from "./margin-breakdown";
 import { getLastMonths, type DateRange } from "./months";
@@ -24,9 +25,8 @@ const PERIODS = ["month", "quarter", "year", "lastYear"] as const;
 const MONTH_COUNTS = { month: 1, quarter: 3, year: 12 };
 
 function getDateRange(period: (typeof PERIODS)[number], today: CalendarDate): DateRange {
-  if (period !== "lastYear") return getLastMonths(today, MONTH_COUNTS[period]);
-  const year = Number(today.slice(0, 4)) - 1;
-  return { from: `${year}-01-01`, to: `${year}-12-31` };
+  if (period === "lastYear") return getPeriod(period, today);
+  return getLastMonths(today, MONTH_COUNTS[period]);
 }
 
 function PeriodFigures({ months }: { months: readonly MarginGroup[] }): ReactNode {

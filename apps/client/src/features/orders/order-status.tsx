@@ -1,5 +1,6 @@
 import type { OrderSummary } from "@iom/core/contract/orders";
 import { storeOrderLifecycle } from "@iom/core/lifecycles/store-order-lifecycle";
+import { getOrderState } from "@iom/core/rules/display-states";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useToday } from "../../data/member";
@@ -8,14 +9,10 @@ import { Text, type TextProps } from "../../ui/text";
 import { useFormatter } from "../../ui/use-formatter";
 import { ORDER_STATUS_TONES } from "./order-status-tones";
 
-export function OrderStatus({
-  order: { status, obstacle, invoiceId },
-}: {
-  order: OrderSummary;
-}): ReactNode {
+export function OrderStatus({ order }: { order: OrderSummary }): ReactNode {
   const { t } = useTranslation();
-  const state = status === "delivered" && invoiceId !== null ? "invoiced" : (obstacle ?? status);
-  return <Status tone={ORDER_STATUS_TONES[status]} label={t(`orders.state.${state}`)} />;
+  const state = getOrderState(order);
+  return <Status tone={ORDER_STATUS_TONES[order.status]} label={t(`orders.state.${state}`)} />;
 }
 
 export function hasDelivery({ status }: OrderSummary): boolean {

@@ -1,6 +1,7 @@
 import type { SalesDoc } from "@iom/core/contract/sales-docs";
 import { SALES_LIFECYCLES } from "@iom/core/lifecycles/sales-lifecycle";
 import { omitHidden } from "@iom/core/permissions";
+import { getSalesDocState } from "@iom/core/rules/display-states";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform } from "react-native";
@@ -13,7 +14,6 @@ import { listActions, type Action } from "../../ui/action";
 import { CopyIcon, DownloadIcon, MailIcon, Undo2Icon } from "../../ui/icons";
 import { usePaymentAction } from "../payments/use-payment-action";
 import { useReminderAction } from "../payments/use-reminder-action";
-import { getSalesDocState } from "./sales-doc-status";
 import { useNewSalesDocAction } from "./sales-navigation";
 import { SendDialog } from "./send-dialog";
 import { useQuoteActions } from "./use-quote-actions";

@@ -8,6 +8,7 @@ import { QueryPlaceholder } from "../query-placeholder";
 import { ScrollArea } from "../scroll-area";
 import { Tabs, type Option } from "../tabs";
 import { useTheme } from "../theme";
+import { ExportButton } from "./export-button";
 import { ListSearch } from "./list-search";
 import { ListToolbar } from "./list-toolbar";
 import { SelectionBar, useSelection, type BulkActions } from "./selection";
@@ -63,7 +64,7 @@ export function List<Name extends ListName>(props: ListProps<Name>): ReactNode {
 
   return (
     <>
-      <ListToolbar search={searchField} controls={controls}>
+      <ListToolbar search={searchField} controls={<>{controls}<ExportButton query={query} /></>}>
         {filter !== undefined && (
           <Tabs<string>
             options={filters}

@@ -5,9 +5,11 @@ import type { PagedQuery } from "../../data/use-paged-query";
 import { Button } from "../button";
 import { EmptyNote } from "../empty-state";
 import { QueryPlaceholder } from "../query-placeholder";
+import { Row } from "../stack";
 import { useFitsWidth } from "../use-fits-width";
 import { COLUMN_GAP, getMinTableWidth, type Column } from "./columns";
 import { CompactRow } from "./compact-row";
+import { ExportButton } from "./export-button";
 import { TableHeader } from "./table-header";
 import { TableRow, type RowTarget } from "./table-row";
 
@@ -58,9 +60,12 @@ export function PagedTable<Item extends { id: string }>({
   return (
     <>
       <Table items={query.data} {...table} />
-      {query.hasMore && (
+      {query.data.length > 0 && (<Row justify={query.hasMore ? "space-between" : "flex-end"}>
+{query.hasMore && (
         <Button variant="quiet" label={t("common.showMore")} onPress={query.loadMore} />
       )}
+<ExportButton query={query} hasLabel />
+</Row>)}
     </>
   );
 }

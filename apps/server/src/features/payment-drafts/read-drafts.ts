@@ -64,7 +64,7 @@ function fetchDraftRows(ctx: Context, query: DraftQuery): Promise<Page<DraftRow>
     .where(matchesSearch(search, "imports.searchText", "suppliers.searchText"))
     .orderBy("draft.createdAt", "desc")
     .orderBy("draft.id");
-  return fetchPage(drafts, { offset, limit });
+  return fetchPage(drafts, { ...query, offset, limit });
 }
 
 /** Checks each draft's bank details again, against the supplier's accounts as they are now. */

@@ -30,7 +30,7 @@ import {
 import { ProductIndex } from "./product-index";
 import type { NumberedRow, RowLog } from "./row-log";
 
-const CM3_PER_M3 = 1_000_000;
+export const CM3_PER_M3 = 1_000_000;
 const MAX_CARTON_M3 = LIMITS.cartonCm3 / CM3_PER_M3;
 
 /** Six decimals of a cubic metre are whole cubic centimetres. */
