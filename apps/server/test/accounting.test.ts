@@ -5,7 +5,15 @@ import fc from "fast-check";
 import { unzipSync } from "fflate";
 import { expect } from "vitest";
 import { test } from "./support/api-test";
-import { addCreditNote, addInvoice, addPayment, addProduct, addStockedProduct, addStore, getDate } from "./support/builders";
+import {
+  addCreditNote,
+  addInvoice,
+  addPayment,
+  addProduct,
+  addStockedProduct,
+  addStore,
+  getDate,
+} from "./support/builders";
 import { readCsv, readText } from "./support/read-exports";
 import { readPdf } from "./support/read-pdf";
 import { setLegalDetails } from "./support/sales-builders";
@@ -38,7 +46,9 @@ function sumColumn(lines, column: string) {
 
 test("the journal has the FEC's name, columns and notation", async ({ api }) => {
   await setLegalDetails(api, { siret: "73282932000074" });
-  const invoiceId = await addInvoice(api, ONE_RATE_LINES, { storeId: await addStore(api, { name: "Épicerie" }) });
+  const invoiceId = await addInvoice(api, ONE_RATE_LINES, {
+    storeId: await addStore(api, { name: "Épicerie" }),
+  });
   const { number } = await api.getSalesDoc({ id: invoiceId });
   const date = getDate().replaceAll("-", "");
 
@@ -69,33 +79,42 @@ test("an invoice and its credit note post sales and VAT rate by rate", async ({ 
 test.for([
   ["intra_eu", "707200"],
   ["export", "707300"],
-])("an %s sale and its credit note post to %s, without VAT", async ([vatTreatment, account], { api }) => {
-  await setLegalDetails(api);
-  const storeId = await addStore(api, { country: "DE", vatNumber: "DE136695976", vatTreatment });
-  await addCreditNote(api, await addInvoice(api, ONE_RATE_LINES, { storeId }), [{ qty: 1 }]);
+])(
+  "an %s sale and its credit note post to %s, without VAT",
+  async ([vatTreatment, account], { api }) => {
+    await setLegalDetails(api);
+    const storeId = await addStore(api, { country: "DE", vatNumber: "DE136695976", vatTreatment });
+    await addCreditNote(api, await addInvoice(api, ONE_RATE_LINES, { storeId }), [{ qty: 1 }]);
 
-  expect((await readJournal(api)).map(toPosting)).toEqual([
-    "VE 1 411000 100,00 0,00",
-    `VE 1 ${account} 0,00 100,00`,
-    "VE 2 411000 0,00 10,00",
-    `VE 2 ${account} 10,00 0,00`,
-  ]);
-});
+    expect((await readJournal(api)).map(toPosting)).toEqual([
+      "VE 1 411000 100,00 0,00",
+      `VE 1 ${account} 0,00 100,00`,
+      "VE 2 411000 0,00 10,00",
+      `VE 2 ${account} 10,00 0,00`,
+    ]);
+  },
+);
 
 test.for([
   ["transfer", "BQ", "512000"],
   ["cheque", "CH", "511200"],
   ["cash", "CA", "530000"],
   ["other", "OD", "471000"],
-])("a carried-over invoice is no sale, but its payment by %s is posted", async ([method, journal, account], { api }) => {
-  const { id } = await addCarriedInvoice(api, { issuedOn: getDate() });
-  await addPayment(api, id, "120", { method });
+])(
+  "a carried-over invoice is no sale, but its payment by %s is posted",
+  async ([method, journal, account], { api }) => {
+    const { id } = await addCarriedInvoice(api, { issuedOn: getDate() });
+    await addPayment(api, id, "120", { method });
 
-  const lines = await readJournal(api);
+    const lines = await readJournal(api);
 
-  expect(lines.map(toPosting)).toEqual([`${journal} 1 ${account} 120,00 0,00`, `${journal} 1 411000 0,00 120,00`]);
-  expect(lines[1]).toMatchObject({ PieceRef: "FA-141", EcritureLet: "" });
-});
+    expect(lines.map(toPosting)).toEqual([
+      `${journal} 1 ${account} 120,00 0,00`,
+      `${journal} 1 411000 0,00 120,00`,
+    ]);
+    expect(lines[1]).toMatchObject({ PieceRef: "FA-141", EcritureLet: "" });
+  },
+);
 
 test("drafts and quotes are not posted", async ({ api }) => {
   await addInvoice(api, ONE_RATE_LINES, { shouldIssue: false });
@@ -103,7 +122,10 @@ test("drafts and quotes are not posted", async ({ api }) => {
   expect(await readJournal(api)).toEqual([]);
 });
 
-test("a reversal is posted on its own day, and leaves the payment's day as it was", async ({ api, clock }) => {
+test("a reversal is posted on its own day, and leaves the payment's day as it was", async ({
+  api,
+  clock,
+}) => {
   const paymentId = await addPayment(api, await addInvoice(api, ONE_RATE_LINES), "50");
   const linesBefore = await readJournal(api);
   clock.offsetMs = 2 * DAY_MS;
@@ -118,7 +140,11 @@ test("a reversal is posted on its own day, and leaves the payment's day as it wa
 test("only an invoice that is settled in full is lettered", async ({ api }) => {
   const storeId = await addStore(api);
   const addStoreInvoice = () => addInvoice(api, ONE_RATE_LINES, { storeId });
-  const [partPaidId, creditedId, paidId] = [await addStoreInvoice(), await addStoreInvoice(), await addStoreInvoice()];
+  const [partPaidId, creditedId, paidId] = [
+    await addStoreInvoice(),
+    await addStoreInvoice(),
+    await addStoreInvoice(),
+  ];
   await addPayment(api, partPaidId, "119.99");
   await addCreditNote(api, creditedId, [{ qty: 1 }]);
   await addPayment(api, creditedId, "108");
@@ -127,13 +153,15 @@ test("only an invoice that is settled in full is lettered", async ({ api }) => {
 
   const letteredLines = (await readJournal(api)).filter((line) => line.EcritureLet !== "");
 
-  expect(letteredLines.map((line) => `${line.EcritureLet} ${line.Debit} ${line.Credit}`).toSorted()).toEqual([
-    "A 0,00 108,00", "A 0,00 12,00", "A 120,00 0,00", "B 0,00 120,00", "B 120,00 0,00",
-  ]);
+  expect(
+    letteredLines.map((line) => `${line.EcritureLet} ${line.Debit} ${line.Credit}`).toSorted(),
+  ).toEqual(["A 0,00 108,00", "A 0,00 12,00", "A 120,00 0,00", "B 0,00 120,00", "B 120,00 0,00"]);
 });
 
 test("a name can add neither a column nor a formula to the journal", async ({ api }) => {
-  await addInvoice(api, ONE_RATE_LINES, { storeId: await addStore(api, { name: '"=1+1"\tA|B\nC' }) });
+  await addInvoice(api, ONE_RATE_LINES, {
+    storeId: await addStore(api, { name: '"=1+1"\tA|B\nC' }),
+  });
   const [line] = await readJournal(api);
   expect(line.CompAuxLib).toBe("'=1+1 A B C");
 });
@@ -157,7 +185,11 @@ const saleArbitrary = fc.record({
   isCredited: fc.boolean(),
 });
 
-async function playSale(api, storeId: string, { lines, method, isPaidInFull, isReversed, isCredited }) {
+async function playSale(
+  api,
+  storeId: string,
+  { lines, method, isPaidInFull, isReversed, isCredited },
+) {
   const id = await addInvoice(api, lines, { storeId });
   const { total } = await api.getSalesDoc({ id });
   const paymentId = await addPayment(api, id, isPaidInFull ? total : "0.37", { method });
@@ -167,14 +199,20 @@ async function playSale(api, storeId: string, { lines, method, isPaidInFull, isR
   if (toDecimal(balance).lt(0)) await addPayment(api, id, balance, { method });
 }
 
-test("every entry and every letter balances, and the customers' account is what stores owe", async ({ api }) => {
+test("every entry and every letter balances, and the customers' account is what stores owe", async ({
+  api,
+}) => {
   const storeId = await addStore(api);
-  for (const sale of fc.sample(saleArbitrary, { seed: 47, numRuns: 30 })) await playSale(api, storeId, sale);
+  for (const sale of fc.sample(saleArbitrary, { seed: 47, numRuns: 30 }))
+    await playSale(api, storeId, sale);
 
   const lines = await readJournal(api);
 
   const entries = groupBy(lines, (line) => line.EcritureNum);
-  const letters = groupBy(lines.filter((line) => line.EcritureLet), (line) => line.EcritureLet);
+  const letters = groupBy(
+    lines.filter((line) => line.EcritureLet),
+    (line) => line.EcritureLet,
+  );
   expect(letters.size).toBeGreaterThan(3);
   for (const group of [...entries.values(), ...letters.values()]) {
     expect(sumColumn(group, "Debit")).toBe(sumColumn(group, "Credit"));
@@ -183,14 +221,18 @@ test("every entry and every letter balances, and the customers' account is what 
   const [debit, credit] = [sumColumn(customerLines, "Debit"), sumColumn(customerLines, "Credit")];
   const { accountTotals } = await api.getAccountingSummary(getDay());
   expect(accountTotals[0]).toEqual({ account: "customers", debit, credit });
-  expect(toDecimal(debit).minus(credit).toFixed(2)).toBe((await api.listStoreBalances({})).items[0].balance);
+  expect(toDecimal(debit).minus(credit).toFixed(2)).toBe(
+    (await api.listStoreBalances({})).items[0].balance,
+  );
 });
 
 test("VAT by rate adds up each document's rounded VAT, less credit notes", async ({ api }) => {
   await addInvoice(api, TWO_RATE_LINES);
   await addInvoice(api, TWO_RATE_LINES);
   await addCreditNote(api, await addInvoice(api, TWO_RATE_LINES), [{ qty: 1 }]);
-  await addInvoice(api, ONE_RATE_LINES, { storeId: await addStore(api, { country: "CH", vatTreatment: "export" }) });
+  await addInvoice(api, ONE_RATE_LINES, {
+    storeId: await addStore(api, { country: "CH", vatTreatment: "export" }),
+  });
   await addCarriedInvoice(api, { issuedOn: getDate(), number: "OLD-1" });
 
   const rows = readCsv(await api.exportVat(getDay())).map(Object.values);
@@ -214,7 +256,9 @@ test("stock is valued as it stood at the end of the day", async ({ api, clock })
   clock.offsetMs = 2 * DAY_MS;
   await addInvoice(api, [{ productId, qty: 4 }]);
 
-  const summaries = await Promise.all([-1, 0, 3].map((day) => api.getAccountingSummary(getDay(day))));
+  const summaries = await Promise.all(
+    [-1, 0, 3].map((day) => api.getAccountingSummary(getDay(day))),
+  );
 
   expect(summaries.map(({ stock }) => stock.value)).toEqual(["0.00", "25.00", "15.00"]);
 });
@@ -235,17 +279,26 @@ test("a product without a cost is named, and has no value", async ({ api }) => {
   expect(stock).toMatchObject({ missingCostCount: 1, missingCostProducts: [{ sku: "BOWL" }] });
 });
 
-test("a rounding line makes the stock's lines add up to the dashboard's total", async ({ server, company, api }) => {
+test("a rounding line makes the stock's lines add up to the dashboard's total", async ({
+  server,
+  company,
+  api,
+}) => {
   await addStockedProduct(api, 1);
   await addStockedProduct(api, 1);
-  await server.query("update stock_moves set stock_value_after = 1.004 where company_id = $1", [company.id]);
+  await server.query("update stock_moves set stock_value_after = 1.004 where company_id = $1", [
+    company.id,
+  ]);
 
   const rows = readCsv(await api.exportStockValue({ date: getDate() }));
 
   expect(rows.map((row) => row["Stock value"])).toEqual(["1.00", "1.00", "0.01", "2.01"]);
 });
 
-test("the archive holds the Factur-X PDF of each invoice and credit note of the period", async ({ api, clock }) => {
+test("the archive holds the Factur-X PDF of each invoice and credit note of the period", async ({
+  api,
+  clock,
+}) => {
   await addCreditNote(api, await addInvoice(api, ONE_RATE_LINES), [{ qty: 1 }]);
   await addCarriedInvoice(api, { issuedOn: getDate(), number: "OLD-1" });
   clock.offsetMs = 2 * DAY_MS;

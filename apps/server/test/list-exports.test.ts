@@ -16,13 +16,20 @@ import { importRecords } from "./support/spreadsheet-builders";
 
 /** The options of a picker, and views of the activity log, which is exported whole. */
 const UNEXPORTED_LISTS = [
-  "listActivityChanges", "listActivityRecords", "listFamilies", "listHistory", "listHistoryChanges", "listMatchTargets",
+  "listActivityChanges",
+  "listActivityRecords",
+  "listFamilies",
+  "listHistory",
+  "listHistoryChanges",
+  "listMatchTargets",
 ];
 
 const FORMULAS = ["=1+1", "+33 6 12", "-2+3", "@SUM(A1)"];
 
 test("every paged list has an export", () => {
-  const pagedNames = MEMBER_ENDPOINT_NAMES.filter((name) => endpoints[name].output.shape?.nextOffset);
+  const pagedNames = MEMBER_ENDPOINT_NAMES.filter(
+    (name) => endpoints[name].output.shape?.nextOffset,
+  );
   expect(pagedNames.toSorted()).toEqual([...EXPORTED_LIST_NAMES, ...UNEXPORTED_LISTS].toSorted());
 });
 
@@ -31,30 +38,50 @@ test.for(EXPORTED_LIST_NAMES)("the leak test asks for %s in both formats", (name
   expect(formats).toEqual(expect.arrayContaining(["csv", "xlsx"]));
 });
 
-test.for(EXPORTED_LIST_NAMES)("%s exports a readable row per item", async (name, { server, company, api }) => {
-  const input = await prepareSampleRequest(name, api, { server, company });
-  const { items } = await api[name](input);
+test.for(EXPORTED_LIST_NAMES)(
+  "%s exports a readable row per item",
+  async (name, { server, company, api }) => {
+    const input = await prepareSampleRequest(name, api, { server, company });
+    const { items } = await api[name](input);
 
-  const csv = await api[getExportName(name)]({ ...input, format: "csv" });
-  const xlsx = await api[getExportName(name)]({ ...input, format: "xlsx" });
+    const csv = await api[getExportName(name)]({ ...input, format: "csv" });
+    const xlsx = await api[getExportName(name)]({ ...input, format: "xlsx" });
 
-  expect(readCsv(csv)).toHaveLength(items.length);
-  expect(readXlsx(xlsx)).toHaveLength(items.length);
-  expect(readText(csv)).not.toMatch(/[\da-f]{8}(-[\da-f]{4}){3}|undefined|\[object|\w+\.\w+\.[a-z_]+,/);
-});
+    expect(readCsv(csv)).toHaveLength(items.length);
+    expect(readXlsx(xlsx)).toHaveLength(items.length);
+    expect(readText(csv)).not.toMatch(
+      /[\da-f]{8}(-[\da-f]{4}){3}|undefined|\[object|\w+\.\w+\.[a-z_]+,/,
+    );
+  },
+);
 
-test.for([1000, 1001])("all %i rows of a search come once each, in the list's order", async (rowCount, { api }) => {
-  const skus = Array.from({ length: rowCount }, (_, index) => `M${1000 + index}`);
-  const mugs = skus.map((sku) => ({ sku, name: "Mug" }));
-  await importRecords(api, "products", ...mugs, { sku: "B1", name: "Bowl" });
+test.for([1000, 1001])(
+  "all %i rows of a search come once each, in the list's order",
+  async (rowCount, { api }) => {
+    const skus = Array.from({ length: rowCount }, (_, index) => `M${1000 + index}`);
+    const mugs = skus.map((sku) => ({ sku, name: "Mug" }));
+    await importRecords(api, "products", ...mugs, { sku: "B1", name: "Bowl" });
 
-  const file = await api.exportProducts({ search: "mug", sort: "sku", direction: "desc", format: "xlsx" });
+    const file = await api.exportProducts({
+      search: "mug",
+      sort: "sku",
+      direction: "desc",
+      format: "xlsx",
+    });
 
-  expect(readXlsx(file).map((row) => row.SKU)).toEqual(skus.toReversed());
-});
+    expect(readXlsx(file).map((row) => row.SKU)).toEqual(skus.toReversed());
+  },
+);
 
-test("a French CSV has a byte order mark, semicolons, decimal commas and French statuses", async ({ api }) => {
-  await addBankLine(api, { date: "2026-03-04", amount: "-12.50", counterparty: "Café; thé", reference: "R1" });
+test("a French CSV has a byte order mark, semicolons, decimal commas and French statuses", async ({
+  api,
+}) => {
+  await addBankLine(api, {
+    date: "2026-03-04",
+    amount: "-12.50",
+    counterparty: "Café; thé",
+    reference: "R1",
+  });
 
   const [headings, row] = readText(await api.exportBankLines({ language: "fr" })).split("\r\n");
 
@@ -77,7 +104,9 @@ test("codes keep their digits", async ({ api }) => {
   expect(readXlsx(await api.exportProducts({ format: "xlsx" }))).toMatchObject([
     { SKU: "00412", Barcode: "3760123456789" },
   ]);
-  expect(readCsv(await api.exportProducts({}))).toMatchObject([{ SKU: "'00412", Barcode: "'3760123456789" }]);
+  expect(readCsv(await api.exportProducts({}))).toMatchObject([
+    { SKU: "'00412", Barcode: "'3760123456789" },
+  ]);
 });
 
 test.for(FORMULAS)("%s is not a formula in CSV", async (name, { api }) => {
@@ -85,14 +114,17 @@ test.for(FORMULAS)("%s is not a formula in CSV", async (name, { api }) => {
   expect(readCsv(await api.exportSuppliers({}))[0].Name).toBe(`'${name}`);
 });
 
-test.for([...FORMULAS, '<b> & "_x0041_" 茶'])("%s stays text in a workbook", async (name, { api }) => {
-  await addSupplier(api, { name });
+test.for([...FORMULAS, '<b> & "_x0041_" 茶'])(
+  "%s stays text in a workbook",
+  async (name, { api }) => {
+    await addSupplier(api, { name });
 
-  const { A2 } = readWorksheet(await api.exportSuppliers({ format: "xlsx" }));
+    const { A2 } = readWorksheet(await api.exportSuppliers({ format: "xlsx" }));
 
-  expect(A2).toMatchObject({ t: "s", v: name });
-  expect(A2).not.toHaveProperty("f");
-});
+    expect(A2).toMatchObject({ t: "s", v: name });
+    expect(A2).not.toHaveProperty("f");
+  },
+);
 
 test("a hidden figure has no column", async ({ server, company, api }) => {
   await addStockedProduct(api, 10, "7.39");
@@ -105,7 +137,11 @@ test("a hidden figure has no column", async ({ server, company, api }) => {
   expect(Object.keys(memberRow)).toHaveLength(Object.keys(ownerRow).length - 2);
 });
 
-test("an invoice's status does not tell a member without cash whether it is paid", async ({ server, company, api }) => {
+test("an invoice's status does not tell a member without cash whether it is paid", async ({
+  server,
+  company,
+  api,
+}) => {
   await addSale(api);
   const member = await server.addMember(company, ["sell"]);
 
@@ -123,9 +159,18 @@ test("a filter that the list refuses is refused", async ({ server, company }) =>
 const ROUND_TRIPS = {
   async products(api) {
     const productId = await addProduct(api, {
-      sku: "00412", name: '=Tasse "Été"; 25 cl', family: "Vaisselle", barcode: "0376012345678",
-      unitsPerCarton: 24, cartonCm3: 54_500, cartonKg: "12.345", tariffCode: "0691200", dutyPct: "6.5",
-      threshold: 1200, basePrice: "3.125", vatPct: "5.5",
+      sku: "00412",
+      name: '=Tasse "Été"; 25 cl',
+      family: "Vaisselle",
+      barcode: "0376012345678",
+      unitsPerCarton: 24,
+      cartonCm3: 54_500,
+      cartonKg: "12.345",
+      tariffCode: "0691200",
+      dutyPct: "6.5",
+      threshold: 1200,
+      basePrice: "3.125",
+      vatPct: "5.5",
     });
     await api.addOpeningStock({ productId, qty: 1500, unitCost: "1.275" });
     await addProduct(api, { sku: "12E3", name: "Bol" });
@@ -134,27 +179,53 @@ const ROUND_TRIPS = {
     await addSupplier(api, { name: "@宁波 Trading, Ltd", email: "sales@example.com" });
   },
   async stores(api) {
-    await addStore(api, { name: "Épicerie", postalCode: "06000", phone: "+33 6 12 34 56 78", siret: "73282932000074" });
-    await addStore(api, { name: "Laden", country: "DE", vatTreatment: "intra_eu", vatNumber: "DE136695976", language: "en" });
-    await addStore(api, { name: "Zürich", country: "CH", vatTreatment: "export", paymentTermDays: 0 });
+    await addStore(api, {
+      name: "Épicerie",
+      postalCode: "06000",
+      phone: "+33 6 12 34 56 78",
+      siret: "73282932000074",
+    });
+    await addStore(api, {
+      name: "Laden",
+      country: "DE",
+      vatTreatment: "intra_eu",
+      vatNumber: "DE136695976",
+      language: "en",
+    });
+    await addStore(api, {
+      name: "Zürich",
+      country: "CH",
+      vatTreatment: "export",
+      paymentTermDays: 0,
+    });
   },
 };
 
-const EXPORT_NAMES = { products: "exportProducts", suppliers: "exportSuppliers", stores: "exportStores" };
+const EXPORT_NAMES = {
+  products: "exportProducts",
+  suppliers: "exportSuppliers",
+  stores: "exportStores",
+};
 
-describe.for(TABLE_FORMATS.flatMap((format) => LANGUAGES.map((language) => ({ format, language }))))(
-  "$format in $language",
-  (options) => {
-    test.for(Object.keys(ROUND_TRIPS))("moves %s into another company unchanged", async (kind, { server, api }) => {
+describe.for(
+  TABLE_FORMATS.flatMap((format) => LANGUAGES.map((language) => ({ format, language }))),
+)("$format in $language", (options) => {
+  test.for(Object.keys(ROUND_TRIPS))(
+    "moves %s into another company unchanged",
+    async (kind, { server, api }) => {
       await ROUND_TRIPS[kind](api);
       const exportName = EXPORT_NAMES[kind];
       const other = await server.createCompany();
 
       const { guessedSheet } = openSpreadsheet((await api[exportName](options)).bytes, kind);
-      const { result } = readSheet(guessedSheet, { kind, fields: SPREADSHEETS[kind].fields, baseCurrency: "EUR" });
+      const { result } = readSheet(guessedSheet, {
+        kind,
+        fields: SPREADSHEETS[kind].fields,
+        baseCurrency: "EUR",
+      });
       await other.api.importSpreadsheet({ kind, rows: result.rows });
 
       expect(readCsv(await other.api[exportName]({}))).toEqual(readCsv(await api[exportName]({})));
-    });
-  },
-);
+    },
+  );
+});

@@ -24,6 +24,8 @@ export async function saveDownloadStream(
       controller.enqueue(chunk);
     },
   });
-  const response = new Response(body.pipeThrough(counter), { headers: { "content-type": contentType } });
+  const response = new Response(body.pipeThrough(counter), {
+    headers: { "content-type": contentType },
+  });
   saveBlob(name, await response.blob());
 }

@@ -12,7 +12,8 @@ jest.mock("expo-file-system", () => ({
     return {
       uri,
       create: () => mockDisk.set(uri, []),
-      write: (bytes, { append }) => mockDisk.set(uri, [...(append ? mockDisk.get(uri) : []), ...bytes]),
+      write: (bytes, { append }) =>
+        mockDisk.set(uri, [...(append ? mockDisk.get(uri) : []), ...bytes]),
       delete: () => mockDisk.delete(uri),
     };
   },
@@ -35,7 +36,10 @@ beforeEach(() => {
 test("a download replaces an earlier file chunk by chunk, and is then shared", async () => {
   const onChunk = jest.fn();
 
-  await saveDownloadStream(createDownload(async () => ({ done: true })), onChunk);
+  await saveDownloadStream(
+    createDownload(async () => ({ done: true })),
+    onChunk,
+  );
 
   expect(mockDisk.get("file:///cache/products.csv")).toEqual([1, 2, 3]);
   expect(onChunk.mock.calls).toEqual([[2], [1]]);

@@ -2,7 +2,9 @@ import { EXPORTED_LIST_NAMES, getExportName } from "@iom/core/contract/exports";
 import { addFile, addInvoice, addPayment, addStockedProduct, getDate } from "../support/builders";
 
 async function addPeriodOfSales(api) {
-  const invoiceId = await addInvoice(api, [{ productId: await addStockedProduct(api, 10), qty: 1 }]);
+  const invoiceId = await addInvoice(api, [
+    { productId: await addStockedProduct(api, 10), qty: 1 },
+  ]);
   await addPayment(api, invoiceId, "1");
   return { from: getDate(-30), to: getDate() };
 }

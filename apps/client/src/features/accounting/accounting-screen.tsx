@@ -31,11 +31,18 @@ function DocumentsSection({ period, summary: { documents } }: ReportProps): Reac
   const { t } = useTranslation();
   const formatter = useFormatter();
   return (
-    <DownloadSection title={t("accounting.documents")} request={{ endpoint: "exportInvoiceArchive", input: period }}>
+    <DownloadSection
+      title={t("accounting.documents")}
+      request={{ endpoint: "exportInvoiceArchive", input: period }}
+    >
       <Stack gap="sm">
         <Stack>
-          <LedgerRow label={t("sales.invoice.list")}>{formatter.formatNumber(documents.invoiceCount)}</LedgerRow>
-          <LedgerRow label={t("sales.credit.list")}>{formatter.formatNumber(documents.creditNoteCount)}</LedgerRow>
+          <LedgerRow label={t("sales.invoice.list")}>
+            {formatter.formatNumber(documents.invoiceCount)}
+          </LedgerRow>
+          <LedgerRow label={t("sales.credit.list")}>
+            {formatter.formatNumber(documents.creditNoteCount)}
+          </LedgerRow>
         </Stack>
         <Caption>{t("accounting.documentsHint")}</Caption>
       </Stack>
@@ -79,8 +86,15 @@ export function AccountingScreen({ route: { params } }: RouteProps<"Accounting">
 
   return (
     <Screen title={t("accounting.title")}>
-      <PeriodPicker initialPeriod={period} onChange={(next) => navigation.setParams(next as never)} />
-      {query.data ? <Report period={period} summary={query.data} /> : <QueryPlaceholder query={query} />}
+      <PeriodPicker
+        initialPeriod={period}
+        onChange={(next) => navigation.setParams(next as never)}
+      />
+      {query.data ? (
+        <Report period={period} summary={query.data} />
+      ) : (
+        <QueryPlaceholder query={query} />
+      )}
     </Screen>
   );
 }

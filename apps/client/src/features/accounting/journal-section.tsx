@@ -25,12 +25,18 @@ export function JournalSection({ period, accountTotals }: JournalSectionProps): 
   const isBalanced = debit.eq(credit);
 
   return (
-    <DownloadSection title={t("accounting.journal")} request={{ endpoint: "exportJournal", input: period }}>
+    <DownloadSection
+      title={t("accounting.journal")}
+      request={{ endpoint: "exportJournal", input: period }}
+    >
       {rows.length === 0 ? (
         <EmptyNote>{t("accounting.noEntries")}</EmptyNote>
       ) : (
         <Stack gap="sm">
-          <TotalsTable headings={[t("accounting.account"), t("accounting.debit"), t("accounting.credit")]} rows={rows} />
+          <TotalsTable
+            headings={[t("accounting.account"), t("accounting.debit"), t("accounting.credit")]}
+            rows={rows}
+          />
           <Status
             tone={isBalanced ? "success" : "danger"}
             label={t(isBalanced ? "accounting.balanced" : "accounting.unbalanced")}

@@ -10,21 +10,38 @@ import { LedgerRow } from "../../ui/ledger-row";
 import { Stack } from "../../ui/stack";
 import { useFormatter } from "../../ui/use-formatter";
 
-export function StockValueSection({ date, stock }: { date: CalendarDate; stock: StockSummary }): ReactNode {
+export function StockValueSection({
+  date,
+  stock,
+}: {
+  date: CalendarDate;
+  stock: StockSummary;
+}): ReactNode {
   const { value, missingCostCount, missingCostProducts } = stock;
   const { t } = useTranslation();
   const formatter = useFormatter();
   const navigator = useNavigator();
 
   return (
-    <DownloadSection title={t("accounting.stock")} request={{ endpoint: "exportStockValue", input: { date } }}>
+    <DownloadSection
+      title={t("accounting.stock")}
+      request={{ endpoint: "exportStockValue", input: { date } }}
+    >
       <Stack gap="sm">
         <Stack>
-          <LedgerRow label={t("accounting.stockOn", { date: formatter.formatDate(date) })} details={[t("accounting.stockHint")]}>
+          <LedgerRow
+            label={t("accounting.stockOn", { date: formatter.formatDate(date) })}
+            details={[t("accounting.stockHint")]}
+          >
             <Amount variant="strong" value={value} />
           </LedgerRow>
           {missingCostProducts.map(({ id, sku, name }) => (
-            <LedgerRow key={id} label={sku} details={[name]} onPress={() => navigator.open({ screen: "Product", params: { id } })}>
+            <LedgerRow
+              key={id}
+              label={sku}
+              details={[name]}
+              onPress={() => navigator.open({ screen: "Product", params: { id } })}
+            >
               <Amount value={null} />
             </LedgerRow>
           ))}

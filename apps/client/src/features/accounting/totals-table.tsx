@@ -43,7 +43,10 @@ interface TotalsTableProps {
 }
 
 /** Two columns of amounts and their totals. Unlike a `Table`, it keeps them aligned on a phone. */
-export function TotalsTable({ headings: [labelHeading, ...amountHeadings], rows }: TotalsTableProps): ReactNode {
+export function TotalsTable({
+  headings: [labelHeading, ...amountHeadings],
+  rows,
+}: TotalsTableProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
@@ -67,7 +70,12 @@ export function TotalsTable({ headings: [labelHeading, ...amountHeadings], rows 
 }
 
 const useStyles = createStyles(({ colors, isWide }) => ({
-  row: { columnGap: SPACE.sm, paddingVertical: SPACE.sm, borderBottomWidth: 1, borderColor: colors.border },
+  row: {
+    columnGap: SPACE.sm,
+    paddingVertical: SPACE.sm,
+    borderBottomWidth: 1,
+    borderColor: colors.border,
+  },
   label: { flex: 1, rowGap: 0 },
   amount: { minWidth: isWide ? 140 : 108, alignItems: "flex-end" },
 }));

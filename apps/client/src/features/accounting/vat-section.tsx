@@ -13,7 +13,10 @@ interface VatSectionProps {
   summary: AccountingSummary;
 }
 
-export function VatSection({ period, summary: { vatTotals, documents } }: VatSectionProps): ReactNode {
+export function VatSection({
+  period,
+  summary: { vatTotals, documents },
+}: VatSectionProps): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const rows = vatTotals.map(({ vatTreatment, vatPct, net, vat }): TotalsRow => ({
@@ -25,12 +28,18 @@ export function VatSection({ period, summary: { vatTotals, documents } }: VatSec
   const agreesWithDocuments = net.eq(documents.net) && vat.eq(documents.vat);
 
   return (
-    <DownloadSection title={t("accounting.vatByRate")} request={{ endpoint: "exportVat", input: period }}>
+    <DownloadSection
+      title={t("accounting.vatByRate")}
+      request={{ endpoint: "exportVat", input: period }}
+    >
       {rows.length === 0 ? (
         <EmptyNote>{t("accounting.noDocuments")}</EmptyNote>
       ) : (
         <Stack gap="sm">
-          <TotalsTable headings={[t("accounting.rate"), t("accounting.sales"), t("sales.vat")]} rows={rows} />
+          <TotalsTable
+            headings={[t("accounting.rate"), t("accounting.sales"), t("sales.vat")]}
+            rows={rows}
+          />
           <Status
             tone={agreesWithDocuments ? "success" : "danger"}
             label={t(agreesWithDocuments ? "accounting.vatAgrees" : "accounting.vatDiffers")}

@@ -77,7 +77,7 @@ export function ActivityFilters({ params, onChange, children }: ActivityFiltersP
         onChange={(action) => onChange({ action })}
       />
       <PeriodFilter period={{ from, to }} onChange={onChange} />
-{children}
+      {children}
     </Row>
   );
 }

@@ -37,7 +37,9 @@ export function ActivityScreen(): ReactNode {
 
   return (
     <Screen title={t("audit.title")} actions={[clearAction]} isFixed>
-      <ActivityFilters params={params} onChange={setParams}><ExportButton query={query} /></ActivityFilters>
+      <ActivityFilters params={params} onChange={setParams}>
+        <ExportButton query={query} />
+      </ActivityFilters>
       {query.data?.length ? (
         <ActivityFeed
           key={JSON.stringify(params)}

@@ -6,7 +6,11 @@ import { Text } from "../../ui/text";
 export function CompanyArchiveSection(): ReactNode {
   const { t } = useTranslation();
   return (
-    <DownloadSection title={t("exports.company.title")} request={{ endpoint: "exportCompany", input: {} }} isPadded>
+    <DownloadSection
+      title={t("exports.company.title")}
+      request={{ endpoint: "exportCompany", input: {} }}
+      isPadded
+    >
       <Text color="textMuted">{t("exports.company.hint")}</Text>
     </DownloadSection>
   );

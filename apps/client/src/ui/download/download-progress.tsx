@@ -23,7 +23,12 @@ interface DownloadProgressProps {
   onClose: () => void;
 }
 
-export function DownloadProgress({ request, format, onRetry, onClose }: DownloadProgressProps): ReactNode {
+export function DownloadProgress({
+  request,
+  format,
+  onRetry,
+  onClose,
+}: DownloadProgressProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const formatter = useFormatter();
@@ -36,7 +41,9 @@ export function DownloadProgress({ request, format, onRetry, onClose }: Download
     const cause = error instanceof AppError ? describeError(error) : t("exports.interrupted");
     return (
       <>
-        <Banner tone="danger" title={t("exports.nothingSaved")}>{cause}</Banner>
+        <Banner tone="danger" title={t("exports.nothingSaved")}>
+          {cause}
+        </Banner>
         <Button variant="primary" label={t("common.retry")} onPress={onRetry} />
       </>
     );

@@ -20,7 +20,9 @@ export function DownloadSection({ request, ...section }: DownloadSectionProps): 
   return (
     <>
       <Section action={action} {...section} />
-      {isOpen && <DownloadDialog title={section.title} request={request} onClose={() => setIsOpen(false)} />}
+      {isOpen && (
+        <DownloadDialog title={section.title} request={request} onClose={() => setIsOpen(false)} />
+      )}
     </>
   );
 }

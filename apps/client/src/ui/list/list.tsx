@@ -64,7 +64,15 @@ export function List<Name extends ListName>(props: ListProps<Name>): ReactNode {
 
   return (
     <>
-      <ListToolbar search={searchField} controls={<>{controls}<ExportButton query={query} /></>}>
+      <ListToolbar
+        search={searchField}
+        controls={
+          <>
+            {controls}
+            <ExportButton query={query} />
+          </>
+        }
+      >
         {filter !== undefined && (
           <Tabs<string>
             options={filters}

@@ -60,12 +60,14 @@ export function PagedTable<Item extends { id: string }>({
   return (
     <>
       <Table items={query.data} {...table} />
-      {query.data.length > 0 && (<Row justify={query.hasMore ? "space-between" : "flex-end"}>
-{query.hasMore && (
-        <Button variant="quiet" label={t("common.showMore")} onPress={query.loadMore} />
+      {query.data.length > 0 && (
+        <Row justify={query.hasMore ? "space-between" : "flex-end"}>
+          {query.hasMore && (
+            <Button variant="quiet" label={t("common.showMore")} onPress={query.loadMore} />
+          )}
+          <ExportButton query={query} hasLabel />
+        </Row>
       )}
-<ExportButton query={query} hasLabel />
-</Row>)}
     </>
   );
 }
