@@ -55,9 +55,9 @@ export const accounting = defineMessages({
     },
     sales: "Ventes HT",
     salesNote: "Avoirs déduits",
-    journal: "Journal des ventes et règlements",
+    journal: "Ventes et règlements",
     journalHint:
-      "Aux 18 colonnes du FEC, pour le logiciel de votre comptable. Sans les achats, ce n’est pas le FEC légal de la société.",
+      "Un journal aux 18 colonnes du FEC, pour le logiciel de votre comptable. Sans les achats, ce n’est pas le FEC légal de la société.",
     balanced: "Le débit est égal au crédit",
     unbalanced: "Le débit et le crédit diffèrent",
     noEntries: "Aucune vente ni aucun règlement sur cette période.",

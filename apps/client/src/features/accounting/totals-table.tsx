@@ -23,11 +23,11 @@ export function sumRows(rows: readonly TotalsRow[]): [Decimal, Decimal] {
 function AmountsRow({ row, variant }: { row: TotalsRow; variant: "body" | "strong" }): ReactNode {
   const styles = useStyles();
   return (
-    <Row role="row" wrap style={styles.row}>
-      <Row role="rowheader" gap="sm" align="baseline" wrap style={styles.label}>
+    <Row role="row" style={styles.row}>
+      <View role="rowheader" style={styles.label}>
         <Text variant={variant}>{row.label}</Text>
         {row.detail !== undefined && <Caption>{row.detail}</Caption>}
-      </Row>
+      </View>
       {row.amounts.map((amount, index) => (
         <Stack key={index} role="cell" style={styles.amount}>
           <Amount variant={variant} value={amount} />
@@ -76,6 +76,8 @@ const useStyles = createStyles(({ colors, isWide }) => ({
     borderBottomWidth: 1,
     borderColor: colors.border,
   },
-  label: { flex: 1, rowGap: 0 },
+  label: isWide
+    ? { flex: 1, flexDirection: "row", alignItems: "baseline", gap: SPACE.sm }
+    : { flex: 1 },
   amount: { minWidth: isWide ? 140 : 108, alignItems: "flex-end" },
 }));
