@@ -14,7 +14,7 @@ export default defineConfig({
       {
         test: {
           name: "api",
-          include: ["apps/server/test/**/*.test.ts"],
+          include: ["apps/server/test/**/*.test.ts", "connectors/test/**/*.test.ts"],
           testTimeout: 120_000,
           hookTimeout: 120_000,
         },

@@ -1,10 +1,11 @@
-import { fileURLToPath } from "node:url";
 import { pino } from "pino";
+import { createConnectors } from "../../connectors/create-connectors";
 import { createServer } from "./src/create-server";
-import { createDiskStorage } from "./src/files/disk-storage";
+import { openStorage } from "./src/files/open-storage";
 import { serveWebApp } from "./src/http/serve-web-app";
 import { createSmtpMailer } from "./src/mail/smtp-mailer";
-import { runProcess } from "./src/run-process";
+import { resolvePackagePath } from "./src/package-path";
+import { runProcess, StartupError } from "./src/run-process";
 import { readSettings } from "./src/settings";
 
 await runProcess(async () => {
@@ -12,14 +13,23 @@ await runProcess(async () => {
   const server = await createServer({
     settings,
     logger: pino({ level: settings.logLevel }),
-    // Relative to dist/main.js.
-    webApp: serveWebApp(fileURLToPath(new URL("../../client/dist", import.meta.url))),
+    webApp: serveWebApp(resolvePackagePath("../client/dist")),
     ports: {
+      ...createConnectors(process.env),
       clock: { now: () => new Date() },
-      files: createDiskStorage(settings.filesDirectory),
+      files: await openStorage(settings.storage),
       mail: createSmtpMailer({ url: settings.smtpUrl, from: settings.mailFrom }),
     },
   });
-  await server.listen({ host: settings.host, port: settings.port });
-  return () => server.close();
+  try {
+    await server.listen({ host: settings.host, port: settings.port });
+  } catch (error) {
+    // Jobs may have started already.
+    await server.close();
+    throw new StartupError(`Cannot listen (${(error as Error).message}). Check HOST and PORT.`);
+  }
+  return () => {
+    server.log.info("stopping");
+    return server.close();
+  };
 });

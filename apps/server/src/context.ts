@@ -8,8 +8,12 @@ import type { FastifyBaseLogger } from "fastify";
 import { sql, type Transaction } from "kysely";
 import type { Database } from "./db/database";
 import type { DB } from "./db/schema.generated";
+import { ExternalCalls, PendingCallError, type CallExternal } from "./external-calls";
 import type { Ports } from "./ports";
 import type { ServerSettings } from "./settings";
+
+/** A third run is needed only when a concurrent write changes the input of an external call. */
+const MAX_RUN_COUNT = 4;
 
 /** Process-wide dependencies. `database` sees every company, so features never receive it. */
 export interface Services {
@@ -35,6 +39,8 @@ export interface Scope {
 export interface Context extends Scope {
   db: Transaction<DB>;
   ports: Ports;
+  /** The way to call a connector. It may make the whole transaction run again. */
+  callExternal: CallExternal;
   publicUrl: string;
   mapTiles: MapTiles | null;
   credentialsKey: string | undefined;
@@ -56,28 +62,62 @@ export interface LinkContext extends Context {
   link: Link;
 }
 
-/** Runs `work` in one transaction under row-level security. */
-export function runInScope<Result>(
-  { database, ports, settings }: Services,
+/** Limits the transaction `db` to the scope's company. */
+async function createContext(
+  { ports, settings }: Services,
   { company, actor }: Scope,
-  work: (ctx: Context) => Promise<Result>,
-  transaction = database.transaction(),
-): Promise<Result> {
+  db: Transaction<DB>,
+  callExternal: CallExternal,
+): Promise<Context> {
   const { publicUrl, mapTiles, credentialsKey } = settings;
   const now = ports.clock.now();
   const today = toCalendarDate(now, company.timeZone);
 
-  return transaction.execute(async (db) => {
-    await sql`
-      select
-        set_config('role', 'iom_app', true),
-        set_config('app.company_id', ${company.id}, true),
-        set_config('app.user_id', ${actor.userId ?? ""}, true),
-        set_config('app.actor', ${actor.label}, true),
-        set_config('app.now', ${now.toISOString()}, true)
-    `.execute(db);
-    return work({ db, company, actor, ports, publicUrl, mapTiles, credentialsKey, now, today });
-  });
+  await sql`
+    select
+      set_config('role', 'iom_app', true),
+      set_config('app.company_id', ${company.id}, true),
+      set_config('app.user_id', ${actor.userId ?? ""}, true),
+      set_config('app.actor', ${actor.label}, true),
+      set_config('app.now', ${now.toISOString()}, true)
+  `.execute(db);
+  return {
+    db,
+    company,
+    actor,
+    ports,
+    callExternal,
+    publicUrl,
+    mapTiles,
+    credentialsKey,
+    now,
+    today,
+  };
+}
+
+/** Runs `work` under row-level security. One transaction commits: see `ExternalCalls`. */
+export async function runInScope<Result>(
+  services: Services,
+  scope: Scope,
+  work: (ctx: Context) => Promise<Result>,
+  transaction = services.database.transaction(),
+): Promise<Result> {
+  const calls = new ExternalCalls();
+  for (let runCount = 1; ; runCount++) {
+    const needsRerun = (): boolean => calls.hasPendingCalls && runCount < MAX_RUN_COUNT;
+    try {
+      return await transaction.execute(async (db) => {
+        const result = await work(await createContext(services, scope, db, calls.getResult));
+        if (needsRerun()) throw new PendingCallError();
+        return result;
+      });
+    } catch (error) {
+      if (!needsRerun()) throw error;
+    }
+    await calls.settlePendingCalls((service, err) => {
+      services.logger.error({ err, service, companyId: scope.company.id }, "external call failed");
+    });
+  }
 }
 
 /** Like `runInScope`, but read-only, and every query sees the data as of the first one. */

@@ -7,8 +7,12 @@ type Stop = () => PromiseLike<unknown>;
 export async function runProcess(start: () => Promise<Stop>): Promise<void> {
   try {
     const stop = await start();
+    // Under `npm start` a signal can come twice: to the process group, and forwarded by npm.
+    let stopping: PromiseLike<unknown> | undefined;
     for (const signal of ["SIGINT", "SIGTERM"]) {
-      process.once(signal, () => void stop().then(() => process.exit(0)));
+      process.on(signal, () => {
+        stopping ??= stop().then(() => process.exit(0));
+      });
     }
   } catch (error) {
     if (!(error instanceof StartupError)) throw error;

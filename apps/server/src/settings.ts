@@ -1,8 +1,13 @@
 import type { MapTiles } from "@iom/core/contract/maps";
 import { z } from "zod";
-import { StartupError } from "./run-process";
+import { parseEnvironment } from "./environment";
+import {
+  readStorageSettings,
+  StorageEnvironment,
+  type StorageSettings,
+} from "./files/storage-settings";
 
-const TILE_URL_PATTERN = /^$|^https?:\/\/[\w.:-]+\/(?=.*\{z\})(?=.*\{x\})(?=.*\{y\})/;
+const TILE_URL_PATTERN = /^https?:\/\/[\w.:-]+\/(?=.*\{z\})(?=.*\{x\})(?=.*\{y\})/;
 
 const MapEnvironment = z.object({
   MAP_TILE_URL: z
@@ -55,21 +60,40 @@ const PhoneAppEnvironment = z
     },
   );
 
+/** The names are ranges that Fastify knows. */
+const ProxyAddress = z.union([
+  z.ipv4(),
+  z.ipv6(),
+  z.cidrv4(),
+  z.cidrv6(),
+  z.enum(["loopback", "linklocal", "uniquelocal"]),
+]);
+
+const TrustedProxies = z
+  .string()
+  .refine(
+    (text) => text.split(",").every((entry) => ProxyAddress.safeParse(entry.trim()).success),
+    "must list IP addresses or ranges, as in 127.0.0.1,10.0.0.0/8",
+  );
+
 const Environment = z.object({
-  DATABASE_URL: z.string("is required, as in postgres://user:password@host/database").min(1),
+  DATABASE_URL: z.string("is required, as in postgres://user:password@host/database"),
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: "is required, as in smtps://user:password@host" }),
-  MAIL_FROM: z.string("is required, as in orders@example.com").min(1),
+  MAIL_FROM: z
+    .string("is required, as in orders@example.com")
+    .includes("@", "must hold an email address"),
   PUBLIC_URL: z.url({ protocol: /^https?$/, error: "is required, as in https://app.example.com" }),
   HOST: z.string().default("127.0.0.1"),
-  PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
-  FILES_DIRECTORY: z.string().default(".data/files"),
+  PORT: z.coerce.number("must be a port number").int().min(0).max(65_535).default(3000),
   COMPANY_CREATORS: CompanyCreators.default([]),
-  TRUSTED_PROXIES: z.string().optional(),
+  TRUSTED_PROXIES: TrustedProxies.optional(),
   CREDENTIALS_KEY: z
     .string()
     .regex(/^[\da-f]{64}$/i, "must be 64 hexadecimal digits")
     .optional(),
-  LOG_LEVEL: z.enum(["debug", "info", "warn", "error"]).default("info"),
+  LOG_LEVEL: z
+    .enum(["debug", "info", "warn", "error"], "must be debug, info, warn or error")
+    .default("info"),
 });
 
 /** The phone apps that may open this server's URLs. */
@@ -78,6 +102,13 @@ export interface PhoneAppSettings {
   iosAppId?: string;
   androidApp?: { id: string; fingerprints: string[] };
 }
+
+export const SETTING_NAMES = [
+  Environment,
+  StorageEnvironment,
+  MapEnvironment,
+  PhoneAppEnvironment,
+].flatMap((schema) => Object.keys(schema.shape));
 
 /** What `createServer` needs. */
 export interface ServerSettings extends PhoneAppSettings {
@@ -99,28 +130,14 @@ export interface Settings extends ServerSettings {
   mailFrom: string;
   host: string;
   port: number;
-  filesDirectory: string;
+  storage: StorageSettings;
   logLevel: string;
 }
 
-function parseEnvironment<Values>(
-  schema: z.ZodType<Values>,
-  environment: NodeJS.ProcessEnv,
-): Values {
-  const { data, error } = schema.safeParse(environment);
-  if (error) {
-    const problems = error.issues.map((issue) => `${issue.path.join()} ${issue.message}`);
-    throw new StartupError(`Invalid settings: ${problems.join("; ")}.`);
-  }
-  return data;
-}
-
 export function readMapTiles(environment: NodeJS.ProcessEnv): MapTiles | null {
-  const { MAP_TILE_URL: url, MAP_ATTRIBUTION: attribution } = parseEnvironment(
-    MapEnvironment,
-    environment,
-  );
-  return url === "" ? null : { url, attribution };
+  if (environment.MAP_TILE_URL?.trim() === "") return null;
+  const data = parseEnvironment(MapEnvironment, environment);
+  return { url: data.MAP_TILE_URL, attribution: data.MAP_ATTRIBUTION };
 }
 
 export function readPhoneAppSettings(environment: NodeJS.ProcessEnv): PhoneAppSettings {
@@ -146,7 +163,7 @@ export function readSettings(environment: NodeJS.ProcessEnv): Settings {
     mailFrom: data.MAIL_FROM,
     host: data.HOST,
     port: data.PORT,
-    filesDirectory: data.FILES_DIRECTORY,
+    storage: readStorageSettings(environment),
     logLevel: data.LOG_LEVEL,
   };
 }

@@ -78,7 +78,7 @@ test("the bank is never called inside a transaction", async ({ server, api }) =>
 
 test("credentials reach the bank and no table or log", async ({ server, company, api }) => {
   const listAccounts = vi.fn(({ credentials }) =>
-    Promise.reject(new Error(`GET /accounts?key=${credentials.secretKey} failed`)),
+    Promise.reject(new Error(`GET /accounts with key=${credentials.secretKey} failed`)),
   );
   await connectBank(server, api, createTestBank([], { listAccounts }));
 

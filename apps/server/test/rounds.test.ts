@@ -1,8 +1,9 @@
 import { HOUR_MS, toClockTime } from "@iom/core/dates";
-import { expect, onTestFinished } from "vitest";
+import { expect } from "vitest";
 import { test } from "./support/api-test";
 import { addStore, getDate } from "./support/builders";
 import { addOrder } from "./support/order-builders";
+import { replacePort } from "./support/ports";
 import {
   addActiveRound,
   addDraftRound,
@@ -21,15 +22,12 @@ const EXAMPLE_DURATIONS = [
   [900, 3000, 3000, 0],
 ];
 
-function replaceRouting(server, routing) {
-  const original = server.ports.routing;
-  server.ports.routing = routing;
-  onTestFinished(() => void (server.ports.routing = original));
-}
-
 /** Tomorrow's round of worked example 6, started on time, with the clock at 08:52. */
 async function startExampleRound({ server, api, clock }) {
-  replaceRouting(server, { isApproximate: false, fetchDurations: async () => EXAMPLE_DURATIONS });
+  replacePort(server, "routing", {
+    isApproximate: false,
+    fetchDurations: async () => EXAMPLE_DURATIONS,
+  });
   const round = await addPublishedRound(api, ["A", "B", "C"], getDate(1));
   const { departsAt } = await api.getRound({ id: round.id });
   const endedAt = new Date(Date.parse(departsAt) + 52 * 60_000);
@@ -88,7 +86,7 @@ test("the proposed sequence follows one-way durations", async ({ server, api }) 
   const [a, b, c] = await addStopOrders(api, ["A", "B", "C"]);
   const loop = [DEPOT_PIN, b.pin, c.pin, a.pin].map((pin) => pin.lat);
   const isNext = (from, to) => loop[(loop.indexOf(from.lat) + 1) % loop.length] === to.lat;
-  replaceRouting(server, {
+  replacePort(server, "routing", {
     fetchDurations: async (points) =>
       points.map((from) => points.map((to) => (isNext(from, to) ? 60 : 900))),
   });
@@ -104,7 +102,7 @@ test.for([
   { timing: "routing_failed", routing: { fetchDurations: () => Promise.reject(new Error()) } },
   { timing: "routing_failed", routing: { fetchDurations: async () => [[0, null]] } },
 ])("with $timing, stops are ordered by hand and have no time", async (sample, { server, api }) => {
-  replaceRouting(server, sample.routing);
+  replacePort(server, "routing", sample.routing);
   const { id } = await addPublishedRound(api, ["B", "A"]);
   expect(await api.getRound({ id })).toMatchObject({
     timing: sample.timing,

@@ -3,6 +3,7 @@ import { ENDPOINT_NAMES } from "@iom/core/contract/api";
 import getPort from "get-port";
 import { expect } from "vitest";
 import { test } from "./support/api-test";
+import { createEmptyDatabase, startExtraServer } from "./support/extra-server";
 
 const SETTINGS = {
   SMTP_URL: "smtp://127.0.0.1",
@@ -20,6 +21,24 @@ function runMain(env: Record<string, string>) {
 test("the health check answers", async ({ server }) => {
   const response = await fetch(`${server.url}/api/health`);
   expect(await response.json()).toEqual({ status: "ok", service: "import-order-management" });
+});
+
+test("the health check fails while the database is unreachable, then recovers", async ({
+  server,
+}) => {
+  const databaseUrl = await createEmptyDatabase();
+  const name = new URL(databaseUrl).pathname.slice(1);
+  const { url } = await startExtraServer(server, databaseUrl);
+  const getStatus = async () => (await fetch(`${url}/api/health`)).status;
+
+  await server.query(`alter database ${name} allow_connections false`);
+  await server.query(
+    "select pg_terminate_backend(pid, 5000) from pg_stat_activity where datname = $1 and usename = current_user",
+    [name],
+  );
+  expect(await getStatus()).toBe(503);
+  await server.query(`alter database ${name} allow_connections true`);
+  expect(await getStatus()).toBe(200);
 });
 
 test("the OpenAPI document describes every endpoint", async ({ server }) => {

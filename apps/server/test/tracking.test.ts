@@ -1,20 +1,18 @@
 import { HOUR_MS } from "@iom/core/dates";
-import { expect, onTestFinished } from "vitest";
+import { expect } from "vitest";
 import { createSimulatedTracker } from "../../../dev/vessels/simulated-tracker";
 import { findSeaPort } from "../src/features/tracking/sea-ports";
 import { test } from "./support/api-test";
 import { addContainer, getDate } from "./support/builders";
+import { replacePort } from "./support/ports";
 
 const VOYAGE = { vesselImo: "1000007", portLoading: "Ningbo", portDischarge: "Le Havre" };
 const REPORT = { lat: 12.5, lng: 45, eta: getDate(20), updatedAt: "2027-01-05T08:00:00.000Z" };
 
-function connectTracker(server, tracker) {
-  server.ports.vessels = tracker;
-  onTestFinished(() => delete server.ports.vessels);
-}
-
 async function addTrackedContainer({ server, api }, report = {}, fields = {}) {
-  connectTracker(server, { fetchReport: async ({ imo }) => ({ imo, ...REPORT, ...report }) });
+  replacePort(server, "vessels", {
+    fetchReport: async ({ imo }) => ({ imo, ...REPORT, ...report }),
+  });
   const id = await addContainer(api, [], { ...VOYAGE, ...fields });
   await server.drainJobs();
   return id;

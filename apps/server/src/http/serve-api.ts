@@ -2,11 +2,9 @@ import compress from "@fastify/compress";
 import { ENDPOINT_NAMES, endpoints } from "@iom/core/contract/api";
 import type { Endpoint } from "@iom/core/contract/endpoint";
 import { Download } from "@iom/core/contract/files";
-import { HEALTH_PATH, HEALTH_RESPONSE } from "@iom/core/contract/health";
 import { AppError } from "@iom/core/errors";
 import { LIMITS } from "@iom/core/limits";
 import type { FastifyPluginAsync } from "fastify";
-import { sql } from "kysely";
 import type { Services } from "../context";
 import { routes } from "../features/routes";
 import { sendDownload } from "./downloads";
@@ -47,10 +45,6 @@ export function serveApi(services: Services): FastifyPluginAsync {
 
     const openApiDocument = buildOpenApiDocument();
     server.get("/api/openapi.json", async () => openApiDocument);
-    server.get(HEALTH_PATH, async () => {
-      await sql`select 1`.execute(services.database);
-      return HEALTH_RESPONSE;
-    });
     server.all("/api/*", async () => {
       throw new AppError("not_found");
     });

@@ -1,12 +1,18 @@
+import { existsSync } from "node:fs";
+import { join } from "node:path";
 import fastifyStatic from "@fastify/static";
 import { AppError } from "@iom/core/errors";
 import type { FastifyPluginAsync } from "fastify";
+import { StartupError } from "../run-process";
 
 const CONTENT_HASH_PATTERN = /[.-][0-9a-f]{32}\./;
 
 /** Serves the exported web app from `root`, and its one page for every screen's URL. */
 export function serveWebApp(root: string): FastifyPluginAsync {
   return async (server) => {
+    if (!existsSync(join(root, "index.html"))) {
+      throw new StartupError(`The web app is missing from ${root}. Run npm run build.`);
+    }
     await server.register(fastifyStatic, { root, preCompressed: true, cacheControl: false });
 
     server.addHook("onSend", async (request, reply) => {

@@ -1,7 +1,8 @@
+import { groupBy } from "@iom/core/collections";
 import { parseCronItems, run, type Runner, type Task } from "graphile-worker";
 import type pg from "pg";
 import type { Services } from "../context";
-import { jobs } from "../features/jobs";
+import { jobs as allJobs } from "../features/jobs";
 import type { Job } from "./job";
 import { toJobLogger } from "./job-logger";
 
@@ -19,7 +20,7 @@ function toTask(job: Job, services: Services): Task {
   };
 }
 
-export function startJobRunner(pool: pg.Pool, services: Services): Promise<Runner> {
+function startWorkers(pool: pg.Pool, services: Services, jobs: readonly Job[]): Promise<Runner> {
   const cronItems = jobs.flatMap(({ name, schedule, retryCount }) =>
     schedule
       ? [
@@ -35,8 +36,24 @@ export function startJobRunner(pool: pg.Pool, services: Services): Promise<Runne
     pgPool: pool,
     concurrency: CONCURRENCY,
     noHandleSignals: true,
+    // Stopping waits only for batched outcomes. An unsaved one would make its job run again.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     logger: toJobLogger(services.logger),
     taskList: Object.fromEntries(jobs.map((job) => [job.name, toTask(job, services)])),
     parsedCronItems: parseCronItems(cronItems),
   });
+}
+
+/** Returns a function that stops taking jobs, and resolves once the running ones have ended. */
+export async function startJobRunner(
+  pool: pg.Pool,
+  services: Services,
+): Promise<() => Promise<void>> {
+  const runners: Runner[] = [];
+  for (const jobs of groupBy(allJobs, (job) => job.callsConnector).values()) {
+    runners.push(await startWorkers(pool, services, jobs));
+  }
+  return async () => {
+    await Promise.all(runners.map((runner) => runner.stop()));
+  };
 }

@@ -8,6 +8,8 @@ export interface Job<Payload = unknown> {
   retryCount: number;
   /** A cron expression in UTC, for a job that enqueues itself. */
   schedule?: string;
+  /** Such jobs have workers of their own, so that an outage never delays an email. */
+  callsConnector?: true;
   run(services: Services, payload: Payload): Promise<void>;
 }
 

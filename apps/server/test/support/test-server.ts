@@ -21,6 +21,15 @@ import { startSmtpInbox } from "./smtp-inbox";
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 export type TestCompany = Awaited<ReturnType<TestServer["createCompany"]>>;
 
+export const COMPANY_FIELDS = {
+  name: "Test Imports",
+  baseCurrency: "EUR",
+  depotAddress: "1 rue du Port, 93300 Aubervilliers",
+  timeZone: "Europe/Paris",
+  language: "en",
+  markupPct: "40",
+} as const;
+
 export function createEmail() {
   return `${randomUUID().slice(0, 13)}@example.com`;
 }
@@ -90,15 +99,7 @@ export async function startTestServer(
 
   async function createCompany(fields = {}) {
     const owner = await signIn();
-    await owner.api.createCompany({
-      name: "Test Imports",
-      baseCurrency: "EUR",
-      depotAddress: "1 rue du Port, 93300 Aubervilliers",
-      timeZone: "Europe/Paris",
-      language: "en",
-      markupPct: "40",
-      ...fields,
-    });
+    await owner.api.createCompany({ ...COMPANY_FIELDS, ...fields });
     return { ...owner, id: (await owner.api.getCompany({})).id };
   }
 

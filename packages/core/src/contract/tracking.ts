@@ -7,6 +7,8 @@ import { Coordinates, MapTiles } from "./maps";
 export const Tracking = z.object({
   /** False when the server has no vessel tracking service. */
   isConnected: z.boolean(),
+  /** True when the last request to the service for this container failed. */
+  isUnavailable: z.boolean(),
   mapTiles: MapTiles.nullable(),
   /** Null for a port that is not in the bundled list. */
   portLoading: Coordinates.nullable(),

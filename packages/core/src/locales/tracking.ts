@@ -10,6 +10,9 @@ export const tracking = defineMessages({
     daysAgo_one: "{{count}} day ago",
     daysAgo_other: "{{count}} days ago",
     notConnected: "Vessel tracking is not connected. Enter the ETA that your forwarder gives.",
+    unavailable: "Vessel tracking is not answering",
+    unavailableHint:
+      "The position and ETA may be out of date. The app tries again every hour, and you can type an ETA meanwhile.",
     needsImo: "Enter the vessel’s IMO number to follow it.",
     noPosition: "No position yet. The vessel is followed from its departure.",
     history: "ETA history",
@@ -35,6 +38,9 @@ export const tracking = defineMessages({
     daysAgo_other: "il y a {{count}} jours",
     notConnected:
       "Le suivi des navires n’est pas connecté. Saisissez l’ETA donnée par votre transitaire.",
+    unavailable: "Le suivi des navires ne répond pas",
+    unavailableHint:
+      "La position et l’ETA ne sont peut-être plus à jour. L’application réessaie toutes les heures, et vous pouvez saisir une ETA en attendant.",
     needsImo: "Saisissez le numéro OMI du navire pour le suivre.",
     noPosition: "Pas encore de position. Le navire est suivi dès son départ.",
     history: "Historique de l’ETA",

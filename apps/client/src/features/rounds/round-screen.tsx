@@ -103,7 +103,10 @@ function RoundView({ round }: { round: OutputOf<"getRound"> }): ReactNode {
       {...actions}
     >
       {timing !== "road" && timing !== "approximate" && status !== "done" && (
-        <Banner tone="info" title={t(`rounds.timing.${timing}`)} />
+        <Banner
+          tone={timing === "routing_failed" ? "warning" : "info"}
+          title={t(`rounds.timing.${timing}`)}
+        />
       )}
       <DepotBanner depot={round.depot} onPlace={() => pinEditing.open(null)} />
       <RoundFigures round={round} />

@@ -8,6 +8,7 @@ import { useHoursSince } from "../../data/member";
 import { alignLongitude, unwrapPath } from "../../platform/map/map-geometry";
 import type { MapMarker } from "../../platform/map/map-props";
 import { MapView } from "../../platform/map/map-view";
+import { Banner } from "../../ui/banner";
 import { Section } from "../../ui/section";
 import { Stack } from "../../ui/stack";
 import { Status } from "../../ui/status";
@@ -44,6 +45,7 @@ function TrackingState({ container, tracking }: VoyageProps): ReactNode {
   const { t } = useTranslation();
   const position = tracking.positions.at(-1);
   if (position) return <PositionAge reportedAt={position.reportedAt} />;
+  if (tracking.isUnavailable) return null;
   if (!tracking.isConnected) return <Caption>{t("tracking.notConnected")}</Caption>;
   return <Caption>{t(container.vesselImo ? "tracking.noPosition" : "tracking.needsImo")}</Caption>;
 }
@@ -108,6 +110,11 @@ export function VoyageSection({ container }: { container: ContainerSummary }): R
   return (
     <Section title={t("tracking.title")} isPadded>
       <Stack gap="sm">
+        {tracking.isUnavailable && (
+          <Banner tone="warning" title={t("tracking.unavailable")}>
+            {t("tracking.unavailableHint")}
+          </Banner>
+        )}
         <VoyageMap container={container} tracking={tracking} />
         <TrackingState container={container} tracking={tracking} />
       </Stack>

@@ -71,6 +71,7 @@ export async function setPin(
 export const refreshPinsJob: Job<{ companyId: string }> = {
   name: "refresh-pins",
   retryCount: 3,
+  callsConnector: true,
   run: (services, { companyId }) =>
     runAsJob(services, companyId, "geocoding", async (ctx) => {
       if ((await getDepot(ctx)).pin?.precision !== "manual") await locateDepot(ctx);

@@ -1,5 +1,7 @@
 import { createCipheriv, createDecipheriv, randomBytes } from "node:crypto";
 import type { Context } from "../../context";
+import { redactText } from "../../logging/redact-text";
+import { describeError } from "../../logging/serialize-error";
 import type { BankAccess } from "../../ports";
 
 const ALGORITHM = "aes-256-gcm";
@@ -37,7 +39,8 @@ export function decryptCredentials(ctx: Context, encrypted: Buffer): Credentials
 
 /** For the log. An adapter's error may quote its request, and carry its headers as properties. */
 export function describeFailure(error: unknown, credentials: Credentials): string {
-  return Object.values(credentials)
-    .sort((a, b) => b.length - a.length)
-    .reduce((text, secret) => text.replaceAll(secret, "[redacted]"), String(error));
+  const secrets = Object.values(credentials).sort((a, b) => b.length - a.length);
+  return describeError(error, (message) =>
+    redactText(secrets.reduce((text, secret) => text.replaceAll(secret, "[redacted]"), message)),
+  );
 }

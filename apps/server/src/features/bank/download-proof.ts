@@ -68,6 +68,7 @@ export const downloadProofJob: Job<{ companyId: string; lineId: string }> = {
   name: "download-proof",
   // A failure shows on the line, which offers to try again.
   retryCount: 0,
+  callsConnector: true,
   async run(services, { companyId, lineId }) {
     const { connection, proof } = await runAsJob(services, companyId, "bank_sync", async (ctx) => ({
       connection: await openConnection(ctx),

@@ -72,6 +72,7 @@ export const syncBankJob: Job<{ companyId: string }> = {
   name: "sync-bank",
   // An outage is shown at once, and the next scheduled sync is its retry.
   retryCount: 0,
+  callsConnector: true,
   async run(services, { companyId }) {
     const connection = await runAsJob(services, companyId, "bank_sync", openConnection);
     if (!connection) return;

@@ -6,23 +6,21 @@ import { sendPortAlerts } from "./send-port-alerts";
 
 interface DailyCheckResult {
   alertCount: number;
-  trackingErrors: unknown[];
+  trackingFailureCount: number;
 }
 
 /** Tracking comes first, so that alerts announce the latest ETA. A rerun repeats nothing. */
 export async function runDailyChecks(ctx: Context): Promise<DailyCheckResult> {
-  const trackingErrors = await trackVessels(ctx);
-  return { trackingErrors, alertCount: await sendPortAlerts(ctx) };
+  const trackingFailureCount = await trackVessels(ctx);
+  return { trackingFailureCount, alertCount: await sendPortAlerts(ctx) };
 }
 
 export const dailyChecksJob: Job<{ companyId: string }> = {
   name: "daily-checks",
   retryCount: 3,
+  callsConnector: true,
   async run(services, { companyId }) {
-    const { trackingErrors } = await runAsJob(services, companyId, "daily_checks", runDailyChecks);
-    for (const err of trackingErrors) {
-      services.logger.error({ err, companyId }, "vessel tracking failed");
-    }
+    await runAsJob(services, companyId, "daily_checks", runDailyChecks);
   },
 };
 

@@ -4,10 +4,7 @@ import { runDailyChecks } from "./daily-checks-job";
 import { dismissPortAlert, listPortAlerts } from "./port-alerts";
 
 export const dailyCheckRoutes: Routes<typeof dailyCheckEndpoints> = {
-  async runDailyChecks(ctx) {
-    const { alertCount, trackingErrors } = await runDailyChecks(ctx);
-    return { alertCount, trackingFailureCount: trackingErrors.length };
-  },
+  runDailyChecks,
   listPortAlerts,
   dismissPortAlert: (ctx, { id }) => dismissPortAlert(ctx, id),
 };

@@ -3,6 +3,7 @@ import type { PortalCompany } from "@iom/core/contract/links";
 import { AppError } from "@iom/core/errors";
 import { sql, type RawBuilder } from "kysely";
 import type { Link, LinkContext } from "../../context";
+import { deferStorageCalls } from "../files/defer-storage-calls";
 import { downloadFile } from "../files/stored-files";
 
 export async function getPortal(ctx: LinkContext): Promise<PortalCompany> {
@@ -32,5 +33,5 @@ export async function getPortalImage(ctx: LinkContext, key: string): Promise<Dow
     where (thumbnail_file_key = ${key} or photo_file_key = ${key}) and ${isProductShown(ctx.link)}
   `.execute(ctx.db);
   if (rows.length === 0) throw new AppError("not_found");
-  return downloadFile(ctx, key);
+  return downloadFile(deferStorageCalls(ctx), key);
 }

@@ -1,4 +1,5 @@
 import type { Place } from "@iom/core/contract/addresses";
+import type { Coordinates } from "@iom/core/contract/maps";
 import type { Timing } from "@iom/core/contract/rounds";
 import { Durations, type DurationMatrix } from "@iom/core/rules/durations";
 import { orderStops } from "@iom/core/rules/order-stops";
@@ -7,16 +8,26 @@ import { z } from "zod";
 import type { Context } from "../../context";
 import { anyOf } from "../../db/any-of";
 import { updateRows } from "../../db/records";
+import type { Routing } from "../../ports";
 import { getDepot } from "../addresses/read-places";
 import { loadRound, type LoadedRound, type LoadedStop } from "./load-rounds";
 
-const ROUTING_TIMEOUT_MS = 10_000;
+const ROUTING_TIMEOUT_MS = 5000;
 
 interface Route {
   stops: readonly LoadedStop[];
   timing: Timing;
   /** Index 0 is the depot, and the stops follow in order. */
   durations: DurationMatrix | null;
+}
+
+async function fetchDurations(
+  routing: Routing,
+  points: readonly Coordinates[],
+): Promise<DurationMatrix> {
+  const answer = await routing.fetchDurations(points, AbortSignal.timeout(ROUTING_TIMEOUT_MS));
+  const Row = z.array(z.number().min(0).max(1e7)).length(points.length);
+  return z.array(Row).length(points.length).parse(answer);
 }
 
 /** A round can be driven without times, so a failure only sets the reason that the screen gives. */
@@ -28,13 +39,11 @@ export async function fetchRoute(ctx: Context, stops: readonly LoadedStop[]): Pr
   const points = places.flatMap(({ pin }) => (pin ? [{ lat: pin.lat, lng: pin.lng }] : []));
   if (points.length < places.length) return { stops, timing: "pin_missing", durations: null };
 
-  const Matrix = z
-    .array(z.array(z.number().min(0).max(1e7)).length(points.length))
-    .length(points.length);
   try {
-    const answer = await routing.fetchDurations(points, AbortSignal.timeout(ROUTING_TIMEOUT_MS));
-    const timing = routing.isApproximate ? "approximate" : "road";
-    return { stops, timing, durations: Matrix.parse(answer) };
+    const durations = await ctx.callExternal("routing", points, () =>
+      fetchDurations(routing, points),
+    );
+    return { stops, timing: routing.isApproximate ? "approximate" : "road", durations };
   } catch {
     return { stops, timing: "routing_failed", durations: null };
   }

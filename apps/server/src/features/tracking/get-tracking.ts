@@ -22,9 +22,16 @@ export async function getTracking(ctx: Context, containerId: string): Promise<Tr
     .where("containerId", "=", containerId)
     .orderBy("createdAt", "desc")
     .execute();
+  const failure = await ctx.db
+    .selectFrom("trackingFailures")
+    .select("id")
+    .where("containerId", "=", containerId)
+    .executeTakeFirst();
 
+  const isConnected = ctx.ports.vessels !== undefined;
   return {
-    isConnected: ctx.ports.vessels !== undefined,
+    isConnected,
+    isUnavailable: isConnected && container.vesselImo !== null && failure !== undefined,
     mapTiles: ctx.mapTiles,
     portLoading: findSeaPort(container.portLoading),
     portDischarge: findSeaPort(container.portDischarge),

@@ -40,12 +40,9 @@ function listVoyages(ctx: Context, containerIds?: readonly string[]): Promise<Tr
     .execute();
 }
 
-async function fetchReport(
-  tracker: VesselTracker,
-  voyage: TrackedVoyage,
-): Promise<[TrackedVoyage, Report | null]> {
+async function fetchReport(tracker: VesselTracker, voyage: Voyage): Promise<Report | null> {
   const report = await tracker.fetchReport(voyage, AbortSignal.timeout(REPORT_TIMEOUT_MS));
-  return [voyage, Report.nullable().parse(report)];
+  return Report.nullable().parse(report);
 }
 
 /** A vessel announces its next call, which is often not where our container is discharged. */
@@ -59,12 +56,7 @@ function findDischargeEta(
   return eta instanceof Date ? toCalendarDate(eta, ctx.company.timeZone) : eta;
 }
 
-async function saveReport(
-  ctx: Context,
-  voyage: TrackedVoyage,
-  report: Report | null,
-): Promise<void> {
-  if (report === null) return;
+async function saveReport(ctx: Context, voyage: TrackedVoyage, report: Report): Promise<void> {
   const { containerId, imo: vesselImo } = voyage;
   const { lat, lng, updatedAt: reportedAt } = report;
   await ctx.db
@@ -76,34 +68,54 @@ async function saveReport(
   if (eta) await recordEta(ctx, { containerId, source: "tracked", eta });
 }
 
-/** Tracks every container under way by default. Returns the errors of the vessels that failed. */
+/** Returns false when the service failed. Containers on the same voyage share one request. */
+async function trackVoyage(
+  ctx: Context,
+  tracker: VesselTracker,
+  trackedVoyage: TrackedVoyage,
+): Promise<boolean> {
+  const { containerId, ...voyage } = trackedVoyage;
+  let report: Report | null;
+  try {
+    report = await ctx.callExternal("vessels", voyage, () => fetchReport(tracker, voyage));
+  } catch {
+    await ctx.db
+      .insertInto("trackingFailures")
+      .values({ containerId })
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
+    return false;
+  }
+  await ctx.db.deleteFrom("trackingFailures").where("containerId", "=", containerId).execute();
+  if (report) await saveReport(ctx, trackedVoyage, report);
+  return true;
+}
+
+/** Tracks every container under way by default. Returns how many of them failed. */
 export async function trackVessels(
   ctx: Context,
   containerIds?: readonly string[],
-): Promise<unknown[]> {
+): Promise<number> {
   const tracker = ctx.ports.vessels;
-  if (!tracker) return [];
-  const voyages = await listVoyages(ctx, containerIds);
-  const results = await Promise.allSettled(voyages.map((voyage) => fetchReport(tracker, voyage)));
+  if (!tracker) return 0;
 
-  // Taken once the service has answered, like every write to several containers.
+  // Taken by every write to several containers.
   await lockCosts(ctx);
-  const errors: unknown[] = [];
-  for (const result of results) {
-    if (result.status === "fulfilled") await saveReport(ctx, ...result.value);
-    else errors.push(result.reason);
+  let failureCount = 0;
+  for (const voyage of await listVoyages(ctx, containerIds)) {
+    if (!(await trackVoyage(ctx, tracker, voyage))) failureCount++;
   }
-  return errors;
+  return failureCount;
 }
 
 export const trackVesselsJob: Job<{ companyId: string; containerIds?: readonly string[] }> = {
   name: "track-vessels",
   retryCount: 0,
+  callsConnector: true,
   async run(services, { companyId, containerIds }) {
-    const errors = await runAsJob(services, companyId, "vessel_tracking", (ctx) =>
+    await runAsJob(services, companyId, "vessel_tracking", (ctx) =>
       trackVessels(ctx, containerIds),
     );
-    for (const err of errors) services.logger.error({ err, companyId }, "vessel tracking failed");
   },
 };
 

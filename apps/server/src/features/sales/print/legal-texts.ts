@@ -18,7 +18,7 @@ export function listIdentifiers({ siret, vatNumber }: Party, t: TFunction): (str
   ];
 }
 
-/** Gives "Comptoir Belleville, SAS au capital de 50 000 €". */
+/** Gives "Dupont Imports, SAS au capital de 50 000 €". */
 export function describeLegalForm({ name, legalForm, shareCapital }: Seller, t: TFunction): string {
   const capital = shareCapital && t("salesPrint.capital", { amount: shareCapital });
   return joinTexts([name, joinTexts([legalForm, capital], " ")], ", ");
