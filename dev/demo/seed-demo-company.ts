@@ -4,6 +4,7 @@ import type { MovableClock } from "../movable-clock";
 import { reconcileBank } from "./bank";
 import { createCatalogue } from "./catalogue";
 import { DEMO_TIME_ZONE, DemoSchedule } from "./demo-schedule";
+import { enterAssumptions } from "./forecasts";
 import { scheduleImports } from "./imports";
 import { enterLegalDetails } from "./legal-details";
 import { scheduleOrders } from "./orders";
@@ -56,4 +57,5 @@ export async function seedDemoCompany({
   scheduleRounds(schedule, team.seller);
   await schedule.runSteps();
   await reconcileBank(api);
+  await enterAssumptions(api);
 }

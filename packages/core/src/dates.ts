@@ -45,6 +45,12 @@ export function getMonthStart(date: CalendarDate, monthCount = 0): CalendarDate 
   return start.toISOString().slice(0, 10);
 }
 
+/** The Monday on or before `date`. */
+export function getWeekStart(date: CalendarDate): CalendarDate {
+  const daysSinceMonday = (new Date(date).getUTCDay() + 6) % 7;
+  return addDays(date, -daysSinceMonday);
+}
+
 export function countDaysBetween(start: CalendarDate, end: CalendarDate): number {
   return (Date.parse(end) - Date.parse(start)) / DAY_MS;
 }

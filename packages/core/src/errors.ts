@@ -109,6 +109,7 @@ export const FIELD_ERROR_CODES = [
   "already_in_team",
   "rate_missing",
   "date_in_future",
+  "date_before_arrival",
   "vat_exceeds_amount",
   "credit_exceeds_goods",
   "exceeds_outstanding",

@@ -71,6 +71,11 @@ export class Formatter {
     return this.formatInstant(new Date(date), { dateStyle: "medium", timeZone: "UTC" });
   }
 
+  /** For a date whose year is plain: "12 Jan". */
+  formatDay(date: CalendarDate): string {
+    return this.formatInstant(new Date(date), { day: "numeric", month: "short", timeZone: "UTC" });
+  }
+
   /** For a date close to today: "Tuesday 12 January". */
   formatWeekday(date: CalendarDate): string {
     const options = { weekday: "long", day: "numeric", month: "long", timeZone: "UTC" } as const;

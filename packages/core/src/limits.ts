@@ -44,6 +44,7 @@ export const LIMITS = {
   signInCodesPerIpPerHour: 60,
   sessionDays: 90,
   sessionActivityMinutes: 5,
+  forecastDays: 365,
   teamSize: 50,
   invitationDays: 14,
   invitationMailsPerEmailPerDay: 5,

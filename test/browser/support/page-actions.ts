@@ -4,7 +4,7 @@ import { expect, type Locator, type Page } from "@playwright/test";
 
 type Scope = Page | Locator;
 
-export function clickButton(scope: Scope, name: string) {
+export function clickButton(scope: Scope, name: string | RegExp) {
   return scope.getByRole("button", { name, exact: true }).click();
 }
 

@@ -5,6 +5,7 @@ import {
   ArrowLeftRightIcon,
   BookOpenIcon,
   CalculatorIcon,
+  CalendarIcon,
   ClipboardListIcon,
   ChartColumnIcon,
   ContainerIcon,
@@ -80,6 +81,7 @@ const MENU: readonly MenuGroup[] = [
   {
     titleKey: "navigation.company",
     items: [
+      { screen: "CashCalendar", labelKey: "cashCalendar.title", icon: CalendarIcon },
       { screen: "Bank", labelKey: "bank.title", icon: LandmarkIcon },
       { screen: "Accounting", labelKey: "accounting.title", icon: CalculatorIcon },
       { screen: "Team", labelKey: "team.title", icon: UsersIcon },

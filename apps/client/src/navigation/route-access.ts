@@ -31,6 +31,7 @@ const REQUIRED_ENDPOINTS: Partial<Record<RouteName, EndpointName>> = {
   Bank: "listBankLines",
   BankAccounts: "listBankAccounts",
   BankLine: "getBankLine",
+  CashCalendar: "getCashCalendar",
   ImportStatement: "importBankLines",
 
   Accounting: "getAccountingSummary",

@@ -83,6 +83,7 @@ export type RouteParams = {
   Bank: ListRoute;
   BankAccounts: undefined;
   BankLine: RecordRoute;
+  CashCalendar: undefined;
 
   Team: undefined;
   Settings: undefined;
@@ -166,6 +167,7 @@ export const ROUTE_PATHS: Record<RouteName, string> = {
   Bank: "bank",
   BankAccounts: "bank/accounts",
   BankLine: "bank/:id",
+  CashCalendar: "cash-calendar",
 
   Team: "team",
   Settings: "settings",

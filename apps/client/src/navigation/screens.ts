@@ -5,6 +5,7 @@ import { ActivityScreen } from "../features/audit/activity-screen";
 import { BankAccountsScreen } from "../features/bank/accounts-screen";
 import { BankScreen } from "../features/bank/bank-screen";
 import { BankLineScreen } from "../features/bank/line-screen";
+import { CashCalendarScreen } from "../features/cash-calendar/cash-calendar-screen";
 import { BillOfLadingScreen } from "../features/bills-of-lading/bill-of-lading-screen";
 import { CatalogueScreen } from "../features/catalogue/catalogue-screen";
 import { LegalDetailsScreen } from "../features/company/legal-details-screen";
@@ -134,6 +135,7 @@ const SCREENS: { [Name in RouteName]: ComponentType<RouteProps<Name>> } = {
   Bank: BankScreen,
   BankAccounts: BankAccountsScreen,
   BankLine: BankLineScreen,
+  CashCalendar: CashCalendarScreen,
 
   Team: TeamScreen,
   Settings: SettingsScreen,

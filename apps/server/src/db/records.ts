@@ -54,17 +54,26 @@ export async function updateVersioned<Table extends TableWith<"version">>(
   throw new AppError("version_conflict");
 }
 
+/** For columns that are outside the record's form, and so cannot conflict with an edit of it. */
+export function updateRecord<Table extends TableWith<"id">>(
+  ctx: Context,
+  table: Table,
+  { id, ...changes }: { id: string } & Updateable<DB[Table]>,
+): Promise<Saved> {
+  return ctx.db
+    .updateTable(table as "suppliers")
+    .set(changes as Updateable<DB["suppliers"]>)
+    .where("id", "=", id)
+    .returning("id")
+    .executeTakeFirstOrThrow();
+}
+
 export function setArchived(
   ctx: Context,
   table: TableWith<"isArchived">,
   { id, isArchived }: { id: string; isArchived: boolean },
 ): Promise<Saved> {
-  return ctx.db
-    .updateTable(table as "suppliers")
-    .set({ isArchived })
-    .where("id", "=", id)
-    .returning("id")
-    .executeTakeFirstOrThrow();
+  return updateRecord(ctx, table, { id, isArchived });
 }
 
 /** Updates many rows by id in one statement. Every row must have the same keys. */

@@ -6,6 +6,7 @@ import { auditRoutes } from "./audit/routes";
 import { authRoutes } from "./auth/routes";
 import { bankRoutes } from "./bank/routes";
 import { billOfLadingRoutes } from "./bills-of-lading/routes";
+import { cashCalendarRoutes } from "./cash-calendar/routes";
 import { catalogueRoutes } from "./catalogue/routes";
 import { companyRoutes } from "./company/routes";
 import { containerRoutes } from "./containers/routes";
@@ -24,6 +25,7 @@ import { onboardingRoutes } from "./onboarding/routes";
 import { orderRoutes } from "./orders/routes";
 import { paymentDraftRoutes } from "./payment-drafts/routes";
 import { paymentRoutes } from "./payments/routes";
+import { portCountdownRoutes } from "./port-countdowns/routes";
 import { pricingRoutes } from "./pricing/routes";
 import { productRoutes } from "./products/routes";
 import { rateRoutes } from "./rates/routes";
@@ -48,6 +50,7 @@ export const routes: Routes<Endpoints> = {
   ...authRoutes,
   ...bankRoutes,
   ...billOfLadingRoutes,
+  ...cashCalendarRoutes,
   ...catalogueRoutes,
   ...companyRoutes,
   ...containerRoutes,
@@ -66,6 +69,7 @@ export const routes: Routes<Endpoints> = {
   ...orderRoutes,
   ...paymentDraftRoutes,
   ...paymentRoutes,
+  ...portCountdownRoutes,
   ...pricingRoutes,
   ...productRoutes,
   ...rateRoutes,

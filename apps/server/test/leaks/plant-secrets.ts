@@ -79,6 +79,7 @@ async function plantImports(api: ApiClient, secrets) {
   const shippedId = await addSecretImport("B", "shipped");
   const dueContainerId = await addContainer(api, [shippedId], { typedEta: getDate(9) });
   await addCost(api, dueContainerId, secrets.freightEstimate, { isEstimate: true });
+  await api.setPortTerms({ id: dueContainerId, freeDays: 7, dailyCharge: secrets.dailyCharge });
   await addSupplierPayment(api, shippedId, secrets.typedDeposit);
   await api.runDailyChecks({});
 
@@ -150,6 +151,11 @@ async function plantSales(api: ApiClient, secrets, bankAccountId: string, storeI
   await matchLine(api, lineId, [{ kind: "invoice", targetId: invoiceId, amount }]);
 }
 
+async function plantCashAssumptions(api: ApiClient, { typedBalance, weeklyOutgoings, feesPerM3 }) {
+  await api.setCashBalance({ balance: typedBalance, balanceOn: getDate() });
+  await api.setCashAssumptions({ weeklyOutgoings, feesPerM3 });
+}
+
 async function plantCount(api: ApiClient) {
   await api.adjustStock({ productId: MUG_ID, reason: "damaged", qty: 3 });
   const stockCountId = await startCount(api);
@@ -195,6 +201,7 @@ export async function plantSecrets(api: ApiClient, secrets: Record<string, strin
   const store = await addLinkedStore(api, { name: "Corner Shop" });
   const otherStore = await addLinkedStore(api, { name: "Market Hall", city: "Pantin" });
   await plantSales(api, secrets, bankAccountId, store.storeId);
+  await plantCashAssumptions(api, secrets);
   await plantCount(api);
   return {
     ...(await plantRound(api, [store, otherStore])),

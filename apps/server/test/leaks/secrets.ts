@@ -16,6 +16,7 @@ const SECRETS = {
     customs: ["693.47", "1752.86"],
     customsVat: ["86.19", "137.42"],
     freightEstimate: ["1938.71", "3274.16"],
+    dailyCharge: ["118.37", "92.64"],
     billText: ["BillAlpha", "BillOmega"],
   },
   landedCost: {
@@ -30,6 +31,11 @@ const SECRETS = {
   },
   supplierPayments: {
     typedDeposit: ["764.38", "1529.83"],
+  },
+  cashCalendar: {
+    typedBalance: ["48213.76", "19754.38"],
+    weeklyOutgoings: ["1647.29", "2381.53"],
+    feesPerM3: ["27.83", "41.96"],
   },
   suppliers: {
     supplierName: ["FactoryAlpha", "FactoryOmega"],
@@ -53,6 +59,7 @@ export function listMemberClearances(rights: string[]): Clearance[] {
     landedCost: hasRights("purchasePrices", "costs"),
     cash: hasRights("cash"),
     supplierPayments: hasRights("purchasePrices", "cash"),
+    cashCalendar: hasRights("purchasePrices", "costs", "cash"),
     suppliers: true,
   };
   return ALL_CLEARANCES.filter((clearance) => isCleared[clearance]);

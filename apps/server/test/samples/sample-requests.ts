@@ -7,6 +7,7 @@ import { buyingSamples } from "./buying";
 import { companySamples } from "./company";
 import { documentSamples } from "./documents";
 import { createExportSamples } from "./exports";
+import { forecastSamples } from "./forecasts";
 import { onboardingSamples } from "./onboarding";
 import { orderSamples } from "./orders";
 import { paymentDraftSamples } from "./payment-drafts";
@@ -29,6 +30,7 @@ const samples = {
   ...importProgressSamples,
   ...documentSamples,
   ...createExportSamples(prepareSampleRequest),
+  ...forecastSamples,
   ...onboardingSamples,
   ...orderSamples,
   ...paymentDraftSamples,

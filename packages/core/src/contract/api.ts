@@ -7,6 +7,7 @@ import { bankAccountEndpoints } from "./bank-accounts";
 import { bankConnectionEndpoints } from "./bank-connection";
 import { bankLineEndpoints } from "./bank-lines";
 import { billOfLadingEndpoints } from "./bills-of-lading";
+import { cashCalendarEndpoints } from "./cash-calendar";
 import { catalogueEndpoints } from "./catalogue";
 import { companyEndpoints } from "./company";
 import { containerEndpoints } from "./containers";
@@ -25,6 +26,7 @@ import { onboardingEndpoints } from "./onboarding";
 import { orderEndpoints } from "./orders";
 import { paymentDraftEndpoints } from "./payment-drafts";
 import { paymentEndpoints } from "./payments";
+import { portCountdownEndpoints } from "./port-countdowns";
 import { pricingEndpoints } from "./pricing";
 import { productEndpoints } from "./products";
 import { rateEndpoints } from "./rates";
@@ -52,6 +54,7 @@ export const endpoints = {
   ...bankConnectionEndpoints,
   ...bankLineEndpoints,
   ...billOfLadingEndpoints,
+  ...cashCalendarEndpoints,
   ...catalogueEndpoints,
   ...companyEndpoints,
   ...containerEndpoints,
@@ -70,6 +73,7 @@ export const endpoints = {
   ...orderEndpoints,
   ...paymentDraftEndpoints,
   ...paymentEndpoints,
+  ...portCountdownEndpoints,
   ...pricingEndpoints,
   ...productEndpoints,
   ...rateEndpoints,

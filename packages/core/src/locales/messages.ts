@@ -6,6 +6,7 @@ import { bank } from "./bank";
 import { billsOfLading } from "./bills-of-lading";
 import { catalogue } from "./catalogue";
 import { common } from "./common";
+import { cashCalendar } from "./cash-calendar";
 import { company } from "./company";
 import { containers } from "./containers";
 import { costs } from "./costs";
@@ -34,6 +35,7 @@ import { paymentDrafts } from "./payment-drafts";
 import { payments } from "./payments";
 import { phone } from "./phone";
 import { portal } from "./portal";
+import { portCountdowns } from "./port-countdowns";
 import { pricing } from "./pricing";
 import { products } from "./products";
 import { proformas } from "./proformas";
@@ -66,6 +68,7 @@ export const messages = {
   billsOfLading,
   catalogue,
   common,
+  cashCalendar,
   company,
   containers,
   costs,
@@ -94,6 +97,7 @@ export const messages = {
   payments,
   phone,
   portal,
+  portCountdowns,
   pricing,
   products,
   proformas,

@@ -1,3 +1,4 @@
+import { isStageReached, type ImportStatus } from "../lifecycles/import-lifecycle";
 import { roundMoney, type Currency } from "../money/currency";
 import {
   applyPercent,
@@ -9,6 +10,7 @@ import {
   type Decimal,
   type DecimalString,
 } from "../money/decimal";
+import { isHidden, type Hidden } from "../permissions";
 
 interface PayableImport {
   currency: Currency;
@@ -25,6 +27,16 @@ export interface AmountsDue {
   depositDue: Decimal;
   /** Negative when the supplier was overpaid. */
   balance: Decimal;
+}
+
+/** False for a figure that the member may not see. */
+export function isOwed(amount: DecimalString | Hidden): amount is DecimalString {
+  return !isHidden(amount) && toDecimal(amount).gt(0);
+}
+
+/** From the shipment on, what is left of the deposit is paid with the balance. */
+export function isDepositPayable(status: ImportStatus): boolean {
+  return !isStageReached(status, "shipped");
 }
 
 export function computeAmountsDue(order: PayableImport): AmountsDue {

@@ -10,9 +10,8 @@ import { EmptyNote } from "../../ui/empty-state";
 import { LedgerRow } from "../../ui/ledger-row";
 import { Section } from "../../ui/section";
 import { useFormatter } from "../../ui/use-formatter";
+import { OWNER_SCREENS } from "./owner-screens";
 import { useMatchText } from "./use-match-text";
-
-const OWNER_SCREENS = { invoice: "Invoice", import: "Import", container: "Container" } as const;
 
 function MatchRow({ match }: { match: BankMatch }): ReactNode {
   const { target, amount, currency, baseAmount, baseFee } = match;

@@ -19,6 +19,7 @@ import { CostEntries } from "../costs/cost-entries";
 import { CostEntryDialog } from "../costs/cost-entry-dialog";
 import { CostSheetSection } from "../costs/cost-sheet";
 import { FileLink } from "../files/file-link";
+import { PortCountdownSection } from "../port-countdowns/port-countdown-section";
 import { EtaHistory } from "../tracking/eta-history";
 import { VoyageSection } from "../tracking/voyage-section";
 import { ArrivalStatus } from "./arrival-status";
@@ -92,6 +93,7 @@ function ContainerView({ container }: { container: Container }): ReactNode {
       actions={[editAction, scanAction, removeAction]}
     >
       <Columns aside={aside}>
+        <PortCountdownSection containerId={container.id} />
         <VoyageSection container={container} />
         <ContainerOrders container={container} costSheet={sheet} />
         {sheet && (

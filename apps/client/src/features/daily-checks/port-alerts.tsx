@@ -1,5 +1,6 @@
 import type { PortAlert } from "@iom/core/contract/daily-checks";
 import { describePortAlert } from "@iom/core/rules/container-text";
+import { describePortCountdown } from "@iom/core/rules/port-countdown";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
@@ -22,6 +23,8 @@ function AlertRow({ alert }: { alert: PortAlert }): ReactNode {
   const formatter = useFormatter();
   const { colors, isWide } = useTheme();
   const canDismiss = useCanCall("dismissPortAlert");
+  const { data: countdowns } = useQuery("listPortCountdowns", {});
+  const countdown = countdowns?.find(({ container }) => container.id === alert.container.id);
   const tone = alert.previousEta ? "warning" : "info";
   return (
     <Row role="note" style={{ borderRadius: RADIUS, backgroundColor: colors[`${tone}Surface`] }}>
@@ -31,7 +34,9 @@ function AlertRow({ alert }: { alert: PortAlert }): ReactNode {
           <Text variant={isWide ? "strong" : "body"} color={tone}>
             {describePortAlert(alert, t, formatter)}
           </Text>
-          {isWide && <Caption color="text">{t("dailyChecks.advice")}</Caption>}
+          {countdown && (
+            <Caption color="text">{describePortCountdown(countdown, t, formatter)}</Caption>
+          )}
         </Stack>
       </Link>
       {canDismiss && (

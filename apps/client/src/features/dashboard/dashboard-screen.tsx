@@ -15,12 +15,14 @@ import { Screen } from "../../ui/screen";
 import { Columns, Section } from "../../ui/section";
 import { useFormatter } from "../../ui/use-formatter";
 import { CashSection, UnmatchedLinesTile } from "../bank/cash-figures";
+import { LowestWeekTile } from "../cash-calendar/lowest-week";
 import { useContainerTable } from "../containers/use-container-table";
 import { RecentSales } from "../margins/recent-sales";
 import { DashboardChecklist } from "../onboarding/dashboard-checklist";
 import { OrderTiles } from "../orders/order-tiles";
 import { UnpaidInvoicesTile } from "../payments/unpaid-invoices-tile";
 import { PortAlerts } from "../daily-checks/port-alerts";
+import { PortCountdownList } from "../port-countdowns/port-countdown-list";
 import { useScanAction } from "../proformas/use-scan-action";
 import { useNewSupplierAction } from "../suppliers/use-new-supplier-action";
 import { ReceivedInvitations } from "../team/received-invitations";
@@ -60,6 +62,7 @@ function Tiles({ dashboard }: { dashboard: Dashboard }): ReactNode {
       </KeyFigure>
       <OrderTiles />
       <UnmatchedLinesTile cash={dashboard.cash} />
+      <LowestWeekTile />
     </KeyFigures>
   );
 }
@@ -104,6 +107,7 @@ export function DashboardScreen(): ReactNode {
               </>
             }
           >
+            <PortCountdownList />
             <Section title={t("dashboard.arrivals")}>
               <Table
                 items={dashboard.dueContainers}

@@ -1,5 +1,6 @@
 import type { Import } from "@iom/core/contract/imports";
 import { importLifecycle } from "@iom/core/lifecycles/import-lifecycle";
+import { isOwed } from "@iom/core/rules/import-balance";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { isLocalOnly } from "../../data/fields";
@@ -24,7 +25,6 @@ import { useImportFiles } from "../import-files/use-import-files";
 import { ImportBankCheck } from "../payment-drafts/import-bank-check";
 import { ImportDraft } from "../payment-drafts/import-draft";
 import { ReceivedLots } from "../receipts/received-lots";
-import { isOwed } from "../supplier-payments/amount-due";
 import { SupplierPaymentDialog } from "../supplier-payments/payment-dialog";
 import { SupplierPaymentsSection } from "../supplier-payments/payments-section";
 import { VoyageSection } from "../tracking/voyage-section";

@@ -3,6 +3,7 @@ import type { Lot } from "@iom/core/contract/receipts";
 import type { ImportBalance } from "@iom/core/contract/supplier-payments";
 import { importLifecycle, type OpenImportStatus } from "@iom/core/lifecycles/import-lifecycle";
 import { findNextStep, type ImportStep } from "@iom/core/rules/import-next-step";
+import { isOwed } from "@iom/core/rules/import-balance";
 import { useTranslation } from "react-i18next";
 import { useDisabledReason } from "../../data/member";
 import { writes } from "../../data/writes";
@@ -21,7 +22,7 @@ import {
   SplitIcon,
 } from "../../ui/icons";
 import { useFormatter } from "../../ui/use-formatter";
-import { findAmountDue, isOwed } from "../supplier-payments/amount-due";
+import { findAmountDue } from "../supplier-payments/amount-due";
 
 export type ImportDialog = "payment" | "container" | OpenImportStatus;
 

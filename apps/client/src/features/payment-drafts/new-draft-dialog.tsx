@@ -3,6 +3,7 @@ import { PaymentDraftFields } from "@iom/core/contract/payment-drafts";
 import type { ImportBalance } from "@iom/core/contract/supplier-payments";
 import { omitHidden } from "@iom/core/permissions";
 import { DRAFT_PURPOSES } from "@iom/core/rules/payment-drafts";
+import { isOwed } from "@iom/core/rules/import-balance";
 import { randomUUID } from "expo-crypto";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -15,7 +16,7 @@ import { NumberField } from "../../ui/form/number-field";
 import { SelectField } from "../../ui/form/select-field";
 import { useForm } from "../../ui/form/use-form";
 import { Caption } from "../../ui/text";
-import { findAmountDue, isOwed } from "../supplier-payments/amount-due";
+import { findAmountDue } from "../supplier-payments/amount-due";
 
 interface NewDraftDialogProps {
   order: Import;

@@ -14,6 +14,7 @@ import { useTheme } from "../../ui/theme";
 import { useArchiving } from "../../ui/use-archiving";
 import { HistorySection } from "../audit/record-history";
 import { StoredImage } from "../files/stored-image";
+import { ProductForecastSection } from "../restock/product-forecast";
 import { CostHistory } from "../stock/cost-history";
 import { AdjustmentDialog, OpeningStockDialog } from "../stock/move-dialogs";
 import { StockMoves } from "../stock/stock-moves";
@@ -80,6 +81,7 @@ function ProductView({ product }: { product: Product }): ReactNode {
       <Columns aside={aside}>
         {!isWide && photo}
         <ProductFigures product={product} />
+        {!product.isArchived && <ProductForecastSection productId={product.id} />}
         <CostHistory productId={product.id} />
         <StockMoves productId={product.id} />
       </Columns>

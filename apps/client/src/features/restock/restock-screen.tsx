@@ -1,4 +1,8 @@
-import { DEFAULT_COVER_MONTHS, type RestockSuggestion } from "@iom/core/contract/restock";
+import {
+  DEFAULT_COVER_MONTHS,
+  RESTOCK_SORTS,
+  type RestockSuggestion,
+} from "@iom/core/contract/restock";
 import { useNavigation } from "@react-navigation/native";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -14,20 +18,31 @@ import { Caption, Text } from "../../ui/text";
 import { FamilyFilter } from "../products/product-controls";
 import { useProductColumns } from "../products/use-product-columns";
 import { Units } from "../stock/units";
+import { OrderByDate, RunOutDate } from "./forecast-dates";
 import { RestockOrderDialog } from "./restock-order-dialog";
 
 const COVER_MONTH_CHOICES = [1, 2, 3, 4, 6, 9, 12];
-const DETAIL_LAYOUT = { width: 80, align: "right", slot: "detail" } as const;
+const DATE_LAYOUT = { width: 116, slot: "detail" } as const;
+const UNITS_LAYOUT = { width: 76, align: "right" } as const;
 
 function SuggestedQuantity({ suggestion }: { suggestion: RestockSuggestion }): ReactNode {
   const { t } = useTranslation();
-  const { suggestedQty, unitsPerCarton, quoted } = suggestion;
-  if (suggestedQty === 0) return <Text color="textMuted">{t("restock.covered")}</Text>;
+  const { suggestedQty, unitsPerCarton, incoming, quoted, watcherCount } = suggestion;
+  if (suggestedQty === 0) {
+    return incoming > 0 ? (
+      <Text color="textMuted">{t("restock.covered")}</Text>
+    ) : (
+      <Units value={0} />
+    );
+  }
   return (
     <Stack align="flex-end">
       <Units variant="strong" value={suggestedQty} />
       {unitsPerCarton !== null && (
         <Caption>{t("common.cartons", { count: suggestedQty / unitsPerCarton })}</Caption>
+      )}
+      {watcherCount > 0 && (
+        <Caption align="right">{t("restock.watchers", { count: watcherCount })}</Caption>
       )}
       {quoted > 0 && (
         <Caption color="warning" align="right">
@@ -43,7 +58,7 @@ function useColumns(): Column<RestockSuggestion>[] {
   const { name, sku } = useProductColumns();
   return [
     name,
-    { ...sku, isOptional: true },
+    { ...sku, width: 72, isOptional: true },
     {
       title: t("restock.supplier"),
       flex: 1.6,
@@ -51,24 +66,26 @@ function useColumns(): Column<RestockSuggestion>[] {
       render: (row) => row.supplierName,
     },
     {
-      ...DETAIL_LAYOUT,
+      ...DATE_LAYOUT,
+      title: t("restock.orderBy"),
+      render: (row) => <OrderByDate dates={row} variant="strong" />,
+    },
+    { ...DATE_LAYOUT, title: t("restock.runsOut"), render: (row) => <RunOutDate dates={row} /> },
+    {
+      ...UNITS_LAYOUT,
       title: t("stock.available"),
+      slot: "detail",
       render: (row) => <Units value={row.available} color={row.isLow ? "warning" : "text"} />,
     },
     {
-      ...DETAIL_LAYOUT,
+      ...UNITS_LAYOUT,
       title: t("stock.incoming"),
       render: (row) => <Units value={row.incoming} />,
     },
     {
-      ...DETAIL_LAYOUT,
+      ...UNITS_LAYOUT,
       title: t("restock.monthlySales"),
       render: (row) => <Units value={row.monthlySales} />,
-    },
-    {
-      ...DETAIL_LAYOUT,
-      title: t("restock.lasts"),
-      render: (row) => row.daysLeft !== null && t("restock.days", { count: row.daysLeft }),
     },
     {
       title: t("restock.toOrder"),
@@ -88,6 +105,7 @@ export function RestockScreen({ route }: RouteProps<"Restock">): ReactNode {
   const coverMonths =
     COVER_MONTH_CHOICES.find((months) => String(months) === route.params?.months) ??
     DEFAULT_COVER_MONTHS;
+  const sort = route.params?.sort === "family" ? "family" : "urgency";
 
   const orderAction = {
     label: t("restock.startImport"),
@@ -98,6 +116,13 @@ export function RestockScreen({ route }: RouteProps<"Restock">): ReactNode {
   const controls = (
     <>
       <FamilyFilter />
+      <FilterButton
+        label={t("restock.sort")}
+        options={RESTOCK_SORTS.map((value) => ({ value, label: t(`restock.sorts.${value}`) }))}
+        value={sort}
+        valueText={t(`restock.sorts.${sort}`)}
+        onChange={(value) => navigation.setParams({ sort: value } as never)}
+      />
       <FilterButton
         label={t("restock.cover")}
         options={COVER_MONTH_CHOICES.map((count) => ({
@@ -120,10 +145,10 @@ export function RestockScreen({ route }: RouteProps<"Restock">): ReactNode {
     >
       <List
         endpoint="listRestockSuggestions"
-        input={{ coverMonths }}
+        input={{ coverMonths, sort }}
         controls={controls}
         columns={columns}
-        getGroup={(row) => row.family ?? t("restock.noFamily")}
+        getGroup={sort === "family" ? (row) => row.family ?? t("restock.noFamily") : undefined}
         getTarget={(row) => toRecord("Product", row.id)}
         empty={{ icon: CircleCheckIcon, title: t("restock.empty"), hint: t("restock.emptyHint") }}
       />

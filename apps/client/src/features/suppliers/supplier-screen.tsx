@@ -17,6 +17,7 @@ import { useFormatter } from "../../ui/use-formatter";
 import { HistorySection } from "../audit/record-history";
 import { useImportTable } from "../imports/use-import-table";
 import { useScanAction } from "../proformas/use-scan-action";
+import { SupplierLeadTime } from "../restock/lead-time";
 import { SupplierAccounts } from "./supplier-accounts";
 
 function SupplierView({ supplier }: { supplier: Supplier }): ReactNode {
@@ -39,6 +40,7 @@ function SupplierView({ supplier }: { supplier: Supplier }): ReactNode {
       <Fact label={t("common.currency")}>{supplier.currency}</Fact>
       <Fact label={t("common.email")}>{supplier.email}</Fact>
       <Fact label={t("common.notes")}>{supplier.notes}</Fact>
+      <SupplierLeadTime supplierId={supplier.id} />
     </Section>
   );
   return (

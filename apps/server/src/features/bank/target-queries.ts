@@ -101,25 +101,30 @@ function selectSupplierPayments(
   `;
 }
 
+/** What no bank line has paid of the cost entry `bill`. A transfer's fee is paid with its transfer. */
+export const unpaidBillAmount = sql<DecimalString>`case
+  when bill.supplier_payment_id is not null then 0
+  when exists (select from bank_matches where fee_entry_id = bill.id) then 0
+  else sign(bill.amount) * greatest(abs(bill.amount) - (
+    select coalesce(sum(amount), 0) from bank_matches where cost_entry_id = bill.id
+  ), 0)
+end`;
+
 function selectBills(scope: TargetScope): RawBuilder<TargetRow> {
-  const isOpen = sql`
-    not is_estimate and supplier_payment_id is null and abs(amount) > paid
-    and not exists (select from bank_matches where fee_entry_id = bill.id)
-  `;
+  const isOpen = sql`not is_estimate and ${unpaidBillAmount} <> 0`;
   // A bill has no supplier. Its label may hold a name, and the bill's own number.
   return sql`
     select bill.id as target_id, coalesce(number, bill_of_lading_number, ref) as label,
       bill.label as party, type as cost_type, billed_on as date, bill.currency, fx_rate as own_rate,
       case when container_id is null then 'import' else 'container' end as owner_kind,
       coalesce(container_id, import_id) as owner_id,
-      case when ${isOpen} then sign(amount) * paid - amount else 0 end as amount,
+      case when is_estimate then 0 else -${unpaidBillAmount} end as amount,
       array_remove(
         array[number, bill_of_lading_number, ref, substring(bill.label from '[^ ]*[0-9]{3}[^ ]*')],
         null
       ) as references
     from cost_entries bill
-    left join containers on containers.id = container_id left join imports on imports.id = import_id,
-      lateral (select coalesce(sum(amount), 0) as paid from bank_matches where cost_entry_id = bill.id) p
+    left join containers on containers.id = container_id left join imports on imports.id = import_id
     where ${"ids" in scope ? sql`bill.id = any(${scope.ids})` : isOpen}
     order by billed_on, bill.seq
   `;

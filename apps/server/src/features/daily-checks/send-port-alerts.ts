@@ -1,14 +1,17 @@
 import type { PortAlert } from "@iom/core/contract/daily-checks";
+import type { PortCountdown } from "@iom/core/contract/port-countdowns";
 import { Formatter } from "@iom/core/format";
 import type { Language } from "@iom/core/language";
 import { getTranslator } from "@iom/core/locales/translator";
 import { describePortAlert } from "@iom/core/rules/container-text";
+import { describePortCountdown } from "@iom/core/rules/port-countdown";
 import { sql } from "kysely";
 import type { Context } from "../../context";
 import { queueMail } from "../../mail/queue-mail";
 import { renderMail, type MailBlock } from "../../mail/render-mail";
 import type { Mail } from "../../ports";
 import { isContainerDue } from "../containers/read-containers";
+import { listPortCountdowns } from "../port-countdowns/read-countdowns";
 import { IS_ACTIVE_MEMBER } from "../team/user-status";
 import { announcedEta, listPortAlerts } from "./port-alerts";
 
@@ -30,15 +33,21 @@ async function insertDueAlerts(ctx: Context): Promise<Set<string>> {
   return new Set(rows.map((row) => row.id));
 }
 
-function composeMail(ctx: Context, alert: PortAlert, { email, language }: Recipient): Mail {
+function composeMail(
+  ctx: Context,
+  alert: PortAlert,
+  countdown: PortCountdown | undefined,
+  { email, language }: Recipient,
+): Mail {
   const t = getTranslator(language);
   const { id, vesselName, portDischarge } = alert.container;
-  const subject = describePortAlert(alert, t, new Formatter(language));
+  const formatter = new Formatter(language);
+  const subject = describePortAlert(alert, t, formatter);
   const paragraphs = [
     `${subject}.`,
     vesselName && t("dailyChecks.mailVessel", { name: vesselName }),
     portDischarge && t("dailyChecks.mailPort", { name: portDischarge }),
-    t("dailyChecks.advice"),
+    countdown ? describePortCountdown(countdown, t, formatter) : t("dailyChecks.advice"),
   ];
   const html = renderMail(ctx.company.name, [
     ...paragraphs.flatMap((text): MailBlock[] => (text ? [{ kind: "paragraph", text }] : [])),
@@ -59,8 +68,10 @@ export async function sendPortAlerts(ctx: Context): Promise<number> {
     .where("role", "=", "owner")
     .where(IS_ACTIVE_MEMBER)
     .execute();
+  const countdowns = await listPortCountdowns(ctx);
   for (const alert of alerts) {
-    for (const owner of owners) await queueMail(ctx, composeMail(ctx, alert, owner));
+    const countdown = countdowns.find(({ container }) => container.id === alert.container.id);
+    for (const owner of owners) await queueMail(ctx, composeMail(ctx, alert, countdown, owner));
   }
   return alerts.length;
 }

@@ -31,8 +31,11 @@ export async function getRestockLines(
   const linesByProduct = new Map(latestLines.map((line) => [line.productId, line]));
 
   const lines = suggestions
-    .filter((suggestion) => suggestion.supplierId === supplierId && suggestion.suggestedQty > 0)
-    .map(({ id, sku, suggestedQty }) => {
+    .filter(
+      ({ plan, suggestedQty }) => plan.leadTime?.supplierId === supplierId && suggestedQty > 0,
+    )
+    .map(({ plan, suggestedQty }) => {
+      const { id, sku } = plan.product;
       const line = getRequired(linesByProduct, id);
       // The supplier's carton and priced unit may differ from the product's own.
       const cartonQty = roundUpToCartons(suggestedQty, line.unitsPerCarton);

@@ -1,18 +1,65 @@
 import { groupBy } from "@iom/core/collections";
 import type { InputOf } from "@iom/core/contract/api";
 import type { Page } from "@iom/core/contract/paging";
-import type { RestockOrder, RestockSuggestion } from "@iom/core/contract/restock";
+import type {
+  ProductForecast,
+  RestockDates,
+  RestockOrder,
+  RestockSuggestion,
+} from "@iom/core/contract/restock";
+import { addDays } from "@iom/core/dates";
+import { AppError } from "@iom/core/errors";
+import { computeDemand, DAYS_PER_MONTH } from "@iom/core/rules/restock";
+import { getRunOutDay } from "@iom/core/rules/stock-forecast";
 import type { Context } from "../../context";
-import { computeSuggestions } from "./compute-suggestions";
+import { computeSuggestions, type Suggestion } from "./compute-suggestions";
+import { planRestock, type RestockPlan } from "./plan-restock";
+
+/** Without a lead time, the run-out is the latest that an order could be due. */
+function getDeadlineDay({ orderByDay, forecast, facts }: RestockPlan): number {
+  if (forecast) return orderByDay ?? getRunOutDay(forecast);
+  return facts.waitingQty > facts.incoming ? 0 : Number.MAX_SAFE_INTEGER;
+}
+
+function toRestockDates({ today }: Context, plan: RestockPlan): RestockDates {
+  const { facts, history, forecast, orderByDay } = plan;
+  return {
+    monthlySales: computeDemand(facts.pace, DAYS_PER_MONTH),
+    paceSource: facts.pace.source,
+    watcherCount: history.watcherCount,
+    daysLeft: forecast?.daysLeft ?? null,
+    runsOutOn: forecast && addDays(today, getRunOutDay(forecast)),
+    gaps: (forecast?.gaps ?? []).map(({ startDay, endDay }) => ({
+      startsOn: addDays(today, startDay),
+      dayCount: endDay - startDay,
+    })),
+    orderBy: orderByDay === null ? null : addDays(today, orderByDay),
+  };
+}
+
+function toRestockSuggestion(ctx: Context, { plan, suggestedQty }: Suggestion): RestockSuggestion {
+  const { product, levels, leadTime } = plan;
+  return {
+    ...product,
+    ...levels,
+    ...toRestockDates(ctx, plan),
+    suggestedQty,
+    supplierId: leadTime?.supplierId ?? null,
+    supplierName: leadTime?.supplierName ?? null,
+  };
+}
 
 export async function listRestockSuggestions(
   ctx: Context,
   query: InputOf<"listRestockSuggestions">,
 ): Promise<Page<RestockSuggestion>> {
   const suggestions = await computeSuggestions(ctx, query);
+  if (query.sort === "urgency") {
+    suggestions.sort((a, b) => getDeadlineDay(a.plan) - getDeadlineDay(b.plan));
+  }
   const end = query.offset + query.limit;
   return {
-    items: suggestions.slice(query.offset, end),
+    items: suggestions.slice(query.offset, end).map((item) => toRestockSuggestion(ctx, item)),
     nextOffset: end < suggestions.length ? end : null,
   };
 }
@@ -22,10 +69,26 @@ export async function listRestockOrders(
   query: InputOf<"listRestockOrders">,
 ): Promise<RestockOrder[]> {
   const suggestions = await computeSuggestions(ctx, query);
-  const toOrder = suggestions.filter((suggestion) => suggestion.suggestedQty > 0);
-  return [...groupBy(toOrder, (suggestion) => suggestion.supplierId).values()].flatMap((group) => {
-    const { supplierId, supplierName } = group[0];
-    if (supplierId === null || supplierName === null) return [];
-    return { supplierId, supplierName, productCount: group.length };
-  });
+  const suppliers = suggestions
+    .filter((suggestion) => suggestion.suggestedQty > 0)
+    .flatMap(({ plan }) => plan.leadTime ?? []);
+  const groups = groupBy(suppliers, (supplier) => supplier.supplierId);
+  return [...groups.values()].map((group) => ({ ...group[0], productCount: group.length }));
+}
+
+export async function getProductForecast(
+  ctx: Context,
+  productId: string,
+): Promise<ProductForecast> {
+  const [plan] = await planRestock(ctx, { productId });
+  if (!plan) throw new AppError("not_found");
+  const { history, facts, leadTime, lots, forecast } = plan;
+  return {
+    ...history,
+    ...toRestockDates(ctx, plan),
+    waitingQty: facts.waitingQty,
+    leadTime,
+    coveredUntil: forecast && addDays(ctx.today, forecast.depletionDay),
+    incomingLots: lots.map(({ lot, arrival }) => ({ ...lot, arrival })),
+  };
 }

@@ -1,7 +1,7 @@
 import { indexById } from "@iom/core/collections";
 import type { StockLevels } from "@iom/core/contract/stock";
 import type { CalendarDate } from "@iom/core/dates";
-import { sql } from "kysely";
+import { sql, type RawBuilder } from "kysely";
 import type { Context } from "../../context";
 import { anyOf } from "../../db/any-of";
 import { lockProducts } from "./stock-balances";
@@ -31,6 +31,11 @@ const awaitedLines = sql`(
   from imports join import_lines on import_id = imports.id
   where status not in ('received', 'cancelled')
 )`;
+
+/** Without `productIds`, every product matches. */
+export function matchesProducts(productIds: readonly string[] | undefined): RawBuilder<boolean> {
+  return productIds ? sql`product_id = any(${productIds})` : sql`true`;
+}
 
 export interface Reservation {
   storeOrderId: string;
@@ -64,7 +69,7 @@ export async function sumReservedUnits(
 ): Promise<Map<string, number>> {
   const { rows } = await sql<{ id: string; qty: number }>`
     select product_id as id, sum(qty) as qty from ${reservations} reservation
-    where ${productIds ? sql`product_id = any(${productIds})` : sql`true`}
+    where ${matchesProducts(productIds)}
     group by product_id
   `.execute(ctx.db);
   return new Map(rows.map(({ id, qty }) => [id, qty]));
@@ -105,11 +110,11 @@ export async function lockAvailability(
   return subtractReservations(ctx, await lockProducts(ctx, productIds));
 }
 
-/** Adds the reserved, available, incoming and quoted units to each product, in one query. */
-export async function addStockLevels<Product extends { id: string; onHand: number }>(
+/** Loads `productIds`, or else every product, in one query. */
+export async function loadStockLevels(
   ctx: Context,
-  products: readonly Product[],
-): Promise<(Product & StockLevels)[]> {
+  productIds?: readonly string[],
+): Promise<(product: { id: string; onHand: number }) => StockLevels> {
   const { rows } = await sql<{ id: string; reserved: number; incoming: number; quoted: number }>`
     select product_id as id,
       coalesce(sum(qty) filter (where level = 'reserved'), 0)::bigint as reserved,
@@ -121,13 +126,23 @@ export async function addStockLevels<Product extends { id: string; onHand: numbe
       select product_id, qty, case when is_ordered then 'incoming' else 'quoted' end
       from ${awaitedLines} line
     ) quantity
-    where product_id = any(${products.map((product) => product.id)})
+    where ${matchesProducts(productIds)}
     group by product_id
   `.execute(ctx.db);
 
   const levelsByProduct = indexById(rows);
-  return products.map((product) => {
-    const { reserved = 0, incoming = 0, quoted = 0 } = levelsByProduct.get(product.id) ?? {};
-    return { ...product, reserved, available: product.onHand - reserved, incoming, quoted };
-  });
+  return ({ id, onHand }) => {
+    const { reserved = 0, incoming = 0, quoted = 0 } = levelsByProduct.get(id) ?? {};
+    return { onHand, reserved, available: onHand - reserved, incoming, quoted };
+  };
+}
+
+/** Adds the reserved, available, incoming and quoted units to each product. */
+export async function addStockLevels<Product extends { id: string; onHand: number }>(
+  ctx: Context,
+  products: readonly Product[],
+): Promise<(Product & StockLevels)[]> {
+  const productIds = products.map((product) => product.id);
+  const getLevels = await loadStockLevels(ctx, productIds);
+  return products.map((product) => ({ ...product, ...getLevels(product) }));
 }

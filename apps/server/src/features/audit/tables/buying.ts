@@ -195,6 +195,7 @@ export const buyingTables: Tables = {
       country: country("common.country"),
       currency: text("common.currency"),
       email: text("common.email"),
+      typed_lead_days: number("restock.leadDays"),
       notes: text("common.notes"),
       is_archived: flag("audit.fields.archived"),
     },

@@ -1,18 +1,34 @@
+import { CASH_CALENDAR_RIGHTS } from "@iom/core/contract/cash-calendar";
 import { MentionsByLanguage } from "@iom/core/contract/company";
 import { ANY_MEMBER } from "@iom/core/contract/endpoint";
 import { FILE_KIND_NAMES, FILE_KINDS } from "@iom/core/file-kinds";
 import type { SalesDocKind } from "@iom/core/lifecycles/sales-lifecycle";
 import { hasPermissions, type Permission, type Right } from "@iom/core/permissions";
+import type { ParseKeys } from "i18next";
 import { sql } from "kysely";
 import {
   INTERNAL,
+  type Column,
   type Row,
   type RowChange,
   type Tables,
   type Verb,
   type View,
 } from "../declaration";
-import { choice, country, duration, number, percent, reference, text, timestamp } from "./columns";
+import {
+  choice,
+  country,
+  date,
+  duration,
+  getBaseCurrency,
+  money,
+  number,
+  percent,
+  reference,
+  restricted,
+  text,
+  timestamp,
+} from "./columns";
 
 export function listReadableFileKinds(granted: readonly Permission[]): string[] {
   return FILE_KIND_NAMES.filter((kind) => hasPermissions(granted, FILE_KINDS[kind].read));
@@ -38,6 +54,10 @@ function getMemberVerb({ written, row }: RowChange): Verb | undefined {
 function getLinkVerb({ written, row }: RowChange): Verb | undefined {
   if (!written.revoked_at) return undefined;
   return row.kind === "catalogue" ? "revoked" : "revokedLink";
+}
+
+function declareCashAmount(label: ParseKeys): Column {
+  return restricted(CASH_CALENDAR_RIGHTS, money(label, getBaseCurrency));
 }
 
 export const companyTables: Tables = {
@@ -71,6 +91,16 @@ export const companyTables: Tables = {
       iban: text("company.details.iban"),
       bic: text("company.details.bic"),
       mentions: { label: "company.mentions", format: formatMentions },
+      typed_balance: declareCashAmount("cashCalendar.balance"),
+      typed_balance_on: restricted(CASH_CALENDAR_RIGHTS, date("cashCalendar.balanceOn")),
+      weekly_outgoings: declareCashAmount("cashCalendar.weeklyOutgoings"),
+      balance_advance_days: restricted(
+        CASH_CALENDAR_RIGHTS,
+        number("cashCalendar.balanceAdvanceDays"),
+      ),
+      freight_per_m3: declareCashAmount("cashCalendar.freightPerM3"),
+      customs_per_m3: declareCashAmount("cashCalendar.customsPerM3"),
+      fees_per_m3: declareCashAmount("cashCalendar.feesPerM3"),
       is_checklist_dismissed: INTERNAL,
     },
   },

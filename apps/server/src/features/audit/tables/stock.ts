@@ -58,6 +58,7 @@ export const stockTables: Tables = {
       sku: text("products.sku"),
       family: text("products.family"),
       base_price: unitPrice("products.basePrice", getBaseCurrency),
+      typed_monthly_sales: number("restock.expectedSales"),
       threshold: number("products.threshold"),
       barcode: text("products.barcode"),
       units_per_carton: number("products.unitsPerCarton"),

@@ -1,0 +1,5 @@
+export const OWNER_SCREENS = {
+  invoice: "Invoice",
+  import: "Import",
+  container: "Container",
+} as const;
