@@ -51,10 +51,13 @@ test.for([
   { dayCount: 6, expected: "0.00" },
   { dayCount: 7, expected: "85.50" },
   { dayCount: 9, expected: "256.50" },
-])("$dayCount days after arrival, the charge is $expected", async ({ dayCount, expected }, { api }) => {
-  const { id } = await addShipmentWithTerms(api, { arrivedOn: getDate(-dayCount) });
-  expect((await getCountdown(api, id)).charge.total).toBe(expected);
-});
+])(
+  "$dayCount days after arrival, the charge is $expected",
+  async ({ dayCount, expected }, { api }) => {
+    const { id } = await addShipmentWithTerms(api, { arrivedOn: getDate(-dayCount) });
+    expect((await getCountdown(api, id)).charge.total).toBe(expected);
+  },
+);
 
 test("leaving the port ends the countdown and its charge", async ({ api, clock }) => {
   const { id } = await addShipmentWithTerms(api, { arrivedOn: getDate(-9) });

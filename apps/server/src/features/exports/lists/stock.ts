@@ -68,6 +68,8 @@ export const stockColumns = {
     { field: "incoming", type: "number" },
     { field: "monthlySales", type: "number" },
     { field: "daysLeft", type: "number" },
+    { field: "runsOutOn", type: "date" },
+    { field: "orderBy", type: "date" },
     { field: "suggestedQty", type: "number" },
     { field: "unitsPerCarton", type: "number" },
   ],
