@@ -2,6 +2,7 @@ import { getTranslator } from "@iom/core/locales/translator";
 import { expect } from "@playwright/test";
 import pg from "pg";
 import { addContainer, addFile, PDF_BYTES } from "../../apps/server/test/support/builders";
+import { startHttpStub } from "../../apps/server/test/support/http-stub";
 import { addSubmittedOrder } from "../../apps/server/test/support/order-builders";
 import { addStopOrders, planRound } from "../../apps/server/test/support/round-builders";
 import { startS3Stub } from "../../apps/server/test/support/s3-stub";
@@ -9,7 +10,6 @@ import { COMPANY_FIELDS, createEmail } from "../../apps/server/test/support/test
 import { startOsrmStub } from "../../connectors/test/support/osrm-stub";
 import { QONTO_CREDENTIALS, startQontoStub } from "../../connectors/test/support/qonto-stub";
 import { VESSELFINDER_KEY, VOYAGE } from "../../connectors/test/support/vesselfinder-stub";
-import { startHttpStub } from "../../apps/server/test/support/http-stub";
 import { connectApi, fetchSignInCode } from "../../dev/api-session";
 import { setSessionCookie } from "./support/browser-test";
 import { runMainJob } from "./support/main-job-steps";

@@ -12,7 +12,7 @@ import { ExternalCalls, PendingCallError, type CallExternal } from "./external-c
 import type { Ports } from "./ports";
 import type { ServerSettings } from "./settings";
 
-/** A third run is needed only when a concurrent write changes the input of an external call. */
+/** Two suffice, unless concurrent writes keep changing the input of an external call. */
 const MAX_RUN_COUNT = 4;
 
 /** Process-wide dependencies. `database` sees every company, so features never receive it. */
