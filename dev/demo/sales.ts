@@ -12,7 +12,7 @@ const SALE_COUNT = 20;
 const CREDITED_SALE_INDEX = 9;
 
 /** How each store pays, in the order of the stores. */
-const PAYMENT_HABITS = [
+export const PAYMENT_HABITS = [
   { method: "transfer", delayDays: 12, sharePct: 100 },
   { method: "transfer", delayDays: 28, sharePct: 100 },
   { method: "cheque", delayDays: 20, sharePct: 50 },
@@ -44,7 +44,7 @@ async function buildSale(
   return { id: randomUUID(), storeId, lines };
 }
 
-async function payInvoice(
+export async function payInvoice(
   api: ApiClient,
   id: string,
   habit: (typeof PAYMENT_HABITS)[number],

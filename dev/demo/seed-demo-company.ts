@@ -8,11 +8,13 @@ import { enterAssumptions } from "./forecasts";
 import { scheduleImports } from "./imports";
 import { enterLegalDetails } from "./legal-details";
 import { scheduleOrders } from "./orders";
+import { scheduleSoldOutShipment } from "./paybacks";
 import { scheduleRounds } from "./rounds";
 import { scheduleSales } from "./sales";
 import { scheduleStock } from "./stock";
 import { createStores } from "./stores";
 import { createTeam } from "./team";
+import { scheduleLosingQuote } from "./verdicts";
 
 export const DEMO_EMAIL = "demo@example.com";
 
@@ -55,6 +57,8 @@ export async function seedDemoCompany({
   scheduleOrders(schedule, team.seller, storeIds);
   scheduleStock(schedule, api, team.storekeeper);
   scheduleRounds(schedule, team.seller);
+  scheduleSoldOutShipment(schedule, api, catalogue, storeIds);
+  scheduleLosingQuote(schedule, api, catalogue);
   await schedule.runSteps();
   await reconcileBank(api);
   await enterAssumptions(api);

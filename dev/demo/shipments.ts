@@ -39,6 +39,19 @@ const BACKORDER: Shipment = {
 export const SHIPMENTS: Shipment[] = [
   {
     container: {
+      mode: "groupage",
+      billOfLadingNumber: "IZM041876",
+      vesselName: "Aegean Star",
+      portLoading: "Izmir",
+      portDischarge: "Marseille",
+    },
+    departureDay: -116,
+    arrivalDay: -107,
+    orders: [{ ref: "ACS-0790", supplier: "glass", quoteDay: -146 }],
+    costs: { freightUsd: "610", forwarder: "370", customs: "95" },
+  },
+  {
+    container: {
       number: "TQLU3657988",
       vesselName: "Coral Meridian",
       portLoading: "Ningbo",

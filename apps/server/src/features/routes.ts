@@ -23,6 +23,7 @@ import { linkRoutes } from "./links/routes";
 import { marginRoutes } from "./margins/routes";
 import { onboardingRoutes } from "./onboarding/routes";
 import { orderRoutes } from "./orders/routes";
+import { paybackRoutes } from "./paybacks/routes";
 import { paymentDraftRoutes } from "./payment-drafts/routes";
 import { paymentRoutes } from "./payments/routes";
 import { portCountdownRoutes } from "./port-countdowns/routes";
@@ -42,6 +43,7 @@ import { supplierPaymentRoutes } from "./supplier-payments/routes";
 import { supplierRoutes } from "./suppliers/routes";
 import { teamRoutes } from "./team/routes";
 import { trackingRoutes } from "./tracking/routes";
+import { verdictRoutes } from "./verdicts/routes";
 
 export const routes: Routes<Endpoints> = {
   ...accountingRoutes,
@@ -67,6 +69,7 @@ export const routes: Routes<Endpoints> = {
   ...marginRoutes,
   ...onboardingRoutes,
   ...orderRoutes,
+  ...paybackRoutes,
   ...paymentDraftRoutes,
   ...paymentRoutes,
   ...portCountdownRoutes,
@@ -86,4 +89,5 @@ export const routes: Routes<Endpoints> = {
   ...supplierRoutes,
   ...teamRoutes,
   ...trackingRoutes,
+  ...verdictRoutes,
 };

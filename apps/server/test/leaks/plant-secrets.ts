@@ -41,6 +41,19 @@ async function plantProducts(api: ApiClient, secrets) {
   await api.addOpeningStock({ productId: TRAY_ID, qty: 300, unitCost: secrets.openingCost });
 }
 
+async function plantAssumptions(api: ApiClient, secrets, id: string) {
+  const { lines } = await api.getImport({ id });
+  await api.setImportAssumptions({
+    id,
+    order: {
+      freightPerM3: secrets.assumedFreight,
+      ft40Cost: secrets.assumedContainerCost,
+      targetMarginPct: secrets.assumedMarginPct,
+    },
+    lines: [{ importLineId: lines[0].id, sellingPrice: secrets.assumedSellingPrice }],
+  });
+}
+
 /** One import at sea, one that is only quoted, and one that is received, whose id is returned. */
 async function plantImports(api: ApiClient, secrets) {
   const supplierId = await addSupplier(api, { name: secrets.supplierName, account: USUAL_BANK });
@@ -83,7 +96,9 @@ async function plantImports(api: ApiClient, secrets) {
   await addSupplierPayment(api, shippedId, secrets.typedDeposit);
   await api.runDailyChecks({});
 
-  await addDraft(api, await addSecretImport("C", "quoted"), { amount: secrets.typedDeposit });
+  const quotedId = await addSecretImport("C", "quoted");
+  await addDraft(api, quotedId, { amount: secrets.typedDeposit });
+  await plantAssumptions(api, secrets, quotedId);
   return receivedId;
 }
 

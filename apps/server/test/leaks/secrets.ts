@@ -21,6 +21,10 @@ const SECRETS = {
   },
   landedCost: {
     openingCost: ["5.2739", "9.6184"],
+    assumedFreight: ["173.86", "294.53"],
+    assumedContainerCost: ["4728.19", "3591.64"],
+    assumedMarginPct: ["37.83", "46.29"],
+    assumedSellingPrice: ["18.4736", "21.9358"],
   },
   cash: {
     storePayment: ["126.53", "371.28"],

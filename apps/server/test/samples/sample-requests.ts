@@ -17,6 +17,7 @@ import { roundSamples } from "./rounds";
 import { sellingSamples } from "./selling";
 import { stockSamples } from "./stock";
 import { teamSamples } from "./team";
+import { verdictSamples } from "./verdicts";
 
 /**
  * For each scoped endpoint, a function that creates the records it needs and returns a valid input.
@@ -39,6 +40,7 @@ const samples = {
   ...sellingSamples,
   ...stockSamples,
   ...teamSamples,
+  ...verdictSamples,
 };
 
 export const MEMBER_ENDPOINT_NAMES = ENDPOINT_NAMES.filter((name) =>

@@ -24,6 +24,7 @@ import { linkEndpoints } from "./links";
 import { marginEndpoints } from "./margins";
 import { onboardingEndpoints } from "./onboarding";
 import { orderEndpoints } from "./orders";
+import { paybackEndpoints } from "./paybacks";
 import { paymentDraftEndpoints } from "./payment-drafts";
 import { paymentEndpoints } from "./payments";
 import { portCountdownEndpoints } from "./port-countdowns";
@@ -43,6 +44,7 @@ import { supplierPaymentEndpoints } from "./supplier-payments";
 import { supplierEndpoints } from "./suppliers";
 import { teamEndpoints } from "./team";
 import { trackingEndpoints } from "./tracking";
+import { verdictEndpoints } from "./verdicts";
 
 /** The whole API. Routes, the typed client and the OpenAPI document derive from it. */
 export const endpoints = {
@@ -71,6 +73,7 @@ export const endpoints = {
   ...marginEndpoints,
   ...onboardingEndpoints,
   ...orderEndpoints,
+  ...paybackEndpoints,
   ...paymentDraftEndpoints,
   ...paymentEndpoints,
   ...portCountdownEndpoints,
@@ -90,6 +93,7 @@ export const endpoints = {
   ...supplierEndpoints,
   ...teamEndpoints,
   ...trackingEndpoints,
+  ...verdictEndpoints,
 };
 
 export type Endpoints = typeof endpoints;

@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { IMPORT_STATUSES, OPEN_IMPORT_STATUSES } from "../lifecycles/import-lifecycle";
 import { LIMITS } from "../limits";
+import { LANDED_COST_RIGHTS } from "../permissions";
 import { BANK_FIELDS, BANK_VERDICTS } from "../rules/bank-check";
 import { computeStockQty } from "../rules/import-totals";
 import { INCOTERMS } from "../rules/incoterms";
@@ -33,6 +34,7 @@ import { StoredFile } from "./files";
 import { definePage, PageQuery } from "./paging";
 import { restricted } from "./restricted";
 import { BankCode, SupplierFields } from "./suppliers";
+import { TypedAssumptions } from "./verdicts";
 
 const PurchaseAmount = restricted(["purchasePrices"], DecimalText);
 
@@ -86,6 +88,8 @@ export const ImportFields = z.object({
     .default({ accountNumber: null, swift: null, beneficiary: null }),
   /** Files of kind `proforma`, because a packing list may print prices. */
   packingListFileKeys: z.array(Id).max(LIMITS.documentPageCount).default([]),
+  /** For the verdict. Null leaves them as they are. */
+  assumptions: optional(restricted(LANDED_COST_RIGHTS, TypedAssumptions)),
 });
 export type ImportFields = z.output<typeof ImportFields>;
 

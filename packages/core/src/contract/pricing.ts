@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { LIMITS } from "../limits";
 import { LANDED_COST_RIGHTS } from "../permissions";
+import { PRICE_SOURCES } from "../rules/pricing";
 import { ANY_MEMBER, defineEndpoints } from "./endpoint";
 import {
   ArchiveInput,
@@ -40,7 +41,7 @@ export const OverrideFields = z.object({ price: UnitPrice.nullable() });
 export const ListedPrice = ProductIdentity.extend({
   /** Null is "on request". */
   price: DecimalText.nullable(),
-  source: z.enum(["override", "markup", "basePrice"]).nullable(),
+  source: z.enum(PRICE_SOURCES).nullable(),
   unitCost: restricted(LANDED_COST_RIGHTS, DecimalText.nullable()),
 });
 export type ListedPrice = z.output<typeof ListedPrice>;

@@ -47,6 +47,7 @@ export const containers = defineMessages({
     removeMessage: "The container’s costs then fall on the other orders.",
     partial: "{{ref}} (part)",
     load: "{{volume}}: about {{percent}} of a {{size}} container",
+    sizes: { ft20: "20′", ft40: "40′", ft40HighCube: "40′ HC" },
     removed: "{{ref}} taken out of the container",
   },
   fr: {
@@ -96,6 +97,7 @@ export const containers = defineMessages({
     removeMessage: "Les frais du conteneur se reportent alors sur les autres commandes.",
     partial: "{{ref}} (en partie)",
     load: "{{volume}} : environ {{percent}} d’un conteneur {{size}}",
+    sizes: { ft20: "20′", ft40: "40′", ft40HighCube: "40′ HC" },
     removed: "{{ref}} retiré du conteneur",
   },
 });

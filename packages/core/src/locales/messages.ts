@@ -31,6 +31,7 @@ import { onboarding } from "./onboarding";
 import { orderMail } from "./order-mail";
 import { orders } from "./orders";
 import { outbox } from "./outbox";
+import { paybacks } from "./paybacks";
 import { paymentDrafts } from "./payment-drafts";
 import { payments } from "./payments";
 import { phone } from "./phone";
@@ -56,6 +57,7 @@ import { supplierPayments } from "./supplier-payments";
 import { suppliers } from "./suppliers";
 import { team } from "./team";
 import { tracking } from "./tracking";
+import { verdicts } from "./verdicts";
 import { writeTitles } from "./write-titles";
 
 /** Every text of the screens, errors and emails, by feature. */
@@ -93,6 +95,7 @@ export const messages = {
   orderMail,
   orders,
   outbox,
+  paybacks,
   paymentDrafts,
   payments,
   phone,
@@ -118,5 +121,6 @@ export const messages = {
   suppliers,
   team,
   tracking,
+  verdicts,
   writeTitles,
 };

@@ -44,6 +44,11 @@ export function sumIfKnown(values: readonly (DecimalSource | null)[]): Decimal |
   return values.every((value) => value !== null) ? sumDecimals(values) : null;
 }
 
+/** Leaves out the unknown terms. */
+export function sumKnown(values: readonly (DecimalSource | null)[]): Decimal {
+  return sumDecimals(values.filter((value) => value !== null));
+}
+
 export function toNullableDecimal(value: DecimalSource | null): Decimal | null {
   return value === null ? null : toDecimal(value);
 }

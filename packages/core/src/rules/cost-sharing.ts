@@ -58,6 +58,12 @@ export function sumShares(shares: readonly BillShare[], type: CostType): Decimal
   return sumIfKnown(shares.filter(({ bill }) => bill.type === type).map(({ amount }) => amount));
 }
 
+/** The lot's duty rate on its goods plus its freight, unrounded. */
+export function computeDuty(lot: CostedLot, shares: readonly BillShare[]): Decimal | null {
+  const customsValue = sumIfKnown([lot.goodsValue, sumShares(shares, "freight")]);
+  return customsValue && lot.dutyPct && applyPercent(customsValue, lot.dutyPct);
+}
+
 function getWeight(lot: CostedLot, basis: CostBasis, shares: readonly BillShare[]): Decimal | null {
   switch (basis) {
     case "volume":
@@ -66,10 +72,8 @@ function getWeight(lot: CostedLot, basis: CostBasis, shares: readonly BillShare[
       return lot.goodsValue;
     case "weight":
       return lot.weightKg;
-    case "duty": {
-      const customsValue = sumIfKnown([lot.goodsValue, sumShares(shares, "freight")]);
-      return customsValue && lot.dutyPct && applyPercent(customsValue, lot.dutyPct);
-    }
+    case "duty":
+      return computeDuty(lot, shares);
   }
 }
 

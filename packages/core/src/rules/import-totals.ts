@@ -1,6 +1,8 @@
 import { roundMoney, type Currency } from "../money/currency";
 import { sumDecimals, toDecimal, type Decimal, type DecimalString } from "../money/decimal";
 
+export const CM3_PER_M3 = 1_000_000;
+
 interface PricedLine {
   pricedQty: DecimalString;
   unitPrice: DecimalString;
@@ -41,5 +43,5 @@ export function computeVolumeCm3({ qty, unitsPerCarton, cartonCm3 }: Packing): D
 }
 
 export function computeVolumeM3(packing: Packing): Decimal | null {
-  return computeVolumeCm3(packing)?.times("1e-6") ?? null;
+  return computeVolumeCm3(packing)?.div(CM3_PER_M3) ?? null;
 }

@@ -81,8 +81,9 @@ function computeOrderRate(order: OrderFacts, baseCurrency: Currency): ImportRate
   return computeImportRate(toDecimal(order.total).minus(credited), order.payments, referenceRate);
 }
 
-function measureLots(
-  order: OrderFacts,
+/** Each lot's goods at `rate`, with the measures that bills are shared by. */
+export function measureLots(
+  order: Omit<PurchasedGoods, "lines">,
   lots: readonly LotFacts[],
   rate: Decimal | null,
 ): MeasuredLot[] {

@@ -31,9 +31,11 @@ export function computeSuggestedPrice(
   return (price.gt(cost) ? price : roundDecimal(exactPrice, UNIT_PRICE_SCALE)).toString();
 }
 
+export const PRICE_SOURCES = ["override", "markup", "basePrice"] as const;
+
 export interface ResolvedPrice {
   price: DecimalString | null;
-  source: "override" | "markup" | "basePrice" | null;
+  source: (typeof PRICE_SOURCES)[number] | null;
 }
 
 /** The override, else the landed cost plus the markup, else the base price. */

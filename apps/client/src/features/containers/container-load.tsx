@@ -1,5 +1,8 @@
 import { sumIntegers } from "@iom/core/collections";
 import type { Container } from "@iom/core/contract/containers";
+import { toDecimal } from "@iom/core/money/decimal";
+import { CONTAINER_CAPACITIES, inferContainerSize } from "@iom/core/rules/container-sizes";
+import { CM3_PER_M3 } from "@iom/core/rules/import-totals";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -9,15 +12,7 @@ import { Caption } from "../../ui/text";
 import { createStyles, getSeriesColor, RADIUS, SPACE, useTheme } from "../../ui/theme";
 import { useFormatter } from "../../ui/use-formatter";
 
-const CM3_PER_M3 = 1_000_000;
 const RIB_COUNT = 28;
-
-/** Nominal inside volumes of dry containers, the smallest first. */
-const STANDARD_SIZES = [
-  { size: "20′", volumeCm3: 33 * CM3_PER_M3 },
-  { size: "40′", volumeCm3: 67 * CM3_PER_M3 },
-  { size: "40′ HC", volumeCm3: 76 * CM3_PER_M3 },
-];
 
 /** A container from the side, filled by its orders. A full one is the smallest size that fits. */
 export function ContainerLoad({ container }: { container: Container }): ReactNode {
@@ -39,10 +34,10 @@ export function ContainerLoad({ container }: { container: Container }): ReactNod
   );
   const loadedCm3 = sumIntegers(loads.map((load) => load.volumeCm3));
   if (loadedCm3 === 0) return null;
-  const standard = STANDARD_SIZES.find(
-    ({ volumeCm3 }) => container.mode === "sea" && volumeCm3 >= loadedCm3,
-  );
-  const capacityCm3 = standard?.volumeCm3 ?? loadedCm3;
+  const loadedM3 = toDecimal(loadedCm3).div(CM3_PER_M3);
+  const size = container.mode === "sea" ? inferContainerSize(loadedM3) : null;
+  const sizeName = size && t(`containers.sizes.${size}`);
+  const capacityCm3 = size ? CONTAINER_CAPACITIES[size].internalM3 * CM3_PER_M3 : loadedCm3;
   const volume = formatter.formatVolume(loadedCm3);
   const percent = formatter.formatPercent(Math.round((100 * loadedCm3) / capacityCm3));
 
@@ -62,7 +57,7 @@ export function ContainerLoad({ container }: { container: Container }): ReactNod
       <Row wrap gap="xs" justify="space-between">
         <Legend items={loads} />
         <Caption>
-          {standard ? t("containers.load", { volume, percent, size: standard.size }) : volume}
+          {sizeName ? t("containers.load", { volume, percent, size: sizeName }) : volume}
         </Caption>
       </Row>
     </Stack>

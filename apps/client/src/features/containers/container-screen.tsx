@@ -19,6 +19,7 @@ import { CostEntries } from "../costs/cost-entries";
 import { CostEntryDialog } from "../costs/cost-entry-dialog";
 import { CostSheetSection } from "../costs/cost-sheet";
 import { FileLink } from "../files/file-link";
+import { PaybackSection } from "../paybacks/payback-section";
 import { PortCountdownSection } from "../port-countdowns/port-countdown-section";
 import { EtaHistory } from "../tracking/eta-history";
 import { VoyageSection } from "../tracking/voyage-section";
@@ -95,6 +96,7 @@ function ContainerView({ container }: { container: Container }): ReactNode {
       <Columns aside={aside}>
         <PortCountdownSection containerId={container.id} />
         <VoyageSection container={container} />
+        {hasOrders && <PaybackSection containerId={container.id} />}
         <ContainerOrders container={container} costSheet={sheet} />
         {sheet && (
           <Section title={t("costs.title")}>

@@ -28,6 +28,7 @@ import { ReceivedLots } from "../receipts/received-lots";
 import { SupplierPaymentDialog } from "../supplier-payments/payment-dialog";
 import { SupplierPaymentsSection } from "../supplier-payments/payments-section";
 import { VoyageSection } from "../tracking/voyage-section";
+import { ImportVerdict } from "../verdicts/import-verdict";
 import { ContainerPicker } from "./container-picker";
 import { ImportContainers } from "./import-containers";
 import { ImportDetails } from "./import-details";
@@ -107,6 +108,7 @@ function ImportView(state: ImportState): ReactNode {
           </KeyFigure>
           {!isCancelled && <LandedTotalFigure sheet={costSheet.data} />}
         </KeyFigures>
+        <ImportVerdict order={order} />
         {!isWide && containers}
         {isPayable && <ImportDraft order={order} account={account} />}
         <SupplierPaymentsSection order={order} account={account} />

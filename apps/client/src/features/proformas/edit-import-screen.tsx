@@ -56,6 +56,7 @@ function EditImportForm({ order }: { order: Import }): ReactNode {
     <ImportForm
       title={t("proformas.editTitle", { ref: order.ref })}
       start={start}
+      savedImport={order}
       notice={
         order.status === "received" && (
           <Banner tone="info" title={t("proformas.received.title")}>

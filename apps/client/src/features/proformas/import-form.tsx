@@ -1,3 +1,4 @@
+import type { Import } from "@iom/core/contract/imports";
 import { BANK_FIELDS } from "@iom/core/rules/bank-check";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -14,6 +15,7 @@ import type { CapturedDocument } from "../documents/read-document";
 import { ReviewLayout } from "../documents/review-layout";
 import { SourcedField } from "../documents/sourced-field";
 import { BankDetailField } from "../suppliers/bank-fields";
+import { ReviewVerdict } from "../verdicts/review-verdict";
 import { toFieldName } from "./field-ids";
 import { LineBanners } from "./line-banners";
 import { MissingLinesBanner } from "./missing-lines-banner";
@@ -31,6 +33,7 @@ interface ImportFormProps {
   title: string;
   start: ReviewStart;
   capture?: Capture;
+  savedImport?: Import;
   notice?: ReactNode;
   onSubmit: (fields: ReviewedImport, packingLists: readonly Upload[]) => Promise<void>;
 }
@@ -40,6 +43,7 @@ export function ImportForm({
   title,
   start,
   capture,
+  savedImport,
   notice,
   onSubmit,
 }: ImportFormProps): ReactNode {
@@ -97,6 +101,7 @@ export function ImportForm({
         </Section>
         <ReviewCharges form={form} />
         <ReviewTotals control={control} printedTotal={printedTotal} />
+        <ReviewVerdict form={form} store={store} savedImport={savedImport} />
         <Section title={t("suppliers.bank.title")} isPadded>
           {BANK_FIELDS.map((field) => (
             <SourcedField key={field} fieldId={`bank.${field}`}>

@@ -1,11 +1,9 @@
-import { SignedAmount } from "@iom/core/contract/fields";
 import type { Currency } from "@iom/core/money/currency";
 import type { Decimal, DecimalString } from "@iom/core/money/decimal";
 import { computeImportTotal } from "@iom/core/rules/import-totals";
 import { use, type ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { z } from "zod";
 import { Amount } from "../../ui/amount";
 import { Fact } from "../../ui/fact";
 import { Section } from "../../ui/section";
@@ -14,10 +12,8 @@ import { Text } from "../../ui/text";
 import { Touchable } from "../../ui/touchable";
 import { useFormatter } from "../../ui/use-formatter";
 import { EvidenceContext } from "../documents/sourced-field";
-import { PricedLine } from "./line-figures";
+import { PricedCharge, PricedLine } from "./line-figures";
 import type { ReviewControl } from "./review-values";
-
-const PricedCharge = z.object({ amount: SignedAmount });
 
 interface TotalsProps {
   control: ReviewControl;

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import type { PagedQuery } from "../../data/use-paged-query";
@@ -42,6 +42,30 @@ export function Table<Item extends { id: string }>({
           <ItemRow key={item.id} item={item} columns={columns} target={getTarget?.(item)} />
         ))}
       </View>
+    </View>
+  );
+}
+
+const INITIAL_ROW_COUNT = 5;
+const ROWS_PER_STEP = 50;
+
+/** The first rows of a ranked table, and the others on demand. */
+export function TruncatedTable<Item extends { id: string }>({
+  items,
+  ...table
+}: TableProps<Item>): ReactNode {
+  const { t } = useTranslation();
+  const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
+  return (
+    <View>
+      <Table items={items.slice(0, rowCount)} {...table} />
+      {items.length > rowCount && (
+        <Button
+          variant="quiet"
+          label={t("common.showMore")}
+          onPress={() => setRowCount(rowCount + ROWS_PER_STEP)}
+        />
+      )}
     </View>
   );
 }

@@ -6,6 +6,7 @@ import { deliveryTables } from "./tables/deliveries";
 import { sellingTables } from "./tables/selling";
 import { shippingTables } from "./tables/shipping";
 import { stockTables } from "./tables/stock";
+import { verdictTables } from "./tables/verdicts";
 
 /**
  * How every audited table and column reads, and the rights that it needs. What is missing here is
@@ -19,6 +20,7 @@ export const AUDITED_TABLES: Tables = {
   ...sellingTables,
   ...deliveryTables,
   ...stockTables,
+  ...verdictTables,
 };
 
 function omitInternal<Value>(values: Record<string, Value | typeof INTERNAL>): [string, Value][] {

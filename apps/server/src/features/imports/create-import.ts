@@ -3,6 +3,7 @@ import type { Saved } from "@iom/core/contract/fields";
 import type { Context } from "../../context";
 import { insertRecord } from "../../db/records";
 import { findStoredFile } from "../files/stored-files";
+import { saveReviewAssumptions } from "../verdicts/import-assumptions";
 import {
   attachPackingLists,
   createNewSupplier,
@@ -28,6 +29,7 @@ export async function createImport(ctx: Context, input: InputOf<"createImport">)
   await insertLines(ctx, await prepareLineRows(ctx, input));
   await insertCharges(ctx, input);
   await attachPackingLists(ctx, input);
+  await saveReviewAssumptions(ctx, input);
   await recordStage(ctx, { importId: id, status, reachedOn: ctx.today });
   return { id };
 }

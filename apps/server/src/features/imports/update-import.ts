@@ -9,6 +9,7 @@ import { anyOf } from "../../db/any-of";
 import { updateRows, updateVersioned } from "../../db/records";
 import { lockCosts, revalueReceipts } from "../costs/value-receipts";
 import { listLots } from "../receipts/list-lots";
+import { saveReviewAssumptions } from "../verdicts/import-assumptions";
 import { assertAmountsPreserved, assertReceiptsPreserved } from "./check-import-edit";
 import {
   attachPackingLists,
@@ -83,6 +84,7 @@ export async function updateImport(ctx: Context, input: InputOf<"updateImport">)
   await ctx.db.deleteFrom("importCharges").where("importId", "=", id).execute();
   await insertCharges(ctx, input);
   await attachPackingLists(ctx, input);
+  await saveReviewAssumptions(ctx, input);
 
   // Removing what was still to come completes the import.
   const isComplete = (await listLots(ctx, id)).every((lot) => lot.outstandingQty === 0);

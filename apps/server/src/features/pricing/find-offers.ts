@@ -1,6 +1,7 @@
 import type { InputOf } from "@iom/core/contract/api";
 import type { Offer } from "@iom/core/contract/pricing";
-import { computeStorePrice } from "@iom/core/rules/pricing";
+import type { VerdictProduct } from "@iom/core/contract/verdicts";
+import { resolvePrice } from "@iom/core/rules/pricing";
 import type { Context } from "../../context";
 import { anyOf } from "../../db/any-of";
 import { getStorePriceList } from "./price-lists";
@@ -8,7 +9,7 @@ import { getStorePriceList } from "./price-lists";
 export async function findOffers(
   ctx: Context,
   { storeId, productIds }: InputOf<"findOffers">,
-): Promise<Offer[]> {
+): Promise<(Offer & VerdictProduct)[]> {
   const { id: priceListId, markupPct } = await getStorePriceList(ctx, storeId);
   const products = await ctx.db
     .selectFrom("products")
@@ -20,8 +21,8 @@ export async function findOffers(
     .where("products.id", "=", anyOf(productIds))
     .execute();
 
-  return products.map((product) => ({
-    ...product,
-    price: computeStorePrice({ ...product, markupPct }, ctx.company.baseCurrency),
-  }));
+  return products.map((product) => {
+    const { price, source } = resolvePrice({ ...product, markupPct }, ctx.company.baseCurrency);
+    return { ...product, price, priceSource: source };
+  });
 }
