@@ -11,7 +11,7 @@ const NEW_PRICES: Record<string, string> = {
   "CN-203": "15.8",
   "CN-204": "7.9",
 };
-const WOK = { supplierCode: "CN-204", sellingPrice: "7.9" };
+const WOK = { supplierCode: "CN-204", sellingPrice: "7.5" };
 
 /** A quote on which the wok would sell at a loss, at the price that the default list fixes for it. */
 export function scheduleLosingQuote(
@@ -31,6 +31,7 @@ export function scheduleLosingQuote(
     if (!productId || !priceList) throw new Error(`the demo cannot price ${WOK.supplierCode}`);
     await api.setPriceOverride({ priceListId: priceList.id, productId, price: WOK.sellingPrice });
     const terms = { ref: "HY0624", incoterm: "FOB", depositPct: "30" } as const;
-    await api.createImport({ ...order, ...terms, id: randomUUID(), lines });
+    const assumptions = { order: { ft20Cost: "2150" } };
+    await api.createImport({ ...order, ...terms, id: randomUUID(), assumptions, lines });
   });
 }

@@ -1,11 +1,28 @@
 import { expect } from "@playwright/test";
-import { addImport, addInvoice, addPayment, addProduct } from "../../apps/server/test/support/builders";
-import { addArrivedContainer, addReceivedContainer } from "../../apps/server/test/support/verdict-builders";
+import {
+  addImport,
+  addInvoice,
+  addPayment,
+  addProduct,
+} from "../../apps/server/test/support/builders";
+import {
+  addArrivedContainer,
+  addReceivedContainer,
+} from "../../apps/server/test/support/verdict-builders";
 import { test } from "./support/browser-test";
 import { saveImport } from "./support/document-actions";
-import { clickButton, clickOption, expectAccessible, getField, getGroup } from "./support/page-actions";
+import {
+  clickButton,
+  clickOption,
+  expectAccessible,
+  getField,
+  getGroup,
+} from "./support/page-actions";
 
-test("a quote names its losing line, and what filling a container would save", async ({ page, api }) => {
+test("a quote names its losing line, and what filling a container would save", async ({
+  page,
+  api,
+}) => {
   await addArrivedContainer(api, 20, { freight: "2000", forwarder: "800" });
   const productId = await addProduct(api, { basePrice: "1.6", dutyPct: "10" });
   const assumptions = { order: { targetMarginPct: "25" } };
@@ -14,7 +31,7 @@ test("a quote names its losing line, and what filling a container would save", a
   const verdict = getGroup(page, "Verdict");
   await expect(verdict).toContainText("1 line would lose money");
   // (1.60 × 0.75 − 0.20 of fees) / 1.1 − 0.50 of freight
-  await expect(verdict).toContainText("Mug: ask for €0.409 or less, instead of €1.00.");
+  await expect(verdict).toContainText("Mug: ask for €0.409 or less, instead of €1.00");
   await expectAccessible(page);
 
   await getGroup(verdict, "Container fill").getByRole("button").click();
@@ -22,7 +39,10 @@ test("a quote names its losing line, and what filling a container would save", a
   await expect(getGroup(page, "1 × 20′")).toContainText("Filling it saves €27.500 a unit");
 });
 
-test("a review is judged on the device, and keeps its assumptions once saved", async ({ page, api }) => {
+test("a review is judged on the device, and keeps its assumptions once saved", async ({
+  page,
+  api,
+}) => {
   const { lines } = await api.getImport({ id: await addImport(api, { ref: "PI-1" }) });
   const requests = [];
   page.on("request", (request) => requests.push(`${request.url()} ${request.postData()}`));
@@ -50,7 +70,10 @@ test("a review is judged on the device, and keeps its assumptions once saved", a
   await expect(getGroup(page, "Expected margin")).toContainText("60%€300.00");
 });
 
-test("a container says what is left to collect, then the day it paid for itself", async ({ page, api }) => {
+test("a container says what is left to collect, then the day it paid for itself", async ({
+  page,
+  api,
+}) => {
   const { id, productId } = await addReceivedContainer(api);
   const invoiceId = await addInvoice(api, [{ productId, qty: 80, unitPrice: "10" }]);
   await addPayment(api, invoiceId, "240");
@@ -62,5 +85,7 @@ test("a container says what is left to collect, then the day it paid for itself"
 
   await addPayment(api, invoiceId, "720");
   await page.reload();
-  await expect(getGroup(page, "Payback")).toContainText(/Paid for itself on .*€300\.00 collected beyond/);
+  await expect(getGroup(page, "Payback")).toContainText(
+    /Paid for itself on .*€300\.00 collected beyond/,
+  );
 });

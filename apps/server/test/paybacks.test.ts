@@ -53,15 +53,33 @@ describe("sales", () => {
     await sellUnits(api, productId, 110, "12");
     await sellUnits(api, productId, 5, "20");
 
-    expect(await getFirstProduct(api, first.id)).toMatchObject({ soldQty: 100, invoiced: "1180.00" });
-    expect(await getFirstProduct(api, second.id)).toMatchObject({ soldQty: 25, invoiced: "340.00" });
+    expect(await getFirstProduct(api, first.id)).toMatchObject({
+      soldQty: 100,
+      invoiced: "1180.00",
+    });
+    expect(await getFirstProduct(api, second.id)).toMatchObject({
+      soldQty: 25,
+      invoiced: "340.00",
+    });
   });
 
   test.for([
-    [{ qty: 5, reason: "returned" }, { soldQty: 25, inStockQty: 75, invoiced: "250.00" }],
-    [{ qty: 30, reason: "returned" }, { soldQty: 0, inStockQty: 100, invoiced: "0.00" }],
-    [{ qty: 5, reason: "not_returned" }, { soldQty: 30, inStockQty: 70, invoiced: "250.00" }],
-    [{ qty: 30, reason: "price_only", unitReduction: "1" }, { soldQty: 30, invoiced: "270.00" }],
+    [
+      { qty: 5, reason: "returned" },
+      { soldQty: 25, inStockQty: 75, invoiced: "250.00" },
+    ],
+    [
+      { qty: 30, reason: "returned" },
+      { soldQty: 0, inStockQty: 100, invoiced: "0.00" },
+    ],
+    [
+      { qty: 5, reason: "not_returned" },
+      { soldQty: 30, inStockQty: 70, invoiced: "250.00" },
+    ],
+    [
+      { qty: 30, reason: "price_only", unitReduction: "1" },
+      { soldQty: 30, invoiced: "270.00" },
+    ],
   ])("are lowered by a credit note of %o", async ([creditLine, expected], { api }) => {
     const { id, productId } = await addReceivedContainer(api);
     await addCreditNote(api, await sellUnits(api, productId, 30), [creditLine]);
@@ -82,7 +100,11 @@ describe("sales", () => {
     const importId = await addImport(api, { lines: [{ productId }] });
     const [firstId, secondId] = [await addContainer(api, [importId]), await addContainer(api, [])];
     const [lot] = await api.listLots({ importId });
-    await api.splitImport({ id: importId, containerId: secondId, lines: [{ lotId: lot.id, qty: 40 }] });
+    await api.splitImport({
+      id: importId,
+      containerId: secondId,
+      lines: [{ lotId: lot.id, qty: 40 }],
+    });
     await receiveAll(api, importId);
     await sellUnits(api, productId, 70);
 
@@ -98,7 +120,11 @@ describe("losses", () => {
     const stockCountId = await startCount(api);
     await api.saveCountLine({ stockCountId, productId, countedQty: 90 });
     await api.postStockCount({ id: stockCountId });
-    expect(await getFirstProduct(api, id)).toMatchObject({ lostQty: 10, inStockQty: 90, invoiced: "0.00" });
+    expect(await getFirstProduct(api, id)).toMatchObject({
+      lostQty: 10,
+      inStockQty: 90,
+      invoiced: "0.00",
+    });
   });
 
   test("of a whole lot stay in the cost, beside units still to receive", async ({ api }) => {
@@ -123,7 +149,9 @@ describe("losses", () => {
 });
 
 describe("collection", () => {
-  test("takes a partial payment before VAT, and only for the container's lines", async ({ api }) => {
+  test("takes a partial payment before VAT, and only for the container's lines", async ({
+    api,
+  }) => {
     const { id, productId } = await addReceivedContainer(api);
     const invoiceId = await addInvoice(api, [
       { productId, qty: 30, unitPrice: "10" },
@@ -131,7 +159,11 @@ describe("collection", () => {
     ]);
     // A quarter of the invoice's 480.00.
     await addPayment(api, invoiceId, "120");
-    expect(await getCollection(api, id)).toEqual({ collected: "75.00", uncoveredCost: "425.00", paidBackOn: null });
+    expect(await getCollection(api, id)).toEqual({
+      collected: "75.00",
+      uncoveredCost: "425.00",
+      paidBackOn: null,
+    });
   });
 
   test("dates the payback at the payment that covers the cost", async ({ api }) => {
@@ -140,12 +172,18 @@ describe("collection", () => {
     await addPayment(api, invoiceId, "60", { paidOn: getDate(-1) });
     await addPayment(api, invoiceId, "599.99", { paidOn: getDate(-9) });
     await addPayment(api, invoiceId, "0.01", { paidOn: getDate(-5) });
-    expect(await getCollection(api, id)).toEqual({ collected: "550.00", uncoveredCost: "0.00", paidBackOn: getDate(-5) });
+    expect(await getCollection(api, id)).toEqual({
+      collected: "550.00",
+      uncoveredCost: "0.00",
+      paidBackOn: getDate(-5),
+    });
   });
 
   test("ignores a reversed payment", async ({ api }) => {
     const { id, productId } = await addReceivedContainer(api);
-    await api.reversePayment({ id: await addPayment(api, await sellUnits(api, productId, 80), "960") });
+    await api.reversePayment({
+      id: await addPayment(api, await sellUnits(api, productId, 80), "960"),
+    });
     expect(await getCollection(api, id)).toMatchObject({ collected: "0.00", paidBackOn: null });
   });
 
@@ -159,17 +197,26 @@ describe("collection", () => {
 
   test("gives no date while the cost is incomplete", async ({ api }) => {
     const productId = await addProduct(api);
-    const importId = await addImport(api, { lines: [{ productId }, { description: "Bowl", cartonCm3: null }] });
+    const importId = await addImport(api, {
+      lines: [{ productId }, { description: "Bowl", cartonCm3: null }],
+    });
     const id = await addContainer(api, [importId]);
     await addCost(api, id, "10");
     await receiveAll(api, importId);
     await addPayment(api, await sellUnits(api, productId, 100), "1200");
-    expect(await getCollection(api, id)).toEqual({ collected: "1000.00", uncoveredCost: null, paidBackOn: null });
+    expect(await getCollection(api, id)).toEqual({
+      collected: "1000.00",
+      uncoveredCost: null,
+      paidBackOn: null,
+    });
   });
 });
 
 test("an estimated bill counts in the cost, and marks it", async ({ api }) => {
   const { id } = await addReceivedContainer(api);
   await addCost(api, id, "40", { type: "customs", isEstimate: true });
-  expect(await api.getContainerPayback({ id })).toMatchObject({ cost: "540.00", isEstimated: true });
+  expect(await api.getContainerPayback({ id })).toMatchObject({
+    cost: "540.00",
+    isEstimated: true,
+  });
 });

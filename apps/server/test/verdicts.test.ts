@@ -21,7 +21,12 @@ async function getPastCosts(api) {
 
 describe("past costs", () => {
   test("divide the bills of arrived containers by their volume", async ({ api }) => {
-    await addArrivedContainer(api, 20, { freight: "2400", forwarder: "700", customs: "900" }, { arrivedOn: getDate(-40) });
+    await addArrivedContainer(
+      api,
+      20,
+      { freight: "2400", forwarder: "700", customs: "900" },
+      { arrivedOn: getDate(-40) },
+    );
     await addArrivedContainer(api, 50, { freight: "3200", other: "350" });
 
     const period = { containerCount: 2, from: getDate(-40), to: getDate() };
@@ -29,20 +34,30 @@ describe("past costs", () => {
       freightPerM3: { amount: "80.00", ...period },
       feesPerM3: { amount: "15.00", ...period },
       customsPerM3: { amount: "45.00", containerCount: 1 },
-      containerCosts: { ft20: { amount: "3100.00" }, ft40: { amount: "3550.00" }, ft40HighCube: null },
+      containerCosts: {
+        ft20: { amount: "3100.00" },
+        ft40: { amount: "3550.00" },
+        ft40HighCube: null,
+      },
     });
   });
 
   test("come from the last five containers", async ({ api }) => {
     await addArrivedContainer(api, 10, { freight: "9000" }, { arrivedOn: getDate(-400) });
     for (let count = 0; count < 5; count++) await addArrivedContainer(api, 10, { freight: "700" });
-    expect((await getPastCosts(api)).freightPerM3).toMatchObject({ amount: "70.00", containerCount: 5 });
+    expect((await getPastCosts(api)).freightPerM3).toMatchObject({
+      amount: "70.00",
+      containerCount: 5,
+    });
   });
 
-  test.for([{ arrivedOn: null }, { mode: "air" }])("leave out a container with %o", async (fields, { api }) => {
-    await addArrivedContainer(api, 20, { freight: "2400" }, fields);
-    expect((await getPastCosts(api)).freightPerM3).toBeNull();
-  });
+  test.for([{ arrivedOn: null }, { mode: "air" }])(
+    "leave out a container with %o",
+    async (fields, { api }) => {
+      await addArrivedContainer(api, 20, { freight: "2400" }, fields);
+      expect((await getPastCosts(api)).freightPerM3).toBeNull();
+    },
+  );
 
   test("leave out a container with an estimate", async ({ api }) => {
     const id = await addArrivedContainer(api, 20, { freight: "2400" });
@@ -51,7 +66,9 @@ describe("past costs", () => {
   });
 
   test("leave out a container with a line of unknown volume", async ({ api }) => {
-    const importId = await addImport(api, { lines: [{}, { description: "Bowl", cartonCm3: null }] });
+    const importId = await addImport(api, {
+      lines: [{}, { description: "Bowl", cartonCm3: null }],
+    });
     await addCost(api, await addContainer(api, [importId], { arrivedOn: getDate() }), "2400");
     expect((await getPastCosts(api)).freightPerM3).toBeNull();
   });
@@ -80,10 +97,16 @@ test("a supplier's products come with today's price and its source", async ({ ap
 
 describe("typed assumptions", () => {
   test("are saved with the import, except those of a removed line", async ({ api }) => {
-    const lines = [randomUUID(), randomUUID()].map((importLineId) => ({ importLineId, sellingPrice: "3" }));
+    const lines = [randomUUID(), randomUUID()].map((importLineId) => ({
+      importLineId,
+      sellingPrice: "3",
+    }));
     const assumptions = { order: { freightPerM3: "85" }, lines };
     const id = await addImport(api, { lines: [{ id: lines[0].importLineId }], assumptions });
-    expect(await api.getImportAssumptions({ id })).toMatchObject({ ...assumptions, lines: [lines[0]] });
+    expect(await api.getImportAssumptions({ id })).toMatchObject({
+      ...assumptions,
+      lines: [lines[0]],
+    });
   });
 
   test("of the order survive a change to a line's", async ({ api }) => {
@@ -91,7 +114,10 @@ describe("typed assumptions", () => {
     const order = { freightPerM3: "85" };
     const id = await addImport(api, { lines: [{ id: importLineId }], assumptions: { order } });
     await api.setImportAssumptions({ id, lines: [{ importLineId, dutyPct: "4" }] });
-    expect(await api.getImportAssumptions({ id })).toMatchObject({ order, lines: [{ dutyPct: "4" }] });
+    expect(await api.getImportAssumptions({ id })).toMatchObject({
+      order,
+      lines: [{ dutyPct: "4" }],
+    });
   });
 
   test("do not prevent removing their line", async ({ api }) => {
@@ -105,7 +131,10 @@ describe("typed assumptions", () => {
   test("are refused for a line of another import", async ({ api }) => {
     const importLineId = randomUUID();
     await addImport(api, { lines: [{ id: importLineId }] });
-    const request = api.setImportAssumptions({ id: await addImport(api), lines: [{ importLineId }] });
+    const request = api.setImportAssumptions({
+      id: await addImport(api),
+      lines: [{ importLineId }],
+    });
     await expect(request).rejects.toMatchObject({ code: "invalid_reference" });
   });
 });
@@ -117,8 +146,22 @@ test("a verdict whose assumptions come true equals the cost sheet", async ({ api
     currency: "USD",
     charges: [{ label: "Mould", amount: "250" }],
     lines: [
-      { productId: mugId, pricedQty: "185", unitsPerPricedUnit: 12, unitPrice: "7.45", unitsPerCarton: 36, cartonCm3: 54_000 },
-      { productId: panId, description: "Pan", pricedQty: "780", unitPrice: "3.485", unitsPerCarton: 12, cartonCm3: 80_000 },
+      {
+        productId: mugId,
+        pricedQty: "185",
+        unitsPerPricedUnit: 12,
+        unitPrice: "7.45",
+        unitsPerCarton: 36,
+        cartonCm3: 54_000,
+      },
+      {
+        productId: panId,
+        description: "Pan",
+        pricedQty: "780",
+        unitPrice: "3.485",
+        unitsPerCarton: 12,
+        cartonCm3: 80_000,
+      },
     ],
     assumptions: {
       order: { exchangeRate: "0.8", rateCurrency: "USD", freightPerM3: "71.37", feesPerM3: "29.9" },
@@ -143,7 +186,7 @@ test("a verdict whose assumptions come true equals the cost sheet", async ({ api
   const sheet = await api.getImportCostSheet({ id });
 
   expect([verdict.total.toFixed(2), sheet.total]).toEqual(["4595.70", "4595.70"]);
-  expect(new Map(verdict.lines.map((line) => [line.id, line.total.div(line.qty).toFixed(6)]))).toEqual(
-    new Map(sheet.lines.map((line) => [line.importLineId, line.unitCost])),
-  );
+  expect(
+    new Map(verdict.lines.map((line) => [line.id, line.total.div(line.qty).toFixed(6)])),
+  ).toEqual(new Map(sheet.lines.map((line) => [line.importLineId, line.unitCost])));
 });

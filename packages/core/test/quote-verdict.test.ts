@@ -1,7 +1,11 @@
 import { describe, expect, test } from "vitest";
 import { OrderAssumptions } from "../src/contract/verdicts";
 import { toDecimal } from "../src/money/decimal";
-import { computeContainerFill, computeFillSaving, findTightestFill } from "../src/rules/container-fill";
+import {
+  computeContainerFill,
+  computeFillSaving,
+  findTightestFill,
+} from "../src/rules/container-fill";
 import { resolveAssumptions } from "../src/rules/quote-assumptions";
 import { computeQuoteVerdict } from "../src/rules/quote-verdict";
 
@@ -93,7 +97,9 @@ describe("expected cost", () => {
     ["USD", "960"],
     ["CNY", "1080"],
   ])("applies a rate typed for %s only to that currency", (rateCurrency, goods) => {
-    expect(judgeFirstLine([MUG], { typed: { exchangeRate: "0.8", rateCurrency } }).goods).toBe(goods);
+    expect(judgeFirstLine([MUG], { typed: { exchangeRate: "0.8", rateCurrency } }).goods).toBe(
+      goods,
+    );
   });
 
   test.each([
@@ -148,7 +154,8 @@ describe("highest price", () => {
 
   test.each(["600", "-600"])("is the last to keep the margin with charges of %s", (amount) => {
     const options = { charges: [{ amount }] };
-    const getTotalAt = (unitPrice) => Number(judgeFirstLine([{ ...MUG, unitPrice }, PAN], options).total);
+    const getTotalAt = (unitPrice) =>
+      Number(judgeFirstLine([{ ...MUG, unitPrice }, PAN], options).total);
     const { highestPrice } = judgeFirstLine([MUG, PAN], options);
 
     expect(getTotalAt(highestPrice)).toBeLessThanOrEqual(2100);

@@ -72,7 +72,7 @@ export async function runMainJob(page: Page, server, language: keyof typeof FIGU
     await expect(getField(line, t("imports.description"))).toHaveValue(PRODUCT);
     await expect(getField(line, t("common.quantity"))).toHaveValue("2880");
     await expect(getField(page, t("suppliers.bank.swift"))).toHaveValue("ZQCBCNBJ92H");
-    await expect(page.getByRole("note")).toHaveText(t("suppliers.verdict.same"));
+    await expect(page.getByRole("note").first()).toHaveText(t("suppliers.verdict.same"));
     await clickButton(page, t("proformas.save"));
     await expect(page.getByRole("heading", { name: "HM260383-L" })).toBeVisible();
   });

@@ -10,7 +10,11 @@ export const verdictSamples = {
   getImportAssumptions: async (api) => ({ id: await addImport(api) }),
   setImportAssumptions: async (api) => {
     const { id, lines } = await api.getImport({ id: await addImport(api) });
-    return { id, order: { freightPerM3: "80" }, lines: [{ importLineId: lines[0].id, sellingPrice: "3" }] };
+    return {
+      id,
+      order: { freightPerM3: "80" },
+      lines: [{ importLineId: lines[0].id, sellingPrice: "3" }],
+    };
   },
   getContainerPayback: async (api) => ({ id: (await addReceivedContainer(api)).id }),
 };

@@ -15,7 +15,8 @@ export const verdicts = defineMessages({
       onTarget: "Every line keeps a margin of {{target}} or more",
       noLoss: "No line would lose money",
     },
-    advice: "{{name}}: ask for {{highestPrice}} or less, instead of {{unitPrice}}.",
+    advice:
+      "{{name}}: ask for {{highestPrice}} or less, instead of {{unitPrice}}, to keep a {{target}} margin.",
     missing: {
       assumptions: "To enter: {{names}}.",
       volume_one: "{{count, number}} line lacks its units per carton or its carton volume.",
@@ -38,6 +39,7 @@ export const verdicts = defineMessages({
     dutyPct: "Assumed duty rate",
     fees: "Forwarder and fees",
     forecast: "Forecast",
+    offline: "The verdict will show once you are back online.",
     priceSource: { typed: "assumed", markup: "follows cost" },
     apply: "Apply",
     priceHint: {
@@ -52,7 +54,7 @@ export const verdicts = defineMessages({
       title: "Assumptions",
       lineTitle: "Line assumptions",
       enter: "Enter the assumptions",
-      exchangeRate: "Assumed exchange rate",
+      exchangeRate: "Exchange rate",
       freightPerM3: "Freight per m³",
       feesPerM3: "Forwarder and fees per m³",
       customs: "Duty",
@@ -61,7 +63,7 @@ export const verdicts = defineMessages({
       ft20Cost: "Cost of a whole 20′",
       ft40Cost: "Cost of a whole 40′",
       ft40HighCubeCost: "Cost of a whole 40′ high cube",
-      productRates: "Each product’s rate, on goods plus freight",
+      productRates: "Each product’s rate, on goods plus freight. Open a line to change it",
       perM3: "{{amount}} per m³",
       toEnter: "To enter",
       defaultHint: "Left empty: {{value}}. {{source}}.",
@@ -114,7 +116,8 @@ export const verdicts = defineMessages({
       onTarget: "Chaque ligne garde au moins {{target}} de marge",
       noLoss: "Aucune ligne ne serait vendue à perte",
     },
-    advice: "{{name}} : demandez {{highestPrice}} au plus, au lieu de {{unitPrice}}.",
+    advice:
+      "{{name}} : demandez {{highestPrice}} au plus, au lieu de {{unitPrice}}, pour garder {{target}} de marge.",
     missing: {
       assumptions: "À saisir : {{names}}.",
       volume_one: "Il manque le colisage ou le volume du carton sur {{count, number}} ligne.",
@@ -137,6 +140,7 @@ export const verdicts = defineMessages({
     dutyPct: "Taux de droits supposé",
     fees: "Transitaire et frais",
     forecast: "Prévision",
+    offline: "Le verdict s’affichera au retour de la connexion.",
     priceSource: { typed: "supposé", markup: "suit le coût" },
     apply: "Appliquer",
     priceHint: {
@@ -151,7 +155,7 @@ export const verdicts = defineMessages({
       title: "Hypothèses",
       lineTitle: "Hypothèses de la ligne",
       enter: "Saisir les hypothèses",
-      exchangeRate: "Taux de change supposé",
+      exchangeRate: "Taux de change",
       freightPerM3: "Fret au m³",
       feesPerM3: "Transitaire et frais au m³",
       customs: "Droits de douane",
@@ -160,7 +164,8 @@ export const verdicts = defineMessages({
       ft20Cost: "Coût d’un 20′ complet",
       ft40Cost: "Coût d’un 40′ complet",
       ft40HighCubeCost: "Coût d’un 40′ high cube complet",
-      productRates: "Taux de chaque produit, sur marchandise et fret",
+      productRates:
+        "Taux de chaque produit, sur marchandise et fret. Ouvrez une ligne pour le changer",
       perM3: "{{amount}} le m³",
       toEnter: "À saisir",
       defaultHint: "Si vide : {{value}}. {{source}}.",

@@ -19,12 +19,16 @@ export function LandedTotalFigure({ sheet }: { sheet: CostSheet | undefined }): 
   const [isOpen, setIsOpen] = useState(false);
   const title = t("costs.landedTotal");
   const caveat = sheet && getCostCaveat(sheet);
+  const notes = [
+    caveat && t(`costs.${caveat}`),
+    sheet?.sharesByType.length === 0 && t("costs.goodsOnly"),
+  ];
   const hasDetail = sheet && !isHidden(sheet.total);
   return (
     <>
       <KeyFigure
         label={title}
-        note={caveat && t(`costs.${caveat}`)}
+        note={notes.filter(Boolean).join(" · ") || undefined}
         onPress={hasDetail ? () => setIsOpen(true) : undefined}
       >
         {sheet && <Amount variant="figure" value={sheet.total} />}

@@ -29,10 +29,10 @@ export function VerdictHeadline(props: VerdictHeadlineProps): ReactNode {
   const { outcome, highestPrice } = worstLine;
   const unmeasuredCount = lines.filter((line) => line.volumeM3 === null).length;
   const missingNames = missingRows.map(({ key }) => t(`verdicts.assumptions.${key}`).toLowerCase());
+  const { targetMarginPct } = assumptions;
+  const target = formatter.formatPercent(targetMarginPct?.value ?? 0);
 
   function getTitle(): string {
-    const { targetMarginPct } = assumptions;
-    const target = formatter.formatPercent(targetMarginPct?.value ?? 0);
     if (outcome === "onTarget") {
       return t(targetMarginPct ? "verdicts.headline.onTarget" : "verdicts.headline.noLoss", {
         target,
@@ -48,6 +48,7 @@ export function VerdictHeadline(props: VerdictHeadlineProps): ReactNode {
         <Text>
           {t("verdicts.advice", {
             name: worstLine.description,
+            target,
             highestPrice: formatSupplierPrice(highestPrice, sources.currency, worstLine),
             unitPrice: formatSupplierPrice(worstLine.unitPrice, sources.currency, worstLine),
           })}

@@ -72,7 +72,7 @@ function VerdictView({
             key={key}
             label={t(`verdicts.assumptions.${key}`)}
             details={[source]}
-            onPress={openAssumptions}
+            onPress={key === "customs" ? undefined : openAssumptions}
           >
             {value ?? <Text color="warning">{t("verdicts.assumptions.toEnter")}</Text>}
           </LedgerRow>
@@ -114,17 +114,20 @@ export function VerdictSection({
 }: AssumptionProps & { quote: QuoteContent }): ReactNode {
   const { t } = useTranslation();
   const query = useVerdict(quote, props.typed);
+  // A review can be saved offline, so the missing verdict must not look like a failure.
+  const placeholder =
+    query.error?.code === "unreachable" ? (
+      <Text color="textMuted">{t("verdicts.offline")}</Text>
+    ) : (
+      <QueryPlaceholder query={query} />
+    );
   return (
     <Section
       title={t("verdicts.title")}
       accessory={<Status tone="warning" label={t("verdicts.forecast")} />}
       isPadded
     >
-      {query.data ? (
-        <VerdictView verdict={query.data} {...props} />
-      ) : (
-        <QueryPlaceholder query={query} />
-      )}
+      {query.data ? <VerdictView verdict={query.data} {...props} /> : placeholder}
     </Section>
   );
 }
