@@ -7,6 +7,8 @@ const VOLATILE_PATTERNS = [
   /[\da-f-]{13}@example\.com/g,
   /\b[\da-f]{32}\b/g,
   /\d\d:\d\d(:\d\d(\.\d+)?)?/g,
+  // In a workbook, a time of day is the fraction of a cell in the dateTime style.
+  /(?<=s=\\"3\\"><v>\d{5})\.\d+/g,
   // An audit event's id is a time in microseconds.
   /(?<![\d.])\d{16}(?![\d.])/g,
 ];
