@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import { sql, type Expression, type Transaction } from "kysely";
 import type { DB } from "./schema.generated";
 
-/** Small enough for a batch's objects to be collected while still young, which bounds the heap. */
+/** Few enough rows to convert without stalling other requests. */
 export const BATCH_SIZE = 200;
 
 /** Runs one query once, and returns its rows in batches. It closes with the transaction. */

@@ -15,6 +15,7 @@ import { useFormatter } from "../use-formatter";
 import { useDownload, type DownloadRequest } from "./use-download";
 
 const BYTES_PER_MEGABYTE = 1_000_000;
+const MIN_SHOWN_BYTE_COUNT = BYTES_PER_MEGABYTE / 10;
 
 interface DownloadProgressProps {
   request: DownloadRequest;
@@ -56,7 +57,9 @@ export function DownloadProgress({
         <ActivityIndicator aria-label={t("common.loading")} color={colors.text} />
         <Stack grow>
           <Text variant="strong">
-            {byteCount === 0 ? t("exports.preparing") : t("exports.received", { megabytes })}
+            {byteCount < MIN_SHOWN_BYTE_COUNT
+              ? t("exports.preparing")
+              : t("exports.received", { megabytes })}
           </Text>
           <Caption>{t("exports.keepOpen")}</Caption>
         </Stack>
