@@ -101,7 +101,7 @@ export function ImportForm({
         </Section>
         <ReviewCharges form={form} />
         <ReviewTotals control={control} printedTotal={printedTotal} />
-        <ReviewVerdict form={form} store={store} savedImport={savedImport} />
+        <ReviewVerdict form={form} savedImport={savedImport} />
         <Section title={t("suppliers.bank.title")} isPadded>
           {BANK_FIELDS.map((field) => (
             <SourcedField key={field} fieldId={`bank.${field}`}>

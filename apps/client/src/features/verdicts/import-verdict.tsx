@@ -1,4 +1,3 @@
-import { listUnique } from "@iom/core/collections";
 import type { Import } from "@iom/core/contract/imports";
 import { isHidden } from "@iom/core/permissions";
 import { useMemo, type ReactNode } from "react";
@@ -8,15 +7,15 @@ import { writes } from "../../data/writes";
 import type { QuoteContent } from "./use-verdict";
 import { VerdictSection } from "./verdict-section";
 
-function toQuote({ currency, incoterm, lines, charges }: Import): QuoteContent {
+function toQuote({ supplierId, currency, incoterm, lines, charges }: Import): QuoteContent {
   return {
+    supplierId,
     currency,
     incoterm,
     lines: lines.flatMap(({ unitPrice, ...line }) =>
       isHidden(unitPrice) ? [] : { ...line, unitPrice },
     ),
     charges: charges.flatMap(({ amount }) => (isHidden(amount) ? [] : { amount })),
-    productRequest: { productIds: listUnique(lines.map((line) => line.productId)) },
   };
 }
 

@@ -3,7 +3,6 @@ import type { TypedAssumptions } from "@iom/core/contract/verdicts";
 import { useState, type ReactNode } from "react";
 import { useCanCall } from "../../data/member";
 import { useQuery } from "../../data/use-query";
-import type { LineStore } from "../proformas/line-store";
 import type { ReviewForm } from "../proformas/review-values";
 import { useReviewQuote } from "./use-review-quote";
 import { VerdictSection } from "./verdict-section";
@@ -12,13 +11,12 @@ const NO_ASSUMPTIONS: TypedAssumptions = { order: null, lines: [] };
 
 interface ReviewVerdictProps {
   form: ReviewForm;
-  store: LineStore;
   /** The import being edited, if it is not a new one. */
   savedImport: Import | undefined;
 }
 
-function DraftVerdict({ form, store, savedImport }: ReviewVerdictProps): ReactNode {
-  const quote = useReviewQuote(form, store);
+function DraftVerdict({ form, savedImport }: ReviewVerdictProps): ReactNode {
+  const quote = useReviewQuote(form);
   const saved = useQuery("getImportAssumptions", savedImport ? { id: savedImport.id } : null);
   const [edited, setEdited] = useState<TypedAssumptions | null>(null);
   const typed = edited ?? (savedImport ? saved.data : NO_ASSUMPTIONS);

@@ -1,10 +1,8 @@
-import { listUnique } from "@iom/core/collections";
 import { CartonCm3, Quantity } from "@iom/core/contract/fields";
 import { computeStockQty } from "@iom/core/rules/import-totals";
 import { useEffect, useState } from "react";
 import { z } from "zod";
 import { CountedLine, PricedCharge, PricedLine } from "../proformas/line-figures";
-import type { LineStore } from "../proformas/line-store";
 import type { ReviewForm, ReviewValues } from "../proformas/review-values";
 import type { QuoteContent } from "./use-verdict";
 
@@ -22,33 +20,27 @@ const JudgedLine = z.object({
   cartonCm3: CartonCm3.nullable().catch(null),
 });
 
-function readQuote(values: ReviewValues, store: LineStore): QuoteContent | null {
+function readQuote(values: ReviewValues): QuoteContent | null {
   const { currency, incoterm = null } = values;
   const lines = (values.lines ?? [])
     .flatMap((line) => JudgedLine.safeParse(line).data ?? [])
     .filter((line) => Number.isInteger(computeStockQty(line)));
   if (!currency || lines.length === 0) return null;
 
-  // The server must not learn which of the supplier's products the draft holds. Only those that
-  // were chosen from its own search are named.
-  const chosenLines = lines.filter((line) => store.getFacts(line.id).lastOrder === null);
-  const productRequest = {
-    supplierId: values.newSupplier ? null : values.supplierId,
-    productIds: listUnique(chosenLines.map((line) => line.productId)),
-  };
+  const supplierId = values.newSupplier ? null : (values.supplierId ?? null);
   const charges = (values.charges ?? []).flatMap(
     (charge) => PricedCharge.safeParse(charge).data ?? [],
   );
-  return { currency, incoterm, lines, charges, productRequest };
+  return { supplierId, currency, incoterm, lines, charges };
 }
 
 /** Reads the form once typing pauses, so that a keystroke costs no more than resetting a timer. */
-export function useReviewQuote(form: ReviewForm, store: LineStore): QuoteContent | null {
+export function useReviewQuote(form: ReviewForm): QuoteContent | null {
   const { subscribe, getValues } = form;
   const [quote, setQuote] = useState<QuoteContent | null>(null);
 
   useEffect(() => {
-    const updateQuote = (): void => setQuote(readQuote(getValues(), store));
+    const updateQuote = (): void => setQuote(readQuote(getValues()));
     let timer = setTimeout(updateQuote, DEBOUNCE_MS);
     const unsubscribe = subscribe({
       formState: { values: true },
@@ -61,7 +53,7 @@ export function useReviewQuote(form: ReviewForm, store: LineStore): QuoteContent
       clearTimeout(timer);
       unsubscribe();
     };
-  }, [subscribe, getValues, store]);
+  }, [subscribe, getValues]);
 
   return quote;
 }

@@ -1,6 +1,5 @@
-import { indexById } from "@iom/core/collections";
-import type { RequestOf } from "@iom/core/contract/api";
-import type { TypedAssumptions } from "@iom/core/contract/verdicts";
+import { indexById, listUnique } from "@iom/core/collections";
+import type { TypedAssumptions, VerdictProduct } from "@iom/core/contract/verdicts";
 import {
   resolveAssumptions,
   type AssumptionSources,
@@ -14,10 +13,9 @@ import { useQuery, type Query } from "../../data/use-query";
 
 /** A quote as an import or a review holds it. */
 export interface QuoteContent extends Omit<Quote, "lines"> {
+  supplierId: string | null;
   incoterm: string | null;
   lines: (Omit<QuoteLine, "product" | "typed"> & { productId: string | null })[];
-  /** Must cover the products of `lines`. */
-  productRequest: RequestOf<"findVerdictProducts">;
 }
 
 export interface Verdict extends QuoteVerdict {
@@ -25,24 +23,39 @@ export interface Verdict extends QuoteVerdict {
   assumptions: QuoteAssumptions;
 }
 
+/**
+ * Asks for all of the supplier's products, so that the server does not learn which ones a draft
+ * holds. Only the others are named, and those were chosen from the server's own search.
+ */
+function useQuoteProducts({ supplierId, lines }: QuoteContent): Query<Map<string, VerdictProduct>> {
+  const { data: supplied, error } = useQuery("findVerdictProducts", { supplierId });
+  const suppliedIds = new Set(supplied?.map((product) => product.id));
+  const quotedIds = listUnique(lines.map((line) => line.productId));
+  const productIds = quotedIds.filter((id) => !suppliedIds.has(id));
+  const hasOthers = supplied !== undefined && productIds.length > 0;
+  const others = useQuery("findVerdictProducts", hasOthers ? { productIds } : null);
+
+  const data = useMemo(() => {
+    if (!supplied || (hasOthers && !others.data)) return undefined;
+    return indexById([...supplied, ...(others.data ?? [])]);
+  }, [supplied, hasOthers, others.data]);
+  return { data, error: error ?? others.error };
+}
+
 /** Computed on the device, so that the figures of an unsaved quote are never sent. */
 export function useVerdict(quote: QuoteContent, typed: TypedAssumptions): Query<Verdict> {
   const { baseCurrency } = useCompany();
   const { data: defaults, error: defaultsError } = useQuery("getVerdictDefaults", {});
   const { data: rates, error: ratesError } = useQuery("listRates", { date: useToday() });
-  const { data: products, error: productsError } = useQuery(
-    "findVerdictProducts",
-    quote.productRequest,
-  );
+  const { data: productsById, error: productsError } = useQuoteProducts(quote);
 
   const data = useMemo(() => {
-    if (!defaults || !rates || !products) return undefined;
+    if (!defaults || !rates || !productsById) return undefined;
     const { currency, incoterm } = quote;
     const referenceRate = rates.find((rate) => rate.currency === currency)?.reference ?? null;
     const sources = { ...defaults, currency, baseCurrency, incoterm, referenceRate };
     const assumptions = resolveAssumptions(sources, typed.order);
 
-    const productsById = indexById(products);
     const typedByLine = new Map(typed.lines.map((line) => [line.importLineId, line]));
     const lines = quote.lines.map((line) => ({
       ...line,
@@ -51,7 +64,7 @@ export function useVerdict(quote: QuoteContent, typed: TypedAssumptions): Query<
     }));
     const verdict = computeQuoteVerdict({ ...quote, lines }, assumptions, baseCurrency);
     return { ...verdict, sources, assumptions };
-  }, [quote, typed, defaults, rates, products, baseCurrency]);
+  }, [quote, typed, defaults, rates, productsById, baseCurrency]);
 
   return { data, error: defaultsError ?? ratesError ?? productsError };
 }
