@@ -40,7 +40,12 @@ export function useReviewQuote(form: ReviewForm): QuoteContent | null {
   const [quote, setQuote] = useState<QuoteContent | null>(null);
 
   useEffect(() => {
-    const updateQuote = (): void => setQuote(readQuote(getValues()));
+    function updateQuote(): void {
+      const next = readQuote(getValues());
+      // Keeping the same object spares a new verdict when another field was edited.
+      setQuote((current) => (JSON.stringify(current) === JSON.stringify(next) ? current : next));
+    }
+
     let timer = setTimeout(updateQuote, DEBOUNCE_MS);
     const unsubscribe = subscribe({
       formState: { values: true },
