@@ -220,3 +220,10 @@ test("an estimated bill counts in the cost, and marks it", async ({ api }) => {
     isEstimated: true,
   });
 });
+
+test("what is collected is hidden without the right to cash", async ({ server, company }) => {
+  const { id, productId } = await addReceivedContainer(company.api);
+  await addPayment(company.api, await sellUnits(company.api, productId, 80), "960");
+  const { api } = await server.addMember(company, ["purchasePrices", "costs"]);
+  expect(await getCollection(api, id)).toEqual({ hidden: true });
+});
