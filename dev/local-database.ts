@@ -7,6 +7,7 @@ import pg from "pg";
 import { pino } from "pino";
 
 const DEBIAN_SOCKET_DIRECTORY = "/var/run/postgresql";
+const EMPTY_TEMPLATE = "template1";
 
 /** DATABASE_URL, else a database on the local server, reached the way psql would. */
 export function getDevDatabaseUrl(): string {
@@ -22,38 +23,52 @@ function replaceDatabaseName(url: string, name: string): string {
   return replaced.href;
 }
 
-async function runOnServer(url: string, work: (pool: pg.Pool) => Promise<unknown>): Promise<void> {
+async function queryServer(url: string, text: string, values?: unknown[]): Promise<pg.QueryResult> {
   const pool = await connectPool(replaceDatabaseName(url, "postgres"), pino());
   try {
-    await work(pool);
+    return await pool.query(text, values);
   } finally {
     await pool.end();
   }
 }
 
-export async function createDatabaseIfAbsent(url: string): Promise<void> {
-  const name = decodeURIComponent(new URL(url).pathname.slice(1));
-  await runOnServer(url, async (pool) => {
-    const existing = await pool.query("select from pg_database where datname = $1", [name]);
-    if (existing.rowCount) return;
-    await pool.query(`create database ${pg.escapeIdentifier(name)}`).catch((error: Error) => {
-      throw new StartupError(
-        `Cannot create the database ${name} (${error.message}). ` +
-          "Set DATABASE_URL to a user with CREATEDB and CREATEROLE.",
-      );
-    });
+export async function hasDatabase(name: string, url = getDevDatabaseUrl()): Promise<boolean> {
+  const { rowCount } = await queryServer(url, "select from pg_database where datname = $1", [name]);
+  return rowCount === 1;
+}
+
+export async function copyDatabase(
+  sourceName: string,
+  name: string,
+  url = getDevDatabaseUrl(),
+): Promise<void> {
+  const statement = `create database ${pg.escapeIdentifier(name)} template ${pg.escapeIdentifier(sourceName)}`;
+  await queryServer(url, statement).catch((error: Error) => {
+    if (error instanceof StartupError) throw error;
+    throw new StartupError(
+      `Cannot create the database ${name} (${error.message}). ` +
+        "Set DATABASE_URL to a user with CREATEDB and CREATEROLE.",
+    );
   });
 }
 
-export interface TemporaryDatabase {
-  url: string;
-  drop(): Promise<void>;
+export async function createDatabaseIfAbsent(url: string): Promise<void> {
+  const name = decodeURIComponent(new URL(url).pathname.slice(1));
+  if (!(await hasDatabase(name, url))) await copyDatabase(EMPTY_TEMPLATE, name, url);
 }
 
-/** An empty database beside the development one, for tests, benchmarks and type generation. */
-export async function createTemporaryDatabase(): Promise<TemporaryDatabase> {
+export interface TemporaryDatabase {
+  name: string;
+  url: string;
+  drop(): Promise<unknown>;
+}
+
+/** A database beside the development one, for tests, benchmarks and type generation. */
+export async function createTemporaryDatabase(
+  templateName = EMPTY_TEMPLATE,
+): Promise<TemporaryDatabase> {
   const name = `iom_tmp_${randomBytes(6).toString("hex")}`;
   const url = replaceDatabaseName(getDevDatabaseUrl(), name);
-  await createDatabaseIfAbsent(url);
-  return { url, drop: () => runOnServer(url, (pool) => pool.query(`drop database ${name}`)) };
+  await copyDatabase(templateName, name);
+  return { name, url, drop: () => queryServer(url, `drop database ${name}`) };
 }
