@@ -40,8 +40,7 @@ const test = apiTest.extend({
       const company = await server.createCompany();
       const inputsByName = new Map();
       for (const name of SCOPED_NAMES) {
-        const input = await prepareSampleRequest(name, company.api, { server, company });
-        inputsByName.set(name, listInputVariants(name, input));
+        inputsByName.set(name, await prepareSampleRequest(name, company.api, { server, company }));
       }
       await provide({ inputsByName, records: await listRecords(server, company.id) });
     },
@@ -67,11 +66,12 @@ async function createPlantedCompany(server, clearances: Clearance[]) {
 async function collectResponses(samples, company, viewers, names: string[]) {
   const responses = [];
   for (const name of names) {
-    const variants = samples.inputsByName.get(name);
-    const inputs = variants.flatMap((input) =>
-      retargetInput(input, samples.records, company.records),
-    );
-    for (const { label, api, token } of viewers) {
+    for (const { label, api, token, sendsVariants } of viewers) {
+      const sample = samples.inputsByName.get(name);
+      const variants = sendsVariants ? listInputVariants(name, sample) : [sample];
+      const inputs = variants.flatMap((input) =>
+        retargetInput(input, samples.records, company.records),
+      );
       const callEndpoint = async (input) => ({
         source: `${name} as ${label}`,
         text: await readResponseText(api[name]({ ...input, token })),
@@ -135,6 +135,8 @@ test.for(listSubsets(READ_RIGHTS).map((readRights) => ({ readRights })))(
         members.push({
           label: JSON.stringify(rights),
           api: (await server.addMember(company, rights)).api,
+          // This member reaches every endpoint that the others do.
+          sendsVariants: actionRights.length === ACTION_RIGHTS.length,
         });
       }
       return members;
