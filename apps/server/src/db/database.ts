@@ -1,7 +1,8 @@
 import type { FastifyBaseLogger } from "fastify";
-import { CamelCasePlugin, Kysely, PostgresDialect } from "kysely";
+import { Kysely } from "kysely";
 import pg from "pg";
 import { StartupError } from "../run-process";
+import { camelCaseResults, SnakeCaseDialect } from "./column-names";
 import type { DB } from "./schema.generated";
 
 export type Database = Kysely<DB>;
@@ -50,7 +51,7 @@ export async function connectPool(url: string, logger: FastifyBaseLogger): Promi
 
 export function createDatabase(pool: pg.Pool): Database {
   return new Kysely<DB>({
-    dialect: new PostgresDialect({ pool }),
-    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+    dialect: new SnakeCaseDialect({ pool }),
+    plugins: [camelCaseResults],
   });
 }

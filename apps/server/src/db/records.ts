@@ -2,6 +2,7 @@ import type { Saved } from "@iom/core/contract/fields";
 import { AppError } from "@iom/core/errors";
 import { sql, type Insertable, type RawBuilder, type Updateable } from "kysely";
 import type { Context } from "../context";
+import { renameKeys, toSnakeCase } from "./column-names";
 import type { DB } from "./schema.generated";
 
 type TableWith<Column extends string> = {
@@ -124,15 +125,6 @@ export function incrementVersions<Row extends { version: number }>(rows: readonl
 }
 
 function toRecordSet(table: keyof DB, rows: readonly object[]): RawBuilder<unknown> {
-  const columns = Object.keys(rows[0] ?? {}).map((key) => ({ key, name: toSnakeCase(key) }));
-  const records = rows.map((row) => {
-    const record: Record<string, unknown> = {};
-    for (const { key, name } of columns) record[name] = row[key as keyof typeof row];
-    return record;
-  });
+  const records = renameKeys(rows, toSnakeCase);
   return sql`json_populate_recordset(null::${sql.table(table)}, ${JSON.stringify(records)})`;
-}
-
-function toSnakeCase(key: string): string {
-  return key.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
 }

@@ -1,4 +1,5 @@
-import compress from "@fastify/compress";
+import { constants } from "node:zlib";
+import compress, { type FastifyCompressOptions } from "@fastify/compress";
 import { ENDPOINT_NAMES, endpoints } from "@iom/core/contract/api";
 import type { Endpoint } from "@iom/core/contract/endpoint";
 import { Download } from "@iom/core/contract/files";
@@ -11,6 +12,14 @@ import { sendDownload } from "./downloads";
 import { createEndpointRunner, type AnyHandler } from "./endpoint-runner";
 import { buildOpenApiDocument } from "./openapi";
 
+/** The default levels take several times longer, to save a few percent of a JSON response. */
+const COMPRESSION: FastifyCompressOptions = {
+  globalDecompression: false,
+  syncThreshold: 512 * 1024,
+  zlibOptions: { level: constants.Z_BEST_SPEED },
+  brotliOptions: { params: { [constants.BROTLI_PARAM_QUALITY]: 2 } },
+};
+
 function getBodyLimit(endpoint: Endpoint): number {
   if ("bytes" in endpoint.input.shape) return LIMITS.fileBytes;
   return endpoint.bodyLimitBytes ?? LIMITS.jsonBodyBytes;
@@ -18,7 +27,7 @@ function getBodyLimit(endpoint: Endpoint): number {
 
 export function serveApi(services: Services): FastifyPluginAsync {
   return async (server) => {
-    await server.register(compress, { globalDecompression: false });
+    await server.register(compress, COMPRESSION);
     server.addContentTypeParser(
       "application/octet-stream",
       { parseAs: "buffer" },

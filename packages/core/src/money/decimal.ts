@@ -18,6 +18,10 @@ ExactDecimal.RM = Big.roundHalfUp;
 ExactDecimal.NE = -100;
 ExactDecimal.PE = 100;
 
+/** A constructor of its own, since big.js reads a division's scale from the constructor. */
+const Quotient = Big();
+Quotient.RM = ExactDecimal.RM;
+
 export function toDecimal(value: DecimalSource): Decimal {
   return new ExactDecimal(value);
 }
@@ -29,6 +33,12 @@ const ONE_PERCENT = toDecimal("0.01");
 /** The only rounding rule: halves round away from zero. */
 export function roundDecimal(value: DecimalSource, scale: number): Decimal {
   return toDecimal(value).round(scale);
+}
+
+/** `roundDecimal` of a quotient, without computing the digits that it would drop. */
+export function divideRounded(dividend: Decimal, divisor: DecimalSource, scale: number): Decimal {
+  Quotient.DP = scale;
+  return toDecimal(new Quotient(dividend).div(divisor));
 }
 
 export function sumDecimals(values: readonly DecimalSource[]): Decimal {

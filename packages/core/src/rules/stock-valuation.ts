@@ -1,6 +1,6 @@
 import { getMinorUnitDigits, roundMoney, type Currency } from "../money/currency";
 import {
-  roundDecimal,
+  divideRounded,
   sumIfKnown,
   toDecimal,
   UNIT_PRICE_SCALE,
@@ -35,7 +35,7 @@ export function computeAverageValue(
   if (onHand === 0) return unitCost && roundMoney(unitCost.times(qty), currency);
   if (stockValue === null) return null;
 
-  const value = roundMoney(stockValue.times(qty).div(onHand), currency);
+  const value = divideRounded(stockValue.times(qty), onHand, getMinorUnitDigits(currency));
   const takesAllValue = onHand + qty === 0 || (qty < 0 && value.abs().gt(stockValue.abs()));
   return takesAllValue ? stockValue.neg() : value;
 }
@@ -66,7 +66,7 @@ export function applyMove(balance: StockBalance, qty: number, value: Decimal | n
   if (onHand === 0) return { onHand, stockValue: ZERO, unitCost: balance.unitCost };
 
   const stockValue = sumIfKnown([balance.stockValue, value]);
-  const unitCost = stockValue && roundDecimal(stockValue.div(onHand), UNIT_PRICE_SCALE);
+  const unitCost = stockValue && divideRounded(stockValue, onHand, UNIT_PRICE_SCALE);
   return { onHand, stockValue, unitCost };
 }
 

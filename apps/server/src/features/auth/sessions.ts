@@ -3,7 +3,8 @@ import type { AppPlatform, Member } from "@iom/core/contract/auth";
 import { DAY_MS, MINUTE_MS } from "@iom/core/dates";
 import { AppError } from "@iom/core/errors";
 import { LIMITS } from "@iom/core/limits";
-import { listPermissions } from "@iom/core/permissions";
+import { listPermissions, type Role } from "@iom/core/permissions";
+import { sql } from "kysely";
 import type { Database } from "../../db/database";
 import type { PublicContext, SessionContext } from "../../http/handler";
 import { IS_ACTIVE_MEMBER } from "../team/user-status";
@@ -59,19 +60,34 @@ export async function revokeSession({ services, session, reply }: SessionContext
   clearBrowserSession(reply);
 }
 
-async function findMember(database: Database, email: string): Promise<Member | null> {
-  const row = await database
-    .selectFrom("users")
-    .innerJoin("companies", "companies.id", "users.companyId")
-    .select(["users.id as userId", "role", "rights", "language"])
-    .select(["companies.id", "name", "baseCurrency", "timeZone", "defaultVatPct"])
-    .where("users.email", "=", email)
-    .where(IS_ACTIVE_MEMBER)
-    .executeTakeFirst();
-  if (!row) return null;
+interface StoredSession {
+  id: string;
+  email: string;
+  lastActiveAt: Date;
+  user: (Omit<Member, "permissions"> & { role: Role; rights: string[] }) | null;
+}
 
-  const { userId, role, rights, language, ...company } = row;
-  return { id: userId, language, permissions: listPermissions({ role, rights }), company };
+async function findSession(
+  database: Database,
+  token: string,
+  now: Date,
+): Promise<StoredSession | undefined> {
+  const { rows } = await sql<StoredSession>`
+    select id, email, last_active_at, (
+      select json_build_object('id', users.id, 'role', role, 'rights', rights, 'language', language, 'company', (
+        select json_build_object('id', id, 'name', name, 'baseCurrency', base_currency,
+          'timeZone', time_zone, 'defaultVatPct', default_vat_pct::text)
+        from companies where id = users.company_id
+      ))
+      from users where users.email = sessions.email and ${IS_ACTIVE_MEMBER}
+    ) as "user"
+    from internal.sessions where token_hash = ${hashToken(token)} and expires_at > ${now}
+  `.execute(database);
+  return rows[0];
+}
+
+function toMember({ role, rights, ...user }: NonNullable<StoredSession["user"]>): Member {
+  return { ...user, permissions: listPermissions({ role, rights }) };
 }
 
 /** Reads the database on every request, so revocations and changes of rights apply at once. */
@@ -86,18 +102,13 @@ export async function authenticateRequest({
 
   const { database, ports } = services;
   const now = ports.clock.now();
-  const session = await database
-    .selectFrom("internal.sessions")
-    .select(["id", "email", "lastActiveAt"])
-    .where("tokenHash", "=", hashToken(token))
-    .where("expiresAt", ">", now)
-    .executeTakeFirst();
+  const session = await findSession(database, token, now);
   if (!session) {
     if (token === request.cookies[COOKIE_NAME]) clearBrowserSession(reply);
     throw new AppError("unauthenticated");
   }
 
-  const { id, email, lastActiveAt } = session;
+  const { id, email, lastActiveAt, user } = session;
   if (now.getTime() - lastActiveAt.getTime() >= ACTIVITY_INTERVAL_MS) {
     await database
       .updateTable("internal.sessions")
@@ -105,5 +116,5 @@ export async function authenticateRequest({
       .where("id", "=", id)
       .execute();
   }
-  return { id, email, member: await findMember(database, email) };
+  return { id, email, member: user && toMember(user) };
 }

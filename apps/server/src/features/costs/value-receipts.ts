@@ -1,5 +1,5 @@
 import { getRequired, groupBy, indexById } from "@iom/core/collections";
-import { roundDecimal, sumIfKnown, type Decimal } from "@iom/core/money/decimal";
+import { divideRounded, sumIfKnown, type Decimal } from "@iom/core/money/decimal";
 import { computeLandedCosts } from "@iom/core/rules/landed-cost";
 import { STOCK_VALUE_SCALE } from "@iom/core/rules/stock-valuation";
 import type { Context } from "../../context";
@@ -42,7 +42,7 @@ export async function valueReceiptLines(
     const { productId, qty: lotQty, lostQty } = getRequired(lotsById, lotId);
     const { total } = getRequired(costsByLot, lotId);
     const prorate = (value: Decimal, qty: number): Decimal =>
-      roundDecimal(value.times(qty).div(lotQty - lostQty), STOCK_VALUE_SCALE);
+      divideRounded(value.times(qty), lotQty - lostQty, STOCK_VALUE_SCALE);
 
     // Differences of running totals, so that a lot received in parts adds up exactly.
     let receivedQty = 0;

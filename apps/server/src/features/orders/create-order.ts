@@ -70,7 +70,9 @@ export async function createOrder(ctx: Context, input: InputOf<"createOrder">): 
 
   const order = { ...input, lines, status: "confirmed" as const };
   const number = await insertOrder(ctx, order);
-  await mailStores(ctx, [composeOrderLetter(ctx, store, "confirmed", { ...order, number })]);
+  if (store.email !== null) {
+    await mailStores(ctx, [composeOrderLetter(ctx, store, "confirmed", { ...order, number })]);
+  }
   return { id: input.id };
 }
 

@@ -13,8 +13,9 @@ import { selectProducts } from "./select-products";
 
 export const isLowOnStock = sql<boolean>`coalesce(products.on_hand < products.threshold, false)`;
 
-const hasOpeningStock = sql<boolean>`exists (
-  select from stock_moves where ref_id = products.id and kind = 'opening'
+// Not EXISTS, which the planner would answer by hashing every stock move of the company.
+const hasOpeningStock = sql<boolean>`(
+  select count(*) > 0 from stock_moves where ref_id = products.id and kind = 'opening'
 )`;
 
 type ProductRow = Selectable<Products> & Pick<Product, "isLow" | "hasOpeningStock">;

@@ -5,6 +5,7 @@ import type { Lot } from "@iom/core/contract/receipts";
 import { AppError, createFieldError } from "@iom/core/errors";
 import { importLifecycle } from "@iom/core/lifecycles/import-lifecycle";
 import type { Context } from "../../context";
+import { insertRows } from "../../db/records";
 import { markContainersArrived } from "../containers/mark-containers-arrived";
 import { lockCosts, revalueReceipts, valueReceiptLines } from "../costs/value-receipts";
 import { lockImportStatus, recordStage } from "../imports/import-stages";
@@ -51,7 +52,7 @@ export async function receiveImport(
     .filter((line) => countUnits(line) > 0)
     .map((line) => ({ ...line, receiptId: id }));
   await ctx.db.insertInto("receipts").values({ id, importId, receivedOn: ctx.today }).execute();
-  await ctx.db.insertInto("receiptLines").values(rows).execute();
+  await insertRows(ctx, "receiptLines", rows);
 
   const scope = { importIds: [importId] };
   const valuedLines = (await valueReceiptLines(ctx, scope)).filter((line) => line.refId === id);

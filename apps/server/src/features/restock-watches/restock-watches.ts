@@ -1,6 +1,7 @@
 import { getRequired, groupBy } from "@iom/core/collections";
 import { AppError } from "@iom/core/errors";
 import { getTranslator } from "@iom/core/locales/translator";
+import { sql } from "kysely";
 import type { Context } from "../../context";
 import { anyOf } from "../../db/any-of";
 import { lockAvailability } from "../stock/stock-levels";
@@ -46,12 +47,20 @@ function composeLetter(store: StoreContact, names: readonly string[]): StoreLett
   };
 }
 
+/** Most products have none, and this takes a fraction of the time that planning a join does. */
+async function hasOpenWatch(ctx: Context, productIds: readonly string[]): Promise<boolean> {
+  const { rows } = await sql`
+    select from restock_watches where product_id = any(${productIds}) and notified_at is null limit 1
+  `.execute(ctx.db);
+  return rows.length > 0;
+}
+
 /**
  * Closes the watches on those of `productIds` that are now available, with one email per store.
  * Call it after their stock has risen or their reservations have fallen, with the products locked.
  */
 export async function notifyWatchers(ctx: Context, productIds: readonly string[]): Promise<void> {
-  if (productIds.length === 0) return;
+  if (productIds.length === 0 || !(await hasOpenWatch(ctx, productIds))) return;
   const openWatches = await ctx.db
     .selectFrom("restockWatches as watch")
     .innerJoin("products", "products.id", "productId")

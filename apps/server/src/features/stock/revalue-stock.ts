@@ -24,9 +24,12 @@ export interface MoveValue {
   correctedQty?: number;
 }
 
-type Move = Selectable<StockMoves>;
-
 const REPLAYED_COLUMNS = ["value", "onHandAfter", "stockValueAfter", "unitCostAfter"] as const;
+
+type Move = Pick<
+  Selectable<StockMoves>,
+  "id" | "productId" | "refId" | "kind" | "sourceMoveId" | "qty" | (typeof REPLAYED_COLUMNS)[number]
+>;
 
 function getMoveKey({ refId, productId }: Pick<Move, "refId" | "productId">): string {
   return `${refId}/${productId}`;
@@ -48,7 +51,9 @@ async function loadAffectedMoves(ctx: Context, changes: readonly MoveValue[]): P
       ) as seq
       from first_revalued f
     )
-    select move.* from start
+    select id, move.product_id, ref_id, kind, source_move_id, qty, value,
+      on_hand_after, stock_value_after, unit_cost_after
+    from start
     join stock_moves move on move.product_id = start.product_id and move.seq >= start.seq
     order by move.seq
   `.execute(ctx.db);

@@ -62,6 +62,28 @@ export async function listReservations(
   return rows;
 }
 
+interface OverbookedProduct {
+  id: string;
+  name: string;
+  /** The reserved units that are not on hand. */
+  shortfall: number;
+}
+
+export async function findOverbookedProduct(
+  ctx: Context,
+  productIds: readonly string[],
+): Promise<OverbookedProduct | undefined> {
+  const { rows } = await sql<OverbookedProduct>`
+    select id, name, reserved - on_hand as shortfall
+    from products, lateral (
+      select sum(qty) as reserved from ${reservations} reservation where product_id = products.id
+    ) total
+    where id = any(${productIds}) and reserved > on_hand
+    order by id
+  `.execute(ctx.db);
+  return rows[0];
+}
+
 /** The reserved units by product id, for `productIds` or else for every product. */
 export async function sumReservedUnits(
   ctx: Context,
