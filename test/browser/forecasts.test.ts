@@ -2,7 +2,7 @@ import { expect } from "@playwright/test";
 import { addStockedProduct, getDate } from "../../apps/server/test/support/builders";
 import { addShipment } from "../../apps/server/test/support/forecast-builders";
 import { test } from "./support/browser-test";
-import { clickButton, getField, getRow } from "./support/page-actions";
+import { clickButton, getField, getGroup, getRow } from "./support/page-actions";
 
 async function saveDialog(page) {
   await clickButton(page, "Save");
@@ -19,19 +19,19 @@ test("a container in port counts its charge until it leaves", async ({ page, api
   await getField(page, "Each day beyond").fill("85.50");
   await saveDialog(page);
   await expect(countdown).toContainText("3 days over");
-  await expect(countdown).toContainText("Estimated so far€256.50");
+  await expect(getGroup(page, "Estimated so far")).toContainText("€256.50");
 
   await clickButton(page, /^Left the port/);
   await page.getByLabel("Day it left the port").fill(getDate(-1));
   await saveDialog(page);
-  await expect(countdown).toContainText("Estimated charge€171.00");
+  await expect(getGroup(page, "Estimated charge")).toContainText("€171.00");
 });
 
 test("the steps done on a container leave the home screen's summary", async ({ page, api }) => {
   const { id } = await addShipment(api, { typedEta: getDate(5) });
   await page.goto(`/containers/${id}`);
 
-  await clickButton(page, /^Papers sent/);
+  await page.getByRole("checkbox", { name: "Papers sent to the broker" }).click();
   await clickButton(page, /^Telex released/);
   await saveDialog(page);
   await clickButton(page, /^Haulier booked/);

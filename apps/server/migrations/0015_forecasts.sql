@@ -27,3 +27,6 @@ drop index stock_moves_company_id_moved_on_idx;
 create index on stock_moves (company_id, moved_on) include (product_id, kind, qty);
 create index stock_moves_stockouts_idx on stock_moves (company_id, product_id)
   include (moved_on, qty, on_hand_after) where on_hand_after = 0 or on_hand_after = qty;
+
+-- For a supplier's latest imports.
+create index on imports (company_id, supplier_id, seq);

@@ -133,3 +133,11 @@ test("the earliest order-by date comes first, not the earliest run-out", async (
     { id: nearby.id, orderBy: getDate(5) },
   ]);
 });
+
+test("products of equal urgency are paged by name", async ({ api }) => {
+  for (const name of ["Tray", "Bowl", "Mug"]) await addProduct(api, { name, threshold: 5 });
+  expect(await api.listRestockSuggestions({ sort: "urgency", offset: 1, limit: 1 })).toMatchObject({
+    items: [{ name: "Mug" }],
+    nextOffset: 2,
+  });
+});

@@ -14,8 +14,6 @@ export const DEFAULT_COVER_MONTHS = 4;
 
 const CoverMonths = z.int().min(1).max(24).default(DEFAULT_COVER_MONTHS);
 
-export const RESTOCK_SORTS = ["urgency", "family"] as const;
-
 export const LeadTime = z.object({
   supplierId: Id,
   supplierName: z.string(),
@@ -88,7 +86,7 @@ export const restockEndpoints = defineEndpoints({
     access: ANY_MEMBER,
     input: ProductQuery.extend({
       coverMonths: CoverMonths,
-      sort: z.enum(RESTOCK_SORTS).default("family"),
+      sort: z.enum(["family", "urgency"]).default("family"),
     }),
     output: definePage(RestockSuggestion),
   },

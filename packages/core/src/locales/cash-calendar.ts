@@ -3,7 +3,7 @@ import { defineMessages } from "./define-messages";
 export const cashCalendar = defineMessages({
   en: {
     title: "Cash calendar",
-    subtitle: "A forecast of the next {{count, number}} weeks",
+    subtitle: "The next {{count, number}} weeks, before new sales",
     lowest: "Lowest cash forecast",
     lowestChange: "Lowest cash, counted from zero",
     weekOf: "Week of {{date}}",
@@ -80,7 +80,7 @@ export const cashCalendar = defineMessages({
   },
   fr: {
     title: "Plan de trésorerie",
-    subtitle: "Prévision des {{count, number}} prochaines semaines",
+    subtitle: "Sur {{count, number}} semaines, hors ventes à venir",
     lowest: "Point bas de trésorerie",
     lowestChange: "Point bas, à partir de zéro",
     weekOf: "Semaine du {{date}}",

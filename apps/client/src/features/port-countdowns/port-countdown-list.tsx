@@ -36,9 +36,13 @@ function CountdownRow({ countdown }: { countdown: PortCountdown }): ReactNode {
   );
 }
 
+/** The countdowns that no alert sums up: it ends with the arrival, and can be dismissed. */
 export function PortCountdownList(): ReactNode {
   const { t } = useTranslation();
-  const { data: countdowns = [] } = useQuery("listPortCountdowns", {});
+  const { data: alerts = [] } = useQuery("listPortAlerts", {});
+  const { data: allCountdowns = [] } = useQuery("listPortCountdowns", {});
+  const alertedIds = new Set(alerts.map((alert) => alert.container.id));
+  const countdowns = allCountdowns.filter(({ container }) => !alertedIds.has(container.id));
   if (countdowns.length === 0) return null;
   return (
     <Section title={t("portCountdowns.title")}>

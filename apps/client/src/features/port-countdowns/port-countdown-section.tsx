@@ -67,13 +67,12 @@ export function PortCountdownSection({ containerId }: { containerId: string }): 
   const { freeTime, orders } = countdown;
   const isRunning = countdown.leftPortOn === null;
   return (
-    <Section
-      title={t("portCountdowns.title")}
-      accessory={isRunning && freeTime && <FreeTimeStatus freeTime={freeTime} />}
-      isPadded
-    >
+    <Stack gap="md">
       <PortTermsFigures countdown={countdown} />
-      <Stack>
+      <Section
+        title={t("portCountdowns.title")}
+        accessory={isRunning && freeTime && <FreeTimeStatus freeTime={freeTime} />}
+      >
         {isRunning && (
           <>
             {orders.map((order) => (
@@ -84,7 +83,7 @@ export function PortCountdownSection({ containerId }: { containerId: string }): 
           </>
         )}
         <ExitStep countdown={countdown} />
-      </Stack>
-    </Section>
+      </Section>
+    </Stack>
   );
 }

@@ -11,7 +11,9 @@ import { toRecord } from "../../navigation/routes";
 import { useNavigator } from "../../navigation/use-navigator";
 import { runAction } from "../../ui/action";
 import { Amount } from "../../ui/amount";
+import { Checkbox } from "../../ui/checkbox";
 import { LedgerRow } from "../../ui/ledger-row";
+import { Stack } from "../../ui/stack";
 import { Status } from "../../ui/status";
 import { useFormatter } from "../../ui/use-formatter";
 import { PickupDialog, PortExitDialog, TelexDialog } from "./port-dialogs";
@@ -35,11 +37,14 @@ function DateStatus({
 
 function BalanceStatus({ order }: { order: PortOrder }): ReactNode {
   const { t } = useTranslation();
-  const formatter = useFormatter();
   if (isHidden(order.balance)) return <Amount value={order.balance} />;
-  if (!isOwed(order.balance)) return <Status tone="success" label={t("portCountdowns.done")} />;
-  const amount = formatter.formatMoney(order.balance, order.currency);
-  return <Status tone="warning" label={t("portCountdowns.toPay", { amount })} />;
+  if (!isOwed(order.balance)) return <Status tone="success" label={t("portCountdowns.paid")} />;
+  return (
+    <Stack align="flex-end">
+      <Status tone="warning" label={t("portCountdowns.toPay")} />
+      <Amount value={order.balance} currency={order.currency} />
+    </Stack>
+  );
 }
 
 export function OrderSteps({ order }: { order: PortOrder }): ReactNode {
@@ -69,18 +74,15 @@ export function OrderSteps({ order }: { order: PortOrder }): ReactNode {
 
 export function PapersStep({ countdown: { container, hasPapers } }: StepProps): ReactNode {
   const { t } = useTranslation();
-  const togglePapers = (): Promise<unknown> =>
-    writes.setPortPapers({ id: container.id, hasPapers: !hasPapers });
+  const label = t("portCountdowns.papers");
+
+  function handleChange(isChecked: boolean): void {
+    void runAction(() => writes.setPortPapers({ id: container.id, hasPapers: isChecked }));
+  }
+
   return (
-    <LedgerRow
-      label={t("portCountdowns.papers")}
-      details={[t("portCountdowns.papersHint")]}
-      onPress={() => void runAction(togglePapers)}
-    >
-      <Status
-        tone={hasPapers ? "success" : "warning"}
-        label={t(hasPapers ? "portCountdowns.done" : "portCountdowns.open")}
-      />
+    <LedgerRow label={label} details={[t("portCountdowns.papersHint")]}>
+      <Checkbox label={label} isLabelHidden isChecked={hasPapers} onChange={handleChange} />
     </LedgerRow>
   );
 }

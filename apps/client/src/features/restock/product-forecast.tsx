@@ -67,7 +67,7 @@ export function ProductForecastSection({ productId }: { productId: string }): Re
 
   const { leadTime, watcherCount, waitingQty } = forecast;
   return (
-    <Section title={t("restock.forecast")} isPadded>
+    <Stack gap="md">
       <KeyFigures>
         <KeyFigure label={t("restock.orderBy")}>
           <OrderByDate dates={forecast} variant="figure" />
@@ -76,7 +76,7 @@ export function ProductForecastSection({ productId }: { productId: string }): Re
           <RunOutDate dates={forecast} variant="figure" />
         </KeyFigure>
       </KeyFigures>
-      <Stack>
+      <Section title={t("restock.forecast")}>
         <PaceRow productId={productId} forecast={forecast} />
         {watcherCount > 0 && (
           <LedgerRow
@@ -92,7 +92,7 @@ export function ProductForecastSection({ productId }: { productId: string }): Re
           <LedgerRow label={t("restock.leadTime")}>{t("restock.noSupplier")}</LedgerRow>
         )}
         <IncomingLots forecast={forecast} />
-      </Stack>
-    </Section>
+      </Section>
+    </Stack>
   );
 }

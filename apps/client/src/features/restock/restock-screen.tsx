@@ -1,14 +1,10 @@
-import {
-  DEFAULT_COVER_MONTHS,
-  RESTOCK_SORTS,
-  type RestockSuggestion,
-} from "@iom/core/contract/restock";
+import { DEFAULT_COVER_MONTHS, type RestockSuggestion } from "@iom/core/contract/restock";
 import { useNavigation } from "@react-navigation/native";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useDisabledReason } from "../../data/member";
 import { toRecord, type RouteProps } from "../../navigation/routes";
-import { CircleCheckIcon, ShipIcon } from "../../ui/icons";
+import { ArrowDownIcon, CircleCheckIcon, ShipIcon } from "../../ui/icons";
 import type { Column } from "../../ui/list/columns";
 import { FilterButton } from "../../ui/list/filter-button";
 import { List } from "../../ui/list/list";
@@ -113,16 +109,15 @@ export function RestockScreen({ route }: RouteProps<"Restock">): ReactNode {
     onPress: () => setIsOrdering(true),
     disabledReason: useDisabledReason("createImport"),
   };
+  const otherSort = sort === "family" ? "urgency" : "family";
+  const sortAction = {
+    label: t(`restock.sorts.${otherSort}`),
+    icon: ArrowDownIcon,
+    onPress: () => navigation.setParams({ sort: otherSort } as never),
+  };
   const controls = (
     <>
       <FamilyFilter />
-      <FilterButton
-        label={t("restock.sort")}
-        options={RESTOCK_SORTS.map((value) => ({ value, label: t(`restock.sorts.${value}`) }))}
-        value={sort}
-        valueText={t(`restock.sorts.${sort}`)}
-        onChange={(value) => navigation.setParams({ sort: value } as never)}
-      />
       <FilterButton
         label={t("restock.cover")}
         options={COVER_MONTH_CHOICES.map((count) => ({
@@ -141,6 +136,7 @@ export function RestockScreen({ route }: RouteProps<"Restock">): ReactNode {
       title={t("restock.title")}
       subtitle={t("restock.subtitle", { count: coverMonths })}
       primaryAction={orderAction}
+      actions={[sortAction]}
       isFixed
     >
       <List

@@ -2,7 +2,7 @@ import { getRequired } from "@iom/core/collections";
 import type { InputOf, OutputOf } from "@iom/core/contract/api";
 import { roundUpToCartons } from "@iom/core/rules/restock";
 import type { Context } from "../../context";
-import { computeSuggestions } from "./compute-suggestions";
+import { computeSuggestions, listSuggestedProducts } from "./compute-suggestions";
 
 /** Repeats each product's latest line from the supplier, with the suggested quantity. */
 export async function getRestockLines(
@@ -30,23 +30,21 @@ export async function getRestockLines(
     .execute();
   const linesByProduct = new Map(latestLines.map((line) => [line.productId, line]));
 
-  const lines = suggestions
-    .filter(
-      ({ plan, suggestedQty }) => plan.leadTime?.supplierId === supplierId && suggestedQty > 0,
-    )
-    .map(({ plan, suggestedQty }) => {
-      const { id, sku } = plan.product;
-      const line = getRequired(linesByProduct, id);
-      // The supplier's carton and priced unit may differ from the product's own.
-      const cartonQty = roundUpToCartons(suggestedQty, line.unitsPerCarton);
-      const pricedQty = Math.ceil(cartonQty / line.unitsPerPricedUnit);
-      return {
-        ...line,
-        sku,
-        pricedQty: String(pricedQty),
-        qty: pricedQty * line.unitsPerPricedUnit,
-        unitPrice: line.currency === latestImport.currency ? line.unitPrice : null,
-      };
-    });
+  const toOrder = suggestions.filter(
+    ({ plan, suggestedQty }) => plan.leadTime?.supplierId === supplierId && suggestedQty > 0,
+  );
+  const lines = (await listSuggestedProducts(ctx, toOrder)).map(({ id, sku, suggestedQty }) => {
+    const line = getRequired(linesByProduct, id);
+    // The supplier's carton and priced unit may differ from the product's own.
+    const cartonQty = roundUpToCartons(suggestedQty, line.unitsPerCarton);
+    const pricedQty = Math.ceil(cartonQty / line.unitsPerPricedUnit);
+    return {
+      ...line,
+      sku,
+      pricedQty: String(pricedQty),
+      qty: pricedQty * line.unitsPerPricedUnit,
+      unitPrice: line.currency === latestImport.currency ? line.unitPrice : null,
+    };
+  });
   return { importId: latestImport.id, lines };
 }

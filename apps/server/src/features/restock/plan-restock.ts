@@ -1,7 +1,6 @@
-import { getRequired, groupBy, listUnique } from "@iom/core/collections";
-import type { ProductIdentity, ProductQuery } from "@iom/core/contract/products";
+import { getRequired, groupBy, listUnique, sumIntegers } from "@iom/core/collections";
+import type { ProductQuery } from "@iom/core/contract/products";
 import type { LeadTime } from "@iom/core/contract/restock";
-import type { StockLevels } from "@iom/core/contract/stock";
 import { countDaysBetween } from "@iom/core/dates";
 import { findExpectedArrival, type ExpectedArrival } from "@iom/core/rules/expected-arrival";
 import { computePace, computeWaitingQty, type RestockFacts } from "@iom/core/rules/restock";
@@ -11,11 +10,10 @@ import {
   type Arrival,
   type StockForecast,
 } from "@iom/core/rules/stock-forecast";
-import { sql } from "kysely";
 import type { Context } from "../../context";
 import { isLowOnStock } from "../products/read-products";
 import { selectProducts } from "../products/select-products";
-import { loadStockLevels } from "../stock/stock-levels";
+import { sumReservedUnits } from "../stock/stock-levels";
 import { loadLeadTimes } from "../suppliers/lead-times";
 import {
   listIncomingLots,
@@ -32,10 +30,9 @@ interface DatedLot {
   arrival: ExpectedArrival | null;
 }
 
-/** Its parts stay apart, because merging them for every product would cost more than the queries. */
 export interface RestockPlan {
-  product: ProductIdentity & { isLow: boolean };
-  levels: StockLevels;
+  productId: string;
+  isLow: boolean;
   history: DemandHistory;
   facts: RestockFacts;
   lots: readonly DatedLot[];
@@ -57,17 +54,17 @@ function listArrivals(ctx: Context, lots: readonly DatedLot[]): Arrival[] {
   return arrivals.sort((a, b) => a.day - b.day);
 }
 
-/** One product, or else the active ones by family, in six queries. */
+/** One product, or else every active one, in six queries that read figures only. */
 export async function planRestock(ctx: Context, scope: RestockScope): Promise<RestockPlan[]> {
   const { productId } = scope;
   const products = await selectProducts(ctx, scope)
-    .select(["onHand", "threshold", "typedMonthlySales", isLowOnStock.as("isLow")])
+    .clearSelect()
+    .select(["id", "onHand", "threshold", "unitsPerCarton", "typedMonthlySales"])
+    .select(isLowOnStock.as("isLow"))
     .where((eb) => (productId ? eb("id", "=", productId) : eb("isArchived", "=", false)))
-    .orderBy(sql`normalize_search(family)`)
-    .orderBy("searchText")
     .execute();
   const productIds = productId ? [productId] : undefined;
-  const getLevels = await loadStockLevels(ctx, productIds);
+  const reservedUnits = await sumReservedUnits(ctx, productIds);
   const histories = await loadDemandHistories(ctx, productIds);
   const supplierIds = await loadUsualSupplierIds(ctx, productIds);
   const incomingLots = await listIncomingLots(ctx, productIds);
@@ -83,15 +80,14 @@ export async function planRestock(ctx: Context, scope: RestockScope): Promise<Re
   const lotsByProduct = groupBy(datedLots, ({ lot }) => lot.productId);
 
   return products.map((product) => {
-    const { id, threshold, unitsPerCarton, typedMonthlySales } = product;
-    const levels = getLevels(product);
+    const { id, onHand, threshold, unitsPerCarton, typedMonthlySales, isLow } = product;
     const history = histories.get(id) ?? NO_HISTORY;
     const lots = lotsByProduct.get(id) ?? [];
     const supplierId = supplierIds.get(id);
     const leadTime = supplierId ? getRequired(leadTimes, supplierId) : null;
     const facts = {
-      available: levels.available,
-      incoming: levels.incoming,
+      available: onHand - (reservedUnits.get(id) ?? 0),
+      incoming: sumIntegers(lots.map(({ lot }) => lot.qty)),
       waitingQty: computeWaitingQty(history.watcherCount, unitsPerCarton),
       threshold,
       unitsPerCarton,
@@ -100,6 +96,6 @@ export async function planRestock(ctx: Context, scope: RestockScope): Promise<Re
     const forecast = forecastStock(facts, listArrivals(ctx, lots));
     const orderByDay =
       forecast && leadTime?.leadDays ? getOrderByDay(forecast, leadTime.leadDays) : null;
-    return { product, levels, history, facts, lots, leadTime, forecast, orderByDay };
+    return { productId: id, isLow, history, facts, lots, leadTime, forecast, orderByDay };
   });
 }

@@ -12,11 +12,12 @@ import { AppError } from "@iom/core/errors";
 import { computeDemand, DAYS_PER_MONTH } from "@iom/core/rules/restock";
 import { getRunOutDay } from "@iom/core/rules/stock-forecast";
 import type { Context } from "../../context";
-import { computeSuggestions, type Suggestion } from "./compute-suggestions";
+import { addStockLevels } from "../stock/stock-levels";
+import { computeSuggestions, listSuggestedProducts, type Suggestion } from "./compute-suggestions";
 import { planRestock, type RestockPlan } from "./plan-restock";
 
 /** Without a lead time, the run-out is the latest that an order could be due. */
-function getDeadlineDay({ orderByDay, forecast, facts }: RestockPlan): number {
+function getDeadlineDay({ plan: { orderByDay, forecast, facts } }: Suggestion): number {
   if (forecast) return orderByDay ?? getRunOutDay(forecast);
   return facts.waitingQty > facts.incoming ? 0 : Number.MAX_SAFE_INTEGER;
 }
@@ -37,16 +38,17 @@ function toRestockDates({ today }: Context, plan: RestockPlan): RestockDates {
   };
 }
 
-function toRestockSuggestion(ctx: Context, { plan, suggestedQty }: Suggestion): RestockSuggestion {
-  const { product, levels, leadTime } = plan;
-  return {
-    ...product,
-    ...levels,
-    ...toRestockDates(ctx, plan),
-    suggestedQty,
-    supplierId: leadTime?.supplierId ?? null,
-    supplierName: leadTime?.supplierName ?? null,
-  };
+function compareUrgency(a: Suggestion, b: Suggestion): number {
+  return getDeadlineDay(a) - getDeadlineDay(b);
+}
+
+/** The first `count`, and those tied with the last of them, whose names decide their order. */
+function selectMostUrgent(
+  suggestions: readonly Suggestion[],
+  count: number,
+): readonly Suggestion[] {
+  const last = [...suggestions].sort(compareUrgency)[count - 1];
+  return last ? suggestions.filter((item) => compareUrgency(item, last) <= 0) : suggestions;
 }
 
 export async function listRestockSuggestions(
@@ -54,12 +56,20 @@ export async function listRestockSuggestions(
   query: InputOf<"listRestockSuggestions">,
 ): Promise<Page<RestockSuggestion>> {
   const suggestions = await computeSuggestions(ctx, query);
-  if (query.sort === "urgency") {
-    suggestions.sort((a, b) => getDeadlineDay(a.plan) - getDeadlineDay(b.plan));
-  }
   const end = query.offset + query.limit;
+  const products =
+    query.sort === "urgency"
+      ? (await listSuggestedProducts(ctx, selectMostUrgent(suggestions, end))).sort(compareUrgency)
+      : await listSuggestedProducts(ctx, suggestions);
+  const page = await addStockLevels(ctx, products.slice(query.offset, end));
   return {
-    items: suggestions.slice(query.offset, end).map((item) => toRestockSuggestion(ctx, item)),
+    items: page.map(({ plan, ...product }) => ({
+      ...product,
+      ...toRestockDates(ctx, plan),
+      isLow: plan.isLow,
+      supplierId: plan.leadTime?.supplierId ?? null,
+      supplierName: plan.leadTime?.supplierName ?? null,
+    })),
     nextOffset: end < suggestions.length ? end : null,
   };
 }
@@ -73,7 +83,9 @@ export async function listRestockOrders(
     .filter((suggestion) => suggestion.suggestedQty > 0)
     .flatMap(({ plan }) => plan.leadTime ?? []);
   const groups = groupBy(suppliers, (supplier) => supplier.supplierId);
-  return [...groups.values()].map((group) => ({ ...group[0], productCount: group.length }));
+  return [...groups.values()]
+    .map((group) => ({ ...group[0], productCount: group.length }))
+    .sort((a, b) => a.supplierName.localeCompare(b.supplierName));
 }
 
 export async function getProductForecast(

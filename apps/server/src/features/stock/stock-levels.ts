@@ -132,11 +132,11 @@ export async function lockAvailability(
   return subtractReservations(ctx, await lockProducts(ctx, productIds));
 }
 
-/** Loads `productIds`, or else every product, in one query. */
-export async function loadStockLevels(
+/** Adds the reserved, available, incoming and quoted units to each product, in one query. */
+export async function addStockLevels<Product extends { id: string; onHand: number }>(
   ctx: Context,
-  productIds?: readonly string[],
-): Promise<(product: { id: string; onHand: number }) => StockLevels> {
+  products: readonly Product[],
+): Promise<(Product & StockLevels)[]> {
   const { rows } = await sql<{ id: string; reserved: number; incoming: number; quoted: number }>`
     select product_id as id,
       coalesce(sum(qty) filter (where level = 'reserved'), 0)::bigint as reserved,
@@ -148,23 +148,13 @@ export async function loadStockLevels(
       select product_id, qty, case when is_ordered then 'incoming' else 'quoted' end
       from ${awaitedLines} line
     ) quantity
-    where ${matchesProducts(productIds)}
+    where product_id = any(${products.map((product) => product.id)})
     group by product_id
   `.execute(ctx.db);
 
   const levelsByProduct = indexById(rows);
-  return ({ id, onHand }) => {
-    const { reserved = 0, incoming = 0, quoted = 0 } = levelsByProduct.get(id) ?? {};
-    return { onHand, reserved, available: onHand - reserved, incoming, quoted };
-  };
-}
-
-/** Adds the reserved, available, incoming and quoted units to each product. */
-export async function addStockLevels<Product extends { id: string; onHand: number }>(
-  ctx: Context,
-  products: readonly Product[],
-): Promise<(Product & StockLevels)[]> {
-  const productIds = products.map((product) => product.id);
-  const getLevels = await loadStockLevels(ctx, productIds);
-  return products.map((product) => ({ ...product, ...getLevels(product) }));
+  return products.map((product) => {
+    const { reserved = 0, incoming = 0, quoted = 0 } = levelsByProduct.get(product.id) ?? {};
+    return { ...product, reserved, available: product.onHand - reserved, incoming, quoted };
+  });
 }

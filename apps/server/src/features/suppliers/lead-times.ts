@@ -15,15 +15,18 @@ export const orderDate = sql<CalendarDate | null>`(
   where stage.import_id = imports.id and stage.status in ('deposit_paid', 'production')
 )`;
 
+const receiptDate = sql`(
+  select reached_on from import_stages stage where stage.import_id = imports.id and stage.status = 'received'
+)`;
+
 /** An import whose stages were all entered on one day measures nothing. */
 const measuredLeadTime = sql<{ medianDays: number | null; importCount: number }>`(
   select ceil(percentile_cont(0.5) within group (order by day_count))::int as median_days,
     count(*) as import_count
   from (
-    select receipt.reached_on - ${orderDate} as day_count
-    from imports join import_stages receipt on import_id = imports.id and receipt.status = 'received'
-    where supplier_id = suppliers.id and receipt.reached_on > ${orderDate}
-    order by receipt.reached_on desc, seq desc
+    select ${receiptDate} - ${orderDate} as day_count from imports
+    where supplier_id = suppliers.id and ${receiptDate} > ${orderDate}
+    order by seq desc
     limit ${SAMPLE_SIZE}
   ) latest
 )`;
