@@ -4,8 +4,8 @@ import { addShipment } from "../../apps/server/test/support/forecast-builders";
 import { test } from "./support/browser-test";
 import { clickButton, getField, getGroup, getRow } from "./support/page-actions";
 
-async function saveDialog(page) {
-  await clickButton(page, "Save");
+async function saveDialog(page, buttonName = "Save") {
+  await clickButton(page, buttonName);
   await expect(page.getByRole("dialog")).toBeHidden();
 }
 
@@ -33,7 +33,7 @@ test("the steps done on a container leave the home screen's summary", async ({ p
 
   await page.getByRole("checkbox", { name: "Papers sent to the broker" }).click();
   await clickButton(page, /^Telex released/);
-  await saveDialog(page);
+  await saveDialog(page, "Mark as reached");
   await clickButton(page, /^Haulier booked/);
   await page.getByLabel("Pickup day").fill(getDate(7));
   await saveDialog(page);
