@@ -1,7 +1,16 @@
 import { randomUUID } from "node:crypto";
+import { readFile } from "node:fs/promises";
 import { expect } from "vitest";
+import { resolvePackagePath } from "../src/package-path";
 import { test } from "./support/api-test";
-import { addContainer, addCost, addImport, addSupplierCredit, getDate } from "./support/builders";
+import {
+  addContainer,
+  addCost,
+  addImport,
+  addSupplierCredit,
+  getDate,
+  receiveAll,
+} from "./support/builders";
 
 /** 100 units at 1.00: 60 in a container that costs 30.00, and 40 in one that costs 80.00. */
 async function addSplitImport(api) {
@@ -86,4 +95,38 @@ test("a line's credit offsets its lost lot before the good one", async ({ api })
 
   expect(await api.getImportCostSheet({ id })).toMatchObject({ total: "170.00", loss: "80.00" });
   expect(await api.getProduct({ id: productId })).toMatchObject({ stockValue: "90" });
+});
+
+test("a late bill on one container keeps the value received from the other", async ({ api }) => {
+  const { id, productId, containerIds } = await addSplitImport(api);
+  await receiveAll(api, id);
+
+  await addCost(api, containerIds[0], "5");
+
+  expect(await api.getProduct({ id: productId })).toMatchObject({ stockValue: "215" });
+});
+
+test("an order that joins one container keeps the value received from the other", async ({
+  api,
+}) => {
+  const { id, productId, containerIds } = await addSplitImport(api);
+  await receiveAll(api, id);
+  const otherId = await addImport(api, { lines: [{ pricedQty: "60" }] });
+
+  await api.assignContainer({ id: otherId, containerId: containerIds[0] });
+
+  expect(await api.getProduct({ id: productId })).toMatchObject({ stockValue: "195" });
+});
+
+test("the upgrade restores the value of a receipt from two containers", async ({ server, api }) => {
+  const { id, productId } = await addSplitImport(api);
+  const receiptId = await receiveAll(api, id);
+  await server.query("update stock_moves set value = 90 where ref_id = $1", [receiptId]);
+  await server.query("update products set stock_value = 90 where id = $1", [productId]);
+  await server.query("alter table idempotency_keys drop column refused_attempt");
+
+  await server.query(await readFile(resolvePackagePath("migrations/0016_faults.sql"), "utf8"));
+  await server.drainJobs();
+
+  expect(await api.getProduct({ id: productId })).toMatchObject({ stockValue: "210" });
 });

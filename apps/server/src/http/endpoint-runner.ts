@@ -18,6 +18,8 @@ import { streamInScope } from "./stream-runner";
 
 type AnyContext = PublicContext | SessionContext | Context | LinkContext;
 
+type RequestScope = Scope & { link?: Link };
+
 export type AnyHandler = (ctx: AnyContext, input: unknown) => Promise<unknown>;
 
 /** The path of every request: authenticate, authorise, validate, scope, run once, hide figures. */
@@ -33,26 +35,32 @@ export function createEndpointRunner(
     return endpoint.output.parse((await handler(ctx, input)) ?? null);
   }
 
-  async function callInScope(
-    { services, request, reply }: PublicContext,
-    scope: Scope & { link?: Link },
-  ): Promise<unknown> {
+  function readAllowedInput({ request }: PublicContext, { actor }: Scope): unknown {
+    if (Array.isArray(access)) assertPermissions(actor, access);
     const input = readRequestInput(endpoint, request);
-    figureGuard.assertWritable(scope.actor, input);
+    figureGuard.assertWritable(actor, input);
+    return input;
+  }
 
+  function runInTransaction(publicContext: PublicContext, scope: RequestScope): Promise<unknown> {
+    // Inside `runIdempotently`, so that a change of rights cannot refuse a committed write's repeat.
+    const runHandler = (ctx: Context): Promise<unknown> =>
+      callHandler({ ...ctx, ...scope }, readAllowedInput(publicContext, scope));
+    return isWrite(endpoint)
+      ? runIdempotently(publicContext, scope, runHandler)
+      : runInScope(publicContext.services, scope, runHandler);
+  }
+
+  async function callInScope(publicContext: PublicContext, scope: RequestScope): Promise<unknown> {
     if (endpoint.isStreamed) {
+      const input = readAllowedInput(publicContext, scope);
       return streamInScope(
-        { services, request, reply },
+        publicContext,
         scope,
         (ctx) => handler(ctx, input) as Promise<StreamedFile>,
       );
     }
-
-    const output = await runInScope(services, scope, (ctx) => {
-      const runHandler = (): Promise<unknown> => callHandler({ ...ctx, ...scope }, input);
-      return isWrite(endpoint) ? runIdempotently(ctx, request, runHandler) : runHandler();
-    });
-    return figureGuard.hideFigures(scope.actor, output);
+    return figureGuard.hideFigures(scope.actor, await runInTransaction(publicContext, scope));
   }
 
   return async (publicContext) => {
@@ -71,7 +79,6 @@ export function createEndpointRunner(
     const { member } = session;
     if (!member) throw new AppError("forbidden");
     const actor = { userId: member.id, label: session.email, permissions: member.permissions };
-    assertPermissions(actor, access);
     return callInScope(publicContext, { company: member.company, actor });
   };
 }

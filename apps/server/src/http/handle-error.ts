@@ -2,6 +2,7 @@ import { AppError } from "@iom/core/errors";
 import type { FastifyError, FastifyReply, FastifyRequest } from "fastify";
 import { NoResultError } from "kysely";
 import pg from "pg";
+import { isOutage } from "./outages";
 
 const UNIQUE_VIOLATION = "23505";
 const FOREIGN_KEY_VIOLATION = "23503";
@@ -23,10 +24,11 @@ function convertDatabaseError({ code = "", constraint = "" }: pg.DatabaseError):
   return new AppError(INVALID_CHARACTER_CODES.includes(code) ? "invalid_input" : "internal");
 }
 
-function toAppError(error: Error): AppError {
+export function toAppError(error: Error): AppError {
   if (error instanceof AppError) return error;
   // executeTakeFirstOrThrow found no row: it does not exist, or is another company's.
   if (error instanceof NoResultError) return new AppError("not_found");
+  if (isOutage(error)) return new AppError("unreachable");
   if (error instanceof pg.DatabaseError) return convertDatabaseError(error);
 
   const { statusCode = 500 } = error as FastifyError;
@@ -37,5 +39,6 @@ function toAppError(error: Error): AppError {
 export function handleError(err: Error, request: FastifyRequest, reply: FastifyReply): void {
   const appError = toAppError(err);
   if (appError.code === "internal") request.log.error({ err }, "request failed");
+  if (isOutage(err)) request.log.error({ err }, "request met an outage");
   reply.status(appError.status).send(appError.toJSON());
 }

@@ -9,7 +9,7 @@ import {
   type Endpoint,
 } from "@iom/core/contract/endpoint";
 import { Download } from "@iom/core/contract/files";
-import { IDEMPOTENCY_HEADER } from "@iom/core/contract/transport";
+import { ATTEMPT_HEADER, IDEMPOTENCY_HEADER } from "@iom/core/contract/transport";
 import { ERROR_STATUS, FIELD_ERROR_CODES } from "@iom/core/errors";
 import { z } from "zod";
 
@@ -26,12 +26,15 @@ const ErrorBody = z.object({
 
 const BINARY_CONTENT = { "application/octet-stream": {} };
 
-const IDEMPOTENCY_PARAMETER = {
-  name: IDEMPOTENCY_HEADER,
-  in: "header",
-  required: true,
-  schema: { type: "string", format: "uuid" },
-};
+const WRITE_PARAMETERS = [
+  {
+    name: IDEMPOTENCY_HEADER,
+    in: "header",
+    required: true,
+    schema: { type: "string", format: "uuid" },
+  },
+  { name: ATTEMPT_HEADER, in: "header", schema: { type: "integer" } },
+];
 
 function toJsonSchema(schema: z.ZodType, io: "input" | "output"): object {
   return z.toJSONSchema(schema, { io, unrepresentable: "any" });
@@ -46,7 +49,7 @@ function describeRequest(endpoint: Endpoint): { parameters: object[]; requestBod
   const pathNames = listPathParameters(endpoint.path);
   const hasJsonBody = endpoint.method !== "GET" && !bytes;
 
-  const parameters: object[] = isWrite(endpoint) ? [IDEMPOTENCY_PARAMETER] : [];
+  const parameters: object[] = isWrite(endpoint) ? [...WRITE_PARAMETERS] : [];
   const bodyShape: Record<string, z.ZodType> = {};
   for (const [name, field] of Object.entries<z.ZodType>(shape)) {
     const isInPath = pathNames.includes(name);

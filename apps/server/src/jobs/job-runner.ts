@@ -5,17 +5,19 @@ import type { Services } from "../context";
 import { jobs as allJobs } from "../features/jobs";
 import type { Job } from "./job";
 import { toJobLogger } from "./job-logger";
+import { superviseRunner } from "./supervise-runner";
 
 const CONCURRENCY = 4;
 
 function toTask(job: Job, services: Services): Task {
-  return async (payload, { job: { attempts, max_attempts: maxAttempts } }) => {
+  return async (payload, { job: { id, attempts, max_attempts: maxAttempts } }) => {
     try {
       await job.run(services, payload);
     } catch (err) {
       if (attempts < maxAttempts) throw err;
       // Completing the job deletes its payload, which may hold personal data.
-      services.logger.error({ err, job: job.name, attempts }, "job failed on its last attempt");
+      const details = { err, job: job.name, jobId: String(id), attempts };
+      services.logger.error(details, "job failed on its last attempt");
     }
   };
 }
@@ -49,11 +51,12 @@ export async function startJobRunner(
   pool: pg.Pool,
   services: Services,
 ): Promise<() => Promise<void>> {
-  const runners: Runner[] = [];
+  const stopFunctions: (() => Promise<void>)[] = [];
   for (const jobs of groupBy(allJobs, (job) => job.callsConnector).values()) {
-    runners.push(await startWorkers(pool, services, jobs));
+    const startRunner = (): Promise<Runner> => startWorkers(pool, services, jobs);
+    stopFunctions.push(await superviseRunner(startRunner, services.logger));
   }
   return async () => {
-    await Promise.all(runners.map((runner) => runner.stop()));
+    await Promise.all(stopFunctions.map((stopRunner) => stopRunner()));
   };
 }

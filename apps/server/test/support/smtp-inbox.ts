@@ -7,6 +7,7 @@ export async function startSmtpInbox() {
   const arrivals = new EventEmitter();
   const mails: { to: string; subject: string; html: string; attachments: unknown[] }[] = [];
   const failuresLeft = new Map<string, number>();
+  const failureListeners = new Map<string, (() => void) | undefined>();
   const attemptCounts = new Map<string, number>();
 
   const server = new SMTPServer({
@@ -16,6 +17,7 @@ export async function startSmtpInbox() {
       attemptCounts.set(address, (attemptCounts.get(address) ?? 0) + 1);
       const failureCount = failuresLeft.get(address) ?? 0;
       failuresLeft.set(address, failureCount - 1);
+      if (failureCount > 0) failureListeners.get(address)?.();
       done(failureCount > 0 ? new Error("mailbox unavailable") : null);
     },
     async onData(stream, session, done) {
@@ -28,6 +30,10 @@ export async function startSmtpInbox() {
       done();
     },
   });
+  // A sender that is killed resets its connection.
+  server.on("error", (error) => {
+    if (!["ECONNRESET", "EPIPE"].includes(error.code)) throw error;
+  });
   const listener = server.listen(0, "127.0.0.1");
   await once(listener, "listening");
 
@@ -36,7 +42,10 @@ export async function startSmtpInbox() {
     mails,
     listMails: (address: string) => mails.filter((mail) => mail.to === address),
     waitForMail: async (address: string) => (await once(arrivals, address))[0],
-    failDeliveries: (address: string, count: number) => failuresLeft.set(address, count),
+    failDeliveries(address: string, count: number, onFailure?: () => void) {
+      failuresLeft.set(address, count);
+      failureListeners.set(address, onFailure);
+    },
     countAttempts: (address: string) => attemptCounts.get(address) ?? 0,
     stop: () => new Promise((resolve) => server.close(resolve)),
   };

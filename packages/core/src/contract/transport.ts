@@ -4,9 +4,13 @@ import { listPathParameters, PATH_PARAMETER_PATTERN, type Endpoint } from "./end
 // This module imports no schema, so a page can call the API without loading zod.
 
 export const IDEMPOTENCY_HEADER = "idempotency-key";
+export const ATTEMPT_HEADER = "idempotency-attempt";
 
 const JSON_TIMEOUT_MS = 20_000;
 const UPLOAD_TIMEOUT_MS = 300_000;
+
+/** What a proxy, or a server that is stopping, answers in place of the API. */
+const GATEWAY_STATUSES = [502, 503, 504];
 
 export interface Connection {
   baseUrl: string;
@@ -22,6 +26,14 @@ export interface DownloadStream {
 
 type Route = Pick<Endpoint, "method" | "path">;
 type Fields = Record<string, unknown>;
+
+let lastAttempt = 0;
+
+/** Follows the clock, so that it still grows after the app restarts. */
+function takeNextAttempt(): number {
+  lastAttempt = Math.max(Date.now(), lastAttempt + 1);
+  return lastAttempt;
+}
 
 function omitPathParameters(path: string, fields: Fields): Fields {
   const parameters = listPathParameters(path);
@@ -64,7 +76,8 @@ async function assertSuccess(response: Response): Promise<void> {
 
   if (!response.ok) {
     const { code, params, fields } = (await response.json()) as ErrorBody;
-    throw code in ERROR_STATUS ? new AppError(code, params, fields) : new AppError("internal");
+    if (code in ERROR_STATUS) throw new AppError(code, params, fields);
+    throw new AppError(GATEWAY_STATUSES.includes(response.status) ? "unreachable" : "internal");
   }
 }
 
@@ -106,7 +119,10 @@ export async function sendRequest(
   const { url, contentType, body } = encodeRequest(route, input);
   const headers = { ...connection.headers };
   if (contentType) headers["content-type"] = contentType;
-  if (idempotencyKey) headers[IDEMPOTENCY_HEADER] = idempotencyKey;
+  if (idempotencyKey) {
+    headers[IDEMPOTENCY_HEADER] = idempotencyKey;
+    headers[ATTEMPT_HEADER] = String(takeNextAttempt());
+  }
 
   const controller = new AbortController();
   const timeoutMs = input.bytes ? UPLOAD_TIMEOUT_MS : JSON_TIMEOUT_MS;

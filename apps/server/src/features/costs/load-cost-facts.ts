@@ -1,7 +1,7 @@
 import { groupBy, listUnique } from "@iom/core/collections";
 import type { StoredFile } from "@iom/core/contract/files";
 import type { BillFacts, CostFacts, LotFacts, OrderFacts } from "@iom/core/rules/landed-cost";
-import { sql, type Selectable } from "kysely";
+import { sql, type RawBuilder, type Selectable } from "kysely";
 import type { Context } from "../../context";
 import { anyOf } from "../../db/any-of";
 import type { CostEntries } from "../../db/schema.generated";
@@ -43,16 +43,33 @@ async function findContainerIds(ctx: Context, scope: CostScope): Promise<string[
   return listUnique([...containerIds, ...lots.map((lot) => lot.containerId)]);
 }
 
+function selectImportIds(scope: Required<CostScope>): RawBuilder<string[]> {
+  return sql`${scope.importIds}::uuid[] || array(
+    select distinct import_id from lots join import_lines on import_lines.id = lots.import_line_id
+    where container_id = any(${scope.containerIds})
+  )`;
+}
+
+/** The imports with a receipt, among those in `scope` and those that share its containers. */
+export async function listReceivedImportIds(ctx: Context, scope: CostScope): Promise<string[]> {
+  const { importIds = [] } = scope;
+  const containerIds = await findContainerIds(ctx, scope);
+  const receipts = await ctx.db
+    .selectFrom("receipts")
+    .select("importId")
+    .distinct()
+    .where("importId", "=", sql<string>`any(${selectImportIds({ importIds, containerIds })})`)
+    .execute();
+  return receipts.map((receipt) => receipt.importId);
+}
+
 async function loadOrders(ctx: Context, scope: Required<CostScope>): Promise<OrderRow[]> {
   // The reference rate stops following the market at the first receipt, so stock keeps its value.
   const { rows: orders } = await sql<Omit<OrderRow, "credits" | "payments">>`
     select id, ref, currency, total,
       coalesce((select min(received_on) from receipts where import_id = imports.id), ${ctx.today}) as date
     from imports
-    where id = any(${scope.importIds}::uuid[] || array(
-      select distinct import_id from lots join import_lines on import_lines.id = lots.import_line_id
-      where container_id = any(${scope.containerIds})
-    ))
+    where id = any(${selectImportIds(scope)})
     order by seq
   `.execute(ctx.db);
 

@@ -6,7 +6,8 @@ import type { Context } from "../../context";
 import { acquireLock } from "../../db/advisory-lock";
 import { anyOf } from "../../db/any-of";
 import { revalueStock, type MoveValue } from "../stock/revalue-stock";
-import { loadCostFacts, type CostScope } from "./load-cost-facts";
+import { lockStock } from "../stock/stock-balances";
+import { listReceivedImportIds, loadCostFacts, type CostScope } from "./load-cost-facts";
 
 export interface ReceiptLineValue extends MoveValue {
   qty: number;
@@ -20,13 +21,14 @@ export function lockCosts(ctx: Context): Promise<void> {
   return acquireLock(ctx.db, `costs:${ctx.company.id}`);
 }
 
-/** The landed value of the good units of every receipt line that `scope` affects. */
+/** The landed value of the good units of every receipt line of the imports. */
 export async function valueReceiptLines(
   ctx: Context,
-  scope: CostScope,
+  importIds: readonly string[],
 ): Promise<ReceiptLineValue[]> {
-  const facts = await loadCostFacts(ctx, scope);
-  const lotsById = indexById(facts.completeLots);
+  const facts = await loadCostFacts(ctx, { importIds });
+  const valuedImportIds = new Set(importIds);
+  const lotsById = indexById(facts.lots.filter((lot) => valuedImportIds.has(lot.importId)));
   const lines = await ctx.db
     .selectFrom("receiptLines")
     .innerJoin("receipts", "receipts.id", "receiptId")
@@ -56,11 +58,16 @@ export async function valueReceiptLines(
 
 /** The last step of every write that can change the landed cost of goods already received. */
 export async function revalueReceipts(ctx: Context, scope: CostScope): Promise<void> {
-  const lines = await valueReceiptLines(ctx, scope);
+  // Whole imports, because one move may hold lots of a container outside `scope`.
+  const importIds = await listReceivedImportIds(ctx, scope);
+  if (importIds.length === 0) return;
+  const lines = await valueReceiptLines(ctx, importIds);
   const linesByMove = groupBy(lines, (line) => `${line.refId}/${line.productId}`);
   const moveValues = [...linesByMove.values()].map((group) => ({
     ...group[0],
     value: sumIfKnown(group.map((line) => line.value)),
   }));
+  // One request may revalue several times, as a bank match does.
+  await lockStock(ctx);
   await revalueStock(ctx, moveValues);
 }

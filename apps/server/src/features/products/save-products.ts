@@ -17,7 +17,7 @@ import {
 import { freezeCostFactors, unfreezeCostFactors } from "../costs/cost-factors";
 import { lockCosts, revalueReceipts } from "../costs/value-receipts";
 import { findStoredFile } from "../files/stored-files";
-import { lockProducts } from "../stock/stock-balances";
+import { lockProducts, lockStock } from "../stock/stock-balances";
 
 /** The fields of a product by which a bill can be shared. */
 const COST_FACTORS = ["dutyPct", "cartonKg"] as const;
@@ -58,18 +58,6 @@ async function findImportIds(ctx: Context, productIds: readonly string[]): Promi
   return lines.map((line) => line.importId);
 }
 
-/** Every product that travels with these imports, and so shares their bills. */
-async function findCoShippedProductIds(ctx: Context, importIds: string[]): Promise<string[]> {
-  const lots = ctx.db.selectFrom("lots").innerJoin("importLines", "importLines.id", "importLineId");
-  const containerIds = lots.select("containerId").where("importId", "=", anyOf(importIds));
-  const rows = await lots
-    .select("productId")
-    .distinct()
-    .where((eb) => eb("importId", "=", anyOf(importIds)).or("containerId", "in", containerIds))
-    .execute();
-  return rows.map((row) => row.productId);
-}
-
 /** Runs `update`. Goods already received take a new cost factor only if they had none, or on a correction. */
 async function updateAndRevalue(
   ctx: Context,
@@ -85,8 +73,8 @@ async function updateAndRevalue(
     ? ids
     : await findChangedProductIds(ctx, new Map(ids.map((id) => [id, factors])));
   const importIds = await findImportIds(ctx, changedIds);
-  // All at once, because locking in two steps could deadlock with an invoice.
-  await lockProducts(ctx, [...ids, ...(await findCoShippedProductIds(ctx, importIds))]);
+  if (importIds.length > 0) await lockStock(ctx);
+  await lockProducts(ctx, ids);
   if (isCorrection) await unfreezeCostFactors(ctx, changedIds);
   else await freezeCostFactors(ctx, changedIds);
   await update();
@@ -131,6 +119,7 @@ export interface ProductRow extends Omit<
 
 export async function lockAllProducts(ctx: Context): Promise<void> {
   await lockCosts(ctx);
+  await lockStock(ctx);
   await lockAllRows(ctx, "products");
 }
 

@@ -10,6 +10,7 @@ import { markContainersArrived } from "../containers/mark-containers-arrived";
 import { lockCosts, revalueReceipts, valueReceiptLines } from "../costs/value-receipts";
 import { lockImportStatus, recordStage } from "../imports/import-stages";
 import { moveStock } from "../stock/move-stock";
+import { lockStock } from "../stock/stock-balances";
 import { listLots } from "./list-lots";
 
 type ReceiptLine = InputOf<"receiveImport">["lines"][number];
@@ -54,12 +55,13 @@ export async function receiveImport(
   await ctx.db.insertInto("receipts").values({ id, importId, receivedOn: ctx.today }).execute();
   await insertRows(ctx, "receiptLines", rows);
 
-  const scope = { importIds: [importId] };
-  const valuedLines = (await valueReceiptLines(ctx, scope)).filter((line) => line.refId === id);
+  const importIds = [importId];
+  const valuedLines = (await valueReceiptLines(ctx, importIds)).filter((line) => line.refId === id);
+  const hasLosses = lines.some((line) => line.goodQty < countUnits(line));
+  if (hasLosses) await lockStock(ctx);
   await moveStock(ctx, { kind: "receipt", refId: id, lines: valuedLines });
-
   // Units lost now change the cost of those that an earlier receipt took from the same line.
-  if (lines.some((line) => line.goodQty < countUnits(line))) await revalueReceipts(ctx, scope);
+  if (hasLosses) await revalueReceipts(ctx, { importIds });
 
   await markContainersArrived(
     ctx,

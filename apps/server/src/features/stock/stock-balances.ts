@@ -1,6 +1,7 @@
 import { toNullableDecimal, type Decimal, type DecimalString } from "@iom/core/money/decimal";
 import type { StockBalance } from "@iom/core/rules/stock-valuation";
 import type { Context } from "../../context";
+import { acquireLock, acquireSharedLock } from "../../db/advisory-lock";
 import { anyOf } from "../../db/any-of";
 import { updateRows } from "../../db/records";
 
@@ -40,8 +41,17 @@ export function serializeValuation(
   return { value: value?.toString() ?? null, stockValueAfter: stockValue, unitCostAfter: unitCost };
 }
 
+/**
+ * A transaction that locks products in several steps cannot keep to their id order. It calls this
+ * before the first step, which keeps every other transaction from holding any.
+ */
+export function lockStock(ctx: Context): Promise<void> {
+  return acquireLock(ctx.db, `stock:${ctx.company.id}`);
+}
+
 /** Locks in id order, so that two transactions over the same products cannot deadlock. */
-export function lockProducts(ctx: Context, ids: readonly string[]): Promise<LockedProduct[]> {
+export async function lockProducts(ctx: Context, ids: readonly string[]): Promise<LockedProduct[]> {
+  await acquireSharedLock(ctx.db, `stock:${ctx.company.id}`);
   return ctx.db
     .selectFrom("products")
     .select(["id", "name", "onHand", "stockValue", "unitCost"])

@@ -1,0 +1,47 @@
+import { once } from "node:events";
+import { setTimeout } from "node:timers/promises";
+import type { FastifyBaseLogger } from "fastify";
+import type { Runner } from "graphile-worker";
+
+const RESTART_DELAY_MS = 1000;
+
+/**
+ * A runner shuts down for good when a lost connection keeps it from saving a job's outcome, so this
+ * starts another. Returns the function that stops the current one.
+ */
+export async function superviseRunner(
+  startRunner: () => Promise<Runner>,
+  logger: FastifyBaseLogger,
+): Promise<() => Promise<void>> {
+  const stopController = new AbortController();
+  const stopRequest = once(stopController.signal, "abort");
+
+  function logFailure(err: unknown): null {
+    logger.error({ err }, "job runner failed to restart");
+    return null;
+  }
+
+  async function startReplacement(): Promise<Runner | null> {
+    while (!stopController.signal.aborted) {
+      const runner = await startRunner().catch(logFailure);
+      if (runner) return runner;
+      await setTimeout(RESTART_DELAY_MS);
+    }
+    return null;
+  }
+
+  async function runUntilStopped(runner: Runner | null): Promise<void> {
+    if (!runner) return;
+    await Promise.race([stopRequest, once(runner.events, "pool:gracefulShutdown")]);
+    if (stopController.signal.aborted) return runner.stop();
+    // Not awaited, because a runner that has failed may never finish stopping.
+    runner.stop().catch(logFailure);
+    return runUntilStopped(await startReplacement());
+  }
+
+  const running = runUntilStopped(await startRunner());
+  return () => {
+    stopController.abort();
+    return running;
+  };
+}
