@@ -41,6 +41,8 @@ async function buildServer(pool: pg.Pool, options: ServerOptions): Promise<Fasti
   const server = fastify({
     loggerInstance: logger,
     bodyLimit: LIMITS.jsonBodyBytes,
+    requestTimeout: LIMITS.requestSeconds * 1000,
+    frameworkErrors: handleError,
     trustProxy: settings.trustedProxies ?? false,
   });
   server.setErrorHandler(handleError);

@@ -9,6 +9,7 @@ const UNAUDITED_TABLES = [
   "ecb_rates",
   "idempotency_keys",
   "invitation_mails",
+  "rate_counters",
   "tracking_failures",
   "vessel_positions",
 ];

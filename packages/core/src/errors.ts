@@ -56,6 +56,7 @@ export const ERROR_STATUS = {
   similar_supplier: 409,
   payload_too_large: 413,
   unsupported_file_type: 415,
+  image_too_large: 422,
   invalid_reference: 422,
   match_exceeds_line: 422,
   match_not_convertible: 422,
@@ -67,6 +68,7 @@ export const ERROR_STATUS = {
   rate_file_invalid_line: 422,
   rate_file_ambiguous_dates: 422,
   rate_limited: 429,
+  too_many_emails: 429,
   internal: 500,
   sharing_unavailable: 501,
   unreachable: 503,
@@ -79,6 +81,7 @@ export type ErrorCode = keyof typeof ERROR_STATUS;
 export const FIELD_ERROR_CODES = [
   "required",
   "invalid",
+  "invalid_character",
   "invalid_email",
   "invalid_number",
   "invalid_integer",

@@ -12,8 +12,13 @@ import { OutboxQueue, type QueueStorage } from "./outbox-queue";
 const FIRST_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 30_000;
 
-/** These say nothing about the write: a connection, a sign-in or a new link lets it through. */
-const TRANSIENT_ERROR_CODES: ErrorCode[] = ["unreachable", "unauthenticated", "link_invalid"];
+/** These say nothing about the write: time, a connection, a sign-in or a new link lets it through. */
+const TRANSIENT_ERROR_CODES: ErrorCode[] = [
+  "unreachable",
+  "unauthenticated",
+  "link_invalid",
+  "rate_limited",
+];
 
 /** A write that keeps crashing the server is parked, so that it does not hold up the others. */
 const MAX_INTERNAL_ERROR_COUNT = 8;

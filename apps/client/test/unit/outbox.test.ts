@@ -65,7 +65,7 @@ test("an immediate refusal of an enqueued write is parked, since no caller waits
   expect(stored.get("a")).toMatchObject({ refusal: { code: "forbidden" } });
 });
 
-test.each(["unreachable", "internal", "unauthenticated"])(
+test.each(["unreachable", "internal", "unauthenticated", "rate_limited"])(
   "%s keeps the write queued",
   async (code) => {
     const { outbox, stored } = createDevice({ a: code });

@@ -2,6 +2,7 @@ import type { Endpoint } from "@iom/core/contract/endpoint";
 import { parseInput } from "@iom/core/contract/field-errors";
 import type { FastifyRequest } from "fastify";
 import { z } from "zod";
+import { ensureStorableText } from "./storable-text";
 
 type Fields = Record<string, unknown>;
 
@@ -24,9 +25,11 @@ export function readRequestInput(endpoint: Endpoint, request: FastifyRequest): F
     convertQueryValue(endpoint.input.shape[key], value),
   ]);
   const body = Buffer.isBuffer(request.body) ? { bytes: request.body } : request.body;
-  return parseInput(endpoint.input, {
+  const input = parseInput(endpoint.input, {
     ...Object.fromEntries(query),
     ...parseInput(RequestBody, body),
     ...(request.params as Fields),
   });
+  ensureStorableText(input);
+  return input;
 }

@@ -4,13 +4,13 @@ import { ENDPOINT_NAMES, endpoints } from "@iom/core/contract/api";
 import type { Endpoint } from "@iom/core/contract/endpoint";
 import { Download } from "@iom/core/contract/files";
 import { AppError } from "@iom/core/errors";
-import { LIMITS } from "@iom/core/limits";
 import type { FastifyPluginAsync } from "fastify";
 import type { Services } from "../context";
 import { routes } from "../features/routes";
 import { sendDownload } from "./downloads";
 import { createEndpointRunner, type AnyHandler } from "./endpoint-runner";
 import { buildOpenApiDocument } from "./openapi";
+import { buildBodyOptions, limitLinkWrites } from "./request-limits";
 
 /** The default levels take several times longer, to save a few percent of a JSON response. */
 const COMPRESSION: FastifyCompressOptions = {
@@ -19,11 +19,6 @@ const COMPRESSION: FastifyCompressOptions = {
   zlibOptions: { level: constants.Z_BEST_SPEED },
   brotliOptions: { params: { [constants.BROTLI_PARAM_QUALITY]: 2 } },
 };
-
-function getBodyLimit(endpoint: Endpoint): number {
-  if ("bytes" in endpoint.input.shape) return LIMITS.fileBytes;
-  return endpoint.bodyLimitBytes ?? LIMITS.jsonBodyBytes;
-}
 
 export function serveApi(services: Services): FastifyPluginAsync {
   return async (server) => {
@@ -39,11 +34,12 @@ export function serveApi(services: Services): FastifyPluginAsync {
 
     for (const name of ENDPOINT_NAMES) {
       const endpoint: Endpoint = endpoints[name];
-      const runEndpoint = createEndpointRunner(endpoint, routes[name] as AnyHandler);
+      const handler = limitLinkWrites(endpoint, routes[name] as AnyHandler);
+      const runEndpoint = createEndpointRunner(endpoint, handler);
       server.route({
         method: endpoint.method,
         url: endpoint.path,
-        bodyLimit: getBodyLimit(endpoint),
+        ...buildBodyOptions(endpoint, services),
         async handler(request, reply) {
           const output = await runEndpoint({ services, request, reply });
           if (endpoint.isStreamed) return reply;

@@ -4,6 +4,8 @@ interface PdfImage {
   width: number;
   height: number;
   colorSpace?: string;
+  /** The compressed pixels of a PNG. */
+  imgData?: Uint8Array;
   embed(document: PDFKit.PDFDocument): void;
 }
 

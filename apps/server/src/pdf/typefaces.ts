@@ -1,44 +1,57 @@
-import { readFile } from "node:fs/promises";
+import { readFileSync } from "node:fs";
 import { createRequire } from "node:module";
 import type { Font } from "fontkit";
 
 export type FontWeight = "regular" | "semibold";
 
-type Typeface = Record<FontWeight, Font>;
+type Typeface = (weight: FontWeight) => Font;
 
-export type Typefaces = Record<"primary" | "fallback", Typeface>;
+export interface Typefaces {
+  primary: Typeface;
+  /** For the symbols and scripts that the product's typeface lacks, in order of preference. */
+  fallbacks: Typeface[];
+}
+
+const PRIMARY_PATHS = {
+  regular: "@expo-google-fonts/ibm-plex-sans/400Regular/IBMPlexSans_400Regular.ttf",
+  semibold: "@expo-google-fonts/ibm-plex-sans/600SemiBold/IBMPlexSans_600SemiBold.ttf",
+};
+
+const FALLBACK_PATHS = [
+  {
+    regular: "dejavu-fonts-ttf/ttf/DejaVuSansCondensed.ttf",
+    semibold: "dejavu-fonts-ttf/ttf/DejaVuSansCondensed-Bold.ttf",
+  },
+  {
+    regular: "@expo-google-fonts/noto-sans-sc/400Regular/NotoSansSC_400Regular.ttf",
+    semibold: "@expo-google-fonts/noto-sans-sc/600SemiBold/NotoSansSC_600SemiBold.ttf",
+  },
+];
 
 /** PDF/A forbids the .notdef glyph, which a font draws for a character that it lacks. */
 const REPLACEMENT = "?";
 
 const INVISIBLE_CHARACTERS = /(?!\n)[\p{Cc}\p{Cf}\p{Variation_Selector}]/gu;
 
-async function loadFont(modulePath: string): Promise<Font> {
-  const { create } = await import("fontkit");
-  const font = create(await readFile(createRequire(import.meta.url).resolve(modulePath)));
-  if (!("layout" in font)) throw new TypeError(`${modulePath} is a font collection`);
-  return font;
-}
+const fontsByPath = new Map<string, Font>();
 
-async function loadTypeface(regularPath: string, semiboldPath: string): Promise<Typeface> {
-  return { regular: await loadFont(regularPath), semibold: await loadFont(semiboldPath) };
-}
-
-let typefaces: Typefaces | undefined;
-
-/** The product's typeface, and one that covers more scripts and symbols. Parsed once, on first use. */
+/** Each font is read when a text first needs it, then kept: a Chinese one takes 10 MB. */
 export async function loadTypefaces(): Promise<Typefaces> {
-  typefaces ??= {
-    primary: await loadTypeface(
-      "@expo-google-fonts/ibm-plex-sans/400Regular/IBMPlexSans_400Regular.ttf",
-      "@expo-google-fonts/ibm-plex-sans/600SemiBold/IBMPlexSans_600SemiBold.ttf",
-    ),
-    fallback: await loadTypeface(
-      "dejavu-fonts-ttf/ttf/DejaVuSansCondensed.ttf",
-      "dejavu-fonts-ttf/ttf/DejaVuSansCondensed-Bold.ttf",
-    ),
+  const { create } = await import("fontkit");
+
+  function loadFont(modulePath: string): Font {
+    const font =
+      fontsByPath.get(modulePath) ??
+      create(readFileSync(createRequire(import.meta.url).resolve(modulePath)));
+    if (!("layout" in font)) throw new TypeError(`${modulePath} is a font collection`);
+    fontsByPath.set(modulePath, font);
+    return font;
+  }
+
+  return {
+    primary: (weight) => loadFont(PRIMARY_PATHS[weight]),
+    fallbacks: FALLBACK_PATHS.map((paths) => (weight) => loadFont(paths[weight])),
   };
-  return typefaces;
 }
 
 function hasGlyph(font: Font, character: string): boolean {
@@ -49,21 +62,28 @@ function countMissingGlyphs(text: string, font: Font): number {
   return (text.match(/./gu) ?? []).filter((character) => !hasGlyph(font, character)).length;
 }
 
-/** Chooses the font that has more of `text`, and replaces the characters that it lacks. */
+function chooseFont(text: string, weight: FontWeight, { primary, fallbacks }: Typefaces): Font {
+  let font = primary(weight);
+  for (const loadFallback of fallbacks) {
+    const missingCount = countMissingGlyphs(text, font);
+    if (missingCount === 0) break;
+    const fallback = loadFallback(weight);
+    if (countMissingGlyphs(text, fallback) < missingCount) font = fallback;
+  }
+  return font;
+}
+
+/** Chooses the font that has most of `text`, and replaces the characters that it lacks. */
 export function toPrintableText(
   text: string,
   weight: FontWeight,
-  { primary, fallback }: Typefaces,
+  typefaces: Typefaces,
 ): { text: string; font: Font } {
   const visibleText = text
     .normalize("NFC")
     .replace(/[^\S\r\n\u00a0]/g, (space) => (space === "\u202f" ? "\u00a0" : " "))
     .replace(INVISIBLE_CHARACTERS, "");
-  const missingCount = countMissingGlyphs(visibleText, primary[weight]);
-  if (missingCount === 0) return { text: visibleText, font: primary[weight] };
-
-  const isFallbackBetter = countMissingGlyphs(visibleText, fallback[weight]) < missingCount;
-  const font = (isFallbackBetter ? fallback : primary)[weight];
+  const font = chooseFont(visibleText, weight, typefaces);
   const keepOrReplace = (character: string): string =>
     hasGlyph(font, character) ? character : REPLACEMENT;
   return { text: visibleText.replace(/./gu, keepOrReplace), font };

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { LIMITS } from "../limits";
 import { defineEndpoints } from "./endpoint";
 import { Code, LanguageCode, LongText, NoInput, NoOutput } from "./fields";
 
@@ -26,7 +27,11 @@ export const BankConnection = z.object({
 });
 export type BankConnection = z.output<typeof BankConnection>;
 
-export const BankCredentialFields = z.object({ credentials: z.record(Code, LongText) });
+export const BankCredentialFields = z.object({
+  credentials: z
+    .record(Code, LongText)
+    .refine((fields) => Object.keys(fields).length <= LIMITS.credentialFieldCount),
+});
 
 export const bankConnectionEndpoints = defineEndpoints({
   getBankConnection: {

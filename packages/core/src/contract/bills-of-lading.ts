@@ -21,7 +21,7 @@ export const BillOfLadingFields = VoyageFields.extend({
     .min(1)
     .max(LIMITS.documentLineCount),
   /** The entry of `containers` that `importId` or `containerId` refers to. */
-  targetIndex: z.int().min(0).default(0),
+  targetIndex: z.int().min(0).max(LIMITS.documentLineCount).default(0),
   eta: optional(CalendarDateInput),
   /** "typed" when the document prints no ETA. */
   etaSource: z.enum(["document", "typed"]).default("document"),

@@ -7,7 +7,11 @@ import { RATE_SCALE } from "../rules/exchange-rates";
 import { toIssue } from "./field-errors";
 
 export const Id = z.uuid().toLowerCase();
-export const Version = z.int32().positive();
+/** The next version must fit 32 bits too. */
+export const Version = z
+  .int32()
+  .positive()
+  .lt(2 ** 31 - 1);
 export const CurrencyCode = z.enum(CURRENCIES);
 export const LanguageCode = z.enum(LANGUAGES);
 export const CountryCode = z.string().regex(/^[A-Z]{2}$/);

@@ -1,12 +1,12 @@
 import { z } from "zod";
 import { LINK_KINDS } from "../links";
 import { defineEndpoints } from "./endpoint";
-import { ById, CurrencyCode, Id, NoOutput } from "./fields";
+import { ById, Code, CurrencyCode, Id, NoOutput } from "./fields";
 import { Download } from "./files";
 import { PORTAL_ROUTES } from "./portal-routes";
 
 /** The input of every endpoint that is called through a link extends this. */
-export const ByToken = z.object({ token: z.string() });
+export const ByToken = z.object({ token: Code });
 
 export const PortalCompany = z.object({
   companyName: z.string(),

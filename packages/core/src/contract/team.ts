@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { LIMITS } from "../limits";
 import { RIGHTS, ROLES } from "../permissions";
 import { ANY_MEMBER, defineEndpoints } from "./endpoint";
 import { ById, Email, Id, LanguageCode, NoInput, NoOutput, Saved, Version } from "./fields";
@@ -8,6 +9,7 @@ export const AccessFields = z.object({
   role: z.enum(ROLES),
   rights: z
     .array(z.enum(RIGHTS))
+    .max(LIMITS.selectionSize)
     .overwrite((rights) => RIGHTS.filter((right) => rights.includes(right))),
 });
 export type AccessFields = z.output<typeof AccessFields>;

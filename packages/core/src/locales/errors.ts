@@ -85,6 +85,9 @@ export const errors = defineMessages({
     payload_too_large: "This is too large to send.",
     unsupported_file_type: "This type of file is not accepted here.",
     invalid_reference: "This refers to a record that does not exist.",
+    image_too_large: "This picture is too large. Use one of {{maximum}} megapixels or less.",
+    too_many_emails:
+      "Your company has sent {{maximum, number}} emails in a day, which is the limit. Try again tomorrow.",
     rate_limited: "Too many attempts. Try again within the hour.",
     internal: "Something went wrong on our side. Try again.",
     sharing_unavailable: "This device cannot share files. Download this one from a browser.",
@@ -185,6 +188,10 @@ export const errors = defineMessages({
     payload_too_large: "C’est trop volumineux pour être envoyé.",
     unsupported_file_type: "Ce type de fichier n’est pas accepté ici.",
     invalid_reference: "Cela fait référence à une fiche qui n’existe pas.",
+    image_too_large:
+      "Cette image est trop grande. Choisissez-en une de {{maximum}} mégapixels au plus.",
+    too_many_emails:
+      "Votre société a atteint la limite de {{maximum, number}} e-mails par jour. Réessayez demain.",
     rate_limited: "Trop de tentatives. Réessayez dans une heure au plus.",
     internal: "Une erreur est survenue de notre côté. Réessayez.",
     sharing_unavailable:

@@ -4,6 +4,7 @@ export const fields = defineMessages({
   en: {
     required: "Required",
     invalid: "Not valid",
+    invalid_character: "Type this again: it holds an invisible character",
     invalid_email: "Enter an address like name@example.com",
     invalid_number: "Enter a number",
     invalid_integer: "Enter a whole number",
@@ -59,6 +60,7 @@ export const fields = defineMessages({
   fr: {
     required: "Obligatoire",
     invalid: "Valeur incorrecte",
+    invalid_character: "Ressaisissez ce texte, qui contient un caractère invisible",
     invalid_email: "Saisissez une adresse du type nom@exemple.fr",
     invalid_number: "Saisissez un nombre",
     invalid_integer: "Saisissez un nombre entier",

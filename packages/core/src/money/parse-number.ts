@@ -1,4 +1,5 @@
 import type { Language } from "../language";
+import { LIMITS } from "../limits";
 import { toDecimal, type DecimalString } from "./decimal";
 
 const PLAIN = /^(\d+[.,]?\d*|[.,]\d+)$/;
@@ -22,6 +23,7 @@ function removeGrouping(digits: string, groupSeparators: string): string | null 
 
 function parseNumber(text: string, groupSeparators: string): DecimalString | null {
   const trimmed = text.trim();
+  if (trimmed.length > LIMITS.numberTextLength) return null;
   const digits = removeGrouping(trimmed.replace(/^[-−+]\s*/, ""), groupSeparators);
   if (digits === null) return null;
   const value = toDecimal(digits.replace(",", "."));

@@ -48,6 +48,7 @@ function extractText(bytes: Uint8Array): string {
 function readTable(text: string): { codes: string[]; rows: Row[] } {
   const [, delimiter] = /^"?Date"?([,;\t]) ?"?[A-Z]{3}\b/.exec(text) ?? [];
   if (!delimiter) throw new AppError("rate_file_unrecognized");
+  if (text.length > LIMITS.rateFileBytes) throw new AppError("payload_too_large");
 
   const { data } = Papa.parse<string[]>(text, { delimiter, preview: LIMITS.rateFileLineCount + 1 });
   if (data.length > LIMITS.rateFileLineCount) throw new AppError("payload_too_large");

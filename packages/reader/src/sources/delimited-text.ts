@@ -1,7 +1,7 @@
 import Papa from "papaparse";
 import type { TextPage } from "../positioned-text";
 import { appendCell, layOutGrid, type GridCell } from "./grid";
-import { PARSED_ROW_COUNT } from "./source-limits";
+import { assertLineLengths, PARSED_ROW_COUNT } from "./source-limits";
 
 /** In order of preference. */
 const DELIMITERS = ["\t", ";", ",", "|"];
@@ -10,6 +10,7 @@ const NUMERIC_CELL = /^[^\d\t;,|]{0,4}\d[\d., ]*[^\d\t;,|]{0,4}$/;
 
 /** Converts rows copied from a spreadsheet, or saved by one as CSV, to a page. */
 export function readDelimitedText(text: string): TextPage {
+  assertLineLengths(text);
   const normalizedText = text.replace(/\r\n?/g, "\n");
   const delimiter = chooseDelimiter(normalizedText.slice(0, SAMPLE_LENGTH));
   const cells: GridCell[] = [];

@@ -11,7 +11,11 @@ export const SOURCE_LIMITS = {
   // Excel has the same two limits.
   sheetColumnCount: 16_384,
   cellLength: 32_767,
-  imagePixelCount: 120_000_000,
+  // A hyperlink on a whole column covers 1,048,576 cells.
+  rangeCellCount: 1_100_000,
+  csvLineLength: 100_000,
+  xmlDepth: 64,
+  imagePixelCount: LIMITS.imageMegapixels * 1_000_000,
 } as const;
 
 /** Enough rows past the limit to tell a sheet that exceeds it from one that ends in empty rows. */
@@ -21,6 +25,10 @@ export function assertSize(name: keyof typeof SOURCE_LIMITS, size: number): void
   if (size > SOURCE_LIMITS[name]) {
     throw new DocumentError("too_large", `${name} is ${size}; the limit is ${SOURCE_LIMITS[name]}`);
   }
+}
+
+export function assertLineLengths(csv: string): void {
+  for (const [line] of csv.matchAll(/[^\r\n]+/g)) assertSize("csvLineLength", line.length);
 }
 
 export function assertPageCount(pageCount: number): void {

@@ -10,10 +10,11 @@ import { LIMITS } from "@iom/core/limits";
 import type { DecimalString } from "@iom/core/money/decimal";
 import type { TextPage } from "../positioned-text";
 import { formatCell, getCellNumber } from "./cell-text";
+import { assertDeclaredRanges } from "./declared-ranges";
 import { DocumentError, type DocumentErrorReason } from "./document-error";
 import { appendCell, layOutGrid, type GridCell } from "./grid";
 import { assertInflatedSize } from "./inflated-size";
-import { assertPageCount, PARSED_ROW_COUNT } from "./source-limits";
+import { assertPageCount, assertSize, PARSED_ROW_COUNT } from "./source-limits";
 
 /** Converts an .xlsx or .xls file to one page per visible worksheet that holds text. */
 export function readWorkbook(bytes: Uint8Array): TextPage[] {
@@ -62,6 +63,7 @@ export function readWorkbookSheets(
 function parseWorkbook(bytes: Uint8Array, options: ParsingOptions): WorkBook {
   try {
     assertInflatedSize(bytes);
+    assertDeclaredRanges(bytes);
     return read(bytes, {
       dense: true,
       // In an HTML table saved as .xls, SheetJS would otherwise read "12,50" as 1250.
@@ -103,6 +105,7 @@ function listVisibleCells(sheet: WorkSheet, options: { date1904: boolean }): Gri
   const cells: GridCell[] = [];
   sheet["!data"]?.forEach((row, rowIndex) => {
     if (sheet["!rows"]?.[rowIndex]?.hidden) return;
+    assertSize("sheetColumnCount", row.length);
     row.forEach((cell, columnIndex) => {
       if (sheet["!cols"]?.[columnIndex]?.hidden) return;
       const columnSpan = columnSpans.get(utils.encode_cell({ r: rowIndex, c: columnIndex })) ?? 1;

@@ -6,8 +6,9 @@ import { parseDateField, parseDecimalField } from "./field-values";
 import { buildLine, type AccountStatement, type LineSource, type StatementLine } from "./statement";
 import { StatementError } from "./statement-error";
 
-const TAG = /<(\/?[\w.]+)[^<>]*>((?:<!\[CDATA\[[^]*?\]\]>|[^<]+)*)/g;
-const CDATA = /<!\[CDATA\[([^]*?)\]\]>/;
+// An unclosed CDATA section matches to the end. Failing at each one would take quadratic time.
+const TAG = /<(\/?[\w.]+)(?![\w.])[^<>]*>((?:<!\[CDATA\[[^]*?(?:\]\]>|$)|[^<]+)*)/g;
+const CDATA = /<!\[CDATA\[([^]*?)(?:\]\]>|$)/;
 const STATEMENT_TAG = /^(CC|INV)?STMTRS$/;
 
 interface Tag {

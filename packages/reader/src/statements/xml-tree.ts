@@ -1,4 +1,5 @@
 import { SaxesParser } from "saxes";
+import { assertSize } from "../sources/source-limits";
 import { StatementError } from "./statement-error";
 
 export interface XmlElement {
@@ -32,6 +33,7 @@ export function parseXmlElements(xml: string): XmlElement[] {
     };
     ancestors.at(-1)?.children.push(element);
     ancestors.push(element);
+    assertSize("xmlDepth", ancestors.length);
     elements.push(element);
   });
   parser.on("closetag", () => ancestors.pop());

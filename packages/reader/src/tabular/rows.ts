@@ -1,4 +1,5 @@
 import Papa from "papaparse";
+import { assertLineLengths } from "../sources/source-limits";
 
 export interface TableRow {
   cells: string[];
@@ -56,6 +57,7 @@ export function splitCsv(
   text: string,
   options: CsvOptions,
 ): { records: string[][]; malformedIndex: number | undefined } {
+  assertLineLengths(text);
   const { data, errors } = parseCsv(text, chooseDelimiter(text, options), options.maxRecordCount);
   // A stray quote is harmless, unless it makes its cell swallow the lines that follow.
   const fatalError = errors.find(

@@ -1,5 +1,5 @@
 import { CFB, utils, write, type BookType, type WorkBook, type WorkSheet } from "@e965/xlsx";
-import { strToU8, zipSync } from "fflate";
+import { strFromU8, strToU8, unzipSync, zipSync } from "fflate";
 import { describe, expect, test } from "vitest";
 import { SOURCE_LIMITS } from "../../src/sources/source-limits";
 import { readWorkbook } from "../../src/sources/workbook";
@@ -96,6 +96,23 @@ describe("refusals", () => {
     const content = new Uint8Array(SOURCE_LIMITS.workbookInflatedBytes + 1);
     expectRefusal(zipSync({ "xl/workbook.xml": content }, { level: 1 }), "too_large");
   }, 20_000);
+
+  test.for([
+    ["a cell", "</sheetData>", '<row r="2"><c r="ZZZZZZ2"><v>1</v></c></row>$&'],
+    ["a column style", "<sheetData>", '<cols><col min="1" max="900000000" width="9"/></cols>$&'],
+    ["a hyperlink", "</sheetData>", '$&<hyperlinks><hyperlink ref="A1:XFD1048576"/></hyperlinks>'],
+  ])("%s with a huge range is too large", ([, tag, replacement]) => {
+    const path = "xl/worksheets/sheet1.xml";
+    const entries = unzipSync(writeWorkbook(utils.book_new(utils.aoa_to_sheet([["Mug"]]))));
+    entries[path] = strToU8(strFromU8(entries[path]).replace(tag, replacement));
+    expectRefusal(zipSync(entries), "too_large");
+  });
+
+  test("a SpreadsheetML merge with a huge range is too large", () => {
+    const cell = '<Cell ss:MergeAcross="16000" ss:MergeDown="1000000"><Data>Mug</Data></Cell>';
+    const xml = `<Workbook><Worksheet><Table><Row>${cell}</Row></Table></Worksheet></Workbook>`;
+    expectRefusal(strToU8(xml), "too_large");
+  });
 
   test("a truncated workbook is unreadable", () => {
     const bytes = writeWorkbook(utils.book_new(utils.aoa_to_sheet([["Mug"]])));

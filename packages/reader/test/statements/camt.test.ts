@@ -99,3 +99,13 @@ test("a declared entity is not expanded", () => {
   const xml = `<!DOCTYPE Document [<!ENTITY a "b">]>${buildCamt(buildEntry(5, [buildPart(5, "&a;")]))}`;
   expect(readText(xml)).toEqual({ failure: { reason: "malformed", lineNumber: 2 } });
 });
+
+test("deeply nested elements are too large", () => {
+  const xml = buildCamt("<Stmt>".repeat(100_000), "</Stmt>".repeat(100_000));
+  expect(readText(xml)).toEqual({ failure: { reason: "too_large" } });
+});
+
+test("a declared entity is refused, not expanded", () => {
+  const doctype = '<!DOCTYPE Document [<!ENTITY a "text"><!ENTITY b "&a;&a;&a;">]>';
+  expect(readText(doctype + buildCamt("&b;"))).toMatchObject({ failure: { reason: "malformed" } });
+});

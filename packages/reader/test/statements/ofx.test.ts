@@ -45,3 +45,9 @@ test("a cut file fails", () => {
     failure: { reason: "truncated", lineNumber: 2 },
   });
 });
+
+test("unclosed CDATA sections fail as a cut file", () => {
+  expect(readText(buildOfx(FIELDS + "<NAME><![CDATA[".repeat(100_000)))).toMatchObject({
+    failure: { reason: "truncated" },
+  });
+});

@@ -16,6 +16,7 @@ export const purgeExpiredJob: Job = {
       .where("createdAt", "<", subtractDays(1))
       .execute();
     await database.deleteFrom("invitationMails").where("createdAt", "<", subtractDays(1)).execute();
+    await database.deleteFrom("rateCounters").where("createdAt", "<", subtractDays(1)).execute();
     await database
       .deleteFrom("idempotencyKeys")
       .where("createdAt", "<", subtractDays(LIMITS.idempotencyKeyDays))

@@ -9,7 +9,9 @@ export async function resolveLink(
   { services, request }: PublicContext,
   { linkKinds }: LinkAccess,
 ): Promise<Scope & { link: Link }> {
-  const { token } = ByToken.parse(request.params);
+  const token = ByToken.safeParse(request.params).data?.token;
+  if (!token) throw new AppError("link_invalid");
+
   const now = services.ports.clock.now();
   const { linkId, kind, storeId, roundId, priceListId, ...company } = await services.database
     .selectFrom("links")

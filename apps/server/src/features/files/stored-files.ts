@@ -3,6 +3,9 @@ import type { InputOf } from "@iom/core/contract/api";
 import type { Download, StoredFile } from "@iom/core/contract/files";
 import { AppError } from "@iom/core/errors";
 import { FILE_KINDS, type FileKind } from "@iom/core/file-kinds";
+import { LIMITS } from "@iom/core/limits";
+import { DocumentError } from "@iom/reader/sources/document-error";
+import { inspectFile } from "@iom/reader/sources/inspect-file";
 import { fileTypeFromBuffer } from "file-type";
 import { assertPermissions, type Context } from "../../context";
 
@@ -22,9 +25,22 @@ async function detectContentType(bytes: Uint8Array, kind: FileKind): Promise<str
   return contentType;
 }
 
+/** A small file can declare enough pixels to exhaust the memory of each device that shows it. */
+function assertDisplayableImage(bytes: Uint8Array): void {
+  try {
+    inspectFile(bytes);
+  } catch (error) {
+    if (!(error instanceof DocumentError)) throw error;
+    if (error.reason !== "too_large") throw new AppError("unsupported_file_type");
+    throw new AppError("image_too_large", { maximum: LIMITS.imageMegapixels });
+  }
+}
+
 export async function uploadFile(ctx: Context, file: InputOf<"uploadFile">): Promise<StoredFile> {
   assertPermissions(ctx.actor, FILE_KINDS[file.kind].write);
-  return storeFile(ctx, { ...file, contentType: await detectContentType(file.bytes, file.kind) });
+  const contentType = await detectContentType(file.bytes, file.kind);
+  if (contentType.startsWith("image/")) assertDisplayableImage(file.bytes);
+  return storeFile(ctx, { ...file, contentType });
 }
 
 /** Checks neither rights nor content, so `bytes` must be checked or written by the server. */

@@ -9,6 +9,7 @@ import type { Context } from "../../context";
 import { runAsSystem } from "../../jobs/company-scope";
 import { enqueueJob, type Job } from "../../jobs/job";
 import type { QueuedMail } from "../../mail/queue-mail";
+import { consumeMailQuota } from "../../rate-limits";
 import { loadParties } from "../sales/sales-parties";
 import { markInvoicesReminded } from "../sales/settle-invoices";
 import { composeStoreMail } from "../sales/store-mail";
@@ -61,6 +62,7 @@ function composeParagraphs(
 }
 
 export async function sendReminder(ctx: Context, storeId: string): Promise<void> {
+  await consumeMailQuota(ctx);
   const statement = await getStatement(ctx, storeId);
   const overdueIds = listOverdueInvoices(ctx, statement).map((invoice) => invoice.id);
   if (overdueIds.length === 0) throw new AppError("nothing_overdue");

@@ -7,6 +7,7 @@ import type { Context } from "../../context";
 import { runAsSystem } from "../../jobs/company-scope";
 import { enqueueJob, type Job } from "../../jobs/job";
 import type { QueuedMail } from "../../mail/queue-mail";
+import { consumeMailQuota } from "../../rate-limits";
 import { lockSalesDoc } from "./lock-sales-doc";
 import { printSalesDoc } from "./print/print-sales-doc";
 import { loadParties } from "./sales-parties";
@@ -25,6 +26,7 @@ export async function sendSalesDoc(
   ctx: Context,
   { id, to, message }: InputOf<"sendSalesDoc">,
 ): Promise<Saved> {
+  await consumeMailQuota(ctx);
   const { kind, number, storeId, total, dueOn } = await lockSalesDoc(ctx, id, "send");
   const parties = await loadParties(ctx, storeId);
   const t = getTranslator(parties.buyer.language);

@@ -3,6 +3,7 @@ import type { Saved } from "@iom/core/contract/fields";
 import { AppError } from "@iom/core/errors";
 import { getTranslator } from "@iom/core/locales/translator";
 import type { Context } from "../../context";
+import { consumeMailQuota } from "../../rate-limits";
 import { createLink, revokeLink } from "../links/links";
 import { loadStoreContact, mailStores } from "./store-contacts";
 
@@ -19,6 +20,7 @@ export async function sendStoreLink(
   ctx: Context,
   { storeId, to, message }: InputOf<"sendStoreLink">,
 ): Promise<void> {
+  await consumeMailQuota(ctx);
   const store = await loadStoreContact(ctx, storeId);
   if (!store.link) throw new AppError("link_invalid");
 
