@@ -28,8 +28,8 @@ export async function connectPool(url: string, logger: FastifyBaseLogger): Promi
     max: POOL_SIZE,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     types: createTypeParsers(),
-    // Compiling a plan takes longer than any of our queries runs.
-    options: "-c jit=off",
+    // Compiling a plan takes longer than our queries run, and the default page cost is a hard disk's.
+    options: "-c jit=off -c random_page_cost=1.1",
   });
 
   // Without listeners, a dropped connection would crash the process.

@@ -1,3 +1,4 @@
+import { iterateInTimeSlices } from "../time-slices";
 import { PAGE, type Cell, type Paragraph, type PdfWriter, type Row } from "./pdf-writer";
 
 const COLUMN_GAP = 20;
@@ -49,11 +50,11 @@ export function writeParagraphs(writer: PdfWriter, paragraphs: readonly Paragrap
 }
 
 /** Repeats the header on every page, and never splits a row. */
-export function writeTable<Item>(
+export async function writeTable<Item>(
   writer: PdfWriter,
   columns: readonly TableColumn<Item>[],
   items: readonly Item[],
-): void {
+): Promise<void> {
   const flexibleWidth = columns.reduce((rest, { width = 0 }) => rest - width, PAGE.width);
 
   function layOutCells(getParagraphs: (column: TableColumn<Item>) => Paragraph[]): Cell[] {
@@ -69,7 +70,7 @@ export function writeTable<Item>(
   const headerCells = layOutCells(({ title }) => [["caption", title]]);
   const header: Row = { cells: headerCells, padding: 4, ruleBelow: "strong" };
   writer.writeRows(header);
-  for (const item of items) {
+  for await (const item of iterateInTimeSlices(items)) {
     const cells = layOutCells(({ render, renderNote }) => [
       ["body", render(item)?.replace(/\s*\n\s*/g, " ")],
       ["caption", renderNote?.(item)?.replace(/\s*\n\s*/g, " ")],

@@ -12,6 +12,7 @@ import {
 } from "@iom/core/rules/bank/suggest-matches";
 import { sql } from "kysely";
 import type { Context } from "../../context";
+import { narrowSearch } from "../../db/indexed-search";
 import { fetchPage, getSortDirection, matchesSearch } from "../../db/paging";
 import { selectStoredFile } from "../files/select-stored-file";
 import { loadCitedTargets, loadOpenTargets, type Target } from "./load-targets";
@@ -58,6 +59,7 @@ export async function listBankLines(
   const direction = getSortDirection(query);
   const lines = selectLines(ctx)
     .where((eb) => (filter === "all" ? eb.lit(true) : eb("status", "=", filter)))
+    .where(await narrowSearch(ctx, search, { bankLines: "id" }))
     .where(matchesSearch(search, "searchText"))
     .orderBy(sort === "amount" ? "amount" : "date", direction)
     .orderBy("seq", direction);

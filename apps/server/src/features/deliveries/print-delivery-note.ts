@@ -90,7 +90,7 @@ export async function printDeliveryNote(ctx: Context, orderId: string): Promise<
     [t("deliveryNote.time"), toClockTime(order.endedAt, timeZone)],
     [t("deliveryNote.cartons"), writer.formatter.formatNumber(countCartons(order.lines))],
   ]);
-  writeTable(writer, listColumns(writer), order.lines);
+  await writeTable(writer, listColumns(writer), order.lines);
   writer.y += 2 * BLOCK_GAP;
   writeParagraphs(writer, [
     ["caption", order.driverNote && t("deliveryNote.remarks")],

@@ -7,6 +7,7 @@ import { toDecimal } from "@iom/core/money/decimal";
 import { computeOrderTotal, findShortage, findUnpricedLine } from "@iom/core/rules/store-orders";
 import { sql, type Selectable, type SelectQueryBuilder } from "kysely";
 import type { Context } from "../../context";
+import { narrowSearch } from "../../db/indexed-search";
 import { fetchPage, getSortDirection, matchesSearch } from "../../db/paging";
 import type { DB, StoreOrders } from "../../db/schema.generated";
 import { readAvailability } from "../stock/stock-levels";
@@ -76,6 +77,9 @@ export async function listOrders(ctx: Context, query: Query): Promise<Page<Order
   const rows = selectOrders(ctx)
     .where(FILTERS[query.filter])
     .$if(query.storeId !== null, (builder) => builder.where("storeId", "=", query.storeId))
+    .where(
+      await narrowSearch(ctx, query.search, { storeOrders: "storeOrders.id", stores: "storeId" }),
+    )
     .where(matchesSearch(query.search, "storeOrders.searchText", "stores.searchText"))
     .orderBy(SORT_COLUMNS[query.sort], getSortDirection(query))
     .orderBy("seq", "desc");

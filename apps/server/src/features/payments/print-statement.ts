@@ -51,7 +51,7 @@ export async function printStatement(ctx: Context, storeId: string): Promise<Dow
     [t("payments.overdue"), formatMoney(overdue)],
     [t("payments.balance"), formatMoney(balance)],
   ]);
-  writeTable(writer, columns, openInvoices);
+  await writeTable(writer, columns, openInvoices);
   writeTotals(writer, [[t("payments.balance"), formatMoney(balance)]]);
   writeBankDetails(writer, parties.seller, t("salesPrint.payInvoices"));
   return finishLetter(writer, parties.seller, `${title} ${subtitle}`);

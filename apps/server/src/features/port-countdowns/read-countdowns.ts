@@ -21,14 +21,17 @@ interface ContainerRow extends Selectable<Containers> {
 
 const arrivalDate = sql<CalendarDate>`coalesce(arrived_on, eta)`;
 
+/** True or null. It stops at the first lot, since it runs on every past container. */
+const hasReceivedLot = sql`(
+  select true from lots join receipt_lines on lot_id = lots.id where container_id = containers.id limit 1
+)`;
+
 /** A delay does not stop a countdown that an alert has started. Receiving any goods ends it. */
 function isCountingDown(ctx: Context): RawBuilder<boolean> {
   return sql`mode <> 'road' and left_port_on is null and case
     when arrived_on is null then (${isContainerDue(ctx)}) or ${announcedEta} is not null
-    else (
-      select every(not exists (select from receipt_lines where lot_id = lots.id))
-      from lots where container_id = containers.id
-    )
+    when ${hasReceivedLot} then false
+    else (select count(*) > 0 from lots where container_id = containers.id)
   end`;
 }
 

@@ -5,6 +5,7 @@ import { AppError } from "@iom/core/errors";
 import { computeSuggestedPrice } from "@iom/core/rules/pricing";
 import { sql, type Selectable } from "kysely";
 import type { Context } from "../../context";
+import { narrowSearch } from "../../db/indexed-search";
 import { fetchPage, matchesSearch } from "../../db/paging";
 import type { Products } from "../../db/schema.generated";
 import { getStorePriceList } from "../pricing/price-lists";
@@ -40,6 +41,7 @@ export async function listProducts(
     .clearSelect()
     .selectAll()
     .select(PRODUCT_FLAGS)
+    .where(await narrowSearch(ctx, query.search, { products: "products.id" }))
     .where("isArchived", "=", query.filter === "archived")
     .$if(query.filter === "low", (builder) => builder.where(isLowOnStock))
     .orderBy(query.sort === "name" ? "searchText" : query.sort, query.direction)

@@ -5,6 +5,7 @@ import { SALES_LIFECYCLES } from "@iom/core/lifecycles/sales-lifecycle";
 import { getPaymentStatus } from "@iom/core/rules/receivables";
 import { sql, type Expression, type Selectable, type SelectQueryBuilder } from "kysely";
 import { assertPermissions, type Context } from "../../context";
+import { narrowSearch } from "../../db/indexed-search";
 import { fetchPage, getSortDirection, matchesSearch } from "../../db/paging";
 import type { DB, SalesDocs } from "../../db/schema.generated";
 
@@ -59,6 +60,7 @@ export async function listSalesDocs(ctx: Context, query: Query): Promise<Page<Sa
     .where("kind", "=", query.kind)
     .where(buildFilter(ctx, query.filter))
     .$if(query.storeId !== null, (builder) => builder.where("storeId", "=", query.storeId))
+    .where(await narrowSearch(ctx, query.search, { salesDocs: "salesDocs.id", stores: "storeId" }))
     .where(matchesSearch(query.search, "salesDocs.searchText", "stores.searchText"))
     .orderBy(SORT_COLUMNS[query.sort], getSortDirection(query))
     .orderBy(sql`length(number)`, "desc")

@@ -68,13 +68,15 @@ export async function parseInvoiceRows(
     return undefined;
   }
 
-  return parseRows(InvoiceValues, rows, log).flatMap((row) => {
+  const invoices: InvoiceRow[] = [];
+  for await (const row of parseRows(InvoiceValues, rows, log)) {
     const { rowNumber, number, issuedOn, dueOn } = row;
     if (issuedOn > ctx.today) log.addError(row, "issuedOn", "date_in_future");
     if (dueOn !== undefined && dueOn < issuedOn) log.addError(row, "dueOn", "due_before_issue");
     const store = findStore(row);
     const amountDue = computeAmountDue(row);
-    if (store === undefined || amountDue === undefined) return [];
-    return { rowNumber, number, store, issuedOn, dueOn, amountDue, amountField };
-  });
+    if (store === undefined || amountDue === undefined) continue;
+    invoices.push({ rowNumber, number, store, issuedOn, dueOn, amountDue, amountField });
+  }
+  return invoices;
 }

@@ -2,6 +2,7 @@ import { toFieldErrors } from "@iom/core/contract/field-errors";
 import { toDecimal } from "@iom/core/money/decimal";
 import type { SpreadsheetField, SpreadsheetRow } from "@iom/core/spreadsheets";
 import { z } from "zod";
+import { iterateInTimeSlices } from "../../time-slices";
 import type { NumberedRow, RowLog } from "./row-log";
 
 export function fromIntegerText(schema: z.ZodInt): z.ZodType<number> {
@@ -14,19 +15,21 @@ export function fromDecimalText(schema: z.ZodString): z.ZodType<string> {
 }
 
 /** The rows that `schema` accepts. The errors of the others go to `log`. */
-export function parseRows<Values extends object>(
+export async function* parseRows<Values extends object>(
   schema: z.ZodType<Values>,
   rows: readonly SpreadsheetRow[],
   log: RowLog,
-): (Values & NumberedRow)[] {
-  return rows.flatMap((row) => {
+): AsyncGenerator<Values & NumberedRow> {
+  for await (const row of iterateInTimeSlices(rows)) {
     const result = schema.safeParse(row.values, { reportInput: true });
-    if (result.success) return Object.assign(result.data, { rowNumber: row.rowNumber });
+    if (result.success) {
+      yield Object.assign(result.data, { rowNumber: row.rowNumber });
+      continue;
+    }
     for (const [field, { code, params }] of Object.entries(toFieldErrors(result.error))) {
       log.addError(row, field as SpreadsheetField, code, params);
     }
-    return [];
-  });
+  }
 }
 
 /** Logs `required` for each of `fields` that `row` lacks. */

@@ -33,7 +33,7 @@ async function planRows(
   const isUnique = createUniqueCheck("sku", log);
   const changes: PriceOverride[] = [];
 
-  for (const row of parseRows(PriceValues, rows, log)) {
+  for await (const row of parseRows(PriceValues, rows, log)) {
     // A sheet with a column per list leaves a cell blank where that list has no fixed price.
     if (row.price === undefined) {
       log.addExistingRow(row, []);

@@ -147,7 +147,7 @@ async function planRows(
   const checkBarcode = createBarcodeCheck(products, log);
   const changes: RowChanges<ProductRow> = { created: [], updated: [] };
 
-  for (const row of parseRows(ProductValues, rows, log)) {
+  for await (const row of parseRows(ProductValues, rows, log)) {
     const stored = index.findProduct(row);
     if (!isUnique(row, stored?.id ?? row.sku.toUpperCase())) continue;
     const details = { ...toDetails(row), barcode: checkBarcode(row, stored?.id) };

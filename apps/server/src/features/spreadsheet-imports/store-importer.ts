@@ -8,6 +8,7 @@ import type { SpreadsheetRow } from "@iom/core/spreadsheets";
 import { z } from "zod";
 import type { Context } from "../../context";
 import { lockAllRows, type RowChanges } from "../../db/records";
+import { iterateInTimeSlices } from "../../time-slices";
 import { toNameKey } from "../addresses/address-text";
 import { saveStoreRows, type StoreRow } from "../stores/save-store";
 import type { Importer, ImportPlan } from "./importer";
@@ -110,14 +111,15 @@ async function planRows(
   spreadsheetRows: readonly SpreadsheetRow[],
   log: RowLog,
 ): Promise<ImportPlan> {
-  const rows = parseRows(StoreValues, spreadsheetRows, log);
+  const rows = [];
+  for await (const row of parseRows(StoreValues, spreadsheetRows, log)) rows.push(row);
   const findStores = createRowSearch(await loadStores(ctx), rows);
   const defaults = await loadDefaults(ctx);
   const priceLists = await loadPriceListPlan(ctx, log);
   const isUnique = createUniqueCheck("name", log);
   const changes: RowChanges<StoreRow> = { created: [], updated: [] };
 
-  for (const row of rows) {
+  for await (const row of iterateInTimeSlices(rows)) {
     const [stored, ...namesakes] = findStores(row);
     if (namesakes.length > 0) {
       log.addError(row, "name", "ambiguous_store");

@@ -89,7 +89,7 @@ async function planRows(
     return account !== null;
   }
 
-  for (const row of parseRows(SupplierValues, rows, log)) {
+  for await (const row of parseRows(SupplierValues, rows, log)) {
     const nameKey = toComparisonKey(row.name);
     if (!isUnique(row, nameKey)) continue;
     const [stored, ...namesakes] = preferActive(suppliersByName.get(nameKey) ?? []);

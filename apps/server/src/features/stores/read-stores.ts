@@ -3,18 +3,20 @@ import type { Page } from "@iom/core/contract/paging";
 import type { Store } from "@iom/core/contract/stores";
 import { sql } from "kysely";
 import type { Context } from "../../context";
+import { narrowSearch } from "../../db/indexed-search";
 import { fetchPage, matchesSearch } from "../../db/paging";
 
 const priceListName = sql<string>`(
   select name from price_lists where coalesce(id = stores.price_list_id, is_default)
 )`.as("priceListName");
 
-export function listStores(ctx: Context, query: InputOf<"listStores">): Promise<Page<Store>> {
+export async function listStores(ctx: Context, query: InputOf<"listStores">): Promise<Page<Store>> {
   const stores = ctx.db
     .selectFrom("stores")
     .selectAll()
     .select(priceListName)
     .where("isArchived", "=", query.filter === "archived")
+    .where(await narrowSearch(ctx, query.search, { stores: "id" }))
     .where(matchesSearch(query.search, "searchText"))
     .orderBy(
       query.sort === "name" ? sql`search_text` : sql`normalize_search(city)`,

@@ -32,7 +32,7 @@ function writeSummary(writer: PdfWriter, doc: IssuedDoc): void {
   writeKeyFigures(writer, [...dates, [t("sales.gross"), formatter.formatMoney(total, currency)]]);
 }
 
-function writeLines(writer: PdfWriter, { lines, currency }: IssuedDoc): void {
+async function writeLines(writer: PdfWriter, { lines, currency }: IssuedDoc): Promise<void> {
   const { t, formatter } = writer;
 
   function describeLine(line: IssuedLine): string {
@@ -63,7 +63,7 @@ function writeLines(writer: PdfWriter, { lines, currency }: IssuedDoc): void {
       render: (line) => formatter.formatMoney(line.net, currency),
     },
   ];
-  writeTable(writer, columns, lines);
+  await writeTable(writer, columns, lines);
 }
 
 function writeAmounts(writer: PdfWriter, doc: IssuedDoc): void {
@@ -114,7 +114,7 @@ export async function printSalesDoc(ctx: Context, id: string): Promise<Download>
     const reference = { number: source.number, date: writer.formatter.formatDate(source.issuedOn) };
     writeParagraphs(writer, [["strong", t(`salesPrint.source.${kind}`, reference)]]);
   }
-  writeLines(writer, doc);
+  await writeLines(writer, doc);
   writeAmounts(writer, doc);
   writeTerms(writer, doc);
   if (kind !== "quote") attachFacturX(writer.document, doc);
