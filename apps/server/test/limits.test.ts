@@ -133,3 +133,10 @@ test("a version that cannot be incremented is refused", async ({ api }) => {
     fields: { version: { code: "too_large" } },
   });
 });
+
+test.for([
+  ["levels", JSON.parse("[".repeat(LIMITS.jsonDepth) + "]".repeat(LIMITS.jsonDepth))],
+  ["items", Array(LIMITS.jsonItemCount + 1).fill(0)],
+])("a body with too many %s is refused before validation", async ([, ids], { api }) => {
+  await expect(api.cancelOrders({ ids })).rejects.toMatchObject({ code: "payload_too_large" });
+});

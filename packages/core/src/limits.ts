@@ -13,6 +13,8 @@ export const LIMITS = {
   cartonCm3: 100_000_000,
   pageSize: 200,
   jsonBodyBytes: 1024 * 1024,
+  jsonDepth: 16,
+  jsonItemCount: 50_000,
   fileBytes: 20 * 1024 * 1024,
   requestSeconds: 300,
   imageMegapixels: 120,

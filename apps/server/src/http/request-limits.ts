@@ -1,10 +1,24 @@
 import { isLinkAccess, isWrite, type Endpoint } from "@iom/core/contract/endpoint";
+import { AppError } from "@iom/core/errors";
 import { LIMITS } from "@iom/core/limits";
 import type { RouteShorthandOptions } from "fastify";
 import type { LinkContext, Services } from "../context";
 import { authenticateRequest } from "../features/auth/sessions";
 import { consumeLinkQuota } from "../rate-limits";
 import type { AnyHandler } from "./endpoint-runner";
+
+function countArrayItems(value: unknown, depth: number): number {
+  if (typeof value !== "object" || value === null || Buffer.isBuffer(value)) return 0;
+  if (depth > LIMITS.jsonDepth) throw new AppError("payload_too_large");
+  let itemCount = Array.isArray(value) ? value.length : 0;
+  for (const child of Object.values(value)) itemCount += countArrayItems(child, depth + 1);
+  return itemCount;
+}
+
+/** Hashing a body recurses, and zod validates each item of an array before it checks the length. */
+export function assertBodyShape(body: unknown): void {
+  if (countArrayItems(body, 1) > LIMITS.jsonItemCount) throw new AppError("payload_too_large");
+}
 
 /** A body that may exceed `LIMITS.jsonBodyBytes` is read only once its sender is authenticated. */
 export function buildBodyOptions(

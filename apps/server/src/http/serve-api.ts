@@ -10,7 +10,7 @@ import { routes } from "../features/routes";
 import { sendDownload } from "./downloads";
 import { createEndpointRunner, type AnyHandler } from "./endpoint-runner";
 import { buildOpenApiDocument } from "./openapi";
-import { buildBodyOptions, limitLinkWrites } from "./request-limits";
+import { assertBodyShape, buildBodyOptions, limitLinkWrites } from "./request-limits";
 
 /** The default levels take several times longer, to save a few percent of a JSON response. */
 const COMPRESSION: FastifyCompressOptions = {
@@ -31,6 +31,7 @@ export function serveApi(services: Services): FastifyPluginAsync {
     server.addHook("onRequest", async (_, reply) => {
       reply.header("cache-control", "no-store");
     });
+    server.addHook("preValidation", async (request) => assertBodyShape(request.body));
 
     for (const name of ENDPOINT_NAMES) {
       const endpoint: Endpoint = endpoints[name];
