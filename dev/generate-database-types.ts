@@ -1,6 +1,7 @@
 // Writes the TypeScript types of the migrated schema. With --verify, fails if they are out of date.
-import { connectPool, createDatabase } from "@iom/server/db/database";
+import { connectPool } from "@iom/server/db/database";
 import { migrateDatabase } from "@iom/server/db/migrate";
+import { Kysely, PostgresDialect as QueryDialect } from "kysely";
 import { generate, PostgresDialect } from "kysely-codegen";
 import type pg from "pg";
 import { pino } from "pino";
@@ -23,7 +24,8 @@ const pool = await connectPool(database.url, logger);
 try {
   await migrateDatabase(pool, logger);
   await generate({
-    db: createDatabase(pool).withoutPlugins(),
+    // The server's dialect would rename the aliases in the generator's own queries.
+    db: new Kysely({ dialect: new QueryDialect({ pool }) }),
     dialect: new PostgresDialect({ dateParser: "string" }),
     outFile: "apps/server/src/db/schema.generated.ts",
     camelCase: true,
