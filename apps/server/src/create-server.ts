@@ -69,7 +69,7 @@ export async function createServer(options: ServerOptions): Promise<FastifyInsta
     throw new StartupError("CREDENTIALS_KEY is required with a bank connector.");
   }
   const logger = createRedactingLogger(options.logger);
-  const pool = await connectPool(settings.databaseUrl, logger);
+  const pool = await connectPool(settings.databaseUrl, logger, settings.databasePoolSize);
   try {
     return await buildServer(pool, { ...options, logger });
   } catch (error) {

@@ -1,5 +1,6 @@
 import type { MapTiles } from "@iom/core/contract/maps";
 import { z } from "zod";
+import { DEFAULT_POOL_SIZE } from "./db/database";
 import { parseEnvironment } from "./environment";
 import {
   readStorageSettings,
@@ -78,6 +79,12 @@ const TrustedProxies = z
 
 const Environment = z.object({
   DATABASE_URL: z.string("is required, as in postgres://user:password@host/database"),
+  // The job runners and the exports can hold five connections between them.
+  DATABASE_POOL_SIZE: z.coerce
+    .number()
+    .int()
+    .min(6, "must be 6 or more")
+    .default(DEFAULT_POOL_SIZE),
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: "is required, as in smtps://user:password@host" }),
   MAIL_FROM: z
     .string("is required, as in orders@example.com")
@@ -113,6 +120,7 @@ export const SETTING_NAMES = [
 /** What `createServer` needs. */
 export interface ServerSettings extends PhoneAppSettings {
   databaseUrl: string;
+  databasePoolSize?: number;
   /** The origin that people open, for links in emails and the cookie's Secure flag. */
   publicUrl: string;
   /** Who may create a company: lower-case addresses, `@domain`s, or `*`. */
@@ -153,6 +161,7 @@ export function readSettings(environment: NodeJS.ProcessEnv): Settings {
   const data = parseEnvironment(Environment, environment);
   return {
     databaseUrl: data.DATABASE_URL,
+    databasePoolSize: data.DATABASE_POOL_SIZE,
     publicUrl: new URL(data.PUBLIC_URL).origin,
     companyCreators: data.COMPANY_CREATORS,
     trustedProxies: data.TRUSTED_PROXIES,

@@ -65,6 +65,7 @@ test("the S3 settings replace the disk", () => {
 
 test.for([
   [{ PORT: "http" }, "PORT must be a port number"],
+  [{ DATABASE_POOL_SIZE: "2" }, "DATABASE_POOL_SIZE must be 6 or more"],
   [{ LOG_LEVEL: "loud" }, "LOG_LEVEL must be debug, info, warn or error"],
   [{ MAIL_FROM: "Orders" }, "MAIL_FROM must hold an email address"],
   [{ TRUSTED_PROXIES: "true" }, "TRUSTED_PROXIES must list IP addresses"],

@@ -7,7 +7,7 @@ import type { DB } from "./schema.generated";
 
 export type Database = Kysely<DB>;
 
-const POOL_SIZE = 12;
+export const DEFAULT_POOL_SIZE = 12;
 const CONNECTION_TIMEOUT_MS = 10_000;
 
 function createTypeParsers(): pg.TypeOverrides {
@@ -22,10 +22,14 @@ function createTypeParsers(): pg.TypeOverrides {
 }
 
 /** Throws a StartupError that says what to do when PostgreSQL does not answer. */
-export async function connectPool(url: string, logger: FastifyBaseLogger): Promise<pg.Pool> {
+export async function connectPool(
+  url: string,
+  logger: FastifyBaseLogger,
+  size = DEFAULT_POOL_SIZE,
+): Promise<pg.Pool> {
   const pool = new pg.Pool({
     connectionString: url,
-    max: POOL_SIZE,
+    max: size,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     types: createTypeParsers(),
     // Compiling a plan takes longer than our queries run, and the default page cost is a hard disk's.
