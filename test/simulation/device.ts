@@ -67,12 +67,20 @@ export class Device {
     });
   }
 
-  private async sendEntry({ id, endpointName, input, uploads }: OutboxEntry) {
+  private async sendEntry(outbox: Outbox, { id, endpointName, input, uploads }: OutboxEntry) {
     const { api } = this.network;
     for (const upload of uploads) {
-      await api.uploadFile({ ...upload, bytes: buildUploadBytes(upload.key) }, upload.key);
+      const bytes = buildUploadBytes(upload.key);
+      await this.readReply(outbox, api.uploadFile({ ...upload, bytes }, upload.key));
     }
-    await api[endpointName](input, id);
+    await this.readReply(outbox, api[endpointName](input, id));
+  }
+
+  private async readReply(outbox: Outbox, reply: Promise<unknown>) {
+    await this.network.trackReply(reply);
+    // The process that a restart ended never reads its reply.
+    if (outbox !== this.outbox) throw new AppError("unreachable");
+    await reply;
   }
 
   private openOutbox() {
@@ -82,12 +90,7 @@ export class Device {
       deleteEntry: async (entry) => {
         if (this.storage.delete(entry.id)) this.onSettled(entry);
       },
-      sendEntry: async (entry) => {
-        const [reply] = await this.network.trackReply(this.sendEntry(entry));
-        // The process that a restart ended never reads its reply.
-        if (this.outbox !== outbox) throw new AppError("unreachable");
-        if (reply.status === "rejected") throw reply.reason;
-      },
+      sendEntry: (entry) => this.sendEntry(outbox, entry),
       runExclusive: (task) => task(),
       subscribe: () => () => {},
     });

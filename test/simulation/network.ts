@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { createApiClient } from "@iom/core/contract/client";
-import { sendRequest } from "@iom/core/contract/transport";
+import { ATTEMPT_HEADER, IDEMPOTENCY_HEADER, sendRequest } from "@iom/core/contract/transport";
 import { AppError } from "@iom/core/errors";
 import type { ServerProcess } from "./cluster/server-process";
 import type { Random } from "./random";
@@ -48,30 +48,34 @@ export class Network {
       case "loseRequest":
         throw new AppError("unreachable");
       case "loseReply":
-        await this.deliverUnobserved(request);
+        await this.trackReply(this.deliverRequest(request));
         throw new AppError("unreachable");
       case "delayRequest":
-        this.delayedRequests.push(request);
+        this.delayRequest(request);
         throw new AppError("unreachable");
       case "repeatRequest":
-        void this.deliverUnobserved(request);
+        void this.trackReply(this.deliverRequest(request));
         return this.deliverRequest(request);
       default:
         return this.deliverRequest(request);
     }
   }
 
+  /** The transport would number the attempt on delivery, so its headers are set now. */
+  private delayRequest([endpoint, input, key = ""]) {
+    const headers = { [IDEMPOTENCY_HEADER]: key, [ATTEMPT_HEADER]: String(Date.now()) };
+    this.delayedRequests.push({ request: [endpoint, input], headers });
+  }
+
   private releaseDelayedRequests() {
-    for (const request of this.delayedRequests.splice(0)) void this.deliverUnobserved(request);
+    for (const { request, headers } of this.delayedRequests.splice(0)) {
+      void this.trackReply(this.deliverRequest(request, headers));
+    }
   }
 
-  private deliverUnobserved(request) {
-    return this.trackReply(this.deliverRequest(request));
-  }
-
-  private deliverRequest(request) {
+  private deliverRequest(request, headers = {}) {
     const candidates = this.random.shuffleItems(this.servers);
     const { url } = candidates.find((server) => server.isReady) ?? candidates[0];
-    return sendRequest({ baseUrl: url, headers: this.headers }, ...request);
+    return sendRequest({ baseUrl: url, headers: { ...this.headers, ...headers } }, ...request);
   }
 }

@@ -25,11 +25,13 @@ export async function createCluster() {
   const database = await createTemporaryDatabase();
   const proxy = await startDatabaseProxy(database.url);
   const inbox = await startSmtpInbox();
-  const pool = new pg.Pool({ connectionString: database.url, max: 1 });
+  const pool = new pg.Pool({ connectionString: database.url, max: 1, idleTimeoutMillis: 0 });
 
   const environment = {
     ...Object.fromEntries(Object.entries(process.env).filter(([name]) => name.startsWith("PG"))),
     PGAPPNAME: APPLICATION_NAME,
+    // The minimum, which would expose a request that needs a second connection.
+    DATABASE_POOL_SIZE: "6",
     SMTP_URL: inbox.url,
     MAIL_FROM: "app@example.com",
     PUBLIC_URL: "http://127.0.0.1",
