@@ -4,6 +4,11 @@ import { join } from "node:path";
 import { gzipSync } from "node:zlib";
 import { measureDistanceKm } from "@iom/core/geography";
 import { describe, expect } from "vitest";
+import {
+  checkProperty,
+  damageText,
+  FUZZ_OPTIONS,
+} from "../../../packages/core/test/support/damage";
 import { createDatabase } from "../src/db/database";
 import { loadBanFile, queuePinRefresh } from "../src/features/addresses/load-ban-file";
 import { test } from "./support/api-test";
@@ -154,4 +159,21 @@ test.for([
   await api.updateStore({ ...(await api.getStore({ id: storeId })), ...change });
 
   expect((await api.getPlace({ storeId })).pin).toMatchObject({ precision });
+});
+
+test("a malformed postal code is refused with its line", async ({ server }) => {
+  await expect(loadStreets(server, BAN_TEXT.replace("69003", "69\u0000"))).rejects.toThrow(
+    "line 2, column code_postal",
+  );
+});
+
+test("a damaged file loads, or names its line and changes nothing", FUZZ_OPTIONS, ({ server }) => {
+  const listStreets = () => server.query("select s::text from reference.streets s order by 1");
+  return checkProperty("addresses", 20, async (pick) => {
+    const streets = await listStreets();
+    await loadStreets(server, damageText(BAN_TEXT, pick)).catch(async (error) => {
+      expect(error.message).toMatch(/line \d|holds no address/);
+      expect(await listStreets()).toEqual(streets);
+    });
+  });
 });

@@ -19,7 +19,11 @@ export interface BanAddress {
 }
 
 // A spreadsheet drops leading zeros, and may write decimal commas.
-const PaddedCode = z.string().transform((code) => code.padStart(5, "0"));
+const PaddedCode = z
+  .string()
+  .trim()
+  .regex(/^\w{0,5}$/, "is not a code of 5 characters")
+  .transform((code) => code.padStart(5, "0"));
 const Degrees = z.string().transform((text) => Number(text.replace(",", ".")));
 const Utf8Text = z.string().refine((text) => !text.includes("\ufffd"), "is not UTF-8 text");
 
