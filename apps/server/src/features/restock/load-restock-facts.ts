@@ -3,7 +3,7 @@ import { addDays, type CalendarDate } from "@iom/core/dates";
 import { PACE_WINDOW_DAYS } from "@iom/core/rules/restock";
 import { sql } from "kysely";
 import type { Context } from "../../context";
-import { matchesProducts } from "../stock/stock-levels";
+import { awaitedLots, matchesProducts } from "../stock/stock-levels";
 import { orderDate } from "../suppliers/lead-times";
 
 // Each query covers `productIds`, or else every product in one pass.
@@ -74,21 +74,12 @@ export async function listIncomingLots(
   productIds?: readonly string[],
 ): Promise<IncomingLot[]> {
   const { rows } = await sql<IncomingLot>`
-    with orders as materialized (
-      select id, ref, supplier_id, ${orderDate} as ordered_on
-      from imports where status not in ('quoted', 'received', 'cancelled')
-    )
-    select lots.id, product_id, import_id, ref, supplier_id, arrived_on, eta, ordered_on,
-      lots.qty - received_qty as qty
-    from orders
-    join import_lines on import_id = orders.id
-    join lots on import_line_id = import_lines.id
-    left join containers on containers.id = container_id, lateral (
-      select coalesce(sum(good_qty + damaged_qty + missing_qty), 0) as received_qty
-      from receipt_lines where lot_id = lots.id
-    ) receipt
-    where ${matchesProducts(productIds)} and lots.qty > received_qty
-    order by lots.seq
+    select lot.id, product_id, import_id, ref, supplier_id, arrived_on, eta, qty, ${orderDate} as ordered_on
+    from ${awaitedLots} lot
+    join imports on imports.id = import_id
+    left join containers on containers.id = container_id
+    where ${matchesProducts(productIds)} and is_ordered and qty > 0
+    order by lot.seq
   `.execute(ctx.db);
   return rows;
 }

@@ -21,14 +21,15 @@ const reservations = sql`(
   select store_order_id, product_id, ${currentQty} as qty from store_order_lines where is_reserved
 )`;
 
-/** The units that open imports have yet to deliver. A quote is not an order. */
-const awaitedLines = sql`(
-  select product_id, status <> 'quoted' as is_ordered, import_lines.qty - (
-    select coalesce(sum(good_qty + damaged_qty + missing_qty), 0)
-    from lots join receipt_lines on lot_id = lots.id
-    where import_line_id = import_lines.id
-  ) as qty
-  from imports join import_lines on import_id = imports.id
+/** The lots of open imports, each with the units that it has yet to deliver. A quote is not an order. */
+export const awaitedLots = sql`(
+  select lots.id, lots.seq, product_id, import_id, container_id, status <> 'quoted' as is_ordered,
+    lots.qty - (
+      select coalesce(sum(good_qty + damaged_qty + missing_qty), 0) from receipt_lines where lot_id = lots.id
+    ) as qty
+  from imports
+  join import_lines on import_id = imports.id
+  join lots on import_line_id = import_lines.id
   where status not in ('received', 'cancelled')
 )`;
 
@@ -146,7 +147,7 @@ export async function addStockLevels<Product extends { id: string; onHand: numbe
       select product_id, qty, 'reserved' as level from ${reservations} reservation
       union all
       select product_id, qty, case when is_ordered then 'incoming' else 'quoted' end
-      from ${awaitedLines} line
+      from ${awaitedLots} lot
     ) quantity
     where product_id = any(${products.map((product) => product.id)})
     group by product_id
