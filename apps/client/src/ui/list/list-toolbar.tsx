@@ -34,6 +34,6 @@ const useStyles = createStyles(({ colors, gutter, isWide }) => ({
     borderBottomWidth: 1,
     borderColor: colors.text,
   },
-  controls: { paddingBottom: isWide ? SPACE.sm : SPACE.xs },
-  search: isWide ? { width: 220 } : { flex: 1 },
+  controls: { flexWrap: isWide ? "nowrap" : "wrap", paddingBottom: isWide ? SPACE.sm : SPACE.xs },
+  search: isWide ? { width: 220 } : { flex: 1, minWidth: 120 },
 }));
