@@ -15,6 +15,8 @@ export default defineConfig({
         test: {
           name: "api",
           include: ["apps/server/test/**/*.test.ts", "connectors/test/**/*.test.ts"],
+          // Each file has a server and a database of its own, so the modules need loading only once.
+          isolate: false,
           testTimeout: 120_000,
           hookTimeout: 120_000,
         },
