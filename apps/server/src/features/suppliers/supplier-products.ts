@@ -23,6 +23,7 @@ export function listSupplierProducts(ctx: Context, supplierId: string): Promise<
     .selectAll("supplierProducts")
     .select(["sku", "name", "unitsPerCarton", "cartonCm3"])
     .where("supplierId", "=", supplierId)
+    .orderBy("itemKey")
     .execute();
 }
 
