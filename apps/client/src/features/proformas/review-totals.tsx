@@ -1,7 +1,7 @@
 import type { Currency } from "@iom/core/money/currency";
 import type { Decimal, DecimalString } from "@iom/core/money/decimal";
 import { computeImportTotal } from "@iom/core/rules/import-totals";
-import { use, type ReactNode } from "react";
+import { use, useDeferredValue, useMemo, type ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Amount } from "../../ui/amount";
@@ -30,13 +30,17 @@ function useTotal(control: ReviewControl): { value: Decimal; currency: Currency 
     compute: (values) =>
       (values ?? []).map(({ pricedQty, unitPrice }) => ({ pricedQty, unitPrice })),
   });
-  if (!currency) return null;
-  const value = computeImportTotal({
-    currency,
-    lines: lines.flatMap((line) => PricedLine.safeParse(line).data ?? []),
-    charges: (charges ?? []).flatMap((charge) => PricedCharge.safeParse(charge).data ?? []),
-  });
-  return { value, currency };
+  // Deferred, so that a keystroke is painted before the lines are added up.
+  const deferredLines = useDeferredValue(lines);
+  return useMemo(() => {
+    if (!currency) return null;
+    const value = computeImportTotal({
+      currency,
+      lines: deferredLines.flatMap((line) => PricedLine.safeParse(line).data ?? []),
+      charges: (charges ?? []).flatMap((charge) => PricedCharge.safeParse(charge).data ?? []),
+    });
+    return { value, currency };
+  }, [currency, deferredLines, charges]);
 }
 
 /** The total and whether it is the printed one, for the screen's header. */

@@ -1,6 +1,6 @@
-import { QUOTE_VALIDITY_DAYS } from "@iom/core/contract/sales";
+import { QUOTE_VALIDITY_DAYS, type SalesDocFields } from "@iom/core/contract/sales";
 import { computeSalesTotals, getLineVatPct, type VatTreatment } from "@iom/core/rules/sales-totals";
-import type { ReactNode } from "react";
+import { memo, useDeferredValue, type ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -10,6 +10,7 @@ import { Fact } from "../../ui/fact";
 import { DateField } from "../../ui/form/date-field";
 import { FieldRow } from "../../ui/form/field";
 import { TextField } from "../../ui/form/text-field";
+import type { DraftOf } from "../../ui/form/use-form";
 import { Caption } from "../../ui/text";
 import { StoreField } from "../stores/store-field";
 import { MarginAmount, useMarginNote } from "./margin-amount";
@@ -23,16 +24,19 @@ import { useOffers, type Offers, type SalesForm } from "./use-offers";
 const HEADER_MAX_WIDTH = 640;
 
 interface DraftTotalsProps {
-  form: SalesForm;
+  drafts: DraftOf<typeof SalesDocFields>["lines"];
   offers: Offers;
   vatTreatment: VatTreatment;
 }
 
-function DraftTotals({ form, offers, vatTreatment }: DraftTotalsProps): ReactNode {
+const DraftTotals = memo(function DraftTotals({
+  drafts,
+  offers,
+  vatTreatment,
+}: DraftTotalsProps): ReactNode {
   const { t } = useTranslation();
   const { baseCurrency, defaultVatPct } = useCompany();
-  const drafts = useWatch({ control: form.control, name: "lines" }) ?? [];
-  const lines = drafts
+  const lines = (drafts ?? [])
     .map((draft) => priceDraftLine(draft, offers.byProductId.get(draft.productId), baseCurrency))
     .filter((line) => line !== null);
   const taxedLines = lines.map(({ net, offer, vatPct }) => ({
@@ -56,6 +60,15 @@ function DraftTotals({ form, offers, vatTreatment }: DraftTotalsProps): ReactNod
       )}
     </>
   );
+});
+
+/** Adds up the lines after a keystroke is painted, not before. */
+function DeferredTotals({
+  form,
+  ...props
+}: Omit<DraftTotalsProps, "drafts"> & { form: SalesForm }): ReactNode {
+  const drafts = useDeferredValue(useWatch({ control: form.control, name: "lines" }));
+  return <DraftTotals drafts={drafts} {...props} />;
 }
 
 export function SalesDocFormFields({
@@ -103,7 +116,7 @@ export function SalesDocFormFields({
       </View>
       <SalesLineEditor form={form} offers={offers} isExempt={vatTreatment !== "domestic"} />
       <DocFooter notes={notesField}>
-        <DraftTotals form={form} offers={offers} vatTreatment={vatTreatment} />
+        <DeferredTotals form={form} offers={offers} vatTreatment={vatTreatment} />
       </DocFooter>
     </>
   );

@@ -1,6 +1,7 @@
 import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { getOffscreenStyle } from "../../platform/offscreen-style";
 import { IconButton } from "../button";
 import { XIcon } from "../icons";
 import { getColumnStyle, type ColumnLayout } from "../list/columns";
@@ -8,6 +9,8 @@ import { Row } from "../stack";
 import { Caption, Text } from "../text";
 import { createStyles, SPACE } from "../theme";
 import { ComputedCell } from "./computed-cell";
+
+const ESTIMATED_HEIGHTS = { table: 68, compact: 240 };
 
 /** A column has either `renderField` or, when it is read-only, `renderValue`. */
 export interface LineColumn<Line> extends ColumnLayout {
@@ -55,8 +58,9 @@ function LineCells<Line>(props: LineRowProps<Line>): ReactNode {
       onPress={() => onRemove(index)}
     />
   );
+  const style = [styles.line, getOffscreenStyle(ESTIMATED_HEIGHTS[isTable ? "table" : "compact"])];
   return (
-    <Row role="group" aria-label={title} wrap={!isTable} align="flex-start" style={styles.line}>
+    <Row role="group" aria-label={title} wrap={!isTable} align="flex-start" style={style}>
       {!isTable && (
         <Row justify="space-between" style={styles.fullWidth}>
           <Text variant="strong">{title}</Text>

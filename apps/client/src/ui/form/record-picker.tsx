@@ -1,5 +1,5 @@
 import type { RequestOf } from "@iom/core/contract/api";
-import { useState, type ReactNode } from "react";
+import { useCallback, useMemo, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { readQuery } from "../../data/reads";
 import { usePagedQuery, type ItemOf, type ListName } from "../../data/use-paged-query";
@@ -36,11 +36,28 @@ export function RecordPicker<Name extends ListName>(props: RecordPickerProps<Nam
   const input = { ...query, search } as RequestOf<Name>;
   const results = usePagedQuery(endpoint, input);
 
-  function selectItem(item: ItemOf<Name> | undefined): void {
-    if (!item) return;
-    onClose();
-    void runAction(() => onSelect(item));
-  }
+  const selectItem = useCallback(
+    (item: ItemOf<Name> | undefined) => {
+      if (!item) return;
+      onClose();
+      void runAction(() => onSelect(item));
+    },
+    [onClose, onSelect],
+  );
+
+  // A keystroke renders no row. Its response does.
+  const rows = useMemo(
+    () =>
+      results.data?.map((item) => (
+        <OptionRow
+          key={item.id}
+          {...describe(item)}
+          accessory={<UnsentMark record={item} />}
+          onPress={() => selectItem(item)}
+        />
+      )),
+    [results.data, describe, selectItem],
+  );
 
   /** Asks again, because the rows on screen may still be those of the previous keystroke. */
   async function selectFirstMatch(): Promise<void> {
@@ -63,14 +80,7 @@ export function RecordPicker<Name extends ListName>(props: RecordPickerProps<Nam
     <Dialog title={title} onClose={onClose} toolbar={toolbar}>
       <Stack>
         {creation && <OptionRow icon={PlusIcon} label={creation.label} onPress={createRecord} />}
-        {results.data?.map((item) => (
-          <OptionRow
-            key={item.id}
-            {...describe(item)}
-            accessory={<UnsentMark record={item} />}
-            onPress={() => selectItem(item)}
-          />
-        ))}
+        {rows}
         {!results.data && <QueryPlaceholder query={results} />}
         {results.data?.length === 0 && search !== "" && (
           <EmptyNote>{t("common.noResults")}</EmptyNote>

@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode } from "react";
+import { memo, type ReactElement, type ReactNode } from "react";
 import { FlatList, View, type ListRenderItemInfo } from "react-native";
 import { Stack } from "../stack";
 import { useTheme } from "../theme";
@@ -9,6 +9,22 @@ import type { TableDefinition } from "./table";
 import { TableHeader, type SortOrder } from "./table-header";
 import { TableRow } from "./table-row";
 import { useTableLayout } from "./use-table-layout";
+
+/** Enough rows to fill a screen. The next ones are rendered after the first paint. */
+const INITIAL_ROW_COUNTS = { table: 25, compact: 12 };
+
+interface ItemRowProps<Item> extends TableDefinition<Item> {
+  item: Item;
+  isTable: boolean;
+}
+
+function ItemRow<Item>({ item, columns, getTarget, isTable }: ItemRowProps<Item>): ReactNode {
+  const RowLayout = isTable ? TableRow : CompactRow;
+  return <RowLayout item={item} columns={columns} target={getTarget?.(item)} />;
+}
+
+// FlatList calls `renderItem` for every mounted row each time that it mounts a batch.
+const MemoizedItemRow = memo(ItemRow) as typeof ItemRow;
 
 interface VirtualTableProps<Item> extends TableDefinition<Item> {
   items: readonly Item[];
@@ -27,7 +43,6 @@ export function VirtualTable<Item extends { id: string }>(
   const { isTable, columns, onLayout } = useTableLayout(props.columns, 2 * gutter);
   const refreshControl = usePullToRefresh();
 
-  const ItemRow = isTable ? TableRow : CompactRow;
   const groups = items.map((item) => getGroup?.(item));
 
   function renderItem({ item, index }: ListRenderItemInfo<Item>): ReactElement {
@@ -37,7 +52,7 @@ export function VirtualTable<Item extends { id: string }>(
         {group !== undefined && group !== groups[index - 1] && (
           <GroupHeading title={group} isInTable={isTable} />
         )}
-        <ItemRow item={item} columns={columns} target={getTarget?.(item)} />
+        <MemoizedItemRow item={item} columns={columns} getTarget={getTarget} isTable={isTable} />
       </>
     );
   }
@@ -53,7 +68,7 @@ export function VirtualTable<Item extends { id: string }>(
         <FlatList
           data={items}
           renderItem={renderItem}
-          initialNumToRender={25}
+          initialNumToRender={INITIAL_ROW_COUNTS[isTable ? "table" : "compact"]}
           onEndReached={onEndReached}
           refreshControl={refreshControl}
           keyboardDismissMode="on-drag"
