@@ -17,6 +17,7 @@ import { LinkTokenContext } from "./portal-api";
 import { PortalHeader } from "./portal-header";
 import { LazyRoundPortal } from "./round/lazy-round-portal";
 import { StorePortal } from "./store/store-portal";
+import { ShopPrefetch } from "./store/use-shop-loader";
 
 addMessages({ common, errors, portal });
 
@@ -44,6 +45,7 @@ function PortalContent({ link, onClose }: PortalProps): ReactNode {
 
   return (
     <>
+      {link.kind === "store" && !company && <ShopPrefetch />}
       <PortalHeader company={company} onClose={onClose} />
       <Stack role="main" grow style={!company && { paddingHorizontal: gutter }}>
         {isInvalid && (

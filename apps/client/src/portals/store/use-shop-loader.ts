@@ -8,6 +8,12 @@ import type { Shop } from "./shop";
 
 const FIRST_PRODUCT_COUNT = 120;
 
+/** Requests the first products while the page's header is still loading, which saves a round trip. */
+export function ShopPrefetch(): null {
+  usePortalQuery("getStoreCatalogue", { limit: FIRST_PRODUCT_COUNT });
+  return null;
+}
+
 /** Opens on the first products, and fetches the whole catalogue once something needs it. */
 export function useShopLoader(currency: Currency): Query<Shop> {
   const [limit, setLimit] = useState<number | null>(FIRST_PRODUCT_COUNT);
