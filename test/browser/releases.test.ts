@@ -4,6 +4,7 @@ import { join } from "node:path";
 import { serveWebApp } from "@iom/server/http/serve-web-app";
 import { expect } from "@playwright/test";
 import { addInvoice, addStockedProduct } from "../../apps/server/test/support/builders";
+import { addCatalogueLink } from "../../apps/server/test/support/stock-builders";
 import { startTestServer } from "../../apps/server/test/support/test-server";
 import { test as baseTest, WEB_ROOT } from "./support/browser-test";
 import { prepareDevice } from "./support/offline-actions";
@@ -62,4 +63,10 @@ test("the service worker never answers for the API", async ({ page, context, com
   expect(await (await page.goto("/api/company")).json()).toMatchObject({ id: company.id });
   await context.setOffline(true);
   await expect(page.reload()).rejects.toThrow("ERR_INTERNET_DISCONNECTED");
+});
+
+test("a link opens its portal on a device that stores the back office", async ({ page, api }) => {
+  await prepareDevice(page, "/");
+  const response = await page.goto((await addCatalogueLink(api)).path);
+  expect(await response.text()).toBe(await readFile(join(WEB_ROOT, "portal.html"), "utf8"));
 });

@@ -4,7 +4,7 @@ import { join } from "node:path";
 import { brotliCompressSync, constants } from "node:zlib";
 
 const OUTPUT_DIRECTORY = "dist";
-const COMPRESSIBLE_PATTERN = /\.(html|m?js|css|json|wasm|ttf|txt)$/;
+const COMPRESSIBLE_PATTERN = /\.(html|m?js|css|json|wasm|ttf|txt|ico)$/;
 
 for (const name of readdirSync(OUTPUT_DIRECTORY, { recursive: true, encoding: "utf8" })) {
   if (!COMPRESSIBLE_PATTERN.test(name)) continue;

@@ -1,7 +1,7 @@
 import type { Member } from "@iom/core/contract/auth";
 import type { AppError } from "@iom/core/errors";
 import { addMessages } from "@iom/core/locales/i18n";
-import { messages } from "@iom/core/locales/messages";
+import { shellMessages } from "@iom/core/locales/shell-messages";
 import { useEffect, useMemo, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { AppState } from "react-native";
@@ -18,11 +18,12 @@ import { ServerSetting } from "./features/auth/server-setting";
 import { SignInScreen } from "./features/auth/sign-in-screen";
 import { JoinScreen } from "./features/team/join-screen";
 import { useRightsRefresh } from "./features/team/use-rights-refresh";
+import { loadScreens } from "./navigation/screen-loader";
 import { Shell } from "./navigation/shell";
 import { ReadOnlyReasonContext } from "./ui/form/read-only-context";
 import { QueryPlaceholder } from "./ui/query-placeholder";
 
-addMessages(messages);
+addMessages(shellMessages);
 
 const QUERY_OPTIONS: SWRConfiguration = {
   // A cache of its own, dropped with the component: nothing outlives a sign-out.
@@ -66,6 +67,7 @@ function MemberApp({ email, member }: { email: string; member: Member }): ReactN
 export function BackOffice(): ReactNode {
   const query = useSession();
   const session = query.data;
+  useEffect(() => void loadScreens(), []);
 
   if (session === undefined) {
     return (

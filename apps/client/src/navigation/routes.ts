@@ -193,6 +193,16 @@ export function isTabName(name: string): name is TabName {
   return TAB_NAMES.some((tabName) => tabName === name);
 }
 
+/** The first segment of the screen's path. */
+export function getSectionPath(name: RouteName): string | undefined {
+  return ROUTE_PATHS[name].split("/")[0];
+}
+
+/** The tab that leads to the screen. */
+export function getTabName(name: RouteName): TabName {
+  return TAB_NAMES.find((tabName) => ROUTE_PATHS[tabName] === getSectionPath(name)) ?? "More";
+}
+
 /** Lists and records do. Forms, whose paths end in a verb, have the whole screen. */
 export function showsTabBar(name: RouteName): boolean {
   const path = ROUTE_PATHS[name];

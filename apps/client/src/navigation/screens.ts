@@ -1,3 +1,5 @@
+import { addMessages } from "@iom/core/locales/i18n";
+import { messages } from "@iom/core/locales/messages";
 import type { ComponentType } from "react";
 import { AccountingScreen } from "../features/accounting/accounting-screen";
 import { AddressesScreen } from "../features/addresses/addresses-screen";
@@ -65,9 +67,12 @@ import { TeamScreen } from "../features/team/team-screen";
 import { MoreScreen } from "./more-screen";
 import { NotFoundScreen } from "./not-found-screen";
 import type { RouteName, RouteProps } from "./routes";
-import { withErrorBoundary } from "./with-error-boundary";
 
-const SCREENS: { [Name in RouteName]: ComponentType<RouteProps<Name>> } = {
+addMessages(messages);
+
+export type Screens = { [Name in RouteName]: ComponentType<RouteProps<Name>> };
+
+export const SCREENS: Screens = {
   Home: DashboardScreen,
   More: MoreScreen,
 
@@ -147,11 +152,3 @@ const SCREENS: { [Name in RouteName]: ComponentType<RouteProps<Name>> } = {
   Outbox: OutboxScreen,
   NotFound: NotFoundScreen,
 };
-
-const screensWithBoundary: Partial<Record<RouteName, ComponentType>> = {};
-
-/** The navigators register screens in a loop, where each one's own parameter type is lost. */
-export function getScreen(name: RouteName): ComponentType {
-  screensWithBoundary[name] ??= withErrorBoundary(SCREENS[name] as ComponentType);
-  return screensWithBoundary[name];
-}

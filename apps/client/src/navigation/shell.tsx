@@ -13,11 +13,11 @@ import { OutboxBar } from "../features/outbox/outbox-bar";
 import { UpdateBar } from "../features/outbox/update-bar";
 import { Row, Stack } from "../ui/stack";
 import { useTheme } from "../ui/theme";
+import { getScreen } from "./get-screen";
 import { linking, STACKED_ROUTE_NAMES } from "./linking";
 import { NotAllowedScreen } from "./not-allowed-screen";
 import { canOpenRoute } from "./route-access";
-import { showsTabBar, TAB_NAVIGATOR_NAME, type RouteName } from "./routes";
-import { getScreen } from "./screens";
+import { getTabName, showsTabBar, TAB_NAVIGATOR_NAME, type RouteName } from "./routes";
 import { Sidebar } from "./sidebar";
 import { TabBar } from "./tab-bar";
 import { TabNavigator } from "./tab-navigator";
@@ -35,6 +35,8 @@ function Frame({ state, children }: { state: NavigationState; children: ReactNod
   const { isWide } = useTheme();
   const routeName = getScreenName(state.routes[state.index]);
   const tabsRoute = state.routes.findLast((route) => route.name === TAB_NAVIGATOR_NAME);
+  // A screen opened from its URL has no tab under it.
+  const currentTab = tabsRoute ? getScreenName(tabsRoute) : getTabName(routeName);
   return (
     <Row grow align="stretch">
       {isWide && <Sidebar routeName={routeName} />}
@@ -42,9 +44,7 @@ function Frame({ state, children }: { state: NavigationState; children: ReactNod
         <UpdateBar />
         <OutboxBar />
         {children}
-        {!isWide && showsTabBar(routeName) && (
-          <TabBar currentTab={tabsRoute && getScreenName(tabsRoute)} />
-        )}
+        {!isWide && showsTabBar(routeName) && <TabBar currentTab={currentTab} />}
       </Stack>
     </Row>
   );

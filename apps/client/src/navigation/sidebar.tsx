@@ -10,13 +10,13 @@ import { Caption, Text } from "../ui/text";
 import { createStyles, RADIUS, SPACE } from "../ui/theme";
 import { Link } from "./link";
 import { getMenu, type MenuItem } from "./menu";
-import { ROUTE_PATHS, type RouteName } from "./routes";
+import { getSectionPath, ROUTE_PATHS, type RouteName } from "./routes";
 
 export function Sidebar({ routeName }: { routeName: RouteName }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { email, company, permissions } = useMember();
-  const [currentSection] = ROUTE_PATHS[routeName].split("/");
+  const currentSection = getSectionPath(routeName);
 
   function renderItem({ screen, labelKey, icon }: MenuItem): ReactNode {
     const isCurrent = ROUTE_PATHS[screen] === currentSection;

@@ -1,7 +1,7 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import type { ReactNode } from "react";
+import { getScreen } from "./get-screen";
 import { TAB_NAMES } from "./routes";
-import { getScreen } from "./screens";
 
 const Tab = createBottomTabNavigator();
 

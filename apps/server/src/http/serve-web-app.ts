@@ -2,12 +2,13 @@ import { existsSync } from "node:fs";
 import { join } from "node:path";
 import fastifyStatic from "@fastify/static";
 import { AppError } from "@iom/core/errors";
+import { parseLinkUrl } from "@iom/core/links";
 import type { FastifyPluginAsync } from "fastify";
 import { StartupError } from "../run-process";
 
 const CONTENT_HASH_PATTERN = /[.-][0-9a-f]{32}\./;
 
-/** Serves the exported web app from `root`, and its one page for every screen's URL. */
+/** Serves the exported web app from `root`: one page for every link's URL, one for every screen's. */
 export function serveWebApp(root: string): FastifyPluginAsync {
   return async (server) => {
     if (!existsSync(join(root, "index.html"))) {
@@ -22,7 +23,8 @@ export function serveWebApp(root: string): FastifyPluginAsync {
 
     server.setNotFoundHandler(async (request, reply) => {
       if (!request.headers.accept?.includes("text/html")) throw new AppError("not_found");
-      return reply.sendFile("index.html");
+      const [path = ""] = request.url.split("?");
+      return reply.sendFile(parseLinkUrl(path) ? "portal.html" : "index.html");
     });
   };
 }

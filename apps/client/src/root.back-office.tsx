@@ -1,0 +1,2 @@
+// The root of the back office's web bundle.
+export { BackOffice as Root } from "./back-office";

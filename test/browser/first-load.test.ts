@@ -1,0 +1,39 @@
+import { messages } from "@iom/core/locales/messages";
+import { shellMessages } from "@iom/core/locales/shell-messages";
+import { expect } from "@playwright/test";
+import { addStockedProduct, addSupplier } from "../../apps/server/test/support/builders";
+import { test } from "./support/browser-test";
+import { clickButton, measureFirstLoad } from "./support/page-actions";
+
+const SCREENS_CHUNK_URL = "**/screens-*.js";
+
+test("Home opens on under 550 kB, without the other screens", async ({ page, api }) => {
+  await addStockedProduct(api, 5);
+  await page.route(SCREENS_CHUNK_URL, (route) => route.abort());
+  expect(await measureFirstLoad(page, "/")).toBeLessThan(550);
+  await expect(page.getByText("Stock value")).toBeVisible();
+});
+
+test("a failed download of the other screens can be retried", async ({ page, api }) => {
+  await addSupplier(api, { name: "Ningbo Trading" });
+  await page.route(SCREENS_CHUNK_URL, (route) => route.abort());
+  await page.goto("/suppliers", { waitUntil: "networkidle" });
+  await expect(page.getByRole("button", { name: "Try again" })).toBeVisible();
+
+  await page.unroute(SCREENS_CHUNK_URL);
+  await clickButton(page, "Try again");
+
+  await expect(page.getByText("Ningbo Trading")).toBeVisible();
+});
+
+test("the code of the first load uses no text outside shellMessages", async ({ request }) => {
+  const readText = async (path: string) => (await request.get(path)).text();
+  const scriptPaths = (await readText("/")).match(/\/_expo\/[^"]+\.js/g);
+  const code = (await Promise.all(scriptPaths.map(readText))).join();
+
+  const usedFeatures = Object.keys(messages).filter((name) =>
+    new RegExp(`["'\`]${name}\\.`).test(code),
+  );
+
+  expect(new Set(usedFeatures)).toEqual(new Set(Object.keys(shellMessages)));
+});
