@@ -3,7 +3,7 @@ import { saveDownloadStream } from "../../src/platform/save-download";
 
 const mockDisk = new Map<string, number[]>();
 
-jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
+jest.mock("expo-sharing", () => ({ isAvailableAsync: async () => true, shareAsync: jest.fn() }));
 
 jest.mock("expo-file-system", () => ({
   Paths: { cache: "file:///cache" },
