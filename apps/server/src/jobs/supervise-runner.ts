@@ -6,9 +6,12 @@ import type { Runner } from "graphile-worker";
 const RESTART_DELAY_MS = 1000;
 
 /**
- * A runner shuts down for good when a lost connection keeps it from saving a job's outcome, so this
- * starts another. Returns the function that stops the current one.
+ * A runner shuts down for good when it cannot save a job's outcome. It also caches a failure of its
+ * first query, after which every poll fails.
  */
+const FAILURE_EVENTS = ["pool:gracefulShutdown", "worker:getJob:error"];
+
+/** Replaces a runner that has failed. Returns the function that stops the current one. */
 export async function superviseRunner(
   startRunner: () => Promise<Runner>,
   logger: FastifyBaseLogger,
@@ -22,17 +25,14 @@ export async function superviseRunner(
   }
 
   async function startReplacement(): Promise<Runner | null> {
-    while (!stopController.signal.aborted) {
-      const runner = await startRunner().catch(logFailure);
-      if (runner) return runner;
-      await setTimeout(RESTART_DELAY_MS);
-    }
-    return null;
+    await setTimeout(RESTART_DELAY_MS);
+    if (stopController.signal.aborted) return null;
+    return (await startRunner().catch(logFailure)) ?? startReplacement();
   }
 
   async function runUntilStopped(runner: Runner | null): Promise<void> {
     if (!runner) return;
-    await Promise.race([stopRequest, once(runner.events, "pool:gracefulShutdown")]);
+    await Promise.race([stopRequest, ...FAILURE_EVENTS.map((name) => once(runner.events, name))]);
     if (stopController.signal.aborted) return runner.stop();
     // Not awaited, because a runner that has failed may never finish stopping.
     runner.stop().catch(logFailure);
