@@ -11,6 +11,7 @@ import type pg from "pg";
 import type { Services } from "./context";
 import { connectPool, createDatabase } from "./db/database";
 import { migrateDatabase } from "./db/migrate";
+import { jobs as featureJobs } from "./features/jobs";
 import { assertRequestRoleUsable } from "./db/request-role";
 import { drainConnectionsOnClose } from "./http/drain-connections";
 import { handleError } from "./http/handle-error";
@@ -18,6 +19,7 @@ import { buildSecurityHeaders } from "./http/security-headers";
 import { serveApi } from "./http/serve-api";
 import { serveAppLinks } from "./http/serve-app-links";
 import { serveHealth } from "./http/serve-health";
+import type { Job } from "./jobs/job";
 import { startJobRunner } from "./jobs/job-runner";
 import { createRedactingLogger } from "./logging/redacting-logger";
 import type { Ports } from "./ports";
@@ -30,10 +32,12 @@ export interface ServerOptions {
   logger: FastifyBaseLogger;
   /** Answers every path outside /api. */
   webApp?: FastifyPluginAsync;
+  /** By default every feature's jobs, on their schedules. */
+  jobs?: readonly Job[];
 }
 
 async function buildServer(pool: pg.Pool, options: ServerOptions): Promise<FastifyInstance> {
-  const { settings, ports, logger, webApp } = options;
+  const { settings, ports, logger, webApp, jobs = featureJobs } = options;
   await migrateDatabase(pool, logger);
   const services: Services = { database: createDatabase(pool), ports, settings, logger };
   await assertRequestRoleUsable(services.database);
@@ -54,7 +58,7 @@ async function buildServer(pool: pg.Pool, options: ServerOptions): Promise<Fasti
   await server.register(serveAppLinks(settings));
   if (webApp) await server.register(webApp);
 
-  const stopJobRunner = await startJobRunner(pool, services);
+  const stopJobRunner = await startJobRunner(pool, services, jobs);
   server.addHook("onClose", async () => {
     await stopJobRunner();
     await pool.end();

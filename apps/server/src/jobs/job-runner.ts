@@ -2,7 +2,6 @@ import { groupBy } from "@iom/core/collections";
 import { parseCronItems, run, type Runner, type Task } from "graphile-worker";
 import type pg from "pg";
 import type { Services } from "../context";
-import { jobs as allJobs } from "../features/jobs";
 import type { Job } from "./job";
 import { toJobLogger } from "./job-logger";
 import { superviseRunner } from "./supervise-runner";
@@ -50,6 +49,7 @@ function startWorkers(pool: pg.Pool, services: Services, jobs: readonly Job[]): 
 export async function startJobRunner(
   pool: pg.Pool,
   services: Services,
+  allJobs: readonly Job[],
 ): Promise<() => Promise<void>> {
   const stopFunctions: (() => Promise<void>)[] = [];
   for (const jobs of groupBy(allJobs, (job) => job.callsConnector).values()) {

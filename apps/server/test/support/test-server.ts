@@ -13,6 +13,7 @@ import { createTemporaryDatabase } from "../../../../dev/local-database";
 import { MovableClock } from "../../../../dev/movable-clock";
 import { straightLineRouting } from "../../../../dev/straight-line-routing";
 import { createServer } from "../../src/create-server";
+import { jobs } from "../../src/features/jobs";
 import { createDiskStorage } from "../../src/files/disk-storage";
 import { createSmtpMailer } from "../../src/mail/smtp-mailer";
 import type { Ports } from "../../src/ports";
@@ -72,6 +73,8 @@ export async function startTestServer(
     logger: pino({ level: "info" }, { write: recordLog }),
     webApp,
     ports,
+    // A schedule follows the wall clock, and would change companies in the middle of a test.
+    jobs: jobs.map((job) => ({ ...job, schedule: undefined })),
   });
   const url = await server.listen({ host: "127.0.0.1", port: 0 });
   const pool = new pg.Pool({ connectionString: database.url, max: 4 });
