@@ -7,6 +7,7 @@ import {
   SPREADSHEETS,
   type SpreadsheetKind,
 } from "@iom/core/spreadsheets";
+import { sql } from "kysely";
 import { assertPermissions, type Context } from "../../context";
 import { acquireLock } from "../../db/advisory-lock";
 import type { Importer, ImportPlan } from "./importer";
@@ -72,6 +73,8 @@ export async function importSpreadsheet(ctx: Context, input: Input): Promise<Spr
 
   const { report, applyChanges } = await planImport(ctx, input);
   if (report.errorCount > 0) throw new AppError("spreadsheet_has_errors");
+  // At the default, the rows and their audit entries spill to temporary files.
+  await sql`set local work_mem = '64MB'`.execute(ctx.db);
   await applyChanges();
   return report;
 }
