@@ -42,6 +42,15 @@ test("the words of a search may span an invoice and its store", async ({ api }) 
   expect((await api.listSalesDocs({ search: "pantin" })).items).toHaveLength(2);
 });
 
+test("a code finds its product, whatever its leading zeros and case", async ({ api }) => {
+  const id = await addProduct(api, { sku: "007-Théière", barcode: "036000291452" });
+  await addProduct(api, { sku: "007-Théière-2", barcode: "1036000291452" });
+
+  for (const code of ["007-théière", "0036000291452"]) {
+    expect((await api.listProducts({ code })).items).toMatchObject([{ id }]);
+  }
+});
+
 test("the search function returns the current company's ids only", async ({ server, company }) => {
   const id = await addProduct(company.api, { name: "Lantern" });
   await addProduct((await server.createCompany()).api, { name: "Lantern" });

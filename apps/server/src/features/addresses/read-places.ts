@@ -2,8 +2,9 @@ import type { Place } from "@iom/core/contract/addresses";
 import type { InputOf, OutputOf } from "@iom/core/contract/api";
 import type { Selectable } from "kysely";
 import type { Context } from "../../context";
-import { fetchPage, matchesSearch } from "../../db/paging";
+import { fetchPage } from "../../db/paging";
 import type { Stores } from "../../db/schema.generated";
+import { buildSearchCondition } from "../../db/search";
 import { formatAddress } from "./address-text";
 
 export const PLACE_COLUMNS = [
@@ -57,7 +58,7 @@ export async function listStorePlaces(
     .selectFrom("stores")
     .select(["id", ...PLACE_COLUMNS])
     .where("isArchived", "=", false)
-    .where(matchesSearch(query.search, "searchText"))
+    .where(await buildSearchCondition(ctx, query.search, "stores"))
     .$if(query.filter === "toCheck", (all) =>
       all.where((eb) => eb("pinPrecision", "is", null).or("pinPrecision", "=", "town")),
     )

@@ -2,7 +2,8 @@ import type { InputOf, OutputOf } from "@iom/core/contract/api";
 import type { RecordKind } from "@iom/core/contract/audit";
 import { sql, type Expression } from "kysely";
 import type { Context } from "../../context";
-import { fetchPage, matchesSearch } from "../../db/paging";
+import { fetchPage } from "../../db/paging";
+import { buildSearchCondition } from "../../db/search";
 import { createLogReader, getRowName, getRowTitle } from "./log-reader";
 
 /** For the kinds that have no `search_text` column. */
@@ -22,9 +23,9 @@ export async function listActivityRecords(
     select id, created_at, ${SEARCH_TEXTS[kind] ?? sql`search_text`} as search_text from ${sql.table(kind)}
   )`;
   const matches = ctx.db
-    .selectFrom(records.as("records"))
+    .selectFrom(records.as(kind))
     .select("id")
-    .where(matchesSearch(search, "searchText"))
+    .where(await buildSearchCondition(ctx, search, kind))
     .orderBy("createdAt", "desc")
     .orderBy("id");
   const page = await fetchPage(matches, query);

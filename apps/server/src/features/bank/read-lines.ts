@@ -12,8 +12,8 @@ import {
 } from "@iom/core/rules/bank/suggest-matches";
 import { sql } from "kysely";
 import type { Context } from "../../context";
-import { narrowSearch } from "../../db/indexed-search";
-import { fetchPage, getSortDirection, matchesSearch } from "../../db/paging";
+import { fetchPage, getSortDirection } from "../../db/paging";
+import { buildSearchCondition } from "../../db/search";
 import { selectStoredFile } from "../files/select-stored-file";
 import { loadCitedTargets, loadOpenTargets, type Target } from "./load-targets";
 import { listMatches } from "./match-rows";
@@ -59,8 +59,7 @@ export async function listBankLines(
   const direction = getSortDirection(query);
   const lines = selectLines(ctx)
     .where((eb) => (filter === "all" ? eb.lit(true) : eb("status", "=", filter)))
-    .where(await narrowSearch(ctx, search, { bankLines: "id" }))
-    .where(matchesSearch(search, "searchText"))
+    .where(await buildSearchCondition(ctx, search, "bankLines"))
     .orderBy(sort === "amount" ? "amount" : "date", direction)
     .orderBy("seq", direction);
   const page = await fetchPage(lines, query);

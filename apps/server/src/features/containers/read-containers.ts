@@ -12,14 +12,15 @@ import { sumDecimals } from "@iom/core/money/decimal";
 import { computeVolumeCm3 } from "@iom/core/rules/import-totals";
 import { sql, type RawBuilder } from "kysely";
 import type { Context } from "../../context";
-import { fetchPage, getSortDirection, matchesSearch } from "../../db/paging";
+import { fetchPage, getSortDirection } from "../../db/paging";
+import { buildSearchCondition } from "../../db/search";
 import { selectStoredFile } from "../files/select-stored-file";
 
 export function isContainerDue(ctx: Context): RawBuilder<boolean> {
   return sql`arrived_on is null and containers.eta <= ${addDays(ctx.today, PORT_ALERT_DAYS)}`;
 }
 
-export function listContainers(
+export async function listContainers(
   ctx: Context,
   query: InputOf<"listContainers">,
 ): Promise<Page<ContainerSummary>> {
@@ -33,7 +34,7 @@ export function listContainers(
     .selectFrom("containers")
     .selectAll()
     .where(filters[query.filter])
-    .where(matchesSearch(query.search, "searchText"))
+    .where(await buildSearchCondition(ctx, query.search, "containers"))
     .orderBy(query.sort === "latest" ? "createdAt" : query.sort, getSortDirection(query))
     .orderBy("id");
   return fetchPage(containers, query);

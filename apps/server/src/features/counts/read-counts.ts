@@ -1,15 +1,15 @@
 import type { InputOf } from "@iom/core/contract/api";
 import type { CountLine, StockCount, StockCountSummary } from "@iom/core/contract/counts";
 import type { Page } from "@iom/core/contract/paging";
-import type { ProductQuery } from "@iom/core/contract/products";
 import { toMoneyString } from "@iom/core/money/currency";
 import { sumDecimals, type DecimalString } from "@iom/core/money/decimal";
 import { computeAverageValue } from "@iom/core/rules/stock-valuation";
 import { sql, type SelectQueryBuilder } from "kysely";
 import type { Context } from "../../context";
-import { fetchPage, matchesSearch } from "../../db/paging";
+import { fetchPage } from "../../db/paging";
 import type { DB } from "../../db/schema.generated";
-import { selectProducts } from "../products/select-products";
+import { buildSearchCondition } from "../../db/search";
+import { buildProductCondition, selectProducts } from "../products/select-products";
 import { parseBalance, type StoredBalance } from "../stock/stock-balances";
 
 interface LineRow extends Omit<CountLine, "value">, StoredBalance {
@@ -17,7 +17,7 @@ interface LineRow extends Omit<CountLine, "value">, StoredBalance {
   moveValue: DecimalString | null;
 }
 
-type LineQuery = Partial<ProductQuery> & Pick<InputOf<"listCountLines">, "stockCountId" | "filter">;
+type LineQuery = Pick<InputOf<"listCountLines">, "stockCountId" | "filter">;
 
 const LINE_FILTERS = {
   all: sql<boolean>`(counted_qty is not null or not is_archived)`,
@@ -43,7 +43,7 @@ function selectCounts(ctx: Context): SelectQueryBuilder<DB, "stockCounts", Stock
 }
 
 function selectLines(ctx: Context, query: LineQuery): SelectQueryBuilder<DB, "products", LineRow> {
-  return selectProducts(ctx, query)
+  return selectProducts(ctx)
     .leftJoin("stockCountLines as line", (join) =>
       join.onRef("line.productId", "=", "products.id").on("stockCountId", "=", query.stockCountId),
     )
@@ -67,12 +67,12 @@ function computeLineValue(ctx: Context, row: LineRow): DecimalString | null {
   return value === null ? null : toMoneyString(value, baseCurrency);
 }
 
-export function listStockCounts(
+export async function listStockCounts(
   ctx: Context,
   query: InputOf<"listStockCounts">,
 ): Promise<Page<StockCountSummary>> {
   const counts = selectCounts(ctx)
-    .where(matchesSearch(query.search, "searchText"))
+    .where(await buildSearchCondition(ctx, query.search, "totals"))
     .orderBy("createdAt", "desc");
   return fetchPage(counts, query);
 }
@@ -92,7 +92,10 @@ export async function listCountLines(
   ctx: Context,
   query: InputOf<"listCountLines">,
 ): Promise<Page<CountLine>> {
-  const lines = selectLines(ctx, query).orderBy("searchText").orderBy("products.id");
+  const lines = selectLines(ctx, query)
+    .where(await buildProductCondition(ctx, query))
+    .orderBy("searchText")
+    .orderBy("products.id");
   const page = await fetchPage(lines, query);
   const items = page.items.map((row) => ({ ...row, value: computeLineValue(ctx, row) }));
   return { ...page, items };

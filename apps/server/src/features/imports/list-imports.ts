@@ -10,7 +10,8 @@ import {
 import { sql } from "kysely";
 import type { Context } from "../../context";
 import { anyOf } from "../../db/any-of";
-import { fetchPage, getSortDirection, matchesSearch } from "../../db/paging";
+import { fetchPage, getSortDirection } from "../../db/paging";
+import { buildSearchCondition } from "../../db/search";
 
 type ImportQuery = InputOf<"listImports">;
 
@@ -35,7 +36,8 @@ function listStatuses(filter: ImportQuery["filter"]): readonly ImportStatus[] {
   return filter === "open" ? OPEN_IMPORT_STATUSES : [filter];
 }
 
-export function listImports(ctx: Context, query: ImportQuery): Promise<Page<ImportSummary>> {
+export async function listImports(ctx: Context, query: ImportQuery): Promise<Page<ImportSummary>> {
+  const supplier = { table: "suppliers", idColumn: "supplierId" };
   const imports = ctx.db
     .selectFrom("imports")
     .innerJoin("suppliers", "suppliers.id", "imports.supplierId")
@@ -43,7 +45,7 @@ export function listImports(ctx: Context, query: ImportQuery): Promise<Page<Impo
     .select(["suppliers.name as supplierName", importEta])
     .where("status", "=", anyOf(listStatuses(query.filter)))
     .$if(query.supplierId !== null, (builder) => builder.where("supplierId", "=", query.supplierId))
-    .where(matchesSearch(query.search, "imports.searchText", "suppliers.searchText"))
+    .where(await buildSearchCondition(ctx, query.search, "imports", supplier))
     .orderBy(SORT_COLUMNS[query.sort], getSortDirection(query))
     .orderBy("imports.seq", "desc");
   return fetchPage(imports, query);

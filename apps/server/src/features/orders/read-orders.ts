@@ -7,9 +7,9 @@ import { toDecimal } from "@iom/core/money/decimal";
 import { computeOrderTotal, findShortage, findUnpricedLine } from "@iom/core/rules/store-orders";
 import { sql, type Selectable, type SelectQueryBuilder } from "kysely";
 import type { Context } from "../../context";
-import { narrowSearch } from "../../db/indexed-search";
-import { fetchPage, getSortDirection, matchesSearch } from "../../db/paging";
+import { fetchPage, getSortDirection } from "../../db/paging";
 import type { DB, StoreOrders } from "../../db/schema.generated";
+import { buildSearchCondition } from "../../db/search";
 import { readAvailability } from "../stock/stock-levels";
 import { loadRemainder } from "./order-remainder";
 import { addOrderLines, listProductIds, type StoredOrder } from "./order-rows";
@@ -74,13 +74,11 @@ function summarizeOrder(
 }
 
 export async function listOrders(ctx: Context, query: Query): Promise<Page<OrderSummary>> {
+  const store = { table: "stores", idColumn: "storeId" };
   const rows = selectOrders(ctx)
     .where(FILTERS[query.filter])
     .$if(query.storeId !== null, (builder) => builder.where("storeId", "=", query.storeId))
-    .where(
-      await narrowSearch(ctx, query.search, { storeOrders: "storeOrders.id", stores: "storeId" }),
-    )
-    .where(matchesSearch(query.search, "storeOrders.searchText", "stores.searchText"))
+    .where(await buildSearchCondition(ctx, query.search, "storeOrders", store))
     .orderBy(SORT_COLUMNS[query.sort], getSortDirection(query))
     .orderBy("seq", "desc");
   const page = await fetchPage(rows, query);

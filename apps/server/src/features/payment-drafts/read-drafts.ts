@@ -18,7 +18,8 @@ import { sql } from "kysely";
 import { jsonBuildObject } from "kysely/helpers/postgres";
 import type { Context } from "../../context";
 import { anyOf } from "../../db/any-of";
-import { fetchPage, matchesSearch } from "../../db/paging";
+import { fetchPage } from "../../db/paging";
+import { buildSearchCondition } from "../../db/search";
 import { findAcknowledgements } from "./read-acknowledgements";
 
 type DraftQuery = Partial<InputOf<"listPaymentDrafts">> & { id?: string };
@@ -36,8 +37,9 @@ const creditedTotal = sql`(select coalesce(sum(amount), 0) from supplier_credits
 const paidSince = sql<DecimalString>`${paidTotal} - draft.paid_before`;
 const importBalance = sql<DecimalString>`imports.total - ${paidTotal} - ${creditedTotal}`;
 
-function fetchDraftRows(ctx: Context, query: DraftQuery): Promise<Page<DraftRow>> {
+async function fetchDraftRows(ctx: Context, query: DraftQuery): Promise<Page<DraftRow>> {
   const { id, importId, filter, search = "", offset = 0, limit = LIMITS.pageSize } = query;
+  const supplier = { table: "suppliers", idColumn: "supplierId" };
   const drafts = ctx.db
     .selectFrom("paymentDrafts as draft")
     .innerJoin("imports", "imports.id", "draft.importId")
@@ -61,7 +63,7 @@ function fetchDraftRows(ctx: Context, query: DraftQuery): Promise<Page<DraftRow>
     .where((eb) => eb.and({ "draft.id": id, "draft.importId": importId ?? undefined }))
     .$if(filter === "paid", (builder) => builder.where("draft.amount", "<=", paidSince))
     .$if(filter === "unpaid", (builder) => builder.where("draft.amount", ">", paidSince))
-    .where(matchesSearch(search, "imports.searchText", "suppliers.searchText"))
+    .where(await buildSearchCondition(ctx, search, "imports", supplier))
     .orderBy("draft.createdAt", "desc")
     .orderBy("draft.id");
   return fetchPage(drafts, { ...query, offset, limit });

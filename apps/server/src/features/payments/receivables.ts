@@ -6,8 +6,9 @@ import { toMoneyString } from "@iom/core/money/currency";
 import { AGE_BAND_START_DAYS, AGE_BANDS } from "@iom/core/rules/receivables";
 import { sql, type SelectQueryBuilder } from "kysely";
 import type { Context } from "../../context";
-import { fetchPage, matchesSearch } from "../../db/paging";
+import { fetchPage } from "../../db/paging";
 import type { DB } from "../../db/schema.generated";
+import { buildSearchCondition } from "../../db/search";
 import { isOpenInvoice } from "../sales/list-sales-docs";
 
 export function summarizeUnpaidInvoices(
@@ -64,13 +65,13 @@ export function selectStoreBalances(ctx: Context): SelectQueryBuilder<DB, "store
     .groupBy(["stores.companyId", "stores.id"]);
 }
 
-export function listStoreBalances(
+export async function listStoreBalances(
   ctx: Context,
   query: InputOf<"listStoreBalances">,
 ): Promise<Page<StoreBalance>> {
   const balances = selectStoreBalances(ctx)
     .where(sql<boolean>`store_id is not null`)
-    .where(matchesSearch(query.search, "stores.searchText"))
+    .where(await buildSearchCondition(ctx, query.search, "stores"))
     .orderBy("overdue", "desc")
     .orderBy("balance", "desc")
     .orderBy("stores.id");

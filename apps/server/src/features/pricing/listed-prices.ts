@@ -1,14 +1,14 @@
 import type { InputOf } from "@iom/core/contract/api";
 import type { Page } from "@iom/core/contract/paging";
 import type { ListedPrice } from "@iom/core/contract/pricing";
-import type { ProductIdentity, ProductQuery } from "@iom/core/contract/products";
+import type { ProductIdentity } from "@iom/core/contract/products";
 import type { DecimalString } from "@iom/core/money/decimal";
 import { resolvePrice, type PriceSources } from "@iom/core/rules/pricing";
 import { sql, type SelectQueryBuilder } from "kysely";
 import type { Context } from "../../context";
 import { fetchPage } from "../../db/paging";
 import type { DB } from "../../db/schema.generated";
-import { selectProducts } from "../products/select-products";
+import { buildProductCondition, selectProducts } from "../products/select-products";
 import { getPriceList } from "./price-lists";
 
 export type PricedProduct = ProductIdentity & Omit<PriceSources, "markupPct">;
@@ -17,9 +17,8 @@ export type PricedProduct = ProductIdentity & Omit<PriceSources, "markupPct">;
 export function selectPricedProducts(
   ctx: Context,
   priceListId: string | null,
-  query?: ProductQuery,
 ): SelectQueryBuilder<DB, "products", PricedProduct> {
-  return selectProducts(ctx, query)
+  return selectProducts(ctx)
     .leftJoin("priceOverrides as fixed", (join) =>
       join.onRef("productId", "=", "products.id").on("priceListId", "=", priceListId),
     )
@@ -34,10 +33,11 @@ export async function listPrices(
   query: InputOf<"listPrices">,
 ): Promise<Page<ListedPrice>> {
   const { id, markupPct } = await getPriceList(ctx, query.priceListId);
-  const products = selectPricedProducts(ctx, id, query).$if(
-    query.filter === "overridden",
-    (builder) => builder.where(sql<boolean>`fixed.price is not null`),
-  );
+  const products = selectPricedProducts(ctx, id)
+    .where(await buildProductCondition(ctx, query))
+    .$if(query.filter === "overridden", (builder) =>
+      builder.where(sql<boolean>`fixed.price is not null`),
+    );
   const page = await fetchPage(products, query);
   const items = page.items.map((product) => ({
     ...product,

@@ -6,9 +6,10 @@ import { AppError } from "@iom/core/errors";
 import type { DecimalString } from "@iom/core/money/decimal";
 import { sql, type SelectQueryBuilder } from "kysely";
 import type { Context } from "../../context";
-import { fetchPage, matchesSearch } from "../../db/paging";
+import { fetchPage } from "../../db/paging";
 import { insertRecord, insertRows, setArchived } from "../../db/records";
 import type { DB } from "../../db/schema.generated";
+import { buildSearchCondition } from "../../db/search";
 
 /** What pricing needs of a list. */
 export interface Markup {
@@ -33,13 +34,13 @@ function selectPriceLists(ctx: Context): SelectQueryBuilder<DB, "priceLists", Pr
     .select([storeCount.as("storeCount"), overrideCount.as("overrideCount")]);
 }
 
-export function listPriceLists(
+export async function listPriceLists(
   ctx: Context,
   query: InputOf<"listPriceLists">,
 ): Promise<Page<PriceList>> {
   const priceLists = selectPriceLists(ctx)
     .where("isArchived", "=", query.filter === "archived")
-    .where(matchesSearch(query.search, "searchText"))
+    .where(await buildSearchCondition(ctx, query.search, "priceLists"))
     .orderBy("isDefault", "desc")
     .orderBy("searchText")
     .orderBy("id");

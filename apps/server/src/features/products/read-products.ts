@@ -5,12 +5,12 @@ import { AppError } from "@iom/core/errors";
 import { computeSuggestedPrice } from "@iom/core/rules/pricing";
 import { sql, type Selectable } from "kysely";
 import type { Context } from "../../context";
-import { narrowSearch } from "../../db/indexed-search";
-import { fetchPage, matchesSearch } from "../../db/paging";
+import { fetchPage } from "../../db/paging";
 import type { Products } from "../../db/schema.generated";
+import { buildSearchCondition } from "../../db/search";
 import { getStorePriceList } from "../pricing/price-lists";
 import { addStockLevels } from "../stock/stock-levels";
-import { selectProducts } from "./select-products";
+import { buildProductCondition, selectProducts } from "./select-products";
 
 export const isLowOnStock = sql<boolean>`coalesce(products.on_hand < products.threshold, false)`;
 
@@ -37,11 +37,11 @@ export async function listProducts(
   ctx: Context,
   query: InputOf<"listProducts">,
 ): Promise<Page<Product>> {
-  const products = selectProducts(ctx, query)
+  const products = selectProducts(ctx)
     .clearSelect()
     .selectAll()
     .select(PRODUCT_FLAGS)
-    .where(await narrowSearch(ctx, query.search, { products: "products.id" }))
+    .where(await buildProductCondition(ctx, query))
     .where("isArchived", "=", query.filter === "archived")
     .$if(query.filter === "low", (builder) => builder.where(isLowOnStock))
     .orderBy(query.sort === "name" ? "searchText" : query.sort, query.direction)
@@ -50,7 +50,7 @@ export async function listProducts(
   return { ...page, items: await toProducts(ctx, page.items) };
 }
 
-export function listFamilies(
+export async function listFamilies(
   ctx: Context,
   query: InputOf<"listFamilies">,
 ): Promise<OutputOf<"listFamilies">> {
@@ -67,7 +67,7 @@ export function listFamilies(
   const matches = ctx.db
     .selectFrom(families.as("families"))
     .selectAll()
-    .where(matchesSearch(query.search, "searchText"))
+    .where(await buildSearchCondition(ctx, query.search, "families"))
     .orderBy("searchText")
     .orderBy("id");
   return fetchPage(matches, query);

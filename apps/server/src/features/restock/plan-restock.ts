@@ -12,7 +12,7 @@ import {
 } from "@iom/core/rules/stock-forecast";
 import type { Context } from "../../context";
 import { isLowOnStock } from "../products/read-products";
-import { selectProducts } from "../products/select-products";
+import { buildProductCondition } from "../products/select-products";
 import { sumReservedUnits } from "../stock/stock-levels";
 import { loadLeadTimes } from "../suppliers/lead-times";
 import {
@@ -57,10 +57,11 @@ function listArrivals(ctx: Context, lots: readonly DatedLot[]): Arrival[] {
 /** One product, or else every active one, in six queries that read figures only. */
 export async function planRestock(ctx: Context, scope: RestockScope): Promise<RestockPlan[]> {
   const { productId } = scope;
-  const products = await selectProducts(ctx, scope)
-    .clearSelect()
+  const products = await ctx.db
+    .selectFrom("products")
     .select(["id", "onHand", "threshold", "unitsPerCarton", "typedMonthlySales"])
     .select(isLowOnStock.as("isLow"))
+    .where(await buildProductCondition(ctx, scope))
     .where((eb) => (productId ? eb("id", "=", productId) : eb("isArchived", "=", false)))
     .execute();
   const productIds = productId ? [productId] : undefined;

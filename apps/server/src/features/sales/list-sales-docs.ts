@@ -5,9 +5,9 @@ import { SALES_LIFECYCLES } from "@iom/core/lifecycles/sales-lifecycle";
 import { getPaymentStatus } from "@iom/core/rules/receivables";
 import { sql, type Expression, type Selectable, type SelectQueryBuilder } from "kysely";
 import { assertPermissions, type Context } from "../../context";
-import { narrowSearch } from "../../db/indexed-search";
-import { fetchPage, getSortDirection, matchesSearch } from "../../db/paging";
+import { fetchPage, getSortDirection } from "../../db/paging";
 import type { DB, SalesDocs } from "../../db/schema.generated";
+import { buildSearchCondition } from "../../db/search";
 
 type Query = InputOf<"listSalesDocs">;
 
@@ -56,12 +56,12 @@ function buildFilter(ctx: Context, filter: Query["filter"]): Expression<boolean>
 
 /** By default drafts come first, since they have no date, and then the latest issued. */
 export async function listSalesDocs(ctx: Context, query: Query): Promise<Page<SalesDocSummary>> {
+  const store = { table: "stores", idColumn: "storeId" };
   const docs = selectSalesDocs(ctx)
     .where("kind", "=", query.kind)
     .where(buildFilter(ctx, query.filter))
     .$if(query.storeId !== null, (builder) => builder.where("storeId", "=", query.storeId))
-    .where(await narrowSearch(ctx, query.search, { salesDocs: "salesDocs.id", stores: "storeId" }))
-    .where(matchesSearch(query.search, "salesDocs.searchText", "stores.searchText"))
+    .where(await buildSearchCondition(ctx, query.search, "salesDocs", store))
     .orderBy(SORT_COLUMNS[query.sort], getSortDirection(query))
     .orderBy(sql`length(number)`, "desc")
     .orderBy("number", "desc")

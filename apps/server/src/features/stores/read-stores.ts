@@ -3,8 +3,8 @@ import type { Page } from "@iom/core/contract/paging";
 import type { Store } from "@iom/core/contract/stores";
 import { sql } from "kysely";
 import type { Context } from "../../context";
-import { narrowSearch } from "../../db/indexed-search";
-import { fetchPage, matchesSearch } from "../../db/paging";
+import { fetchPage } from "../../db/paging";
+import { buildSearchCondition } from "../../db/search";
 
 const priceListName = sql<string>`(
   select name from price_lists where coalesce(id = stores.price_list_id, is_default)
@@ -16,8 +16,7 @@ export async function listStores(ctx: Context, query: InputOf<"listStores">): Pr
     .selectAll()
     .select(priceListName)
     .where("isArchived", "=", query.filter === "archived")
-    .where(await narrowSearch(ctx, query.search, { stores: "id" }))
-    .where(matchesSearch(query.search, "searchText"))
+    .where(await buildSearchCondition(ctx, query.search, "stores"))
     .orderBy(
       query.sort === "name" ? sql`search_text` : sql`normalize_search(city)`,
       query.direction,

@@ -4,9 +4,10 @@ import type { Page } from "@iom/core/contract/paging";
 import type { Supplier, SupplierAccount, SupplierSummary } from "@iom/core/contract/suppliers";
 import type { Context } from "../../context";
 import { anyOf } from "../../db/any-of";
-import { fetchPage, matchesSearch } from "../../db/paging";
+import { fetchPage } from "../../db/paging";
+import { buildSearchCondition } from "../../db/search";
 
-export function listSuppliers(
+export async function listSuppliers(
   ctx: Context,
   query: InputOf<"listSuppliers">,
 ): Promise<Page<SupplierSummary>> {
@@ -14,7 +15,7 @@ export function listSuppliers(
     .selectFrom("suppliers")
     .select(["id", "name", "country", "currency", "email", "isArchived"])
     .where("isArchived", "=", query.filter === "archived")
-    .where(matchesSearch(query.search, "searchText"))
+    .where(await buildSearchCondition(ctx, query.search, "suppliers"))
     .orderBy(query.sort === "name" ? "searchText" : query.sort, query.direction)
     .orderBy("id", query.direction);
   return fetchPage(suppliers, query);
