@@ -38,6 +38,25 @@ for (const [name, viewport] of Object.entries(VIEWPORTS)) {
       expect(readXlsx(file).map((row) => row.SKU)).toEqual(["002", "001"]);
     });
 
+    test("a list without pages exports from its screen's actions", async ({ page }) => {
+      await page.goto("/team");
+
+      if (name === "phone") await clickButton(page, "More actions");
+      await clickButton(page, "Export");
+      const file = await captureDownload(page, () => clickOption(page, "CSV file"));
+
+      expect(readCsv(file)).toMatchObject([{ Role: "Owner", Rights: "All rights" }]);
+    });
+
+    test("the export button shares a line with the list's filters", async ({ page }) => {
+      await page.goto("/restock");
+
+      const filter = await page.getByRole("button", { name: /4 months/ }).boundingBox();
+      const button = await page.getByRole("button", { name: "Export" }).boundingBox();
+
+      expect(button.y).toBeLessThan(filter.y + filter.height);
+    });
+
     test("the journal adds up to the totals on screen", async ({ page, api }) => {
       const productId = await addStockedProduct(api, 20);
       await addPayment(api, await addInvoice(api, [{ productId, qty: 10, unitPrice: "10" }]), "50");

@@ -1,8 +1,8 @@
+import { describeRights } from "@iom/core/locales/describe-access";
 import { useRoute } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useMember } from "../data/member";
-import { describeRights } from "../features/team/describe-access";
 import { EmptyState } from "../ui/empty-state";
 import { LockIcon } from "../ui/icons";
 import { Screen } from "../ui/screen";

@@ -1,8 +1,12 @@
 import { z } from "zod";
 import { addressEndpoints } from "./addresses";
 import { auditEndpoints } from "./audit";
+import { bankAccountEndpoints } from "./bank-accounts";
 import { bankLineEndpoints } from "./bank-lines";
+import { cashCalendarEndpoints } from "./cash-calendar";
+import { catalogueEndpoints } from "./catalogue";
 import { containerEndpoints } from "./containers";
+import { costEndpoints } from "./costs";
 import { countEndpoints } from "./counts";
 import { defineEndpoints, type Endpoint } from "./endpoint";
 import { LanguageCode } from "./fields";
@@ -10,15 +14,19 @@ import { Download } from "./files";
 import { importEndpoints } from "./imports";
 import { marginEndpoints } from "./margins";
 import { orderEndpoints } from "./orders";
+import { paybackEndpoints } from "./paybacks";
 import { paymentDraftEndpoints } from "./payment-drafts";
 import { paymentEndpoints } from "./payments";
 import { pricingEndpoints } from "./pricing";
 import { productEndpoints } from "./products";
+import { rateEndpoints } from "./rates";
 import { restockEndpoints } from "./restock";
+import { roundEndpoints } from "./rounds";
 import { salesEndpoints } from "./sales";
 import { stockEndpoints } from "./stock";
 import { storeEndpoints } from "./stores";
 import { supplierEndpoints } from "./suppliers";
+import { teamEndpoints } from "./team";
 
 export const TABLE_FORMATS = ["xlsx", "csv"] as const;
 export type TableFormat = (typeof TABLE_FORMATS)[number];
@@ -32,11 +40,20 @@ export type TableOptions = z.output<typeof TableOptions>;
 
 export const STREAMED_DOWNLOAD = { method: "GET", isStreamed: true, output: Download } as const;
 
-/** Each `listX` here gets an `exportX` endpoint with the same access, search, filters and order. */
+/** Each `listX` or `getX` here gets an `exportX` endpoint with the same access and input. */
 export const EXPORTED_LISTS = {
+  getCashCalendar: cashCalendarEndpoints.getCashCalendar,
+  getContainerCostSheet: costEndpoints.getContainerCostSheet,
+  getContainerPayback: paybackEndpoints.getContainerPayback,
+  getImportCostSheet: costEndpoints.getImportCostSheet,
+  getRound: roundEndpoints.getRound,
+  getRoundDay: roundEndpoints.getRoundDay,
+  getTeam: teamEndpoints.getTeam,
   listAccountEntries: paymentEndpoints.listAccountEntries,
   listActivity: auditEndpoints.listActivity,
+  listBankAccounts: bankAccountEndpoints.listBankAccounts,
   listBankLines: bankLineEndpoints.listBankLines,
+  listCatalogueLinks: catalogueEndpoints.listCatalogueLinks,
   listContainers: containerEndpoints.listContainers,
   listCountLines: countEndpoints.listCountLines,
   listImports: importEndpoints.listImports,
@@ -47,6 +64,7 @@ export const EXPORTED_LISTS = {
   listPriceLists: pricingEndpoints.listPriceLists,
   listPrices: pricingEndpoints.listPrices,
   listProducts: productEndpoints.listProducts,
+  listRates: rateEndpoints.listRates,
   listRestockSuggestions: restockEndpoints.listRestockSuggestions,
   listSalesDocs: salesEndpoints.listSalesDocs,
   listStockCounts: countEndpoints.listStockCounts,
@@ -60,7 +78,9 @@ export const EXPORTED_LISTS = {
 export type ExportedLists = typeof EXPORTED_LISTS;
 export type ExportedListName = keyof ExportedLists;
 
-type ExportNameOf<Name> = Name extends `list${infer Subject}` ? `export${Subject}` : never;
+type ExportNameOf<Name> = Name extends `${"get" | "list"}${infer Subject}`
+  ? `export${Subject}`
+  : never;
 
 type ExportOf<List extends Endpoint> = typeof STREAMED_DOWNLOAD & {
   summary: string;
@@ -80,14 +100,14 @@ export function isExportedList(name: string): name is ExportedListName {
 }
 
 export function getExportName(listName: ExportedListName): keyof ListExportEndpoints {
-  return listName.replace("list", "export") as keyof ListExportEndpoints;
+  return listName.replace(/^(get|list)/, "export") as keyof ListExportEndpoints;
 }
 
 function defineListExport({ path, access, input }: Endpoint): Endpoint {
   const { offset: _offset, limit: _limit, ...filters } = input.shape;
   return {
     ...STREAMED_DOWNLOAD,
-    summary: `Download every page of ${path} as a spreadsheet.`,
+    summary: `Download every row of ${path} as a spreadsheet.`,
     path: path.replace("/api/", "/api/exports/"),
     access,
     input: TableOptions.extend(filters),

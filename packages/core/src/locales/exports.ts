@@ -4,6 +4,7 @@ export const dataExports = defineMessages({
   en: {
     export: "Export",
     listHint: "Every row of this list, with its search, filter and order.",
+    withoutLinks: "The links themselves are left out, since anyone who has one can open it.",
     formats: { xlsx: "Excel workbook (.xlsx)", csv: "CSV file (.csv)" },
     formatHints: { xlsx: "To read, sort and add up", csv: "For other software" },
     preparing: "Preparing the file…",
@@ -20,6 +21,8 @@ export const dataExports = defineMessages({
   fr: {
     export: "Exporter",
     listHint: "Toutes les lignes de cette liste, avec sa recherche, son filtre et son tri.",
+    withoutLinks:
+      "Les liens eux-mêmes n’y figurent pas, car quiconque en détient un peut l’ouvrir.",
     formats: { xlsx: "Classeur Excel (.xlsx)", csv: "Fichier CSV (.csv)" },
     formatHints: { xlsx: "Pour lire, trier et additionner", csv: "Pour un autre logiciel" },
     preparing: "Préparation du fichier…",

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { useQuery } from "../../data/use-query";
 import { useNavigator } from "../../navigation/use-navigator";
 import { Amount } from "../../ui/amount";
+import { useListExport } from "../../ui/download/use-export";
 import { PlusIcon } from "../../ui/icons";
 import type { Column } from "../../ui/list/columns";
 import { Table } from "../../ui/list/table";
@@ -63,13 +64,18 @@ export function BankAccountsScreen(): ReactNode {
     onPress: () => navigator.replace({ screen: "ImportStatement" }),
   };
   const columns = useAccountColumns();
+  const listExport = useListExport("listBankAccounts", {});
   const [dialog, setDialog] = useState<{ accountId?: string } | null>(null);
   const accounts = query.data;
   if (!accounts) return <LoadingScreen title={t("bank.accounts")} query={query} />;
 
   const addAction = { label: t("bank.addAccount"), icon: PlusIcon, onPress: () => setDialog({}) };
   return (
-    <Screen title={t("bank.accounts")} primaryAction={statementAction}>
+    <Screen
+      title={t("bank.accounts")}
+      primaryAction={statementAction}
+      actions={[accounts.length > 0 && listExport.action]}
+    >
       {cash && <CashFigures cash={cash} />}
       <Columns aside={<ConnectionSection connection={connection} />}>
         <Section title={t("bank.accountList")} action={addAction}>
@@ -81,6 +87,7 @@ export function BankAccountsScreen(): ReactNode {
           />
         </Section>
       </Columns>
+      {listExport.dialog}
       {dialog && (
         <BankAccountDialog
           account={accounts.find((account) => account.id === dialog.accountId)}

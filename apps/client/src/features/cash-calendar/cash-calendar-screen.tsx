@@ -7,6 +7,7 @@ import { useQuery } from "../../data/use-query";
 import { Amount } from "../../ui/amount";
 import { Banner } from "../../ui/banner";
 import { Button } from "../../ui/button";
+import { useListExport } from "../../ui/download/use-export";
 import { KeyFigure, KeyFigures } from "../../ui/key-figures";
 import { LoadingScreen } from "../../ui/loading-screen";
 import { Screen } from "../../ui/screen";
@@ -71,6 +72,7 @@ function CashCalendarView({ calendar }: { calendar: CashCalendar }): ReactNode {
   const { opening, weeks, overdueInvoices, uncountedItems } = calendar;
   const { t } = useTranslation();
   const [isEditing, setIsEditing] = useState(false);
+  const listExport = useListExport("getCashCalendar", {});
   const editBalance = (): void => setIsEditing(true);
 
   const aside = (
@@ -89,6 +91,7 @@ function CashCalendarView({ calendar }: { calendar: CashCalendar }): ReactNode {
     <Screen
       title={t("cashCalendar.title")}
       subtitle={t("cashCalendar.subtitle", { count: WEEK_COUNT })}
+      actions={[listExport.action]}
     >
       <OpeningWarning opening={opening} onEdit={editBalance} />
       <KeyFigures>
@@ -107,6 +110,7 @@ function CashCalendarView({ calendar }: { calendar: CashCalendar }): ReactNode {
       <Columns aside={aside}>
         <CashWeeks weeks={weeks} />
       </Columns>
+      {listExport.dialog}
       {isEditing && <BalanceDialog onClose={() => setIsEditing(false)} />}
     </Screen>
   );

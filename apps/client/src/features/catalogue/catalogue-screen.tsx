@@ -6,6 +6,7 @@ import { useTranslation } from "react-i18next";
 import { useDisabledReason, useMember } from "../../data/member";
 import { useQuery } from "../../data/use-query";
 import { writes } from "../../data/writes";
+import { useListExport } from "../../ui/download/use-export";
 import { EmptyState } from "../../ui/empty-state";
 import { FormDialog } from "../../ui/form/form-dialog";
 import { SelectField } from "../../ui/form/select-field";
@@ -79,10 +80,15 @@ export function CatalogueScreen(): ReactNode {
     onPress: () => setIsCreating(true),
     disabledReason: useDisabledReason("createCatalogueLink"),
   };
+  const listExport = useListExport("listCatalogueLinks", {}, t("exports.withoutLinks"));
   const links = query.data;
 
   return (
-    <Screen title={t("catalogue.title")} primaryAction={newAction}>
+    <Screen
+      title={t("catalogue.title")}
+      primaryAction={newAction}
+      actions={[Boolean(links?.length) && listExport.action]}
+    >
       {!links && <QueryPlaceholder query={query} />}
       {links?.length === 0 && (
         <EmptyState icon={BookOpenIcon} title={t("catalogue.empty")} hint={t("catalogue.hint")} />
@@ -95,6 +101,7 @@ export function CatalogueScreen(): ReactNode {
           ))}
         </Stack>
       )}
+      {listExport.dialog}
       {isCreating && <NewLinkDialog onClose={() => setIsCreating(false)} />}
     </Screen>
   );

@@ -6,6 +6,7 @@ import { useDisabledReason } from "../../data/member";
 import { useQuery } from "../../data/use-query";
 import { toRecord, type RouteProps } from "../../navigation/routes";
 import { useOpenAction } from "../../navigation/use-open-action";
+import { useListExport } from "../../ui/download/use-export";
 import { Fact } from "../../ui/fact";
 import { PencilIcon, PlusIcon, XIcon } from "../../ui/icons";
 import { LoadingScreen } from "../../ui/loading-screen";
@@ -56,6 +57,7 @@ function ContainerDetails({ container }: { container: Container }): ReactNode {
 function ContainerView({ container }: { container: Container }): ReactNode {
   const { t } = useTranslation();
   const costSheet = useQuery("getContainerCostSheet", { id: container.id });
+  const costSheetExport = useListExport("getContainerCostSheet", { id: container.id });
   const [dialog, setDialog] = useState<"addCost" | "removeImport" | null>(null);
   const sheet = costSheet.data;
   const owner = { containerId: container.id, importId: null };
@@ -103,7 +105,7 @@ function ContainerView({ container }: { container: Container }): ReactNode {
             <CostEntries sheet={sheet} owner={owner} emptyText={t("costs.empty")} />
           </Section>
         )}
-        {hasOrders && <CostSheetSection query={costSheet} />}
+        {hasOrders && <CostSheetSection query={costSheet} listExport={costSheetExport} />}
       </Columns>
       <HistorySection kind="containers" recordId={container.id} />
       {dialog === "addCost" && sheet && (

@@ -4,6 +4,7 @@ import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import type { Query } from "../../data/use-query";
 import { Amount } from "../../ui/amount";
+import type { Export } from "../../ui/download/use-export";
 import { LedgerRow } from "../../ui/ledger-row";
 import { Table } from "../../ui/list/table";
 import { QueryPlaceholder } from "../../ui/query-placeholder";
@@ -71,10 +72,15 @@ function CostTotals({ sheet, onSelect }: CostTotalsProps): ReactNode {
 
 interface CostSheetSectionProps {
   query: Query<CostSheet>;
+  listExport: Export;
   getLocation?: (line: CostSheetLine) => string | undefined;
 }
 
-export function CostSheetSection({ query, getLocation }: CostSheetSectionProps): ReactNode {
+export function CostSheetSection({
+  query,
+  listExport,
+  getLocation,
+}: CostSheetSectionProps): ReactNode {
   const { t } = useTranslation();
   const columns = useCostColumns(getLocation);
   const [selection, setSelection] = useState<CostSelection | null>(null);
@@ -83,8 +89,9 @@ export function CostSheetSection({ query, getLocation }: CostSheetSectionProps):
 
   if (isHidden(sheet.total)) {
     return (
-      <Section title={t("costs.sheet")}>
+      <Section title={t("costs.sheet")} action={listExport.action}>
         <Table items={sheet.lines} columns={columns} />
+        {listExport.dialog}
       </Section>
     );
   }
@@ -94,6 +101,7 @@ export function CostSheetSection({ query, getLocation }: CostSheetSectionProps):
     <Section
       title={t("costs.sheet")}
       accessory={caveat && <Status tone="warning" label={t(`costs.${caveat}`)} />}
+      action={listExport.action}
     >
       <CostNotes sheet={sheet} />
       <Table
@@ -103,6 +111,7 @@ export function CostSheetSection({ query, getLocation }: CostSheetSectionProps):
       />
       <CostTotals sheet={sheet} onSelect={setSelection} />
       {sheet.sharesByType.length > 0 && <CostChart sheet={sheet} />}
+      {listExport.dialog}
       {selection && (
         <CostDetailDialog sheet={sheet} selection={selection} onClose={() => setSelection(null)} />
       )}

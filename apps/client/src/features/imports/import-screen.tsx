@@ -7,6 +7,7 @@ import { isLocalOnly } from "../../data/fields";
 import { useQuery } from "../../data/use-query";
 import type { RouteProps } from "../../navigation/routes";
 import { Amount } from "../../ui/amount";
+import { useListExport } from "../../ui/download/use-export";
 import { KeyFigure, KeyFigures } from "../../ui/key-figures";
 import { LoadingScreen } from "../../ui/loading-screen";
 import { Screen } from "../../ui/screen";
@@ -55,6 +56,7 @@ function ImportView(state: ImportState): ReactNode {
   const { t } = useTranslation();
   const { isWide } = useTheme();
   const costSheet = useQuery("getImportCostSheet", { id: order.id });
+  const costSheetExport = useListExport("getImportCostSheet", { id: order.id });
   const files = useImportFiles(order.id);
   const getLocation = useLotLocation(order);
   const [dialog, setDialog] = useState<ImportDialog | null>(null);
@@ -114,7 +116,11 @@ function ImportView(state: ImportState): ReactNode {
         <SupplierPaymentsSection order={order} account={account} />
         {underwayContainer && <VoyageSection container={underwayContainer} />}
         {!isCancelled && (
-          <CostSheetSection query={costSheet} getLocation={isSplit ? getLocation : undefined} />
+          <CostSheetSection
+            query={costSheet}
+            listExport={costSheetExport}
+            getLocation={isSplit ? getLocation : undefined}
+          />
         )}
         {costSheet.data && <ImportCosts importId={order.id} sheet={costSheet.data} />}
         <ImportLines order={order} />

@@ -7,6 +7,7 @@ import { useTranslation } from "react-i18next";
 import { useCanCall } from "../../data/member";
 import { useQuery } from "../../data/use-query";
 import { Amount } from "../../ui/amount";
+import { useListExport } from "../../ui/download/use-export";
 import { EmptyNote } from "../../ui/empty-state";
 import { KeyFigure, KeyFigures } from "../../ui/key-figures";
 import { QueryPlaceholder } from "../../ui/query-placeholder";
@@ -66,6 +67,7 @@ export function PaybackSection({ containerId }: { containerId: string }): ReactN
   const { t } = useTranslation();
   const isAllowed = useCanCall("getContainerPayback");
   const query = useQuery("getContainerPayback", isAllowed ? { id: containerId } : null);
+  const listExport = useListExport("getContainerPayback", { id: containerId });
   if (!isAllowed) return null;
 
   const payback = query.data;
@@ -87,9 +89,11 @@ export function PaybackSection({ containerId }: { containerId: string }): ReactN
     <Section
       title={t("paybacks.title")}
       accessory={payback.isEstimated && <Status tone="warning" label={t("costs.estimated")} />}
+      action={listExport.action}
       isPadded
     >
       <PaybackView payback={payback} />
+      {listExport.dialog}
     </Section>
   );
 }

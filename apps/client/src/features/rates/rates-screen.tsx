@@ -7,6 +7,7 @@ import { useCompany, useDisabledReason, useToday } from "../../data/member";
 import { useQuery } from "../../data/use-query";
 import type { RouteParams, RouteProps } from "../../navigation/routes";
 import { Button } from "../../ui/button";
+import { useListExport } from "../../ui/download/use-export";
 import { DateInput } from "../../ui/form/date-input";
 import { FieldFrame } from "../../ui/form/field";
 import { PlusIcon } from "../../ui/icons";
@@ -30,6 +31,7 @@ export function RatesScreen({ route }: RouteProps<"Rates">): ReactNode {
   const query = useQuery("listRates", { date }, { keepPreviousData: true });
   const columns = useRateColumns();
   const importAction = useEcbImportAction();
+  const listExport = useListExport("listRates", { date });
   const disabledReason = useDisabledReason("setRate");
   const [draft, setDraft] = useState<RateDraft | null>(null);
 
@@ -53,6 +55,7 @@ export function RatesScreen({ route }: RouteProps<"Rates">): ReactNode {
         onPress: () => setDraft({ date }),
         disabledReason,
       }}
+      actions={[listExport.action]}
     >
       <Row wrap gap="lg" align="flex-end">
         <FieldFrame label={t("rates.asOf")} error={undefined}>
@@ -72,6 +75,7 @@ export function RatesScreen({ route }: RouteProps<"Rates">): ReactNode {
           <Table items={items} columns={columns} getTarget={getTarget} />
         </Section>
       ))}
+      {listExport.dialog}
       {draft && <RateDialog draft={draft} onClose={() => setDraft(null)} />}
     </Screen>
   );

@@ -12,6 +12,7 @@ import { writes } from "../../data/writes";
 import { toRecord, type RouteParams, type RouteProps } from "../../navigation/routes";
 import { useNavigator } from "../../navigation/use-navigator";
 import { Banner } from "../../ui/banner";
+import { useListExport } from "../../ui/download/use-export";
 import { EmptyState } from "../../ui/empty-state";
 import { MapPinIcon, PlusIcon, TruckIcon } from "../../ui/icons";
 import { QueryPlaceholder } from "../../ui/query-placeholder";
@@ -36,6 +37,7 @@ export function RoundDayScreen({ route }: RouteProps<"Rounds">): ReactNode {
   const date = CalendarDateInput.safeParse(typedDate).data ?? today;
   const query = useQuery("getRoundDay", { date }, LIVE_QUERY);
   const pinEditing = usePinEditing();
+  const listExport = useListExport("getRoundDay", { date });
   const disabledReason = useDisabledReason("planRound");
   const [suggestedTime, setSuggestedTime] = useState<string | null>(null);
 
@@ -66,7 +68,7 @@ export function RoundDayScreen({ route }: RouteProps<"Rounds">): ReactNode {
       title={t("rounds.title")}
       subtitle={formatter.formatWeekday(date)}
       primaryAction={planAction}
-      actions={[addressesAction]}
+      actions={[addressesAction, !isEmpty && listExport.action]}
     >
       <DayPicker
         date={date}
@@ -103,6 +105,7 @@ export function RoundDayScreen({ route }: RouteProps<"Rounds">): ReactNode {
         </RoundDialog>
       )}
       {pinEditing.dialog}
+      {listExport.dialog}
     </Screen>
   );
 }

@@ -11,6 +11,7 @@ import { useQuery } from "../../data/use-query";
 import { writes } from "../../data/writes";
 import type { RouteProps } from "../../navigation/routes";
 import { Banner } from "../../ui/banner";
+import { useListExport } from "../../ui/download/use-export";
 import { KeyFigure, KeyFigures } from "../../ui/key-figures";
 import { LoadingScreen } from "../../ui/loading-screen";
 import { Screen } from "../../ui/screen";
@@ -75,7 +76,8 @@ function RoundView({ round }: { round: OutputOf<"getRound"> }): ReactNode {
   const { timeZone } = useCompany();
   const { id, version, date, status, timing, unloadMinutes, van } = round;
   const [isEditingTimes, setIsEditingTimes] = useState(false);
-  const actions = useRoundActions(round, () => setIsEditingTimes(true));
+  const listExport = useListExport("getRound", { id });
+  const actions = useRoundActions(round, () => setIsEditingTimes(true), listExport.action);
   const pinEditing = usePinEditing();
   const isEditable =
     !useDisabledReason("reorderStops") && roundLifecycle.allowsAction(status, "edit");
@@ -132,6 +134,7 @@ function RoundView({ round }: { round: OutputOf<"getRound"> }): ReactNode {
         />
       )}
       {pinEditing.dialog}
+      {listExport.dialog}
     </Screen>
   );
 }

@@ -13,6 +13,7 @@ import { showToast } from "../../ui/toast";
 export function useRoundActions(
   { id, status, timing, stops }: Round,
   onEditTimes: () => void,
+  exportAction: Action,
 ): Pick<ScreenProps, "primaryAction" | "actions"> {
   const { t } = useTranslation();
   const { goBack } = useScreenPosition();
@@ -65,6 +66,7 @@ export function useRoundActions(
           onPress: () => writes.optimizeRound({ id }),
         }),
       offerAction("edit", { label: t("rounds.editTimes"), icon: PencilIcon, onPress: onEditTimes }),
+      exportAction,
       offerAction("end", {
         label: t("rounds.end"),
         icon: BanIcon,

@@ -1,4 +1,5 @@
 import type { SentInvitation } from "@iom/core/contract/team";
+import { describeAccess } from "@iom/core/locales/describe-access";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useCanCall, useCompany, useDisabledReason } from "../../data/member";
@@ -9,7 +10,6 @@ import { LedgerRow } from "../../ui/ledger-row";
 import { Row } from "../../ui/stack";
 import { Status } from "../../ui/status";
 import { useFormatter } from "../../ui/use-formatter";
-import { describeAccess } from "./describe-access";
 import { showOutcome } from "./show-outcome";
 
 interface InvitationRowProps {

@@ -1,4 +1,5 @@
 import type { ReceivedInvitation } from "@iom/core/contract/team";
+import { describeAccess } from "@iom/core/locales/describe-access";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { api } from "../../data/api";
@@ -14,7 +15,6 @@ import { Text } from "../../ui/text";
 import { useFormatter } from "../../ui/use-formatter";
 import { EntryLayout } from "../auth/entry-layout";
 import { CompanySetupScreen } from "../company/company-setup-screen";
-import { describeAccess } from "./describe-access";
 import { useDeclineAction } from "./use-membership-actions";
 
 function InvitationOffer({ invitation }: { invitation: ReceivedInvitation }): ReactNode {

@@ -1,10 +1,12 @@
 import type { OutputOf } from "@iom/core/contract/api";
 import type { JoinedMember } from "@iom/core/contract/team";
+import { describeAccess } from "@iom/core/locales/describe-access";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useCanCall, useDisabledReason, useMember } from "../../data/member";
 import { LIVE_QUERY } from "../../data/query-cache";
 import { useQuery } from "../../data/use-query";
+import { useListExport } from "../../ui/download/use-export";
 import { EmptyNote } from "../../ui/empty-state";
 import { PlusIcon } from "../../ui/icons";
 import type { Column } from "../../ui/list/columns";
@@ -13,7 +15,6 @@ import { LoadingScreen } from "../../ui/loading-screen";
 import { Screen } from "../../ui/screen";
 import { Section } from "../../ui/section";
 import { useFormatter } from "../../ui/use-formatter";
-import { describeAccess } from "./describe-access";
 import { InvitationRow } from "./invitation-row";
 import { InviteDialog } from "./invite-dialog";
 import { MemberDialog } from "./member-dialog";
@@ -55,6 +56,7 @@ function TeamView({ members, invitations }: OutputOf<"getTeam">): ReactNode {
   const ownId = useMember().id;
   const columns = useMemberColumns();
   const leaveAction = useLeaveAction();
+  const listExport = useListExport("getTeam", {});
   const canManage = useCanCall("updateMember");
   const disabledReason = useDisabledReason("updateMember");
   const [isInviting, setIsInviting] = useState(false);
@@ -72,7 +74,7 @@ function TeamView({ members, invitations }: OutputOf<"getTeam">): ReactNode {
     <Screen
       title={t("team.title")}
       primaryAction={canManage && inviteAction}
-      actions={[leaveAction]}
+      actions={[listExport.action, leaveAction]}
     >
       <Section title={t("team.members")}>
         <Table
@@ -92,6 +94,7 @@ function TeamView({ members, invitations }: OutputOf<"getTeam">): ReactNode {
           />
         ))}
       </Section>
+      {listExport.dialog}
       {isInviting && <InviteDialog onClose={() => setIsInviting(false)} />}
       {edited && (
         <MemberDialog

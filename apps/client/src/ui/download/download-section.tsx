@@ -1,9 +1,7 @@
-import { useState, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
-import { DownloadIcon } from "../icons";
+import type { ReactNode } from "react";
 import { Section } from "../section";
-import { DownloadDialog } from "./download-dialog";
 import type { DownloadRequest } from "./use-download";
+import { useExport } from "./use-export";
 
 interface DownloadSectionProps {
   title: string;
@@ -14,15 +12,11 @@ interface DownloadSectionProps {
 
 /** A section that describes a file, with the action that downloads it. */
 export function DownloadSection({ request, ...section }: DownloadSectionProps): ReactNode {
-  const { t } = useTranslation();
-  const [isOpen, setIsOpen] = useState(false);
-  const action = { label: t("exports.export"), icon: DownloadIcon, onPress: () => setIsOpen(true) };
+  const { action, dialog } = useExport({ title: section.title, request });
   return (
     <>
       <Section action={action} {...section} />
-      {isOpen && (
-        <DownloadDialog title={section.title} request={request} onClose={() => setIsOpen(false)} />
-      )}
+      {dialog}
     </>
   );
 }

@@ -1,11 +1,27 @@
-import { getExportName, isExportedList } from "@iom/core/contract/exports";
-import { useState, type ReactNode } from "react";
+import type { RequestOf } from "@iom/core/contract/api";
+import { isExportedList, type ExportedListName } from "@iom/core/contract/exports";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import type { PagedQuery } from "../../data/use-paged-query";
 import { Button, IconButton } from "../button";
-import { DownloadDialog } from "../download/download-dialog";
-import type { DownloadRequest } from "../download/use-download";
-import { DownloadIcon } from "../icons";
+import { useListExport } from "../download/use-export";
+
+interface ListExportButtonProps {
+  name: ExportedListName;
+  input: RequestOf<ExportedListName>;
+  hasLabel?: boolean;
+}
+
+function ListExportButton({ name, input, hasLabel }: ListExportButtonProps): ReactNode {
+  const { t } = useTranslation();
+  const { action, dialog } = useListExport(name, input, t("exports.listHint"));
+  return (
+    <>
+      {hasLabel ? <Button variant="quiet" {...action} /> : <IconButton {...action} />}
+      {dialog}
+    </>
+  );
+}
 
 interface ExportButtonProps {
   query: PagedQuery<unknown>;
@@ -14,22 +30,5 @@ interface ExportButtonProps {
 
 /** Exports every page of the list that `query` shows. */
 export function ExportButton({ query: { name, input }, hasLabel }: ExportButtonProps): ReactNode {
-  const { t } = useTranslation();
-  const [isOpen, setIsOpen] = useState(false);
-  if (!isExportedList(name)) return null;
-
-  const action = { label: t("exports.export"), icon: DownloadIcon, onPress: () => setIsOpen(true) };
-  return (
-    <>
-      {hasLabel ? <Button variant="quiet" {...action} /> : <IconButton {...action} />}
-      {isOpen && (
-        <DownloadDialog
-          title={action.label}
-          hint={t("exports.listHint")}
-          request={{ endpoint: getExportName(name), input } as DownloadRequest}
-          onClose={() => setIsOpen(false)}
-        />
-      )}
-    </>
-  );
+  return isExportedList(name) && <ListExportButton name={name} input={input} hasLabel={hasLabel} />;
 }

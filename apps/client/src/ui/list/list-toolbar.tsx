@@ -17,7 +17,12 @@ export function ListToolbar({ search, controls, children }: ListToolbarProps): R
     <View style={styles.toolbar}>
       <Row gap="sm" style={styles.controls}>
         <View style={styles.search}>{search}</View>
-        {controls}
+        {/* One block, so that a narrow screen wraps the controls together. */}
+        {controls && (
+          <Row gap="sm" style={styles.buttons}>
+            {controls}
+          </Row>
+        )}
       </Row>
       {children}
     </View>
@@ -35,5 +40,6 @@ const useStyles = createStyles(({ colors, gutter, isWide }) => ({
     borderColor: colors.text,
   },
   controls: { flexWrap: isWide ? "nowrap" : "wrap", paddingBottom: isWide ? SPACE.sm : SPACE.xs },
+  buttons: { flexWrap: isWide ? "nowrap" : "wrap", maxWidth: "100%" },
   search: isWide ? { width: 220 } : { flex: 1, minWidth: 120 },
 }));

@@ -1,3 +1,4 @@
+import type { Endpoint } from "@iom/core/contract/endpoint";
 import {
   EXPORTED_LISTS,
   type ExportedListName,
@@ -16,9 +17,14 @@ import { createFigureGuard } from "../../http/hidden-figures";
 import type { Cell } from "../../tabular/table";
 import { writeTable } from "../../tabular/write-table";
 import type { CellContext, ColumnsByList, Heading, ListColumn } from "./list-declaration";
+import { toPage } from "./list-items";
 import { auditColumns } from "./lists/audit";
 import { buyingColumns } from "./lists/buying";
 import { cashColumns } from "./lists/cash";
+import { cashCalendarColumns } from "./lists/cash-calendar";
+import { companyColumns } from "./lists/company";
+import { costColumns } from "./lists/costs";
+import { roundColumns } from "./lists/rounds";
 import { sellingColumns } from "./lists/selling";
 import { stockColumns } from "./lists/stock";
 
@@ -31,12 +37,20 @@ const COLUMNS_BY_LIST: ColumnsByList = {
   ...auditColumns,
   ...buyingColumns,
   ...cashColumns,
+  ...cashCalendarColumns,
+  ...companyColumns,
+  ...costColumns,
+  ...roundColumns,
   ...sellingColumns,
   ...stockColumns,
 };
 
 /** Their handlers compute every row to return any page, so they are read as one page. */
 const COMPUTED_LISTS: readonly ExportedListName[] = ["listRestockSuggestions"];
+
+function isPaged({ input }: Endpoint): boolean {
+  return "offset" in input.shape;
+}
 
 function readCell(item: Item, column: Column, context: CellContext<unknown>): Cell {
   const value = column.getCell ? column.getCell(item, context) : item[column.field];
@@ -45,7 +59,7 @@ function readCell(item: Item, column: Column, context: CellContext<unknown>): Ce
     const { timeZone } = context.company;
     return `${toCalendarDate(new Date(value), timeZone)} ${toClockTime(value, timeZone)}`;
   }
-  return value as Cell;
+  return (value ?? null) as Cell;
 }
 
 /** Writes every page that the list's own `handler` returns, through the list's own figure guard. */
@@ -59,31 +73,33 @@ export async function exportList(
   const { headings, fileNames } = exportFiles[language];
   const endpoint = EXPORTED_LISTS[name];
   const figureGuard = createFigureGuard(endpoint);
-  const hideFigures = (page: unknown): Page<Item> =>
-    figureGuard.hideFigures(ctx.actor, page) as Page<Item>;
-
-  // The guard marks the hidden fields of any item, so a blank one gives the columns of an empty list too.
-  const [blankItem] = hideFigures({ items: [{}] }).items;
-  const declaredColumns = COLUMNS_BY_LIST[name] as Column[];
-  const columns = declaredColumns.filter(({ field }) => !isHidden(blankItem?.[field]));
+  const hideFigures = (output: unknown): Page<Item> =>
+    toPage(name, figureGuard.hideFigures(ctx.actor, output));
 
   const cursor = new Cursor(ctx.db);
   const limit = COMPUTED_LISTS.includes(name) ? Infinity : BATCH_SIZE;
-  const context = { ...ctx, t: getTranslator(language), language, query };
-
-  async function readPage(offset: number): Promise<Page<Cell[]>> {
+  async function readPage(offset: number): Promise<Page<Item>> {
     const output = await handler(ctx, { ...query, offset, limit, cursor });
-    const { items, nextOffset } = hideFigures(endpoint.output.parse(output));
-    const rows = items.map((item) => columns.map((column) => readCell(item, column, context)));
-    return { items: rows, nextOffset };
+    return hideFigures(endpoint.output.parse(output));
   }
 
-  async function* readPages(firstPage: Page<Cell[]>): AsyncGenerator<Cell[][]> {
+  // The first page is read before the response starts, so that the handler can still refuse.
+  const firstPage = await readPage(0);
+
+  // The guard marks the hidden fields of any item, so a blank one gives the columns of an empty page too.
+  const [sampleItem] = (isPaged(endpoint) ? hideFigures({ items: [{}] }) : firstPage).items;
+  const declaredColumns = COLUMNS_BY_LIST[name] as Column[];
+  const columns = declaredColumns.filter(({ field }) => !isHidden(sampleItem?.[field]));
+
+  const context = { ...ctx, t: getTranslator(language), language, query };
+  const toRow = (item: Item): Cell[] => columns.map((column) => readCell(item, column, context));
+
+  async function* readRows(): AsyncGenerator<Cell[][]> {
     let page = firstPage;
-    yield page.items;
+    yield page.items.map(toRow);
     while (page.nextOffset !== null) {
       page = await readPage(page.nextOffset);
-      yield page.items;
+      yield page.items.map(toRow);
     }
   }
 
@@ -94,8 +110,7 @@ export async function exportList(
       heading: headings[heading ?? (field as Heading)],
       type,
     })),
-    // The first page is read before the response starts, so that the handler can still refuse.
-    batches: readPages(await readPage(0)),
+    batches: readRows(),
   };
   return writeTable(ctx, table, query);
 }

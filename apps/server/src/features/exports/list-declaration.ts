@@ -1,10 +1,11 @@
-import type { InputOf, OutputOf } from "@iom/core/contract/api";
+import type { InputOf } from "@iom/core/contract/api";
 import type { ExportedListName } from "@iom/core/contract/exports";
 import type { Language } from "@iom/core/language";
 import type { exportFiles } from "@iom/core/locales/export-files";
 import type { TFunction } from "i18next";
 import type { Context } from "../../context";
 import type { Cell, CellType } from "../../tabular/table";
+import type { ItemOf } from "./list-items";
 
 export type Heading = keyof typeof exportFiles.en.headings;
 
@@ -26,5 +27,5 @@ export type ListColumn<Item, Query> = ColumnSource<Item> & {
 };
 
 export type ColumnsByList = {
-  [Name in ExportedListName]: ListColumn<OutputOf<Name>["items"][number], InputOf<Name>>[];
+  [Name in ExportedListName]: ListColumn<ItemOf<Name>, InputOf<Name>>[];
 };

@@ -1,6 +1,18 @@
 import type { ColumnsByList } from "../list-declaration";
 
 export const cashColumns = {
+  listBankAccounts: [
+    { field: "name", heading: "accountName" },
+    { field: "accountNumber" },
+    { field: "currency" },
+    {
+      field: "isConnected",
+      heading: "source",
+      getCell: ({ isConnected }, { t }) => t(isConnected ? "bank.fedByBank" : "bank.fedByFiles"),
+    },
+    { field: "lastLineOn", type: "date" },
+    { field: "balance", type: "money" },
+  ],
   listBankLines: [
     { field: "date", type: "date" },
     { field: "accountName" },

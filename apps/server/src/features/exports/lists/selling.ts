@@ -87,6 +87,15 @@ export const sellingColumns = {
     { field: "storeCount", type: "number" },
     { field: "overrideCount", type: "number" },
   ],
+  // Without `url`, which holds the link's token.
+  listCatalogueLinks: [
+    { field: "createdOn", type: "date" },
+    {
+      field: "priceListName",
+      heading: "priceList",
+      getCell: ({ priceListName }, { t }) => priceListName ?? t("catalogue.withoutPrices"),
+    },
+  ],
   listPrices: [
     ...PRODUCT_COLUMNS,
     { field: "unitsPerCarton", type: "number" },

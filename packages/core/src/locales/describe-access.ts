@@ -1,6 +1,6 @@
-import type { AccessFields } from "@iom/core/contract/team";
-import type { Right } from "@iom/core/permissions";
 import type { TFunction } from "i18next";
+import type { AccessFields } from "../contract/team";
+import type { Right } from "../permissions";
 
 export function describeRights(rights: readonly Right[], t: TFunction): string {
   return rights.map((right) => t(`team.rights.${right}`)).join(", ");

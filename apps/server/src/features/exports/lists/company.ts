@@ -1,0 +1,64 @@
+import type { OutputOf } from "@iom/core/contract/api";
+import type { TeamMember } from "@iom/core/contract/team";
+import { describeAccess } from "@iom/core/locales/describe-access";
+import { exportFiles } from "@iom/core/locales/export-files";
+import type { ColumnsByList } from "../list-declaration";
+
+export interface TeamRow extends TeamMember {
+  status: "joined" | "invited" | "expired";
+  joinedAt?: string;
+  expiresAt?: string;
+}
+
+export function listTeamRows({ members, invitations }: OutputOf<"getTeam">): TeamRow[] {
+  return [
+    ...members.map((member): TeamRow => ({ ...member, status: "joined" })),
+    ...invitations.map((invitation): TeamRow => ({
+      ...invitation,
+      status: invitation.isExpired ? "expired" : "invited",
+    })),
+  ];
+}
+
+export const companyColumns = {
+  getTeam: [
+    { field: "email" },
+    { field: "role", getCell: ({ role }, { t }) => t(`team.roles.${role}`) },
+    { field: "rights", getCell: (row, { t }) => describeAccess(row, t) },
+    {
+      field: "status",
+      getCell: ({ status }, { language }) => exportFiles[language].memberStatuses[status],
+    },
+    { field: "joinedAt", type: "dateTime" },
+    { field: "expiresAt", type: "dateTime" },
+  ],
+  listRates: [
+    { field: "currency" },
+    {
+      field: "reference",
+      heading: "fxRate",
+      type: "number",
+      getCell: ({ reference }) => reference?.rate ?? null,
+    },
+    {
+      field: "reference",
+      heading: "date",
+      type: "date",
+      getCell: ({ reference }) => reference?.date ?? null,
+    },
+    {
+      field: "reference",
+      heading: "source",
+      getCell: ({ reference }, { t }) => reference && t(`rates.source.${reference.source}`),
+    },
+    {
+      field: "reference",
+      heading: "status",
+      getCell({ reference }, { t }) {
+        if (!reference) return t("rates.missing");
+        return t(reference.isStale ? "rates.stale" : "rates.current");
+      },
+    },
+    { field: "isUsed" },
+  ],
+} satisfies Partial<ColumnsByList>;
