@@ -1,11 +1,12 @@
 import { createHash } from "node:crypto";
-import { Id } from "@iom/core/contract/fields";
+import { Id, Saved } from "@iom/core/contract/fields";
 import { ATTEMPT_HEADER, IDEMPOTENCY_HEADER } from "@iom/core/contract/transport";
 import { MINUTE_MS } from "@iom/core/dates";
 import { AppError } from "@iom/core/errors";
 import type { FastifyRequest } from "fastify";
 import { z } from "zod";
 import { runInScope, type Context, type Scope } from "../context";
+import { updateRecord } from "../db/records";
 import { toAppError } from "./handle-error";
 import type { PublicContext } from "./handler";
 
@@ -18,6 +19,8 @@ interface KeyClaim {
   id: string;
   requestHash: Buffer;
   attempt: number | undefined;
+  /** As JSON. It is stored with the key, which saves a statement while the write holds its locks. */
+  expectedResponse: string;
 }
 
 /** A form on another site cannot set this header, so requiring it also prevents CSRF. */
@@ -40,10 +43,10 @@ function hashRequest({ actor }: Scope, { method, url, body }: FastifyRequest): B
  */
 async function claimKey(
   ctx: Context,
-  { id, requestHash, attempt = Number.MAX_SAFE_INTEGER }: KeyClaim,
+  { id, requestHash, expectedResponse, attempt = Number.MAX_SAFE_INTEGER }: KeyClaim,
   refusedAttempt: number | null = null,
 ): Promise<boolean> {
-  const row = { id, requestHash, refusedAttempt, createdAt: ctx.now };
+  const row = { id, requestHash, refusedAttempt, response: expectedResponse, createdAt: ctx.now };
   const transitStart = new Date(ctx.now.getTime() - MAX_TRANSIT_MS);
   const claimed = await ctx.db
     .insertInto("idempotencyKeys")
@@ -84,11 +87,10 @@ async function writeOnce(
 ): Promise<unknown> {
   if (!(await claimKey(ctx, claim))) return getFirstResponse(ctx, claim);
   const response = await write(ctx);
-  await ctx.db
-    .updateTable("idempotencyKeys")
-    .set({ response: JSON.stringify(response) })
-    .where("id", "=", claim.id)
-    .execute();
+  const json = JSON.stringify(response);
+  if (json !== claim.expectedResponse) {
+    await updateRecord(ctx, "idempotencyKeys", { id: claim.id, response: json });
+  }
   return response;
 }
 
@@ -103,6 +105,8 @@ export async function runIdempotently(
     id: getIdempotencyKey(request),
     requestHash: hashRequest(scope, request),
     attempt,
+    // A creation answers with the id that the client chose.
+    expectedResponse: JSON.stringify(Saved.safeParse(request.body).data ?? null),
   };
   try {
     return await runInScope(services, scope, (ctx) => writeOnce(ctx, claim, write));
