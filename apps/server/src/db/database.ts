@@ -9,6 +9,8 @@ export type Database = Kysely<DB>;
 
 export const DEFAULT_POOL_SIZE = 12;
 const CONNECTION_TIMEOUT_MS = 10_000;
+/** A new connection has to fill its catalog caches, which makes its first requests much slower. */
+const IDLE_TIMEOUT_MS = 600_000;
 
 function createTypeParsers(): pg.TypeOverrides {
   const types = new pg.TypeOverrides();
@@ -31,6 +33,7 @@ export async function connectPool(
     connectionString: url,
     max: size,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    idleTimeoutMillis: IDLE_TIMEOUT_MS,
     types: createTypeParsers(),
     // Compiling a plan takes longer than our queries run, and the default page cost is a hard disk's.
     options: "-c jit=off -c random_page_cost=1.1",
