@@ -28,7 +28,7 @@ async function toProducts(ctx: Context, rows: ProductRow[]): Promise<Product[]> 
   const { markupPct } = await getStorePriceList(ctx, null);
   return products.map((product) => {
     const sources = { unitCost: product.unitCost, markupPct };
-    return { ...product, suggestedPrice: computeSuggestedPrice(sources, ctx.company.baseCurrency) };
+    return { suggestedPrice: computeSuggestedPrice(sources, ctx.company.baseCurrency), ...product };
   });
 }
 

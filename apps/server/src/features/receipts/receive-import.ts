@@ -51,7 +51,7 @@ export async function receiveImport(
 
   const rows = lines
     .filter((line) => countUnits(line) > 0)
-    .map((line) => ({ ...line, receiptId: id }));
+    .map((line) => ({ receiptId: id, ...line }));
   await ctx.db.insertInto("receipts").values({ id, importId, receivedOn: ctx.today }).execute();
   await insertRows(ctx, "receiptLines", rows);
 

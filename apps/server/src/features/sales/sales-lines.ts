@@ -24,10 +24,10 @@ export async function insertSalesLines(
 ): Promise<void> {
   const costs = computeLineCosts(lines, moveValues, ctx.company.baseCurrency);
   const rows = lines.map((line, position) => ({
-    ...line,
     salesDocId,
     position,
     costAtIssue: costs.get(line.id)?.toString() ?? null,
+    ...line,
   }));
   await ctx.db.insertInto("salesLines").values(rows).execute();
 }

@@ -61,7 +61,7 @@ function assertQuantity({ name, onHand }: LockedProduct, qty: number): void {
 /** The only way to move existing products. Returns each move's signed value, by product id. */
 export async function moveStock(
   ctx: Context,
-  { lines, ...cause }: StockChange,
+  { lines, refId, ...cause }: StockChange,
 ): Promise<Map<string, Decimal | null>> {
   const linesByProduct = mergeLines(lines);
   const values = new Map<string, Decimal | null>();
@@ -85,9 +85,16 @@ export async function moveStock(
 
     values.set(productId, value);
     balances.set(productId, after);
-    const move = { ...cause, productId, qty, movedOn: ctx.today, onHandAfter: after.onHand };
-    const refId = cause.refId ?? productId;
-    moves.push({ ...move, refId, sourceMoveId, ...serializeValuation(value, after) });
+    moves.push({
+      productId,
+      qty,
+      sourceMoveId,
+      refId: refId ?? productId,
+      movedOn: ctx.today,
+      onHandAfter: after.onHand,
+      ...cause,
+      ...serializeValuation(value, after),
+    });
   }
 
   await insertRows(ctx, "stockMoves", moves);

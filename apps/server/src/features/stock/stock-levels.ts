@@ -1,9 +1,8 @@
-import { indexById } from "@iom/core/collections";
+import { getRequired, indexById } from "@iom/core/collections";
 import type { StockLevels } from "@iom/core/contract/stock";
 import type { CalendarDate } from "@iom/core/dates";
 import { sql, type RawBuilder } from "kysely";
 import type { Context } from "../../context";
-import { anyOf } from "../../db/any-of";
 import { lockProducts } from "./stock-balances";
 
 const currentQty = sql`coalesce(delivered_qty, picked_qty, confirmed_qty, ordered_qty)`;
@@ -19,6 +18,11 @@ export const committedOrderLines = sql`(
 /** An order holds its units until it is invoiced. */
 const reservations = sql`(
   select store_order_id, product_id, ${currentQty} as qty from store_order_lines where is_reserved
+)`;
+
+/** One index lookup per product, even when statistics predate a burst of orders. */
+const reservedQty = sql<number>`(
+  select coalesce(sum(qty), 0) from ${reservations} reservation where product_id = products.id
 )`;
 
 /** The lots of open imports, each with the units that it has yet to deliver. A quote is not an order. */
@@ -75,11 +79,8 @@ export async function findOverbookedProduct(
   productIds: readonly string[],
 ): Promise<OverbookedProduct | undefined> {
   const { rows } = await sql<OverbookedProduct>`
-    select id, name, reserved - on_hand as shortfall
-    from products, lateral (
-      select sum(qty) as reserved from ${reservations} reservation where product_id = products.id
-    ) total
-    where id = any(${productIds}) and reserved > on_hand
+    select id, name, ${reservedQty} - on_hand as shortfall from products
+    where id = any(${productIds}) and ${reservedQty} > on_hand
     order by id
   `.execute(ctx.db);
   return rows[0];
@@ -98,30 +99,15 @@ export async function sumReservedUnits(
   return new Map(rows.map(({ id, qty }) => [id, qty]));
 }
 
-async function subtractReservations(
-  ctx: Context,
-  products: readonly { id: string; onHand: number }[],
-): Promise<Map<string, number>> {
-  const reserved = await sumReservedUnits(
-    ctx,
-    products.map((product) => product.id),
-  );
-  return new Map(
-    products.map(({ id, onHand }) => [id, Math.max(onHand - (reserved.get(id) ?? 0), 0)]),
-  );
-}
-
 /** The available units by product id, never below zero. */
 export async function readAvailability(
   ctx: Context,
   productIds: readonly string[],
 ): Promise<Map<string, number>> {
-  const products = await ctx.db
-    .selectFrom("products")
-    .select(["id", "onHand"])
-    .where("id", "=", anyOf(productIds))
-    .execute();
-  return subtractReservations(ctx, products);
+  const { rows } = await sql<{ id: string; qty: number }>`
+    select id, greatest(on_hand - ${reservedQty}, 0) as qty from products where id = any(${productIds})
+  `.execute(ctx.db);
+  return new Map(rows.map(({ id, qty }) => [id, qty]));
 }
 
 /** Like `readAvailability`, but the units stay available until the transaction ends. */
@@ -130,7 +116,8 @@ export async function lockAvailability(
   productIds: readonly string[],
 ): Promise<Map<string, number>> {
   // Two statements, so that the second sees what the previous holder of the locks committed.
-  return subtractReservations(ctx, await lockProducts(ctx, productIds));
+  await lockProducts(ctx, productIds);
+  return readAvailability(ctx, productIds);
 }
 
 /** Adds the reserved, available, incoming and quoted units to each product, in one query. */
@@ -138,24 +125,23 @@ export async function addStockLevels<Product extends { id: string; onHand: numbe
   ctx: Context,
   products: readonly Product[],
 ): Promise<(Product & StockLevels)[]> {
-  const { rows } = await sql<{ id: string; reserved: number; incoming: number; quoted: number }>`
-    select product_id as id,
-      coalesce(sum(qty) filter (where level = 'reserved'), 0)::bigint as reserved,
-      coalesce(sum(qty) filter (where level = 'incoming'), 0)::bigint as incoming,
-      coalesce(sum(qty) filter (where level = 'quoted'), 0)::bigint as quoted
-    from (
-      select product_id, qty, 'reserved' as level from ${reservations} reservation
-      union all
-      select product_id, qty, case when is_ordered then 'incoming' else 'quoted' end
+  const productIds = products.map((product) => product.id);
+  const { rows } = await sql<{ id: string } & Omit<StockLevels, "onHand" | "available">>`
+    select id, ${reservedQty} as reserved, coalesce(incoming, 0) as incoming, coalesce(quoted, 0) as quoted
+    from unnest(${productIds}::uuid[]) products (id)
+    left join (
+      select product_id as id,
+        sum(qty) filter (where is_ordered)::bigint as incoming,
+        sum(qty) filter (where not is_ordered)::bigint as quoted
       from ${awaitedLots} lot
-    ) quantity
-    where product_id = any(${products.map((product) => product.id)})
-    group by product_id
+      where product_id = any(${productIds})
+      group by product_id
+    ) awaited using (id)
   `.execute(ctx.db);
 
   const levelsByProduct = indexById(rows);
   return products.map((product) => {
-    const { reserved = 0, incoming = 0, quoted = 0 } = levelsByProduct.get(product.id) ?? {};
-    return { ...product, reserved, available: product.onHand - reserved, incoming, quoted };
+    const { reserved, incoming, quoted } = getRequired(levelsByProduct, product.id);
+    return { reserved, available: product.onHand - reserved, incoming, quoted, ...product };
   });
 }
