@@ -6,6 +6,7 @@ import { sql } from "kysely";
 import type { Context } from "../../context";
 import { anyOf } from "../../db/any-of";
 import { lockCosts } from "../costs/value-receipts";
+import { lockPayments } from "../payments/record-payments";
 import { loadReferenceRates } from "../rates/load-reference-rates";
 import { lockInvoices } from "../sales/settle-invoices";
 import { queueProofDownloads } from "./download-proof";
@@ -21,17 +22,6 @@ import { lockLines } from "./select-lines";
 function assertCanMatch(ctx: Context, parts: readonly { kind: MatchKind }[]): void {
   const isAllowed = parts.every(({ kind }) => canMatchKind(ctx.actor.permissions, kind));
   if (!isAllowed) throw new AppError("forbidden");
-}
-
-/** Keeps a typed payment from being reversed while it is linked. */
-async function lockPayments(ctx: Context, ids: readonly string[]): Promise<void> {
-  await ctx.db
-    .selectFrom("payments")
-    .select("id")
-    .where("id", "=", anyOf(ids))
-    .orderBy("id")
-    .forNoKeyUpdate()
-    .execute();
 }
 
 export async function confirmBankMatches(

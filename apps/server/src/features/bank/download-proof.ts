@@ -4,7 +4,7 @@ import { fileTypeFromBuffer } from "file-type";
 import type { Context } from "../../context";
 import { anyOf } from "../../db/any-of";
 import { runAsJob } from "../../jobs/company-scope";
-import { enqueueJob, type Job } from "../../jobs/job";
+import { enqueueJobs, type Job } from "../../jobs/job";
 import { lockCosts } from "../costs/value-receipts";
 import { uploadFile } from "../files/stored-files";
 import { attachBankProof } from "./attach-proof";
@@ -105,7 +105,6 @@ export async function queueProofDownloads(ctx: Context, lineIds: readonly string
     .where("proofProvider", "in", ctx.db.selectFrom("bankConnections").select("provider"))
     .returning("id")
     .execute();
-  for (const { id: lineId } of lines) {
-    await enqueueJob(ctx.db, downloadProofJob, { companyId: ctx.company.id, lineId });
-  }
+  const payloads = lines.map((line) => ({ companyId: ctx.company.id, lineId: line.id }));
+  await enqueueJobs(ctx.db, downloadProofJob, payloads);
 }

@@ -1,68 +1,65 @@
 import { randomUUID } from "node:crypto";
-import { groupBy, listUnique } from "@iom/core/collections";
-import { costEndpoints, CostEntry } from "@iom/core/contract/costs";
+import { getRequired, groupBy, indexById, listUnique } from "@iom/core/collections";
+import { CostEntry } from "@iom/core/contract/costs";
 import { toDecimal } from "@iom/core/money/decimal";
-import type { BillScope } from "@iom/core/rules/cost-sharing";
-import type { z } from "zod";
 import type { Context } from "../../context";
-import { createCostEntry, deleteCostEntry, setBillRate } from "../costs/cost-entries";
-import { computeBankRate, insertMatches, listMatches, type StoredMatch } from "./match-rows";
+import { revalueBills } from "../costs/cost-entries";
+import {
+  deleteBillFees,
+  insertBillFees,
+  listBills,
+  setBillRates,
+  type Bill,
+} from "../costs/paid-bills";
+import { computeBankRate, insertMatches, listMatchesByRecord, type MatchRow } from "./match-rows";
 import type { PlannedMatch } from "./plan-matches";
 
 /** What the bill held before its first match. */
 const TypedValues = CostEntry.pick({ fxRate: true });
-type TypedValues = z.output<typeof TypedValues>;
 
-async function refreshRate(ctx: Context, billId: string, typed: TypedValues): Promise<void> {
-  const matches = await listMatches(ctx, "costEntryId", [billId]);
-  await setBillRate(ctx, billId, computeBankRate(ctx, matches) ?? typed.fxRate);
-}
+/** Gives each foreign bill the rate of its matches, or else its typed one. Returns those bills. */
+async function refreshRates(ctx: Context, changedMatches: readonly MatchRow[]): Promise<Bill[]> {
+  const converted = changedMatches.filter(({ currency }) => currency !== ctx.company.baseCurrency);
+  const changesByBill = groupBy(converted, (match) => match.targetId);
+  const billIds = [...changesByBill.keys()];
+  const matchesByBill = await listMatchesByRecord(ctx, "costEntryId", billIds);
 
-/** The fee of a bill's transfer falls on the same goods as the bill. */
-async function addFeeEntry(
-  ctx: Context,
-  { figures, paidOn }: PlannedMatch,
-  scope: BillScope,
-): Promise<string | null> {
-  if (toDecimal(figures.baseFee).eq(0)) return null;
-  const entry = costEndpoints.createCostEntry.input.parse({
-    ...scope,
-    id: randomUUID(),
-    type: "bank_fee",
-    billedOn: paidOn,
-    amount: figures.baseFee,
-    currency: ctx.company.baseCurrency,
+  const rates = [...changesByBill].map(([billId, [{ replacedValues }]]) => {
+    const bankRate = computeBankRate(ctx, matchesByBill.get(billId) ?? []);
+    return [billId, bankRate ?? TypedValues.parse(replacedValues).fxRate] as const;
   });
-  return (await createCostEntry(ctx, entry)).id;
+  const bills = await listBills(ctx, billIds);
+  await setBillRates(ctx, bills, new Map(rates));
+  return bills;
 }
 
-async function payBill(ctx: Context, match: PlannedMatch): Promise<void> {
-  const { targetId: costEntryId, currency } = match.target;
-  const { fxRate, ...scope } = await ctx.db
-    .selectFrom("costEntries")
-    .select(["containerId", "importId", "importLineId", "fxRate"])
-    .where("id", "=", costEntryId)
-    .executeTakeFirstOrThrow();
-  const [earlier] = await listMatches(ctx, "costEntryId", [costEntryId]);
-  const typed = TypedValues.parse(earlier?.replacedValues ?? { fxRate });
+export async function matchBills(ctx: Context, planned: readonly PlannedMatch[]): Promise<void> {
+  const billMatches = planned.filter(({ target }) => target.kind === "bill");
+  if (billMatches.length === 0) return;
+  const billIds = listUnique(billMatches.map(({ target }) => target.targetId));
+  const billsById = indexById(await listBills(ctx, billIds));
+  const earlierMatches = await listMatchesByRecord(ctx, "costEntryId", billIds);
 
-  const feeEntryId = await addFeeEntry(ctx, match, scope);
-  await insertMatches(ctx, [match], { costEntryId, feeEntryId, replacedValues: typed });
-  if (currency !== ctx.company.baseCurrency) await refreshRate(ctx, costEntryId, typed);
+  const matches = billMatches.map((match) => {
+    const bill = getRequired(billsById, match.target.targetId);
+    const record = {
+      costEntryId: bill.id,
+      feeEntryId: toDecimal(match.figures.baseFee).eq(0) ? null : randomUUID(),
+      replacedValues: TypedValues.parse(earlierMatches.get(bill.id)?.[0].replacedValues ?? bill),
+    };
+    return { ...match, bill, record };
+  });
+  const fees = matches.flatMap(({ record: { feeEntryId: id }, bill, paidOn, figures }) =>
+    id ? { id, bill, paidOn, amount: figures.baseFee } : [],
+  );
+  await insertBillFees(ctx, fees);
+  const convertedBills = await refreshRates(ctx, await insertMatches(ctx, matches));
+  await revalueBills(ctx, [...fees.map((fee) => fee.bill), ...convertedBills]);
 }
 
-export async function matchBills(ctx: Context, matches: readonly PlannedMatch[]): Promise<void> {
-  for (const match of matches) {
-    if (match.target.kind === "bill") await payBill(ctx, match);
-  }
-}
-
-export async function undoBills(ctx: Context, removed: readonly StoredMatch[]): Promise<void> {
-  for (const feeEntryId of listUnique(removed.map((match) => match.feeEntryId))) {
-    await deleteCostEntry(ctx, feeEntryId);
-  }
-  const converted = removed.filter((match) => match.currency !== ctx.company.baseCurrency);
-  for (const [billId, [first]] of groupBy(converted, (match) => match.costEntryId)) {
-    if (billId) await refreshRate(ctx, billId, TypedValues.parse(first.replacedValues));
-  }
+export async function undoBills(ctx: Context, removed: readonly MatchRow[]): Promise<void> {
+  const matches = removed.filter((match) => match.kind === "bill");
+  if (matches.length === 0) return;
+  const fees = await deleteBillFees(ctx, listUnique(matches.map((match) => match.feeEntryId)));
+  await revalueBills(ctx, [...fees, ...(await refreshRates(ctx, matches))]);
 }

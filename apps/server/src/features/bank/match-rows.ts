@@ -1,10 +1,12 @@
+import { groupBy } from "@iom/core/collections";
 import type { CalendarDate } from "@iom/core/dates";
 import type { Currency } from "@iom/core/money/currency";
 import { roundDecimal, sumDecimals, type DecimalString } from "@iom/core/money/decimal";
 import { RATE_SCALE } from "@iom/core/rules/exchange-rates";
-import { sql, type Insertable, type Selectable } from "kysely";
+import { sql, type Selectable } from "kysely";
 import type { Context } from "../../context";
 import { anyOf } from "../../db/any-of";
+import { insertRows } from "../../db/records";
 import type { BankMatches } from "../../db/schema.generated";
 import type { PlannedMatch } from "./plan-matches";
 
@@ -15,9 +17,24 @@ export interface StoredMatch extends Selectable<BankMatches> {
 }
 
 type MatchedRecord = Pick<
-  Insertable<BankMatches>,
+  StoredMatch,
   "supplierPaymentId" | "paymentId" | "costEntryId" | "feeEntryId" | "replacedValues"
 >;
+
+/** A match with the record that it creates or links. */
+export interface RecordedMatch extends PlannedMatch {
+  record: Partial<MatchedRecord>;
+}
+
+export type MatchRow = Omit<Selectable<BankMatches>, "companyId" | "id" | "createdAt" | "seq">;
+
+const NO_RECORD: MatchedRecord = {
+  supplierPaymentId: null,
+  paymentId: null,
+  costEntryId: null,
+  feeEntryId: null,
+  replacedValues: null,
+};
 
 export function listMatches(
   ctx: Context,
@@ -34,19 +51,28 @@ export function listMatches(
     .execute();
 }
 
+export async function listMatchesByRecord(
+  ctx: Context,
+  column: "supplierPaymentId" | "costEntryId",
+  ids: readonly string[],
+): Promise<Map<string | null, [StoredMatch, ...StoredMatch[]]>> {
+  return groupBy(await listMatches(ctx, column, ids), (match) => match[column]);
+}
+
 export async function insertMatches(
   ctx: Context,
-  matches: readonly PlannedMatch[],
-  record: MatchedRecord,
-): Promise<void> {
-  const rows = matches.map(({ line, target, figures }) => ({
+  matches: readonly RecordedMatch[],
+): Promise<MatchRow[]> {
+  const rows = matches.map(({ line, target, figures, record }) => ({
     ...figures,
+    ...NO_RECORD,
     ...record,
     bankLineId: line.id,
     kind: target.kind,
     targetId: target.targetId,
   }));
-  await ctx.db.insertInto("bankMatches").values(rows).execute();
+  await insertRows(ctx, "bankMatches", rows);
+  return rows;
 }
 
 /** Recomputes what is matched of the lines, which also brings back those that were set aside. */

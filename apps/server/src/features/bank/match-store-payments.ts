@@ -1,23 +1,23 @@
 import { randomUUID } from "node:crypto";
 import { getRequired, groupBy, indexById, listUnique } from "@iom/core/collections";
+import type { InputOf } from "@iom/core/contract/api";
 import { LIMITS } from "@iom/core/limits";
 import { sumDecimals } from "@iom/core/money/decimal";
 import type { Context } from "../../context";
-import { recordPayment, reversePayment } from "../payments/record-payment";
-import { insertMatches, type StoredMatch } from "./match-rows";
+import { recordPayments, reversePayments } from "../payments/record-payments";
+import { insertMatches, type RecordedMatch, type StoredMatch } from "./match-rows";
 import type { PlannedMatch } from "./plan-matches";
 
-async function payInvoices(
-  ctx: Context,
+function buildPayment(
   storeId: string,
   matches: readonly [PlannedMatch, ...PlannedMatch[]],
-): Promise<void> {
+): InputOf<"recordPayment"> {
   const [{ line, paidOn }] = matches;
   const allocations = matches.map(({ target, figures }) => ({
     invoiceId: target.targetId,
     amount: target.isDebit ? `-${figures.amount}` : figures.amount,
   }));
-  const { id: paymentId } = await recordPayment(ctx, {
+  return {
     id: randomUUID(),
     storeId,
     paidOn,
@@ -25,8 +25,11 @@ async function payInvoices(
     reference: line.reference.slice(0, LIMITS.nameLength) || null,
     amount: sumDecimals(allocations.map((allocation) => allocation.amount)).toString(),
     allocations,
-  });
-  await insertMatches(ctx, matches, { paymentId });
+  };
+}
+
+function linkToPayment(match: PlannedMatch, paymentId: string): RecordedMatch {
+  return { ...match, record: { paymentId } };
 }
 
 /** Records one payment per line and store, and links those that were typed. */
@@ -41,20 +44,26 @@ export async function matchStorePayments(
 
   const invoiceMatches = matches.filter(({ target }) => target.kind === "invoice");
   const groups = groupBy(invoiceMatches, (match) => `${match.line.id}/${getStoreId(match)}`);
-  for (const group of groups.values()) await payInvoices(ctx, getStoreId(group[0]), group);
-
-  for (const match of matches.filter(({ target }) => target.kind === "payment")) {
-    await insertMatches(ctx, [match], { paymentId: match.target.targetId });
+  const payments = [];
+  const links = [];
+  for (const group of groups.values()) {
+    const payment = buildPayment(getStoreId(group[0]), group);
+    payments.push(payment);
+    links.push(...group.map((match) => linkToPayment(match, payment.id)));
   }
+  const typedLinks = matches
+    .filter(({ target }) => target.kind === "payment")
+    .map((match) => linkToPayment(match, match.target.targetId));
+
+  await recordPayments(ctx, payments);
+  await insertMatches(ctx, [...links, ...typedLinks]);
 }
 
 /** Reverses the payments that the removed matches recorded. A typed one stays. */
-export async function undoStorePayments(
+export function undoStorePayments(
   ctx: Context,
   removedMatches: readonly StoredMatch[],
 ): Promise<void> {
   const recorded = removedMatches.filter((match) => match.kind === "invoice");
-  for (const paymentId of listUnique(recorded.map((match) => match.paymentId))) {
-    await reversePayment(ctx, paymentId);
-  }
+  return reversePayments(ctx, listUnique(recorded.map((match) => match.paymentId)));
 }

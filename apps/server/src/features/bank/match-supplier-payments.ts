@@ -1,18 +1,28 @@
 import { randomUUID } from "node:crypto";
-import { getRequired, groupBy, indexById } from "@iom/core/collections";
+import { getRequired, groupBy, indexById, listUnique } from "@iom/core/collections";
+import type { InputOf } from "@iom/core/contract/api";
 import { SupplierPayment } from "@iom/core/contract/supplier-payments";
 import { toMoneyString } from "@iom/core/money/currency";
 import { sumDecimals, toDecimal, type DecimalString } from "@iom/core/money/decimal";
+import type { MatchKind } from "@iom/core/rules/bank/match-targets";
 import type { z } from "zod";
 import type { Context } from "../../context";
-import { recordStage } from "../imports/import-stages";
-import { getImportId, loadImportAccount } from "../supplier-payments/import-account";
+import { anyOf } from "../../db/any-of";
+import { recordStages } from "../imports/import-stages";
+import { listSupplierPayments, type ImportPayment } from "../supplier-payments/import-account";
 import {
-  createSupplierPayment,
-  deleteSupplierPayment,
-  overwriteSupplierPayment,
-} from "../supplier-payments/supplier-payments";
-import { insertMatches, isConvertedByBank, listMatches, type StoredMatch } from "./match-rows";
+  deleteSupplierPayments,
+  insertSupplierPayments,
+  overwriteSupplierPayments,
+} from "../supplier-payments/write-payments";
+import {
+  insertMatches,
+  isConvertedByBank,
+  listMatchesByRecord,
+  type MatchRow,
+  type RecordedMatch,
+  type StoredMatch,
+} from "./match-rows";
 import type { PlannedMatch } from "./plan-matches";
 
 /** What was typed before the first match. Null for a payment that a match created. */
@@ -23,11 +33,6 @@ const TypedValues = SupplierPayment.pick({
   proofFileKey: true,
 }).nullable();
 type TypedValues = z.output<typeof TypedValues>;
-
-async function getPayment(ctx: Context, id: string): Promise<SupplierPayment> {
-  const account = await loadImportAccount(ctx, await getImportId(ctx, "supplierPayments", id));
-  return getRequired(indexById(account.payments), id);
-}
 
 /** From an account in a foreign currency, a typed cost is better than the day's reference rate. */
 function getBaseAmount(ctx: Context, transfer: StoredMatch, typed: TypedValues): DecimalString {
@@ -45,55 +50,75 @@ function sumFees(ctx: Context, matches: readonly StoredMatch[]): DecimalString |
   return total.gt(0) ? toMoneyString(total, ctx.company.baseCurrency) : null;
 }
 
-/** Deleting a deposit steps the import back, unless that stage was set before the match. */
-async function deleteCreatedPayment(ctx: Context, id: string): Promise<void> {
-  const earlierStage = await ctx.db
+/** Deleting a deposit steps its import back, unless that stage was set before the matches. */
+async function deleteCreatedPayments(
+  ctx: Context,
+  payments: readonly ImportPayment[],
+): Promise<void> {
+  if (payments.length === 0) return;
+  const earlierStages = await ctx.db
     .selectFrom("supplierPayments as payment")
     .innerJoin("imports", "imports.id", "payment.importId")
     .innerJoin("importStages as stage", "stage.importId", "imports.id")
-    .select(["stage.importId", "stage.status", "reachedOn"])
-    .where("payment.id", "=", id)
+    .select(["stage.importId", "reachedOn"])
+    .where("payment.id", "=", anyOf(payments.map((payment) => payment.id)))
     .where("imports.status", "=", "deposit_paid")
     .where("stage.status", "=", "deposit_paid")
-    .whereRef("stage.createdAt", "<", "payment.createdAt")
-    .executeTakeFirst();
-  await deleteSupplierPayment(ctx, id);
-  if (earlierStage) await recordStage(ctx, earlierStage);
+    .groupBy(["stage.importId", "reachedOn", "stage.createdAt"])
+    .having("stage.createdAt", "<", ({ fn }) => fn.min("payment.createdAt"))
+    .execute();
+  await deleteSupplierPayments(ctx, payments);
+  await recordStages(ctx, "deposit_paid", earlierStages);
 }
 
-/** Lays the payment's current matches over what was typed. */
-async function refreshPayment(ctx: Context, id: string, typed: TypedValues): Promise<void> {
-  const matches = await listMatches(ctx, "supplierPaymentId", [id]);
+/** The payment's matches laid over what was typed. Null when neither gives it an amount. */
+function computeValues(
+  ctx: Context,
+  matches: readonly StoredMatch[],
+  typed: TypedValues,
+): TypedValues {
   const transfer = matches.find((match) => match.kind !== "transfer_fee");
   const amounts = transfer
     ? { amount: transfer.amount, baseAmount: getBaseAmount(ctx, transfer, typed) }
     : typed;
-  if (!amounts) return deleteCreatedPayment(ctx, id);
-
-  const { version, paidOn } = await getPayment(ctx, id);
-  await overwriteSupplierPayment(ctx, {
+  if (!amounts) return null;
+  return {
     ...amounts,
-    id,
-    version,
-    paidOn,
     fee: sumFees(ctx, matches) ?? typed?.fee ?? null,
     proofFileKey: typed?.proofFileKey ?? transfer?.proofFileKey ?? null,
-  });
+  };
 }
 
 /** Brings the payments of matches that were changed or removed in line with those that remain. */
 export async function refreshSupplierPayments(
   ctx: Context,
-  matches: readonly StoredMatch[],
+  changedMatches: readonly MatchRow[],
 ): Promise<void> {
-  for (const [id, [first]] of groupBy(matches, (match) => match.supplierPaymentId)) {
-    if (id) await refreshPayment(ctx, id, TypedValues.parse(first.replacedValues));
+  const ids = listUnique(changedMatches.map((match) => match.supplierPaymentId));
+  if (ids.length === 0) return;
+  const changesByPayment = groupBy(changedMatches, (match) => match.supplierPaymentId);
+  const matchesByPayment = await listMatchesByRecord(ctx, "supplierPaymentId", ids);
+
+  const updated = [];
+  const unmatched = [];
+  for (const payment of await listSupplierPayments(ctx, "id", ids)) {
+    const { id, version, importId, paidOn } = payment;
+    const typed = TypedValues.parse(getRequired(changesByPayment, id)[0].replacedValues);
+    const values = computeValues(ctx, matchesByPayment.get(id) ?? [], typed);
+    if (values) updated.push({ ...values, id, version, importId, paidOn });
+    else unmatched.push(payment);
   }
+  await overwriteSupplierPayments(ctx, updated);
+  await deleteCreatedPayments(ctx, unmatched);
 }
 
-async function payImport(ctx: Context, match: PlannedMatch): Promise<void> {
-  const { line, target, paidOn, figures } = match;
-  const { id: supplierPaymentId } = await createSupplierPayment(ctx, {
+function buildPayment({
+  line,
+  target,
+  paidOn,
+  figures,
+}: PlannedMatch): InputOf<"createSupplierPayment"> {
+  return {
     id: randomUUID(),
     importId: target.targetId,
     paidOn,
@@ -101,25 +126,45 @@ async function payImport(ctx: Context, match: PlannedMatch): Promise<void> {
     baseAmount: figures.baseAmount,
     fee: figures.baseFee,
     proofFileKey: line.proofFileKey,
-  });
-  await insertMatches(ctx, [match], { supplierPaymentId });
+  };
 }
 
-async function linkPayment(ctx: Context, match: PlannedMatch): Promise<void> {
-  const id = match.target.targetId;
-  const [earlier] = await listMatches(ctx, "supplierPaymentId", [id]);
-  const typed = TypedValues.parse(earlier ? earlier.replacedValues : await getPayment(ctx, id));
-  await insertMatches(ctx, [match], { supplierPaymentId: id, replacedValues: typed });
-  await refreshPayment(ctx, id, typed);
+async function payImports(ctx: Context, matches: readonly PlannedMatch[]): Promise<void> {
+  const payments = [];
+  const links = [];
+  for (const match of matches) {
+    const payment = buildPayment(match);
+    payments.push(payment);
+    links.push({ ...match, record: { supplierPaymentId: payment.id } });
+  }
+  await insertSupplierPayments(ctx, payments);
+  await insertMatches(ctx, links);
+}
+
+async function linkPayments(ctx: Context, matches: readonly PlannedMatch[]): Promise<void> {
+  if (matches.length === 0) return;
+  const ids = matches.map(({ target }) => target.targetId);
+  const earlierMatches = await listMatchesByRecord(ctx, "supplierPaymentId", ids);
+  const paymentsById = indexById(await listSupplierPayments(ctx, "id", ids));
+
+  const links = matches.map((match): RecordedMatch => {
+    const id = match.target.targetId;
+    const earlier = earlierMatches.get(id)?.[0];
+    const typed = earlier ? earlier.replacedValues : getRequired(paymentsById, id);
+    return {
+      ...match,
+      record: { supplierPaymentId: id, replacedValues: TypedValues.parse(typed) },
+    };
+  });
+  await refreshSupplierPayments(ctx, await insertMatches(ctx, links));
 }
 
 export async function matchSupplierPayments(
   ctx: Context,
   matches: readonly PlannedMatch[],
 ): Promise<void> {
-  for (const match of matches) {
-    const { kind } = match.target;
-    if (kind === "import") await payImport(ctx, match);
-    if (kind === "supplier_payment" || kind === "transfer_fee") await linkPayment(ctx, match);
-  }
+  const selectMatches = (...kinds: MatchKind[]): PlannedMatch[] =>
+    matches.filter(({ target }) => kinds.includes(target.kind));
+  await payImports(ctx, selectMatches("import"));
+  await linkPayments(ctx, selectMatches("supplier_payment", "transfer_fee"));
 }

@@ -1,6 +1,7 @@
 import { AppError } from "@iom/core/errors";
 import { sql, type RawBuilder } from "kysely";
 import type { Context } from "../../context";
+import { anyOf } from "../../db/any-of";
 
 type MatchColumn = "supplierPaymentId" | "paymentId" | "costEntryId" | "feeEntryId";
 
@@ -8,12 +9,12 @@ type MatchColumn = "supplierPaymentId" | "paymentId" | "costEntryId" | "feeEntry
 export async function assertNotMatched(
   ctx: Context,
   column: MatchColumn,
-  id: string,
+  ...ids: string[]
 ): Promise<void> {
   const match = await ctx.db
     .selectFrom("bankMatches")
     .select("id")
-    .where(column, "=", id)
+    .where(column, "=", anyOf(ids))
     .executeTakeFirst();
   if (match) throw new AppError("bank_matched");
 }

@@ -1,6 +1,6 @@
 import { groupBy } from "@iom/core/collections";
 import type { Context } from "../../context";
-import { setBankRate } from "../rates/set-bank-rate";
+import { setBankRates } from "../rates/set-bank-rates";
 import { computeBankRate, isConvertedByBank, listMatches, type StoredMatch } from "./match-rows";
 
 function getRateKey({ currency, date }: StoredMatch): string {
@@ -19,7 +19,10 @@ export async function refreshBankRates(
   const dates = changed.map((match) => match.date);
   const currentMatches = groupBy(await listMatches(ctx, "date", dates), getRateKey);
 
-  for (const [key, [match]] of groupBy(changed, getRateKey)) {
-    await setBankRate(ctx, match, computeBankRate(ctx, currentMatches.get(key) ?? []));
-  }
+  const bankRates = [...groupBy(changed, getRateKey)].map(([key, [{ currency, date }]]) => ({
+    currency,
+    date,
+    rate: computeBankRate(ctx, currentMatches.get(key) ?? []),
+  }));
+  await setBankRates(ctx, bankRates);
 }

@@ -42,15 +42,14 @@ function filterPayments(scope: TargetScope): RawBuilder<boolean> {
 }
 
 function selectPayments(scope: TargetScope): RawBuilder<TargetRow> {
+  const isOpen = sql`
+    reversed_at is null and not exists (select from bank_matches where payment_id = payment.id)
+  `;
   // Of a typed reference, only a cheque's or a transfer's number is distinctive.
   return sql`
     select payment.id as target_id, array_to_string(paid.numbers, ', ') as label,
       stores.name as party, paid_on as date, 'invoice' as owner_kind, paid.ids[1] as owner_id,
-      case
-        when reversed_at is not null then 0
-        when exists (select from bank_matches where payment_id = payment.id) then 0
-        else amount
-      end as amount,
+      case when ${isOpen} then amount else 0 end as amount,
       array_remove(paid.numbers || substring(reference from '[0-9]{6,}'), null) as references,
       paid.ids as paid_ids, method = 'cash' as is_cash
     from payments payment join stores on stores.id = store_id, lateral (
@@ -58,7 +57,7 @@ function selectPayments(scope: TargetScope): RawBuilder<TargetRow> {
       from payment_allocations join sales_docs invoice on invoice.id = sales_doc_id
       where payment_id = payment.id
     ) paid
-    where ${filterPayments(scope)}
+    where ${filterPayments(scope)} and ${"ids" in scope ? sql`true` : isOpen}
     order by paid_on, payment.seq
   `;
 }

@@ -11,7 +11,7 @@ import { recordEta } from "../containers/record-eta";
 import { lockCosts } from "../costs/value-receipts";
 import { findStoredFile } from "../files/stored-files";
 import { assignContainer } from "../imports/assign-container";
-import { recordStage } from "../imports/import-stages";
+import { recordStages } from "../imports/import-stages";
 import { queueVesselTracking } from "../tracking/track-vessels";
 import { matchContainers, type KnownContainer } from "./match-containers";
 
@@ -92,13 +92,13 @@ async function advanceImports(
     .execute();
 
   const shippedOn = bill.etd && bill.etd < ctx.today ? bill.etd : ctx.today;
-  for (const { importId, status } of imports) {
-    if (status !== "shipped") {
-      await recordStage(ctx, { importId, status: "shipped", reachedOn: shippedOn });
-    }
-    if (bill.isTelexReleased) {
-      await recordStage(ctx, { importId, status: "telex_released", reachedOn: ctx.today });
-    }
+  const shipments = imports
+    .filter(({ status }) => status !== "shipped")
+    .map(({ importId }) => ({ importId, reachedOn: shippedOn }));
+  await recordStages(ctx, "shipped", shipments);
+  if (bill.isTelexReleased) {
+    const releases = imports.map(({ importId }) => ({ importId, reachedOn: ctx.today }));
+    await recordStages(ctx, "telex_released", releases);
   }
 }
 

@@ -2,7 +2,7 @@ import { listUnique } from "@iom/core/collections";
 import type { InputOf } from "@iom/core/contract/api";
 import type { Saved } from "@iom/core/contract/fields";
 import { AppError } from "@iom/core/errors";
-import { toDecimal, type DecimalString } from "@iom/core/money/decimal";
+import { toDecimal } from "@iom/core/money/decimal";
 import type { BillScope } from "@iom/core/rules/cost-sharing";
 import type { Selectable } from "kysely";
 import type { Context } from "../../context";
@@ -49,7 +49,7 @@ function deleteEstimate(ctx: Context, id: string): Promise<BillScope> {
     .executeTakeFirstOrThrow(() => new AppError("version_conflict"));
 }
 
-function revalueBills(ctx: Context, bills: readonly BillScope[]): Promise<void> {
+export function revalueBills(ctx: Context, bills: readonly BillScope[]): Promise<void> {
   return revalueReceipts(ctx, {
     containerIds: listUnique(bills.map((bill) => bill.containerId)),
     importIds: listUnique(bills.map((bill) => bill.importId)),
@@ -80,18 +80,6 @@ export async function updateCostEntry(
   const saved = await updateVersioned(ctx, "costEntries", { ...entry, vatAmount });
   await revalueBills(ctx, [entry, formerEntry]);
   return saved;
-}
-
-/** For a bank match, which holds the cost lock. Null goes back to the reference rate. */
-export async function setBillRate(
-  ctx: Context,
-  id: string,
-  fxRate: DecimalString | null,
-): Promise<void> {
-  const entry = await getEditableEntry(ctx, id);
-  await checkBill(ctx, { ...entry, fxRate });
-  await updateVersioned(ctx, "costEntries", { id, version: entry.version, fxRate });
-  await revalueBills(ctx, [entry]);
 }
 
 export async function deleteCostEntry(ctx: Context, id: string): Promise<Saved> {

@@ -29,6 +29,6 @@ export async function reopenImport(ctx: Context, id: string): Promise<Saved> {
     .where("status", "<>", "cancelled")
     .orderBy("status", "desc")
     .executeTakeFirst();
-  await setImportStatus(ctx, id, lastStage?.status ?? "quoted");
+  await setImportStatus(ctx, [id], lastStage?.status ?? "quoted");
   return { id };
 }

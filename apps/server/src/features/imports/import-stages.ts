@@ -9,6 +9,7 @@ import {
   type ImportStatus,
 } from "@iom/core/lifecycles/import-lifecycle";
 import { assertNotFuture, type Context } from "../../context";
+import { anyOf } from "../../db/any-of";
 import {
   markContainersArrived,
   markContainersUnderway,
@@ -35,33 +36,48 @@ export async function lockImportStatus(ctx: Context, id: string): Promise<Import
 /** Going back removes the dates of the later stages. */
 export async function setImportStatus(
   ctx: Context,
-  importId: string,
+  importIds: readonly string[],
   status: ImportStatus,
 ): Promise<void> {
-  await ctx.db.updateTable("imports").set({ status }).where("id", "=", importId).execute();
+  if (importIds.length === 0) return;
+  await ctx.db.updateTable("imports").set({ status }).where("id", "=", anyOf(importIds)).execute();
   await ctx.db
     .deleteFrom("importStages")
-    .where("importId", "=", importId)
+    .where("importId", "=", anyOf(importIds))
     .where("status", ">", status)
     .execute();
 }
 
-async function saveStageDate(ctx: Context, stage: Stage): Promise<void> {
+async function saveStageDates(ctx: Context, stages: readonly Stage[]): Promise<void> {
   await ctx.db
     .insertInto("importStages")
-    .values(stage)
+    .values(stages)
     .onConflict((conflict) =>
       conflict
         .columns(["companyId", "importId", "status"])
-        .doUpdateSet({ reachedOn: stage.reachedOn }),
+        .doUpdateSet((eb) => ({ reachedOn: eb.ref("excluded.reachedOn") })),
     )
     .execute();
 }
 
-/** Makes `stage` the current one. */
-export async function recordStage(ctx: Context, stage: Stage): Promise<void> {
-  await setImportStatus(ctx, stage.importId, stage.status);
-  await saveStageDate(ctx, stage);
+/** Makes `status` the current stage of each import. */
+export async function recordStages(
+  ctx: Context,
+  status: ImportStatus,
+  dates: readonly Omit<Stage, "status">[],
+): Promise<void> {
+  if (dates.length === 0) return;
+  const stages = dates.map(({ importId, reachedOn }) => ({ importId, status, reachedOn }));
+  await setImportStatus(
+    ctx,
+    stages.map((stage) => stage.importId),
+    status,
+  );
+  await saveStageDates(ctx, stages);
+}
+
+export function recordStage(ctx: Context, stage: Stage): Promise<void> {
+  return recordStages(ctx, stage.status, [stage]);
 }
 
 /** An import has arrived when its containers have, so they follow it in both directions. */
@@ -95,7 +111,7 @@ export async function correctImportStage(
     throw createFieldError("reachedOn", "required");
 
   if (reachedOn) {
-    await saveStageDate(ctx, { importId, status, reachedOn });
+    await saveStageDates(ctx, [{ importId, status, reachedOn }]);
   } else {
     await ctx.db
       .deleteFrom("importStages")

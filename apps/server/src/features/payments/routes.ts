@@ -3,7 +3,7 @@ import type { Routes } from "../../http/handler";
 import { printStatement } from "./print-statement";
 import { getPayment, listPayments } from "./read-payments";
 import { getReceivables, listStoreBalances } from "./receivables";
-import { recordPayment, reversePayment } from "./record-payment";
+import { recordPayment, reversePayment } from "./record-payments";
 import { sendReminder } from "./send-reminder";
 import { getStatement, listAccountEntries } from "./statements";
 

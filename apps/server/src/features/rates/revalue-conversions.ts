@@ -7,7 +7,7 @@ import { anyOf } from "../../db/any-of";
 import { revalueReceipts } from "../costs/value-receipts";
 import type { RateRequest } from "./load-reference-rates";
 
-interface RateChange {
+export interface RateChange {
   currencies: readonly Currency[];
   since: CalendarDate;
 }
