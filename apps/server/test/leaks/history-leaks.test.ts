@@ -1,4 +1,4 @@
-// The method of leaks.test.ts, on what one sample request cannot reach: each event of each record.
+// The method of compare-twins.ts, on what one sample request cannot reach: each event of each record.
 import { RecordKind } from "@iom/core/contract/audit";
 import { RIGHTS } from "@iom/core/permissions";
 import { expect } from "vitest";

@@ -3,10 +3,8 @@
 // gives those secrets away. An endpoint joins through its sample request in test/samples.
 import { endpoints } from "@iom/core/contract/api";
 import { isWrite } from "@iom/core/contract/endpoint";
-import { LINK_KINDS } from "@iom/core/links";
 import { RIGHTS } from "@iom/core/permissions";
-import { expect, vi } from "vitest";
-import { connectApi } from "../../../../dev/api-session";
+import { expect } from "vitest";
 import {
   LINK_ENDPOINT_NAMES,
   MEMBER_ENDPOINT_NAMES,
@@ -24,17 +22,15 @@ import {
   type Clearance,
 } from "./secrets";
 
-// Each case sends several thousand requests.
-vi.setConfig({ testTimeout: 600_000 });
-
 const ACTION_RIGHTS = ["sell", "stock"];
 const READ_RIGHTS = RIGHTS.filter((right) => !ACTION_RIGHTS.includes(right));
+export const READ_RIGHT_SETS = listSubsets(READ_RIGHTS);
 
 const SCOPED_NAMES = [...LINK_ENDPOINT_NAMES, ...MEMBER_ENDPOINT_NAMES];
-const READ_NAMES = SCOPED_NAMES.filter((name) => !isWrite(endpoints[name]));
+export const READ_NAMES = SCOPED_NAMES.filter((name) => !isWrite(endpoints[name]));
 const WRITE_NAMES = SCOPED_NAMES.filter((name) => isWrite(endpoints[name]));
 
-const test = apiTest.extend({
+export const test = apiTest.extend({
   samples: [
     async ({ server }, provide) => {
       const company = await server.createCompany();
@@ -55,7 +51,7 @@ function listSubsets(items: readonly string[]): string[][] {
   );
 }
 
-async function createPlantedCompany(server, clearances: Clearance[]) {
+export async function createPlantedCompany(server, clearances: Clearance[]) {
   const company = await server.createCompany();
   const tokens = await plantSecrets(company.api, selectSecrets(clearances));
   await server.drainJobs();
@@ -63,7 +59,7 @@ async function createPlantedCompany(server, clearances: Clearance[]) {
 }
 
 /** The text of each answer that `viewers` get from the endpoints `names`. */
-async function collectResponses(samples, company, viewers, names: string[]) {
+export async function collectResponses(samples, company, viewers, names: string[]) {
   const responses = [];
   for (const name of names) {
     for (const { label, api, token, sendsVariants } of viewers) {
@@ -104,7 +100,7 @@ async function collectOutputs({ server, samples }, clearances: Clearance[], crea
   return [...reads, ...writes, ...mailTexts.toSorted().map((text) => ({ source: "email", text }))];
 }
 
-async function expectNoLeak(fixtures, clearances: Clearance[], createViewers) {
+export async function expectNoLeak(fixtures, clearances: Clearance[], createViewers) {
   const outputs = await collectOutputs(fixtures, ALL_CLEARANCES, createViewers);
   const twinOutputs = await collectOutputs(fixtures, clearances, createViewers);
 
@@ -117,39 +113,19 @@ async function expectNoLeak(fixtures, clearances: Clearance[], createViewers) {
   expect(twinOutputs).toHaveLength(outputs.length);
 }
 
-test("the owner reads every planted secret", async ({ server, samples }) => {
-  const company = await createPlantedCompany(server, ALL_CLEARANCES);
-  const responses = await collectResponses(samples, company, [company], READ_NAMES);
-
-  const text = responses.map((response) => response.text).join();
-  expect(findSecrets(text, ALL_CLEARANCES)).toEqual(Object.values(selectSecrets(ALL_CLEARANCES)));
-});
-
-test.for(listSubsets(READ_RIGHTS).map((readRights) => ({ readRights })))(
-  "a member with $readRights learns nothing that needs another right",
-  async ({ readRights }, { server, samples }) => {
-    await expectNoLeak({ server, samples }, listMemberClearances(readRights), async (company) => {
-      const members = [];
-      for (const actionRights of listSubsets(ACTION_RIGHTS)) {
-        const rights = [...readRights, ...actionRights];
-        members.push({
-          label: JSON.stringify(rights),
-          api: (await server.addMember(company, rights)).api,
-          // This member reaches every endpoint that the others do.
-          sendsVariants: actionRights.length === ACTION_RIGHTS.length,
-        });
-      }
-      return members;
-    });
-  },
-);
-
-test("no link reveals a cost, a payment or a supplier", async ({ server, samples }) => {
-  await expectNoLeak({ server, samples }, [], ({ tokens }) =>
-    LINK_KINDS.map((kind) => ({
-      label: `${kind} link`,
-      api: connectApi(server.url, { authorization: `Bearer ${tokens[kind]}` }),
-      token: tokens[kind],
-    })),
-  );
-});
+/** Checks a member with `readRights` under each set of the rights that allow actions. */
+export function expectNoLeakToMembers({ server, samples }, readRights: string[]) {
+  return expectNoLeak({ server, samples }, listMemberClearances(readRights), async (company) => {
+    const members = [];
+    for (const actionRights of listSubsets(ACTION_RIGHTS)) {
+      const rights = [...readRights, ...actionRights];
+      members.push({
+        label: JSON.stringify(rights),
+        api: (await server.addMember(company, rights)).api,
+        // This member reaches every endpoint that the others do.
+        sendsVariants: actionRights.length === ACTION_RIGHTS.length,
+      });
+    }
+    return members;
+  });
+}
