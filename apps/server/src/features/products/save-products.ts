@@ -58,27 +58,32 @@ async function findImportIds(ctx: Context, productIds: readonly string[]): Promi
   return lines.map((line) => line.importId);
 }
 
-/** Runs `update`. Goods already received take a new cost factor only if they had none, or on a correction. */
+interface ProductUpdate {
+  factorsByProduct: ReadonlyMap<string, CostFactors>;
+  isCorrection?: boolean;
+  write: () => Promise<unknown>;
+}
+
+/** Goods already received take a new cost factor only if they had none, or on a correction. */
 async function updateAndRevalue(
   ctx: Context,
-  {
-    ids,
-    isCorrection,
-    ...factors
-  }: CostFactors & { ids: readonly string[]; isCorrection?: boolean },
-  update: () => Promise<unknown>,
+  { factorsByProduct, isCorrection, write }: ProductUpdate,
 ): Promise<void> {
   await lockCosts(ctx);
-  const changedIds = isCorrection
-    ? ids
-    : await findChangedProductIds(ctx, new Map(ids.map((id) => [id, factors])));
-  const importIds = await findImportIds(ctx, changedIds);
-  if (importIds.length > 0) await lockStock(ctx);
-  await lockProducts(ctx, ids);
+  const ids = [...factorsByProduct.keys()];
+  const changedIds = isCorrection ? ids : await findChangedProductIds(ctx, factorsByProduct);
+  const importIds = changedIds.length > 0 ? await findImportIds(ctx, changedIds) : [];
+  if (importIds.length === 0) {
+    await lockProducts(ctx, ids);
+    await write();
+    return;
+  }
+
+  await lockStock(ctx);
   if (isCorrection) await unfreezeCostFactors(ctx, changedIds);
   else await freezeCostFactors(ctx, changedIds);
-  await update();
-  if (importIds.length > 0) await revalueReceipts(ctx, { importIds });
+  await write();
+  await revalueReceipts(ctx, { importIds });
 }
 
 export async function createProduct(ctx: Context, input: InputOf<"createProduct">): Promise<Saved> {
@@ -90,24 +95,27 @@ export async function updateProduct(
   ctx: Context,
   { isCorrection, ...product }: InputOf<"updateProduct">,
 ): Promise<Saved> {
-  const { id, dutyPct, cartonKg } = product;
   await assertPhotos(ctx, product);
-  await updateAndRevalue(ctx, { ids: [id], dutyPct, cartonKg, isCorrection }, () =>
-    updateVersioned(ctx, "products", product),
-  );
-  return { id };
+  await updateAndRevalue(ctx, {
+    factorsByProduct: indexById([product]),
+    isCorrection,
+    write: () => updateVersioned(ctx, "products", product),
+  });
+  return { id: product.id };
 }
 
 export function updateProducts(ctx: Context, input: InputOf<"updateProducts">): Promise<void> {
   const { ids, ...changes } = input;
-  return updateAndRevalue(ctx, input, async () => {
+  async function write(): Promise<void> {
     const { numUpdatedRows } = await ctx.db
       .updateTable("products")
       .set((eb) => ({ ...changes, version: eb("version", "+", 1) }))
       .where("id", "=", anyOf(ids))
       .executeTakeFirstOrThrow();
     if (numUpdatedRows < new Set(ids).size) throw new AppError("not_found");
-  });
+  }
+  const factorsByProduct = new Map(ids.map((id) => [id, changes]));
+  return updateAndRevalue(ctx, { factorsByProduct, write });
 }
 
 export interface ProductRow extends Omit<
@@ -128,10 +136,9 @@ export async function saveProductRows(
   ctx: Context,
   { created, updated }: RowChanges<ProductRow>,
 ): Promise<void> {
-  const changedIds = await findChangedProductIds(ctx, indexById(updated));
-  const importIds = await findImportIds(ctx, changedIds);
-  await freezeCostFactors(ctx, changedIds);
-  await updateRows(ctx, "products", incrementVersions(updated));
+  await updateAndRevalue(ctx, {
+    factorsByProduct: indexById(updated),
+    write: () => updateRows(ctx, "products", incrementVersions(updated)),
+  });
   await insertRows(ctx, "products", created);
-  if (importIds.length > 0) await revalueReceipts(ctx, { importIds });
 }
