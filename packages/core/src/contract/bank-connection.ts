@@ -4,7 +4,7 @@ import { defineEndpoints } from "./endpoint";
 import { Code, LanguageCode, LongText, NoInput, NoOutput } from "./fields";
 
 /** `refused`: the bank rejects the credentials. `unavailable`: the last sync failed otherwise. */
-export const CONNECTION_STATUSES = ["syncing", "synced", "refused", "unavailable"] as const;
+const CONNECTION_STATUSES = ["syncing", "synced", "refused", "unavailable"] as const;
 
 export const BankProviderDetails = z.object({
   name: z.string(),

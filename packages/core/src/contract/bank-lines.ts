@@ -24,7 +24,7 @@ import { definePage, PageQuery } from "./paging";
 export const BANK_LINE_STATUSES = ["unmatched", "matched", "set_aside"] as const;
 
 /** `available`: the bank names a proof, which is copied when the line is matched or on request. */
-export const PROOF_STATUSES = ["none", "available", "pending", "failed", "stored"] as const;
+const PROOF_STATUSES = ["none", "available", "pending", "failed", "stored"] as const;
 
 const LineIds = z.array(Id).min(1).max(LIMITS.selectionSize);
 

@@ -32,7 +32,7 @@ export const ContainerNumber = Code.overwrite(normalizeContainerNumber).regex(
   toIssue("invalid_container_number"),
 );
 
-export const VesselImo = Code.overwrite((text) => text.replace(/imo|[\s:.-]/gi, "")).regex(
+const VesselImo = Code.overwrite((text) => text.replace(/imo|[\s:.-]/gi, "")).regex(
   /^\d{7}$/,
   toIssue("invalid_imo"),
 );

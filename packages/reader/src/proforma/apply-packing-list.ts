@@ -61,7 +61,7 @@ export function mergePackingList(
 }
 
 /** A packing list's line in the priced unit of `line`: 600 pieces a carton are 50 dozen. */
-export function convertPacking(
+function convertPacking(
   packingLine: ProformaLine,
   line: Pick<ProformaLine, "unit" | "piecesPerUnit">,
 ): LinePacking {

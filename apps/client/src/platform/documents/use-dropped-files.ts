@@ -1,7 +1,5 @@
 import type { DroppedFilesOptions } from "./dropped-files";
 
-export { createTextFile } from "./text-file";
-
 /** Phones have no drop target, and paste only into a text field: see `createTextFile`. */
 export function useDroppedFiles(_options: DroppedFilesOptions): { isDragging: boolean } {
   return { isDragging: false };

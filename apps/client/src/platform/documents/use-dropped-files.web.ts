@@ -4,8 +4,6 @@ import type { DroppedFilesOptions } from "./dropped-files";
 import { createTemporaryFile } from "./temporary-file.web";
 import { createTextFile } from "./text-file";
 
-export { createTextFile };
-
 /** Receives files dropped on the window, and files or spreadsheet rows pasted outside a field. */
 export function useDroppedFiles({ enabled, onFiles }: DroppedFilesOptions): {
   isDragging: boolean;
