@@ -37,12 +37,15 @@ function getReference({ operation_type: type, reference, label }: Transaction): 
 }
 
 export function toProvidedAccount(account: Account): ProvidedAccount {
+  const { id, currency, balance, balance_cents: cents } = account;
+  if (!currency) throw new Error("Qonto sent an account without its currency");
+  const hasBalance = typeof balance === "number" && typeof cents === "number";
   return {
-    id: account.id,
+    id,
     name: account.name || "Qonto",
-    currency: account.currency,
+    currency,
     accountNumber: account.iban || null,
-    balance: toAmount(account.balance_cents, account.balance),
+    balance: hasBalance ? toAmount(cents, balance) : null,
   };
 }
 
@@ -51,7 +54,7 @@ export function toProvidedLine(transaction: Transaction): ProvidedLine {
   const foreignAmount = getForeignAmount(transaction);
   const instant = new Date(transaction.settled_at ?? transaction.emitted_at);
   return {
-    id: transaction.transaction_id,
+    id: transaction.transaction_id || transaction.id,
     status: LINE_STATUSES[transaction.status],
     date: toCalendarDate(instant, BANK_TIME_ZONE),
     amount: transaction.side === "debit" ? `-${amount}` : amount,
@@ -60,7 +63,7 @@ export function toProvidedLine(transaction: Transaction): ProvidedLine {
     counterparty: transaction.label,
     foreignAmount,
     foreignCurrency: foreignAmount === null ? null : transaction.local_currency,
-    // A fee is a transaction of its own, and the rate follows from the two amounts.
+    // A transaction has no field for either. The rate follows from the two amounts.
     fees: null,
     fxRate: null,
     // The attachment's id lasts, where its URL expires.

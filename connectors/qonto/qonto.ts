@@ -5,9 +5,10 @@ import type { z } from "zod";
 import { fetchJson, HttpStatusError } from "../fetch-json";
 import { toProvidedAccount, toProvidedLine } from "./convert-records";
 import {
+  AccountsResponse,
   AttachmentResponse,
-  OrganizationResponse,
   TransactionsResponse,
+  type Account,
   type Transaction,
 } from "./responses";
 
@@ -34,6 +35,18 @@ export function createQontoBank(baseUrl: string): BankProvider {
     });
   }
 
+  /** `GET /v2/organization` lists them too, but does not always give their ids. */
+  async function listAllAccounts(access: BankAccess): Promise<Account[]> {
+    const accounts: Account[] = [];
+    for (let page = 1; ; page++) {
+      const path = `bank_accounts?page=${page}&per_page=${MAX_PAGE_SIZE}`;
+      const response = await fetchResource(access, path, AccountsResponse);
+      accounts.push(...response.bank_accounts);
+      // The documented response has no `meta`.
+      if (response.bank_accounts.length < MAX_PAGE_SIZE) return accounts;
+    }
+  }
+
   async function listTransactions(
     access: BankAccess,
     accountId: string,
@@ -50,14 +63,16 @@ export function createQontoBank(baseUrl: string): BankProvider {
     });
     const transactionsById = new Map<string, Transaction>();
     for (let page = 1; ; page++) {
+      // Qonto's page on pagination gives the parameter both names.
       query.set("page", String(page));
+      query.set("current_page", String(page));
       const path = `transactions?${query.toString()}`;
       const { transactions, meta } = await fetchResource(access, path, TransactionsResponse);
       if (meta.current_page !== page) {
         throw new Error(`Qonto sent page ${meta.current_page} instead of page ${page}`);
       }
       for (const transaction of transactions) {
-        transactionsById.set(transaction.transaction_id, transaction);
+        transactionsById.set(transaction.id, transaction);
       }
       if (meta.next_page === null) return [...transactionsById.values()];
     }
@@ -73,9 +88,8 @@ export function createQontoBank(baseUrl: string): BankProvider {
     async listAccounts(access) {
       if (!HEADER_VALUE_PATTERN.test(getAuthorization(access))) return null;
       try {
-        const { organization } = await fetchResource(access, "organization", OrganizationResponse);
-        return organization.bank_accounts
-          .filter((account) => account.status !== "closed")
+        return (await listAllAccounts(access))
+          .filter((account) => account.status !== "closed" && !account.is_external_account)
           .map(toProvidedAccount);
       } catch (error) {
         if (error instanceof HttpStatusError && error.status === 401) return null;

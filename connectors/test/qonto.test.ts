@@ -4,7 +4,7 @@ import { PDF_BYTES } from "../../apps/server/test/support/builders";
 import { startHttpStub } from "../../apps/server/test/support/http-stub";
 import { countOpenTransactions, replacePort } from "../../apps/server/test/support/ports";
 import { createQontoBank } from "../qonto/qonto";
-import { QONTO_CREDENTIALS, startQontoStub } from "./support/qonto-stub";
+import { ACCOUNT, QONTO_CREDENTIALS, startQontoStub } from "./support/qonto-stub";
 
 const ACCESS = { credentials: QONTO_CREDENTIALS, signal: new AbortController().signal };
 
@@ -67,6 +67,30 @@ test("connecting brings the open accounts and their lines", async ({ server, api
   ]);
 });
 
+test("reads every page of accounts", async () => {
+  const accounts = Array.from({ length: 101 }, (_, index) => ({ ...ACCOUNT, id: `a${index}` }));
+  const { qonto, bank } = await startQonto();
+  qonto.respond = ({ url }) => {
+    const start = (Number(url.searchParams.get("page")) - 1) * 100;
+    return { body: { bank_accounts: accounts.slice(start, start + 100) } };
+  };
+  expect(await bank.listAccounts(ACCESS)).toHaveLength(101);
+});
+
+test.for([
+  [{ balance: "-12.5", balance_cents: -1250 }, "-12.5"],
+  [{ balance: undefined, balance_cents: undefined }, null],
+])("an account with %j has the balance %s", async ([fields, balance]) => {
+  const { qonto, bank } = await startQonto();
+  qonto.respond = () => ({ body: { bank_accounts: [{ ...ACCOUNT, ...fields }] } });
+  expect(await bank.listAccounts(ACCESS)).toMatchObject([{ balance }]);
+});
+
+test("transactions without a transaction_id stay apart", async () => {
+  const lines = await listLines([{ transaction_id: "" }, { transaction_id: "" }]);
+  expect(lines).toMatchObject([{ id: "uuid-0" }, { id: "uuid-1" }]);
+});
+
 test("pending, declined, reversed and zero lines are left out", async ({ server, api }) => {
   const unbooked = ["pending", "declined", "reversed"].map((status) => ({ status }));
   const { bank } = await startQonto([
@@ -117,7 +141,7 @@ test.for(["wrong", "clé €"])("the secret key %s is refused", async (secretKey
   expect(await api.getBankConnection({})).toMatchObject({ status: "refused" });
 });
 
-test.for([{ status: 429 }, { status: 503 }, { body: "" }, { body: { organization: {} } }])(
+test.for([{ status: 429 }, { status: 503 }, { body: "" }, { body: { bank_accounts: [{}] } }])(
   "the response %j is an outage",
   async (response, { server, api }) => {
     const { qonto, bank } = await startQonto();

@@ -2,20 +2,28 @@ import { startHttpStub } from "../../../apps/server/test/support/http-stub";
 
 export const QONTO_CREDENTIALS = { login: "test-imports-1234", secretKey: "qonto-test-secret" };
 
-const ACCOUNT = {
+export const ACCOUNT = {
   id: "account-1",
-  slug: "test-imports-1234-bank-account-1",
   name: "Compte principal",
   iban: "FR7630006000011234567890189",
   currency: "EUR",
   balance: 11000.57,
   balance_cents: 1100057,
   status: "active",
+  main: true,
+  is_external_account: false,
 };
+
+const ACCOUNTS = [
+  ACCOUNT,
+  { ...ACCOUNT, id: "account-2", status: "closed" },
+  { ...ACCOUNT, id: "account-3", is_external_account: true },
+];
 
 function buildTransaction(fields, index: number) {
   const { amount = 0.43, amount_cents: cents = 43 } = fields;
   return {
+    id: `uuid-${index}`,
     transaction_id: `transaction-${index}`,
     status: "completed",
     side: "debit",
@@ -46,6 +54,8 @@ function buildPage(transactions, query: URLSearchParams) {
     meta: {
       current_page: page,
       next_page: page * pageSize < matches.length ? page + 1 : null,
+      prev_page: page > 1 ? page - 1 : null,
+      total_pages: Math.ceil(matches.length / pageSize),
       total_count: matches.length,
       per_page: pageSize,
     },
@@ -60,10 +70,7 @@ export function startQontoStub(transactionFields = [], signUrl?: (id: string) =>
       return { status: 401, body: { errors: [{ code: "unauthorized" }] } };
     }
     if (method !== "GET") return { status: 405 };
-    if (pathname === "/v2/organization") {
-      const accounts = [ACCOUNT, { ...ACCOUNT, id: "account-2", status: "closed" }];
-      return { body: { organization: { bank_accounts: accounts } } };
-    }
+    if (pathname === "/v2/bank_accounts") return { body: { bank_accounts: ACCOUNTS } };
     if (pathname === "/v2/transactions" && searchParams.get("bank_account_id") === ACCOUNT.id) {
       return { body: buildPage(transactions, searchParams) };
     }
