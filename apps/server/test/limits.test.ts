@@ -3,11 +3,12 @@ import { once } from "node:events";
 import { request } from "node:http";
 import { deflateSync } from "node:zlib";
 import { endpoints } from "@iom/core/contract/api";
-import { DAY_MS, HOUR_MS } from "@iom/core/dates";
+import { DAY_MS, HOUR_MS, MINUTE_MS } from "@iom/core/dates";
 import { LIMITS } from "@iom/core/limits";
 import { zipSync } from "fflate";
-import { describe, expect } from "vitest";
+import { describe, expect, onTestFinished, vi } from "vitest";
 import { connectApi } from "../../../dev/api-session";
+import { LinkReadLimit } from "../src/http/link-read-limit";
 import { prepareSampleRequest } from "./samples/sample-requests";
 import { test } from "./support/api-test";
 import { addFile } from "./support/builders";
@@ -73,6 +74,43 @@ describe("a link at its limit", () => {
     await exhaustLink({ server, company });
     const input = await prepareSampleRequest("setRestockWatch", api, {});
     await expect(api.setRestockWatch(input)).resolves.toBeDefined();
+  });
+});
+
+test("a read through a link is refused past its rate", async ({ api }) => {
+  const input = await prepareSampleRequest("getCatalogue", api, {});
+  const maximum = vi.spyOn(LIMITS, "linkReadsPerMinute", "get").mockReturnValue(1);
+  onTestFinished(() => maximum.mockRestore());
+
+  // Three, because the window may end between two of them.
+  const reads = await Promise.allSettled([1, 2, 3].map(() => api.getCatalogue(input)));
+
+  expect(reads.map((read) => read.reason?.code)).toContain("rate_limited");
+});
+
+describe("a client at its limit of reads", () => {
+  function exhaustReads() {
+    const clock = { nowMs: Date.UTC(2026, 0, 1), now: () => new Date(clock.nowMs) };
+    const limit = new LinkReadLimit(clock);
+    const countRead = (ip = "192.0.2.1", token = "a") =>
+      limit.countRequest(endpoints.getCatalogue, { ip, params: { token } });
+    for (let count = 0; count < LIMITS.linkReadsPerMinute; count++) countRead();
+    return { clock, countRead };
+  }
+
+  test("is refused until the minute ends", () => {
+    const { clock, countRead } = exhaustReads();
+    expect(() => countRead()).toThrow(expect.objectContaining({ code: "rate_limited" }));
+    clock.nowMs += MINUTE_MS;
+    expect(() => countRead()).not.toThrow();
+  });
+
+  test("does not block the link's other clients", () => {
+    expect(() => exhaustReads().countRead("192.0.2.2")).not.toThrow();
+  });
+
+  test("can still read another link", () => {
+    expect(() => exhaustReads().countRead("192.0.2.1", "b")).not.toThrow();
   });
 });
 

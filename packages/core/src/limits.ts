@@ -21,6 +21,7 @@ export const LIMITS = {
   numberTextLength: 64,
   credentialFieldCount: 10,
   linkWritesPerHour: 2000,
+  linkReadsPerMinute: 3000,
   mailsPerCompanyPerDay: 1000,
   logoSidePixels: 1200,
   documentPageCount: 30,

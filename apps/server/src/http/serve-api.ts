@@ -9,6 +9,7 @@ import type { Services } from "../context";
 import { routes } from "../features/routes";
 import { sendDownload } from "./downloads";
 import { createEndpointRunner, type AnyHandler } from "./endpoint-runner";
+import { LinkReadLimit } from "./link-read-limit";
 import { buildOpenApiDocument } from "./openapi";
 import { assertBodyShape, buildBodyOptions, limitLinkWrites } from "./request-limits";
 
@@ -33,6 +34,7 @@ export function serveApi(services: Services): FastifyPluginAsync {
     });
     server.addHook("preValidation", async (request) => assertBodyShape(request.body));
 
+    const linkReadLimit = new LinkReadLimit(services.ports.clock);
     for (const name of ENDPOINT_NAMES) {
       const endpoint: Endpoint = endpoints[name];
       const handler = limitLinkWrites(endpoint, routes[name] as AnyHandler);
@@ -42,6 +44,7 @@ export function serveApi(services: Services): FastifyPluginAsync {
         url: endpoint.path,
         ...buildBodyOptions(endpoint, services),
         async handler(request, reply) {
+          linkReadLimit.countRequest(endpoint, request);
           const output = await runEndpoint({ services, request, reply });
           if (endpoint.isStreamed) return reply;
           return endpoint.output === Download ? sendDownload(reply, output as Download) : output;
