@@ -154,6 +154,21 @@ test("an account fed by files is connected from its last line on", async ({ serv
   expect(await listLines(api)).toMatchObject([{ date: getDate(-3), amount: "7.00" }, {}]);
 });
 
+test("a sync does not repeat a line that a file worded differently", async ({ server, api }) => {
+  const bankAccountId = await addBankAccount(api, { accountNumber: "FR7630006000" });
+  const lines = [buildBankLine({ id: "9001", reference: "VIR SEPA DUPONT" })];
+  await api.importBankLines({ bankAccountId, format: "ofx", lines });
+  const bank = createTestBank([], {
+    listAccounts: async () => [{ ...BANK_ACCOUNT_FIELDS, id: "a", accountNumber: "FR7630006000" }],
+    listLines: async () => [buildBankLine({ id: "t-1", reference: "Facture 12" })],
+  });
+
+  await connectBank(server, api, bank);
+
+  expect(await api.getBankConnection({})).toMatchObject({ status: "synced" });
+  expect(await listLines(api)).toMatchObject([{ reference: "VIR SEPA DUPONT" }]);
+});
+
 test("confirming a match copies the bank's proof onto the payment", async ({ server, api }) => {
   const id = await addImport(api, { ref: "PI-7" });
   await connectBank(server, api, createTestBank([TRANSFER]));

@@ -129,6 +129,8 @@ export const bankAccountEndpoints = defineEndpoints({
     bodyLimitBytes: LIMITS.statementBodyBytes,
     input: z.object({
       bankAccountId: Id,
+      /** Any stable name, such as "ofx". Lines of two formats are compared without their wording. */
+      format: optional(Name),
       lines: z.array(BankLineFields).min(1).max(LIMITS.statementLineCount),
     }),
     output: z.object({ addedLineCount: z.int() }),

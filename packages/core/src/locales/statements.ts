@@ -63,8 +63,7 @@ export const statements = defineMessages({
     currentAccount: "Current account",
     numberedAccount: "Account {{digits}}",
     otherAccount: "The file is for another account: {{accountNumber}}.",
-    connectedAccount:
-      "This account is synced. Import only earlier dates, or lines may be repeated.",
+    connectedAccount: "This account is synced. The lines that it already has are left out.",
     importLines_one: "Import {{count, number}} line",
     importLines_other: "Import {{count, number}} lines",
     added_one: "{{count, number}} new",
@@ -140,8 +139,7 @@ export const statements = defineMessages({
     currentAccount: "Compte courant",
     numberedAccount: "Compte {{digits}}",
     otherAccount: "Le fichier concerne un autre compte : {{accountNumber}}.",
-    connectedAccount:
-      "Ce compte est synchronisé. N’importez que des dates antérieures, pour éviter les doublons.",
+    connectedAccount: "Ce compte est synchronisé. Les opérations déjà présentes sont ignorées.",
     importLines_one: "Importer {{count, number}} opération",
     importLines_other: "Importer {{count, number}} opérations",
     added_one: "{{count, number}} nouvelle opération",

@@ -24,6 +24,8 @@ import { readTable } from "./table/read-table";
 import { readCsvRows, readSheetRows } from "./table/rows";
 
 export interface Statement {
+  /** The same for two files that word a line alike. */
+  format: string;
   accounts: AccountStatement[];
   /** Null unless the file is CSV or a workbook. */
   table: TablePreview | null;
@@ -35,11 +37,11 @@ export type StatementReading =
 
 const SIGNATURE_LENGTH = 8 * 1024;
 
-const EXCHANGE_FORMATS: [signature: RegExp, read: (text: string) => AccountStatement[]][] = [
-  [/<(\w+:)?BkToCstmr/, readCamt],
-  [/<OFX[\s>]/i, readOfx],
-  [/^ *:25P?:[^]*^ *:(60[FM]|61|34F):/m, readMt940],
-  [/^\s*01\d{5}[^\n;\t]{27}\d{6}.{50}\d{13}[{}A-R]/, readCfonb],
+const EXCHANGE_FORMATS = [
+  { name: "camt", signature: /<(\w+:)?BkToCstmr/, read: readCamt },
+  { name: "ofx", signature: /<OFX[\s>]/i, read: readOfx },
+  { name: "mt940", signature: /^ *:25P?:[^]*^ *:(60[FM]|61|34F):/m, read: readMt940 },
+  { name: "cfonb", signature: /^\s*01\d{5}[^\n;\t]{27}\d{6}.{50}\d{13}[{}A-R]/, read: readCfonb },
 ];
 
 function readSheets(sheets: TableRow[][], answers: StatementAnswers): Statement {
@@ -49,17 +51,20 @@ function readSheets(sheets: TableRow[][], answers: StatementAnswers): Statement 
   const tables = (titled.length > 0 ? titled : layouts).map((layout) =>
     answers.columns ? applyChoice(layout, answers.columns) : layout,
   );
+  const table = tables[0] ? previewTable(tables[0]) : null;
   return {
+    // A bank may offer several tables, each with its own wording.
+    format: `table ${table?.columns.length} ${JSON.stringify(table?.choice)}`,
     accounts: tables.flatMap((layout) => readTable(layout, answers)),
-    table: tables[0] ? previewTable(tables[0]) : null,
+    table,
   };
 }
 
 function readByFormat(bytes: Uint8Array, answers: StatementAnswers): Statement {
   const text = decodeText(bytes).replace(/\r\n?/g, "\n");
   const header = text.slice(0, SIGNATURE_LENGTH);
-  const readAccounts = EXCHANGE_FORMATS.find(([signature]) => signature.test(header))?.[1];
-  if (readAccounts) return { accounts: readAccounts(text), table: null };
+  const exchange = EXCHANGE_FORMATS.find(({ signature }) => signature.test(header));
+  if (exchange) return { format: exchange.name, accounts: exchange.read(text), table: null };
 
   const format = inspectFile(bytes);
   if (format === "workbook") return readSheets(readSheetRows(bytes), answers);

@@ -25,6 +25,7 @@ import { StatementLines, StatementTotals } from "./statement-preview";
 const Destination = z.object({ bankAccountId: Id, newAccount: optional(BankAccountFields) });
 
 interface AccountImportProps extends ScreenProps {
+  format: string;
   statement: AccountStatement;
   /** Null when the file names none: the lines are then in the chosen account's currency. */
   printedCurrency: Currency | null;
@@ -34,7 +35,7 @@ interface AccountImportProps extends ScreenProps {
 
 /** The preview of one account's lines, with the choice of the account that they go to. */
 export function AccountImport(props: AccountImportProps): ReactNode {
-  const { statement, printedCurrency, accounts, onImported, children, ...screen } = props;
+  const { format, statement, printedCurrency, accounts, onImported, children, ...screen } = props;
   const { accountNumber } = statement;
   const { t } = useTranslation();
   const { isWide } = useTheme();
@@ -70,7 +71,7 @@ export function AccountImport(props: AccountImportProps): ReactNode {
       await writes.createBankAccount({ ...newAccount, id: bankAccountId });
     // Not through the outbox, which returns no response: the file is still there to pick again.
     const lines = statement.lines.map((line) => ({ ...line, currency }));
-    const { addedLineCount } = await api.importBankLines({ bankAccountId, lines });
+    const { addedLineCount } = await api.importBankLines({ bankAccountId, format, lines });
     await refreshQueries();
     onImported(addedLineCount);
   }

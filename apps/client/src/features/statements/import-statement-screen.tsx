@@ -102,7 +102,7 @@ export function ImportStatementScreen(): ReactNode {
     );
   }
 
-  const { accounts, table } = reading.statement;
+  const { format, accounts, table } = reading.statement;
   const columnsAction = table && {
     label: t("statements.changeColumns"),
     onPress: () => askColumns(table),
@@ -112,6 +112,7 @@ export function ImportStatementScreen(): ReactNode {
       title={title}
       subtitle={file.name}
       actions={[otherFileAction, columnsAction]}
+      format={format}
       statements={accounts.filter(({ lines }) => lines.length > 0)}
     />
   );

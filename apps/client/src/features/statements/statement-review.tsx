@@ -13,11 +13,16 @@ import { Tabs } from "../../ui/tabs";
 import { AccountImport } from "./account-import";
 
 interface StatementReviewProps extends Omit<ScreenProps, "children"> {
+  format: string;
   statements: readonly AccountStatement[];
 }
 
 /** Imports the accounts of a file one after the other. */
-export function StatementReview({ statements, ...screen }: StatementReviewProps): ReactNode {
+export function StatementReview({
+  format,
+  statements,
+  ...screen
+}: StatementReviewProps): ReactNode {
   const { t } = useTranslation();
   const { goBack } = useScreenPosition();
   const accounts = useUncachedQuery("listBankAccounts", {});
@@ -70,6 +75,7 @@ export function StatementReview({ statements, ...screen }: StatementReviewProps)
     <AccountImport
       key={index}
       {...screen}
+      format={format}
       statement={statement}
       printedCurrency={currency}
       accounts={accounts.data}

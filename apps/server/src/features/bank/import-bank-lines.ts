@@ -13,6 +13,12 @@ export interface IncomingLine extends BankLineFields {
   proofUrl?: string | null;
 }
 
+interface IncomingStatement {
+  bankAccountId: string;
+  format?: string | null;
+  lines: readonly IncomingLine[];
+}
+
 function assertLinesFit(lines: readonly BankLineFields[], currency: Currency): void {
   for (const [index, line] of lines.entries()) {
     if (line.currency !== currency) {
@@ -24,7 +30,7 @@ function assertLinesFit(lines: readonly BankLineFields[], currency: Currency): v
 
 export async function importBankLines(
   ctx: Context,
-  { bankAccountId, lines }: { bankAccountId: string; lines: readonly IncomingLine[] },
+  { bankAccountId, format = null, lines }: IncomingStatement,
 ): Promise<OutputOf<"importBankLines">> {
   // The lock makes a concurrent import of the same statement see these lines.
   const { currency } = await ctx.db
@@ -38,18 +44,21 @@ export async function importBankLines(
   const storedLines = await ctx.db
     .selectFrom("bankLines")
     .select(["externalId as id", "date", "amount", "reference", "counterparty"])
+    .select((eb) => eb.fn.coalesce("proofProvider", "statementFormat").as("source"))
     .where("bankAccountId", "=", bankAccountId)
     .where("date", "=", anyOf([...new Set(lines.map((line) => line.date))]))
     .execute();
-  const newLines = selectNewLines(lines, storedLines);
+  const incomingLines = lines.map((line) => ({ ...line, source: line.proofProvider ?? format }));
+  const newLines = selectNewLines(incomingLines, storedLines);
 
   await insertRows(
     ctx,
     "bankLines",
-    newLines.map(({ id, ...line }) => ({
+    newLines.map(({ id, source: _source, ...line }) => ({
       ...line,
       bankAccountId,
       externalId: id,
+      statementFormat: format,
       amount: toMoneyString(line.amount, currency),
     })),
   );

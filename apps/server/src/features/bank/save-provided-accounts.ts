@@ -36,7 +36,7 @@ function hasSameNumber(stored: StoredAccount, provided: CheckedAccount): boolean
 
 /**
  * Creates the accounts that the bank lists, or connects those that files have fed so far. These
- * resume at their last line, since a file words the earlier ones differently.
+ * resume at their last line.
  */
 export async function saveProvidedAccounts(
   ctx: Context,

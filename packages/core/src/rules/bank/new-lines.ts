@@ -2,6 +2,7 @@ import { groupBy } from "../../collections";
 import type { CalendarDate } from "../../dates";
 import { toDecimal, type DecimalString } from "../../money/decimal";
 import { toComparisonKey } from "../../text";
+import { listRewordedLines } from "./reworded-lines";
 
 export interface LineIdentity {
   /** The bank's own id. Some banks repeat one, so it counts only within a date and an amount. */
@@ -10,6 +11,8 @@ export interface LineIdentity {
   amount: DecimalString;
   reference: string;
   counterparty: string | null;
+  /** The statement's format, or the bank connection. Ids and wording compare only within one. */
+  source: string | null;
 }
 
 function getGroupKey(line: LineIdentity): string {
@@ -32,9 +35,23 @@ const PAIRINGS: Record<"getStoredKey" | "getIncomingKey", (line: LineIdentity) =
     { getStoredKey: getTextKey, getIncomingKey: (line) => (line.id ? null : getTextKey(line)) },
   ];
 
+/** `lines` less one for each of `stored` that another source gave with the same date and amount. */
+function removeRewordedLines<Line extends LineIdentity>(
+  lines: readonly Line[],
+  stored: Iterable<LineIdentity>,
+): Line[] {
+  const storedGroups = groupBy(stored, getGroupKey);
+  const rewordedLines = new Set(
+    [...groupBy(lines, getGroupKey)].flatMap(([key, group]) =>
+      listRewordedLines(group, storedGroups.get(key) ?? []),
+    ),
+  );
+  return lines.filter((line) => !rewordedLines.has(line));
+}
+
 /**
  * The `incoming` lines that are not stored yet. A stored line accounts for one incoming line at
- * most, so two identical payments both stay. Lines with different bank ids are never the same.
+ * most, so two identical payments both stay.
  */
 export function selectNewLines<Line extends LineIdentity>(
   incoming: readonly Line[],
@@ -55,5 +72,5 @@ export function selectNewLines<Line extends LineIdentity>(
       return !storedLine;
     });
   }
-  return newLines;
+  return removeRewordedLines(newLines, unpaired);
 }

@@ -107,6 +107,7 @@ export const bankTables: Tables = {
       currency: INTERNAL,
       foreign_currency: INTERNAL,
       external_id: INTERNAL,
+      statement_format: INTERNAL,
     },
   },
   exchange_rates: {
