@@ -58,10 +58,12 @@ export function buildChangeCondition({ kind, action }: Partial<ActivityFilters>)
   return joinConditions(conditions);
 }
 
+/** Jobs and links have no user, which is the predicate of an index. */
 function buildActorCondition(actor: string): Condition {
-  if (JOB_ACTORS.some((job) => job === actor)) return sql`actor = ${actor}`;
-  if (LINK_KINDS.some((kind) => kind === actor))
-    return sql`starts_with(actor, ${`${actor} link `})`;
+  if (JOB_ACTORS.some((job) => job === actor)) return sql`user_id is null and actor = ${actor}`;
+  if (LINK_KINDS.some((kind) => kind === actor)) {
+    return sql`user_id is null and starts_with(actor, ${`${actor} link `})`;
+  }
   return sql`user_id = ${actor}`;
 }
 

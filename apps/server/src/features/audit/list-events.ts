@@ -48,14 +48,11 @@ export async function listEvents(ctx: Context, query: EventQuery): Promise<Page<
   const recordIds = recordId ? await listRecordIds(ctx, recordId) : null;
   // A record's history includes its parts, which are of other kinds.
   const changeCondition = buildChangeCondition(recordIds ? { action } : query);
-  const condition = joinConditions([
-    changeCondition,
-    buildEventCondition(ctx, query),
-    offset === 0 ? sql`true` : sql`event_id <= ${offset}`,
-  ]);
+  const condition = joinConditions([changeCondition, buildEventCondition(ctx, query)]);
+  const search = { condition, offset, limit: limit + 1 };
   const foundIds = recordIds
-    ? await findRecordEventIds(ctx, recordIds, condition, limit + 1)
-    : await findCompanyEventIds(ctx, condition, limit + 1);
+    ? await findRecordEventIds(ctx, recordIds, search)
+    : await findCompanyEventIds(ctx, search);
   const eventIds = foundIds.slice(0, limit);
 
   const isMatch = recordIds

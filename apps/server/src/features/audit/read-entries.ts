@@ -49,22 +49,31 @@ export async function listRecordIds(ctx: Context, id: string): Promise<string[]>
   return [id, ...rows.map((row) => row.id)];
 }
 
+interface EventSearch {
+  condition: Condition;
+  /** The event with which the page starts. Zero is the latest. */
+  offset: number;
+  limit: number;
+}
+
 /** `condition` must keep to the columns of `audit_entries_statements_idx`, for an index-only scan. */
 export async function findCompanyEventIds(
   ctx: Context,
-  condition: Condition,
-  limit: number,
+  { condition, offset, limit }: EventSearch,
 ): Promise<number[]> {
+  const firstTime = sql`(select at from audit_entries where event_id = ${offset} limit 1)`;
+  const isOnPage = offset === 0 ? sql`true` : sql`(at, event_id) <= (${firstTime}, ${offset})`;
   const { rows } = await sql<{ eventId: number }>`
     select event_id
     from (
-      select distinct event_id from audit_entries where starts_statement and ${condition}
-      order by event_id desc
+      select distinct at, event_id from audit_entries
+      where starts_statement and ${condition} and ${isOnPage}
+      order by at desc, event_id desc
     ) candidate, lateral (
       select from audit_entries
       where event_id = candidate.event_id and ${condition} and ${buildReadableCondition(ctx)} limit 1
     ) readable
-    order by event_id desc limit ${limit}
+    order by at desc, event_id desc limit ${limit}
   `.execute(ctx.db);
   return rows.map((row) => row.eventId);
 }
@@ -72,15 +81,15 @@ export async function findCompanyEventIds(
 export async function findRecordEventIds(
   ctx: Context,
   recordIds: readonly string[],
-  condition: Condition,
-  limit: number,
+  { condition, offset, limit }: EventSearch,
 ): Promise<number[]> {
+  const isOnPage = offset === 0 ? sql`true` : sql`event_id <= ${offset}`;
   const isReadable = buildReadableCondition(ctx);
   // One ordered index scan per id and column, so that a long history is never read whole.
   const scans = RECORD_COLUMNS.map(
     (column) => sql`(
       select distinct event_id from audit_entries
-      where ${column} = filed.id and ${condition} and ${isReadable}
+      where ${column} = filed.id and ${condition} and ${isOnPage} and ${isReadable}
       order by event_id desc limit ${limit}
     )`,
   );

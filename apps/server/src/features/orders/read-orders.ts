@@ -80,7 +80,7 @@ export async function listOrders(ctx: Context, query: Query): Promise<Page<Order
     .$if(query.storeId !== null, (builder) => builder.where("storeId", "=", query.storeId))
     .where(await buildSearchCondition(ctx, query.search, "storeOrders", store))
     .orderBy(SORT_COLUMNS[query.sort], getSortDirection(query))
-    .orderBy("seq", "desc");
+    .orderBy("seq", query.sort === "deliveryDate" ? query.direction : "desc");
   const page = await fetchPage(rows, query);
   const orders = await addOrderLines(ctx, page.items);
   const submitted = orders.filter((order) => order.status === "submitted");

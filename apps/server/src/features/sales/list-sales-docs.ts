@@ -16,8 +16,9 @@ type SalesDocRow = Selectable<SalesDocs> & Pick<SalesDocSummary, "storeName" | "
 /** Still to be paid or refunded. A partial index has this predicate. */
 export const isOpenInvoice = sql<boolean>`(kind = 'invoice' and status = 'sent' and balance <> 0)`;
 
-const isConverted = sql<boolean>`kind = 'quote' and exists (
-  select from sales_docs invoice where source_doc_id = sales_docs.id and status <> 'void'
+// Not EXISTS, which the planner would answer by hashing every document of the company.
+const isConverted = sql<boolean>`kind = 'quote' and (
+  select count(*) > 0 from sales_docs invoice where source_doc_id = sales_docs.id and status <> 'void'
 )`;
 
 const SORT_COLUMNS = {
