@@ -62,7 +62,8 @@ export async function createStores(api: ApiClient): Promise<string[]> {
     language: "en",
     vatNumber: "BE0000000097",
     vatTreatment: "intra_eu",
-    paymentTermDays: 45,
+    paymentTermDays: 30,
+    isEndOfMonthTerm: true,
   });
   return [...storeIds, exemptStore.id];
 }

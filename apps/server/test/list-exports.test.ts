@@ -199,6 +199,8 @@ const ROUND_TRIPS = {
       postalCode: "06000",
       phone: "+33 6 12 34 56 78",
       siret: "73282932000074",
+      isEndOfMonthTerm: true,
+      daysAfterMonthEnd: 10,
     });
     await addStore(api, {
       name: "Laden",

@@ -15,7 +15,7 @@ export type CellType =
   | "amount"
   | "percent"
   | "date"
-  | "days"
+  | "paymentTerm"
   | "country"
   | "currency"
   | "language"
@@ -56,7 +56,7 @@ export const CELL_TYPES = {
   postalCode: "code",
   city: "text",
   priceList: "text",
-  paymentTermDays: "days",
+  paymentTermDays: "paymentTerm",
   contactName: "text",
   phone: "code",
   billingEmail: "text",

@@ -21,6 +21,16 @@ import { ArchiveFilter, definePage, PageQuery } from "./paging";
 
 export const DEFAULT_PAYMENT_TERM_DAYS = 30;
 
+const TermDays = z.int().min(0).max(365);
+
+export const PaymentTermFields = z.object({
+  paymentTermDays: TermDays,
+  /** The due date then moves to the last day of its month. */
+  isEndOfMonthTerm: z.boolean().default(false),
+  /** Added last, in an end-of-month term only. */
+  daysAfterMonthEnd: optional(TermDays),
+});
+
 const StoreDetails = z.object({
   name: Name,
   street: Name,
@@ -41,7 +51,7 @@ const StoreDetails = z.object({
   siret: optional(Siret),
   vatNumber: optional(VatNumber),
   vatTreatment: z.enum(VAT_TREATMENTS).default("domestic"),
-  paymentTermDays: z.int().min(0).max(365),
+  ...PaymentTermFields.shape,
   /** Null uses the default price list. */
   priceListId: optional(Id),
 });

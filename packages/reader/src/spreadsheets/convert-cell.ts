@@ -1,17 +1,12 @@
 import { getMinorUnitDigits, type Currency } from "@iom/core/money/currency";
 import { roundDecimal, UNIT_PRICE_SCALE, type DecimalString } from "@iom/core/money/decimal";
+import { parsePaymentTerm } from "@iom/core/rules/parse-payment-term";
 import type { CellType, RowIssueCode } from "@iom/core/spreadsheets";
 import { isBlankCell, parseDateCell } from "../tabular/cells";
 import { resolveAmount, resolveDate, type Notation } from "../tabular/notation";
 import { CURRENCY_MARK, parseCurrencyMark } from "../text/currencies";
 import { foldText } from "../text/fold-text";
-import {
-  parseCountry,
-  parseCurrency,
-  parseLanguage,
-  parsePaymentTerm,
-  parseVatTreatment,
-} from "./named-values";
+import { parseCountry, parseCurrency, parseLanguage, parseVatTreatment } from "./named-values";
 
 const WEIGHT_SCALE = 3;
 /** A spreadsheet replaces the digits of a number after this many with zeros. */
@@ -94,7 +89,8 @@ const CONVERTERS: Record<CellType, Converter> = {
   amount: (cell, context) => convertMoney(cell, context, getMinorUnitDigits(context.baseCurrency)),
   percent: convertPercent,
   date: convertDate,
-  days: ({ text, number }) => number ?? parsePaymentTerm(text) ?? { error: "invalid_term" },
+  paymentTerm: ({ text, number }) =>
+    number ?? (parsePaymentTerm(text) ? text : { error: "invalid_term" }),
   country: ({ text }) => parseCountry(text) ?? { error: "unknown_country" },
   currency: ({ text }) => parseCurrency(text) ?? { error: "unknown_currency" },
   language: ({ text }) => parseLanguage(text) ?? { error: "unknown_language" },

@@ -4,7 +4,7 @@ import { COUNTRY_CODES, getCountryName } from "@iom/core/locales/countries";
 import type { VatTreatment } from "@iom/core/rules/sales-totals";
 import { findCurrency } from "../tabular/cells";
 import { matchAny } from "../tabular/columns";
-import { foldText, keepAlphanumerics } from "../text/fold-text";
+import { keepAlphanumerics } from "../text/fold-text";
 
 /** What people write besides a country's code and its CLDR names. */
 const COUNTRY_ALIASES = {
@@ -43,11 +43,6 @@ const VAT_TREATMENT_PATTERNS: [VatTreatment, RegExp][] = [
   ["export", matchAny(`.*EXPORT.* HORSUE`)],
 ];
 
-const IMMEDIATE_TERM = matchAny(
-  `(AU)?COMPTANT IMMEDIATE?(PAYMENT)? ARECEPTION.* (DUE)?(UP)?ONRECEIPT`,
-);
-const NET_TERM = /^(?:NET ?)?(\d+) ?(?:J|JRS?|JOURS?|D|DAYS?)?\.?(?: NETS?)?$/;
-
 function findByPattern(patterns: readonly [string, RegExp][], text: string): string | undefined {
   const key = keepAlphanumerics(text);
   return patterns.find(([, pattern]) => pattern.test(key))?.[0];
@@ -67,9 +62,4 @@ export function parseLanguage(text: string): string | undefined {
 
 export function parseVatTreatment(text: string): string | undefined {
   return findByPattern(VAT_TREATMENT_PATTERNS, text);
-}
-
-/** The days of "30 jours" or "Net 45". "30 jours fin de mois" has no fixed number of them. */
-export function parsePaymentTerm(text: string): string | undefined {
-  return IMMEDIATE_TERM.test(keepAlphanumerics(text)) ? "0" : NET_TERM.exec(foldText(text))?.[1];
 }

@@ -105,6 +105,8 @@ export const FIELD_LABEL_KEYS: Record<string, ParseKeys | undefined> = {
   packingListFileKeys: "outbox.fields.packingLists",
   paidOn: "common.date",
   paymentTermDays: "stores.paymentTerm",
+  isEndOfMonthTerm: "stores.endOfMonth",
+  daysAfterMonthEnd: "stores.daysAfterMonthEnd",
   phone: "stores.phone",
   photoFileKey: "products.photo",
   pickupOn: "portCountdowns.pickupOn",

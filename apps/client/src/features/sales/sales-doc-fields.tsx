@@ -1,4 +1,5 @@
 import { QUOTE_VALIDITY_DAYS, type SalesDocFields } from "@iom/core/contract/sales";
+import { describePaymentTerm } from "@iom/core/locales/describe-payment-term";
 import { computeSalesTotals, getLineVatPct, type VatTreatment } from "@iom/core/rules/sales-totals";
 import { memo, useDeferredValue, type ReactNode } from "react";
 import { useWatch } from "react-hook-form";
@@ -84,7 +85,10 @@ export function SalesDocFormFields({
   const storeId = useWatch({ control, name: "storeId" });
   const { data: store } = useQuery("getStore", storeId ? { id: storeId } : null);
   const vatTreatment = store?.vatTreatment ?? "domestic";
-  const count = kind === "quote" ? QUOTE_VALIDITY_DAYS : store?.paymentTermDays;
+  const dueOnHint =
+    kind === "quote"
+      ? t("sales.dueOnHint", { count: QUOTE_VALIDITY_DAYS })
+      : store && t("sales.dueOnTermHint", { term: describePaymentTerm(store, t) });
 
   const notesField = (
     <TextField
@@ -110,7 +114,7 @@ export function SalesDocFormFields({
             control={control}
             name="dueOn"
             label={t(`sales.${kind}.dueOn`)}
-            hint={count === undefined ? undefined : t("sales.dueOnHint", { count })}
+            hint={dueOnHint}
           />
         </FieldRow>
       </View>

@@ -7,12 +7,12 @@ import { useLeaveForm } from "../../navigation/use-leave-form";
 import { DateField } from "../../ui/form/date-field";
 import { FieldRow } from "../../ui/form/field";
 import { FormScreen } from "../../ui/form/form-screen";
-import { NumberField } from "../../ui/form/number-field";
 import { RecordField } from "../../ui/form/record-field";
 import { LanguageField } from "../../ui/form/standard-fields";
 import { TextField } from "../../ui/form/text-field";
 import { LoadingScreen } from "../../ui/loading-screen";
 import { Section } from "../../ui/section";
+import { PaymentTermInputs } from "./payment-term-inputs";
 import { StoreAddressFields, StoreTaxFields, useStoreForm } from "./store-form";
 
 function StoreForm({ store }: { store?: Store }): ReactNode {
@@ -79,22 +79,14 @@ function StoreForm({ store }: { store?: Store }): ReactNode {
         <StoreTaxFields control={control} />
       </Section>
       <Section title={t("stores.terms")} isPadded>
-        <FieldRow>
-          <RecordField
-            control={control}
-            name="priceListId"
-            label={t("pricing.one")}
-            source={{ endpoint: "listPriceLists", describe: ({ name }) => ({ label: name }) }}
-            valueText={store?.priceListName ?? t("pricing.default")}
-          />
-          <NumberField
-            control={control}
-            name="paymentTermDays"
-            kind="integer"
-            suffix={t("stores.dayUnit")}
-            label={t("stores.paymentTerm")}
-          />
-        </FieldRow>
+        <RecordField
+          control={control}
+          name="priceListId"
+          label={t("pricing.one")}
+          source={{ endpoint: "listPriceLists", describe: ({ name }) => ({ label: name }) }}
+          valueText={store?.priceListName ?? t("pricing.default")}
+        />
+        <PaymentTermInputs control={control} />
       </Section>
     </FormScreen>
   );

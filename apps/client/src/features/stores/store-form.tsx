@@ -31,6 +31,7 @@ export function useStoreForm({
       country: "FR",
       language,
       paymentTermDays: DEFAULT_PAYMENT_TERM_DAYS,
+      isEndOfMonthTerm: false,
     },
     create: writes.createStore,
     update: writes.updateStore,

@@ -2,6 +2,7 @@ import type { Store } from "@iom/core/contract/stores";
 import { LANGUAGE_NAMES } from "@iom/core/language";
 import { SALES_DOC_KINDS, type SalesDocKind } from "@iom/core/lifecycles/sales-lifecycle";
 import { getCountryName } from "@iom/core/locales/countries";
+import { describePaymentTerm } from "@iom/core/locales/describe-payment-term";
 import { formatSiret } from "@iom/core/rules/legal-identifiers";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -47,9 +48,7 @@ function StoreDetails({ store }: { store: Store }): ReactNode {
       </Fact>
       <Fact label={t("common.language")}>{LANGUAGE_NAMES[store.language]}</Fact>
       <Fact label={t("pricing.one")}>{store.priceListName}</Fact>
-      <Fact label={t("stores.paymentTerm")}>
-        {t("stores.days", { count: store.paymentTermDays })}
-      </Fact>
+      <Fact label={t("stores.paymentTerm")}>{describePaymentTerm(store, t)}</Fact>
     </Section>
   );
 }

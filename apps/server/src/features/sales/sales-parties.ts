@@ -21,6 +21,8 @@ const BUYER_COLUMNS = [
   "language",
   "vatTreatment",
   "paymentTermDays",
+  "isEndOfMonthTerm",
+  "daysAfterMonthEnd",
 ] as const;
 
 export type Seller = Omit<LegalDetails, "mentions"> & { name: string; mentions: Mentions };

@@ -4,6 +4,7 @@ import { QUOTE_VALIDITY_DAYS } from "@iom/core/contract/sales";
 import { addDays, type CalendarDate } from "@iom/core/dates";
 import { createFieldError } from "@iom/core/errors";
 import type { SalesDocKind } from "@iom/core/lifecycles/sales-lifecycle";
+import { computeDueDate } from "@iom/core/rules/payment-terms";
 import { computeSalesTotals } from "@iom/core/rules/sales-totals";
 import type { Context } from "../../context";
 import { issueStock } from "./issue-stock";
@@ -22,8 +23,10 @@ type Draft = Omit<InputOf<"createSalesDoc">, "kind"> & {
 
 function getDueDate(ctx: Context, { kind, dueOn }: Draft, buyer: Buyer): CalendarDate {
   if (dueOn !== null && dueOn < ctx.today) throw createFieldError("dueOn", "date_in_past");
-  const usualDays = kind === "quote" ? QUOTE_VALIDITY_DAYS : buyer.paymentTermDays;
-  return dueOn ?? addDays(ctx.today, usualDays);
+  if (dueOn !== null) return dueOn;
+  return kind === "quote"
+    ? addDays(ctx.today, QUOTE_VALIDITY_DAYS)
+    : computeDueDate(ctx.today, buyer);
 }
 
 /** Prices a quote or an invoice for its store as it is now, then saves or issues it. */

@@ -1,8 +1,8 @@
 import { randomUUID } from "node:crypto";
-import { addDays } from "@iom/core/dates";
 import { toMoneyString } from "@iom/core/money/currency";
 import { sumDecimals, toDecimal, type DecimalString } from "@iom/core/money/decimal";
 import { findCounter } from "@iom/core/rules/number-series";
+import { computeDueDate } from "@iom/core/rules/payment-terms";
 import type { SpreadsheetRow } from "@iom/core/spreadsheets";
 import { sql, type NotNull } from "kysely";
 import type { Context } from "../../context";
@@ -58,7 +58,7 @@ function buildInvoice({ number, store, issuedOn, dueOn, amountDue }: InvoiceRow)
     number,
     storeId: store.id,
     issuedOn,
-    dueOn: dueOn ?? addDays(issuedOn, store.paymentTermDays),
+    dueOn: dueOn ?? computeDueDate(issuedOn, store),
     total: amountDue,
   };
 }

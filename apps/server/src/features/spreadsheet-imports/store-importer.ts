@@ -1,10 +1,16 @@
 import { randomUUID } from "node:crypto";
-import { groupBy } from "@iom/core/collections";
+import { groupBy, listUnique } from "@iom/core/collections";
+import { toIssue } from "@iom/core/contract/field-errors";
 import { Code, CountryCode, Email, LanguageCode, Name } from "@iom/core/contract/fields";
 import { Siret, VatNumber } from "@iom/core/contract/legal-fields";
-import { DEFAULT_PAYMENT_TERM_DAYS, lacksVatNumber, Store } from "@iom/core/contract/stores";
+import {
+  DEFAULT_PAYMENT_TERM_DAYS,
+  lacksVatNumber,
+  PaymentTermFields,
+} from "@iom/core/contract/stores";
+import { parsePaymentTerm } from "@iom/core/rules/parse-payment-term";
 import { VAT_TREATMENTS } from "@iom/core/rules/sales-totals";
-import type { SpreadsheetRow } from "@iom/core/spreadsheets";
+import type { SpreadsheetField, SpreadsheetRow } from "@iom/core/spreadsheets";
 import { z } from "zod";
 import type { Context } from "../../context";
 import { lockAllRows, type RowChanges } from "../../db/records";
@@ -14,11 +20,16 @@ import { saveStoreRows, type StoreRow } from "../stores/save-store";
 import type { Importer, ImportPlan } from "./importer";
 import { removeLeadingZeros, restorePhoneNumber, restorePostalCode } from "./leading-zeros";
 import { mergeValues } from "./merge-values";
-import { createUniqueCheck, fromIntegerText, parseRows, requireFields } from "./parse-rows";
+import { createUniqueCheck, parseRows, requireFields } from "./parse-rows";
 import { preferActive } from "./prefer-active";
 import { loadPriceListPlan } from "./price-list-plan";
 import type { NumberedRow, RowLog } from "./row-log";
 import { createStoreSearch, loadStores, toStoreKey } from "./store-index";
+
+const PaymentTermText = Name.refine(
+  (text) => PaymentTermFields.safeParse(parsePaymentTerm(text)).success,
+  toIssue("invalid"),
+).transform(parsePaymentTerm);
 
 const StoreValues = z.object({
   name: Name,
@@ -27,7 +38,7 @@ const StoreValues = z.object({
   city: Name.optional(),
   country: CountryCode.optional(),
   priceList: Name.optional(),
-  paymentTermDays: fromIntegerText(Store.shape.paymentTermDays).optional(),
+  paymentTermDays: PaymentTermText.optional(),
   contactName: Name.optional(),
   email: Email.optional(),
   phone: Code.optional(),
@@ -73,8 +84,16 @@ function buildStore(row: Row, defaults: StoreDefaults, log: RowLog): StoreRow | 
     vatNumber: null,
     vatTreatment: "domestic",
     paymentTermDays: DEFAULT_PAYMENT_TERM_DAYS,
+    isEndOfMonthTerm: false,
+    daysAfterMonthEnd: null,
     priceListId: null,
   };
+}
+
+/** The column that gives a stored value. */
+function toField(key: Exclude<keyof StoreRow, "id" | "version" | "isArchived">): SpreadsheetField {
+  if (key === "isEndOfMonthTerm" || key === "daysAfterMonthEnd") return "paymentTermDays";
+  return key === "priceListId" ? "priceList" : key;
 }
 
 function hasSamePostalCode({ postalCode }: Row, store: StoreRow): boolean {
@@ -129,10 +148,11 @@ async function planRows(
     if (!base) continue;
     if (!isUnique(row, `${toStoreKey(base.name, base.city)}/${toNameKey(base.street)}`)) continue;
 
-    const { rowNumber, priceList, postalCode, phone, ...values } = row;
+    const { rowNumber, priceList, postalCode, phone, paymentTermDays: term, ...values } = row;
     const country = values.country ?? base.country;
     const { merged, changedKeys } = mergeValues(base, {
       ...values,
+      ...term,
       postalCode: postalCode && restorePostalCode(postalCode, country),
       phone: phone && restorePhoneNumber(phone, country),
       priceListId: priceList && priceLists.resolveId({ rowNumber }, priceList),
@@ -142,10 +162,7 @@ async function planRows(
     if (stored) {
       if (changedKeys.length > 0) changes.updated.push(merged);
       if (stored.isArchived) log.addWarning(row, "name", "archived");
-      log.addExistingRow(
-        row,
-        changedKeys.map((key) => (key === "priceListId" ? "priceList" : key)),
-      );
+      log.addExistingRow(row, listUnique(changedKeys.map(toField)));
     } else {
       const isVatAssumed = country !== defaults.country && row.vatTreatment === undefined;
       if (isVatAssumed) log.addWarning(row, "country", "vat_charged");

@@ -14,7 +14,8 @@ export function loadStores(ctx: Context): Promise<StoreRow[]> {
     .selectFrom("stores")
     .select(["id", "version", "name", "street", "postalCode", "city", "country", "isArchived"])
     .select(["contactName", "email", "phone", "language", "billingEmail", "legalName"])
-    .select(["siret", "vatNumber", "vatTreatment", "paymentTermDays", "priceListId"])
+    .select(["siret", "vatNumber", "vatTreatment", "priceListId"])
+    .select(["paymentTermDays", "isEndOfMonthTerm", "daysAfterMonthEnd"])
     .execute();
 }
 

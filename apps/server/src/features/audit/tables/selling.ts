@@ -132,6 +132,8 @@ export const sellingTables: Tables = {
       vat_number: text("company.details.vatNumber"),
       vat_treatment: choice("stores.vatTreatment", "stores.vatTreatments"),
       payment_term_days: duration("stores.paymentTerm", "days"),
+      is_end_of_month_term: flag("stores.endOfMonth"),
+      days_after_month_end: duration("stores.daysAfterMonthEnd", "days"),
       price_list_id: reference("pricing.one", "price_lists"),
       opens_at: clockTime("audit.fields.opensAt"),
       closes_at: clockTime("addresses.closesAt"),

@@ -1,5 +1,6 @@
 import { getCountryName } from "@iom/core/locales/countries";
 import { LANGUAGE_NAMES } from "@iom/core/language";
+import { describePaymentTerm } from "@iom/core/locales/describe-payment-term";
 import { omitHidden } from "@iom/core/permissions";
 import { getOrderState, getSalesDocState } from "@iom/core/rules/display-states";
 import type { ColumnsByList } from "../list-declaration";
@@ -56,7 +57,7 @@ export const sellingColumns = {
     { field: "city" },
     { field: "country", getCell: ({ country }, { language }) => getCountryName(country, language) },
     { field: "priceListName", heading: "priceList" },
-    { field: "paymentTermDays", type: "number" },
+    { field: "paymentTermDays", getCell: (store, { t }) => describePaymentTerm(store, t) },
     { field: "contactName" },
     { field: "email" },
     { field: "phone" },

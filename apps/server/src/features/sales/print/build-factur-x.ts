@@ -6,7 +6,7 @@ import { computeLineNet, type VatGroup } from "@iom/core/rules/sales-totals";
 import type { XmlElement } from "../../../xml/serialize-xml";
 import type { IssuedDoc, IssuedLine } from "../issued-doc";
 import { buildAddress, buildParty } from "./factur-x-parties";
-import { describeLegalForm, getExemptionReason } from "./legal-texts";
+import { describeMonthEndTerm, describeLegalForm, getExemptionReason } from "./legal-texts";
 
 const NAMESPACE_PREFIX = "urn:un:unece:uncefact:data:standard";
 
@@ -129,6 +129,7 @@ function buildSettlement(doc: IssuedDoc): XmlElement {
     "ram:ApplicableTradeTax": doc.vatGroups.map((group) => buildVatBreakdown(doc, group)),
     // BR-CO-25 wants a due date on a credit note too.
     "ram:SpecifiedTradePaymentTerms": {
+      "ram:Description": describeMonthEndTerm(doc, getTranslator(doc.buyer.language)),
       "ram:DueDateDateTime": buildDate(doc.dueOn ?? doc.issuedOn),
     },
     "ram:SpecifiedTradeSettlementHeaderMonetarySummation": {

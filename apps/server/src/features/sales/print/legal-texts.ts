@@ -1,4 +1,6 @@
+import { describePaymentTerm } from "@iom/core/locales/describe-payment-term";
 import { formatSiret, getSiren } from "@iom/core/rules/legal-identifiers";
+import { computeDueDate } from "@iom/core/rules/payment-terms";
 import type { TFunction } from "i18next";
 import type { IssuedDoc } from "../issued-doc";
 import type { Party, Seller } from "../sales-parties";
@@ -32,4 +34,11 @@ export function getExemptionReason(
   return t(
     `salesPrint.${seller.country === "FR" ? "frenchExemption" : "exemption"}.${vatTreatment}`,
   );
+}
+
+/** Null for a number of days, which the due date says, and for a due date that was typed. */
+export function describeMonthEndTerm(doc: IssuedDoc, t: TFunction): string | null {
+  const { kind, buyer, issuedOn, dueOn } = doc;
+  if (kind !== "invoice" || !buyer.isEndOfMonthTerm) return null;
+  return dueOn === computeDueDate(issuedOn, buyer) ? describePaymentTerm(buyer, t) : null;
 }

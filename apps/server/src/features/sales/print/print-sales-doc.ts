@@ -15,7 +15,7 @@ import {
 import type { Paragraph, PdfWriter } from "../../../pdf/pdf-writer";
 import { loadIssuedDoc, type IssuedDoc, type IssuedLine } from "../issued-doc";
 import { attachFacturX } from "./attach-factur-x";
-import { getExemptionReason, joinTexts } from "./legal-texts";
+import { describeMonthEndTerm, getExemptionReason, joinTexts } from "./legal-texts";
 import { finishLetter, startLetter, writeBankDetails } from "./stationery";
 
 const SIGNATURE_SPACE: Paragraph = ["title", "\n\n"];
@@ -86,6 +86,8 @@ function writeTerms(writer: PdfWriter, doc: IssuedDoc): void {
   writeParagraphs(writer, [["strong", getExemptionReason(doc, t)]]);
   writeParagraphs(writer, [["body", doc.notes]]);
 
+  const term = describeMonthEndTerm(doc, t);
+  writeParagraphs(writer, [["strong", term && t("salesPrint.paymentTerm", { term })]]);
   if (kind === "invoice") {
     writeBankDetails(writer, seller, t("salesPrint.payByTransfer", { reference: number }));
   }
