@@ -7,10 +7,12 @@ const HOST = "127.0.0.1";
 export interface MailInbox extends Inbox {
   smtpUrl: string;
   webUrl: string;
+  /** Prints the subject of each email that arrives from now on. */
+  printSubjects(): void;
   stop(): Promise<void>;
 }
 
-/** An SMTP server that keeps every email for a web page, and prints its subject. */
+/** An SMTP server that keeps every email for a web page. */
 export async function startMailInbox(): Promise<MailInbox> {
   const smtpPort = await getPort({ host: HOST });
   const webPort = await getPort({ host: HOST, port: 1080 });
@@ -26,10 +28,8 @@ export async function startMailInbox(): Promise<MailInbox> {
   const waiters = new Map<string, (mail: { subject: string }) => void>();
   smtp.on("new", (mail) => {
     for (const { address } of mail.to) {
-      const resolve = waiters.get(address);
+      waiters.get(address)?.(mail);
       waiters.delete(address);
-      if (resolve) resolve(mail);
-      else console.log(`Email to ${address}: ${mail.subject}`);
     }
   });
 
@@ -37,6 +37,11 @@ export async function startMailInbox(): Promise<MailInbox> {
     smtpUrl: `smtp://${HOST}:${smtpPort}`,
     webUrl: `http://${HOST}:${webPort}`,
     waitForMail: (address) => new Promise((resolve) => waiters.set(address, resolve)),
+    printSubjects() {
+      smtp.on("new", ({ to, subject }) => {
+        for (const { address } of to) console.log(`Email to ${address}: ${subject}`);
+      });
+    },
     stop: () => maildev.stop(),
   };
 }

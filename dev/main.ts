@@ -54,6 +54,7 @@ await runProcess(async () => {
 
   if (!(await hasDemoCompany(databaseUrl))) await seedDemoCompany({ url: publicUrl, inbox, clock });
   await expo.waitUntilReady();
+  inbox.printSubjects();
 
   console.log(`
   App     ${publicUrl}
