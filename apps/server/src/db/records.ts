@@ -2,6 +2,7 @@ import type { Saved } from "@iom/core/contract/fields";
 import { AppError } from "@iom/core/errors";
 import { sql, type Insertable, type RawBuilder, type Updateable } from "kysely";
 import type { Context } from "../context";
+import { mapBatchesInTimeSlices } from "../time-slices";
 import { renameKeys, toSnakeCase } from "./column-names";
 import type { DB } from "./schema.generated";
 
@@ -89,7 +90,7 @@ export async function updateRows<Table extends TableWith<"id">>(
   // The list of ids gives the planner a row count, which it cannot estimate from JSON.
   await sql`
     update ${sql.table(table)} target set ${sql.join(assignments)}
-    from ${toRecordSet(table, rows)} changes
+    from ${toRecordSet(table, await serializeRows(rows))} changes
     where target.id = changes.id and target.id = any(${rows.map((row) => row.id)})
   `.execute(ctx.db);
 }
@@ -103,7 +104,7 @@ export async function insertRows<Table extends TableWith<"id">>(
   if (!rows[0]) return;
   const columns = sql.join(Object.keys(rows[0]).map((key) => sql.ref(key)));
   await sql`
-    insert into ${sql.table(table)} (${columns}) select ${columns} from ${toRecordSet(table, rows)}
+    insert into ${sql.table(table)} (${columns}) select ${columns} from ${toRecordSet(table, await serializeRows(rows))}
   `.execute(ctx.db);
 }
 
@@ -124,7 +125,13 @@ export function incrementVersions<Row extends { version: number }>(rows: readonl
   return rows.map((row) => ({ ...row, version: row.version + 1 }));
 }
 
-function toRecordSet(table: keyof DB, rows: readonly object[]): RawBuilder<unknown> {
-  const records = renameKeys(rows, toSnakeCase);
-  return sql`json_populate_recordset(null::${sql.table(table)}, ${JSON.stringify(records)})`;
+async function serializeRows(rows: readonly object[]): Promise<string> {
+  const batches = await mapBatchesInTimeSlices(rows, (batch) =>
+    JSON.stringify(renameKeys(batch, toSnakeCase)).slice(1, -1),
+  );
+  return `[${batches.join()}]`;
+}
+
+function toRecordSet(table: keyof DB, json: string): RawBuilder<unknown> {
+  return sql`json_populate_recordset(null::${sql.table(table)}, ${json})`;
 }

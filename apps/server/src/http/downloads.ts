@@ -1,9 +1,9 @@
 import { Readable } from "node:stream";
 import { finished } from "node:stream/promises";
-import { setImmediate } from "node:timers/promises";
 import type { Download } from "@iom/core/contract/files";
 import { encodeExtended } from "content-disposition";
 import type { FastifyReply } from "fastify";
+import { iterateInTimeSlices } from "../time-slices";
 import type { StreamedFile } from "./handler";
 
 /** An attachment in a sandbox cannot run as a page of our origin, whatever its bytes are. */
@@ -19,17 +19,10 @@ export function sendDownload(reply: FastifyReply, download: Download): FastifyRe
   return setAttachmentHeaders(reply, download).send(download.bytes);
 }
 
-async function* yieldBetweenChunks(chunks: StreamedFile["chunks"]): StreamedFile["chunks"] {
-  for await (const chunk of chunks) {
-    if (chunk.length > 0) yield chunk;
-    await setImmediate();
-  }
-}
-
 /** Resolves once `file.chunks` has ended, failed, or stopped because the client left. */
 export async function sendStreamedFile(reply: FastifyReply, file: StreamedFile): Promise<void> {
   if (reply.raw.destroyed) return;
-  const body = Readable.from(yieldBetweenChunks(file.chunks), { objectMode: false });
+  const body = Readable.from(iterateInTimeSlices(file.chunks), { objectMode: false });
   reply.raw.once("close", () => body.destroy());
   body.once("error", (err) => {
     if (reply.raw.destroyed) return;

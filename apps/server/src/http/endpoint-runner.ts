@@ -35,17 +35,17 @@ export function createEndpointRunner(
     return endpoint.output.parse((await handler(ctx, input)) ?? null);
   }
 
-  function readAllowedInput({ request }: PublicContext, { actor }: Scope): unknown {
+  async function readAllowedInput({ request }: PublicContext, { actor }: Scope): Promise<unknown> {
     if (Array.isArray(access)) assertPermissions(actor, access);
-    const input = readRequestInput(endpoint, request);
+    const input = await readRequestInput(endpoint, request);
     figureGuard.assertWritable(actor, input);
     return input;
   }
 
   function runInTransaction(publicContext: PublicContext, scope: RequestScope): Promise<unknown> {
     // Inside `runIdempotently`, so that a change of rights cannot refuse a committed write's repeat.
-    const runHandler = (ctx: Context): Promise<unknown> =>
-      callHandler({ ...ctx, ...scope }, readAllowedInput(publicContext, scope));
+    const runHandler = async (ctx: Context): Promise<unknown> =>
+      callHandler({ ...ctx, ...scope }, await readAllowedInput(publicContext, scope));
     return isWrite(endpoint)
       ? runIdempotently(publicContext, scope, runHandler)
       : runInScope(publicContext.services, scope, runHandler);
@@ -53,7 +53,7 @@ export function createEndpointRunner(
 
   async function callInScope(publicContext: PublicContext, scope: RequestScope): Promise<unknown> {
     if (endpoint.isStreamed) {
-      const input = readAllowedInput(publicContext, scope);
+      const input = await readAllowedInput(publicContext, scope);
       return streamInScope(
         publicContext,
         scope,
@@ -66,14 +66,15 @@ export function createEndpointRunner(
   return async (publicContext) => {
     const { request } = publicContext;
     if (isWrite(endpoint)) getIdempotencyKey(request);
-    if (access === "public") return callHandler(publicContext, readRequestInput(endpoint, request));
+    if (access === "public")
+      return callHandler(publicContext, await readRequestInput(endpoint, request));
     if (isLinkAccess(access)) {
       return callInScope(publicContext, await resolveLink(publicContext, access));
     }
 
     const session = await authenticateRequest(publicContext);
     if (access === "signedIn") {
-      return callHandler({ ...publicContext, session }, readRequestInput(endpoint, request));
+      return callHandler({ ...publicContext, session }, await readRequestInput(endpoint, request));
     }
 
     const { member } = session;

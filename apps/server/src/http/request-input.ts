@@ -2,6 +2,7 @@ import type { Endpoint } from "@iom/core/contract/endpoint";
 import { parseInput } from "@iom/core/contract/field-errors";
 import type { FastifyRequest } from "fastify";
 import { z } from "zod";
+import { parseBulkInput } from "./parse-bulk-input";
 import { ensureStorableText } from "./storable-text";
 
 type Fields = Record<string, unknown>;
@@ -19,17 +20,23 @@ function convertQueryValue(schema: unknown, value: unknown): unknown {
 }
 
 /** Merges query, body and path into the endpoint's one input object, and validates it. */
-export function readRequestInput(endpoint: Endpoint, request: FastifyRequest): Fields {
+export async function readRequestInput(
+  endpoint: Endpoint,
+  request: FastifyRequest,
+): Promise<Fields> {
   const query = Object.entries(request.query as Fields).map(([key, value]) => [
     key,
     convertQueryValue(endpoint.input.shape[key], value),
   ]);
   const body = Buffer.isBuffer(request.body) ? { bytes: request.body } : request.body;
-  const input = parseInput(endpoint.input, {
+  const fields = {
     ...Object.fromEntries(query),
     ...parseInput(RequestBody, body),
     ...(request.params as Fields),
-  });
+  };
+  if (endpoint.bodyLimitBytes !== undefined) return parseBulkInput(endpoint.input, fields);
+
+  const input = parseInput(endpoint.input, fields);
   ensureStorableText(input);
   return input;
 }

@@ -5,6 +5,7 @@ import { Formatter } from "@iom/core/format";
 import type { Language } from "@iom/core/language";
 import { getTranslator } from "@iom/core/locales/translator";
 import type { TFunction } from "i18next";
+import { yieldToEventLoop } from "../time-slices";
 import { loadTypefaces, toPrintableText, type FontWeight, type Typefaces } from "./typefaces";
 
 /** The printed area of an A4 page, in points. The footer goes below `bottom`. */
@@ -102,6 +103,7 @@ export class PdfWriter {
   }
 
   async toDownload(name: string): Promise<Download> {
+    await yieldToEventLoop();
     this.document.end();
     const bytes = new Uint8Array(await buffer(this.document));
     return { name: `${name.replaceAll("/", "-")}.pdf`, contentType: "application/pdf", bytes };

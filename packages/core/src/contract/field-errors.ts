@@ -48,9 +48,11 @@ function toFieldError(issue: z.core.$ZodIssue): FieldError {
 }
 
 /** The first error of each field. `error` must come from a parse with `reportInput`. */
-export function toFieldErrors(error: z.ZodError): FieldErrors {
+export function toFieldErrors(error: z.ZodError, parentPath: PropertyKey[] = []): FieldErrors {
   const fields: FieldErrors = {};
-  for (const issue of error.issues) fields[issue.path.join(".")] ??= toFieldError(issue);
+  for (const issue of error.issues) {
+    fields[[...parentPath, ...issue.path].join(".")] ??= toFieldError(issue);
+  }
   return fields;
 }
 

@@ -2,6 +2,7 @@ import type { Pin } from "@iom/core/contract/addresses";
 import type { Coordinates } from "@iom/core/contract/maps";
 import { sql } from "kysely";
 import type { Context } from "../../context";
+import { mapInTimeSlices } from "../../time-slices";
 import { parseStreet, toTownKey, type PostalAddress } from "./address-text";
 import { findTown, loadNamesakes } from "./towns";
 
@@ -33,24 +34,27 @@ export async function geocodeAddresses(
   addresses: readonly PostalAddress[],
   near: Coordinates | null,
 ): Promise<(Pin | null)[]> {
-  const keyedAddresses = addresses.map(({ street, postalCode, city, country }) => ({
-    street,
-    postalCode,
-    country,
-    townKey: toTownKey(city),
-  }));
+  const keyedAddresses = await mapInTimeSlices(
+    addresses,
+    ({ street, postalCode, city, country }) => ({
+      street,
+      postalCode,
+      country,
+      townKey: toTownKey(city),
+    }),
+  );
   const listNamesakes = await loadNamesakes(keyedAddresses);
-  const queries = keyedAddresses.map((address, index) => {
+  const queries = await mapInTimeSlices(keyedAddresses, (address, index) => {
     const { street, country, townKey } = address;
     const postalCode = address.postalCode?.replace(/\D/g, "") || null;
     const town = findTown(listNamesakes(address), { postalCode, near });
     return {
-      ...parseStreet(street),
       index,
       country,
       town,
       townKey,
       postalCode: postalCode ?? town?.postalPrefix,
+      ...parseStreet(street),
     };
   });
   const streetPins = await findStreetPins(

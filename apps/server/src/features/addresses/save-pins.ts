@@ -4,6 +4,7 @@ import type { Context } from "../../context";
 import { assertExists, updateRows } from "../../db/records";
 import { runAsJob } from "../../jobs/company-scope";
 import type { Job } from "../../jobs/job";
+import { mapInTimeSlices } from "../../time-slices";
 import { rescheduleRounds } from "../rounds/schedule-round";
 import { parseAddressLine, type PostalAddress } from "./address-text";
 import { geocodeAddresses } from "./geocode";
@@ -39,7 +40,10 @@ export async function attachPins<Store extends PostalAddress>(
   stores: readonly Store[],
 ): Promise<(Store & PinColumns)[]> {
   const pins = await geocodeAddresses(ctx, stores, (await getDepot(ctx)).pin);
-  return stores.map((store, index) => ({ ...store, ...toPinColumns(pins[index] ?? null) }));
+  return mapInTimeSlices(stores, (store, index) => ({
+    ...store,
+    ...toPinColumns(pins[index] ?? null),
+  }));
 }
 
 /** Replaces the pin, even one placed by hand: call it when the address has changed. */

@@ -4,6 +4,7 @@ import type { Coordinates } from "@iom/core/contract/maps";
 import { measureDistanceKm } from "@iom/core/geography";
 import { strFromU8, unzipSync } from "fflate";
 import { resolvePackagePath } from "../../package-path";
+import { yieldToEventLoop } from "../../time-slices";
 
 /** An entry per country, with a line `key;postalPrefix;lat;lng` per town. See dev/build-towns.ts. */
 export const TOWNS_PATH = resolvePackagePath("data/towns.zip");
@@ -36,15 +37,20 @@ export async function loadNamesakes(
   const entries = unzipSync(await readFile(TOWNS_PATH), {
     filter: ({ name }) => countries.has(name),
   });
-  const towns = Object.entries(entries).flatMap(([country, bytes]) =>
-    strFromU8(bytes)
-      .split("\n")
-      .filter((line) => line !== "" && townKeys.has(line.slice(0, line.indexOf(";"))))
-      .map((line) => {
-        const [townKey, postalPrefix = "", lat, lng] = line.split(";");
-        return { name: `${country}/${townKey}`, postalPrefix, lat: Number(lat), lng: Number(lng) };
-      }),
-  );
+  const towns = [];
+  for (const [country, bytes] of Object.entries(entries)) {
+    await yieldToEventLoop();
+    for (const line of strFromU8(bytes).split("\n")) {
+      if (line === "" || !townKeys.has(line.slice(0, line.indexOf(";")))) continue;
+      const [townKey, postalPrefix = "", lat, lng] = line.split(";");
+      towns.push({
+        name: `${country}/${townKey}`,
+        postalPrefix,
+        lat: Number(lat),
+        lng: Number(lng),
+      });
+    }
+  }
   const townsByName = groupBy(towns, ({ name }) => name);
   return ({ country, townKey }) => townsByName.get(`${country}/${townKey}`) ?? [];
 }

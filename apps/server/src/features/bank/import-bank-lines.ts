@@ -1,11 +1,13 @@
+import { groupBy } from "@iom/core/collections";
 import type { OutputOf } from "@iom/core/contract/api";
 import type { BankLineFields } from "@iom/core/contract/bank-accounts";
 import { AppError } from "@iom/core/errors";
 import { assertWholeMinorUnits, toMoneyString, type Currency } from "@iom/core/money/currency";
-import { selectNewLines } from "@iom/core/rules/bank/new-lines";
+import { selectNewLines, type LineIdentity } from "@iom/core/rules/bank/new-lines";
 import type { Context } from "../../context";
 import { anyOf } from "../../db/any-of";
 import { insertRows } from "../../db/records";
+import { iterateInTimeSlices, mapInTimeSlices } from "../../time-slices";
 
 /** Only a sync names proofs: the endpoint's schema has no such fields. */
 export interface IncomingLine extends BankLineFields {
@@ -19,13 +21,24 @@ interface IncomingStatement {
   lines: readonly IncomingLine[];
 }
 
-function assertLinesFit(lines: readonly BankLineFields[], currency: Currency): void {
-  for (const [index, line] of lines.entries()) {
-    if (line.currency !== currency) {
-      throw new AppError("bank_currency_differs", { expected: currency, actual: line.currency });
-    }
-    assertWholeMinorUnits(line.amount, currency, `lines.${index}.amount`);
+function assertLineFits(line: BankLineFields, index: number, currency: Currency): void {
+  if (line.currency !== currency) {
+    throw new AppError("bank_currency_differs", { expected: currency, actual: line.currency });
   }
+  assertWholeMinorUnits(line.amount, currency, `lines.${index}.amount`);
+}
+
+/** Lines pair within a date only, so the dates can be compared in time slices. */
+async function findNewLines<Line extends LineIdentity>(
+  incoming: readonly Line[],
+  stored: readonly LineIdentity[],
+): Promise<Line[]> {
+  const storedByDate = groupBy(stored, (line) => line.date);
+  const newLines = new Set<Line>();
+  for await (const [date, lines] of iterateInTimeSlices(groupBy(incoming, (line) => line.date))) {
+    for (const line of selectNewLines(lines, storedByDate.get(date) ?? [])) newLines.add(line);
+  }
+  return incoming.filter((line) => newLines.has(line));
 }
 
 export async function importBankLines(
@@ -39,7 +52,10 @@ export async function importBankLines(
     .where("id", "=", bankAccountId)
     .forNoKeyUpdate()
     .executeTakeFirstOrThrow();
-  assertLinesFit(lines, currency);
+  const incomingLines = await mapInTimeSlices(lines, (line, index) => {
+    assertLineFits(line, index, currency);
+    return { source: line.proofProvider ?? format, ...line };
+  });
 
   const storedLines = await ctx.db
     .selectFrom("bankLines")
@@ -48,19 +64,15 @@ export async function importBankLines(
     .where("bankAccountId", "=", bankAccountId)
     .where("date", "=", anyOf([...new Set(lines.map((line) => line.date))]))
     .execute();
-  const incomingLines = lines.map((line) => ({ ...line, source: line.proofProvider ?? format }));
-  const newLines = selectNewLines(incomingLines, storedLines);
+  const newLines = await findNewLines(incomingLines, storedLines);
 
-  await insertRows(
-    ctx,
-    "bankLines",
-    newLines.map(({ id, source: _source, ...line }) => ({
-      ...line,
-      bankAccountId,
-      externalId: id,
-      statementFormat: format,
-      amount: toMoneyString(line.amount, currency),
-    })),
-  );
+  const rows = await mapInTimeSlices(newLines, ({ id, source: _source, amount, ...line }) => ({
+    bankAccountId,
+    externalId: id,
+    statementFormat: format,
+    amount: toMoneyString(amount, currency),
+    ...line,
+  }));
+  await insertRows(ctx, "bankLines", rows);
   return { addedLineCount: newLines.length };
 }

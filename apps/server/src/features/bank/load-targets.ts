@@ -12,6 +12,7 @@ import {
 } from "@iom/core/rules/bank/match-targets";
 import { computeAmountsDue } from "@iom/core/rules/import-balance";
 import type { Context } from "../../context";
+import { mapInTimeSlices } from "../../time-slices";
 import { loadReferenceRates } from "../rates/load-reference-rates";
 import { TARGET_QUERIES, type TargetRow, type TargetScope } from "./target-queries";
 
@@ -55,13 +56,15 @@ async function loadTargets(
   kinds: readonly MatchKind[],
   scope: TargetScope,
 ): Promise<Target[]> {
-  const targets: Target[] = [];
+  const targets: Target[][] = [];
   for (const kind of kinds) {
     if (!canMatchKind(ctx.actor.permissions, kind)) continue;
     const { rows } = await TARGET_QUERIES[kind](scope).execute(ctx.db);
-    for (const row of rows) targets.push(toTarget(kind, row, ctx.company.baseCurrency));
+    targets.push(
+      await mapInTimeSlices(rows, (row) => toTarget(kind, row, ctx.company.baseCurrency)),
+    );
   }
-  return targets;
+  return targets.flat();
 }
 
 /** The cited targets in any state, by `getTargetKey`. One that is settled has a zero balance. */

@@ -14,6 +14,7 @@ import { sql } from "kysely";
 import type { Context } from "../../context";
 import { fetchPage, getSortDirection } from "../../db/paging";
 import { buildSearchCondition } from "../../db/search";
+import { mapInTimeSlices } from "../../time-slices";
 import { selectStoredFile } from "../files/select-stored-file";
 import { loadCitedTargets, loadOpenTargets, type Target } from "./load-targets";
 import { listMatches } from "./match-rows";
@@ -29,9 +30,9 @@ function isUnmatched(line: LineRow): boolean {
 
 async function addSuggestions(ctx: Context, lines: readonly LineRow[]): Promise<SuggestedLine[]> {
   const suggestMatches = createSuggester(await loadOpenTargets(ctx, lines.filter(isUnmatched)));
-  return lines.map((line) => ({
-    ...line,
+  return mapInTimeSlices(lines, (line) => ({
     suggestions: isUnmatched(line) ? suggestMatches(line) : [],
+    ...line,
   }));
 }
 

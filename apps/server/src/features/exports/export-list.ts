@@ -16,6 +16,7 @@ import type { StreamedFile } from "../../http/handler";
 import { createFigureGuard } from "../../http/hidden-figures";
 import type { Cell } from "../../tabular/table";
 import { writeTable } from "../../tabular/write-table";
+import { mapInTimeSlices } from "../../time-slices";
 import type { CellContext, ColumnsByList, Heading, ListColumn } from "./list-declaration";
 import { toPage } from "./list-items";
 import { auditColumns } from "./lists/audit";
@@ -96,10 +97,10 @@ export async function exportList(
 
   async function* readRows(): AsyncGenerator<Cell[][]> {
     let page = firstPage;
-    yield page.items.map(toRow);
+    yield await mapInTimeSlices(page.items, toRow);
     while (page.nextOffset !== null) {
       page = await readPage(page.nextOffset);
-      yield page.items.map(toRow);
+      yield await mapInTimeSlices(page.items, toRow);
     }
   }
 

@@ -3,6 +3,7 @@ import type { DecimalString } from "@iom/core/money/decimal";
 import { findCounter, type NumberSeries } from "@iom/core/rules/number-series";
 import type { Context } from "../../context";
 import { insertRows, updateRows, type RowChanges } from "../../db/records";
+import { mapInTimeSlices } from "../../time-slices";
 import { advanceCounter, getNumberSeries, hasIssuedInvoice, lockCounter } from "./document-numbers";
 
 /** An invoice that the previous software issued. */
@@ -49,19 +50,21 @@ export async function saveCarriedInvoices(
   await insertRows(
     ctx,
     "salesDocs",
-    created.map((invoice) => ({ ...invoice, ...constants, netTotal: invoice.total })),
+    await mapInTimeSlices(created, (invoice) => ({
+      netTotal: invoice.total,
+      ...constants,
+      ...invoice,
+    })),
   );
   await updateRows(
     ctx,
     "salesDocs",
-    updated.map((invoice) => ({ ...invoice, netTotal: invoice.total })),
+    await mapInTimeSlices(updated, (invoice) => ({ netTotal: invoice.total, ...invoice })),
   );
 
   // An old series with our own prefix is continued, since starting it again would repeat numbers.
   const series = await getNumberSeries(ctx, "invoice");
-  const lastNumber = created.reduce(
-    (highest, { number }) => Math.max(highest, findCounter(series, number)),
-    series.lastNumber,
-  );
+  const counters = await mapInTimeSlices(created, ({ number }) => findCounter(series, number));
+  const lastNumber = counters.reduce((a, b) => Math.max(a, b), series.lastNumber);
   await advanceCounter(ctx, "invoice", lastNumber - series.lastNumber);
 }

@@ -10,6 +10,7 @@ import {
 import { sql } from "kysely";
 import { assertPermissions, type Context } from "../../context";
 import { acquireLock } from "../../db/advisory-lock";
+import { iterateInTimeSlices } from "../../time-slices";
 import type { Importer, ImportPlan } from "./importer";
 import { invoiceImporter } from "./invoice-importer";
 import { priceImporter } from "./price-importer";
@@ -29,10 +30,10 @@ const IMPORTERS: Record<SpreadsheetKind, Importer> = {
 };
 
 /** A dry run is checked too, because "unchanged" would confirm a guess at a hidden figure. */
-function assertWritableFields(ctx: Context, { kind, rows }: Input): void {
+async function assertWritableFields(ctx: Context, { kind, rows }: Input): Promise<void> {
   const { permissions, fields } = SPREADSHEETS[kind];
   assertPermissions(ctx.actor, permissions);
-  for (const field of SPREADSHEET_FIELDS) {
+  for await (const field of iterateInTimeSlices(SPREADSHEET_FIELDS)) {
     const index = rows.findIndex((row) => field in row.values);
     if (index === -1) continue;
     if (!fields.includes(field)) throw createFieldError(`rows.${index}.values.${field}`, "invalid");
@@ -61,12 +62,12 @@ async function planImport(
 }
 
 export async function checkSpreadsheet(ctx: Context, input: Input): Promise<SpreadsheetReport> {
-  assertWritableFields(ctx, input);
+  await assertWritableFields(ctx, input);
   return (await planImport(ctx, input)).report;
 }
 
 export async function importSpreadsheet(ctx: Context, input: Input): Promise<SpreadsheetReport> {
-  assertWritableFields(ctx, input);
+  await assertWritableFields(ctx, input);
   // Names have no unique index, so two imports at once could each create the same store.
   await acquireLock(ctx.db, `spreadsheet-imports:${ctx.company.id}`);
   await IMPORTERS[input.kind].lockRecords(ctx);

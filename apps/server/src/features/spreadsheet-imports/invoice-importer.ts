@@ -8,6 +8,7 @@ import { sql, type NotNull } from "kysely";
 import type { Context } from "../../context";
 import { anyOf } from "../../db/any-of";
 import type { RowChanges } from "../../db/records";
+import { iterateInTimeSlices, mapBatchesInTimeSlices, mapInTimeSlices } from "../../time-slices";
 import {
   listFixedSeries,
   lockCarriedInvoices,
@@ -36,6 +37,7 @@ async function loadDocs(
   ctx: Context,
   rows: readonly InvoiceRow[],
 ): Promise<Map<string, StoredDoc>> {
+  const numberKeys = await mapInTimeSlices(rows, toNumberKey);
   const docs = await ctx.db
     .selectFrom("salesDocs")
     .select(["id", "number", "storeId", "issuedOn", "dueOn", "total"])
@@ -44,7 +46,7 @@ async function loadDocs(
       eb("isCarriedOver", "=", true).or(
         sql<string>`ltrim(search_text, '0')`,
         "=",
-        anyOf(rows.map(toNumberKey)),
+        anyOf(numberKeys),
       ),
     )
     .$narrowType<{ number: NotNull; issuedOn: NotNull; dueOn: NotNull }>()
@@ -108,7 +110,7 @@ async function planRows(
   const isUnique = createUniqueCheck("number", log);
   const changes: RowChanges<CarriedInvoice> = { created: [], updated: [] };
 
-  for (const row of rows) {
+  for await (const row of iterateInTimeSlices(rows)) {
     if (!isUnique(row, toNumberKey(row))) continue;
     const stored = docs.get(toNumberKey(row));
     if (stored) {
@@ -124,9 +126,12 @@ async function planRows(
     }
   }
 
-  const amountDue = sumDecimals(rows.map((row) => row.amountDue));
+  const subtotals = await mapBatchesInTimeSlices(
+    rows.map((row) => row.amountDue),
+    sumDecimals,
+  );
   return {
-    amountDue: toMoneyString(amountDue, ctx.company.baseCurrency),
+    amountDue: toMoneyString(sumDecimals(subtotals), ctx.company.baseCurrency),
     applyChanges: () => saveCarriedInvoices(ctx, changes),
   };
 }

@@ -42,8 +42,8 @@ export async function parseInvoiceRows(
 ): Promise<InvoiceRow[]> {
   const currency = ctx.company.baseCurrency;
   const stores = await loadStores(ctx);
-  const findByName = createStoreSearch(stores, "name");
-  const findByLegalName = createStoreSearch(stores, "legalName");
+  const findByName = await createStoreSearch(stores, "name");
+  const findByLegalName = await createStoreSearch(stores, "legalName");
   // Decided for the whole file: a blank amount due must not fall back to the invoice's total.
   const amountField = rows.some((row) => "amountDue" in row.values) ? "amountDue" : "total";
 

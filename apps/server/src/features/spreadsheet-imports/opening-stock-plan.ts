@@ -16,6 +16,7 @@ import type { SpreadsheetField } from "@iom/core/spreadsheets";
 import { sql } from "kysely";
 import type { Context } from "../../context";
 import type { RowChanges } from "../../db/records";
+import { mapBatchesInTimeSlices, mapInTimeSlices } from "../../time-slices";
 import { saveProductRows, type ProductRow } from "../products/save-products";
 import {
   addOpeningStocks,
@@ -88,13 +89,14 @@ class OpeningStockPlan {
     return [qty === storedQty ? valueField : "openingQty"];
   }
 
-  computeTotals(): SpreadsheetReport["openingStock"] {
+  async computeTotals(): Promise<SpreadsheetReport["openingStock"]> {
     if (this.openings.length === 0) return null;
     const stocked = this.openings.filter(({ qty }) => qty > 0);
     const values = stocked.flatMap(({ value }) => value ?? []);
+    const subtotals = await mapBatchesInTimeSlices(values, sumDecimals);
     return {
       qty: sumIntegers(stocked.map(({ qty }) => qty)),
-      value: toMoneyString(sumDecimals(values), this.ctx.company.baseCurrency),
+      value: toMoneyString(sumDecimals(subtotals), this.ctx.company.baseCurrency),
       missingCostCount: stocked.length - values.length,
     };
   }
@@ -103,8 +105,10 @@ class OpeningStockPlan {
   async applyChanges(changes: RowChanges<ProductRow>): Promise<void> {
     const isStored = ({ productId }: OpeningStock): boolean => this.products.has(productId);
     const firstOpenings = this.additions.filter((opening) => !isStored(opening));
-    await openNewProducts(this.ctx, firstOpenings, (getBalance) => {
-      const created = changes.created.map((product) => ({ ...product, ...getBalance(product.id) }));
+    await openNewProducts(this.ctx, firstOpenings, async (getBalance) => {
+      const created = await mapInTimeSlices(changes.created, (product) =>
+        Object.assign(product, getBalance(product.id)),
+      );
       return saveProductRows(this.ctx, { ...changes, created });
     });
     await setInitialCosts(this.ctx, this.initialCosts);

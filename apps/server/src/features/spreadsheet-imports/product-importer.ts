@@ -167,7 +167,7 @@ async function planRows(
   }
 
   return {
-    openingStock: stockPlan.computeTotals(),
+    openingStock: await stockPlan.computeTotals(),
     applyChanges: () => stockPlan.applyChanges(changes),
   };
 }

@@ -14,7 +14,7 @@ import type { SpreadsheetField, SpreadsheetRow } from "@iom/core/spreadsheets";
 import { z } from "zod";
 import type { Context } from "../../context";
 import { lockAllRows, type RowChanges } from "../../db/records";
-import { iterateInTimeSlices } from "../../time-slices";
+import { iterateInTimeSlices, mapInTimeSlices } from "../../time-slices";
 import { toNameKey } from "../addresses/address-text";
 import { saveStoreRows, type StoreRow } from "../stores/save-store";
 import type { Importer, ImportPlan } from "./importer";
@@ -105,13 +105,16 @@ function hasSamePostalCode({ postalCode }: Row, store: StoreRow): boolean {
  * Returns a search for the stores that a row may mean. Another street is a corrected address when
  * one row and one store have that name in that town. Otherwise it is another branch.
  */
-function createRowSearch(
+async function createRowSearch(
   stores: readonly StoreRow[],
   rows: readonly Row[],
-): (row: Row) => readonly StoreRow[] {
-  const findByName = createStoreSearch(stores, "name");
-  const rowsByKey = groupBy(rows, (row) => toStoreKey(row.name, row.city));
-  const streetKeys = new Map(stores.map((store) => [store, toNameKey(store.street)]));
+): Promise<(row: Row) => readonly StoreRow[]> {
+  const findByName = await createStoreSearch(stores, "name");
+  const rowKeys = await mapInTimeSlices(rows, (row) => toStoreKey(row.name, row.city));
+  const rowsByKey = groupBy(rowKeys, (key) => key);
+  const streetKeys = new Map(
+    await mapInTimeSlices(stores, (store) => [store, toNameKey(store.street)] as const),
+  );
   return (row) => {
     const namesakes = findByName(row.name, row.city);
     if (row.street === undefined || namesakes.length === 0) return preferActive(namesakes);
@@ -132,7 +135,7 @@ async function planRows(
 ): Promise<ImportPlan> {
   const rows = [];
   for await (const row of parseRows(StoreValues, spreadsheetRows, log)) rows.push(row);
-  const findStores = createRowSearch(await loadStores(ctx), rows);
+  const findStores = await createRowSearch(await loadStores(ctx), rows);
   const defaults = await loadDefaults(ctx);
   const priceLists = await loadPriceListPlan(ctx, log);
   const isUnique = createUniqueCheck("name", log);

@@ -1,6 +1,7 @@
 import { groupBy, listUnique } from "@iom/core/collections";
 import { toComparisonKey } from "@iom/core/text";
 import type { Context } from "../../context";
+import { mapInTimeSlices } from "../../time-slices";
 import { toTownKey } from "../addresses/address-text";
 import type { StoreRow } from "../stores/save-store";
 
@@ -20,16 +21,16 @@ export function loadStores(ctx: Context): Promise<StoreRow[]> {
 }
 
 /** Returns a search by name, within a town if one is given. */
-export function createStoreSearch(
+export async function createStoreSearch(
   stores: readonly StoreRow[],
   nameField: "name" | "legalName",
-): (name: string, city: string | undefined) => StoreRow[] {
-  const entries = stores.flatMap((store) => {
+): Promise<(name: string, city: string | undefined) => StoreRow[]> {
+  const entries = await mapInTimeSlices(stores, (store) => {
     const name = store[nameField];
     if (name === null) return [];
     const keys = listUnique([toStoreKey(name, undefined), toStoreKey(name, store.city)]);
     return keys.map((key) => ({ key, store }));
   });
-  const entriesByKey = groupBy(entries, ({ key }) => key);
+  const entriesByKey = groupBy(entries.flat(), ({ key }) => key);
   return (name, city) => entriesByKey.get(toStoreKey(name, city))?.map(({ store }) => store) ?? [];
 }

@@ -3,6 +3,7 @@ import { applyMove, EMPTY_BALANCE } from "@iom/core/rules/stock-valuation";
 import { sql } from "kysely";
 import type { Context } from "../../context";
 import { insertRows } from "../../db/records";
+import { mapInTimeSlices } from "../../time-slices";
 import { notifyWatchers } from "../restock-watches/restock-watches";
 import { moveStock } from "./move-stock";
 import { revalueStock } from "./revalue-stock";
@@ -68,11 +69,10 @@ export async function openNewProducts(
   insertProducts: (getBalance: (productId: string) => StoredBalance) => Promise<void>,
 ): Promise<void> {
   const balances = new Map<string, StoredBalance>();
-  const moves = [];
-  for (const { productId, qty, value } of openings) {
+  const moves = await mapInTimeSlices(openings, ({ productId, qty, value }) => {
     const balance = applyMove(EMPTY_BALANCE, qty, value);
     balances.set(productId, serializeBalance(balance));
-    moves.push({
+    return {
       kind: "opening" as const,
       refId: productId,
       productId,
@@ -80,8 +80,8 @@ export async function openNewProducts(
       movedOn: ctx.today,
       onHandAfter: qty,
       ...serializeValuation(value, balance),
-    });
-  }
+    };
+  });
   await insertProducts((productId) => balances.get(productId) ?? serializeBalance(EMPTY_BALANCE));
   await insertRows(ctx, "stockMoves", moves);
 }

@@ -1,3 +1,4 @@
+import { yieldToEventLoop } from "../../../time-slices";
 import { serializeXml } from "../../../xml/serialize-xml";
 import type { IssuedDoc } from "../issued-doc";
 import { buildFacturX } from "./build-factur-x";
@@ -44,8 +45,11 @@ const XMP_METADATA = `
   </rdf:Description>`;
 
 /** Makes the PDF a Factur-X file: the same document as XML, and the metadata that announces it. */
-export function attachFacturX(document: PDFKit.PDFDocument, doc: IssuedDoc): void {
-  const xml = serializeXml(buildFacturX(doc));
+export async function attachFacturX(document: PDFKit.PDFDocument, doc: IssuedDoc): Promise<void> {
+  const root = buildFacturX(doc);
+  await yieldToEventLoop();
+  const xml = serializeXml(root);
+  await yieldToEventLoop();
   const date = new Date(doc.issuedOn);
   const attachment = {
     name: FILE_NAME,

@@ -119,6 +119,6 @@ export async function printSalesDoc(ctx: Context, id: string): Promise<Download>
   await writeLines(writer, doc);
   writeAmounts(writer, doc);
   writeTerms(writer, doc);
-  if (kind !== "quote") attachFacturX(writer.document, doc);
+  if (kind !== "quote") await attachFacturX(writer.document, doc);
   return finishLetter(writer, doc.seller, number);
 }

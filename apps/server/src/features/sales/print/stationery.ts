@@ -5,6 +5,7 @@ import { formatIban } from "@iom/core/rules/legal-identifiers";
 import type { Context } from "../../../context";
 import { BLOCK_GAP, writeColumns } from "../../../pdf/pdf-blocks";
 import { createPdfWriter, PAGE, type Paragraph, type PdfWriter } from "../../../pdf/pdf-writer";
+import { iterateInTimeSlices } from "../../../time-slices";
 import { downloadFile } from "../../files/stored-files";
 import type { Party, SalesParties, Seller } from "../sales-parties";
 import { describeLegalForm, joinTexts, listIdentifiers } from "./legal-texts";
@@ -87,7 +88,11 @@ export function writeBankDetails(writer: PdfWriter, seller: Seller, instruction:
 }
 
 /** Puts the company's legal identity and the page number at the foot of every page. */
-export function finishLetter(writer: PdfWriter, seller: Seller, title: string): Promise<Download> {
+export async function finishLetter(
+  writer: PdfWriter,
+  seller: Seller,
+  title: string,
+): Promise<Download> {
   const { document, t } = writer;
   const identity: Paragraph[] = [
     ["caption", joinTexts([describeLegalForm(seller, t), seller.registry])],
@@ -96,7 +101,7 @@ export function finishLetter(writer: PdfWriter, seller: Seller, title: string): 
   const identityWidth = PAGE.width - PAGE_NUMBER_WIDTH;
   const pageCount = document.bufferedPageRange().count;
 
-  for (let index = 0; index < pageCount; index++) {
+  for await (const index of iterateInTimeSlices(Array(pageCount).keys())) {
     const folio: Paragraph = [
       "caption",
       t("salesPrint.page", { title, page: index + 1, pageCount }),
