@@ -1,7 +1,17 @@
+import { randomUUID } from "node:crypto";
 import { DAY_MS, getMonthStart } from "@iom/core/dates";
 import { expect } from "vitest";
 import { test } from "./support/api-test";
-import { addCreditNote, addInvoice, addStockedProduct, getDate } from "./support/builders";
+import {
+  addContainer,
+  addCost,
+  addCreditNote,
+  addImport,
+  addInvoice,
+  addProduct,
+  addStockedProduct,
+  getDate,
+} from "./support/builders";
 import { addSale } from "./support/sales-builders";
 
 async function listMargins(api, groupBy: string) {
@@ -59,4 +69,64 @@ test("a sale whose cost is missing stays out of the margin, with its credit note
     { net: "190.00", margin: "60.00", marginPct: "60.0", uncostedNet: "90.00" },
   ]);
   expect(await listMargins(api, "product")).toMatchObject([{ margin: "60.00" }, { margin: null }]);
+});
+
+test("a document of charges alone makes no group", async ({ api }) => {
+  await addInvoice(api, [{ description: "Delivery", qty: 1 }]);
+  expect(await listMargins(api, "store")).toEqual([]);
+});
+
+/** 100 units at 2.00 with 50.00 of freight. Returns a function that receives some of them. */
+async function addLot(api) {
+  const productId = await addProduct(api);
+  const packing = { unitsPerCarton: 10, cartonCm3: 1000 };
+  const lines = [{ productId, pricedQty: "100", unitPrice: "2", ...packing }];
+  const importId = await addImport(api, { lines });
+  await addCost(api, await addContainer(api, [importId]), "50");
+  const [lot] = await api.listLots({ importId });
+  return (quantities) =>
+    api.receiveImport({
+      id: randomUUID(),
+      importId,
+      lines: [{ lotId: lot.id, goodQty: 0, ...quantities }],
+    });
+}
+
+test.for(["month", "product", "family"])(
+  "the margin by %s bears the landed cost of a lot that was lost entirely",
+  async (groupBy, { api }) => {
+    const receiveLot = await addLot(api);
+    await receiveLot({ damagedQty: 40, missingQty: 60 });
+    expect(await listMargins(api, groupBy)).toMatchObject([
+      { net: "0.00", loss: "250.00", margin: "-250.00", marginPct: null },
+    ]);
+  },
+);
+
+test("a lost lot lowers its month's margin, and no store's", async ({ api }) => {
+  await addSale(api);
+  const receiveLot = await addLot(api);
+  await receiveLot({ missingQty: 100 });
+
+  expect(await listMargins(api, "month")).toMatchObject([{ net: "100.00", margin: "-190.00" }]);
+  expect(await listMargins(api, "store")).toMatchObject([{ margin: "60.00", loss: "0.00" }]);
+});
+
+test("a lot is lost in the month of the receipt that closes it", async ({ api, clock }) => {
+  const receiveLot = await addLot(api);
+  await receiveLot({ missingQty: 30 });
+  expect(await listMargins(api, "month")).toEqual([]);
+
+  clock.offsetMs = 40 * DAY_MS;
+  await receiveLot({ missingQty: 70 });
+  expect(await listMargins(api, "month")).toMatchObject([
+    { id: getMonthStart(getDate(40)), loss: "250.00" },
+  ]);
+});
+
+test("a lot with one good unit is no loss, since that unit bears its cost", async ({ api }) => {
+  const receiveLot = await addLot(api);
+  await receiveLot({ missingQty: 99 });
+  await receiveLot({ goodQty: 1 });
+  expect(await listMargins(api, "product")).toEqual([]);
 });

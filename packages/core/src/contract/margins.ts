@@ -14,11 +14,13 @@ export const MarginGroup = z.object({
   id: z.string(),
   name: z.string(),
   net: DecimalText,
-  /** Null when none of the sales has a cost. */
+  /** Null when none of the sales has a cost, and nothing was lost. */
   margin: DecimalText.nullable(),
   marginPct: DecimalText.nullable(),
   /** The part of `net` that the margin leaves out, because its cost is missing. */
   uncostedNet: DecimalText,
+  /** The cost of lots that were lost entirely, which the margin bears. Zero for a store. */
+  loss: DecimalText,
 });
 export type MarginGroup = z.output<typeof MarginGroup>;
 

@@ -32,6 +32,7 @@ function MarginGroups({ groupBy, range }: GroupsProps): ReactNode {
   const query = usePagedQuery("listMargins", { groupBy, ...range });
   const groups = query.data ?? [];
   const hasUncostedSales = (group: MarginGroup): boolean => !toDecimal(group.uncostedNet).eq(0);
+  const hasLoss = (group: MarginGroup): boolean => !toDecimal(group.loss).eq(0);
 
   function getName({ id, name }: MarginGroup): string {
     return groupBy === "month" ? formatMonth(formatter, id, "long") : name || t("margins.noFamily");
@@ -55,6 +56,12 @@ function MarginGroups({ groupBy, range }: GroupsProps): ReactNode {
       title: t("margins.leftOut"),
       slot: "detail",
       render: (row) => hasUncostedSales(row) && <Amount value={row.uncostedNet} color="warning" />,
+    },
+    groups.some(hasLoss) && {
+      ...FIGURE_COLUMN,
+      title: t("margins.loss"),
+      slot: "detail",
+      render: (row) => hasLoss(row) && <Amount value={row.loss} color="warning" />,
     },
     {
       ...FIGURE_COLUMN,

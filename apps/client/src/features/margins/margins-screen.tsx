@@ -15,6 +15,7 @@ import { LoadingScreen } from "../../ui/loading-screen";
 import { Screen } from "../../ui/screen";
 import { Stack } from "../../ui/stack";
 import { Tabs } from "../../ui/tabs";
+import { Text } from "../../ui/text";
 import { useFormatter } from "../../ui/use-formatter";
 import { getPeriod } from "../accounting/periods";
 import { MarginAmount, useMarginNote } from "../sales/margin-amount";
@@ -44,6 +45,8 @@ function PeriodFigures({ months }: { months: readonly MarginGroup[] }): ReactNod
   const uncostedText = t("margins.uncosted", {
     amount: formatter.formatMoney(uncostedNet, baseCurrency),
   });
+  const loss = sumDecimals(months.map((month) => month.loss));
+  const lossText = t("margins.lost", { amount: formatter.formatMoney(loss, baseCurrency) });
 
   return (
     <>
@@ -56,6 +59,11 @@ function PeriodFigures({ months }: { months: readonly MarginGroup[] }): ReactNod
         </KeyFigure>
       </KeyFigures>
       {!uncostedNet.eq(0) && <Banner tone="warning" title={uncostedText} />}
+      {!loss.eq(0) && (
+        <Banner tone="warning" title={lossText}>
+          <Text>{t("margins.lostHint")}</Text>
+        </Banner>
+      )}
     </>
   );
 }

@@ -7,7 +7,7 @@ export interface DateRange {
   to: CalendarDate;
 }
 
-const NO_SALES = { name: "", net: "0", margin: "0", marginPct: null, uncostedNet: "0" };
+const NO_SALES = { name: "", net: "0", margin: "0", marginPct: null, uncostedNet: "0", loss: "0" };
 
 /** This month and those before it. */
 export function getLastMonths(today: CalendarDate, monthCount: number): DateRange {

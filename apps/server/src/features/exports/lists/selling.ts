@@ -49,6 +49,7 @@ export const sellingColumns = {
     { field: "margin", type: "money" },
     { field: "marginPct", type: "number" },
     { field: "uncostedNet", type: "money" },
+    { field: "loss", type: "money" },
   ],
   listStores: [
     { field: "name" },
