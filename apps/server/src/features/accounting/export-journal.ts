@@ -77,7 +77,6 @@ function toFecRecord(line: JournalLine, currency: Currency): FecRecord {
   const customerCode = `C${String(line.storeNumber).padStart(STORE_NUMBER_DIGITS, "0")}`;
   const rate = line.vatPct === null ? "" : `TVA ${formatter.formatEditableNumber(line.vatPct)} %`;
   return {
-    ...JOURNALS[line.journal],
     EcritureNum: String(line.entryNumber),
     EcritureDate: date,
     CompteNum: LEDGER_ACCOUNT_NUMBERS[line.account],
@@ -94,6 +93,7 @@ function toFecRecord(line: JournalLine, currency: Currency): FecRecord {
     ValidDate: date,
     Montantdevise: "",
     Idevise: "",
+    ...JOURNALS[line.journal],
   };
 }
 

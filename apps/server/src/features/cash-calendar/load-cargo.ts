@@ -5,7 +5,7 @@ import type { Currency } from "@iom/core/money/currency";
 import { sumIfKnown, type Decimal } from "@iom/core/money/decimal";
 import type { CashFlow } from "@iom/core/rules/cash-calendar";
 import { findExpectedArrival, type ExpectedArrival } from "@iom/core/rules/expected-arrival";
-import { computeVolumeM3 } from "@iom/core/rules/import-totals";
+import { CM3_PER_M3, computeVolumeCm3 } from "@iom/core/rules/import-totals";
 import { sql } from "kysely";
 import type { Context } from "../../context";
 import { anyOf } from "../../db/any-of";
@@ -28,7 +28,11 @@ export interface Cargo {
   arrival: ExpectedArrival | null;
 }
 
-type Packing = Parameters<typeof computeVolumeM3>[0];
+type Packing = Parameters<typeof computeVolumeCm3>[0];
+
+const packings = sql<Packing[]>`json_agg(json_build_object(
+  'qty', lots.qty, 'unitsPerCarton', units_per_carton, 'cartonCm3', carton_cm3
+))`;
 
 const isCommitted = sql<boolean>`
   status <> 'quoted' or exists (select from payment_drafts draft where draft.import_id = imports.id)
@@ -45,33 +49,35 @@ export async function loadCargo(
   ctx: Context,
   { importIds, receivedSince }: { importIds: readonly string[]; receivedSince: CalendarDate },
 ): Promise<Cargo[]> {
-  const lots = sql<{ containerId: string | null; packings: Packing[] }>`(
-    select container_id, json_agg(json_build_object(
-      'qty', lots.qty, 'unitsPerCarton', units_per_carton, 'cartonCm3', carton_cm3
-    )) as packings
-    from import_lines join lots on import_line_id = import_lines.id
-    where import_id = imports.id
-    group by container_id
-  )`;
   const recentIds = ctx.db
     .selectFrom("receipts")
     .select("importId")
     .where("receivedOn", ">=", receivedSince);
-  const rows = await ctx.db
+  const openImports = ctx.db
     .selectFrom("imports")
-    .crossJoinLateral(lots.as("cargo"))
-    .leftJoin("containers", "containers.id", "containerId")
-    .select(["imports.id as importId", "ref", "status", "currency", "incoterm", "supplierId"])
-    .select(["containerId", "packings", "mode", "eta", arrivalDate.as("arrivedOn")])
-    .select([orderDate.as("orderedOn"), isCommitted.as("isCommitted")])
-    .select((eb) => eb.fn.coalesce("number", "billOfLadingNumber").as("containerLabel"))
+    .select("id")
     .where((eb) =>
       eb.or([
         eb("status", "<", "received"),
-        eb("imports.id", "=", anyOf(importIds)),
-        eb("imports.id", "in", recentIds),
+        eb("id", "=", anyOf(importIds)),
+        eb("id", "in", recentIds),
       ]),
-    )
+    );
+  // As an array, since the planner overestimates their count and would read every lot.
+  const cargo = ctx.db
+    .selectFrom("importLines")
+    .innerJoin("lots", "importLineId", "importLines.id")
+    .select(["importId", "containerId", packings.as("packings")])
+    .where("importId", "=", sql<string>`any(array${openImports})`)
+    .groupBy(["importId", "containerId"]);
+  const rows = await ctx.db
+    .selectFrom(cargo.as("cargo"))
+    .innerJoin("imports", "imports.id", "importId")
+    .leftJoin("containers", "containers.id", "containerId")
+    .select(["importId", "ref", "status", "currency", "incoterm", "supplierId"])
+    .select(["containerId", "packings", "mode", "eta", arrivalDate.as("arrivedOn")])
+    .select([orderDate.as("orderedOn"), isCommitted.as("isCommitted")])
+    .select((eb) => eb.fn.coalesce("number", "billOfLadingNumber").as("containerLabel"))
     .orderBy("imports.seq")
     .orderBy("containers.createdAt")
     .execute();
@@ -84,7 +90,7 @@ export async function loadCargo(
       ...row,
       supplierName,
       isBySea: row.mode !== "air" && row.mode !== "road",
-      volumeM3: sumIfKnown(row.packings.map(computeVolumeM3)),
+      volumeM3: sumIfKnown(row.packings.map(computeVolumeCm3))?.div(CM3_PER_M3) ?? null,
       arrival: row.isCommitted ? findExpectedArrival({ ...row, orderedOn }, leadDays) : null,
     };
   });

@@ -21,7 +21,10 @@ function selectLayers(lotIds: readonly string[]): RawBuilder<unknown> {
       from receipt_lines
       join lots on lots.id = lot_id
       join import_lines on import_lines.id = import_line_id
-      where receipt_id = any(array(select receipt_id from receipt_lines where lot_id = any(${lotIds})))
+      where import_id = any(array(
+        select import_id from lots join import_lines on import_lines.id = import_line_id
+        where lots.id = any(${lotIds})
+      ))
     ) line
     join stock_moves move on move.ref_id = receipt_id and move.product_id = line.product_id
     where lot_id = any(${lotIds}) and good_qty > 0

@@ -73,12 +73,19 @@ export async function listIncomingLots(
   ctx: Context,
   productIds?: readonly string[],
 ): Promise<IncomingLot[]> {
+  // Materialised, so that each lot's quantity and each order's date are computed once.
   const { rows } = await sql<IncomingLot>`
-    select lot.id, product_id, import_id, ref, supplier_id, arrived_on, eta, qty, ${orderDate} as ordered_on
-    from ${awaitedLots} lot
-    join imports on imports.id = import_id
+    with lot as materialized (
+      select * from ${awaitedLots} lot where ${matchesProducts(productIds)} and is_ordered
+    ), orders as materialized (
+      select id as import_id, ref, supplier_id, ${orderDate} as ordered_on from imports
+      where id = any(array(select distinct import_id from lot))
+    )
+    select lot.id, product_id, import_id, ref, supplier_id, arrived_on, eta, qty, ordered_on
+    from lot
+    join orders using (import_id)
     left join containers on containers.id = container_id
-    where ${matchesProducts(productIds)} and is_ordered and qty > 0
+    where qty > 0
     order by lot.seq
   `.execute(ctx.db);
   return rows;

@@ -11,6 +11,7 @@ import {
   type StockForecast,
 } from "@iom/core/rules/stock-forecast";
 import type { Context } from "../../context";
+import { mapInTimeSlices } from "../../time-slices";
 import { isLowOnStock } from "../products/read-products";
 import { buildProductCondition } from "../products/select-products";
 import { sumReservedUnits } from "../stock/stock-levels";
@@ -80,7 +81,7 @@ export async function planRestock(ctx: Context, scope: RestockScope): Promise<Re
   });
   const lotsByProduct = groupBy(datedLots, ({ lot }) => lot.productId);
 
-  return products.map((product) => {
+  return mapInTimeSlices(products, (product) => {
     const { id, onHand, threshold, unitsPerCarton, typedMonthlySales, isLow } = product;
     const history = histories.get(id) ?? NO_HISTORY;
     const lots = lotsByProduct.get(id) ?? [];
