@@ -8,6 +8,7 @@ export const onboardingSamples = {
     await importRecords(api, "products", PRODUCT);
     return toSpreadsheet("products", [PRODUCT]);
   },
+  getSpreadsheetProgress: () => ({}),
   importSpreadsheet: () => toSpreadsheet("products", [{ ...PRODUCT, sku: createCode() }]),
   async getChecklist(api) {
     await addCarriedInvoice(api, { number: createCode() });

@@ -4,7 +4,7 @@ import { LIMITS } from "../limits";
 import { LANDED_COST_RIGHTS } from "../permissions";
 import { SPREADSHEET_FIELDS, SPREADSHEET_ISSUE_CODES, SPREADSHEET_KINDS } from "../spreadsheets";
 import { ANY_MEMBER, defineEndpoints } from "./endpoint";
-import { DecimalText } from "./fields";
+import { DecimalText, NoInput } from "./fields";
 import { restricted } from "./restricted";
 
 const Field = z.enum(SPREADSHEET_FIELDS);
@@ -57,6 +57,14 @@ export const spreadsheetImportEndpoints = defineEndpoints({
     bodyLimitBytes: LIMITS.spreadsheetBodyBytes,
     input: SpreadsheetInput,
     output: SpreadsheetReport,
+  },
+  getSpreadsheetProgress: {
+    summary: "Get how far the caller's dry run or import has got. Null while none reports any.",
+    method: "GET",
+    path: "/api/spreadsheet-progress",
+    access: ANY_MEMBER,
+    input: NoInput,
+    output: z.object({ percent: z.int().nullable() }),
   },
   importSpreadsheet: {
     summary:

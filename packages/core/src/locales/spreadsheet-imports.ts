@@ -37,7 +37,6 @@ export const spreadsheetImports = defineMessages({
       checking: "Checking the rows…",
       importing: "Saving the rows…",
     },
-    stageNumber: "Step {{number}} of {{stageCount}}",
     failure: {
       not_a_spreadsheet: "It holds no table. Save it as Excel or CSV, not as a PDF.",
       malformed: "Row {{rowNumber}} opens a quotation mark that is never closed.",
@@ -204,7 +203,6 @@ export const spreadsheetImports = defineMessages({
       checking: "Contrôle des lignes…",
       importing: "Enregistrement des lignes…",
     },
-    stageNumber: "Étape {{number}} sur {{stageCount}}",
     failure: {
       not_a_spreadsheet:
         "Il ne contient aucun tableau. Enregistrez-le en Excel ou en CSV, pas en PDF.",

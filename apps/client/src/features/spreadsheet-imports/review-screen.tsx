@@ -108,7 +108,11 @@ export function ReviewScreen({
       subtitle={review.fileName}
       primaryAction={hasErrors ? otherFileAction : importAction}
       actions={[!hasErrors && otherFileAction]}
-      notice={flow.stage && <StageProgress stage={flow.stage} onCancel={flow.cancelTask} />}
+      notice={
+        flow.stage && (
+          <StageProgress key={flow.stage} stage={flow.stage} onCancel={flow.cancelTask} />
+        )
+      }
     >
       <Columns aside={mapping}>
         <ReadingResult review={review} flow={flow} />

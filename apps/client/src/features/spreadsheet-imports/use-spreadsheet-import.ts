@@ -15,9 +15,7 @@ import { readFileBytes } from "../../platform/file-bytes";
 import type { LocalFile } from "../../platform/local-file";
 import { useWritableFields } from "./use-writable-fields";
 
-export const STAGES = ["opening", "reading", "checking", "importing"] as const;
-
-export type Stage = (typeof STAGES)[number];
+export type Stage = "opening" | "reading" | "checking" | "importing";
 
 /** What the user has chosen. */
 export interface Selection {

@@ -1,3 +1,4 @@
+import { sumIntegers } from "@iom/core/collections";
 import type { InputOf } from "@iom/core/contract/api";
 import type { SpreadsheetReport } from "@iom/core/contract/spreadsheet-imports";
 import { AppError, createFieldError } from "@iom/core/errors";
@@ -15,11 +16,16 @@ import type { Importer, ImportPlan } from "./importer";
 import { invoiceImporter } from "./invoice-importer";
 import { priceImporter } from "./price-importer";
 import { productImporter } from "./product-importer";
+import { reportProgress } from "./progress";
 import { RowLog } from "./row-log";
 import { storeImporter } from "./store-importer";
 import { supplierImporter } from "./supplier-importer";
+import type { WriteStep } from "./write-steps";
 
 type Input = InputOf<"importSpreadsheet">;
+
+/** The part of an import's time that checking its rows takes, roughly. */
+const PLANNING_SHARE = 0.25;
 
 const IMPORTERS: Record<SpreadsheetKind, Importer> = {
   products: productImporter,
@@ -53,17 +59,28 @@ function checkCurrencies(ctx: Context, rows: Input["rows"], log: RowLog): void {
 async function planImport(
   ctx: Context,
   { kind, rows }: Input,
-): Promise<Pick<ImportPlan, "applyChanges"> & { report: SpreadsheetReport }> {
-  const log = new RowLog();
+  progressShare: number,
+): Promise<Pick<ImportPlan, "steps"> & { report: SpreadsheetReport }> {
+  const log = new RowLog((count) => reportProgress(ctx, (progressShare * count) / rows.length));
   if (kind !== "suppliers") checkCurrencies(ctx, rows, log);
-  const { applyChanges, ...totals } = await IMPORTERS[kind].planRows(ctx, rows, log);
+  const { steps, ...totals } = await IMPORTERS[kind].planRows(ctx, rows, log);
   const defaults = { openingStock: null, amountDue: null, newPriceListNames: [] };
-  return { applyChanges, report: { ...log.summarizeRows(), ...defaults, ...totals } };
+  return { steps, report: { ...log.summarizeRows(), ...defaults, ...totals } };
+}
+
+async function runSteps(ctx: Context, steps: readonly WriteStep[]): Promise<void> {
+  const totalCount = sumIntegers(steps.map(({ rowCount }) => rowCount));
+  let writtenCount = 0;
+  for (const step of steps.filter(({ rowCount }) => rowCount > 0)) {
+    await reportProgress(ctx, PLANNING_SHARE + ((1 - PLANNING_SHARE) * writtenCount) / totalCount);
+    await step.writeRows();
+    writtenCount += step.rowCount;
+  }
 }
 
 export async function checkSpreadsheet(ctx: Context, input: Input): Promise<SpreadsheetReport> {
   await assertWritableFields(ctx, input);
-  return (await planImport(ctx, input)).report;
+  return (await planImport(ctx, input, 1)).report;
 }
 
 export async function importSpreadsheet(ctx: Context, input: Input): Promise<SpreadsheetReport> {
@@ -72,10 +89,10 @@ export async function importSpreadsheet(ctx: Context, input: Input): Promise<Spr
   await acquireLock(ctx.db, `spreadsheet-imports:${ctx.company.id}`);
   await IMPORTERS[input.kind].lockRecords(ctx);
 
-  const { report, applyChanges } = await planImport(ctx, input);
+  const { report, steps } = await planImport(ctx, input, PLANNING_SHARE);
   if (report.errorCount > 0) throw new AppError("spreadsheet_has_errors");
-  // At the default, the rows and their audit entries spill to temporary files.
+  // At the default, updated rows and their audit entries spill to temporary files.
   await sql`set local work_mem = '64MB'`.execute(ctx.db);
-  await applyChanges();
+  await runSteps(ctx, steps);
   return report;
 }

@@ -21,6 +21,7 @@ import { removeLeadingZeros } from "./leading-zeros";
 import { mergeValues } from "./merge-values";
 import { createUniqueCheck } from "./parse-rows";
 import type { RowLog } from "./row-log";
+import { listChangeSteps } from "./write-steps";
 
 interface StoredDoc extends CarriedInvoice {
   isCarriedOver: boolean;
@@ -132,7 +133,7 @@ async function planRows(
   );
   return {
     amountDue: toMoneyString(sumDecimals(subtotals), ctx.company.baseCurrency),
-    applyChanges: () => saveCarriedInvoices(ctx, changes),
+    steps: listChangeSteps(changes, (batch) => saveCarriedInvoices(ctx, batch)),
   };
 }
 

@@ -16,7 +16,7 @@ import type { SpreadsheetField } from "@iom/core/spreadsheets";
 import { sql } from "kysely";
 import type { Context } from "../../context";
 import type { RowChanges } from "../../db/records";
-import { mapBatchesInTimeSlices, mapInTimeSlices } from "../../time-slices";
+import { mapBatchesInTimeSlices } from "../../time-slices";
 import { saveProductRows, type ProductRow } from "../products/save-products";
 import {
   addOpeningStocks,
@@ -28,6 +28,7 @@ import {
   type StockHistory,
 } from "../stock/opening-stock";
 import type { NumberedRow, RowLog } from "./row-log";
+import { buildStep, listChangeSteps, splitIntoSteps, type WriteStep } from "./write-steps";
 
 interface StockRow extends NumberedRow {
   openingQty?: number;
@@ -58,7 +59,7 @@ function computeValue(row: StockRow, qty: number, product: ProductStock): Decima
 /** The opening stock that a file of products adds or corrects. */
 class OpeningStockPlan {
   private readonly openings: OpeningStock[] = [];
-  private readonly additions: OpeningStock[] = [];
+  private readonly additions = new Map<string, OpeningStock>();
   private readonly corrections: OpeningStock[] = [];
   private readonly initialCosts: { productId: string; unitCost: Decimal }[] = [];
 
@@ -84,7 +85,7 @@ class OpeningStockPlan {
 
     if (qty === 0 && storedQty === 0) return this.addInitialCost(row, product);
     if (qty === storedQty && isSameDecimal(opening.value, storedValue)) return [];
-    if (storedQty === 0) this.additions.push(opening);
+    if (storedQty === 0) this.additions.set(id, opening);
     else this.corrections.push(opening);
     return [qty === storedQty ? valueField : "openingQty"];
   }
@@ -101,19 +102,30 @@ class OpeningStockPlan {
     };
   }
 
-  /** Saves `changes` too, because a new product is inserted with its balance. */
-  async applyChanges(changes: RowChanges<ProductRow>): Promise<void> {
-    const isStored = ({ productId }: OpeningStock): boolean => this.products.has(productId);
-    const firstOpenings = this.additions.filter((opening) => !isStored(opening));
-    await openNewProducts(this.ctx, firstOpenings, async (getBalance) => {
-      const created = await mapInTimeSlices(changes.created, (product) =>
-        Object.assign(product, getBalance(product.id)),
-      );
-      return saveProductRows(this.ctx, { ...changes, created });
-    });
-    await setInitialCosts(this.ctx, this.initialCosts);
-    await addOpeningStocks(this.ctx, this.additions.filter(isStored));
-    await correctOpeningStocks(this.ctx, this.corrections);
+  /** They save `changes` too, because a new product is inserted with its balance. */
+  listSteps(changes: RowChanges<ProductRow>): WriteStep[] {
+    const { ctx } = this;
+    const storedAdditions = [...this.additions.values()].filter(({ productId }) =>
+      this.products.has(productId),
+    );
+    return [
+      ...listChangeSteps(changes, (batch) => this.saveProducts(batch)),
+      ...splitIntoSteps(this.initialCosts, (batch) => setInitialCosts(ctx, batch)),
+      // One step each, because a store gets one email for all the products that come back.
+      buildStep(storedAdditions, (openings) => addOpeningStocks(ctx, openings)),
+      buildStep(this.corrections, (openings) => correctOpeningStocks(ctx, openings)),
+    ];
+  }
+
+  private saveProducts({ created, updated }: RowChanges<ProductRow>): Promise<void> {
+    const openings = created.flatMap(({ id }) => this.additions.get(id) ?? []);
+    return openNewProducts(this.ctx, openings, (getBalance) =>
+      saveProductRows(this.ctx, {
+        updated,
+        // In place, since copying each row takes several times longer.
+        created: created.map((product) => Object.assign(product, getBalance(product.id))),
+      }),
+    );
   }
 
   private checkValue(row: StockRow, qty: number): void {

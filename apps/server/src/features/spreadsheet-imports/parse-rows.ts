@@ -4,6 +4,7 @@ import type { SpreadsheetField, SpreadsheetRow } from "@iom/core/spreadsheets";
 import { z } from "zod";
 import { iterateInTimeSlices } from "../../time-slices";
 import type { NumberedRow, RowLog } from "./row-log";
+import { ROWS_PER_BATCH } from "./write-steps";
 
 export function fromIntegerText(schema: z.ZodInt): z.ZodType<number> {
   return z.string().trim().min(1).transform(Number).pipe(schema);
@@ -20,7 +21,9 @@ export async function* parseRows<Values extends object>(
   rows: readonly SpreadsheetRow[],
   log: RowLog,
 ): AsyncGenerator<Values & NumberedRow> {
+  let readCount = 0;
   for await (const row of iterateInTimeSlices(rows)) {
+    if (++readCount % ROWS_PER_BATCH === 0) await log.reportReadRows(readCount);
     const result = schema.safeParse(row.values, { reportInput: true });
     if (result.success) {
       yield Object.assign(result.data, { rowNumber: row.rowNumber });

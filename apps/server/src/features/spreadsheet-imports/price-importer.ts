@@ -10,6 +10,7 @@ import { createUniqueCheck, parseRows } from "./parse-rows";
 import { loadPriceListPlan } from "./price-list-plan";
 import { ProductIndex } from "./product-index";
 import type { RowLog } from "./row-log";
+import { splitIntoSteps } from "./write-steps";
 
 const PriceValues = z.object({ sku: Code, priceList: Name, price: UnitPrice.optional() });
 
@@ -57,10 +58,10 @@ async function planRows(
 
   return {
     newPriceListNames: priceLists.listNewNames(),
-    async applyChanges() {
-      await priceLists.applyChanges();
-      await savePriceOverrides(ctx, changes);
-    },
+    steps: [
+      { rowCount: 1, writeRows: () => priceLists.applyChanges() },
+      ...splitIntoSteps(changes, (batch) => savePriceOverrides(ctx, batch)),
+    ],
   };
 }
 

@@ -101,14 +101,17 @@ function omitZero<Value extends string | number>(value: Value | undefined): Valu
 }
 
 function toDetails(row: Row): ProductDetails {
-  const { name, vatPct, family, tariffCode, dutyPct, threshold, cartonM3 = 0 } = row;
+  const { name, vatPct, family, tariffCode, dutyPct, threshold, cartonM3 } = row;
   return {
     name,
     basePrice: omitZero(row.basePrice),
     vatPct,
     family,
     unitsPerCarton: omitZero(row.unitsPerCarton),
-    cartonCm3: omitZero(toDecimal(cartonM3).times(CM3_PER_M3).toNumber()),
+    cartonCm3:
+      cartonM3 === undefined
+        ? undefined
+        : omitZero(toDecimal(cartonM3).times(CM3_PER_M3).toNumber()),
     cartonKg: omitZero(row.cartonKg),
     tariffCode,
     dutyPct,
@@ -168,7 +171,7 @@ async function planRows(
 
   return {
     openingStock: await stockPlan.computeTotals(),
-    applyChanges: () => stockPlan.applyChanges(changes),
+    steps: stockPlan.listSteps(changes),
   };
 }
 

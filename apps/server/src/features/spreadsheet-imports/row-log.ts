@@ -21,6 +21,8 @@ export class RowLog {
   private createdCount = 0;
   private unchangedCount = 0;
 
+  constructor(readonly reportReadRows: (rowCount: number) => Promise<void>) {}
+
   addError(
     row: NumberedRow,
     field: SpreadsheetField,

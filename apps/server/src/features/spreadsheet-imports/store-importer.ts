@@ -25,6 +25,7 @@ import { preferActive } from "./prefer-active";
 import { loadPriceListPlan } from "./price-list-plan";
 import type { NumberedRow, RowLog } from "./row-log";
 import { createStoreSearch, loadStores, toStoreKey } from "./store-index";
+import { listChangeSteps } from "./write-steps";
 
 const PaymentTermText = Name.refine(
   (text) => PaymentTermFields.safeParse(parsePaymentTerm(text)).success,
@@ -176,10 +177,10 @@ async function planRows(
 
   return {
     newPriceListNames: priceLists.listNewNames(),
-    async applyChanges() {
-      await priceLists.applyChanges();
-      await saveStoreRows(ctx, changes);
-    },
+    steps: [
+      { rowCount: 1, writeRows: () => priceLists.applyChanges() },
+      ...listChangeSteps(changes, (batch) => saveStoreRows(ctx, batch)),
+    ],
   };
 }
 

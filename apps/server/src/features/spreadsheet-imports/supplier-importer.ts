@@ -15,6 +15,7 @@ import { mergeValues } from "./merge-values";
 import { createUniqueCheck, parseRows, requireFields } from "./parse-rows";
 import { preferActive } from "./prefer-active";
 import type { NumberedRow, RowLog } from "./row-log";
+import { listChangeSteps, splitIntoSteps } from "./write-steps";
 
 const SupplierValues = z.object({
   name: Name,
@@ -126,7 +127,14 @@ async function planRows(
       log.addCreatedRow();
     }
   }
-  return { applyChanges: () => saveSupplierRows(ctx, changes, newAccounts) };
+  return {
+    steps: [
+      ...listChangeSteps(changes, (batch) => saveSupplierRows(ctx, batch, [])),
+      ...splitIntoSteps(newAccounts, (batch) =>
+        saveSupplierRows(ctx, { created: [], updated: [] }, batch),
+      ),
+    ],
+  };
 }
 
 export const supplierImporter: Importer = {
