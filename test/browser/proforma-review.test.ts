@@ -92,6 +92,13 @@ test("a packing list fills the cartons of a new supplier's proforma", async ({ p
   expect(saved.lines[0]).toMatchObject({ unitsPerCarton: 48, cartonCm3: 52 * 34 * 36 });
 });
 
+test("a new supplier's country is read from its address", async ({ page, api }) => {
+  await reviewSample(page, "proforma-yiwu.pdf");
+  expect(await api.getImport({ id: await saveImport(page) })).toMatchObject({
+    supplierCountry: "CN",
+  });
+});
+
 test("a line whose figures disagree is marked until it is checked", async ({ page, api }) => {
   const mugs = ["MG-3", "Mug", 500, "PCS", "1.15", "755.00", 50];
   await pasteProforma(page, await addSupplier(api), [SPOONS, BOWLS, mugs]);

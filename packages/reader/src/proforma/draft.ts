@@ -38,6 +38,8 @@ export interface ProformaBank {
 export interface ProformaDraft extends ReadingEvidence {
   ref: string | null;
   supplierName: string | null;
+  /** An ISO 3166 code. */
+  supplierCountry: string | null;
   currency: Currency | null;
   /** The total as printed. */
   total: DecimalString | null;

@@ -18,7 +18,7 @@ import { readCurrency } from "./terms/read-currency";
 import { readDeposit } from "./terms/read-deposit";
 import { readIncoterm } from "./terms/read-incoterm";
 import { readReference } from "./terms/read-reference";
-import { readSupplierName } from "./terms/read-supplier";
+import { readSupplier } from "./terms/read-supplier";
 import { INVOICE_TITLE, PACKING_LIST_TITLE } from "./titles";
 import { readTotals, type Totals } from "./totals/read-totals";
 
@@ -52,13 +52,15 @@ function readProforma(layout: Layout, tables: Table[]): ProformaDraft {
   const headRows = layout.rows.slice(0, tableStart);
   const currency = readCurrency(layout, listTableSpans(layout, headRows.length, lines, totals));
   const bank = readBank(layout, currency?.value);
-  const supplierName = readSupplierName(layout, headRows, bank);
+  const supplier = readSupplier(layout, headRows, bank);
+  const supplierName = supplier?.name;
 
   const recorder = new EvidenceRecorder();
   if (totals.mayLackLines || lines.length > LIMITS.documentLineCount) recorder.addDoubt("lines");
   const fields = {
     ref: recorder.recordField("ref", readReference(layout, headRows), FIELD_SCHEMAS.code),
     supplierName: recorder.recordField("supplierName", supplierName, FIELD_SCHEMAS.name),
+    supplierCountry: supplier?.country ?? null,
     currency: recorder.recordField("currency", currency, FIELD_SCHEMAS.currency),
     total: recorder.recordField(
       "total",

@@ -104,6 +104,15 @@ describe("supplier", () => {
     expect(supplierName).toBe("YIWU HENGMIAO CO., LTD.");
   });
 
+  test.each([
+    ["YIWU HENGMIAO CO., LTD.\nYiwu, Zhejiang, China\nTo: SARL VELLAUNE, France", "CN"],
+    ["SAIGON RATTAN CO., LTD.\nDistrict 7, Ho Chi Minh City, Việt Nam", "VN"],
+    ["YIWU HENGMIAO CO., LTD.\nTo: SARL VELLAUNE\nAubervilliers, France", null],
+    ["YIWU HENGMIAO CO., LTD.\nAubervilliers, France", null],
+  ])("the supplier's country in %j is %s", (head, expected) => {
+    expect(parseHead(head).supplierCountry).toBe(expected);
+  });
+
   test("a registration number marks a letterhead that has no legal form", () => {
     const { supplierName } = parseHead(`
       VANNERIE DU VAL DE LOIRE

@@ -34,7 +34,7 @@ export function SupplierFields({ form, directory, draft }: SupplierFieldsProps):
   /** Returns the value of `supplierId`. A string is the name of a supplier to create. */
   function prepareSupplier(choice: Supplier | string): string {
     if (typeof choice === "string") {
-      setValue("newSupplier", { name: choice, country: null });
+      setValue("newSupplier", { name: choice, country: draft?.supplierCountry ?? null });
       return randomUUID();
     }
     setValue("newSupplier", null);

@@ -60,3 +60,29 @@ export const BUYER_COUNTRIES = {
   US: terms`UNITED STATES, USA`,
   CA: terms`CANADA`,
 };
+
+/** The countries that suppliers are in, besides those of `BUYER_COUNTRIES`. */
+export const EXPORTER_COUNTRIES = {
+  HK: terms`HONG KONG, 香港`,
+  TW: terms`TAIWAN, 台灣, 台湾`,
+  CN: terms`CHINA, CHINE, PRC, 中国`,
+  IN: terms`INDIA`,
+  VN: terms`VIET NAM`,
+  TR: terms`TURKEY, TURKIYE, TURQUIE`,
+  TH: terms`THAILAND`,
+  ID: terms`INDONESIA`,
+  MY: terms`MALAYSIA`,
+  PK: terms`PAKISTAN`,
+  BD: terms`BANGLADESH`,
+  LK: terms`SRI LANKA`,
+  KR: terms`KOREA`,
+  JP: terms`JAPAN`,
+  AE: terms`UNITED ARAB EMIRATES, U A E`,
+  EG: terms`EGYPT`,
+  MA: terms`MOROCCO, MAROC`,
+  TN: terms`TUNISI[AE]`,
+  BR: terms`BRA[SZ]IL`,
+  MX: terms`MEXICO`,
+  PL: terms`POLAND, POLSKA`,
+  CZ: terms`CZECH REPUBLIC, CZECHIA`,
+};

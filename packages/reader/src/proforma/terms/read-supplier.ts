@@ -9,7 +9,15 @@ import { computeSimilarity } from "../../text/similarity";
 import { classifyText, terms } from "../../text/terms";
 import type { BankReading } from "../bank/read-bank";
 import { extractName, isCompanyName } from "./company-name";
-import { BUYER, BUYER_COUNTRIES, HONORIFIC, IMPRINT, LEGAL_FORM, SELLER } from "./party-vocabulary";
+import {
+  BUYER,
+  BUYER_COUNTRIES,
+  EXPORTER_COUNTRIES,
+  HONORIFIC,
+  IMPRINT,
+  LEGAL_FORM,
+  SELLER,
+} from "./party-vocabulary";
 
 const SELLER_LABEL = terms`(?:THE )?${SELLER}(?: [/&] (?:${SELLER}|BENEFICIARY))*(?: NAME)?(?!'S)`;
 const SENDER_LABEL = terms`^FROM`;
@@ -33,12 +41,18 @@ interface Clues {
   textHeight: number;
 }
 
+export interface SupplierReading {
+  name: Reading<string>;
+  /** Only from the address under the name: the bank's country is later checked against it. */
+  country: string | undefined;
+}
+
 /** `rows` are the rows above the goods. The letterhead is rarely labelled, so names are scored. */
-export function readSupplierName(
+export function readSupplier(
   layout: Layout,
   rows: Row[],
   bank: BankReading,
-): Reading<string> | undefined {
+): SupplierReading | undefined {
   const clues = collectClues(layout, rows, bank);
   const name = findBest([...clues.headNames, ...clues.footNames], (each) => scoreName(each, clues));
   const score = name ? scoreName(name, clues) : 0;
@@ -47,10 +61,22 @@ export function readSupplierName(
     (other) =>
       computeSimilarity(other.text, name.text) < 0.5 && scoreName(other, clues) > score - 1,
   );
-  return doubtIf(
-    score < CONVINCING_SCORE || hasRival,
-    createReading(preferLatinScript(name.text), name),
-  );
+  const reading = createReading(preferLatinScript(name.text), name);
+  return {
+    name: doubtIf(score < CONVINCING_SCORE || hasRival, reading),
+    country: findCountry(readAddress(layout, name), bank),
+  };
+}
+
+function getBankCountry({ iban, swift }: BankReading): string | undefined {
+  return iban?.value.slice(0, 2) ?? swift?.value.slice(4, 6);
+}
+
+/** An importer's country may come from the buyer's address, so it counts only if the bank is there. */
+function findCountry(address: string, bank: BankReading): string | undefined {
+  const importerCountry = classifyText(address, BUYER_COUNTRIES);
+  const confirmedCountry = importerCountry === getBankCountry(bank) ? importerCountry : undefined;
+  return classifyText(address, EXPORTER_COUNTRIES) ?? confirmedCountry;
 }
 
 function collectClues(layout: Layout, rows: Row[], bank: BankReading): Clues {
@@ -78,7 +104,7 @@ function scoreName(name: Span, clues: Clues): number {
   const rank = clues.headNames.indexOf(name);
   const address = readAddress(clues.layout, name);
   const addressCountry = classifyText(address, BUYER_COUNTRIES);
-  const bankCountry = clues.bank.iban?.value.slice(0, 2) ?? clues.bank.swift?.value.slice(4, 6);
+  const bankCountry = getBankCountry(clues.bank);
 
   const isSeller = isAmong(clues.sellerNames);
   const isBeneficiary = computeSimilarity(name.text, clues.bank.beneficiary?.value ?? "") > 0.75;
