@@ -55,11 +55,18 @@ export function isValidSiret(siret: string): boolean {
   return getSiren(siret) === LA_POSTE_SIREN && digits.reduce((a, b) => a + b) % 5 === 0;
 }
 
+/** The VAT number that France gives a company: a key, then its SIREN. */
+export function deriveVatNumber(siret: string): string {
+  const siren = getSiren(siret);
+  const key = (12 + 3 * (Number(siren) % 97)) % 97;
+  return `FR${String(key).padStart(2, "0")}${siren}`;
+}
+
 /** Checks the format of an EU number, and the key of a French one. */
 export function isValidVatNumber(vatNumber: string): boolean {
   if (!/^[A-Z]{2}[A-Z\d+*]{2,16}$/.test(vatNumber)) return false;
-  const [, key, siren] = /^FR(\d{2})(\d{9})$/.exec(vatNumber) ?? [];
-  if (siren) return Number(key) === (12 + 3 * (Number(siren) % 97)) % 97;
+  const siren = /^FR\d{2}(\d{9})$/.exec(vatNumber)?.[1];
+  if (siren) return vatNumber === deriveVatNumber(siren);
   return EU_VAT_PATTERNS[vatNumber.slice(0, 2)]?.test(vatNumber.slice(2)) ?? true;
 }
 

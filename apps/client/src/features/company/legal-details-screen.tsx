@@ -1,6 +1,9 @@
 import { LegalDetails, type Company } from "@iom/core/contract/company";
+import { Siret } from "@iom/core/contract/legal-fields";
 import { LANGUAGE_NAMES, LANGUAGES } from "@iom/core/language";
 import { MENTION_NAMES, resolveMentions } from "@iom/core/rules/legal-details";
+import { deriveVatNumber } from "@iom/core/rules/legal-identifiers";
+import { parseAddressLine, type PostalAddress } from "@iom/core/rules/postal-address";
 import { useState, type ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -12,6 +15,7 @@ import { FieldRow } from "../../ui/form/field";
 import { FormScreen } from "../../ui/form/form-screen";
 import { CountryField } from "../../ui/form/standard-fields";
 import { TextField } from "../../ui/form/text-field";
+import { useFieldEdits } from "../../ui/form/use-field-edits";
 import type { ControlOf } from "../../ui/form/use-form";
 import { useRecordForm } from "../../ui/form/use-record-form";
 import { LoadingScreen } from "../../ui/loading-screen";
@@ -104,6 +108,11 @@ function MentionFields({ control }: FieldsProps): ReactNode {
   ));
 }
 
+/** Until a head office is entered, it is taken to be at the depot. */
+function suggestAddress({ street, city, depotAddress, country }: Company): PostalAddress | null {
+  return street || city ? null : parseAddressLine(depotAddress, country);
+}
+
 function LegalDetailsForm({ company }: { company: Company }): ReactNode {
   const { t } = useTranslation();
   const { goBack } = useScreenPosition();
@@ -112,12 +121,19 @@ function LegalDetailsForm({ company }: { company: Company }): ReactNode {
   const mentions = { en: resolveMentions(company, "en"), fr: resolveMentions(company, "fr") };
   const form = useRecordForm({
     schema: LegalDetails,
-    record: { ...company, mentions },
+    record: { ...company, ...suggestAddress(company), mentions },
     update: (fields) => writes.updateLegalDetails(fields, logo ? [logo] : []),
     onSaved: goBack,
   });
   const { control } = form;
   const logoFileKey = useWatch({ control, name: "logoFileKey" }) ?? null;
+
+  useFieldEdits(form, (name) => {
+    const { siret, vatNumber, country } = form.getValues();
+    const validSiret = Siret.safeParse(siret).data;
+    if (name !== "siret" || !validSiret || vatNumber || country !== "FR") return;
+    form.setValue("vatNumber", deriveVatNumber(validSiret), { shouldDirty: true });
+  });
 
   function changeLogo(upload: Upload | null): void {
     setLogo(upload);

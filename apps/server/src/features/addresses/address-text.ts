@@ -1,9 +1,4 @@
-export interface PostalAddress {
-  street: string;
-  postalCode: string | null;
-  city: string;
-  country: string;
-}
+import type { PostalAddress } from "@iom/core/rules/postal-address";
 
 const ABBREVIATIONS = new Map(
   Object.entries({
@@ -44,8 +39,6 @@ const ARTICLES = new Set(["d", "de", "des", "du", "l", "la", "le", "les"]);
 const NUMBERED_STREET_PATTERN =
   /(?:^|,|\s[-–]\s)\s*(\d{1,4})(?:\s?[-/]\s?\d+)?\s?(bis|ter|quater|[a-dt])?[\s,]+([^,(]+)/i;
 
-const POSTAL_CODE_PATTERN = /^(.*)\b(\d{2} ?\d{3}|(?<=, ?)\d{4})\b[\s,]*([^,]+)/;
-
 /** Lowercase words without accents, articles or abbreviations: "Bd St-Denis" gives "boulevard saint denis". */
 export function toNameKey(text: string): string {
   const plain = text.toLowerCase().replace(/œ/g, "oe").normalize("NFKD").replace(/\p{M}/gu, "");
@@ -76,14 +69,6 @@ export function parseStreet(text: string): {
     suffix: toSuffixKey(suffix),
     nameKey: toNameKey(name),
   };
-}
-
-/** Splits an address typed on one line, as the depot's is. */
-export function parseAddressLine(line: string, country: string): PostalAddress {
-  const [, street, postalCode = null, city] = POSTAL_CODE_PATTERN.exec(line) ?? [];
-  if (street !== undefined && city !== undefined) return { street, postalCode, city, country };
-  const parts = line.split(",");
-  return { street: parts.slice(0, -1).join(), postalCode, city: parts.at(-1) ?? line, country };
 }
 
 export function formatAddress({

@@ -1,9 +1,10 @@
 import type { Pin } from "@iom/core/contract/addresses";
+import type { PostalAddress } from "@iom/core/rules/postal-address";
 import type { Coordinates } from "@iom/core/contract/maps";
 import { sql } from "kysely";
 import type { Context } from "../../context";
 import { mapInTimeSlices } from "../../time-slices";
-import { parseStreet, toTownKey, type PostalAddress } from "./address-text";
+import { parseStreet, toTownKey } from "./address-text";
 import { findTown, loadNamesakes } from "./towns";
 
 /** The only country that has street data. */

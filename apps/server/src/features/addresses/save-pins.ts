@@ -1,12 +1,12 @@
 import type { Pin } from "@iom/core/contract/addresses";
 import type { InputOf } from "@iom/core/contract/api";
+import { parseAddressLine, type PostalAddress } from "@iom/core/rules/postal-address";
 import type { Context } from "../../context";
 import { assertExists, updateRows } from "../../db/records";
 import { runAsJob } from "../../jobs/company-scope";
 import type { Job } from "../../jobs/job";
 import { mapInTimeSlices } from "../../time-slices";
 import { rescheduleRounds } from "../rounds/schedule-round";
-import { parseAddressLine, type PostalAddress } from "./address-text";
 import { geocodeAddresses } from "./geocode";
 import { getDepot, type PinColumns } from "./read-places";
 

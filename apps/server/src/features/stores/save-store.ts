@@ -1,6 +1,7 @@
 import { getRequired, indexById } from "@iom/core/collections";
 import type { InputOf } from "@iom/core/contract/api";
 import type { Saved } from "@iom/core/contract/fields";
+import type { PostalAddress } from "@iom/core/rules/postal-address";
 import type { Context } from "../../context";
 import { anyOf } from "../../db/any-of";
 import {
@@ -11,7 +12,7 @@ import {
   updateVersioned,
   type RowChanges,
 } from "../../db/records";
-import { formatAddress, toNameKey, type PostalAddress } from "../addresses/address-text";
+import { formatAddress, toNameKey } from "../addresses/address-text";
 import { attachPins, locateStores } from "../addresses/save-pins";
 import { getStore } from "./read-stores";
 
