@@ -1,7 +1,7 @@
 import { sumIntegers } from "@iom/core/collections";
 import { ReceiptFields, type Lot } from "@iom/core/contract/receipts";
 import { randomUUID } from "expo-crypto";
-import { useState, type ReactNode } from "react";
+import { useRef, useState, type ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { useDisabledReason } from "../../data/member";
@@ -11,6 +11,7 @@ import { useScreenPosition } from "../../navigation/use-screen-position";
 import { FormScreen } from "../../ui/form/form-screen";
 import { LineEditor, type LineColumn } from "../../ui/form/line-editor";
 import { NumberField } from "../../ui/form/number-field";
+import { useFieldEdits } from "../../ui/form/use-field-edits";
 import { useForm, type ControlOf } from "../../ui/form/use-form";
 import { Text } from "../../ui/text";
 import { showToast } from "../../ui/toast";
@@ -78,6 +79,19 @@ function ReceiveForm({ order, lots }: OutstandingLots): ReactNode {
     },
   });
   const { control } = form;
+
+  // A good quantity that was typed is a count, and the rest of its lot is still to come.
+  const countedIndexes = useRef(new Set<number>());
+  useFieldEdits(form, (name) => {
+    const index = Number(name.split(".")[1]);
+    const lot = lots[index];
+    if (name.endsWith("goodQty")) countedIndexes.current.add(index);
+    if (!lot || !deliveredLots.has(lot) || countedIndexes.current.has(index)) return;
+
+    const line = form.getValues(`lines.${index}`);
+    const lostQty = (Number(line?.damagedQty) || 0) + (Number(line?.missingQty) || 0);
+    form.setValue(`lines.${index}.goodQty`, Math.max(lot.outstandingQty - lostQty, 0));
+  });
 
   const columns: LineColumn<Lot>[] = [
     { title: t("products.one"), flex: 2, compact: "hidden", renderValue: getTitle },
