@@ -21,3 +21,9 @@ test("acceptance 5: a shared container's costs are split by volume", async ({ pa
   await expect(getRow(orders, "ORDER-A").getByRole("cell")).toContainText(["10 m³", "€1,000.00"]);
   await expect(getRow(orders, "ORDER-B").getByRole("cell")).toContainText(["30 m³", "€3,000.00"]);
 });
+
+test("a container's load is a share of its usable volume", async ({ page, api }) => {
+  const lines = [{ pricedQty: "140", unitsPerCarton: 1, cartonCm3: 100_000 }];
+  await page.goto(`/containers/${await addContainer(api, [await addImport(api, { lines })])}`);
+  await expect(page.getByText("14 m³: about 50% of a 20′ container")).toBeVisible();
+});

@@ -14,7 +14,7 @@ import { useFormatter } from "../../ui/use-formatter";
 
 const RIB_COUNT = 28;
 
-/** A container from the side, filled by its orders. A full one is the smallest size that fits. */
+/** A container from the side, filled by its orders. Full is what cartons fill in practice. */
 export function ContainerLoad({ container }: { container: Container }): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
@@ -37,7 +37,7 @@ export function ContainerLoad({ container }: { container: Container }): ReactNod
   const loadedM3 = toDecimal(loadedCm3).div(CM3_PER_M3);
   const size = container.mode === "sea" ? inferContainerSize(loadedM3) : null;
   const sizeName = size && t(`containers.sizes.${size}`);
-  const capacityCm3 = size ? CONTAINER_CAPACITIES[size].internalM3 * CM3_PER_M3 : loadedCm3;
+  const capacityCm3 = size ? CONTAINER_CAPACITIES[size].usableM3 * CM3_PER_M3 : loadedCm3;
   const volume = formatter.formatVolume(loadedCm3);
   const percent = formatter.formatPercent(Math.round((100 * loadedCm3) / capacityCm3));
 
@@ -47,7 +47,7 @@ export function ContainerLoad({ container }: { container: Container }): ReactNod
         {loads.map(({ id, volumeCm3, color }) => (
           <View key={id} style={{ flexGrow: volumeCm3, backgroundColor: color }} />
         ))}
-        <View style={{ flexGrow: capacityCm3 - loadedCm3 }} />
+        <View style={{ flexGrow: Math.max(capacityCm3 - loadedCm3, 0) }} />
         <Row align="stretch" justify="space-evenly" style={StyleSheet.absoluteFill}>
           {Array.from({ length: RIB_COUNT }, (_, index) => (
             <View key={index} style={styles.rib} />
