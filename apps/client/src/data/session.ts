@@ -75,8 +75,15 @@ export async function signIn(credentials: { email: string; code: string }): Prom
   await refreshSession();
 }
 
+/** A phone can destroy its token. Only the server can clear a browser's cookie. */
+export const CAN_SIGN_OUT_OFFLINE = SESSION_TRANSPORT === "token";
+
 export async function signOut(): Promise<void> {
-  await api.signOut({});
+  try {
+    await api.signOut({});
+  } catch (error) {
+    if ((error as AppError).code !== "unreachable" || !CAN_SIGN_OUT_OFFLINE) throw error;
+  }
   signOutCount++;
   await storeSessionToken(null);
   await storeSession(null);

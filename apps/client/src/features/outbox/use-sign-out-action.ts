@@ -1,12 +1,12 @@
 import { useTranslation } from "react-i18next";
 import { useIsOffline } from "../../data/offline-status";
-import { signOut } from "../../data/session";
+import { CAN_SIGN_OUT_OFFLINE, signOut } from "../../data/session";
 import { outboxEntries } from "../../data/writes";
 import type { Action } from "../../ui/action";
 import { useConfirm } from "../../ui/confirm";
 import { LogOutIcon } from "../../ui/icons";
 
-/** Asks first when changes are unsent. Only the server can end a session. */
+/** Asks first when changes are unsent. */
 export function useSignOutAction(): Action {
   const { t } = useTranslation();
   const askConfirmation = useConfirm();
@@ -25,6 +25,7 @@ export function useSignOutAction(): Action {
     label: t("auth.signOut"),
     icon: LogOutIcon,
     onPress: confirmSignOut,
-    disabledReason: useIsOffline() ? t("outbox.needsConnection") : undefined,
+    disabledReason:
+      useIsOffline() && !CAN_SIGN_OUT_OFFLINE ? t("outbox.needsConnection") : undefined,
   };
 }

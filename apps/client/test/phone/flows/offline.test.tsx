@@ -1,5 +1,6 @@
 /** @jest-environment <rootDir>/test/phone/support/server-environment.cjs */
 import { screen, waitFor } from "@testing-library/react-native";
+import { getItem } from "expo-secure-store";
 import { SWRConfig } from "swr";
 import { addSupplier } from "../../../../server/test/support/builders";
 import { getMemberCache, openMemberCache } from "../../../src/data/member-cache";
@@ -34,4 +35,16 @@ test("the app starts with no network, and keeps an edit until it returns", async
   globalThis.fetch = nodeFetch;
   await waitFor(() => expect(screen.queryByText(/to send/)).not.toBeOnTheScreen());
   expect(await api.getSupplier({ id })).toMatchObject({ name: "Ningbo Export" });
+});
+
+test("signing out with no network destroys the token", async () => {
+  await signInAsNewOwner();
+  launchApp("iom://settings");
+  await screen.findByText("Sign out");
+
+  globalThis.fetch = () => Promise.reject(new TypeError("Network request failed"));
+  await pressButton("Sign out");
+
+  expect(await screen.findByText("Send the code")).toBeOnTheScreen();
+  expect(JSON.parse(getItem("credentials")).token).toBeNull();
 });
