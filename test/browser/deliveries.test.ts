@@ -198,13 +198,14 @@ test("a delivery that the server refuses stays on screen with what was typed", a
   context,
   api,
 }) => {
-  const { id, driver } = await addActiveRound(api, ["Alpha"]);
+  const { id, driver, stops } = await addActiveRound(api, ["Alpha"]);
   await page.goto(driver.path);
   await clickButton(page, "Delivered");
   await context.setOffline(true);
   await signAndConfirm(page);
 
   await api.endRound({ id });
+  await api.cancelOrders({ ids: [stops[0].orderId], reason: "Store closed down" });
   await context.setOffline(false);
 
   await expect(page.getByRole("alert")).toContainText(

@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { HOUR_MS } from "@iom/core/dates";
+import { parseLinkUrl } from "@iom/core/links";
 import { describe, expect } from "vitest";
 import { test } from "./support/api-test";
 import { getDate } from "./support/builders";
@@ -129,6 +130,53 @@ describe("the driver", () => {
       expect(Math.abs(Date.parse(stop.endedAt) - Date.now())).toBeLessThan(HOUR_MS);
     },
   );
+});
+
+describe("a report sent after the office ended the round", () => {
+  async function addEndedRound(api) {
+    const round = await addActiveRound(api);
+    await api.endRound({ id: round.id });
+    return { ...round, orderId: round.stops[0].orderId };
+  }
+
+  test("delivers the order, with its signed note", async ({ api }) => {
+    const round = await addEndedRound(api);
+    await api.endStop(buildStopReport(round, 0));
+    expect(await api.getDelivery(round)).toMatchObject({ outcome: "delivered", hasNote: true });
+  });
+
+  test("records a closed store", async ({ api }) => {
+    const round = await addEndedRound(api);
+    await api.endStop(buildStopReport(round, 0, { outcome: "closed" }));
+    expect(await api.getDelivery(round)).toMatchObject({ outcome: "closed" });
+  });
+
+  test("takes the order off the round that it was planned on again", async ({ api }) => {
+    const round = await addEndedRound(api);
+    const { id } = await planRound(api, { date: getDate(1) });
+    await api.endStop(buildStopReport(round, 0));
+    expect((await api.getRound({ id })).stops).toEqual([]);
+  });
+
+  test("is refused once the order has left again", async ({ api }) => {
+    const round = await addEndedRound(api);
+    const { driver } = await publishRound(api, (await planRound(api, { date: getDate(1) })).id);
+    await api.startRound({ ...driver, startedAt: new Date().toISOString() });
+    await expect(api.endStop(buildStopReport(round, 0))).rejects.toMatchObject({
+      code: "invalid_transition",
+    });
+  });
+
+  test("can use a new link once the first has expired", async ({ api, clock }) => {
+    const round = await addEndedRound(api);
+    clock.offsetMs = 72 * HOUR_MS;
+
+    await api.replaceRoundLink({ id: round.id, kind: "driver" });
+    const [{ url }] = await api.listRoundLinks({ id: round.id });
+    await api.endStop(buildStopReport(round, 0, { token: parseLinkUrl(url).token }));
+
+    expect(await api.getOrder({ id: round.orderId })).toMatchObject({ status: "delivered" });
+  });
 });
 
 describe("the van's position", () => {

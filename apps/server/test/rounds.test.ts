@@ -236,6 +236,14 @@ test("replacing the driver's link revokes that link only", async ({ api }) => {
   expect(await api.listRoundLinks({ id })).toHaveLength(2);
 });
 
+test("a round whose stops were all reported gets no new link", async ({ api }) => {
+  const round = await addActiveRound(api);
+  await api.endStop(buildStopReport(round, 0));
+  await expect(api.replaceRoundLink({ id: round.id, kind: "driver" })).rejects.toMatchObject({
+    code: "invalid_transition",
+  });
+});
+
 test("links expire 48 hours after the round ends", async ({ api, clock }) => {
   const round = await addActiveRound(api);
   await api.endStop(buildStopReport(round, 0));

@@ -101,6 +101,8 @@ export const roundEndpoints = defineEndpoints({
     output: MapSetting.extend({
       rounds: z.array(Round),
       unplannedStores: z.array(UnplannedStore),
+      /** The first later date on which an order is due. */
+      nextDueOn: DateText.nullable(),
       unloadMinutes: z.int(),
     }),
   },

@@ -8,10 +8,11 @@ const TRANSITIONS = {
   edit: { from: ["draft", "published"] },
   delete: { from: ["draft", "published"] },
   publish: { from: ["draft"], to: "published" },
-  share: { from: ["published", "active"] },
+  share: { from: ["published", "active", "done"] },
   pick: { from: ["published"] },
   start: { from: ["published"], to: "active" },
-  drive: { from: ["active"] },
+  // A driver who had no network may report a stop after the office has ended the round.
+  drive: { from: ["active", "done"] },
   end: { from: ["active"], to: "done" },
 } as const;
 
@@ -29,4 +30,13 @@ export type StopOutcome = (typeof STOP_OUTCOMES)[number];
 
 export function needsSignature(outcome: StopOutcome): boolean {
   return outcome === "delivered" || outcome === "partly_delivered";
+}
+
+/** Once a round has ended, only a driver with stops left to report has a use for a new link. */
+export function canCreateRoundLink(
+  round: { status: RoundStatus; stops: readonly { outcome: StopOutcome | null }[] },
+  kind: "picker" | "driver",
+): boolean {
+  if (round.status !== "done") return roundLifecycle.allowsAction(round.status, "share");
+  return kind === "driver" && round.stops.some((stop) => stop.outcome === "skipped");
 }

@@ -75,6 +75,8 @@ export const orders = defineMessages({
       done_one: "{{number}} confirmed",
       done_other: "{{count, number}} orders confirmed",
     },
+    openRounds: "Go to its round",
+    openInvoice: "Open the invoice",
     schedule: {
       label: "Set the date",
       title_one: "Delivery of {{number}}",
@@ -190,6 +192,8 @@ export const orders = defineMessages({
       done_one: "{{number}} confirmée",
       done_other: "{{count, number}} commandes confirmées",
     },
+    openRounds: "Voir sa tournée",
+    openInvoice: "Ouvrir la facture",
     schedule: {
       label: "Fixer la date",
       title_one: "Livraison de {{number}}",

@@ -3,13 +3,13 @@ import { storeOrderLifecycle } from "@iom/core/lifecycles/store-order-lifecycle"
 import { randomUUID } from "expo-crypto";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { useDisabledReason } from "../../data/member";
+import { useDisabledReason, useToday } from "../../data/member";
 import { writes } from "../../data/writes";
 import { toRecord } from "../../navigation/routes";
 import { useNavigator } from "../../navigation/use-navigator";
 import { useOpenAction } from "../../navigation/use-open-action";
 import { listActions, type Action } from "../../ui/action";
-import { CheckIcon, PencilIcon, SplitIcon } from "../../ui/icons";
+import { CheckIcon, PencilIcon, ReceiptTextIcon, SplitIcon, TruckIcon } from "../../ui/icons";
 import { useOrderActions } from "./use-order-actions";
 
 interface OrderPageActions {
@@ -20,9 +20,10 @@ interface OrderPageActions {
 
 /** What can be done with an order, its next step first. */
 export function useOrderPageActions(order: Order): OrderPageActions {
-  const { status, obstacle } = order;
+  const { status, obstacle, deliveryDate, invoiceId } = order;
   const { t } = useTranslation();
   const navigator = useNavigator();
+  const today = useToday();
   const { getAction, dialog } = useOrderActions();
 
   async function orderRemainder(): Promise<void> {
@@ -44,11 +45,27 @@ export function useOrderPageActions(order: Order): OrderPageActions {
     disabledReason: useDisabledReason("orderRemainder"),
   };
   const scheduleAction = getAction("schedule", [order]);
+  const planAction = useOpenAction({
+    label: t("orders.openRounds"),
+    icon: TruckIcon,
+    to: {
+      screen: "Rounds",
+      params: { date: deliveryDate && deliveryDate > today ? deliveryDate : today },
+    },
+    endpoint: "planRound",
+  });
+  const openInvoiceAction = invoiceId !== null && {
+    label: t("orders.openInvoice"),
+    icon: ReceiptTextIcon,
+    onPress: () => navigator.open(toRecord("Invoice", invoiceId)),
+  };
 
   const [primaryAction, ...actions] = listActions([
     !obstacle && getAction("confirm", [order]),
     storeOrderLifecycle.allowsAction(status, "confirm") && reviewAction,
+    status === "confirmed" && deliveryDate !== null && planAction,
     status === "confirmed" && scheduleAction,
+    openInvoiceAction,
     getAction("invoice", [order]),
     getAction("handOver", [order]),
     status !== "confirmed" && scheduleAction,

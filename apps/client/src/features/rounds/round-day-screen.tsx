@@ -51,6 +51,13 @@ export function RoundDayScreen({ route }: RouteProps<"Rounds">): ReactNode {
     disabledReason:
       disabledReason ?? (stores.some((store) => store.pin) ? undefined : t("rounds.needsPin")),
   };
+  const nextDueOn = day?.nextDueOn;
+  const nextDayAction = nextDueOn
+    ? {
+        label: t("rounds.goToNextDue", { date: formatter.formatWeekday(nextDueOn) }),
+        onPress: () => navigation.setParams({ date: nextDueOn }),
+      }
+    : null;
   const addressesAction = {
     label: t("addresses.title"),
     icon: MapPinIcon,
@@ -78,7 +85,12 @@ export function RoundDayScreen({ route }: RouteProps<"Rounds">): ReactNode {
       {!day && <QueryPlaceholder query={query} />}
       {day && <DepotBanner depot={day.depot} onPlace={() => pinEditing.open(null)} />}
       {isEmpty && (
-        <EmptyState icon={TruckIcon} title={t("rounds.empty")} hint={t("rounds.emptyHint")} />
+        <EmptyState
+          icon={TruckIcon}
+          title={t("rounds.empty")}
+          hint={t("rounds.emptyHint")}
+          primaryAction={nextDayAction}
+        />
       )}
       {day && !isEmpty && (
         <MapColumns map={<RoundMap {...day} />}>

@@ -1,5 +1,6 @@
 import type { OutputOf } from "@iom/core/contract/api";
-import { ROUND_LINK_KINDS } from "@iom/core/contract/rounds";
+import { ROUND_LINK_KINDS, type Round } from "@iom/core/contract/rounds";
+import { canCreateRoundLink } from "@iom/core/lifecycles/round-lifecycle";
 import { LIMITS } from "@iom/core/limits";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -37,7 +38,8 @@ function RoundLink({ id, kind, url }: OutputOf<"listRoundLinks">[number]): React
   );
 }
 
-export function RoundLinks({ id, canCreate }: { id: string; canCreate: boolean }): ReactNode {
+export function RoundLinks({ round }: { round: Round }): ReactNode {
+  const { id } = round;
   const { t } = useTranslation();
   const { data: links } = useQuery("listRoundLinks", useCanCall("listRoundLinks") ? { id } : null);
   const disabledReason = useDisabledReason("replaceRoundLink");
@@ -45,7 +47,7 @@ export function RoundLinks({ id, canCreate }: { id: string; canCreate: boolean }
 
   return ROUND_LINK_KINDS.map((kind) => {
     const link = links.find((candidate) => candidate.kind === kind);
-    if (!link && !canCreate) return null;
+    if (!link && !canCreateRoundLink(round, kind)) return null;
     return (
       <Section key={kind} title={t(`rounds.link.${kind}`)} isPadded>
         {link ? (

@@ -89,7 +89,7 @@ function RoundView({ round }: { round: OutputOf<"getRound"> }): ReactNode {
       <RoundStatus status={status} />
     </Row>
   );
-  const links = <RoundLinks id={id} canCreate={roundLifecycle.allowsAction(status, "share")} />;
+  const links = <RoundLinks round={round} />;
   const map = (
     <>
       <RoundMap depot={round.depot} mapTiles={round.mapTiles} rounds={[round]} />

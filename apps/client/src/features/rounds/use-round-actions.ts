@@ -3,12 +3,21 @@ import { roundLifecycle, type RoundAction } from "@iom/core/lifecycles/round-lif
 import { useTranslation } from "react-i18next";
 import { useDisabledReason } from "../../data/member";
 import { writes } from "../../data/writes";
+import { useOpenAction } from "../../navigation/use-open-action";
 import { useScreenPosition } from "../../navigation/use-screen-position";
 import type { Action, OptionalAction } from "../../ui/action";
 import { useConfirm } from "../../ui/confirm";
-import { BanIcon, PencilIcon, RouteIcon, Share2Icon, TrashIcon } from "../../ui/icons";
+import {
+  BanIcon,
+  PencilIcon,
+  ReceiptTextIcon,
+  RouteIcon,
+  Share2Icon,
+  TrashIcon,
+} from "../../ui/icons";
 import type { ScreenProps } from "../../ui/screen";
 import { showToast } from "../../ui/toast";
+import { useOrderCounts } from "../orders/use-order-counts";
 
 export function useRoundActions(
   { id, status, timing, stops }: Round,
@@ -19,6 +28,13 @@ export function useRoundActions(
   const { goBack } = useScreenPosition();
   const askConfirmation = useConfirm();
   const disabledReason = useDisabledReason("updateRound");
+  const hasOrdersToInvoice = (useOrderCounts()?.toInvoice ?? 0) > 0;
+  const invoiceAction = useOpenAction({
+    label: t("rounds.toInvoice"),
+    icon: ReceiptTextIcon,
+    to: { screen: "Orders", params: { filter: "toInvoice" } },
+    endpoint: "invoiceOrders",
+  });
 
   function offerAction(name: RoundAction, action: Action): OptionalAction {
     return roundLifecycle.allowsAction(status, name) && { disabledReason, ...action };
@@ -50,14 +66,12 @@ export function useRoundActions(
     goBack();
   }
 
+  const publishAction =
+    stops.length > 0 &&
+    offerAction("publish", { label: t("rounds.publish"), icon: Share2Icon, onPress: publishRound });
+
   return {
-    primaryAction:
-      stops.length > 0 &&
-      offerAction("publish", {
-        label: t("rounds.publish"),
-        icon: Share2Icon,
-        onPress: publishRound,
-      }),
+    primaryAction: status === "done" ? hasOrdersToInvoice && invoiceAction : publishAction,
     actions: [
       timing !== "no_routing" &&
         offerAction("edit", {

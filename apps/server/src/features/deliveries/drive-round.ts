@@ -6,6 +6,7 @@ import { AppError } from "@iom/core/errors";
 import { needsSignature } from "@iom/core/lifecycles/round-lifecycle";
 import type { LinkContext } from "../../context";
 import { recordDelivery, returnUndelivered } from "../orders/fulfil-orders";
+import { lockOrders } from "../orders/order-rows";
 import { endRound, startRound } from "../rounds/advance-round";
 import { listOrderIds, loadRound, lockRound } from "../rounds/load-rounds";
 import { getRoundId } from "./link-round";
@@ -36,11 +37,15 @@ export async function endStop(ctx: LinkContext, report: InputOf<"endStop">): Pro
   const round = await lockRound(ctx, getRoundId(ctx), "drive");
   const stop = round.stops.find(({ id }) => id === stopId);
   if (!stop) throw new AppError("not_found");
-  if (stop.outcome !== null) throw new AppError("stop_ended");
+  const isLate = stop.outcome === "skipped";
+  if (stop.outcome !== null && !isLate) throw new AppError("stop_ended");
 
+  const orderIds = listOrderIds([stop]);
   const isSigned = needsSignature(outcome) && signature !== null;
-  if (isSigned) await recordDelivery(ctx, listOrderIds([stop]), lines);
-  else await returnUndelivered(ctx, listOrderIds([stop]));
+  // Ending the round put its orders back. They must not have left again, or been closed, since.
+  if (isSigned && isLate) await lockOrders(ctx, orderIds, "handOver");
+  if (isSigned) await recordDelivery(ctx, orderIds, lines);
+  else if (!isLate) await returnUndelivered(ctx, orderIds);
 
   const proof = isSigned && { signerName, signatureFileKey: await storeSignature(ctx, signature) };
   const endedAt = resolveDeviceTime(ctx, report.endedAt, Number(round.startedAt));
@@ -51,6 +56,6 @@ export async function endStop(ctx: LinkContext, report: InputOf<"endStop">): Pro
     .execute();
 
   const isLastStop = round.stops.every((other) => other === stop || other.outcome !== null);
-  if (isLastStop) await endRound(ctx, round);
+  if (isLastStop && !isLate) await endRound(ctx, round);
   return { id: stopId };
 }

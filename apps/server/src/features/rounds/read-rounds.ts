@@ -8,14 +8,23 @@ export async function getRoundDay(
   ctx: Context,
   { date }: InputOf<"getRoundDay">,
 ): Promise<OutputOf<"getRoundDay">> {
-  const { unloadMinutes } = await ctx.db
+  const nextOrder = ctx.db
+    .selectFrom("storeOrders")
+    .select("deliveryDate")
+    .where("status", "in", ["confirmed", "prepared"])
+    .where("deliveryDate", ">", date)
+    .where("deliveryDate", ">=", ctx.today)
+    .orderBy("deliveryDate")
+    .limit(1);
+  const { unloadMinutes, nextDueOn } = await ctx.db
     .selectFrom("companies")
-    .select("unloadMinutes")
+    .select(["unloadMinutes", nextOrder.as("nextDueOn")])
     .where("id", "=", ctx.company.id)
     .executeTakeFirstOrThrow();
   return {
     rounds: await loadRounds(ctx, { date }),
     unplannedStores: await listUnplannedStores(ctx, date),
+    nextDueOn,
     depot: await getDepot(ctx),
     mapTiles: ctx.mapTiles,
     unloadMinutes,

@@ -1,6 +1,8 @@
 import type { InputOf, OutputOf } from "@iom/core/contract/api";
 import type { Saved } from "@iom/core/contract/fields";
 import { addDays, HOUR_MS, type CalendarDate } from "@iom/core/dates";
+import { AppError } from "@iom/core/errors";
+import { canCreateRoundLink } from "@iom/core/lifecycles/round-lifecycle";
 import { LIMITS } from "@iom/core/limits";
 import { buildLinkUrl } from "@iom/core/links";
 import type { Context } from "../../context";
@@ -57,6 +59,7 @@ export async function replaceRoundLink(
   { id, kind }: InputOf<"replaceRoundLink">,
 ): Promise<Saved> {
   const round = await lockRound(ctx, id, "share");
+  if (!canCreateRoundLink(round, kind)) throw new AppError("invalid_transition");
   const previous = (await listRoundLinks(ctx, round)).find((link) => link.kind === kind);
   if (previous) await revokeLink(ctx, previous.id);
   return createRoundLink(ctx, round, kind);
