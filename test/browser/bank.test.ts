@@ -4,7 +4,12 @@ import {
   addBankLine,
   addInvoiceOf,
 } from "../../apps/server/test/support/bank-builders";
-import { addImport, addStore, getDate } from "../../apps/server/test/support/builders";
+import {
+  addContainer,
+  addImport,
+  addStore,
+  getDate,
+} from "../../apps/server/test/support/builders";
 import { createSimulatedBank } from "../../dev/bank/simulated-bank";
 import { test, VIEWPORTS } from "./support/browser-test";
 import { createFile, pickFiles } from "./support/document-actions";
@@ -170,4 +175,19 @@ test("a statement imported from the Bank screen comes back with its suggestions"
   await clickButton(page, "Match the lines");
 
   await expect(getRow(page, "Invoice INV-0001")).toContainText("VIR inv 1 DUPONT");
+});
+
+test("a debit with no bill becomes a container's cost without retyping", async ({ page, api }) => {
+  const id = await addContainer(api, [await addImport(api)], { number: "MSKU1234565" });
+  const lineId = await addBankLine(api, { reference: "TRANSIT MARTIN", amount: "-1184.50" });
+  await page.goto(`/bank/${lineId}`);
+
+  await clickButton(page, "Enter it as a container’s cost");
+  await clickOption(page, "MSKU1234565");
+  await clickButton(page, "Save");
+  await clickButton(page, "Confirm the match");
+
+  await expect.poll(() => api.getBankLine({ id: lineId })).toMatchObject({ status: "matched" });
+  const { entries } = await api.getContainerCostSheet({ id });
+  expect(entries).toMatchObject([{ label: "TRANSIT MARTIN", cost: "1184.50" }]);
 });

@@ -166,3 +166,15 @@ test("an account is deleted with its lines only once none is matched", async ({ 
   await api.deleteBankAccount({ id });
   expect(await api.listBankLines({ filter: "all" })).toMatchObject({ items: [] });
 });
+
+test("a line overpays an invoice only when that is allowed", async ({ api }) => {
+  const id = await addInvoiceOf(api, "90");
+  const lineId = await addBankLine(api, { amount: "100" });
+  await expect(matchLine(api, lineId, [toPart(id, "100")])).rejects.toMatchObject({
+    fields: { "parts.0.amount": { code: "exceeds_balance" } },
+  });
+
+  await matchLine(api, lineId, [toPart(id, "100")], { allowsOverpayment: true });
+
+  expect(await getBalance(api, id)).toBe("-10.00");
+});

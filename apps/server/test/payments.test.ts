@@ -58,6 +58,20 @@ test("of two payments racing for one balance, one is recorded", async ({ server,
   expect(await getSettlement(api, id)).toMatchObject({ paidTotal: "120.00" });
 });
 
+test("an allowed overpayment is owed to the store", async ({ api }) => {
+  const { id } = await addSale(api);
+  await addPayment(api, id, "130", { allowsOverpayment: true });
+  expect(await getSettlement(api, id)).toMatchObject({ status: "refund_due", balance: "-10.00" });
+});
+
+test("an invoice that is already paid cannot be overpaid", async ({ api }) => {
+  const { id } = await addSale(api);
+  await addPayment(api, id, "120");
+  await expect(addPayment(api, id, "130", { allowsOverpayment: true })).rejects.toMatchObject({
+    fields: { "allocations.0.amount": { code: "exceeds_balance" } },
+  });
+});
+
 test("a reversed payment stays listed, and its invoice is due again", async ({ api }) => {
   const { id: invoiceId } = await addSale(api);
   await api.reversePayment({ id: await addPayment(api, invoiceId, "120") });

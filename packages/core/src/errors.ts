@@ -61,6 +61,7 @@ export const ERROR_STATUS = {
   match_exceeds_line: 422,
   match_not_convertible: 422,
   match_rate_missing: 422,
+  refund_exceeds_payments: 422,
   bank_currency_differs: 422,
   unprintable_logo: 422,
   spreadsheet_has_errors: 422,

@@ -1,6 +1,7 @@
 import { expect, test } from "vitest";
 import { computeMargin } from "../src/rules/margin";
 import { computeStorePrice } from "../src/rules/pricing";
+import { spreadWholePayment } from "../src/rules/receivables";
 import { computeLineNet, computeSalesTotals } from "../src/rules/sales-totals";
 
 test("each line's net is rounded, then VAT once per rate", () => {
@@ -44,4 +45,9 @@ test("a line without a cost stays out of the margin", () => {
     pct: "40.0",
     missingCostCount: 1,
   });
+});
+
+test("a payment's excess goes to the last invoice that is owed", () => {
+  const shares = spreadWholePayment("100", ["60", "30", "-5"], "EUR");
+  expect(shares).toEqual(["60.00", "45.00", "-5.00"]);
 });

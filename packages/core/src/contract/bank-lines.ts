@@ -20,6 +20,7 @@ import {
 } from "./fields";
 import { StoredFile } from "./files";
 import { definePage, PageQuery } from "./paging";
+import { AllowsOverpayment } from "./payments";
 
 export const BANK_LINE_STATUSES = ["unmatched", "matched", "set_aside"] as const;
 
@@ -106,6 +107,8 @@ export const MatchFields = z.object({
     .array(z.object({ kind: z.enum(MATCH_KINDS), targetId: Id, amount: PositiveAmount }))
     .min(1)
     .max(LIMITS.matchPartCount),
+  /** Lets a part exceed what is due on its invoice, which then owes the store the excess. */
+  allowsOverpayment: AllowsOverpayment,
 });
 
 export const LineMatchInput = MatchFields.extend({ id: Id, version: Version });

@@ -23,6 +23,9 @@ export const PAYMENT_METHODS = ["transfer", "cheque", "cash", "other"] as const;
 const ByStore = z.object({ storeId: Id });
 const PageRange = PageQuery.pick({ offset: true, limit: true });
 
+/** Off by default, so that a payment that two people record at once is not counted twice. */
+export const AllowsOverpayment = z.boolean().default(false);
+
 export const PaymentFields = z.object({
   method: z.enum(PAYMENT_METHODS),
   paidOn: CalendarDateInput,
@@ -34,6 +37,8 @@ export const PaymentFields = z.object({
     .array(z.object({ invoiceId: Id, amount: SignedAmount }))
     .min(1)
     .max(LIMITS.documentLineCount),
+  /** Lets an allocation exceed what is due on its invoice, which then owes the store the excess. */
+  allowsOverpayment: AllowsOverpayment,
 });
 
 export const Payment = z.object({

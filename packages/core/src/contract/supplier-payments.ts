@@ -11,6 +11,7 @@ import {
   optional,
   PositiveAmount,
   Saved,
+  SignedAmount,
   Version,
 } from "./fields";
 import { StoredFile } from "./files";
@@ -28,6 +29,12 @@ export const SupplierPaymentFields = z.object({
   /** In base currency. It becomes one cost entry of the import. */
   fee: optional(NonNegativeAmount),
   proofFileKey: optional(Id),
+});
+
+/** Both amounts of a supplier's refund are negative. */
+const SignedPaymentFields = SupplierPaymentFields.extend({
+  amount: SignedAmount,
+  baseAmount: optional(SignedAmount),
 });
 
 export const SupplierPayment = z.object({
@@ -82,11 +89,12 @@ export const supplierPaymentEndpoints = defineEndpoints({
     output: ImportBalance,
   },
   createSupplierPayment: {
-    summary: "Record a transfer made to a supplier, and revalue what was already received.",
+    summary:
+      "Record a transfer to a supplier, or its refund as negative amounts, and revalue stock.",
     method: "POST",
     path: "/api/supplier-payments",
     access: PAYMENT_RIGHTS,
-    input: SupplierPaymentFields.extend({ id: Id, importId: Id }),
+    input: SignedPaymentFields.extend({ id: Id, importId: Id }),
     output: Saved,
   },
   updateSupplierPayment: {
@@ -94,7 +102,7 @@ export const supplierPaymentEndpoints = defineEndpoints({
     method: "PUT",
     path: "/api/supplier-payments/:id",
     access: PAYMENT_RIGHTS,
-    input: SupplierPaymentFields.extend({ id: Id, version: Version }),
+    input: SignedPaymentFields.extend({ id: Id, version: Version }),
     output: Saved,
   },
   deleteSupplierPayment: {

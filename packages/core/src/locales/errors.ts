@@ -80,6 +80,8 @@ export const errors = defineMessages({
       "These amounts do not fit this line. Check their currencies, and which way the money goes.",
     match_rate_missing:
       "There is no {{currency}} rate on or before this line’s date. Enter one under Exchange rates.",
+    refund_exceeds_payments:
+      "The supplier would have refunded more than it was paid. Correct the refund first.",
     bank_currency_differs:
       "These lines are in {{actual}} and the account is in {{expected}}. No line was added.",
     payload_too_large: "This is too large to send.",
@@ -183,6 +185,8 @@ export const errors = defineMessages({
       "Ces montants ne correspondent pas à cette opération. Vérifiez leurs devises et leur sens.",
     match_rate_missing:
       "Il n’y a aucun taux {{currency}} à la date de cette opération. Saisissez-en un dans Taux de change.",
+    refund_exceeds_payments:
+      "Le fournisseur aurait remboursé plus qu’il n’a reçu. Corrigez d’abord le remboursement.",
     bank_currency_differs:
       "Ces opérations sont en {{actual}} et le compte est en {{expected}}. Aucune n’a été ajoutée.",
     payload_too_large: "C’est trop volumineux pour être envoyé.",

@@ -41,6 +41,7 @@ export const outbox = defineMessages({
     choicesLeft_other: "{{count}} choices left",
     saveMerge: "Save these values",
     reopen: "Reopen",
+    correct: "Correct it",
     discardWithDependents_one: "It will be lost, with the later change that depends on it.",
     discardWithDependents_other:
       "It will be lost, with the {{count}} later changes that depend on it.",
@@ -99,6 +100,7 @@ export const outbox = defineMessages({
     choicesLeft_other: "{{count}} choix à faire",
     saveMerge: "Enregistrer ces valeurs",
     reopen: "Rouvrir",
+    correct: "Corriger",
     discardWithDependents_one: "Elle sera perdue, avec la modification qui en dépend.",
     discardWithDependents_other:
       "Elle sera perdue, avec les {{count}} modifications qui en dépendent.",

@@ -23,6 +23,7 @@ export const paymentDrafts = defineMessages({
     },
     prepareAgain: "Open the import to prepare a new draft, which replaces this one.",
     openImport: "Open the import",
+    record: "I have made this transfer",
     basis: {
       usual: "The supplier’s usual account",
       usual_by_default:
@@ -98,6 +99,7 @@ export const paymentDrafts = defineMessages({
     },
     prepareAgain: "Ouvrez l’import pour préparer un nouveau virement, qui remplacera celui-ci.",
     openImport: "Ouvrir l’import",
+    record: "J’ai fait ce virement",
     basis: {
       usual: "Compte habituel du fournisseur",
       usual_by_default:

@@ -16,6 +16,7 @@ export const payments = defineMessages({
     methods: { transfer: "Transfer", cheque: "Cheque", cash: "Cash", other: "Other" },
     reference: "Reference",
     allocations: "Shared over",
+    overpaid: "{{amount}} more than is due. The store will have it to deduct, or to be refunded.",
     reverse: "Reverse",
     reverseTitle: "Reverse this payment?",
     reverseMessage:
@@ -71,6 +72,7 @@ export const payments = defineMessages({
       amount: "Montant remboursé",
     },
     method: "Mode",
+    overpaid: "{{amount}} de trop-perçu, à déduire d’un prochain règlement ou à rembourser.",
     methods: { transfer: "Virement", cheque: "Chèque", cash: "Espèces", other: "Autre" },
     reference: "Référence",
     allocations: "Répartition",

@@ -29,6 +29,7 @@ export function isRateUnusual(rate: DecimalSource, referenceRate: DecimalSource)
   return toDecimal(rate).div(referenceRate).minus(1).abs().gt("0.1");
 }
 
+/** Both amounts of a refund are negative. */
 export interface SettledPayment {
   amount: DecimalString;
   /** Base currency paid, without fees. */
@@ -48,7 +49,7 @@ export function computeImportRate(
   referenceRate: Decimal | null,
 ): ImportRate {
   const paid = sumDecimals(payments.map((payment) => payment.amount));
-  if (paid.eq(0)) return { rate: referenceRate, isEstimated: true };
+  if (paid.lte(0)) return { rate: referenceRate, isEstimated: true };
 
   const basePaid = sumDecimals(payments.map((payment) => payment.baseAmount));
   const unpaid = amountOwed.minus(paid);

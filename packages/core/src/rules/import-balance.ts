@@ -50,3 +50,16 @@ export function computeAmountsDue(order: PayableImport): AmountsDue {
     depositDue: maxDecimal(minDecimal(deposit.minus(paid), balance), ZERO),
   };
 }
+
+export function isRefund(payment: { amount: DecimalString }): boolean {
+  return toDecimal(payment.amount).lt(0);
+}
+
+/** What the supplier owes back: the overpayment, or all that was paid for a cancelled import. */
+export function computeRefundDue(
+  status: ImportStatus,
+  { balance, payments }: { balance: DecimalString } & Pick<PayableImport, "payments">,
+): Decimal {
+  if (status === "cancelled") return sumDecimals(payments.map((payment) => payment.amount));
+  return maxDecimal(toDecimal(balance).neg(), ZERO);
+}

@@ -28,6 +28,11 @@ export function fitsBalance(amount: DecimalString, balance: DecimalString): bool
   return share.times(balance).gte(0) && share.abs().lte(toDecimal(balance).abs());
 }
 
+/** True when `amount` pays more than a `balance` that the store owes. */
+export function isOverpayment(amount: DecimalString, balance: DecimalString): boolean {
+  return toDecimal(balance).gt(0) && toDecimal(amount).gt(balance);
+}
+
 /**
  * Shares `amount` over `balances`, earliest first. Negative balances are used up as well, because a
  * store deducts what it is owed from what it pays. Any excess stays unshared.
@@ -45,4 +50,18 @@ export function spreadPayment(
     if (share.gt(0)) available = available.minus(share);
     return toMoneyString(share, currency);
   });
+}
+
+/** Like `spreadPayment`, with the excess on the last balance that is owed. */
+export function spreadWholePayment(
+  amount: DecimalString,
+  balances: readonly DecimalString[],
+  currency: Currency,
+): DecimalString[] {
+  const shares = spreadPayment(amount, balances, currency);
+  const excess = toDecimal(amount).minus(sumDecimals(shares));
+  const lastIndex = balances.findLastIndex((balance) => toDecimal(balance).gt(0));
+  return shares.map((share, index) =>
+    index === lastIndex ? toMoneyString(excess.plus(share), currency) : share,
+  );
 }

@@ -17,6 +17,7 @@ import { useFormatter } from "../../ui/use-formatter";
 import { LineLayout } from "./line-layout";
 import { MatchParts } from "./match-parts";
 import { MatchSuggestions } from "./match-suggestions";
+import { useCostAction } from "./use-cost-action";
 import { hasMatches, useLineActions } from "./use-line-actions";
 import { useMatchForm } from "./use-match-form";
 import { useMatchText } from "./use-match-text";
@@ -35,6 +36,7 @@ function UnmatchedLine({ line, nextAction, ...header }: LineViewProps): ReactNod
   const disabledReason = useDisabledReason("confirmBankMatches");
   const [isSearching, setIsSearching] = useState(false);
   const match = useMatchForm(line);
+  const costEntry = useCostAction(line);
 
   const setAsideAction = getSetAsideAction([line]);
   const hasSuggestions = line.suggestions.length > 0;
@@ -58,10 +60,12 @@ function UnmatchedLine({ line, nextAction, ...header }: LineViewProps): ReactNod
             suggestions={line.suggestions}
             match={match}
             setAsideAction={setAsideAction}
+            costAction={costEntry.action}
           />
         )}
         {hasParts && <MatchParts match={match} addAction={addAction} />}
       </LineLayout>
+      {costEntry.dialog}
       {isSearching && (
         <RecordPicker
           title={t("matching.searchTitle")}

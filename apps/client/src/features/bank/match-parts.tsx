@@ -1,7 +1,7 @@
 import type { MatchSuggestion } from "@iom/core/contract/bank-lines";
 import { getMinorUnitDigits, type Currency } from "@iom/core/money/currency";
 import { toDecimal } from "@iom/core/money/decimal";
-import { isTypedPayment } from "@iom/core/rules/bank/match-targets";
+import { isTypedPayment, overpaysInvoice } from "@iom/core/rules/bank/match-targets";
 import { getPartCurrency } from "@iom/core/rules/bank/transfer";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -19,6 +19,8 @@ import { useFormatter } from "../../ui/use-formatter";
 import { MatchTotals } from "./match-totals";
 import type { MatchForm } from "./use-match-form";
 import { useMatchText } from "./use-match-text";
+
+type Part = MatchSuggestion["parts"][number];
 
 interface AmountRowProps {
   match: MatchForm;
@@ -74,10 +76,18 @@ export function MatchParts({ match, addAction }: MatchPartsProps): ReactNode {
   const { getTargetTitle, describeTarget } = useMatchText();
   const { transfer, parts } = match;
 
-  function renderPart(part: MatchSuggestion["parts"][number], index: number): ReactNode {
-    const { target, amount } = part;
-    const balance = formatter.formatMoney(target.balance, target.currency);
-    const isOverpaid = target.kind === "import" && toDecimal(amount ?? 0).gt(target.balance);
+  function describeExcess({ target, amount }: Part): string | undefined {
+    const { kind, balance, currency } = target;
+    const excess = toDecimal(amount ?? 0).minus(balance);
+    if (overpaysInvoice(target, amount)) {
+      return t("payments.overpaid", { amount: formatter.formatMoney(excess, currency) });
+    }
+    if (kind !== "import" || excess.lte(0)) return undefined;
+    return t("matching.overpaid", { amount: formatter.formatMoney(balance, currency) });
+  }
+
+  function renderPart(part: Part, index: number): ReactNode {
+    const { target } = part;
     const hints = isTypedPayment(target) ? [t("matching.linkHint")] : [];
     return (
       <AmountRow
@@ -86,7 +96,7 @@ export function MatchParts({ match, addAction }: MatchPartsProps): ReactNode {
         name={`parts.${index}.amount`}
         label={getTargetTitle(target)}
         notes={[describeTarget(target), ...hints]}
-        warning={isOverpaid ? t("matching.overpaid", { amount: balance }) : undefined}
+        warning={describeExcess(part)}
         currency={getPartCurrency(transfer, target)}
         onRemove={() => match.removeTarget(target)}
       />

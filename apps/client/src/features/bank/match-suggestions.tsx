@@ -2,17 +2,20 @@ import type { MatchSuggestion } from "@iom/core/contract/bank-lines";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import type { OptionalAction } from "../../ui/action";
+import { Button } from "../../ui/button";
 import { EmptyNote } from "../../ui/empty-state";
 import { OptionRow } from "../../ui/option-row";
 import { Section } from "../../ui/section";
+import { Row } from "../../ui/stack";
 import type { MatchForm } from "./use-match-form";
 import { useMatchText } from "./use-match-text";
 
 interface MatchSuggestionsProps {
   suggestions: readonly MatchSuggestion[];
   match: MatchForm;
-  /** Offered where there is no suggestion. */
+  /** These two are offered where there is no suggestion. */
   setAsideAction: OptionalAction;
+  costAction: OptionalAction;
 }
 
 function joinTargetIds({ parts }: Pick<MatchSuggestion, "parts">): string {
@@ -23,6 +26,7 @@ export function MatchSuggestions({
   suggestions,
   match,
   setAsideAction,
+  costAction,
 }: MatchSuggestionsProps): ReactNode {
   const { t } = useTranslation();
   const { joinTargetTitles, describeReason, describeTarget } = useMatchText();
@@ -48,6 +52,11 @@ export function MatchSuggestions({
     >
       {suggestions.map(renderSuggestion)}
       {suggestions.length === 0 && <EmptyNote>{t("matching.noSuggestionHint")}</EmptyNote>}
+      {suggestions.length === 0 && costAction && (
+        <Row>
+          <Button {...costAction} />
+        </Row>
+      )}
     </Section>
   );
 }

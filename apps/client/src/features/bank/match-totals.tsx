@@ -34,6 +34,10 @@ export function MatchTotals({ match }: { match: MatchForm }): ReactNode {
   const converted = parts.find((part) => isConverted(transfer, part));
   const expectedRate = transfer.currency === baseCurrency ? converted?.target.expectedRate : null;
   const missingFee = isDebit(transfer) ? remainder : remainder.neg();
+  const invoiceIndex = parts.findLastIndex(
+    ({ target }) => target.kind === "invoice" && !target.isDebit,
+  );
+  const invoiceAmount = isDebit(transfer) ? null : parts[invoiceIndex]?.amount;
   return (
     <Stack gap="md">
       <Stack>
@@ -52,6 +56,19 @@ export function MatchTotals({ match }: { match: MatchForm }): ReactNode {
           tone="warning"
           title={t("matching.unusualRate", { rate: formatter.formatRate(expectedRate) })}
         />
+      )}
+      {invoiceAmount && remainder.gt(0) && !rate && (
+        <Row justify="flex-end">
+          <Button
+            label={t("matching.countAsOverpayment")}
+            onPress={() =>
+              form.setValue(
+                `parts.${invoiceIndex}.amount`,
+                remainder.plus(invoiceAmount).toString(),
+              )
+            }
+          />
+        </Row>
       )}
       {missingFee.gt(0) && !rate && (
         <Row justify="flex-end">

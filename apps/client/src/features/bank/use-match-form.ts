@@ -6,6 +6,7 @@ import {
 } from "@iom/core/contract/bank-lines";
 import { toMatchValues, type MatchDraft } from "@iom/core/contract/bank-suggestions";
 import { NonNegativeAmount, PositiveAmount } from "@iom/core/contract/fields";
+import { overpaysInvoice } from "@iom/core/rules/bank/match-targets";
 import { proposeAddition } from "@iom/core/rules/bank/propose-addition";
 import { getUnmatchedPart, type Transfer } from "@iom/core/rules/bank/transfer";
 import { useState } from "react";
@@ -32,7 +33,12 @@ export function useMatchForm(line: BankLine): MatchForm {
   const form = useForm({
     schema: MatchFields,
     initialValues: toMatchValues(initialDraft),
-    onSubmit: (fields) => confirmMatches([{ ...fields, id, version }]),
+    onSubmit(fields) {
+      const allowsOverpayment = targets.some((target, index) =>
+        overpaysInvoice(target, fields.parts[index]?.amount),
+      );
+      return confirmMatches([{ ...fields, allowsOverpayment, id, version }]);
+    },
   });
 
   const values = useWatch({ control: form.control });

@@ -25,10 +25,11 @@ export function useMatchText(): MatchText {
     const { kind, party, date, balance, depositDue, currency } = target;
     const amount = formatter.formatMoney(balance, currency);
     const isPaid = isTypedPayment(target) || kind === "transfer_fee";
+    const isOwedBack = kind === "import" && !target.isDebit;
     const details = [
       party,
       kind !== "import" && formatter.formatDate(date),
-      isPaid ? amount : t("matching.due", { amount }),
+      isPaid ? amount : t(isOwedBack ? "matching.owedBack" : "matching.due", { amount }),
       depositDue &&
         t("matching.depositDue", { amount: formatter.formatMoney(depositDue, currency) }),
     ];

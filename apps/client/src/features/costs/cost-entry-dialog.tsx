@@ -1,4 +1,5 @@
 import { CostEntryFields, type CostEntry, type CostSheet } from "@iom/core/contract/costs";
+import { getMinorUnitDigits } from "@iom/core/money/currency";
 import { omitHidden } from "@iom/core/permissions";
 import { COST_TYPES, type CostType } from "@iom/core/rules/cost-sharing";
 import { useState, type ReactNode } from "react";
@@ -40,6 +41,7 @@ function AmountFields({ form }: { form: CostForm }): ReactNode {
           control={control}
           name="amount"
           kind="signed"
+          minScale={getMinorUnitDigits(currency ?? baseCurrency)}
           label={t("common.amount")}
           hint={t("costs.amountHint")}
         />
@@ -78,19 +80,31 @@ function listEstimates(
   );
 }
 
-interface CostEntryDialogProps {
+/** A container's bills come in this order, so the next is likely the first that is missing. */
+function suggestType(sheet: CostSheet, { containerId }: CostOwner): CostType {
+  if (containerId === null) return "other";
+  const bills = (omitHidden(sheet.entries) ?? []).filter((entry) => !entry.isEstimate);
+  const isMissing = (type: CostType): boolean => bills.every((bill) => bill.type !== type);
+  return (["freight", "forwarder", "customs"] as const).find(isMissing) ?? "other";
+}
+
+export interface CostEntryDialogProps {
   sheet: CostSheet;
   owner: CostOwner;
   entry?: CostEntry;
+  /** Of a new entry. */
+  initialValues?: DraftOf<typeof CostEntryFields>;
+  onSaved?: () => unknown;
   onClose: () => void;
 }
 
-export function CostEntryDialog({ sheet, owner, entry, onClose }: CostEntryDialogProps): ReactNode {
+export function CostEntryDialog(props: CostEntryDialogProps): ReactNode {
+  const { sheet, owner, entry, initialValues, onSaved, onClose } = props;
   const { containerId, importId } = owner;
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { baseCurrency } = useCompany();
-  const initialType = containerId ? "freight" : "other";
+  const initialType = initialValues?.type ?? suggestType(sheet, owner);
   const [uploads, setUploads] = useState<Upload[]>([]);
   const [replacesId, setReplacesId] = useState(listEstimates(sheet, owner, initialType)[0]?.id);
 
@@ -103,10 +117,14 @@ export function CostEntryDialog({ sheet, owner, entry, onClose }: CostEntryDialo
       currency: baseCurrency,
       billedOn: useToday(),
       importId,
+      ...initialValues,
     },
     create: (fields) => writes.createCostEntry({ ...fields, containerId, replacesId }, uploads),
     update: (fields) => writes.updateCostEntry(fields, uploads),
-    onSaved: onClose,
+    onSaved() {
+      onClose();
+      onSaved?.();
+    },
   });
   const deleteAction = useDeleteAction({
     record: entry,

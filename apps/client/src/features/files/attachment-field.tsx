@@ -53,7 +53,7 @@ export function AttachmentField<Values extends FieldValues>(
         ) : (
           <OptionRow
             icon={PaperclipIcon}
-            label={upload ? label : addLabel}
+            label={field.value ? label : addLabel}
             detail={upload?.file.name}
             onPress={() => runAction(chooseFile)}
           />

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useCompany } from "../../data/member";
 import type { OutboxEntry } from "../../data/outbox-entry";
@@ -6,6 +6,7 @@ import { RECORD_TYPES } from "../../data/record-types";
 import type { ReadRequest } from "../../data/response-cache";
 import { getOutbox } from "../../data/writes";
 import { useNavigator } from "../../navigation/use-navigator";
+import { runAction } from "../../ui/action";
 import { Banner } from "../../ui/banner";
 import { describeErrorBody, describeFieldError } from "../../ui/describe-error";
 import { Section } from "../../ui/section";
@@ -16,6 +17,7 @@ import { useFormatter } from "../../ui/use-formatter";
 import { findEntryScreen, findSubjectName } from "./cited-records";
 import { ConflictResolver } from "./conflict-resolver";
 import { EntryActions } from "./entry-actions";
+import { CORRECTION_DIALOGS } from "./entry-correction";
 import { TypedFields } from "./typed-fields";
 import { useFieldTexts } from "./use-field-texts";
 
@@ -64,6 +66,11 @@ export function EntrySection({ entry, isBlocked }: EntrySectionProps): ReactNode
   const title = [action, findSubjectName(entry.input)].filter(Boolean).join(" · ");
   const conflictSource = entry.refusal?.code === "version_conflict" && findSource(entry);
   const screen = entry.refusal && findEntryScreen(entry);
+  const CorrectionDialog = entry.refusal && CORRECTION_DIALOGS[entry.endpointName];
+  const [isCorrecting, setIsCorrecting] = useState(false);
+  const primaryAction = CorrectionDialog
+    ? { label: t("outbox.correct"), onPress: () => setIsCorrecting(true) }
+    : screen && { label: t("outbox.reopen"), onPress: () => navigator.open(screen) };
 
   return (
     <Section title={title} isPadded>
@@ -85,14 +92,15 @@ export function EntrySection({ entry, isBlocked }: EntrySectionProps): ReactNode
           <Stack>
             <TypedFields entry={entry} />
           </Stack>
-          <EntryActions
-            outbox={getOutbox()}
-            entry={entry}
-            primaryAction={
-              screen && { label: t("outbox.reopen"), onPress: () => navigator.open(screen) }
-            }
-          />
+          <EntryActions outbox={getOutbox()} entry={entry} primaryAction={primaryAction} />
         </>
+      )}
+      {isCorrecting && CorrectionDialog && (
+        <CorrectionDialog
+          entry={entry}
+          onSaved={() => runAction(() => getOutbox().discardEntry(entry))}
+          onClose={() => setIsCorrecting(false)}
+        />
       )}
     </Section>
   );

@@ -12,6 +12,7 @@ import { useScreenPosition } from "../../navigation/use-screen-position";
 import type { Action } from "../../ui/action";
 import { Amount } from "../../ui/amount";
 import { Banner } from "../../ui/banner";
+import { Button } from "../../ui/button";
 import { useConfirm } from "../../ui/confirm";
 import { Fact } from "../../ui/fact";
 import { DownloadIcon, TrashIcon } from "../../ui/icons";
@@ -25,6 +26,7 @@ import { HistorySection } from "../audit/record-history";
 import { DRAFT_TONES, DraftStatusLabel } from "./draft-status";
 import { TransferFields } from "./transfer-fields";
 import { TransferFileDialog } from "./transfer-file-dialog";
+import { useRecordAction } from "./use-record-action";
 
 const BASIS_TONES = {
   usual: "success",
@@ -77,6 +79,7 @@ function DraftView({ draft }: { draft: PaymentDraft }): ReactNode {
   const company = useQuery("getCompany", {}).data;
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const discardAction = useDiscardAction(draft.id);
+  const recording = useRecordAction(draft);
   const disabledReason = useDisabledReason("downloadTransferFile");
   const openImportAction = useOpenAction({
     label: t("paymentDrafts.openImport"),
@@ -102,6 +105,7 @@ function DraftView({ draft }: { draft: PaymentDraft }): ReactNode {
         <DraftStatusLabel status={status} />
         <Amount variant="figure" value={draft.amount} currency={draft.currency} />
         {payee && <Text color="textMuted">{t("paymentDrafts.neverPays")}</Text>}
+        {recording.action && <Button {...recording.action} />}
       </Stack>
       <Columns aside={<DraftDetails draft={draft} />}>
         {status !== "ready" && (
@@ -115,6 +119,7 @@ function DraftView({ draft }: { draft: PaymentDraft }): ReactNode {
         {payee && <TransferFields draft={draft} payee={payee} />}
       </Columns>
       <HistorySection kind="payment_drafts" recordId={draft.id} />
+      {recording.dialog}
       {isDialogOpen && payee && company && (
         <TransferFileDialog
           draftId={draft.id}

@@ -1,6 +1,7 @@
 import type { Import } from "@iom/core/contract/imports";
 import { PaymentDraftFields } from "@iom/core/contract/payment-drafts";
 import type { ImportBalance } from "@iom/core/contract/supplier-payments";
+import { getMinorUnitDigits } from "@iom/core/money/currency";
 import { omitHidden } from "@iom/core/permissions";
 import { DRAFT_PURPOSES } from "@iom/core/rules/payment-drafts";
 import { isOwed } from "@iom/core/rules/import-balance";
@@ -68,6 +69,7 @@ export function NewDraftDialog({ order, account, onClose }: NewDraftDialogProps)
           name="amount"
           kind="decimal"
           suffix={order.currency}
+          minScale={getMinorUnitDigits(order.currency)}
           label={t("common.amount")}
         />
       </FieldRow>

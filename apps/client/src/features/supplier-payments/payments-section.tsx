@@ -6,8 +6,9 @@ import type {
 } from "@iom/core/contract/supplier-payments";
 import { importLifecycle } from "@iom/core/lifecycles/import-lifecycle";
 import type { Currency } from "@iom/core/money/currency";
-import { toDecimal } from "@iom/core/money/decimal";
+import { toDecimal, ZERO, type DecimalString } from "@iom/core/money/decimal";
 import { HIDDEN, isHidden, omitHidden } from "@iom/core/permissions";
+import { computeRefundDue, isRefund } from "@iom/core/rules/import-balance";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useCompany } from "../../data/member";
@@ -18,7 +19,7 @@ import { Button } from "../../ui/button";
 import { PlusIcon } from "../../ui/icons";
 import { LedgerRow } from "../../ui/ledger-row";
 import { Section } from "../../ui/section";
-import { Stack } from "../../ui/stack";
+import { Row } from "../../ui/stack";
 import { SPACE } from "../../ui/theme";
 import { useFormatter } from "../../ui/use-formatter";
 import { SupplierCreditDialog } from "./credit-dialog";
@@ -27,6 +28,11 @@ import { SupplierPaymentDialog } from "./payment-dialog";
 interface AccountProps {
   order: Import;
   account: ImportBalance;
+}
+
+interface PaymentDialogState {
+  payment?: SupplierPayment;
+  initialValues?: { amount: DecimalString };
 }
 
 interface PaymentRowProps {
@@ -43,13 +49,15 @@ function PaymentRow({ payment, currency, onPress }: PaymentRowProps): ReactNode 
   const { baseCurrency } = useCompany();
   const conversion = baseAmount
     ? t("supplierPayments.converted", {
-        amount: formatter.formatMoney(baseAmount, baseCurrency),
+        amount: formatter.formatMoney(toDecimal(baseAmount).abs(), baseCurrency),
         rate: formatter.formatRate(toDecimal(baseAmount).div(amount)),
       })
     : t("supplierPayments.unconverted");
   return (
     <LedgerRow
-      label={t("supplierPayments.paidOn", { date: formatter.formatDate(paidOn) })}
+      label={t(isRefund(payment) ? "supplierPayments.refundedOn" : "supplierPayments.paidOn", {
+        date: formatter.formatDate(paidOn),
+      })}
       details={[
         currency !== baseCurrency && conversion,
         fee &&
@@ -81,7 +89,7 @@ function BalanceRow({ order, account }: AccountProps): ReactNode {
 export function SupplierPaymentsSection({ order, account }: AccountProps): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const [paymentDialog, setPaymentDialog] = useState<{ payment?: SupplierPayment } | null>(null);
+  const [paymentDialog, setPaymentDialog] = useState<PaymentDialogState | null>(null);
   const [creditDialog, setCreditDialog] = useState<{ credit?: SupplierCredit } | null>(null);
 
   const { currency } = order;
@@ -97,6 +105,9 @@ export function SupplierPaymentsSection({ order, account }: AccountProps): React
       amount: formatter.formatMoney(deposit, currency),
     });
   const canPay = payments && importLifecycle.allowsAction(order.status, "pay");
+  const balance = omitHidden(account.balance);
+  const refundDue =
+    payments && balance ? computeRefundDue(order.status, { balance, payments }) : ZERO;
 
   return (
     <Section
@@ -135,9 +146,17 @@ export function SupplierPaymentsSection({ order, account }: AccountProps): React
       ))}
       <BalanceRow order={order} account={account} />
       {credits && (
-        <Stack align="flex-start" style={{ paddingTop: SPACE.md }}>
+        <Row wrap gap="sm" style={{ paddingTop: SPACE.md }}>
+          {refundDue.gt(0) && (
+            <Button
+              label={t("payments.refund.record")}
+              onPress={() =>
+                setPaymentDialog({ initialValues: { amount: refundDue.neg().toString() } })
+              }
+            />
+          )}
           <Button label={t("supplierPayments.addCredit")} onPress={() => setCreditDialog({})} />
-        </Stack>
+        </Row>
       )}
       {paymentDialog && (
         <SupplierPaymentDialog

@@ -45,7 +45,7 @@ function toTarget(kind: MatchKind, row: TargetRow, baseCurrency: Currency): Targ
     paidIds: row.paidIds ?? [],
     isDebit: amount.lt(0),
     balance: toMoneyString(amount.abs(), currency),
-    depositDue: findDepositDue(row, currency),
+    depositDue: amount.lt(0) ? findDepositDue(row, currency) : null,
     expectedRate: row.ownRate ?? null,
   };
 }

@@ -25,6 +25,8 @@ function buildPayment(
     reference: line.reference.slice(0, LIMITS.nameLength) || null,
     amount: sumDecimals(allocations.map((allocation) => allocation.amount)).toString(),
     allocations,
+    // `resolveParts` has checked each amount, under the invoices' locks.
+    allowsOverpayment: true,
   };
 }
 

@@ -5,6 +5,7 @@ import { SupplierPayment } from "@iom/core/contract/supplier-payments";
 import { toMoneyString } from "@iom/core/money/currency";
 import { sumDecimals, toDecimal, type DecimalString } from "@iom/core/money/decimal";
 import type { MatchKind } from "@iom/core/rules/bank/match-targets";
+import { isRefund } from "@iom/core/rules/import-balance";
 import type { z } from "zod";
 import type { Context } from "../../context";
 import { anyOf } from "../../db/any-of";
@@ -34,10 +35,27 @@ const TypedValues = SupplierPayment.pick({
 }).nullable();
 type TypedValues = z.output<typeof TypedValues>;
 
+/** A match's amounts are positive, whereas those of a refund are negative. */
+function applySign(amount: DecimalString, isNegative: boolean): DecimalString {
+  return isNegative ? `-${amount}` : amount;
+}
+
 /** From an account in a foreign currency, a typed cost is better than the day's reference rate. */
-function getBaseAmount(ctx: Context, transfer: StoredMatch, typed: TypedValues): DecimalString {
-  if (isConvertedByBank(ctx, transfer) || !typed?.baseAmount) return transfer.baseAmount;
-  return toDecimal(typed.amount).eq(transfer.amount) ? typed.baseAmount : transfer.baseAmount;
+function getTransferAmounts(
+  ctx: Context,
+  payment: ImportPayment,
+  transfer: StoredMatch,
+  typed: TypedValues,
+): Record<"amount" | "baseAmount", DecimalString> {
+  const amount = applySign(transfer.amount, isRefund(payment));
+  if (
+    typed?.baseAmount &&
+    !isConvertedByBank(ctx, transfer) &&
+    toDecimal(amount).eq(typed.amount)
+  ) {
+    return { amount, baseAmount: typed.baseAmount };
+  }
+  return { amount, baseAmount: applySign(transfer.baseAmount, isRefund(payment)) };
 }
 
 /** The bank's fees, inside the transfer and on their own lines, replace a typed fee. */
@@ -74,13 +92,12 @@ async function deleteCreatedPayments(
 /** The payment's matches laid over what was typed. Null when neither gives it an amount. */
 function computeValues(
   ctx: Context,
+  payment: ImportPayment,
   matches: readonly StoredMatch[],
   typed: TypedValues,
 ): TypedValues {
   const transfer = matches.find((match) => match.kind !== "transfer_fee");
-  const amounts = transfer
-    ? { amount: transfer.amount, baseAmount: getBaseAmount(ctx, transfer, typed) }
-    : typed;
+  const amounts = transfer ? getTransferAmounts(ctx, payment, transfer, typed) : typed;
   if (!amounts) return null;
   return {
     ...amounts,
@@ -104,7 +121,7 @@ export async function refreshSupplierPayments(
   for (const payment of await listSupplierPayments(ctx, "id", ids)) {
     const { id, version, importId, paidOn } = payment;
     const typed = TypedValues.parse(getRequired(changesByPayment, id)[0].replacedValues);
-    const values = computeValues(ctx, matchesByPayment.get(id) ?? [], typed);
+    const values = computeValues(ctx, payment, matchesByPayment.get(id) ?? [], typed);
     if (values) updated.push({ ...values, id, version, importId, paidOn });
     else unmatched.push(payment);
   }
@@ -122,8 +139,8 @@ function buildPayment({
     id: randomUUID(),
     importId: target.targetId,
     paidOn,
-    amount: figures.amount,
-    baseAmount: figures.baseAmount,
+    amount: applySign(figures.amount, !target.isDebit),
+    baseAmount: applySign(figures.baseAmount, !target.isDebit),
     fee: figures.baseFee,
     proofFileKey: line.proofFileKey,
   };

@@ -13,6 +13,13 @@ import type { LineRow } from "./select-lines";
 
 type LineInput = InputOf<"confirmBankMatches">["lines"][number];
 
+/** A supplier can be overpaid, and the bank's figure corrects a typed supplier payment. */
+function isCapped({ allowsOverpayment }: LineInput, { kind, isDebit }: Target): boolean {
+  if (kind === "invoice") return isDebit || !allowsOverpayment;
+  if (kind === "import") return !isDebit;
+  return kind === "bill";
+}
+
 /** What is left of each target, as the lines of one request take from it in turn. */
 class Balances {
   private readonly remainders = new Map<string, Decimal>();
@@ -27,11 +34,9 @@ class Balances {
     this.remainders.set(target.id, this.getRemainder(target).minus(taken));
   }
 
-  /** A supplier can be overpaid, and the bank's figure corrects a typed supplier payment. */
-  assertAmountFits(target: Target, amount: DecimalString, path: string): void {
+  assertAmountFits(input: LineInput, target: Target, amount: DecimalString, path: string): void {
     const remainder = this.getRemainder(target);
-    const isCapped = target.kind === "invoice" || target.kind === "bill";
-    if (remainder.lte(0) || (isCapped && remainder.lt(amount))) {
+    if (remainder.lte(0) || (isCapped(input, target) && remainder.lt(amount))) {
       throw createFieldError(path, "exceeds_balance");
     }
     if (target.kind === "payment" && !remainder.eq(amount)) {
@@ -66,7 +71,7 @@ export async function resolveParts(
       if (!target) throw new AppError("invalid_reference");
       if (keys.indexOf(target.id) < index) throw createFieldError(path, "already_used");
       assertWholeMinorUnits(amount, getPartCurrency(line, target), path);
-      balances.assertAmountFits(target, amount, path);
+      balances.assertAmountFits(input, target, amount, path);
       return { target, amount };
     });
 

@@ -63,7 +63,8 @@ function selectPayments(scope: TargetScope): RawBuilder<TargetRow> {
 }
 
 function selectImports(scope: TargetScope): RawBuilder<TargetRow> {
-  const isOpen = sql`status <> 'cancelled' and total > paid + credited`;
+  // Positive when the supplier owes a refund, as in `computeRefundDue`.
+  const amount = sql`case when status = 'cancelled' then paid else paid + credited - total end`;
   return sql`
     select imports.id as target_id, ref as label, suppliers.name as party, imports.currency,
       coalesce(
@@ -71,7 +72,7 @@ function selectImports(scope: TargetScope): RawBuilder<TargetRow> {
         imports.created_at::date
       ) as date,
       'import' as owner_kind, imports.id as owner_id, array[ref] as references,
-      case when ${isOpen} then paid + credited - total else 0 end as amount,
+      ${amount} as amount,
       json_build_object(
         'total', total::text, 'depositPct', deposit_pct::text,
         'paid', paid::text, 'credited', credited::text
@@ -79,7 +80,7 @@ function selectImports(scope: TargetScope): RawBuilder<TargetRow> {
     from imports join suppliers on suppliers.id = supplier_id,
       lateral (select coalesce(sum(amount), 0) as paid from supplier_payments where import_id = imports.id) p,
       lateral (select coalesce(sum(amount), 0) as credited from supplier_credits where import_id = imports.id) c
-    where ${"ids" in scope ? sql`imports.id = any(${scope.ids})` : isOpen}
+    where ${"ids" in scope ? sql`imports.id = any(${scope.ids})` : sql`${amount} <> 0`}
     order by imports.seq
   `;
 }
@@ -139,6 +140,6 @@ export const TARGET_QUERIES: Record<MatchKind, (scope: TargetScope) => RawBuilde
   import: selectImports,
   supplier_payment: (scope) => selectSupplierPayments(scope, hasNoTransfer),
   // A bank may charge several fees for one transfer.
-  transfer_fee: (scope) => selectSupplierPayments(scope, sql`true`),
+  transfer_fee: (scope) => selectSupplierPayments(scope, sql`amount > 0`),
   bill: selectBills,
 };

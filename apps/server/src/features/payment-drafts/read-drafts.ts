@@ -34,7 +34,9 @@ interface DraftRow
 
 const paidTotal = sql`(select coalesce(sum(amount), 0) from supplier_payments where import_id = imports.id)`;
 const creditedTotal = sql`(select coalesce(sum(amount), 0) from supplier_credits where import_id = imports.id)`;
-const paidSince = sql<DecimalString>`${paidTotal} - draft.paid_before`;
+// Refunds are left out, so that a draft that was paid stays so.
+const sentTotal = sql`(select coalesce(sum(amount), 0) from supplier_payments where import_id = imports.id and amount > 0)`;
+const paidSince = sql<DecimalString>`${sentTotal} - draft.paid_before`;
 const importBalance = sql<DecimalString>`imports.total - ${paidTotal} - ${creditedTotal}`;
 
 async function fetchDraftRows(ctx: Context, query: DraftQuery): Promise<Page<DraftRow>> {

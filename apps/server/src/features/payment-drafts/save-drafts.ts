@@ -4,7 +4,7 @@ import { AppError, createFieldError } from "@iom/core/errors";
 import { importLifecycle } from "@iom/core/lifecycles/import-lifecycle";
 import { assertWholeMinorUnits } from "@iom/core/money/currency";
 import { sumDecimals } from "@iom/core/money/decimal";
-import { computeAmountsDue } from "@iom/core/rules/import-balance";
+import { computeAmountsDue, isRefund } from "@iom/core/rules/import-balance";
 import { resolvePayee } from "@iom/core/rules/payee";
 import type { Context } from "../../context";
 import { anyOf } from "../../db/any-of";
@@ -38,10 +38,11 @@ export async function createPaymentDraft(
   }
 
   await removeUnusableDrafts(ctx, importId);
+  const transfers = account.payments.filter((payment) => !isRefund(payment));
   return insertRecord(ctx, "paymentDrafts", {
     ...draft,
     currency: account.currency,
-    paidBefore: sumDecimals(account.payments.map((payment) => payment.amount)).toString(),
+    paidBefore: sumDecimals(transfers.map((payment) => payment.amount)).toString(),
     accountNumber: payee.accountNumber,
     swift: payee.swift,
     beneficiary: payee.beneficiary,

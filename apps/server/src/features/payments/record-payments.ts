@@ -5,7 +5,7 @@ import { AppError, createFieldError } from "@iom/core/errors";
 import { SALES_LIFECYCLES } from "@iom/core/lifecycles/sales-lifecycle";
 import { assertWholeMinorUnits, toMoneyString } from "@iom/core/money/currency";
 import { sumDecimals, toDecimal } from "@iom/core/money/decimal";
-import { fitsBalance } from "@iom/core/rules/receivables";
+import { fitsBalance, isOverpayment } from "@iom/core/rules/receivables";
 import type { Selectable } from "kysely";
 import { assertNotFuture, type Context } from "../../context";
 import { anyOf } from "../../db/any-of";
@@ -33,7 +33,10 @@ function applyAllocations(
 
     const path = `allocations.${index}.amount`;
     assertWholeMinorUnits(amount, ctx.company.baseCurrency, path);
-    if (!fitsBalance(amount, invoice.balance)) throw createFieldError(path, "exceeds_balance");
+    const isAllowedExcess = payment.allowsOverpayment && isOverpayment(amount, invoice.balance);
+    if (!isAllowedExcess && !fitsBalance(amount, invoice.balance)) {
+      throw createFieldError(path, "exceeds_balance");
+    }
     invoice.balance = toDecimal(invoice.balance).minus(amount).toString();
   }
 }

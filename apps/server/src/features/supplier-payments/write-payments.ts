@@ -2,10 +2,11 @@
 import { getRequired, indexById, listUnique } from "@iom/core/collections";
 import type { InputOf } from "@iom/core/contract/api";
 import type { CalendarDate } from "@iom/core/dates";
-import { AppError } from "@iom/core/errors";
+import { AppError, createFieldError } from "@iom/core/errors";
 import { importLifecycle } from "@iom/core/lifecycles/import-lifecycle";
 import { assertWholeMinorUnits } from "@iom/core/money/currency";
-import { computeAmountsDue } from "@iom/core/rules/import-balance";
+import { sumDecimals, toDecimal } from "@iom/core/money/decimal";
+import { computeAmountsDue, isRefund } from "@iom/core/rules/import-balance";
 import { assertNotFuture, type Context } from "../../context";
 import { anyOf } from "../../db/any-of";
 import { incrementVersions, insertRows, updateRows } from "../../db/records";
@@ -30,6 +31,10 @@ function toPaymentRow<Input extends Payment>(
   const { baseCurrency } = ctx.company;
   const { currency } = getRequired(accounts, payment.importId);
   assertNotFuture(ctx, payment.paidOn, "paidOn");
+  if (toDecimal(payment.amount).eq(0)) throw createFieldError("amount", "not_positive");
+  if (payment.baseAmount && toDecimal(payment.baseAmount).times(payment.amount).lte(0)) {
+    throw createFieldError("baseAmount", "not_positive");
+  }
   assertWholeMinorUnits(payment.amount, currency, "amount");
   if (payment.baseAmount) assertWholeMinorUnits(payment.baseAmount, baseCurrency, "baseAmount");
   if (fee) assertWholeMinorUnits(fee, baseCurrency, "fee");
@@ -45,10 +50,23 @@ function findDepositDate(account: ImportAccount): CalendarDate | undefined {
   return completingPayment?.paidOn;
 }
 
+/** Refunds above the payments, in either currency, would give the goods a negative cost. */
+function assertRefundsFit({ payments }: ImportAccount): void {
+  const converted = payments.filter((payment) => payment.baseAmount !== null);
+  const paid = sumDecimals(payments.map((payment) => payment.amount));
+  const convertedPaid = sumDecimals(converted.map((payment) => payment.amount));
+  const basePaid = sumDecimals(converted.flatMap((payment) => payment.baseAmount ?? []));
+  if (paid.lt(0) || (convertedPaid.gt(0) && basePaid.lte(0))) {
+    throw new AppError("refund_exceeds_payments");
+  }
+}
+
 /** Brings the deposit stages and the stock's value in line with the payments as they now are. */
 async function applyPayments(ctx: Context, formerAccounts: Accounts): Promise<void> {
   const importIds = [...formerAccounts.keys()];
   const accounts = await loadImportAccounts(ctx, importIds);
+  for (const account of accounts.values()) assertRefundsFit(account);
+
   const paidDeposits = [];
   const unpaidIds = [];
   for (const [importId, former] of formerAccounts) {
@@ -69,7 +87,9 @@ export async function insertSupplierPayments(
 ): Promise<void> {
   if (payments.length === 0) return;
   const accounts = await loadAccounts(ctx, payments);
-  for (const { status } of accounts.values()) importLifecycle.assertAction(status, "pay");
+  for (const { importId } of payments.filter((payment) => !isRefund(payment))) {
+    importLifecycle.assertAction(getRequired(accounts, importId).status, "pay");
+  }
 
   const rows = payments.map((payment) => toPaymentRow(ctx, payment, accounts));
   await insertRows(ctx, "supplierPayments", rows);

@@ -2,6 +2,7 @@ import { countDaysBetween, type CalendarDate } from "../../dates";
 import type { Currency } from "../../money/currency";
 import type { DecimalString } from "../../money/decimal";
 import { hasPermissions, type Permission } from "../../permissions";
+import { isOverpayment } from "../receivables";
 
 /**
  * What a bank line can settle. `payment` and `supplier_payment` were typed by hand, and are linked.
@@ -62,6 +63,11 @@ export function canMatchKind(granted: readonly Permission[], kind: MatchKind): b
 
 export function isTypedPayment({ kind }: { kind: MatchKind }): boolean {
   return kind === "payment" || kind === "supplier_payment";
+}
+
+export function overpaysInvoice(target: Payable, amount: DecimalString | null = null): boolean {
+  const isOwedByStore = target.kind === "invoice" && !target.isDebit;
+  return isOwedByStore && amount !== null && isOverpayment(amount, target.balance);
 }
 
 export function getTargetKey({ kind, targetId }: { kind: MatchKind; targetId: string }): string {
