@@ -1,6 +1,6 @@
 import type { Pin } from "@iom/core/contract/addresses";
-import type { PostalAddress } from "@iom/core/rules/postal-address";
 import type { Coordinates } from "@iom/core/contract/maps";
+import type { PostalAddress } from "@iom/core/rules/postal-address";
 import { sql } from "kysely";
 import type { Context } from "../../context";
 import { mapInTimeSlices } from "../../time-slices";
