@@ -68,6 +68,19 @@ for (const [device, viewport] of Object.entries(VIEWPORTS)) {
   });
 }
 
+test("the bar follows the progress that the server reports", async ({ page }) => {
+  await pickCsv(page, "products", "SKU;Name", "A;Mug", "B;Bowl");
+  await page.route("**/api/spreadsheet-imports/products", () => {});
+  await page.route("**/api/spreadsheet-progress", (route) =>
+    route.fulfill({ json: { percent: 62 } }),
+  );
+
+  await clickButton(page, "Bring in 2 rows");
+
+  const bar = page.getByRole("progressbar", { name: "Saving the rows…" });
+  await expect(bar).toHaveAttribute("aria-valuenow", "62");
+});
+
 test("a barcode in scientific notation is refused by row and column", async ({ page, api }) => {
   await pickCsv(page, "products", "Stock list", "SKU;Name;EAN", "A;Mug;3,76E+12");
 

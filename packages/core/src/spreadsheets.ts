@@ -9,6 +9,7 @@ export type SpreadsheetKind = (typeof SPREADSHEET_KINDS)[number];
 export type CellType =
   | "text"
   | "code"
+  | "barcode"
   | "number"
   | "weight"
   | "price"
@@ -37,7 +38,7 @@ export const CELL_TYPES = {
   stockValue: "price",
   basePrice: "price",
   vatPct: "percent",
-  barcode: "code",
+  barcode: "barcode",
   family: "text",
   unitsPerCarton: "number",
   cartonM3: "number",

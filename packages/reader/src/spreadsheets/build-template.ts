@@ -13,7 +13,7 @@ export interface TemplateColumn {
 /** An .xlsx file of headings. Its code columns are formatted as text, so that Excel keeps their digits. */
 export function buildTemplate(columns: readonly TemplateColumn[]): Uint8Array<ArrayBuffer> {
   const blankRow = columns.map(({ field }) =>
-    CELL_TYPES[field] === "code" ? TEXT_CELL : undefined,
+    ["code", "barcode"].includes(CELL_TYPES[field]) ? TEXT_CELL : undefined,
   );
   const blankRows = Array.from({ length: FORMATTED_ROW_COUNT }, () => blankRow);
   const sheet = utils.aoa_to_sheet([columns.map(({ heading }) => heading), ...blankRows]);

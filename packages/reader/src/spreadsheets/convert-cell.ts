@@ -5,7 +5,7 @@ import type { CellType, RowIssueCode } from "@iom/core/spreadsheets";
 import { isBlankCell, parseDateCell } from "../tabular/cells";
 import { resolveAmount, resolveDate, type Notation } from "../tabular/notation";
 import { CURRENCY_MARK, parseCurrencyMark } from "../text/currencies";
-import { foldText } from "../text/fold-text";
+import { foldText, keepDigits } from "../text/fold-text";
 import { parseCountry, parseCurrency, parseLanguage, parseVatTreatment } from "./named-values";
 
 const WEIGHT_SCALE = 3;
@@ -14,6 +14,8 @@ const EXACT_DIGIT_COUNT = 15;
 const SCIENTIFIC_NOTATION = /^\d([.,]\d+)?E\+\d+$|^\d[.,]\d+E\d+$/i;
 /** What 3.76012E+12 becomes when its CSV file is opened and saved again. */
 const ROUNDED_BARCODE = /^[1-9]\d{5}0{7}$/;
+/** "3 760 123 456 789,00", from the number format that people use to avoid 3,76E+12. */
+const FORMATTED_BARCODE = /^(\d[\d .,']{7,}?)(?:[.,]00?)?$/;
 const FORMULA_ERROR = /^#(N\/A|[A-Z/0]+[!?]|#+)$/;
 const UNIT_SUFFIX = /(?<=\d) ?(pcs?|pi[eè]ces?|unit[eé]?s?|u|m[3³])\.?$/i;
 const DOLLARS: readonly Currency[] = ["USD", "CAD", "AUD", "NZD", "SGD", "HKD", "MXN", "TWD"];
@@ -38,6 +40,11 @@ function convertCode({ text, number }: Cell): Conversion {
   const hasLostDigits = number !== undefined && number.length > EXACT_DIGIT_COUNT;
   const isDamaged = hasLostDigits || SCIENTIFIC_NOTATION.test(text) || ROUNDED_BARCODE.test(text);
   return isDamaged ? { error: "scientific_notation" } : text;
+}
+
+function convertBarcode(cell: Cell): Conversion {
+  const digits = FORMATTED_BARCODE.exec(cell.text)?.[1];
+  return convertCode(digits === undefined ? cell : { ...cell, text: keepDigits(digits) });
 }
 
 /** A formula's result is rounded to `scale`. Text is not, so that the server can refuse it. */
@@ -82,6 +89,7 @@ function removeSuffix(cell: Cell, suffix: RegExp): Cell {
 const CONVERTERS: Record<CellType, Converter> = {
   text: ({ text }) => text,
   code: convertCode,
+  barcode: convertBarcode,
   number: (cell, context) =>
     convertNumber(removeSuffix(cell, UNIT_SUFFIX), context, UNIT_PRICE_SCALE),
   weight: (cell, context) => convertNumber(removeSuffix(cell, /kgs?$/i), context, WEIGHT_SCALE),

@@ -117,6 +117,14 @@ test("03/04/2026 is asked about under English headings only", () => {
   ]);
 });
 
+test.for(["3 760 123 456 000", "3.760.123.456.000", "3,760,123,456,000.00", "3760123456000,0"])(
+  "the barcode %s loses its number format",
+  (barcode) => {
+    const result = readCsv("products", ["SKU;Name;EAN", `A;Mug;${barcode}`]);
+    expect(listValues(result, "barcode")).toEqual(["3760123456000"]);
+  },
+);
+
 test("a payment term that cannot be read is refused", () => {
   const result = readCsv("stores", [
     "Nom;Délai de paiement",
