@@ -48,7 +48,7 @@ export const salesPrint = defineMessages({
       subject: "Payment reminder from {{company}}",
       body_one: "Our records show that this invoice is overdue:",
       body_other: "Our records show that these invoices are overdue:",
-      invoice: "{{number}}, due on {{date}}: {{amount}}",
+      invoice: "{{number}}, due on {{date}}",
       request: "Please settle {{amount}} at your earliest convenience. Your statement is attached.",
       credit: "You can deduct the {{amount}} that we owe you.",
       footnote: "If you have paid in the meantime, please ignore this message.",
@@ -104,7 +104,7 @@ export const salesPrint = defineMessages({
       subject: "Relance de paiement de {{company}}",
       body_one: "Sauf erreur de notre part, cette facture échue reste à régler :",
       body_other: "Sauf erreur de notre part, ces factures échues restent à régler :",
-      invoice: "{{number}}, échue le {{date}} : {{amount}}",
+      invoice: "{{number}}, échue le {{date}}",
       request: "Merci de régler {{amount}} dans les meilleurs délais. Votre relevé est joint.",
       credit: "Vous pouvez en déduire les {{amount}} que nous vous devons.",
       footnote:

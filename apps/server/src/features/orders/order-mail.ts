@@ -5,6 +5,7 @@ import { describeQuantity } from "@iom/core/locales/cartons";
 import { getTranslator } from "@iom/core/locales/translator";
 import { computeOrderTotal } from "@iom/core/rules/store-orders";
 import type { Context } from "../../context";
+import type { MailBlock } from "../../mail/render-mail";
 import {
   loadStoreContacts,
   mailStores,
@@ -27,30 +28,31 @@ interface AnnouncedOrder {
   lines: readonly AnnouncedLine[];
 }
 
-function describeLine(line: AnnouncedLine, formatter: Formatter): string {
+function describeSuppliedQuantity(line: AnnouncedLine, formatter: Formatter): string {
   const t = getTranslator(formatter.language);
-  const { name, qty, orderedQty = qty } = line;
-  if (qty === 0) return t("orderMail.missingLine", { name });
+  const { qty, orderedQty = qty } = line;
+  if (qty === 0) return t("orderMail.missingLine");
   const quantity = describeQuantity(line, formatter);
-  return qty < orderedQty
-    ? t("orderMail.reducedLine", { name, quantity, orderedQty })
-    : t("orderMail.line", { name, quantity });
+  return qty < orderedQty ? t("orderMail.reducedLine", { quantity, orderedQty }) : quantity;
 }
 
 function describeContents(
   ctx: Context,
   { lines, deliveryDate }: AnnouncedOrder,
   formatter: Formatter,
-): string[] {
+): (string | MailBlock)[] {
   const t = getTranslator(formatter.language);
   const { baseCurrency } = ctx.company;
   const total = formatter.formatMoney(computeOrderTotal(lines, baseCurrency), baseCurrency);
+  const rows = lines.map((line) => ({
+    label: line.name,
+    value: describeSuppliedQuantity(line, formatter),
+  }));
   return [
     deliveryDate === null
       ? t("orderMail.noDelivery")
       : t("orderMail.delivery", { date: formatter.formatWeekday(deliveryDate) }),
-    lines.map((line) => describeLine(line, formatter)).join("\n"),
-    t("orderMail.total", { total }),
+    { kind: "table", rows, total: { label: t("orderMail.total"), value: total } },
   ];
 }
 

@@ -9,6 +9,7 @@ import type { Context } from "../../context";
 import { runAsSystem } from "../../jobs/company-scope";
 import { enqueueJob, type Job } from "../../jobs/job";
 import type { QueuedMail } from "../../mail/queue-mail";
+import type { MailBlock } from "../../mail/render-mail";
 import { consumeMailQuota } from "../../rate-limits";
 import { loadParties } from "../sales/sales-parties";
 import { markInvoicesReminded } from "../sales/settle-invoices";
@@ -33,17 +34,14 @@ function composeParagraphs(
   ctx: Context,
   statement: Statement,
   language: Language,
-): (string | null)[] {
+): (string | MailBlock | null)[] {
   const t = getTranslator(language);
   const formatter = new Formatter(language);
   const currency = ctx.company.baseCurrency;
-  const invoiceTexts = listOverdueInvoices(ctx, statement).map(({ number, dueOn, balance }) =>
-    t("salesPrint.reminder.invoice", {
-      number,
-      date: formatter.formatDate(dueOn),
-      amount: formatter.formatMoney(balance, currency),
-    }),
-  );
+  const rows = listOverdueInvoices(ctx, statement).map(({ number, dueOn, balance }) => ({
+    label: t("salesPrint.reminder.invoice", { number, date: formatter.formatDate(dueOn) }),
+    value: formatter.formatMoney(balance, currency),
+  }));
   const balances = statement.openInvoices.map((invoice) => toDecimal(invoice.balance));
   const credit = sumDecimals(balances.filter((balance) => balance.lt(0))).abs();
   const creditText = t("salesPrint.reminder.credit", {
@@ -51,8 +49,8 @@ function composeParagraphs(
   });
 
   return [
-    t("salesPrint.reminder.body", { count: invoiceTexts.length }),
-    invoiceTexts.join("\n"),
+    t("salesPrint.reminder.body", { count: rows.length }),
+    { kind: "table", rows },
     t("salesPrint.reminder.request", {
       amount: formatter.formatMoney(statement.overdue, currency),
     }),

@@ -23,7 +23,7 @@ export interface StoreContact {
 export interface StoreLetter {
   store: StoreContact;
   subject: string;
-  paragraphs: readonly (string | null)[];
+  paragraphs: readonly (string | MailBlock | null)[];
   /** The page of the portal that the letter's link opens. The catalogue by default. */
   portalPath?: string;
 }
