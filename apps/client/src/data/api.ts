@@ -2,8 +2,12 @@ import { createApiClient } from "@iom/core/contract/client";
 import { sendRequest } from "@iom/core/contract/transport";
 import type { AppError } from "@iom/core/errors";
 import { randomUUID } from "expo-crypto";
+import { z } from "zod";
 import { getConnection } from "../platform/connection";
 import { Observable } from "./observable";
+
+// The web app's content security policy forbids the code generation that zod would try.
+z.config({ jitless: true });
 
 export type ServerStatus = "reachable" | "unreachable" | "unauthenticated";
 
