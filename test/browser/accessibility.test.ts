@@ -38,6 +38,10 @@ for (const variant of VARIANTS) {
           await page.goto(`/${path.replace(":id", id)}`);
           await expect(page.getByRole("heading", { level: 1 })).toBeVisible();
           await expect(page.getByRole("progressbar")).toHaveCount(0);
+          // A screen that failed to load would pass the check.
+          await expect(page.getByRole("button", { name: /^(Try again|Réessayer)$/ })).toHaveCount(
+            0,
+          );
           await expectAccessible(page);
           if (path === section && paths.includes(`${section}/:id`))
             id = await readFirstId(page, section);

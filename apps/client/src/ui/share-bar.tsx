@@ -10,24 +10,22 @@ export interface Share {
   /** Sets the segment's width only. */
   weight: number;
   valueText: string;
+  /** For shares whose colour has a meaning. */
+  color?: string;
 }
 
 /** How a whole divides, as one segmented bar with a legend. */
 export function ShareBar({ shares }: { shares: readonly Share[] }): ReactNode {
   const theme = useTheme();
+  const items = shares.map((share, index) => ({ color: getSeriesColor(theme, index), ...share }));
   return (
     <Stack gap="sm" style={{ paddingVertical: SPACE.md }}>
       <Row aria-hidden align="stretch" style={{ height: SPACE.lg, gap: 2 }}>
-        {shares.map(({ key, weight }, index) => (
-          <View
-            key={key}
-            style={{ flexGrow: Math.max(weight, 0), backgroundColor: getSeriesColor(theme, index) }}
-          />
+        {items.map(({ key, weight, color }) => (
+          <View key={key} style={{ flexGrow: Math.max(weight, 0), backgroundColor: color }} />
         ))}
       </Row>
-      <Legend
-        items={shares.map((share, index) => ({ ...share, color: getSeriesColor(theme, index) }))}
-      />
+      <Legend items={items} />
     </Stack>
   );
 }

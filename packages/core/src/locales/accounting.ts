@@ -50,7 +50,7 @@ export const accounting = defineMessages({
     periods: {
       lastMonth: "Mois dernier",
       month: "Ce mois",
-      lastYear: "An dernier",
+      lastYear: "L’an dernier",
       year: "Cette année",
     },
     sales: "Ventes HT",

@@ -47,7 +47,7 @@ export const deliveries = defineMessages({
     eta: "Arrivée à {{time}}",
     approximateEta: "Arrivée vers {{time}} (approximatif)",
     planned: "Prévu {{time}}",
-    outsideHours: "Hors horaires d’ouverture ({{hours}})",
+    outsideHours: "Hors horaires ({{hours}})",
     signedBy: "Signé par {{name}}",
     van: "Camion",
     you: "Vous",

@@ -73,7 +73,3 @@ export function isValidVatNumber(vatNumber: string): boolean {
 export function formatSiret(siret: string): string {
   return siret.replace(/^(\d{3})(\d{3})(\d{3})/, "$1 $2 $3 ").trim();
 }
-
-export function formatIban(iban: string): string {
-  return iban.replace(/.{4}(?=.)/g, "$& ");
-}

@@ -1,4 +1,5 @@
 import type { BankAccount } from "@iom/core/contract/bank-accounts";
+import { formatAccountNumber } from "@iom/core/rules/bank-codes";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useQuery } from "../../data/use-query";
@@ -27,7 +28,7 @@ function useAccountColumns(): Column<BankAccount>[] {
       title: t("bank.accountNumber"),
       flex: 2,
       slot: "subtitle",
-      render: (row) => row.accountNumber,
+      render: (row) => row.accountNumber && formatAccountNumber(row.accountNumber),
     },
     {
       title: t("bank.source"),

@@ -35,6 +35,9 @@ function Tiles({ dashboard }: { dashboard: Dashboard }): ReactNode {
   return (
     <KeyFigures>
       <UnpaidInvoicesTile dashboard={dashboard} />
+      <LowestWeekTile />
+      <UnmatchedLinesTile cash={dashboard.cash} />
+      <OrderTiles />
       <KeyFigure
         label={t("products.stockValue")}
         note={
@@ -60,9 +63,6 @@ function Tiles({ dashboard }: { dashboard: Dashboard }): ReactNode {
       >
         {formatter.formatNumber(lowStockCount)}
       </KeyFigure>
-      <OrderTiles />
-      <UnmatchedLinesTile cash={dashboard.cash} />
-      <LowestWeekTile />
     </KeyFigures>
   );
 }
@@ -98,7 +98,6 @@ export function DashboardScreen(): ReactNode {
         <>
           <PortAlerts />
           <DashboardChecklist />
-          <Tiles dashboard={dashboard} />
           <Columns
             aside={
               <>
@@ -107,6 +106,7 @@ export function DashboardScreen(): ReactNode {
               </>
             }
           >
+            <Tiles dashboard={dashboard} />
             <PortCountdownList />
             <Section title={t("dashboard.arrivals")}>
               <Table

@@ -15,9 +15,13 @@ import { LoadingScreen } from "../../ui/loading-screen";
 import { Screen } from "../../ui/screen";
 import { Columns, Section } from "../../ui/section";
 import { ShareBar } from "../../ui/share-bar";
+import { useTheme } from "../../ui/theme";
 import { useFormatter } from "../../ui/use-formatter";
 import { PaymentsSection } from "./payments-section";
 import { useDueText } from "./use-due-text";
+
+/** In hexadecimal: the later the band, the stronger its colour. */
+const LATE_BAND_ALPHAS = { upTo30: "99", upTo60: "bb", upTo90: "dd", over90: "ff" };
 
 interface BandsFigureProps {
   filter: "unpaid" | "overdue";
@@ -46,12 +50,15 @@ function AgeBands({ bands }: { bands: Receivables["ageBands"] }): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { baseCurrency } = useCompany();
-  if (bands.every((band) => band.count === 0)) return null;
+  const { colors } = useTheme();
+  const usedBands = bands.filter((band) => band.count > 0);
+  if (usedBands.length === 0) return null;
 
-  const shares = bands.map(({ band, amount }) => ({
+  const shares = usedBands.map(({ band, amount }) => ({
     key: band,
     label: t(`payments.ageBands.${band}`),
     weight: Number(amount),
+    color: band === "notDue" ? colors.text : colors.warning + LATE_BAND_ALPHAS[band],
     valueText: formatter.formatMoney(amount, baseCurrency),
   }));
   return (

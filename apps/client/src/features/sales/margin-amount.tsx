@@ -10,10 +10,14 @@ interface MarginAmountProps extends TextProps {
   margin: Pick<Margin, "amount"> | Hidden;
 }
 
+function getMarginColor(amount: Margin["amount"]): TextProps["color"] {
+  if (Number(amount) === 0) return "text";
+  return Number(amount) < 0 ? "danger" : "success";
+}
+
 export function MarginAmount({ margin, ...textProps }: MarginAmountProps): ReactNode {
   if (isHidden(margin)) return <Amount {...textProps} value={margin} />;
-  const color = Number(margin.amount) < 0 ? "danger" : "success";
-  return <Amount {...textProps} value={margin.amount} color={color} />;
+  return <Amount {...textProps} value={margin.amount} color={getMarginColor(margin.amount)} />;
 }
 
 export function MarginShare({ margin }: { margin: Margin | Hidden }): ReactNode {

@@ -79,8 +79,9 @@ export function LeafletCanvas(props: MapCanvasProps): ReactNode {
       zoomOutTitle: t("tracking.zoomOut"),
     });
     mapRef.current?.addControl(zoomControl);
+    if (theme.isDark) zoomControl.getContainer()?.style.setProperty("filter", "invert(0.9)");
     return () => void zoomControl.remove();
-  }, [t]);
+  }, [t, theme.isDark]);
   useEffect(() => fitContent(), [fitKey]);
   useEffect(() => showLayer(mapRef.current, createOutlineLayer(theme)), [theme]);
   useEffect(

@@ -39,7 +39,7 @@ const useStyles = createStyles(({ colors, gutter, isWide }) => ({
     borderBottomWidth: 1,
     borderColor: colors.text,
   },
-  controls: { flexWrap: isWide ? "nowrap" : "wrap", paddingBottom: isWide ? SPACE.sm : SPACE.xs },
+  controls: { flexWrap: isWide ? "nowrap" : "wrap", paddingBottom: SPACE.sm },
   buttons: { flexWrap: isWide ? "nowrap" : "wrap", maxWidth: "100%" },
   search: isWide ? { width: 220 } : { flex: 1, minWidth: 120 },
 }));

@@ -1,7 +1,7 @@
 import type { Download } from "@iom/core/contract/files";
 import type { CalendarDate } from "@iom/core/dates";
 import { getCountryName } from "@iom/core/locales/countries";
-import { formatIban } from "@iom/core/rules/legal-identifiers";
+import { formatAccountNumber } from "@iom/core/rules/bank-codes";
 import type { Context } from "../../../context";
 import { BLOCK_GAP, writeColumns } from "../../../pdf/pdf-blocks";
 import { createPdfWriter, PAGE, type Paragraph, type PdfWriter } from "../../../pdf/pdf-writer";
@@ -78,7 +78,10 @@ export async function startLetter(ctx: Context, letterhead: Letterhead): Promise
 
 export function writeBankDetails(writer: PdfWriter, seller: Seller, instruction: string): void {
   if (seller.iban === null) return;
-  const account = joinTexts([`IBAN ${formatIban(seller.iban)}`, seller.bic && `BIC ${seller.bic}`]);
+  const account = joinTexts([
+    `IBAN ${formatAccountNumber(seller.iban)}`,
+    seller.bic && `BIC ${seller.bic}`,
+  ]);
   const paragraphs: Paragraph[] = [
     ["caption", writer.t("salesPrint.payment")],
     ["body", instruction],
