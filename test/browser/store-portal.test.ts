@@ -145,6 +145,23 @@ test.describe("with 2,000 products", () => {
     expect(await measureFirstLoad(page, (await addLinkedStore(api)).path)).toBeLessThan(310);
   });
 
+  test("the first products are requested once, before the script has loaded", async ({
+    page,
+    api,
+  }) => {
+    await page.goto((await addLinkedStore(api)).path);
+    await expect(getGroup(page, "Product 1")).toBeVisible();
+
+    const initiators = await page.evaluate(() =>
+      performance
+        .getEntriesByType("resource")
+        .filter((entry) => entry.name.includes("/api/"))
+        .map((entry) => entry.initiatorType),
+    );
+
+    expect(initiators).toEqual(["link", "link"]);
+  });
+
   test("scrolling fetches the rest of the catalogue", async ({ page, api }) => {
     await page.goto((await addLinkedStore(api)).path);
     await getGroup(page, "Product 1").hover();

@@ -1,6 +1,6 @@
 import { LANGUAGES, type Language } from "@iom/core/language";
 import { i18n } from "@iom/core/locales/i18n";
-import { getLocales } from "expo-localization";
+import { listDeviceLanguages } from "../platform/device-languages";
 import { readValue, writeValue } from "../platform/device-storage";
 import { setPageLanguage } from "../platform/page";
 
@@ -13,8 +13,8 @@ async function applyLanguage(language: Language): Promise<void> {
 
 /** The language chosen on this device, else the device's own. */
 export async function restoreLanguage(): Promise<void> {
-  const [deviceLanguage = "en"] = getLocales().flatMap((locale) =>
-    LANGUAGES.filter((language) => language === locale.languageCode),
+  const [deviceLanguage = "en"] = listDeviceLanguages().flatMap((code) =>
+    LANGUAGES.filter((language) => language === code),
   );
   await applyLanguage((await readValue<Language>(STORAGE_KEY)) ?? deviceLanguage);
 }

@@ -3,10 +3,19 @@ import { join } from "node:path";
 import fastifyStatic from "@fastify/static";
 import { AppError } from "@iom/core/errors";
 import { parseLinkUrl } from "@iom/core/links";
-import type { FastifyPluginAsync } from "fastify";
+import type { FastifyPluginAsync, FastifyReply, FastifyRequest } from "fastify";
 import { StartupError } from "../run-process";
+import { buildPreloadHeader } from "./preload-links";
 
 const CONTENT_HASH_PATTERN = /[.-][0-9a-f]{32}\./;
+
+async function sendPage(request: FastifyRequest, reply: FastifyReply): Promise<FastifyReply> {
+  const [path = ""] = request.url.split("?");
+  const link = parseLinkUrl(path);
+  return reply
+    .header("link", buildPreloadHeader(link))
+    .sendFile(link ? "portal.html" : "index.html");
+}
 
 /** Serves the exported web app from `root`: one page for every link's URL, one for every screen's. */
 export function serveWebApp(root: string): FastifyPluginAsync {
@@ -21,10 +30,10 @@ export function serveWebApp(root: string): FastifyPluginAsync {
       reply.header("cache-control", isImmutable ? "max-age=31536000, immutable" : "no-cache");
     });
 
+    server.get("/", sendPage);
     server.setNotFoundHandler(async (request, reply) => {
       if (!request.headers.accept?.includes("text/html")) throw new AppError("not_found");
-      const [path = ""] = request.url.split("?");
-      return reply.sendFile(parseLinkUrl(path) ? "portal.html" : "index.html");
+      return sendPage(request, reply);
     });
   };
 }

@@ -26,3 +26,6 @@ export const PORTAL_ROUTES = {
   listPortalInvoices: { method: "GET", path: "/api/portals/:token/invoices" },
   downloadPortalInvoice: { method: "GET", path: "/api/portals/:token/invoices/:id/pdf" },
 } as const;
+
+/** How many products the store portal requests before it needs the whole catalogue. */
+export const FIRST_PRODUCT_COUNT = 120;

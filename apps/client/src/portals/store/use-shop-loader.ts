@@ -1,12 +1,11 @@
 import { indexById } from "@iom/core/collections";
+import { FIRST_PRODUCT_COUNT } from "@iom/core/contract/portal-routes";
 import type { Currency } from "@iom/core/money/currency";
 import { useCallback, useMemo, useState } from "react";
 import type { Query } from "../../data/use-query";
 import { usePortalQuery } from "../portal-api";
 import { useCartStore } from "./cart-store";
 import type { Shop } from "./shop";
-
-const FIRST_PRODUCT_COUNT = 120;
 
 /** Requests the first products while the page's header is still loading, which saves a round trip. */
 export function ShopPrefetch(): null {
