@@ -29,7 +29,14 @@ import {
   UsersIcon,
 } from "../ui/icons";
 import { canOpenRoute } from "./route-access";
-import type { RootRouteName } from "./routes";
+import {
+  getSectionPath,
+  isTabName,
+  ROUTE_PATHS,
+  type RootRouteName,
+  type RouteName,
+  type TabName,
+} from "./routes";
 
 export interface MenuItem {
   screen: RootRouteName;
@@ -51,31 +58,31 @@ const MENU: readonly MenuGroup[] = [
       { screen: "Imports", labelKey: "imports.title", icon: ShipIcon },
       { screen: "Containers", labelKey: "containers.title", icon: ContainerIcon },
       { screen: "Suppliers", labelKey: "suppliers.title", icon: FactoryIcon },
-      { screen: "PaymentDrafts", labelKey: "paymentDrafts.title", icon: SendIcon },
-      { screen: "Rates", labelKey: "rates.title", icon: ArrowLeftRightIcon },
+      { screen: "PaymentDrafts", labelKey: "navigation.menu.paymentDrafts", icon: SendIcon },
+      { screen: "Rates", labelKey: "navigation.menu.rates", icon: ArrowLeftRightIcon },
     ],
   },
   {
     titleKey: "navigation.stock",
     items: [
       { screen: "Products", labelKey: "products.title", icon: PackageIcon },
-      { screen: "StockCounts", labelKey: "counts.title", icon: ClipboardListIcon },
-      { screen: "Restock", labelKey: "restock.title", icon: RefreshCwIcon },
+      { screen: "StockCounts", labelKey: "navigation.menu.counts", icon: ClipboardListIcon },
+      { screen: "Restock", labelKey: "navigation.menu.restock", icon: RefreshCwIcon },
     ],
   },
   {
     titleKey: "navigation.sales",
     items: [
       { screen: "Orders", labelKey: "orders.title", icon: InboxIcon },
-      { screen: "Rounds", labelKey: "rounds.title", icon: TruckIcon },
+      { screen: "Rounds", labelKey: "navigation.menu.rounds", icon: TruckIcon },
       { screen: "Quotes", labelKey: "sales.quote.list", icon: FileTextIcon },
       { screen: "Invoices", labelKey: "sales.invoice.list", icon: ReceiptTextIcon },
       { screen: "CreditNotes", labelKey: "sales.credit.list", icon: Undo2Icon },
-      { screen: "Receivables", labelKey: "payments.receivables", icon: HandCoinsIcon },
+      { screen: "Receivables", labelKey: "navigation.menu.receivables", icon: HandCoinsIcon },
       { screen: "Margins", labelKey: "margins.title", icon: ChartColumnIcon },
-      { screen: "Stores", labelKey: "stores.title", icon: StoreIcon },
+      { screen: "Stores", labelKey: "navigation.menu.stores", icon: StoreIcon },
       { screen: "PriceLists", labelKey: "pricing.title", icon: PercentIcon },
-      { screen: "Catalogue", labelKey: "catalogue.title", icon: BookOpenIcon },
+      { screen: "Catalogue", labelKey: "navigation.menu.catalogue", icon: BookOpenIcon },
     ],
   },
   {
@@ -83,9 +90,9 @@ const MENU: readonly MenuGroup[] = [
     items: [
       { screen: "CashCalendar", labelKey: "cashCalendar.title", icon: CalendarIcon },
       { screen: "Bank", labelKey: "bank.title", icon: LandmarkIcon },
-      { screen: "Accounting", labelKey: "accounting.title", icon: CalculatorIcon },
+      { screen: "Accounting", labelKey: "navigation.menu.accounting", icon: CalculatorIcon },
       { screen: "Team", labelKey: "team.title", icon: UsersIcon },
-      { screen: "Activity", labelKey: "audit.title", icon: HistoryIcon },
+      { screen: "Activity", labelKey: "navigation.menu.audit", icon: HistoryIcon },
       { screen: "Settings", labelKey: "company.settings", icon: SettingsIcon },
     ],
   },
@@ -101,4 +108,13 @@ export function getMenu(permissions: readonly Permission[]): MenuGroup[] {
 
 export function isInMenu(name: string): boolean {
   return MENU.some(({ items }) => items.some((item) => item.screen === name));
+}
+
+/** The tab of the screen's group in the menu. */
+export function getTabName(name: RouteName): TabName {
+  const groups = MENU.map(({ items }) => items.map((item) => item.screen));
+  const group = groups.find((screens) =>
+    screens.some((screen) => ROUTE_PATHS[screen] === getSectionPath(name)),
+  );
+  return group?.find(isTabName) ?? "More";
 }

@@ -1,5 +1,5 @@
+import { backOfficeMessages } from "@iom/core/locales/back-office-messages";
 import { addMessages } from "@iom/core/locales/i18n";
-import { messages } from "@iom/core/locales/messages";
 import type { ComponentType } from "react";
 import { AccountingScreen } from "../features/accounting/accounting-screen";
 import { AddressesScreen } from "../features/addresses/addresses-screen";
@@ -68,7 +68,7 @@ import { MoreScreen } from "./more-screen";
 import { NotFoundScreen } from "./not-found-screen";
 import type { RouteName, RouteProps } from "./routes";
 
-addMessages(messages);
+addMessages(backOfficeMessages);
 
 export type Screens = { [Name in RouteName]: ComponentType<RouteProps<Name>> };
 

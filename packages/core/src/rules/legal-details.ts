@@ -1,6 +1,6 @@
 import type { LegalDetails } from "../contract/company";
 import type { Language } from "../language";
-import { getTranslator } from "../locales/translator";
+import { salesPrint } from "../locales/sales-print";
 
 export const MENTION_NAMES = ["latePenalty", "recoveryCharge", "discountTerms"] as const;
 
@@ -24,9 +24,8 @@ export function resolveMentions(
   { country, mentions }: Pick<LegalDetails, "country" | "mentions">,
   language: Language,
 ): Mentions {
-  const t = getTranslator(language);
   const resolveMention = (name: MentionName): string | null =>
-    mentions[language][name] ?? (country === "FR" ? t(`salesPrint.mentions.${name}`) : null);
+    mentions[language][name] ?? (country === "FR" ? salesPrint[language].mentions[name] : null);
   return {
     latePenalty: resolveMention("latePenalty"),
     recoveryCharge: resolveMention("recoveryCharge"),
