@@ -31,3 +31,11 @@ export function sumIntegers(values: readonly number[]): number {
 export function listUnique<Value>(values: readonly (Value | null)[]): Value[] {
   return [...new Set(values)].filter((value) => value !== null);
 }
+
+export function mapValues<Key extends string, Value, Result>(
+  record: Readonly<Record<Key, Value>>,
+  transform: (value: Value) => Result,
+): Record<Key, Result> {
+  const entries = Object.entries<Value>(record).map(([key, value]) => [key, transform(value)]);
+  return Object.fromEntries(entries) as Record<Key, Result>;
+}

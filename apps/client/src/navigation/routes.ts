@@ -198,11 +198,6 @@ export function getSectionPath(name: RouteName): string | undefined {
   return ROUTE_PATHS[name].split("/")[0];
 }
 
-/** The tab that leads to the screen. */
-export function getTabName(name: RouteName): TabName {
-  return TAB_NAMES.find((tabName) => ROUTE_PATHS[tabName] === getSectionPath(name)) ?? "More";
-}
-
 /** Lists and records do. Forms, whose paths end in a verb, have the whole screen. */
 export function showsTabBar(name: RouteName): boolean {
   const path = ROUTE_PATHS[name];

@@ -6,8 +6,12 @@ import {
   type NavigationState,
   type Route,
 } from "@react-navigation/native";
-import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import {
+  createNativeStackNavigator,
+  type NativeStackNavigationOptions,
+} from "@react-navigation/native-stack";
 import { Activity, type ReactNode } from "react";
+import { Platform } from "react-native";
 import { useMember } from "../data/member";
 import { OutboxBar } from "../features/outbox/outbox-bar";
 import { UpdateBar } from "../features/outbox/update-bar";
@@ -15,14 +19,22 @@ import { Row, Stack } from "../ui/stack";
 import { useTheme } from "../ui/theme";
 import { getScreen } from "./get-screen";
 import { linking, STACKED_ROUTE_NAMES } from "./linking";
+import { getTabName } from "./menu";
 import { NotAllowedScreen } from "./not-allowed-screen";
 import { canOpenRoute } from "./route-access";
-import { getTabName, showsTabBar, TAB_NAVIGATOR_NAME, type RouteName } from "./routes";
+import { showsTabBar, TAB_NAVIGATOR_NAME, type RouteName } from "./routes";
+import { Scene } from "./scene";
 import { Sidebar } from "./sidebar";
 import { TabBar } from "./tab-bar";
 import { TabNavigator } from "./tab-navigator";
 
 const RootStack = createNativeStackNavigator();
+
+const SCREEN_OPTIONS: NativeStackNavigationOptions = {
+  headerShown: false,
+  // In a browser, a card discards the layout of the screen under it. `Scene` hides that one instead.
+  presentation: Platform.OS === "web" ? "transparentModal" : "card",
+};
 
 /** For the tab navigator, the name of its current tab. */
 function getScreenName(route: Route<string> | undefined): RouteName {
@@ -61,7 +73,11 @@ function StackedScreen({
   const isDeep = useNavigationState(({ routes }) =>
     routes.slice(0, -2).some((route) => route.key === routeKey),
   );
-  return <Activity mode={isDeep ? "hidden" : "visible"}>{children}</Activity>;
+  return (
+    <Activity mode={isDeep ? "hidden" : "visible"}>
+      <Scene>{children}</Scene>
+    </Activity>
+  );
 }
 
 /** The signed-in app: tabs on phones, a sidebar on wide screens, and one stack for both. */
@@ -87,7 +103,7 @@ export function Shell(): ReactNode {
       }}
     >
       <RootStack.Navigator
-        screenOptions={{ headerShown: false }}
+        screenOptions={SCREEN_OPTIONS}
         layout={({ state, children }) => <Frame state={state}>{children}</Frame>}
         screenLayout={({ route, children }) => (
           <StackedScreen routeKey={route.key}>{children}</StackedScreen>

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 import { useMember } from "../data/member";
@@ -12,27 +12,34 @@ import { Link } from "./link";
 import { getMenu, type MenuItem } from "./menu";
 import { getSectionPath, ROUTE_PATHS, type RouteName } from "./routes";
 
+const SidebarLink = memo(function SidebarLink({
+  item,
+  isCurrent,
+}: {
+  item: MenuItem;
+  isCurrent: boolean;
+}): ReactNode {
+  const { screen, labelKey, icon } = item;
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <Link
+      to={{ screen }}
+      aria-current={isCurrent && "page"}
+      style={[styles.item, isCurrent && styles.current]}
+    >
+      <Icon shape={icon} color={isCurrent ? "text" : "textMuted"} />
+      <Text variant={isCurrent ? "strong" : "body"}>{t(labelKey)}</Text>
+      {screen === "Orders" && <SubmittedOrderCount />}
+    </Link>
+  );
+});
+
 export function Sidebar({ routeName }: { routeName: RouteName }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { email, company, permissions } = useMember();
   const currentSection = getSectionPath(routeName);
-
-  function renderItem({ screen, labelKey, icon }: MenuItem): ReactNode {
-    const isCurrent = ROUTE_PATHS[screen] === currentSection;
-    return (
-      <Link
-        key={screen}
-        to={{ screen }}
-        aria-current={isCurrent && "page"}
-        style={[styles.item, isCurrent && styles.current]}
-      >
-        <Icon shape={icon} color={isCurrent ? "text" : "textMuted"} />
-        <Text variant={isCurrent ? "strong" : "body"}>{t(labelKey)}</Text>
-        {screen === "Orders" && <SubmittedOrderCount />}
-      </Link>
-    );
-  }
 
   return (
     <View role="navigation" style={styles.sidebar}>
@@ -49,7 +56,13 @@ export function Sidebar({ routeName }: { routeName: RouteName }): ReactNode {
         {getMenu(permissions).map(({ titleKey, items }, index) => (
           <View key={index}>
             {titleKey && <Caption style={styles.groupTitle}>{t(titleKey)}</Caption>}
-            {items.map(renderItem)}
+            {items.map((item) => (
+              <SidebarLink
+                key={item.screen}
+                item={item}
+                isCurrent={ROUTE_PATHS[item.screen] === currentSection}
+              />
+            ))}
           </View>
         ))}
       </ScrollView>

@@ -1,4 +1,4 @@
-import { useSyncExternalStore, type ReactNode } from "react";
+import { memo, useSyncExternalStore, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, View } from "react-native";
 import { Icon } from "../ui/icon";
@@ -26,31 +26,41 @@ function subscribeToKeyboard(listener: () => void): () => void {
   };
 }
 
-export function TabBar({ currentTab }: { currentTab: string | undefined }): ReactNode {
+const TabLink = memo(function TabLink({
+  screen,
+  isCurrent,
+}: {
+  screen: TabName;
+  isCurrent: boolean;
+}): ReactNode {
   const { t } = useTranslation();
+  const styles = useStyles();
+  const color = isCurrent ? "text" : "textMuted";
+  return (
+    <Link to={{ screen }} aria-current={isCurrent && "page"} style={styles.tab}>
+      <Icon shape={TABS[screen].icon} color={color} size={22} />
+      <Text
+        variant={isCurrent ? "strong" : "body"}
+        color={color}
+        maxFontSizeMultiplier={1.2}
+        style={styles.label}
+      >
+        {t(TABS[screen].labelKey)}
+      </Text>
+    </Link>
+  );
+});
+
+export function TabBar({ currentTab }: { currentTab: string | undefined }): ReactNode {
   const styles = useStyles();
   const isKeyboardVisible = useSyncExternalStore(subscribeToKeyboard, () => Keyboard.isVisible());
   if (isKeyboardVisible) return null;
 
   return (
     <View role="navigation" style={styles.bar}>
-      {TAB_NAMES.map((screen) => {
-        const isCurrent = screen === currentTab;
-        const color = isCurrent ? "text" : "textMuted";
-        return (
-          <Link key={screen} to={{ screen }} aria-current={isCurrent && "page"} style={styles.tab}>
-            <Icon shape={TABS[screen].icon} color={color} size={22} />
-            <Text
-              variant={isCurrent ? "strong" : "body"}
-              color={color}
-              maxFontSizeMultiplier={1.2}
-              style={styles.label}
-            >
-              {t(TABS[screen].labelKey)}
-            </Text>
-          </Link>
-        );
-      })}
+      {TAB_NAMES.map((screen) => (
+        <TabLink key={screen} screen={screen} isCurrent={screen === currentTab} />
+      ))}
     </View>
   );
 }

@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import type { ReactNode } from "react";
 import { getScreen } from "./get-screen";
 import { TAB_NAMES } from "./routes";
+import { Scene } from "./scene";
 
 const Tab = createBottomTabNavigator();
 
@@ -11,6 +12,7 @@ export function TabNavigator(): ReactNode {
     <Tab.Navigator
       backBehavior="fullHistory"
       screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <Scene>{children}</Scene>}
       tabBar={() => null}
     >
       {TAB_NAMES.map((name) => (

@@ -20,6 +20,24 @@ interface AmountProps extends TextProps {
   minScale?: number;
 }
 
+function HiddenAmount(props: TextProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Text {...props} color="textMuted" role="img" aria-label={t("common.hidden")}>
+      {HIDDEN_TEXT}
+    </Text>
+  );
+}
+
+function MissingAmount(props: TextProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Text {...props} color="warning">
+      {t("common.costMissing")}
+    </Text>
+  );
+}
+
 export function Amount({
   value,
   currency,
@@ -27,23 +45,11 @@ export function Amount({
   minScale,
   ...textProps
 }: AmountProps): ReactNode {
-  const { t } = useTranslation();
   const formatter = useFormatter();
   const { baseCurrency } = useCompany();
 
-  if (isHidden(value)) {
-    return (
-      <Text {...textProps} color="textMuted" role="img" aria-label={t("common.hidden")}>
-        {HIDDEN_TEXT}
-      </Text>
-    );
-  }
-  if (value === null)
-    return (
-      <Text {...textProps} color="warning">
-        {t("common.costMissing")}
-      </Text>
-    );
+  if (isHidden(value)) return <HiddenAmount {...textProps} />;
+  if (value === null) return <MissingAmount {...textProps} />;
 
   const text = isUnitPrice
     ? formatter.formatUnitPrice(value, currency ?? baseCurrency, minScale)

@@ -1,5 +1,5 @@
 import type { LucideIcon } from "lucide-react-native";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { View } from "react-native";
 import { useTheme, type ColorName } from "./theme";
 
@@ -11,11 +11,15 @@ interface IconProps {
   size?: number;
 }
 
-export function Icon({ shape: Shape, color = "text", size }: IconProps): ReactNode {
+export const Icon = memo(function Icon({
+  shape: Shape,
+  color = "text",
+  size,
+}: IconProps): ReactNode {
   const { colors, isWide } = useTheme();
   return (
     <View aria-hidden>
       <Shape color={colors[color]} size={size ?? (isWide ? 16 : 20)} strokeWidth={1.75} />
     </View>
   );
-}
+});

@@ -1,8 +1,9 @@
 import { useIsFocused, useNavigation } from "@react-navigation/native";
-import { useEffect, type ReactNode } from "react";
+import { startTransition, useEffect, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useScreenPosition } from "../navigation/use-screen-position";
+import { SCROLLER_STYLE } from "../platform/layout-styles";
 import { isForbidden, listActions, type Action, type OptionalAction } from "./action";
 import { ActionMenu } from "./action-menu";
 import { Button, IconButton } from "./button";
@@ -53,22 +54,27 @@ function layOutActions(
   };
 }
 
+function BackButton({ onPress }: { onPress: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  useBackButton(useIsFocused(), onPress);
+  return (
+    <View style={styles.back}>
+      <IconButton label={t("common.back")} icon={ArrowLeftIcon} onPress={onPress} />
+    </View>
+  );
+}
+
 function ScreenHeader(props: ScreenProps): ReactNode {
   const { title, subtitle } = props;
-  const { t } = useTranslation();
   const styles = useStyles();
   const { isWide } = useTheme();
   const { isRoot, goBack } = useScreenPosition();
   const { primaryAction, buttons, menu } = layOutActions(props, isWide);
-  useBackButton(useIsFocused() && !isRoot, goBack);
 
   return (
     <Row gap="sm" style={styles.header}>
-      {!isRoot && (
-        <View style={styles.back}>
-          <IconButton label={t("common.back")} icon={ArrowLeftIcon} onPress={goBack} />
-        </View>
-      )}
+      {!isRoot && <BackButton onPress={goBack} />}
       <Stack grow>
         <Text variant="title" numberOfLines={2}>
           {title}
@@ -93,7 +99,8 @@ export function Screen(props: ScreenProps): ReactNode {
   const { isWide } = useTheme();
   const { primaryAction } = layOutActions(props, isWide);
   const navigation = useNavigation();
-  useEffect(() => navigation.setOptions({ title }), [navigation, title]);
+  // A transition, because it renders the navigator again and only the page's title depends on it.
+  useEffect(() => startTransition(() => navigation.setOptions({ title })), [navigation, title]);
 
   return (
     <View role="main" style={styles.screen}>
@@ -102,7 +109,11 @@ export function Screen(props: ScreenProps): ReactNode {
       {isFixed ? (
         <Stack grow>{children}</Stack>
       ) : (
-        <ScrollArea isRefreshable={isRefreshable} contentContainerStyle={styles.content}>
+        <ScrollArea
+          isRefreshable={isRefreshable}
+          style={SCROLLER_STYLE}
+          contentContainerStyle={styles.content}
+        >
           {children}
         </ScrollArea>
       )}

@@ -1,10 +1,14 @@
-import type { ReactNode } from "react";
+import { Children, type ReactNode } from "react";
 import { View } from "react-native";
 import type { OptionalAction } from "./action";
 import { Button } from "./button";
 import { Row, Stack } from "./stack";
 import { Text } from "./text";
 import { createStyles, SPACE, useTheme } from "./theme";
+import { useIsPainted } from "./below-fold";
+
+/** As many as can start above the fold. */
+const INITIAL_BLOCK_COUNT = 3;
 
 interface SectionProps {
   title: string;
@@ -42,17 +46,20 @@ interface ColumnsProps {
   children: ReactNode;
 }
 
+/** A record's blocks. Those below the fold follow the first paint. */
 export function Columns({ aside, children }: ColumnsProps): ReactNode {
   const styles = useStyles();
   const { isWide } = useTheme();
+  const isPainted = useIsPainted();
   const gap = isWide ? "xxl" : "xl";
+  const blocks = Children.toArray(children);
   return (
     <View style={styles.columns}>
       <Stack gap={gap} grow={isWide}>
-        {children}
+        {isPainted ? blocks : blocks.slice(0, INITIAL_BLOCK_COUNT)}
       </Stack>
       <Stack gap={gap} style={isWide && styles.aside}>
-        {aside}
+        {(isWide || isPainted) && aside}
       </Stack>
     </View>
   );

@@ -1,18 +1,20 @@
+import { mapValues } from "@iom/core/collections";
 import type { ReactNode } from "react";
 import {
+  StyleSheet,
   Text as NativeText,
   type TextProps as NativeTextProps,
   type TextStyle,
 } from "react-native";
 import { FONT_FAMILIES } from "../platform/fonts";
-import { createStyles, useTheme, type ColorName } from "./theme";
+import { createStyles, type ColorName } from "./theme";
 
 export type TextVariant = "caption" | "body" | "strong" | "heading" | "title" | "figure";
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorName;
-  align?: "left" | "center" | "right";
+  align?: keyof typeof alignStyles;
 }
 
 const HEADING_LEVELS: Partial<Record<TextVariant, number>> = { title: 1, heading: 2 };
@@ -25,12 +27,12 @@ export function Text({
   ...props
 }: TextProps): ReactNode {
   const styles = useTextStyles();
-  const { colors } = useTheme();
+  const colorStyles = useColorStyles();
   const level = HEADING_LEVELS[variant];
   return (
     <NativeText
       {...(level && { role: "heading", "aria-level": level })}
-      style={[styles[variant], { color: colors[color], textAlign: align }, style]}
+      style={[styles[variant], colorStyles[color], align && alignStyles[align], style]}
       {...props}
     />
   );
@@ -62,3 +64,11 @@ export const useTextStyles = createStyles(({ isWide }) => ({
   title: defineType(isWide ? 24 : 22, isWide ? 32 : 28, "semibold"),
   figure: isWide ? defineType(28, 36, "regular") : defineType(22, 28, "regular"),
 }));
+
+const useColorStyles = createStyles(({ colors }) => mapValues(colors, (color) => ({ color })));
+
+const alignStyles = StyleSheet.create({
+  left: { textAlign: "left" },
+  center: { textAlign: "center" },
+  right: { textAlign: "right" },
+});

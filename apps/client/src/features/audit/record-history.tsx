@@ -14,6 +14,7 @@ import { QueryPlaceholder } from "../../ui/query-placeholder";
 import { Section } from "../../ui/section";
 import { Row } from "../../ui/stack";
 import { useFormatter } from "../../ui/use-formatter";
+import { useIsPainted } from "../../ui/below-fold";
 import { EventRow } from "./event-row";
 
 const PAGE_SIZE = 10;
@@ -68,6 +69,9 @@ function HistoryList({ record, onLeave }: HistoryListProps): ReactNode {
 export function HistorySection(record: RecordKey): ReactNode {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
+  // It ends its page, so it waits for the blocks above it.
+  if (!useIsPainted()) return null;
+
   const action = {
     label: t(isOpen ? "audit.hideHistory" : "audit.showHistory"),
     onPress: () => setIsOpen(!isOpen),

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, StyleSheet, View } from "react-native";
 import { useObservable } from "../../data/use-observable";
+import { SCROLLER_STYLE } from "../../platform/layout-styles";
 import { ScrollArea } from "../../ui/scroll-area";
 import { Stack } from "../../ui/stack";
 import { Tabs } from "../../ui/tabs";
@@ -64,7 +65,11 @@ export function ReviewLayout({ evidence, onFocusField, children }: ReviewLayoutP
           <DoubtBar onFocusField={onFocusField} />
           <Stack grow>
             {/* Covered rather than unmounted, so that it keeps its scroll position. */}
-            <ScrollArea aria-hidden={isFormCovered} contentContainerStyle={styles.form}>
+            <ScrollArea
+              aria-hidden={isFormCovered}
+              style={SCROLLER_STYLE}
+              contentContainerStyle={styles.form}
+            >
               {children}
             </ScrollArea>
             {isFormCovered && (

@@ -6,6 +6,7 @@ import { useQuery } from "../../data/use-query";
 import { toRecord, type RouteProps } from "../../navigation/routes";
 import { useOpenAction } from "../../navigation/use-open-action";
 import { Banner } from "../../ui/banner";
+import { BelowFold } from "../../ui/below-fold";
 import { DiffIcon, PackagePlusIcon, PencilIcon } from "../../ui/icons";
 import { LoadingScreen } from "../../ui/loading-screen";
 import { Screen } from "../../ui/screen";
@@ -82,8 +83,10 @@ function ProductView({ product }: { product: Product }): ReactNode {
         {!isWide && photo}
         <ProductFigures product={product} />
         {!product.isArchived && <ProductForecastSection productId={product.id} />}
-        <CostHistory productId={product.id} />
-        <StockMoves productId={product.id} />
+        <BelowFold>
+          <CostHistory productId={product.id} />
+          <StockMoves productId={product.id} />
+        </BelowFold>
       </Columns>
       <HistorySection kind="products" recordId={product.id} />
       {dialog === "adjustment" && <AdjustmentDialog product={product} onClose={closeDialog} />}

@@ -12,6 +12,8 @@ import { LINE_FIELDS, type ReviewForm, type ReviewLine } from "./review-values";
 
 const COMPARED_FIELDS = [...LINE_FIELDS, "productId", "isNewProduct"] as const;
 
+const FIGURE_FIELDS = ["pricedQty", "unitPrice"];
+
 export type FactsByLine = ReadonlyMap<ReviewLine["id"], LineFacts>;
 
 /** Holds the facts of a form's lines, and keeps their derived fields in step with them. */
@@ -42,6 +44,8 @@ export class LineStore {
   }
 
   recordEdit(lineId: ReviewLine["id"], field: string): void {
+    // A figure identifies no item, so only its first key changes the facts.
+    if (FIGURE_FIELDS.includes(field) && this.getFacts(lineId).typedFields.includes(field)) return;
     this.updateFacts((facts, line) => (line.id === lineId ? markTyped(facts, field) : facts));
   }
 

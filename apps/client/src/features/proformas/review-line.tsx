@@ -3,6 +3,7 @@ import { memo, useSyncExternalStore, type ReactNode } from "react";
 import { useController, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import type { ViewStyle } from "react-native";
+import { getOffscreenStyle } from "../../platform/layout-styles";
 import { IconButton } from "../../ui/button";
 import { NumberField } from "../../ui/form/number-field";
 import { TextField } from "../../ui/form/text-field";
@@ -15,6 +16,8 @@ import { LineAmount, LineNotes } from "./line-notes";
 import { LineProduct } from "./line-product";
 import type { LineStore } from "./line-store";
 import { LINE_FIELDS, type LineField, type ReviewControl, type ReviewLine } from "./review-values";
+
+const ESTIMATED_HEIGHTS = { wide: 200, narrow: 300 };
 
 const FIELDS = {
   supplierCode: { label: "imports.supplierCode", kind: "code" },
@@ -109,7 +112,12 @@ const useStyles = createStyles(({ colors, isWide }) => {
     flexBasis: isWide ? minWidth : "30%",
   });
   return {
-    line: { paddingVertical: SPACE.sm, borderBottomWidth: 1, borderColor: colors.border },
+    line: {
+      ...getOffscreenStyle(ESTIMATED_HEIGHTS[isWide ? "wide" : "narrow"]),
+      paddingVertical: SPACE.sm,
+      borderBottomWidth: 1,
+      borderColor: colors.border,
+    },
     number: { flexShrink: 0 },
     supplierCode: { flex: 1, maxWidth: 160 },
     description: { flex: 2.07 },

@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { toRecord } from "../../navigation/routes";
 import { Amount } from "../../ui/amount";
+import { BelowFold } from "../../ui/below-fold";
 import type { Column } from "../../ui/list/columns";
 import { Table } from "../../ui/list/table";
 import { Section } from "../../ui/section";
@@ -76,10 +77,13 @@ export function SalesDocLines({ doc }: { doc: SalesDoc }): ReactNode {
         columns={columns.filter((column) => column !== false)}
         getTarget={({ productId }) => (productId ? toRecord("Product", productId) : undefined)}
       />
-      <DocFooter notes={doc.notes !== null && <Text color="textMuted">{doc.notes}</Text>}>
-        <TotalFacts totals={doc} vatTreatment={doc.vatTreatment} />
-        <SettlementFacts invoice={doc} />
-      </DocFooter>
+      <BelowFold>
+        {" "}
+        <DocFooter notes={doc.notes !== null && <Text color="textMuted">{doc.notes}</Text>}>
+          <TotalFacts totals={doc} vatTreatment={doc.vatTreatment} />
+          <SettlementFacts invoice={doc} />
+        </DocFooter>
+      </BelowFold>
     </Section>
   );
 }

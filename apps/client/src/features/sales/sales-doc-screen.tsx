@@ -10,6 +10,7 @@ import { TextLink } from "../../navigation/link";
 import { toRecord, type RouteProps } from "../../navigation/routes";
 import { Amount } from "../../ui/amount";
 import { Banner } from "../../ui/banner";
+import { BelowFold } from "../../ui/below-fold";
 import { Fact } from "../../ui/fact";
 import { KeyFigure, KeyFigures } from "../../ui/key-figures";
 import type { Column } from "../../ui/list/columns";
@@ -128,7 +129,9 @@ function SalesDocView({ doc }: { doc: SalesDoc }): ReactNode {
           <SalesDocLines doc={doc} />
         )}
         {omitHidden(doc.settlement) && (
-          <PaymentsSection title={t("payments.title")} invoiceId={doc.id} />
+          <BelowFold>
+            <PaymentsSection title={t("payments.title")} invoiceId={doc.id} />
+          </BelowFold>
         )}
       </Columns>
       <HistorySection kind="sales_docs" recordId={doc.id} />

@@ -1,6 +1,6 @@
 import { CartonCm3, Quantity } from "@iom/core/contract/fields";
 import { computeStockQty } from "@iom/core/rules/import-totals";
-import { useEffect, useState } from "react";
+import { startTransition, useEffect, useState } from "react";
 import { z } from "zod";
 import { CountedLine, PricedCharge, PricedLine } from "../proformas/line-figures";
 import type { ReviewForm, ReviewValues } from "../proformas/review-values";
@@ -43,7 +43,9 @@ export function useReviewQuote(form: ReviewForm): QuoteContent | null {
     function updateQuote(): void {
       const next = readQuote(getValues());
       // Keeping the same object spares a new verdict when another field was edited.
-      setQuote((current) => (JSON.stringify(current) === JSON.stringify(next) ? current : next));
+      startTransition(() =>
+        setQuote((current) => (JSON.stringify(current) === JSON.stringify(next) ? current : next)),
+      );
     }
 
     let timer = setTimeout(updateQuote, DEBOUNCE_MS);

@@ -2,6 +2,7 @@ import type { CatalogueProduct } from "@iom/core/contract/catalogue";
 import { memo, useEffect, useRef, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, useWindowDimensions, View } from "react-native";
+import { SCROLLER_STYLE } from "../../platform/layout-styles";
 import { Picture } from "../../ui/picture";
 import { Caption, Text } from "../../ui/text";
 import { createStyles, SPACE } from "../../ui/theme";
@@ -80,6 +81,7 @@ export function ProductGrid<Product extends CatalogueProduct>(
       windowSize={5}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
+      style={SCROLLER_STYLE}
       contentContainerStyle={styles.grid}
     />
   );

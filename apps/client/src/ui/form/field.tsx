@@ -51,6 +51,11 @@ export function FieldMarker({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
+function OptionalMark(): ReactNode {
+  const { t } = useTranslation();
+  return <Caption>{` · ${t("common.optional")}`}</Caption>;
+}
+
 /** A control with its label above, and its error, warning or hint below. */
 export function FieldFrame({
   label,
@@ -60,7 +65,6 @@ export function FieldFrame({
   error,
   children,
 }: FieldFrameProps): ReactNode {
-  const { t } = useTranslation();
   const isInTable = use(IsInTableContext);
   const note = warning ?? hint;
   return (
@@ -68,7 +72,7 @@ export function FieldFrame({
       {!isInTable && (
         <Caption color="text" aria-hidden numberOfLines={1}>
           {label}
-          {isOptional && <Caption>{` · ${t("common.optional")}`}</Caption>}
+          {isOptional && <OptionalMark />}
         </Caption>
       )}
       <FieldMarker>{children}</FieldMarker>

@@ -26,14 +26,14 @@ interface FormScreenProps<Values extends FieldValues> extends Omit<
   isFullWidth?: boolean;
 }
 
-/** A screen that saves a form, and asks before leaving would lose what was typed. */
-export function FormScreen<Values extends FieldValues>(props: FormScreenProps<Values>): ReactNode {
-  const { form, submitAction, isFullWidth, children, ...screen } = props;
+/** A component of its own, so that the first key in a field does not render the screen again. */
+function UnsavedWorkGuard<Values extends FieldValues>({
+  control,
+}: Pick<Form<Values>, "control">): null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const askConfirmation = useConfirm();
-  const disabledReason = use(ReadOnlyReasonContext);
-  const { dirtyFields, isSubmitting } = useFormState({ control: form.control });
+  const { dirtyFields, isSubmitting } = useFormState({ control });
   const hasUnsavedWork = Object.keys(dirtyFields).length > 0 && !isSubmitting;
 
   useUnloadWarning(hasUnsavedWork);
@@ -42,6 +42,15 @@ export function FormScreen<Values extends FieldValues>(props: FormScreenProps<Va
       if (isConfirmed) navigation.dispatch(data.action);
     });
   });
+
+  return null;
+}
+
+/** A screen that saves a form, and asks before leaving would lose what was typed. */
+export function FormScreen<Values extends FieldValues>(props: FormScreenProps<Values>): ReactNode {
+  const { form, submitAction, isFullWidth, children, ...screen } = props;
+  const { t } = useTranslation();
+  const disabledReason = use(ReadOnlyReasonContext);
 
   return (
     <Screen
@@ -55,6 +64,7 @@ export function FormScreen<Values extends FieldValues>(props: FormScreenProps<Va
       }}
       notice={form.errorText !== null && <Banner tone="danger" title={form.errorText} />}
     >
+      <UnsavedWorkGuard control={form.control} />
       <EnterKeyContext value={isFullWidth ? undefined : form.submit}>
         <Stack gap="xl" grow={screen.isFixed} style={!isFullWidth && { maxWidth: FORM_MAX_WIDTH }}>
           {children}

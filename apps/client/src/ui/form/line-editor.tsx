@@ -2,6 +2,7 @@ import { useCallback, useLayoutEffect, useRef, type ReactNode } from "react";
 import { get, useFormState, type FieldPath, type FieldValues } from "react-hook-form";
 import { View } from "react-native";
 import { listActions, type Action } from "../action";
+import { useIsPainted } from "../below-fold";
 import { Button } from "../button";
 import { PlusIcon } from "../icons";
 import { getMinTableWidth } from "../list/columns";
@@ -14,6 +15,9 @@ import { LineHeader, LineRow, type LineColumn } from "./line-row";
 import type { Form } from "./use-form";
 
 export type { LineColumn };
+
+/** Enough to reach the fold. The other lines follow the first paint. */
+const FIRST_PAINT_LINE_COUNT = 10;
 
 interface LineEditorProps<Values extends FieldValues, Line> {
   form: Form<Values>;
@@ -36,6 +40,7 @@ export function LineEditor<Values extends FieldValues, Line extends { id: string
   const { form, name, lines, columns, getLineTitle, addAction, secondaryAddAction, onRemove } =
     props;
   const [isTable, onLayout] = useFitsWidth(getMinTableWidth(columns, SPACE.sm));
+  const lineCount = useIsPainted() ? lines.length : FIRST_PAINT_LINE_COUNT;
   const { errors } = useFormState({ control: form.control, name });
   const errorText: string | undefined =
     get(errors, `${name}.message`) ?? get(errors, `${name}.root.message`);
@@ -67,7 +72,7 @@ export function LineEditor<Values extends FieldValues, Line extends { id: string
       )}
       <IsInTableContext value={isTable}>
         <EnterKeyContext value={handleEnter}>
-          {lines.map((line, index) => (
+          {lines.slice(0, lineCount).map((line, index) => (
             <LineRow
               key={line.id}
               line={line}

@@ -1,7 +1,7 @@
 import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { getOffscreenStyle } from "../../platform/offscreen-style";
+import { getOffscreenStyle } from "../../platform/layout-styles";
 import { IconButton } from "../button";
 import { XIcon } from "../icons";
 import { getColumnStyle, type ColumnLayout } from "../list/columns";
@@ -58,7 +58,7 @@ function LineCells<Line>(props: LineRowProps<Line>): ReactNode {
       onPress={() => onRemove(index)}
     />
   );
-  const style = [styles.line, getOffscreenStyle(ESTIMATED_HEIGHTS[isTable ? "table" : "compact"])];
+  const style = [styles.line, isTable ? styles.tableLine : styles.compactLine];
   return (
     <Row role="group" aria-label={title} wrap={!isTable} align="flex-start" style={style}>
       {!isTable && (
@@ -115,6 +115,8 @@ const useStyles = createStyles(({ colors, controlHeight, isWide }) => ({
     borderBottomWidth: 1,
     borderColor: colors.border,
   },
+  tableLine: getOffscreenStyle(ESTIMATED_HEIGHTS.table),
+  compactLine: getOffscreenStyle(ESTIMATED_HEIGHTS.compact),
   besideRemoveButton: { paddingRight: controlHeight + SPACE.sm },
   fullWidth: { width: "100%" },
   compactCell: { flexGrow: 1, flexBasis: 104 },

@@ -71,10 +71,23 @@ export function useRecordForm<Schema extends z.ZodObject>(
     },
   });
 
-  const isEdited = Object.keys(form.formState.dirtyFields).length > 0;
+  // Reading `form.formState` instead would render the whole form at the first key in each field.
+  const isEdited = useRef(false);
+  const { subscribe } = form;
+  useEffect(
+    () =>
+      subscribe({
+        formState: { dirtyFields: true },
+        callback({ dirtyFields = {} }) {
+          isEdited.current = Object.keys(dirtyFields).length > 0;
+        },
+      }),
+    [subscribe],
+  );
+
   const adoptRecord = useEffectEvent((cause: "refresh" | "conflict") => {
     if (!record || record.version === baseVersion.current) return;
-    if (cause === "refresh" && isEdited) return;
+    if (cause === "refresh" && isEdited.current) return;
     baseVersion.current = record.version;
     form.reset(record, { keepDirtyValues: true, keepDirty: true });
   });

@@ -1,11 +1,14 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { getOffscreenStyle } from "../../platform/layout-styles";
 import { Row, Stack } from "../stack";
 import { Caption, TextOrNode, type TextProps } from "../text";
 import { createStyles, SPACE, TOUCH_TARGET } from "../theme";
 import { UnsentMark } from "../unsent-mark";
 import type { Column } from "./columns";
 import { RowTouchable, type RowProps } from "./table-row";
+
+const ESTIMATED_HEIGHTS = { plain: 66, detailed: 114 };
 
 const SECONDARY_TEXT: TextProps = { variant: "caption", color: "textMuted", numberOfLines: 1 };
 
@@ -57,7 +60,7 @@ export function CompactRow<Item>({ item, columns, target }: RowProps<Item>): Rea
   );
 
   return (
-    <Row role="listitem">
+    <Row role="listitem" style={details.length > 0 ? styles.detailedItem : styles.plainItem}>
       {renderSlot("control")}
       {target ? (
         <RowTouchable target={target} style={styles.row}>
@@ -71,6 +74,8 @@ export function CompactRow<Item>({ item, columns, target }: RowProps<Item>): Rea
 }
 
 const useStyles = createStyles(({ colors }) => ({
+  plainItem: getOffscreenStyle(ESTIMATED_HEIGHTS.plain),
+  detailedItem: getOffscreenStyle(ESTIMATED_HEIGHTS.detailed),
   row: {
     flex: 1,
     minHeight: TOUCH_TARGET,

@@ -7,6 +7,7 @@ import { EmptyNote } from "../empty-state";
 import { QueryPlaceholder } from "../query-placeholder";
 import { Row } from "../stack";
 import { useFitsWidth } from "../use-fits-width";
+import { useIsPainted } from "../below-fold";
 import { COLUMN_GAP, getMinTableWidth, type Column } from "./columns";
 import { CompactRow } from "./compact-row";
 import { ExportButton } from "./export-button";
@@ -23,6 +24,9 @@ interface TableProps<Item> extends TableDefinition<Item> {
   emptyText?: string;
 }
 
+/** Enough to reach the fold. The other rows follow the first paint. */
+const FIRST_PAINT_ROW_COUNTS = { table: 15, compact: 5 };
+
 /** The rows of a section: a table where it fits, compact rows elsewhere. */
 export function Table<Item extends { id: string }>({
   items,
@@ -31,14 +35,16 @@ export function Table<Item extends { id: string }>({
   emptyText,
 }: TableProps<Item>): ReactNode {
   const [isTable, onLayout] = useFitsWidth(getMinTableWidth(columns, COLUMN_GAP));
+  const isPainted = useIsPainted();
   if (items.length === 0) return emptyText && <EmptyNote>{emptyText}</EmptyNote>;
 
   const ItemRow = isTable ? TableRow : CompactRow;
+  const rowCount = isPainted ? items.length : FIRST_PAINT_ROW_COUNTS[isTable ? "table" : "compact"];
   return (
     <View onLayout={onLayout}>
       <View role={isTable ? "table" : "list"}>
         {isTable && <TableHeader columns={columns} />}
-        {items.map((item) => (
+        {items.slice(0, rowCount).map((item) => (
           <ItemRow key={item.id} item={item} columns={columns} target={getTarget?.(item)} />
         ))}
       </View>

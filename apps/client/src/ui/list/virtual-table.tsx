@@ -1,5 +1,6 @@
 import { memo, type ReactElement, type ReactNode } from "react";
 import { FlatList, View, type ListRenderItemInfo } from "react-native";
+import { SCROLLER_STYLE } from "../../platform/layout-styles";
 import { Stack } from "../stack";
 import { useTheme } from "../theme";
 import { usePullToRefresh } from "../use-pull-to-refresh";
@@ -73,6 +74,7 @@ export function VirtualTable<Item extends { id: string }>(
           refreshControl={refreshControl}
           keyboardDismissMode="on-drag"
           keyboardShouldPersistTaps="handled"
+          style={SCROLLER_STYLE}
           contentContainerStyle={{ paddingHorizontal: gutter, paddingBottom: gutter }}
         />
       </Stack>
