@@ -33,8 +33,7 @@ export const margins = defineMessages({
     noFamily: "Sans famille",
     loss: "Pertes",
     lost: "{{amount}} de marchandises perdues déduits",
-    lostHint:
-      "Jamais entrées en stock, elles ne comptent pour aucun magasin.",
+    lostHint: "Jamais entrées en stock, elles ne comptent pour aucun magasin.",
     uncosted: "{{amount}} de ventes exclus : coût manquant",
     empty: "Aucune vente sur cette période.",
   },

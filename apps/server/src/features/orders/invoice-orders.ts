@@ -4,16 +4,9 @@ import type { SalesLineInput } from "@iom/core/contract/sales";
 import { AppError } from "@iom/core/errors";
 import { getTranslator } from "@iom/core/locales/translator";
 import type { Context } from "../../context";
-import { saveSalesDoc } from "../sales/save-sales-doc";
-import { lockProducts } from "../stock/stock-balances";
+import { issueDrafts } from "../sales/save-sales-doc";
 import { loadStoreContacts } from "../store-links/store-contacts";
-import {
-  applyOrderAction,
-  assertNotInvoiced,
-  listProductIds,
-  lockOrders,
-  type StoredOrder,
-} from "./order-rows";
+import { applyOrderAction, assertNotInvoiced, lockOrders, type StoredOrder } from "./order-rows";
 
 function toSalesLines({ number, lines }: StoredOrder): SalesLineInput[] {
   return lines
@@ -28,22 +21,20 @@ export async function invoiceOrders(ctx: Context, ids: readonly string[]): Promi
   const orders = await lockOrders(ctx, ids, "invoice");
   assertNotInvoiced(orders);
   const stores = await loadStoreContacts(ctx, listUnique(orders.map((order) => order.storeId)));
-  // All at once, because the first invoice locks the counter, which must come after any product.
-  await lockProducts(ctx, listProductIds(orders));
 
-  for (const order of orders) {
+  const invoicedOrders = orders.map((order) => ({ ...order, invoiceId: randomUUID() }));
+  const drafts = invoicedOrders.map((order) => {
     const t = getTranslator(getRequired(stores, order.storeId).language);
-    const { id: invoiceId } = await saveSalesDoc(ctx, {
-      id: randomUUID(),
-      kind: "invoice",
+    return {
+      id: order.invoiceId,
       storeId: order.storeId,
       dueOn: null,
       notes: t("orders.invoiceNote", { number: order.number }),
       lines: toSalesLines(order),
-      shouldIssue: true,
       // It takes exactly the units that its own order reserves.
       takesReservedStock: true,
-    });
-    await applyOrderAction(ctx, [order], "invoice", { fields: { invoiceId } });
-  }
+    };
+  });
+  await issueDrafts(ctx, "invoice", drafts);
+  await applyOrderAction(ctx, invoicedOrders, "invoice");
 }

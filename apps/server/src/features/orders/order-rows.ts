@@ -50,7 +50,7 @@ export async function addOrderLines<Order extends { id: string }>(
     .where("storeOrderId", "=", anyOf(orders.map((order) => order.id)))
     .orderBy("position")
     .execute();
-  const lines = rows.map((row) => ({ ...row, qty: getCurrentQty(row) }));
+  const lines = rows.map((row) => ({ qty: getCurrentQty(row), ...row }));
   const linesByOrder = groupBy(lines, (line) => line.storeOrderId);
   return orders.map((order) => ({ ...order, lines: linesByOrder.get(order.id) ?? [] }));
 }

@@ -16,7 +16,7 @@ import { lockSalesDoc } from "./lock-sales-doc";
 import type { NewSalesLine } from "./sales-lines";
 import { loadFrozenParties, loadParties, type SalesParties } from "./sales-parties";
 import { settleInvoices } from "./settle-invoices";
-import { writeIssuedDoc } from "./write-sales-doc";
+import { writeIssuedDocs } from "./write-sales-doc";
 
 function priceCreditLines(
   requests: readonly CreditLineInput[],
@@ -78,7 +78,7 @@ export async function issueCreditNote(
   const moveValues = await returnStock(ctx, returns);
 
   const fields = { id, sourceDocId: invoiceId, storeId, vatTreatment, notes, lines, ...totals };
-  await writeIssuedDoc(ctx, { ...fields, kind: "credit" }, { parties, moveValues });
+  await writeIssuedDocs(ctx, "credit", [{ parties, moveValues, ...fields }]);
   await settleInvoices(ctx, [invoiceId]);
   return { id };
 }

@@ -1,8 +1,7 @@
 import { listUnique, sumIntegers } from "@iom/core/collections";
 import { AppError } from "@iom/core/errors";
-import type { Decimal } from "@iom/core/money/decimal";
 import type { Context } from "../../context";
-import { moveStock, type StockLine } from "../stock/move-stock";
+import { applyStockChanges, type MoveValues, type StockLine } from "../stock/move-stock";
 import { findOverbookedProduct, listReservations } from "../stock/stock-levels";
 import { movesStock } from "./line-costs";
 import type { NewSalesLine } from "./sales-lines";
@@ -26,15 +25,32 @@ async function assertReservationsKept(ctx: Context, outgoing: readonly StockLine
   });
 }
 
-/** Takes an invoice's goods out of stock. Returns each move's signed value, by product id. */
+interface Invoice {
+  id: string;
+  lines: readonly NewSalesLine[];
+  takesReservedStock: boolean;
+}
+
+function listOutgoingLines({ lines }: Invoice): StockLine[] {
+  return lines.filter(movesStock).map(({ productId, qty }) => ({ productId, qty: -qty }));
+}
+
+/** Takes the invoices' goods out of stock, in order. Returns the values of the moves by invoice id. */
 export async function issueStock(
   ctx: Context,
-  invoice: { id: string; lines: readonly NewSalesLine[]; takesReservedStock: boolean },
-): Promise<Map<string, Decimal | null>> {
-  const lines = invoice.lines
-    .filter(movesStock)
-    .map(({ productId, qty }) => ({ productId, qty: -qty }));
-  const moveValues = await moveStock(ctx, { kind: "sale", refId: invoice.id, lines });
-  if (!invoice.takesReservedStock) await assertReservationsKept(ctx, lines);
+  invoices: readonly Invoice[],
+): Promise<Map<string | null, MoveValues>> {
+  const moveValues = await applyStockChanges(
+    ctx,
+    invoices.map((invoice) => ({
+      kind: "sale",
+      refId: invoice.id,
+      lines: listOutgoingLines(invoice),
+    })),
+  );
+  const checkedLines = invoices
+    .filter((invoice) => !invoice.takesReservedStock)
+    .flatMap(listOutgoingLines);
+  if (checkedLines.length > 0) await assertReservationsKept(ctx, checkedLines);
   return moveValues;
 }

@@ -1,9 +1,11 @@
+import { getRequired } from "@iom/core/collections";
 import { MentionsByLanguage, type LegalDetails } from "@iom/core/contract/company";
 import type { Store } from "@iom/core/contract/stores";
 import { AppError } from "@iom/core/errors";
 import { resolveMentions, type Mentions } from "@iom/core/rules/legal-details";
 import { sql } from "kysely";
 import type { Context } from "../../context";
+import { anyOf } from "../../db/any-of";
 
 const PARTY_COLUMNS = [
   "name",
@@ -34,14 +36,18 @@ export interface SalesParties {
   buyer: Buyer;
 }
 
-/** The company and the store as they are now. */
-export async function loadParties(ctx: Context, storeId: string): Promise<SalesParties> {
-  const buyer = await ctx.db
+/** The company and each store as they are now, by store id. `storeIds` are distinct. */
+export async function loadPartiesByStore(
+  ctx: Context,
+  storeIds: readonly string[],
+): Promise<Map<string, SalesParties>> {
+  const stores = await ctx.db
     .selectFrom("stores")
-    .select(BUYER_COLUMNS)
+    .select(["id", ...BUYER_COLUMNS])
     .select((eb) => eb.fn.coalesce("billingEmail", "email").as("email"))
-    .where("id", "=", storeId)
-    .executeTakeFirstOrThrow(() => new AppError("invalid_reference"));
+    .where("id", "=", anyOf(storeIds))
+    .execute();
+  if (stores.length < storeIds.length) throw new AppError("invalid_reference");
   const company = await ctx.db
     .selectFrom("companies")
     .select([...PARTY_COLUMNS, "legalForm", "shareCapital", "registry", "email", "phone"])
@@ -50,18 +56,28 @@ export async function loadParties(ctx: Context, storeId: string): Promise<SalesP
     .executeTakeFirstOrThrow();
 
   const wording = { ...company, mentions: MentionsByLanguage.parse(company.mentions) };
-  return { seller: { ...company, mentions: resolveMentions(wording, buyer.language) }, buyer };
+  return new Map(
+    stores.map(({ id, ...buyer }) => {
+      const seller = { ...company, mentions: resolveMentions(wording, buyer.language) };
+      return [id, { seller, buyer }];
+    }),
+  );
+}
+
+export async function loadParties(ctx: Context, storeId: string): Promise<SalesParties> {
+  return getRequired(await loadPartiesByStore(ctx, [storeId]), storeId);
 }
 
 export async function freezeParties(
   ctx: Context,
-  salesDocId: string,
-  { seller, buyer }: SalesParties,
+  docs: readonly { id: string; parties: SalesParties }[],
 ): Promise<void> {
-  await ctx.db
-    .insertInto("salesParties")
-    .values({ id: salesDocId, seller: JSON.stringify(seller), buyer: JSON.stringify(buyer) })
-    .execute();
+  const rows = docs.map(({ id, parties: { seller, buyer } }) => ({
+    id,
+    seller: JSON.stringify(seller),
+    buyer: JSON.stringify(buyer),
+  }));
+  await ctx.db.insertInto("salesParties").values(rows).execute();
 }
 
 /** A draft is `not_found`, since it has no frozen parties. */

@@ -1,3 +1,4 @@
+import { getRequired, listUnique } from "@iom/core/collections";
 import type { InputOf } from "@iom/core/contract/api";
 import type { Saved } from "@iom/core/contract/fields";
 import { QUOTE_VALIDITY_DAYS } from "@iom/core/contract/sales";
@@ -7,42 +8,79 @@ import type { SalesDocKind } from "@iom/core/lifecycles/sales-lifecycle";
 import { computeDueDate } from "@iom/core/rules/payment-terms";
 import { computeSalesTotals } from "@iom/core/rules/sales-totals";
 import type { Context } from "../../context";
+import { iterateInTimeSlices } from "../../time-slices";
 import { issueStock } from "./issue-stock";
 import { lockSalesDoc } from "./lock-sales-doc";
-import { priceSalesLines } from "./price-sales-lines";
+import { loadSoldProducts, priceSalesLines } from "./price-sales-lines";
 import { loadLineInputs } from "./sales-lines";
-import { loadParties, type Buyer } from "./sales-parties";
-import { writeDraft, writeIssuedDoc } from "./write-sales-doc";
+import { loadPartiesByStore } from "./sales-parties";
+import { writeDocs, writeIssuedDocs, type PricedDoc } from "./write-sales-doc";
 
 /** With a `version`, it replaces that version of a stored draft. */
-type Draft = Omit<InputOf<"createSalesDoc">, "kind"> & {
-  kind: SalesDocKind;
+type Draft = Omit<InputOf<"createSalesDoc">, "kind" | "shouldIssue"> & {
   version?: number;
   sourceDocId?: string;
 };
 
-function getDueDate(ctx: Context, { kind, dueOn }: Draft, buyer: Buyer): CalendarDate {
+type PricedDraft = PricedDoc & Pick<Draft, "dueOn" | "takesReservedStock">;
+
+/** Prices each draft for its store as it is now. */
+async function priceDrafts(ctx: Context, drafts: readonly Draft[]): Promise<PricedDraft[]> {
+  const partiesByStore = await loadPartiesByStore(
+    ctx,
+    listUnique(drafts.map((draft) => draft.storeId)),
+  );
+  const products = await loadSoldProducts(
+    ctx,
+    drafts.flatMap((draft) => draft.lines),
+  );
+
+  const docs = [];
+  for await (const { lines: inputs, ...fields } of iterateInTimeSlices(drafts)) {
+    const parties = getRequired(partiesByStore, fields.storeId);
+    const { vatTreatment } = parties.buyer;
+    const lines = priceSalesLines(ctx, inputs, products, vatTreatment);
+    const totals = computeSalesTotals(lines, ctx.company.baseCurrency);
+    docs.push({ parties, vatTreatment, lines, ...totals, ...fields });
+  }
+  return docs;
+}
+
+function getDueDate(
+  ctx: Context,
+  kind: SalesDocKind,
+  { dueOn, parties }: PricedDraft,
+): CalendarDate {
   if (dueOn !== null && dueOn < ctx.today) throw createFieldError("dueOn", "date_in_past");
   if (dueOn !== null) return dueOn;
   return kind === "quote"
     ? addDays(ctx.today, QUOTE_VALIDITY_DAYS)
-    : computeDueDate(ctx.today, buyer);
+    : computeDueDate(ctx.today, parties.buyer);
 }
 
-/** Prices a quote or an invoice for its store as it is now, then saves or issues it. */
-export async function saveSalesDoc(ctx: Context, draft: Draft): Promise<Saved> {
-  const { shouldIssue, takesReservedStock, ...fields } = draft;
-  const parties = await loadParties(ctx, draft.storeId);
-  const { vatTreatment } = parties.buyer;
-  const lines = await priceSalesLines(ctx, draft.lines, vatTreatment);
-  const totals = computeSalesTotals(lines, ctx.company.baseCurrency);
-  const doc = { ...fields, ...totals, vatTreatment, lines };
-  if (!shouldIssue) return writeDraft(ctx, doc);
+/** Issues quotes or invoices in the order given. New ones take a fixed number of queries. */
+export async function issueDrafts(
+  ctx: Context,
+  kind: SalesDocKind,
+  drafts: readonly Draft[],
+): Promise<void> {
+  const docs = await priceDrafts(ctx, drafts);
+  for (const doc of docs) doc.dueOn = getDueDate(ctx, kind, doc);
+  if (kind === "invoice") {
+    const valuesByInvoice = await issueStock(ctx, docs);
+    for (const doc of docs) doc.moveValues = getRequired(valuesByInvoice, doc.id);
+  }
+  await writeIssuedDocs(ctx, kind, docs);
+}
 
-  const dueOn = getDueDate(ctx, draft, parties.buyer);
-  const moveValues =
-    draft.kind === "invoice" ? await issueStock(ctx, { ...doc, takesReservedStock }) : new Map();
-  return writeIssuedDoc(ctx, { ...doc, dueOn }, { parties, moveValues });
+/** Saves or issues a quote or an invoice. */
+export async function saveSalesDoc(
+  ctx: Context,
+  { kind, shouldIssue, ...draft }: Draft & { kind: SalesDocKind; shouldIssue: boolean },
+): Promise<Saved> {
+  if (shouldIssue) await issueDrafts(ctx, kind, [draft]);
+  else await writeDocs(ctx, kind, await priceDrafts(ctx, [draft]));
+  return { id: draft.id };
 }
 
 export async function updateSalesDoc(

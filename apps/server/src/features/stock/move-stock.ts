@@ -1,4 +1,4 @@
-import { getRequired, groupBy, sumIntegers } from "@iom/core/collections";
+import { getRequired, groupBy, indexById, listUnique, sumIntegers } from "@iom/core/collections";
 import { AppError } from "@iom/core/errors";
 import { LIMITS } from "@iom/core/limits";
 import { sumIfKnown, type Decimal } from "@iom/core/money/decimal";
@@ -6,14 +6,9 @@ import { applyMove, computeAverageValue, type StockBalance } from "@iom/core/rul
 import type { Context } from "../../context";
 import { insertRows } from "../../db/records";
 import type { AdjustmentReason, StockMoveKind } from "../../db/schema.generated";
+import { iterateInTimeSlices } from "../../time-slices";
 import { notifyWatchers } from "../restock-watches/restock-watches";
-import {
-  lockProducts,
-  parseBalance,
-  saveBalances,
-  serializeValuation,
-  type LockedProduct,
-} from "./stock-balances";
+import { lockProducts, parseBalance, saveBalances, serializeValuation } from "./stock-balances";
 
 export interface StockLine {
   productId: string;
@@ -34,72 +29,86 @@ export interface StockChange {
   lines: readonly StockLine[];
 }
 
+/** The signed value of each move of one change, by product id. */
+export type MoveValues = Map<string, Decimal | null>;
+
 /** The other kinds bring their own value. */
 export function isValuedAtAverage(kind: StockMoveKind): boolean {
   return kind === "sale" || kind === "count" || kind === "adjustment";
 }
 
 /** One line per product, so that 6 + 6 against 10 on hand fails. */
-function mergeLines(lines: readonly StockLine[]): Map<string, Required<StockLine>> {
-  const merged = new Map<string, Required<StockLine>>();
-  for (const [productId, group] of groupBy(lines, (line) => line.productId)) {
+function mergeLines(lines: readonly StockLine[]): Required<StockLine>[] {
+  return [...groupBy(lines, (line) => line.productId)].flatMap(([productId, group]) => {
     const qty = sumIntegers(group.map((line) => line.qty));
     const value = sumIfKnown(group.map((line) => line.value ?? null));
     const { sourceMoveId = null } = group[0];
-    if (qty !== 0) merged.set(productId, { productId, qty, value, sourceMoveId });
-  }
-  return merged;
+    return qty === 0 ? [] : { productId, qty, value, sourceMoveId };
+  });
 }
 
-function assertQuantity({ name, onHand }: LockedProduct, qty: number): void {
+function assertQuantity(name: string, { onHand }: StockBalance, qty: number): void {
   if (onHand + qty < 0) throw new AppError("insufficient_stock", { name, onHand, requested: -qty });
   if (onHand + qty > LIMITS.quantity) {
     throw new AppError("stock_too_large", { name, maximum: LIMITS.quantity });
   }
 }
 
-/** The only way to move existing products. Returns each move's signed value, by product id. */
-export async function moveStock(
+/**
+ * The only way to move existing products. Each change starts from the balances that the previous one
+ * left. Returns the values of the moves by `refId`.
+ */
+export async function applyStockChanges(
   ctx: Context,
-  { lines, refId, ...cause }: StockChange,
-): Promise<Map<string, Decimal | null>> {
-  const linesByProduct = mergeLines(lines);
-  const values = new Map<string, Decimal | null>();
-  if (linesByProduct.size === 0) return values;
+  changes: readonly StockChange[],
+): Promise<Map<string | null, MoveValues>> {
+  const lines = changes.flatMap((change) => mergeLines(change.lines).map((line) => ({ change, line })));
+  const productIds = listUnique(lines.map(({ line }) => line.productId));
+  const valuesByRef = new Map(
+    changes.map(({ refId }): [string | null, MoveValues] => [refId, new Map()]),
+  );
+  if (productIds.length === 0) return valuesByRef;
 
-  const products = await lockProducts(ctx, [...linesByProduct.keys()]);
-  if (products.length < linesByProduct.size) throw new AppError("invalid_reference");
+  const products = indexById(await lockProducts(ctx, productIds));
+  if (products.size < productIds.length) throw new AppError("invalid_reference");
 
   const balances = new Map<string, StockBalance>();
   const moves = [];
-  for (const product of products) {
-    const line = getRequired(linesByProduct, product.id);
+  for await (const { change, line } of iterateInTimeSlices(lines)) {
+    const { kind, refId, reason, note } = change;
     const { productId, qty, value: ownValue, sourceMoveId } = line;
-    assertQuantity(product, qty);
+      const product = getRequired(products, productId);
+      const before = balances.get(productId) ?? parseBalance(product);
+      assertQuantity(product.name, before, qty);
 
-    const before = parseBalance(product);
-    const value = isValuedAtAverage(cause.kind)
-      ? computeAverageValue(before, qty, ctx.company.baseCurrency)
-      : ownValue;
-    const after = applyMove(before, qty, value);
+      const value = isValuedAtAverage(kind)
+        ? computeAverageValue(before, qty, ctx.company.baseCurrency)
+        : ownValue;
+      const after = applyMove(before, qty, value);
 
-    values.set(productId, value);
-    balances.set(productId, after);
-    moves.push({
-      productId,
-      qty,
-      sourceMoveId,
-      refId: refId ?? productId,
-      movedOn: ctx.today,
-      onHandAfter: after.onHand,
-      ...cause,
-      ...serializeValuation(value, after),
-    });
+      getRequired(valuesByRef, refId).set(productId, value);
+      balances.set(productId, after);
+      moves.push({
+        kind,
+        reason,
+        note,
+        productId,
+        qty,
+        sourceMoveId,
+        refId: refId ?? productId,
+        movedOn: ctx.today,
+        onHandAfter: after.onHand,
+        ...serializeValuation(value, after),
+      });
   }
 
   await insertRows(ctx, "stockMoves", moves);
   await saveBalances(ctx, balances);
   const restockedIds = moves.filter((move) => move.qty > 0).map((move) => move.productId);
   await notifyWatchers(ctx, restockedIds);
-  return values;
+  return valuesByRef;
+}
+
+export async function moveStock(ctx: Context, change: StockChange): Promise<MoveValues> {
+  return getRequired(await applyStockChanges(ctx, [change]), change.refId);
 }
