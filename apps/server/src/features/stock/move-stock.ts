@@ -62,7 +62,9 @@ export async function applyStockChanges(
   ctx: Context,
   changes: readonly StockChange[],
 ): Promise<Map<string | null, MoveValues>> {
-  const lines = changes.flatMap((change) => mergeLines(change.lines).map((line) => ({ change, line })));
+  const lines = changes.flatMap((change) =>
+    mergeLines(change.lines).map((line) => ({ change, line })),
+  );
   const productIds = listUnique(lines.map(({ line }) => line.productId));
   const valuesByRef = new Map(
     changes.map(({ refId }): [string | null, MoveValues] => [refId, new Map()]),
@@ -77,29 +79,29 @@ export async function applyStockChanges(
   for await (const { change, line } of iterateInTimeSlices(lines)) {
     const { kind, refId, reason, note } = change;
     const { productId, qty, value: ownValue, sourceMoveId } = line;
-      const product = getRequired(products, productId);
-      const before = balances.get(productId) ?? parseBalance(product);
-      assertQuantity(product.name, before, qty);
+    const product = getRequired(products, productId);
+    const before = balances.get(productId) ?? parseBalance(product);
+    assertQuantity(product.name, before, qty);
 
-      const value = isValuedAtAverage(kind)
-        ? computeAverageValue(before, qty, ctx.company.baseCurrency)
-        : ownValue;
-      const after = applyMove(before, qty, value);
+    const value = isValuedAtAverage(kind)
+      ? computeAverageValue(before, qty, ctx.company.baseCurrency)
+      : ownValue;
+    const after = applyMove(before, qty, value);
 
-      getRequired(valuesByRef, refId).set(productId, value);
-      balances.set(productId, after);
-      moves.push({
-        kind,
-        reason,
-        note,
-        productId,
-        qty,
-        sourceMoveId,
-        refId: refId ?? productId,
-        movedOn: ctx.today,
-        onHandAfter: after.onHand,
-        ...serializeValuation(value, after),
-      });
+    getRequired(valuesByRef, refId).set(productId, value);
+    balances.set(productId, after);
+    moves.push({
+      kind,
+      reason,
+      note,
+      productId,
+      qty,
+      sourceMoveId,
+      refId: refId ?? productId,
+      movedOn: ctx.today,
+      onHandAfter: after.onHand,
+      ...serializeValuation(value, after),
+    });
   }
 
   await insertRows(ctx, "stockMoves", moves);
