@@ -10,7 +10,7 @@ function listAccepted({ settledWrites }: World) {
 }
 
 async function loadCommittedKeys({ query }: World) {
-  const rows = await query("select id from idempotency_keys where response is not null");
+  const rows = await query("select id from idempotency_keys where refused_attempt is null");
   return new Set(rows.map((row) => row.id));
 }
 
@@ -39,7 +39,7 @@ export const writeInvariants: Invariants = {
     query(
       `select actor, action, entity, entity_id from audit_entries
        where seq > $1 and xmin::text not in (
-         select xmin::text from idempotency_keys where response is not null
+         select xmin::text from idempotency_keys where refused_attempt is null
        )`,
       [lastSeedingSeq],
     ),
