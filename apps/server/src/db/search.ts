@@ -43,6 +43,22 @@ async function buildCandidateCondition(
   return sql`(${sql.join(conditions, sql` or `)})`;
 }
 
+/** A joined table is searched once, and not once for each listed row. */
+function buildWordCondition(
+  word: string,
+  table: string,
+  joined: readonly SearchSource[],
+): Expression<SqlBool> {
+  const hasWord = (name: string): Expression<SqlBool> =>
+    sql`strpos(${sql.ref(`${name}.searchText`)}, normalize_search(${word})) > 0`;
+  const joinedConditions = joined.map(
+    (source) => sql`${sql.ref(source.idColumn)} in (
+      select id from ${sql.table(source.table)} where ${hasWord(source.table)}
+    )`,
+  );
+  return sql`(${sql.join([hasWord(table), ...joinedConditions], sql` or `)})`;
+}
+
 /** True when each word of `search` occurs in the `search_text` of `table`, or of the `joined` one. */
 export async function buildSearchCondition(
   ctx: Context,
@@ -52,11 +68,9 @@ export async function buildSearchCondition(
 ): Promise<Expression<SqlBool>> {
   const words = search.split(/\s+/).filter(Boolean);
   const sources = [{ table, idColumn: `${table}.id` }, ...joined];
-  const columns = sources.map((source) => sql.ref(`${source.table}.searchText`));
-  const text = sql`concat_ws(' ', ${sql.join(columns)})`;
   const conditions = [
     await buildCandidateCondition(ctx, words, sources),
-    ...words.map((word) => sql`strpos(${text}, normalize_search(${word})) > 0`),
+    ...words.map((word) => buildWordCondition(word, table, joined)),
   ];
   return sql`(${sql.join(conditions, sql` and `)})`;
 }
