@@ -1,5 +1,6 @@
 import { readFile } from "node:fs/promises";
 import { expect } from "@playwright/test";
+import { addBankAccount } from "../../apps/server/test/support/bank-builders";
 import {
   addFile,
   addInvoice,
@@ -38,17 +39,19 @@ for (const [name, viewport] of Object.entries(VIEWPORTS)) {
       expect(readXlsx(file).map((row) => row.SKU)).toEqual(["002", "001"]);
     });
 
-    test("a list without pages exports from its screen's actions", async ({ page }) => {
-      await page.goto("/team");
+    test("a list without pages exports from its screen's actions", async ({ page, api }) => {
+      await addBankAccount(api, { name: "Savings" });
+      await page.goto("/bank/accounts");
 
       if (name === "phone") await clickButton(page, "More actions");
       await clickButton(page, "Export");
       const file = await captureDownload(page, () => clickOption(page, "CSV file"));
 
-      expect(readCsv(file)).toMatchObject([{ Role: "Owner", Rights: "All rights" }]);
+      expect(readCsv(file)).toMatchObject([{ Account: "Savings", Currency: "EUR" }]);
     });
 
-    test("the export button shares a line with the list's filters", async ({ page }) => {
+    test("the export button shares a line with the list's filters", async ({ page, api }) => {
+      await addProduct(api, { family: "Tableware", threshold: 10 });
       await page.goto("/restock");
 
       const filter = await page.getByRole("button", { name: /4 months/ }).boundingBox();

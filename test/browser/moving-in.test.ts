@@ -68,7 +68,8 @@ for (const [device, viewport] of Object.entries(VIEWPORTS)) {
   });
 }
 
-test("the bar follows the progress that the server reports", async ({ page }) => {
+test("the bar follows the progress that the server reports", async ({ page, api }) => {
+  await addProduct(api, { sku: "A", name: "Cup" });
   await pickCsv(page, "products", "SKU;Name", "A;Mug", "B;Bowl");
   await page.route("**/api/spreadsheet-imports/products", () => {});
   await page.route("**/api/spreadsheet-progress", (route) =>
