@@ -9,6 +9,7 @@ const UNMATCHED_LINES = `
 
 /** By kind of match, the query of its targets. */
 const CREDIT_TARGETS = {
+  import: LATEST_IMPORTS,
   invoice: UNPAID_INVOICES,
   payment: "select id, amount from payments where reversed_at is null order by seq desc",
 };

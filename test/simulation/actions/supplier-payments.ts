@@ -11,10 +11,11 @@ const LATEST_CREDITS = "select id, version from supplier_credits order by create
 
 function drawPayment(random, currency) {
   const isConverted = currency === "USD" && random.drawBoolean(70);
+  const sign = random.drawBoolean(15) ? "-" : "";
   return {
     paidOn: drawRecentDate(random),
-    amount: random.drawAmount(60, 70),
-    baseAmount: isConverted ? random.drawAmount(55, 62) : null,
+    amount: sign + random.drawAmount(60, 70),
+    baseAmount: isConverted ? sign + random.drawAmount(55, 62) : null,
     fee: random.drawBoolean() ? random.drawAmount(1, 9) : null,
   };
 }

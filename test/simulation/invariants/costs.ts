@@ -20,7 +20,8 @@ const COSTS = `
   with goods as materialized (
     select id, case
       when currency = 'EUR' then owed
-      when paid >= owed and paid > 0 then base_paid * owed / paid
+      when paid <= 0 then owed * ${selectDollarRate(FIRST_RECEIPT_DATE)}
+      when paid >= owed then base_paid * owed / paid
       else base_paid + (owed - paid) * ${selectDollarRate(FIRST_RECEIPT_DATE)}
     end as cost
     from imports, lateral (
