@@ -6,6 +6,7 @@ import {
 } from "../../apps/server/test/support/bank-builders";
 import {
   addContainer,
+  addCost,
   addImport,
   addStore,
   getDate,
@@ -179,7 +180,8 @@ test("a statement imported from the Bank screen comes back with its suggestions"
 
 test("a debit with no bill becomes a container's cost without retyping", async ({ page, api }) => {
   const id = await addContainer(api, [await addImport(api)], { number: "MSKU1234565" });
-  const lineId = await addBankLine(api, { reference: "TRANSIT MARTIN", amount: "-1184.50" });
+  await addCost(api, id, "2875", { type: "freight" });
+  const lineId = await addBankLine(api, { reference: "MARTIN MSKU1234565", amount: "-1184.50" });
   await page.goto(`/bank/${lineId}`);
 
   await clickButton(page, "Enter it as a container’s cost");
@@ -189,5 +191,5 @@ test("a debit with no bill becomes a container's cost without retyping", async (
 
   await expect.poll(() => api.getBankLine({ id: lineId })).toMatchObject({ status: "matched" });
   const { entries } = await api.getContainerCostSheet({ id });
-  expect(entries).toMatchObject([{ label: "TRANSIT MARTIN", cost: "1184.50" }]);
+  expect(entries[1]).toMatchObject({ label: "MARTIN MSKU1234565", cost: "1184.50" });
 });

@@ -7,14 +7,16 @@ import { EmptyNote } from "../../ui/empty-state";
 import { OptionRow } from "../../ui/option-row";
 import { Section } from "../../ui/section";
 import { Row } from "../../ui/stack";
+import { SPACE } from "../../ui/theme";
 import type { MatchForm } from "./use-match-form";
 import { useMatchText } from "./use-match-text";
 
 interface MatchSuggestionsProps {
   suggestions: readonly MatchSuggestion[];
   match: MatchForm;
-  /** These two are offered where there is no suggestion. */
+  /** Offered where there is no suggestion. */
   setAsideAction: OptionalAction;
+  /** Offered where no suggestion fits the amount. */
   costAction: OptionalAction;
 }
 
@@ -52,8 +54,8 @@ export function MatchSuggestions({
     >
       {suggestions.map(renderSuggestion)}
       {suggestions.length === 0 && <EmptyNote>{t("matching.noSuggestionHint")}</EmptyNote>}
-      {suggestions.length === 0 && costAction && (
-        <Row>
+      {suggestions.every(({ fit }) => fit === "different") && costAction && (
+        <Row style={{ paddingTop: SPACE.sm }}>
           <Button {...costAction} />
         </Row>
       )}
