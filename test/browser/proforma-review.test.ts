@@ -3,9 +3,11 @@ import { addProduct, addSupplier } from "../../apps/server/test/support/builders
 import { snapshotCompany } from "../../apps/server/test/support/company-snapshot";
 import { test, VIEWPORTS } from "./support/browser-test";
 import {
+  createFile,
   getLine,
   GLASS_SUPPLIER,
   pasteProforma,
+  pickFiles,
   reviewSample,
   saveImport,
 } from "./support/document-actions";
@@ -90,6 +92,24 @@ test("a packing list fills the cartons of a new supplier's proforma", async ({ p
   const saved = await api.getImport({ id: await saveImport(page) });
   expect(saved.supplierName).toBe("ANJI QINGLAN BAMBOO PRODUCTS CO., LTD");
   expect(saved.lines[0]).toMatchObject({ unitsPerCarton: 48, cartonCm3: 52 * 34 * 36 });
+});
+
+test("a packing list gives its pieces to a line priced by the carton", async ({ page, api }) => {
+  await pasteProforma(page, await addSupplier(api), [["M-1", "Mug", 50, "CTN", 21.6, 1080, ""]]);
+  const rows = ["Item No.,Description,Qty (pcs),Pcs/ctn,Cartons", "M-1,Mug,1800,36,50"];
+
+  await clickButton(page, "Add a packing list");
+  await pickFiles(page, createFile("packing.csv", rows.join("\n"), "text/csv"));
+
+  await expect(getLine(page, 1)).toContainText("50 CTN × 36 = 1,800");
+});
+
+test("lines that fall short of the printed total raise a banner", async ({ page, api }) => {
+  await pasteProforma(page, await addSupplier(api), [
+    ["M-1", "Mug", 1000, "PCS", 0.6, 600, 36],
+    ["", "Total", "", "", "", 1450, ""],
+  ]);
+  await expect(page.getByText("Check the document for a missing line")).toBeVisible();
 });
 
 test("a new supplier's country is read from its address", async ({ page, api }) => {

@@ -34,6 +34,20 @@ for (const [device, viewport] of Object.entries(VIEWPORTS)) {
   });
 }
 
+test("a dropped statement is read", async ({ page, api }) => {
+  await page.goto("/bank/import");
+  const dataTransfer = await page.evaluateHandle(() => {
+    const transfer = new DataTransfer();
+    transfer.items.add(new File(["Date;Libellé;Montant\n25/01/2025;LOYER;-900,00"], "export.csv"));
+    return transfer;
+  });
+
+  await page.getByRole("button", { name: "Choose a file" }).dispatchEvent("drop", { dataTransfer });
+  await clickButton(page, "Import 1 line");
+
+  await expect.poll(() => api.listBankLines({})).toMatchObject({ items: [{ amount: "-900.00" }] });
+});
+
 test("ambiguous columns and dates are asked about", async ({ page, api }) => {
   await pickCsv(page, "04/03/2026,Rent,-900.00,100.00");
   await chooseOption(page, "Signed amount", "Column 3");
