@@ -86,7 +86,7 @@ test("a new company is told what its invoices lack, and adds it from there", asy
   await expect(page.getByRole("img", { name: "Logo" })).toBeVisible();
   await clickButton(page, "Save");
 
-  await expect(page.getByRole("note")).toContainText("Legal form, Trade register, Street");
+  await expect(page.getByRole("note")).toContainText("Settings: Legal form, Trade register.");
   expect(await api.getCompany({})).toMatchObject({
     siret: "12345678200010",
     logoFileKey: expect.any(String),

@@ -44,6 +44,7 @@ export function useOrderPageActions(order: Order): OrderPageActions {
     onPress: orderRemainder,
     disabledReason: useDisabledReason("orderRemainder"),
   };
+  const needsDate = status === "confirmed" && deliveryDate === null;
   const scheduleAction = getAction("schedule", [order]);
   const planAction = useOpenAction({
     label: t("orders.openRounds"),
@@ -63,13 +64,12 @@ export function useOrderPageActions(order: Order): OrderPageActions {
   const [primaryAction, ...actions] = listActions([
     !obstacle && getAction("confirm", [order]),
     storeOrderLifecycle.allowsAction(status, "confirm") && reviewAction,
-    status === "confirmed" && deliveryDate !== null && planAction,
-    status === "confirmed" && scheduleAction,
+    needsDate ? scheduleAction : status === "confirmed" && planAction,
     openInvoiceAction,
     getAction("invoice", [order]),
-    getAction("handOver", [order]),
-    status !== "confirmed" && scheduleAction,
     order.hasRemainder && remainderAction,
+    getAction("handOver", [order]),
+    !needsDate && scheduleAction,
     storeOrderLifecycle.allowsAction(status, "reduce") && reviewAction,
     getAction("reject", [order]),
     getAction("cancel", [order]),
