@@ -15,6 +15,7 @@ test.for([
   [{ siret: "12345678200011" }, { siret: { code: "invalid_siret" } }],
   [{ vatNumber: "FR12123456782" }, { vatNumber: { code: "invalid_vat_number" } }],
   [{ vatNumber: "DE12345678" }, { vatNumber: { code: "invalid_vat_number" } }],
+  [{ vatNumber: "UK123456789" }, { vatNumber: { code: "invalid_vat_number" } }],
   [{ vatTreatment: "intra_eu" }, { vatNumber: { code: "required" } }],
 ])("a store with %o is refused", async ([changes, fields], { api }) => {
   await expect(addStore(api, changes)).rejects.toMatchObject({ fields });

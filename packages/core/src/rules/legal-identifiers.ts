@@ -1,3 +1,5 @@
+import { countrySpecs } from "ibantools";
+
 const SIREN_LENGTH = 9;
 
 /** La Poste has too many establishments for the Luhn check: its digits add up to a multiple of 5. */
@@ -67,7 +69,10 @@ export function isValidVatNumber(vatNumber: string): boolean {
   if (!/^[A-Z]{2}[A-Z\d+*]{2,16}$/.test(vatNumber)) return false;
   const siren = /^FR\d{2}(\d{9})$/.exec(vatNumber)?.[1];
   if (siren) return vatNumber === deriveVatNumber(siren);
-  return EU_VAT_PATTERNS[vatNumber.slice(0, 2)]?.test(vatNumber.slice(2)) ?? true;
+  const prefix = vatNumber.slice(0, 2);
+  // EN 16931 (BR-CO-09) takes no other prefix than a country's, or Northern Ireland's.
+  const isCountryPrefix = prefix in countrySpecs || prefix === "XI";
+  return EU_VAT_PATTERNS[prefix]?.test(vatNumber.slice(2)) ?? isCountryPrefix;
 }
 
 export function formatSiret(siret: string): string {
