@@ -1,6 +1,7 @@
-import { Image, type ImageSource } from "expo-image";
+import type { ImageSource } from "expo-image";
 import { useState, type ReactNode } from "react";
-import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
+import { View, type StyleProp, type ViewStyle } from "react-native";
+import { FittedImage } from "./fitted-image";
 import { Icon } from "./icon";
 import { ImageIcon } from "./icons";
 import { createStyles, RADIUS } from "./theme";
@@ -21,13 +22,11 @@ export function Picture({ source, label, fit = "cover", style }: PictureProps): 
   return (
     <View aria-hidden={label === undefined} style={[styles.frame, style]}>
       {source && source.uri !== failedUri ? (
-        <Image
+        <FittedImage
           source={source}
-          accessibilityLabel={label ?? ""}
-          contentFit={fit}
-          recyclingKey={source.uri}
+          label={label ?? ""}
+          fit={fit}
           onError={() => setFailedUri(source.uri)}
-          style={StyleSheet.absoluteFill}
         />
       ) : (
         <Icon shape={ImageIcon} color="borderStrong" />
