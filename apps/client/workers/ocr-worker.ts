@@ -10,6 +10,10 @@ import { loadOcrModels } from "./load-ocr-models";
 
 const modelsPromise = loadOcrModels();
 
+function waitForModels(): Promise<Outcome<null>> {
+  return captureOutcome(() => modelsPromise.then(() => null));
+}
+
 function recognizeImage(
   uri: string,
   onProgress: (fraction: number) => void,
@@ -30,6 +34,6 @@ async function createDataUrl({ width, height, data }: RgbaImage): Promise<string
   return `data:image/jpeg;base64,${toBase64(await encodeJpeg(context))}`;
 }
 
-const api = { recognizeImage };
+const api = { waitForModels, recognizeImage };
 export type OcrWorker = typeof api;
 expose(api);

@@ -5,6 +5,7 @@ import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { capturePhoto } from "../../platform/documents/capture-photo";
 import { DocumentReaderHost } from "../../platform/documents/document-reader-host";
+import { preloadPdfReader, preloadPhotoReader } from "../../platform/documents/preload-readers";
 import { createTextFile } from "../../platform/documents/text-file";
 import { useDroppedFiles } from "../../platform/documents/use-dropped-files";
 import type { LocalFile } from "../../platform/local-file";
@@ -42,6 +43,7 @@ function SourceChoice({ kind, onFiles, onTakePhoto }: SourceChoiceProps): ReactN
   const { isWide } = useTheme();
 
   async function chooseFiles(): Promise<void> {
+    preloadPdfReader();
     await onFiles(await pickFiles({ contentTypes: READABLE_TYPES, multiple: true }));
   }
 
@@ -96,7 +98,10 @@ export function DocumentCapture({ kind, onRead }: DocumentCaptureProps): ReactNo
 
   async function takePhoto(): Promise<void> {
     const photo = await capturePhoto();
-    if (photo) setPhotos((previous) => [...previous, photo]);
+    if (!photo) return;
+    setPhotos((previous) => [...previous, photo]);
+    // Not before: a phone short of memory closes the page while its camera is open.
+    preloadPhotoReader();
   }
 
   return (

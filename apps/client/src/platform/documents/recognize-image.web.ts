@@ -11,3 +11,7 @@ export function recognizeImage(
 ): Promise<DocumentPage> {
   return ocrWorker.enqueueCall(signal, (api) => api.recognizeImage(uri, proxy(onProgress)));
 }
+
+export function loadOcrModels(): Promise<null> {
+  return ocrWorker.enqueueCall(new AbortController().signal, (api) => api.waitForModels());
+}
