@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform, Pressable, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { SCROLLER_STYLE } from "../platform/layout-styles";
 import { useFocusRestoration } from "../platform/page";
 import { IconButton } from "./button";
 import { XIcon } from "./icons";
@@ -45,7 +46,9 @@ export function Dialog({ title, onClose, toolbar, footer, children }: DialogProp
           <IconButton label={t("common.close")} icon={XIcon} onPress={onClose} />
         </Row>
         {toolbar && <View style={styles.toolbar}>{toolbar}</View>}
-        <ScrollArea contentContainerStyle={styles.content}>{children}</ScrollArea>
+        <ScrollArea style={SCROLLER_STYLE} contentContainerStyle={styles.content}>
+          {children}
+        </ScrollArea>
         {footer && <View style={styles.footer}>{footer}</View>}
       </View>
     </ModalWindow>

@@ -8,7 +8,7 @@ import { createStyles, SPACE, useTheme } from "./theme";
 import { useIsPainted } from "./below-fold";
 
 /** As many as can start above the fold. */
-const INITIAL_BLOCK_COUNT = 3;
+const INITIAL_BLOCK_COUNT = 4;
 
 interface SectionProps {
   title: string;

@@ -1,5 +1,5 @@
 import type { RequestOf } from "@iom/core/contract/api";
-import { useCallback, useMemo, useState, type ReactNode } from "react";
+import { useCallback, useDeferredValue, useMemo, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { readQuery } from "../../data/reads";
 import { usePagedQuery, type ItemOf, type ListName } from "../../data/use-paged-query";
@@ -45,10 +45,11 @@ export function RecordPicker<Name extends ListName>(props: RecordPickerProps<Nam
     [onClose, onSelect],
   );
 
-  // A keystroke renders no row. Its response does.
+  // A keystroke renders no row. Its response does, in a render that the next key can interrupt.
+  const items = useDeferredValue(results.data);
   const rows = useMemo(
     () =>
-      results.data?.map((item) => (
+      items?.map((item) => (
         <OptionRow
           key={item.id}
           {...describe(item)}
@@ -56,7 +57,7 @@ export function RecordPicker<Name extends ListName>(props: RecordPickerProps<Nam
           onPress={() => selectItem(item)}
         />
       )),
-    [results.data, describe, selectItem],
+    [items, describe, selectItem],
   );
 
   /** Asks again, because the rows on screen may still be those of the previous keystroke. */
@@ -81,11 +82,9 @@ export function RecordPicker<Name extends ListName>(props: RecordPickerProps<Nam
       <Stack>
         {creation && <OptionRow icon={PlusIcon} label={creation.label} onPress={createRecord} />}
         {rows}
-        {!results.data && <QueryPlaceholder query={results} />}
-        {results.data?.length === 0 && search !== "" && (
-          <EmptyNote>{t("common.noResults")}</EmptyNote>
-        )}
-        {results.hasMore && (
+        {!items && <QueryPlaceholder query={results} />}
+        {items?.length === 0 && search !== "" && <EmptyNote>{t("common.noResults")}</EmptyNote>}
+        {items && results.hasMore && (
           <Button variant="quiet" label={t("common.showMore")} onPress={results.loadMore} />
         )}
       </Stack>
