@@ -54,6 +54,20 @@ test("the server's refusal shows at its field", async ({ page, api }) => {
   await expect(page.getByText("Already in use")).toBeVisible();
 });
 
+test("a form's error banner goes once its fields are corrected", async ({ page, api }) => {
+  const banner = page.getByText("Some fields need correcting.");
+  await page.goto(`/products/${await addProduct(api)}/edit`);
+  await getField(page, "Name").clear();
+  await getField(page, "SKU").clear();
+  await clickButton(page, "Save");
+
+  await getField(page, "Name").fill("Bowl");
+  await expect(banner).toBeVisible();
+  await getField(page, "SKU").fill("A-1");
+
+  await expect(banner).toBeHidden();
+});
+
 test("leaving a form with typed text asks first", async ({ page, api }) => {
   await page.goto(`/suppliers/${await addSupplier(api)}/edit`);
   await getField(page, "Name").fill("Half typed");

@@ -54,6 +54,7 @@ for (const [device, viewport] of Object.entries(VIEWPORTS)) {
     await getField(page, "Next invoice number").fill("FA-2026-0153");
     await clickButton(page, "Save");
     await expect(page.getByText("6 of 8 done")).toBeVisible();
+    await expect(getGroup(page, "Moving in").getByRole("listitem")).toHaveCount(2);
 
     await expect(page.getByRole("link", { name: "Stock value" })).toContainText("6,174.08");
     const { items: balances } = await api.listStoreBalances({});

@@ -75,6 +75,19 @@ test("a draft downloads as a pain.001 file", async ({ page, api }) => {
   );
 });
 
+test("a supplier's next file starts from the town of the last one", async ({ page, api }) => {
+  await page.goto(`/payment-drafts/${await addDraft(api, await addPayableImport(api))}`);
+  await clickButton(page, "File for the bank");
+  await getField(page, "IBAN to debit").fill(FILE_FIELDS.debtorIban);
+  await getField(page, "Beneficiary’s town").fill("Ningbo");
+  await Promise.all([page.waitForEvent("download"), clickButton(page, "Download the file")]);
+
+  await page.reload();
+  await clickButton(page, "File for the bank");
+
+  await expect(getField(page, "Beneficiary’s town")).toHaveValue("Ningbo");
+});
+
 test("a draft whose details have changed has nothing to copy", async ({ page, api }) => {
   const importId = await addPayableImport(api);
   await page.goto(`/payment-drafts/${await addDraft(api, importId)}`);

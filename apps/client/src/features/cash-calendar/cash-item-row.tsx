@@ -28,8 +28,10 @@ export function CashItemRow({ item }: { item: CashItem }): ReactNode {
   const navigator = useNavigator();
   const { baseCurrency } = useCompany();
   const destination = findDestination(item);
+  // An account's name already says what it is.
+  const kindLabel = kind !== "account" && t(`cashCalendar.kinds.${kind}`);
   const rowProps = {
-    label: [t(`cashCalendar.kinds.${kind}`), label].filter(Boolean).join(" "),
+    label: [kindLabel, label].filter(Boolean).join(" "),
     onPress: destination && (() => navigator.open(destination)),
   };
 

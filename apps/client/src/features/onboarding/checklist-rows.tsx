@@ -11,11 +11,17 @@ import { createStyles, SPACE } from "../../ui/theme";
 import { listSteps, type ChecklistStep } from "./checklist-steps";
 import { NextNumberDialog } from "./next-number-dialog";
 
-export function ChecklistRows({ checklist }: { checklist: Checklist }): ReactNode {
+interface ChecklistRowsProps {
+  checklist: Checklist;
+  hidesDoneSteps?: boolean;
+}
+
+export function ChecklistRows({ checklist, hidesDoneSteps }: ChecklistRowsProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const [isSettingNumber, setIsSettingNumber] = useState(false);
   const number = checklist.nextInvoiceNumber;
+  const steps = listSteps(checklist).filter((step) => !(hidesDoneSteps && step.isDone));
 
   function describeStep({ name, isDone, recordCount }: ChecklistStep): string {
     if (recordCount) return t("onboarding.recordCount", { recordCount });
@@ -25,7 +31,7 @@ export function ChecklistRows({ checklist }: { checklist: Checklist }): ReactNod
   return (
     <View>
       <View role="list">
-        {listSteps(checklist).map((step) => (
+        {steps.map((step) => (
           <View key={step.name} role="listitem">
             <RowTouchable
               target={step.destination ?? (() => setIsSettingNumber(true))}

@@ -28,7 +28,7 @@ export function DashboardChecklist(): ReactNode {
       accessory={<Caption>{t("onboarding.progress", progress)}</Caption>}
       action={{ label: t("onboarding.dismiss"), onPress: dismissChecklist }}
     >
-      <ChecklistRows checklist={checklist} />
+      <ChecklistRows checklist={checklist} hidesDoneSteps />
     </Section>
   );
 }

@@ -122,7 +122,7 @@ function DraftView({ draft }: { draft: PaymentDraft }): ReactNode {
       {recording.dialog}
       {isDialogOpen && payee && company && (
         <TransferFileDialog
-          draftId={draft.id}
+          draft={draft}
           isSepa={isSepaTransfer(payee.accountNumber, draft.currency)}
           company={company}
           onClose={() => setIsDialogOpen(false)}

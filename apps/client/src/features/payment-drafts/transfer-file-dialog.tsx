@@ -1,8 +1,9 @@
 import type { Company } from "@iom/core/contract/company";
-import { TransferFileFields } from "@iom/core/contract/payment-drafts";
-import type { ReactNode } from "react";
+import { TransferFileFields, type PaymentDraft } from "@iom/core/contract/payment-drafts";
+import { useEffect, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { api } from "../../data/api";
+import { readValue, writeValue } from "../../platform/device-storage";
 import { saveDownload } from "../../platform/save-download";
 import { FormDialog } from "../../ui/form/form-dialog";
 import { SelectField } from "../../ui/form/select-field";
@@ -12,20 +13,24 @@ import { useForm } from "../../ui/form/use-form";
 const FORMATS = TransferFileFields.shape.format.unwrap().options;
 const CHARGE_BEARERS = TransferFileFields.shape.chargeBearer.unwrap().options;
 
+/** What the device remembers of a supplier's last file. */
+type SavedFields = Omit<TransferFileFields, "debtorIban" | "debtorBic">;
+
 interface TransferFileDialogProps {
-  draftId: string;
+  draft: PaymentDraft;
   isSepa: boolean;
   company: Company;
   onClose: () => void;
 }
 
 export function TransferFileDialog({
-  draftId,
+  draft,
   isSepa,
   company,
   onClose,
 }: TransferFileDialogProps): ReactNode {
   const { t } = useTranslation();
+  const storageKey = `transfer-file:${company.id}:${draft.supplierName}`;
   const form = useForm({
     schema: TransferFileFields,
     initialValues: {
@@ -34,12 +39,21 @@ export function TransferFileDialog({
       chargeBearer: "SHAR",
       format: "pain.001.001.09",
     },
-    async onSubmit(fields) {
-      await saveDownload(await api.downloadTransferFile({ ...fields, id: draftId }));
+    async onSubmit({ debtorIban, debtorBic, ...savedFields }) {
+      const input = { id: draft.id, debtorIban, debtorBic, ...savedFields };
+      const file = await api.downloadTransferFile(input);
+      await writeValue(storageKey, savedFields);
+      await saveDownload(file);
       onClose();
     },
   });
-  const { control } = form;
+  const { control, reset } = form;
+
+  useEffect(() => {
+    void readValue<SavedFields>(storageKey).then((savedFields) => {
+      if (savedFields) reset((values) => ({ ...values, ...savedFields }));
+    });
+  }, [storageKey, reset]);
 
   return (
     <FormDialog

@@ -1,6 +1,6 @@
 import { parseInput } from "@iom/core/contract/field-errors";
 import { AppError } from "@iom/core/errors";
-import { useRef, useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import {
   set,
   useForm as useHookForm,
@@ -78,6 +78,18 @@ export function useForm<Schema extends z.ZodType>({
     defaultValues: initialValues as DefaultValues<Values>,
     resolver: createResolver(schema),
   });
+
+  const { subscribe } = form;
+  const hasFieldFailure = failure instanceof AppError && failure.code === "invalid_input";
+  useEffect(() => {
+    if (!hasFieldFailure) return undefined;
+    return subscribe({
+      formState: { errors: true },
+      callback({ errors = {} }) {
+        if (Object.keys(errors).length === 0) setFailure(null);
+      },
+    });
+  }, [hasFieldFailure, subscribe]);
 
   function showFailure(error: unknown): void {
     setFailure(error);
