@@ -23,7 +23,7 @@ const SECRETS = {
     openingCost: ["5.2739", "9.6184"],
     assumedFreight: ["173.86", "294.53"],
     assumedContainerCost: ["4728.19", "3591.64"],
-    assumedMarginPct: ["37.83", "46.29"],
+    assumedMarginPct: ["37.83", "53.19"],
     assumedSellingPrice: ["18.4736", "21.9358"],
   },
   cash: {
