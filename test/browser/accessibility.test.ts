@@ -43,8 +43,11 @@ for (const variant of VARIANTS) {
             0,
           );
           await expectAccessible(page);
-          if (path === section && paths.includes(`${section}/:id`))
+          if (path === section && paths.includes(`${section}/:id`)) {
+            // The first invoice of the whole list is a draft, which cannot be credited.
+            if (section === "invoices") await page.goto("/invoices?filter=unpaid");
             id = await readFirstId(page, section);
+          }
         }
       });
     }

@@ -13,6 +13,7 @@ import {
   publishRound,
 } from "../../apps/server/test/support/round-builders";
 import { test, VIEWPORTS } from "./support/browser-test";
+import { reloadOffline } from "./support/offline-actions";
 import {
   clickButton,
   clickOption,
@@ -151,7 +152,7 @@ test("a delivery made offline survives a reload, and is recorded exactly once", 
   await clickButton(page, "Delivered");
   await signAndConfirm(page);
   await expect(getGroup(page, "Stop 2")).toBeVisible();
-  await page.reload();
+  await reloadOffline(page);
   await expect(getRow(page, "Alpha")).toContainText("Delivered");
   await expect(page.getByText("Offline · 1 change to send")).toBeVisible();
   expect(await api.getOrder({ id: stops[0].orderId })).toMatchObject({

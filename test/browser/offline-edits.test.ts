@@ -8,7 +8,7 @@ import {
   SUPPLIER_FIELDS,
 } from "../../apps/server/test/support/builders";
 import { test, VIEWPORTS } from "./support/browser-test";
-import { reopenOffline } from "./support/offline-actions";
+import { reloadOffline, reopenOffline } from "./support/offline-actions";
 import {
   clickButton,
   clickOption,
@@ -37,7 +37,7 @@ for (const [device, viewport] of Object.entries(VIEWPORTS)) {
     await page.setViewportSize(viewport);
     await reopenOffline(page, `/suppliers/${id}/edit`);
     await saveFields(page, { Name: "Ningbo Export", Notes: "Pays in 30 days" });
-    await page.reload();
+    await reloadOffline(page);
     await expect(page.getByRole("heading", { name: "Ningbo Export" })).toBeVisible();
     await page.goto(`/suppliers/${id}/edit`);
     await saveFields(page, { Name: "Ningbo Export Ltd" });
@@ -68,7 +68,7 @@ test("a record created offline is listed, opened and edited again", async ({
   await reopenOffline(page, "/suppliers");
   await clickButton(page, "New supplier");
   await saveFields(page, { Name: "Yiwu Gifts" });
-  await page.reload();
+  await reloadOffline(page);
 
   await expect(getRow(page, "Yiwu Gifts")).toContainText("Not sent");
   await getRow(page, "Yiwu Gifts").click();

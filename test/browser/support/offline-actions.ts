@@ -19,9 +19,16 @@ export async function prepareDevice(page: Page, path: string) {
   await expect.poll(() => readStoredResponses(page)).toContain("getSupplierDirectory");
 }
 
+/** Chromium's offline emulation can lapse during a reload, which would let a queued write out. */
+export async function reloadOffline(page: Page) {
+  await page.context().route("**/api/**", (route) => route.abort());
+  await page.reload();
+  await page.context().unroute("**/api/**");
+}
+
 export async function reopenOffline(page: Page, path: string) {
   await prepareDevice(page, path);
   await page.context().setOffline(true);
-  await page.reload();
+  await reloadOffline(page);
   await expect(page.getByRole("link", { name: "Offline" })).toBeVisible();
 }
