@@ -249,10 +249,32 @@ test("with location allowed, the store follows the van on a map", async ({
   await expect(page.getByText("2 stops before you")).toBeVisible();
   await expect(getGroup(page, "Map of the delivery").getByText("Van")).toBeVisible();
   await expect(page.getByText("Van’s position just now")).toBeVisible();
+  await expect(page.getByRole("button", { name: "Zoom in" })).toBeVisible();
   await expectAccessible(page);
 
   await api.endStop(buildStopReport(round, 0));
   await expect(page.getByText("1 stop before you")).toBeVisible();
+});
+
+test("the first position waits until the server has the round's start", async ({
+  page,
+  context,
+  api,
+}) => {
+  const { driver } = await addPublishedRound(api);
+  await context.grantPermissions(["geolocation"]);
+  await context.setGeolocation({ latitude: 48.89, longitude: 2.38 });
+  await context.route("**/start", async (route) => {
+    await expect(getGroup(page, "Stop 1")).toBeVisible();
+    await route.continue();
+  });
+  await page.goto(driver.path);
+  const firstReport = page.waitForResponse("**/position");
+
+  await clickButton(page, "Start the round");
+  await clickOption(page, "Start the round");
+
+  expect((await firstReport).status()).toBe(200);
 });
 
 test("with location denied, the store sees the planned time and no map", async ({ page, api }) => {

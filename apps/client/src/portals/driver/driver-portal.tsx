@@ -36,7 +36,9 @@ function DriverPage({ round, offlineRound }: DriverPageProps): ReactNode {
   const { t } = useTranslation();
   const { entries, enqueueWrite } = offlineRound;
   const { status, stops, timeZone } = round;
-  const sharing = usePositionSharing(status, entries.length);
+  // The server refuses positions until it has the round's start, which may still be queued.
+  const isActiveOnServer = offlineRound.query.data?.status === "active";
+  const sharing = usePositionSharing(status === "active" && isActiveOnServer, entries.length);
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const [ending, setEnding] = useState<{ stop: DriverStop; outcome: DriverOutcome } | null>(null);
 

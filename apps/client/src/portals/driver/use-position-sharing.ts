@@ -1,4 +1,3 @@
-import type { RoundStatus } from "@iom/core/lifecycles/round-lifecycle";
 import { use, useEffect, useEffectEvent, useState } from "react";
 import { AppState } from "react-native";
 import { readPosition } from "../../platform/location";
@@ -23,14 +22,15 @@ async function reportPosition(token: string): Promise<"granted" | "denied" | nul
   return position ? "granted" : "denied";
 }
 
-/** While the round is active: shares at intervals, on return, and whenever `actionCount` changes. */
-export function usePositionSharing(status: RoundStatus, actionCount: number): PositionSharing {
+/** While `isRoundActive`: shares at intervals, on return, and whenever `actionCount` changes. */
+export function usePositionSharing(isRoundActive: boolean, actionCount: number): PositionSharing {
   const token = use(LinkTokenContext);
   const [permission, setPermission] = useState<"unknown" | "granted" | "denied">("unknown");
   const [isInBackground, setIsInBackground] = useState(false);
-  const isSharing = status === "active" && permission !== "denied";
+  const isSharing = isRoundActive && permission !== "denied";
 
   function sharePosition(): Promise<void> {
+    if (!isRoundActive) return Promise.resolve();
     return reportPosition(token).then((result) => setPermission((known) => result ?? known));
   }
 
