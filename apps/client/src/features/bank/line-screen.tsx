@@ -42,7 +42,7 @@ function UnmatchedLine({ line, nextAction, ...header }: LineViewProps): ReactNod
   const hasSuggestions = line.suggestions.length > 0;
   const hasParts = match.parts.length > 0;
   const startSearch = (): void => setIsSearching(true);
-  const addAction = { label: t("matching.add"), icon: PlusIcon, onPress: startSearch };
+  const addAction = { label: t("common.add"), icon: PlusIcon, onPress: startSearch };
   const submitAction = hasParts
     ? { label: t("matching.confirm"), icon: CheckIcon }
     : { label: t("matching.search"), icon: SearchIcon, onPress: startSearch };

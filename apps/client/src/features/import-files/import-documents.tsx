@@ -39,7 +39,7 @@ export function ImportDocuments({
   return (
     <Section
       title={t("importFiles.documents")}
-      action={{ label: t("importFiles.add"), icon: PlusIcon, onPress: () => setIsAdding(true) }}
+      action={{ label: t("common.add"), icon: PlusIcon, onPress: () => setIsAdding(true) }}
     >
       {proformaFile && <FileLink label={t("imports.proforma")} file={proformaFile} />}
       {files.documents.map((file) => (

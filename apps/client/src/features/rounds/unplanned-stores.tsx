@@ -41,7 +41,7 @@ export function UnplannedStores({
             <Button label={t("addresses.place")} icon={MapPinIcon} onPress={() => onPlacePin(id)} />
           )}
           {pin && onAdd && (
-            <Button label={t("rounds.add")} icon={PlusIcon} onPress={() => onAdd(id)} />
+            <Button label={t("common.add")} icon={PlusIcon} onPress={() => onAdd(id)} />
           )}
         </LedgerRow>
       ))}

@@ -98,7 +98,7 @@ export function SupplierAccounts({ supplier }: { supplier: Supplier }): ReactNod
   const { t } = useTranslation();
   const [isAdding, setIsAdding] = useState(false);
   const addAction = {
-    label: t("suppliers.accounts.add"),
+    label: t("common.add"),
     icon: PlusIcon,
     onPress: () => setIsAdding(true),
     disabledReason: useDisabledReason("addSupplierAccount"),

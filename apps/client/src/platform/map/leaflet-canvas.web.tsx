@@ -20,6 +20,9 @@ import type { MapCanvasProps } from "./map-props";
 /** Below Leaflet's tile pane, so that the outline shows wherever a tile is missing. */
 const OUTLINE_Z_INDEX = "100";
 
+/** Kept clear on the left, so that the control covers no marker's label. */
+const ZOOM_CONTROL_WIDTH = 34;
+
 /** Returns the effect's clean-up. */
 function showLayer(map: LeafletMap | null, layer: Layer): () => void {
   map?.addLayer(layer);
@@ -44,7 +47,11 @@ export function LeafletCanvas(props: MapCanvasProps): ReactNode {
         [south, west],
         [north, east],
       ],
-      { padding: [FIT_PADDING, FIT_PADDING], animate: false },
+      {
+        paddingTopLeft: [FIT_PADDING + ZOOM_CONTROL_WIDTH, FIT_PADDING],
+        paddingBottomRight: [FIT_PADDING, FIT_PADDING],
+        animate: false,
+      },
     );
   });
   const handleClick = useEffectEvent(({ latlng }: LeafletMouseEvent) => {
@@ -75,8 +82,8 @@ export function LeafletCanvas(props: MapCanvasProps): ReactNode {
   useEffect(() => {
     const zoomControl = control.zoom({
       position: "bottomleft",
-      zoomInTitle: t("tracking.zoomIn"),
-      zoomOutTitle: t("tracking.zoomOut"),
+      zoomInTitle: t("common.zoomIn"),
+      zoomOutTitle: t("common.zoomOut"),
     });
     mapRef.current?.addControl(zoomControl);
     if (theme.isDark) zoomControl.getContainer()?.style.setProperty("filter", "invert(0.9)");
