@@ -58,6 +58,24 @@ test("a confirmed order leads to the planning of its day", async ({ page, api })
   await expect(getGroup(page, "To plan")).toContainText("Corner Shop");
 });
 
+test("a refused order says so, and leads to a new date, then to its round", async ({
+  page,
+  api,
+}) => {
+  const round = await addActiveRound(api);
+  const refusal = { outcome: "refused", signerName: null, signature: null };
+  await api.endStop(buildStopReport(round, 0, refusal));
+  await page.goto(`/orders/${round.stops[0].orderId}`);
+  await expect(page.getByRole("note")).toContainText("RefusedIt was not delivered.");
+
+  await clickButton(page, "Set the date");
+  await page.getByRole("dialog").getByRole("textbox").fill(getDate(9));
+  await clickButton(page.getByRole("dialog"), "Set the date");
+  await clickButton(page, "Go to its round");
+
+  await expect(getGroup(page, "To plan").getByRole("listitem")).toHaveCount(1);
+});
+
 test("a day with nothing to deliver leads to the next one that has", async ({ page, api }) => {
   await addOrder(api, { deliveryDate: getDate(3) });
   await page.goto("/rounds");

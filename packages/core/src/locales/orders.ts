@@ -62,6 +62,7 @@ export const orders = defineMessages({
     sourceOrder: "Remainder of",
     remainderOrder: "Remainder",
     needsCredit: "Less was delivered than invoiced. Make a credit note from the invoice.",
+    undelivered: "It was not delivered. Its goods stay reserved for another round.",
     invoiceNote: "Order {{number}}",
     review: "Review and confirm",
     reduce: "Reduce",
@@ -179,6 +180,8 @@ export const orders = defineMessages({
     sourceOrder: "Reliquat de",
     remainderOrder: "Reliquat",
     needsCredit: "La livraison est inférieure à la facture. Établissez un avoir depuis la facture.",
+    undelivered:
+      "La commande n’a pas été livrée. La marchandise reste réservée pour une autre tournée.",
     invoiceNote: "Commande {{number}}",
     review: "Vérifier et confirmer",
     reduce: "Réduire",

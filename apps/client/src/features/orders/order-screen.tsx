@@ -18,6 +18,7 @@ import { Text } from "../../ui/text";
 import { useFormatter } from "../../ui/use-formatter";
 import { HistorySection } from "../audit/record-history";
 import { DeliverySection } from "../deliveries/delivery-section";
+import { useFailedDelivery } from "../deliveries/use-failed-delivery";
 import { MissingDetails } from "../sales/missing-details";
 import { OrderLines } from "./order-lines";
 import { DeliveryDate, hasDelivery, OrderStatus } from "./order-status";
@@ -28,8 +29,14 @@ function OrderNotices({ order }: { order: Order }): ReactNode {
   const { t } = useTranslation();
   const isToInvoice = order.status === "delivered" && order.invoiceId === null;
   const { data: store } = useQuery("getStore", isToInvoice ? { id: order.storeId } : null);
+  const failedDelivery = useFailedDelivery(order);
   return (
     <>
+      {failedDelivery?.outcome && (
+        <Banner tone="warning" title={t(`deliveries.outcome.${failedDelivery.outcome}`)}>
+          {t("orders.undelivered")}
+        </Banner>
+      )}
       {order.obstacle && <Banner tone="warning" title={t(`orders.obstacles.${order.obstacle}`)} />}
       {order.needsCredit && <Banner tone="warning" title={t("orders.needsCredit")} />}
       {isToInvoice && <MissingDetails store={store} />}

@@ -10,6 +10,7 @@ import { useNavigator } from "../../navigation/use-navigator";
 import { useOpenAction } from "../../navigation/use-open-action";
 import { listActions, type Action } from "../../ui/action";
 import { CheckIcon, PencilIcon, ReceiptTextIcon, SplitIcon, TruckIcon } from "../../ui/icons";
+import { useFailedDelivery } from "../deliveries/use-failed-delivery";
 import { useOrderActions } from "./use-order-actions";
 
 interface OrderPageActions {
@@ -44,7 +45,11 @@ export function useOrderPageActions(order: Order): OrderPageActions {
     onPress: orderRemainder,
     disabledReason: useDisabledReason("orderRemainder"),
   };
-  const needsDate = status === "confirmed" && deliveryDate === null;
+  const failedDelivery = useFailedDelivery(order);
+  const needsRound = status === "confirmed" || failedDelivery !== null;
+  // From the next day, the planner offers an undelivered order without a new date.
+  const isDateUsed = deliveryDate === failedDelivery?.round.date && deliveryDate >= today;
+  const needsDate = needsRound && (deliveryDate === null || isDateUsed);
   const scheduleAction = getAction("schedule", [order]);
   const planAction = useOpenAction({
     label: t("orders.openRounds"),
@@ -64,7 +69,7 @@ export function useOrderPageActions(order: Order): OrderPageActions {
   const [primaryAction, ...actions] = listActions([
     !obstacle && getAction("confirm", [order]),
     storeOrderLifecycle.allowsAction(status, "confirm") && reviewAction,
-    needsDate ? scheduleAction : status === "confirmed" && planAction,
+    needsDate ? scheduleAction : needsRound && planAction,
     openInvoiceAction,
     getAction("invoice", [order]),
     order.hasRemainder && remainderAction,
