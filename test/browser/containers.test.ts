@@ -27,3 +27,14 @@ test("a container's load is a share of its usable volume", async ({ page, api })
   await page.goto(`/containers/${await addContainer(api, [await addImport(api, { lines })])}`);
   await expect(page.getByText("14 m³: about 50% of a 20′ container")).toBeVisible();
 });
+
+test("a picker tells two voyages of one container number apart", async ({ page, api }) => {
+  await addContainer(api, [], { number: "MSKU1234565", typedEta: "2031-03-04" });
+  await addContainer(api, [], { number: "MSKU1234565", typedEta: "2031-08-05" });
+  await page.goto(`/imports/${await addImport(api)}`);
+
+  await clickButton(page, "Put in a container");
+
+  await expect(page.getByRole("button", { name: /^MSKU1234565.*4 Mar 2031$/ })).toBeVisible();
+  await expect(page.getByRole("button", { name: /^MSKU1234565.*5 Aug 2031$/ })).toBeVisible();
+});

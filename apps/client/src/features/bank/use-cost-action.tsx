@@ -2,13 +2,13 @@ import type { BankLine } from "@iom/core/contract/bank-lines";
 import { LIMITS } from "@iom/core/limits";
 import { toDecimal } from "@iom/core/money/decimal";
 import { isDebit } from "@iom/core/rules/bank/transfer";
-import { getContainerName, getContainerRoute } from "@iom/core/rules/container-text";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useCanCall, useToday } from "../../data/member";
 import type { OptionalAction } from "../../ui/action";
 import { RecordPicker } from "../../ui/form/record-picker";
 import { ContainerIcon } from "../../ui/icons";
+import { useContainerSource } from "../containers/use-container-source";
 import { NewCostDialog } from "../costs/new-cost-dialog";
 
 /** Enters the container bill that a debit paid. The line's suggestions then find that bill. */
@@ -16,6 +16,7 @@ export function useCostAction(line: BankLine): { action: OptionalAction; dialog:
   const { t } = useTranslation();
   const today = useToday();
   const canCreate = useCanCall("createCostEntry");
+  const source = useContainerSource();
   const [isPicking, setIsPicking] = useState(false);
   const [containerId, setContainerId] = useState<string | null>(null);
 
@@ -36,12 +37,8 @@ export function useCostAction(line: BankLine): { action: OptionalAction; dialog:
       {isPicking && (
         <RecordPicker
           title={t("containers.one")}
-          endpoint="listContainers"
+          {...source}
           query={{ filter: "all" }}
-          describe={(container) => ({
-            label: getContainerName(container, t),
-            detail: getContainerRoute(container),
-          })}
           onSelect={(container) => setContainerId(container.id)}
           onClose={() => setIsPicking(false)}
         />

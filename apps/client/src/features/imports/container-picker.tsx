@@ -1,9 +1,9 @@
-import { getContainerName, getContainerRoute } from "@iom/core/rules/container-text";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { writes } from "../../data/writes";
 import { useNavigator } from "../../navigation/use-navigator";
 import { RecordPicker } from "../../ui/form/record-picker";
+import { useContainerSource } from "../containers/use-container-source";
 
 /** Puts an import in an existing container, or in a new one. */
 export function ContainerPicker({
@@ -15,14 +15,11 @@ export function ContainerPicker({
 }): ReactNode {
   const { t } = useTranslation();
   const navigator = useNavigator();
+  const source = useContainerSource();
   return (
     <RecordPicker
       title={t("imports.putInContainer")}
-      endpoint="listContainers"
-      describe={(container) => ({
-        label: getContainerName(container, t),
-        detail: getContainerRoute(container),
-      })}
+      {...source}
       creation={{
         label: t("containers.new"),
         onPress: () => navigator.open({ screen: "NewContainer", params: { importId } }),
