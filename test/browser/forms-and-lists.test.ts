@@ -1,7 +1,12 @@
 import { expect } from "@playwright/test";
-import { addProduct, addSupplier, SUPPLIER_FIELDS } from "../../apps/server/test/support/builders";
+import {
+  addImport,
+  addProduct,
+  addSupplier,
+  SUPPLIER_FIELDS,
+} from "../../apps/server/test/support/builders";
 import { test } from "./support/browser-test";
-import { clickButton, getField } from "./support/page-actions";
+import { clickButton, expectAccessible, getField } from "./support/page-actions";
 
 test("a list keeps its search after a reload, and after going back", async ({ page, api }) => {
   for (const name of ["Théière", "Tasse"]) await addProduct(api, { name });
@@ -122,4 +127,22 @@ test("a digit typed before the page's timers run is kept", async ({ page, api })
   await page.keyboard.press("0");
 
   await expect(field).toHaveValue("10");
+});
+
+test("a wide screen's menu opens under its button, and gives the focus back", async ({
+  page,
+  api,
+}) => {
+  await page.goto(`/imports/${await addImport(api)}`);
+  const button = page.getByRole("button", { name: "More actions" });
+
+  await button.click();
+
+  const buttonBox = await button.boundingBox();
+  const rowBox = await page.getByRole("dialog").getByRole("button").first().boundingBox();
+  expect(Math.abs(rowBox.y - (buttonBox.y + buttonBox.height))).toBeLessThan(16);
+  expect(Math.abs(rowBox.x + rowBox.width - (buttonBox.x + buttonBox.width))).toBeLessThan(16);
+  await expectAccessible(page);
+  await page.keyboard.press("Escape");
+  await expect(button).toBeFocused();
 });
