@@ -66,7 +66,7 @@ test("an invoice that takes reserved stock names the order and asks first", asyn
   await clickButton(page, "Issue the invoice");
   await clickButton(page, "Issue");
   await expect(page.getByRole("dialog")).toContainText(
-    "Mug: an order from Bazar has 72 reserved, and only 28 are free.",
+    "Mug: order ORD-0001 from Bazar has 72 reserved, and only 28 are free.",
   );
   await clickButton(page, "Invoice anyway");
 

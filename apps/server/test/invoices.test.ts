@@ -138,7 +138,13 @@ test("an invoice that needs reserved units names the order", async ({ api }) => 
 
   await expect(addInvoice(api, [{ productId, qty: 29 }])).rejects.toMatchObject({
     code: "stock_reserved",
-    params: { storeName: "Bazar", deliveryDate: getDate(2), reserved: 72, available: 28 },
+    params: {
+      orderNumber: "ORD-0001",
+      storeName: "Bazar",
+      deliveryDate: getDate(2),
+      reserved: 72,
+      available: 28,
+    },
   });
   expect(await api.getProduct({ id: productId })).toMatchObject({ onHand: 100 });
 });

@@ -20,6 +20,7 @@ async function assertReservationsKept(ctx: Context, outgoing: readonly StockLine
     available: Math.max(soldQty - product.shortfall, 0),
     reserved: lastOrder.qty,
     storeOrderId: lastOrder.storeOrderId,
+    orderNumber: lastOrder.orderNumber,
     storeName: lastOrder.storeName,
     ...(lastOrder.deliveryDate && { deliveryDate: lastOrder.deliveryDate }),
   });

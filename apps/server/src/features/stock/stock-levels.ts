@@ -44,6 +44,7 @@ export function matchesProducts(productIds: readonly string[] | undefined): RawB
 
 export interface Reservation {
   storeOrderId: string;
+  orderNumber: string;
   storeId: string;
   storeName: string;
   deliveryDate: CalendarDate | null;
@@ -57,7 +58,8 @@ export async function listReservations(
   productIds: readonly string[],
 ): Promise<Reservation[]> {
   const { rows } = await sql<Reservation>`
-    select store_order_id, store_id, stores.name as store_name, delivery_date, product_id, qty
+    select store_order_id, store_orders.number as order_number, store_id,
+      stores.name as store_name, delivery_date, product_id, qty
     from ${reservations} reservation
     join store_orders on store_orders.id = store_order_id
     join stores on stores.id = store_id
