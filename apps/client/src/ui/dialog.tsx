@@ -46,7 +46,12 @@ export function Dialog({ title, onClose, toolbar, footer, children }: DialogProp
           <IconButton label={t("common.close")} icon={XIcon} onPress={onClose} />
         </Row>
         {toolbar && <View style={styles.toolbar}>{toolbar}</View>}
-        <ScrollArea style={SCROLLER_STYLE} contentContainerStyle={styles.content}>
+        <ScrollArea
+          // The keyboard must reach content that is only text. A toolbar's list is made of buttons.
+          tabIndex={toolbar ? undefined : 0}
+          style={SCROLLER_STYLE}
+          contentContainerStyle={styles.content}
+        >
           {children}
         </ScrollArea>
         {footer && <View style={styles.footer}>{footer}</View>}

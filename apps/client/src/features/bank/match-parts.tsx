@@ -37,13 +37,13 @@ function AmountRow({ match, notes, currency, onRemove, ...field }: AmountRowProp
   const styles = useStyles();
   return (
     <Row wrap align="flex-start" justify="flex-end" style={styles.row}>
-      <Stack justify="center" style={[styles.text, notes && styles.longText]}>
-        <Text>{field.label}</Text>
-        {notes?.map((note) => (
-          <Caption key={note}>{note}</Caption>
-        ))}
-      </Stack>
-      <Row align="flex-start" gap="xs">
+      <Row align="flex-start" gap="xs" style={[styles.label, notes && styles.longLabel]}>
+        <Stack grow justify="center" style={styles.text}>
+          <Text>{field.label}</Text>
+          {notes?.map((note) => (
+            <Caption key={note}>{note}</Caption>
+          ))}
+        </Stack>
         {onRemove && (
           <IconButton
             label={t("common.removeLine", { line: field.label })}
@@ -51,16 +51,16 @@ function AmountRow({ match, notes, currency, onRemove, ...field }: AmountRowProp
             onPress={onRemove}
           />
         )}
-        <View style={styles.field}>
-          <NumberField
-            {...field}
-            control={match.form.control}
-            kind="decimal"
-            suffix={currency}
-            minScale={getMinorUnitDigits(currency)}
-          />
-        </View>
       </Row>
+      <View style={styles.field}>
+        <NumberField
+          {...field}
+          control={match.form.control}
+          kind="decimal"
+          suffix={currency}
+          minScale={getMinorUnitDigits(currency)}
+        />
+      </View>
     </Row>
   );
 }
@@ -126,7 +126,8 @@ const useStyles = createStyles(({ colors, controlHeight }) => ({
     borderBottomWidth: 1,
     borderColor: colors.border,
   },
-  text: { flexGrow: 1, flexBasis: 120, minHeight: controlHeight },
-  longText: { flexBasis: 240 },
+  label: { flexGrow: 1, flexBasis: 120 },
+  longLabel: { flexBasis: 280 },
+  text: { minHeight: controlHeight },
   field: { width: 160 },
 }));

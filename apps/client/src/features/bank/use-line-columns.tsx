@@ -68,7 +68,7 @@ export function useLineColumns(): Column<BankLine>[] {
     {
       title: t("matching.match"),
       flex: 2.2,
-      slot: "subtitle",
+      slot: "note",
       render: (line) => <MatchSummary line={line} />,
     },
     {

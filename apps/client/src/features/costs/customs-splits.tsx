@@ -8,7 +8,7 @@ import { Amount } from "../../ui/amount";
 import type { ControlOf } from "../../ui/form/use-form";
 import { LedgerRow } from "../../ui/ledger-row";
 import { Row, Stack } from "../../ui/stack";
-import { Caption } from "../../ui/text";
+import { Caption, Text } from "../../ui/text";
 import { useFormatter } from "../../ui/use-formatter";
 
 const AMOUNT_WIDTH = 96;
@@ -49,7 +49,8 @@ export function CustomsSplits({
 
   return (
     <Stack role="group" aria-label={t("costs.dutyRatesDiffer")}>
-      <LedgerRow label={t("costs.dutyRatesDiffer")} isStrong>
+      <Text variant="strong">{t("costs.dutyRatesDiffer")}</Text>
+      <LedgerRow label={t("products.one")}>
         <Row>
           {COLUMNS.map(({ basis }) => (
             <Caption key={basis} align="right" style={{ width: AMOUNT_WIDTH }}>

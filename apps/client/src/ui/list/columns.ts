@@ -27,10 +27,10 @@ export interface Column<Item> extends ColumnLayout {
   sort?: string;
   /**
    * Its slot in the compact row shown where a table does not fit: title and subtitles on the left,
-   * value and status on the right, labelled details below, a control beside the row.
-   * Without one it is left out there.
+   * value and status on the right, a full-width note and labelled details below, a control beside
+   * the row. Without one it is left out there.
    */
-  slot?: "title" | "subtitle" | "value" | "status" | "detail" | "control";
+  slot?: "title" | "subtitle" | "value" | "status" | "note" | "detail" | "control";
 }
 
 export function getColumnStyle({ width, flex = 1 }: ColumnLayout): ViewStyle {

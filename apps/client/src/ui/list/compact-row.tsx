@@ -46,6 +46,7 @@ export function CompactRow<Item>({ item, columns, target }: RowProps<Item>): Rea
           {renderSlot("status", SECONDARY_TEXT)}
         </Stack>
       </Row>
+      {renderSlot("note")}
       {details.length > 0 && (
         <Row wrap align="flex-start" style={styles.details}>
           {details.map((detail) => (
