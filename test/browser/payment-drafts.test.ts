@@ -18,6 +18,7 @@ import {
   clickOption,
   expectAccessible,
   getField,
+  getGroup,
 } from "./support/page-actions";
 
 for (const [device, viewport] of Object.entries(VIEWPORTS)) {
@@ -41,7 +42,9 @@ for (const [device, viewport] of Object.entries(VIEWPORTS)) {
     await clickButton(page, "Create the draft");
 
     await expect(page.getByText("Not the usual account")).toBeVisible();
-    await expect(page.getByText(/^TR90 .*99 99$/)).toBeVisible();
+    await expect(
+      getGroup(page, "International transfer").getByText(/^TR90 .*99 99$/),
+    ).toBeVisible();
     await expectAccessible(page);
     expect((await api.getSupplier({ id })).accounts).toMatchObject([GLASS_SUPPLIER.account]);
   });
