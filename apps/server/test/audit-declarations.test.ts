@@ -26,7 +26,7 @@ test("every audited table and column is declared", async ({ server }) => {
     .map(({ entity, name }) => `${entity}.${name}`);
 
   const advice =
-    "declare each in apps/server/src/features/audit/tables, with its label and rights, or as INTERNAL (see docs/audit.md)";
+    "declare each in apps/server/src/features/audit/tables, with its label and rights, or as INTERNAL (see docs/architecture.md)";
   expect(undeclared, advice).toEqual([]);
 });
 

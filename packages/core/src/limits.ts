@@ -1,4 +1,4 @@
-/** Every size, count and rate limit. `docs/api.md` lists them for users. */
+/** Every size, count and rate limit. `docs/architecture.md` lists them for users. */
 export const LIMITS = {
   nameLength: 200,
   codeLength: 64,

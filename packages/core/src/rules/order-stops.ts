@@ -64,7 +64,7 @@ function searchFrom(durations: Durations, start: number, random: RandomSource): 
 
 /**
  * The indexes of the stops in the quickest order found, leaving from index 0 and returning to it.
- * It is a heuristic: `docs/deliveries.md` says how it compares with an exact solver.
+ * It is a heuristic: `docs/performance.md` says how it compares with an exact solver.
  */
 export function orderStops(matrix: DurationMatrix): number[] {
   const durations = new Durations(matrix);
