@@ -26,7 +26,7 @@ function useAccountColumns(): Column<BankAccount>[] {
     { title: t("bank.account"), flex: 1.2, slot: "title", render: (row) => row.name },
     {
       title: t("bank.accountNumber"),
-      flex: 2,
+      flex: 2.6,
       slot: "subtitle",
       render: (row) => row.accountNumber && formatAccountNumber(row.accountNumber),
     },
