@@ -35,6 +35,7 @@ export const containers = defineMessages({
     late_other: "{{count}} days late",
     orders: "Orders",
     addImport: "Add an import",
+    alreadyOnBoard: "Already in this container",
     noOrders: "Empty for now. Add an import to share the costs.",
     volume: "Volume",
     mode: {
@@ -85,6 +86,7 @@ export const containers = defineMessages({
     late_other: "{{count}} jours de retard",
     orders: "Commandes",
     addImport: "Ajouter un import",
+    alreadyOnBoard: "Déjà dans ce conteneur",
     noOrders: "Vide pour l’instant. Ajoutez un import pour répartir les frais.",
     volume: "Volume",
     mode: {

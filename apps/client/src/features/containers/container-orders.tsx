@@ -39,6 +39,14 @@ export function ContainerOrders({ container, costSheet }: ContainerOrdersProps):
     else await writes.assignContainer(params);
   }
 
+  function describeImport({ id, ref, supplierName }: ImportSummary): {
+    label: string;
+    detail: string;
+  } {
+    const isOnBoard = container.orders.some((order) => order.id === id && !order.isPartial);
+    return { label: ref, detail: isOnBoard ? t("containers.alreadyOnBoard") : supplierName };
+  }
+
   function renderShare({ id }: ContainerOrder): ReactNode {
     const costedOrder = costSheet?.orders.find((order) => order.id === id);
     return costedOrder && <Amount value={costedOrder.share} />;
@@ -93,7 +101,7 @@ export function ContainerOrders({ container, costSheet }: ContainerOrdersProps):
           title={t("containers.addImport")}
           endpoint="listImports"
           query={{ filter: "open" }}
-          describe={({ ref, supplierName }) => ({ label: ref, detail: supplierName })}
+          describe={describeImport}
           onSelect={addImport}
           onClose={() => setIsAdding(false)}
         />

@@ -28,6 +28,11 @@ export class EvidenceStore {
     this.doubtfulIds.setValue([...doubtfulIds]);
   }
 
+  /** False when nothing could be read from the pages. */
+  hasSources(): boolean {
+    return this.regions.size > 0;
+  }
+
   showField(fieldId: string): void {
     this.activeId.setValue(fieldId);
     this.activeRegion.setValue(this.regions.get(fieldId) ?? null);

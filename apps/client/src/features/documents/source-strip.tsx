@@ -38,6 +38,7 @@ export function SourceStrip(): ReactNode {
   const activeId = useObservable(evidence.activeId);
   const [width, setWidth] = useState(0);
   const page = region && pages[region.pageIndex];
+  if (!evidence.hasSources()) return null;
 
   return (
     <View style={styles.strip} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
