@@ -1,3 +1,4 @@
+import { DAY_MS } from "@iom/core/dates";
 import { createReading, doubtIf, type Reading } from "../evidence";
 import { listSpans } from "../layout/build-layout";
 import { isOverlapping } from "../layout/geometry";
@@ -15,7 +16,6 @@ interface DateOrder {
 
 /** Labels after which a date on the same line belongs to another field. */
 const OTHER_DATE_LABEL = terms`ISSUED?, RECEIVED, FREE TIME, (?<!^|\()E T [AD]`;
-const DAY_MS = 86_400_000;
 /** One order is accepted if it brings the document's dates this much closer together. */
 const DECISIVE_SPREAD_DAYS = 20;
 

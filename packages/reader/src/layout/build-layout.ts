@@ -1,3 +1,4 @@
+import { groupBy } from "@iom/core/collections";
 import type { TextBox, TextPage } from "../positioned-text";
 import { computeMedian, computeSum, sortBy } from "../statistics";
 import { foldText } from "../text/fold-text";
@@ -56,8 +57,7 @@ export function listSpans(rows: readonly Row[]): Span[] {
 }
 
 export function groupByPage(rows: readonly Row[]): Row[][] {
-  const pageIndexes = [...new Set(rows.map((row) => row.pageIndex))];
-  return pageIndexes.map((pageIndex) => rows.filter((row) => row.pageIndex === pageIndex));
+  return [...groupBy(rows, (row) => row.pageIndex).values()];
 }
 
 function convertBox(box: TextBox, origin: TextPage["origin"], pageIndex: number): Span[] {

@@ -1,3 +1,4 @@
+import { computeSum } from "../statistics";
 import { decodeCharacters, type DecodedCharacter } from "./ctc";
 import type { RotatedBox } from "./geometry";
 import { BYTES_PER_PIXEL, cropImage, type RgbaImage } from "./image";
@@ -74,7 +75,7 @@ function hasRedInk({ data, width, height }: RgbaImage): boolean {
 }
 
 function getMeanProbability(characters: DecodedCharacter[]): number {
-  const sum = characters.reduce((total, { probability }) => total + probability, 0);
+  const sum = computeSum(characters.map(({ probability }) => probability));
   return sum / Math.max(characters.length, 1);
 }
 

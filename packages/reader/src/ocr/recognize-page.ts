@@ -1,3 +1,4 @@
+import { computeSum } from "../statistics";
 import { detectLines } from "./detect-lines";
 import { sliceBox, type RotatedBox } from "./geometry";
 import type { RgbaImage } from "./image";
@@ -40,7 +41,7 @@ async function recognizeLines(
   models: OcrModels,
   onProgress: (fraction: number) => void,
 ): Promise<RecognizedText[]> {
-  const totalLength = lines.reduce((sum, line) => sum + getAspectRatio(line), 0);
+  const totalLength = computeSum(lines.map(getAspectRatio));
   const queue = lines.entries();
   const runsByLine: RecognizedText[][] = [];
   let readLength = 0;
@@ -72,7 +73,7 @@ async function orientLines(
 
   async function scoreSamples(boxes: RotatedBox[]): Promise<number> {
     const scores = await Promise.all(boxes.map((box) => measureLegibility(image, box, models)));
-    return scores.reduce((sum, score) => sum + score, 0);
+    return computeSum(scores);
   }
 
   const [score, invertedScore] = await Promise.all([

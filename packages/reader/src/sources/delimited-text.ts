@@ -1,17 +1,15 @@
-import Papa from "papaparse";
 import type { TextPage } from "../positioned-text";
+import { DELIMITERS, normalizeLineEndings, parseCsv } from "./csv";
 import { appendCell, layOutGrid, type GridCell } from "./grid";
 import { assertLineLengths, PARSED_ROW_COUNT } from "./source-limits";
 
-/** In order of preference. */
-const DELIMITERS = ["\t", ";", ",", "|"];
 const SAMPLE_LENGTH = 32 * 1024;
 const NUMERIC_CELL = /^[^\d\t;,|]{0,4}\d[\d., ]*[^\d\t;,|]{0,4}$/;
 
 /** Converts rows copied from a spreadsheet, or saved by one as CSV, to a page. */
 export function readDelimitedText(text: string): TextPage {
   assertLineLengths(text);
-  const normalizedText = text.replace(/\r\n?/g, "\n");
+  const normalizedText = normalizeLineEndings(text);
   const delimiter = chooseDelimiter(normalizedText.slice(0, SAMPLE_LENGTH));
   const cells: GridCell[] = [];
   parseRows(normalizedText, delimiter).forEach((row, rowIndex) => {
@@ -35,11 +33,7 @@ function chooseDelimiter(sample: string): string {
 }
 
 function parseRows(text: string, delimiter: string): string[][] {
-  const { data, errors } = Papa.parse<string[]>(text, {
-    delimiter,
-    newline: "\n",
-    preview: PARSED_ROW_COUNT,
-  });
+  const { data, errors } = parseCsv(text, delimiter, PARSED_ROW_COUNT);
   if (errors.length === 0 || delimiter !== "\t") return data;
   // Excel copies a cell such as `"Luna" vase` unescaped, which would swallow the rows after it.
   return text.split("\n", PARSED_ROW_COUNT).map((line) => line.split(delimiter));

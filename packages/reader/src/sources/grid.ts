@@ -1,4 +1,6 @@
+import { groupBy } from "@iom/core/collections";
 import type { TextBox, TextPage } from "../positioned-text";
+import { sortBy } from "../statistics";
 import { assertSize } from "./source-limits";
 
 export interface GridCell {
@@ -57,13 +59,8 @@ function splitLines(cell: GridCell): FilledCell {
 }
 
 function groupByRow(cells: FilledCell[]): [number, FilledCell[]][] {
-  const rows = new Map<number, FilledCell[]>();
-  for (const cell of cells) {
-    const row = rows.get(cell.rowIndex) ?? [];
-    row.push(cell);
-    rows.set(cell.rowIndex, row);
-  }
-  return [...rows].sort(([first], [second]) => first - second);
+  const rows = groupBy(cells, (cell) => cell.rowIndex);
+  return sortBy([...rows], ([rowIndex]) => rowIndex);
 }
 
 /** The left edge of each column, followed by the right edge of the page. */

@@ -1,6 +1,7 @@
 import { LIMITS } from "@iom/core/limits";
 import type { DecimalString } from "@iom/core/money/decimal";
 import type { SpreadsheetKind } from "@iom/core/spreadsheets";
+import { normalizeLineEndings } from "../sources/csv";
 import { decodeText } from "../sources/decode-text";
 import { DocumentError } from "../sources/document-error";
 import { inspectFile } from "../sources/inspect-file";
@@ -84,7 +85,7 @@ function openWorkbook(bytes: Uint8Array, kind: SpreadsheetKind): SpreadsheetOpen
 }
 
 function openCsv(bytes: Uint8Array, kind: SpreadsheetKind): SpreadsheetOpening {
-  const { records, malformedIndex } = splitCsv(decodeText(bytes).replace(/\r\n?/g, "\n"), {
+  const { records, malformedIndex } = splitCsv(normalizeLineEndings(decodeText(bytes)), {
     maxRecordCount: MAX_RECORD_COUNT,
     scoreRecords: (sample) => Math.max(0, ...sample.map((cells) => countHeadings(kind, cells))),
   });

@@ -14,8 +14,7 @@ import {
 import { previewColumns, type ColumnPreview } from "../tabular/columns";
 import {
   AmbiguousNotationError,
-  detectDateOrder,
-  detectDecimalMark,
+  detectNotation,
   type Notation,
   type NotationQuestion,
 } from "../tabular/notation";
@@ -86,15 +85,15 @@ function listTexts({ rows, columns }: Table, types: readonly CellType[]): string
     );
 }
 
-function detectNotation(table: Table, answers: Notation): Notation {
-  const decimalMark =
-    answers.decimalMark ?? detectDecimalMark(listTexts(table, NUMERIC_CELL_TYPES));
-  const suggestsDayFirst =
-    decimalMark === "," ||
-    table.headings.some((heading) => FRENCH_HEADING.test(toHeadingKey(heading)));
-  const dateOrder =
-    answers.dateOrder ?? detectDateOrder(listTexts(table, ["date"]), suggestsDayFirst);
-  return { decimalMark, dateOrder };
+function detectSheetNotation(table: Table, answers: Notation): Notation {
+  const evidence = {
+    amountCells: listTexts(table, NUMERIC_CELL_TYPES),
+    dateCells: listTexts(table, ["date"]),
+    hasDayFirstHeading: table.headings.some((heading) =>
+      FRENCH_HEADING.test(toHeadingKey(heading)),
+    ),
+  };
+  return detectNotation(evidence, answers);
 }
 
 /** An unquoted delimiter shifts the cells of a CSV row into the wrong columns. */
@@ -103,7 +102,7 @@ function hasExtraCells({ cells, numbers }: SheetRow, { headings }: Table): boole
 }
 
 function convertRows(table: Table, options: SheetOptions): Pick<ConvertedRows, "rows" | "errors"> {
-  const context = { ...detectNotation(table, options), baseCurrency: options.baseCurrency };
+  const context = { ...detectSheetNotation(table, options), baseCurrency: options.baseCurrency };
   const errors: RowIssue[] = [];
   const rows = table.rows.map((row) => {
     const rowNumber = row.lineNumber;

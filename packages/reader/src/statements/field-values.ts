@@ -1,7 +1,7 @@
 import type { CalendarDate } from "@iom/core/dates";
 import { toDecimal, type Decimal } from "@iom/core/money/decimal";
 import { parseTypedDecimal } from "@iom/core/money/parse-number";
-import { formatDate } from "../text/dates";
+import { buildCalendarDate } from "../text/dates";
 import { StatementError } from "./statement-error";
 
 /** Parses a number of an exchange format, where a lone comma or dot is the decimal mark. */
@@ -14,7 +14,7 @@ export function parseDecimalField(value: string, lineNumber: number): Decimal {
 /** Parses YYYYMMDD or YYYY-MM-DD. Any time is ignored, so the date stays the bank's own. */
 export function parseDateField(value: string, lineNumber: number): CalendarDate {
   const [, year, month, day] = /^(\d{4})-?(\d\d)-?(\d\d)/.exec(value) ?? [];
-  const date = formatDate(Number(year), Number(month), Number(day));
+  const date = buildCalendarDate(Number(year), Number(month), Number(day));
   if (!date) throw new StatementError({ reason: "invalid_date", lineNumber, value });
   return date;
 }

@@ -1,6 +1,7 @@
 import { groupBy, sumIntegers } from "@iom/core/collections";
 import { LIMITS } from "@iom/core/limits";
 import { sumDecimals } from "@iom/core/money/decimal";
+import { normalizeLineEndings } from "../sources/csv";
 import { decodeText } from "../sources/decode-text";
 import { DocumentError } from "../sources/document-error";
 import { inspectFile } from "../sources/inspect-file";
@@ -61,7 +62,7 @@ function readSheets(sheets: TableRow[][], answers: StatementAnswers): Statement 
 }
 
 function readByFormat(bytes: Uint8Array, answers: StatementAnswers): Statement {
-  const text = decodeText(bytes).replace(/\r\n?/g, "\n");
+  const text = normalizeLineEndings(decodeText(bytes));
   const header = text.slice(0, SIGNATURE_LENGTH);
   const exchange = EXCHANGE_FORMATS.find(({ signature }) => signature.test(header));
   if (exchange) return { format: exchange.name, accounts: exchange.read(text), table: null };

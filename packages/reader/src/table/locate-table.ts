@@ -1,4 +1,4 @@
-import type { Row } from "../layout/build-layout";
+import { listSpans, type Row } from "../layout/build-layout";
 import { isOverlapping, uniteExtents, type Extent } from "../layout/geometry";
 import { computeShare, computeSum, findBest, sortBy } from "../statistics";
 import {
@@ -70,10 +70,7 @@ function locateByHeader(rows: FigureRow[]): TableLocation | undefined {
   const headerRows = findHeaderRows(rows);
   if (computeSum(headerRows.map(countHeadings)) < 3) return undefined;
 
-  const headedColumns = sortBy(
-    headerRows.flatMap((row) => row.spans),
-    (span) => span.x,
-  )
+  const headedColumns = sortBy(listSpans(headerRows), (span) => span.x)
     .filter((span) => KEY_COLUMN_KINDS.includes(classifyHeading(span.folded)))
     .map(({ x, width, height }) => ({ x: x - height, width: width + 2 * height }));
   const startIndex = rows.findIndex((row) => row === headerRows.at(-1)) + 1;

@@ -33,7 +33,7 @@ export class AmbiguousNotationError extends Error {
 }
 
 /** A mark is a decimal mark when the digits around it cannot be groups of thousands. */
-export function detectDecimalMark(cells: readonly string[]): DecimalMark | undefined {
+function detectDecimalMark(cells: readonly string[]): DecimalMark | undefined {
   const hasPoint = cells.some((cell) => /\.(\d\d?|\d{4,})(?![\d.,])|^0\.\d/.test(cell));
   const hasComma = cells.some((cell) => /,(\d\d?|\d{4,})(?![\d.,])|^0,\d/.test(cell));
   if (hasPoint === hasComma) return undefined;
@@ -41,7 +41,7 @@ export function detectDecimalMark(cells: readonly string[]): DecimalMark | undef
 }
 
 /** `suggestsDayFirst` is what the rest of the file says, and counts when no date settles it. */
-export function detectDateOrder(
+function detectDateOrder(
   cells: readonly string[],
   suggestsDayFirst: boolean,
 ): DateOrder | undefined {
@@ -55,6 +55,21 @@ export function detectDateOrder(
   }
   // The month comes first only in English, with a decimal point, and never between dots.
   return suggestsDayFirst || hasDottedDate ? "dayFirst" : undefined;
+}
+
+interface NotationEvidence {
+  amountCells: readonly string[];
+  dateCells: readonly string[];
+  /** Whether a heading is in a language that writes the day first. */
+  hasDayFirstHeading: boolean;
+}
+
+/** Completes the user's `answers` with what the table itself settles. */
+export function detectNotation(evidence: NotationEvidence, answers: Notation): Notation {
+  const decimalMark = answers.decimalMark ?? detectDecimalMark(evidence.amountCells);
+  const suggestsDayFirst = decimalMark === "," || evidence.hasDayFirstHeading;
+  const dateOrder = answers.dateOrder ?? detectDateOrder(evidence.dateCells, suggestsDayFirst);
+  return { decimalMark, dateOrder };
 }
 
 /** Undefined when `value` is not a number. */

@@ -1,13 +1,10 @@
-import Papa from "papaparse";
+import { DELIMITERS, parseCsv } from "../sources/csv";
 import { assertLineLengths } from "../sources/source-limits";
 
 export interface TableRow {
   cells: string[];
   lineNumber: number;
 }
-
-/** In order of preference. */
-const DELIMITERS = ["\t", ";", ",", "|"];
 
 /** How many of the first rows decide a table's delimiter, headings and columns. */
 export const SAMPLE_ROW_COUNT = 60;
@@ -30,10 +27,6 @@ export function hasText(row: TableRow): boolean {
 
 export function isRepeatedHeading({ cells }: TableRow, headings: readonly string[]): boolean {
   return cells.every((cell, index) => cell === headings[index]);
-}
-
-function parseCsv(text: string, delimiter: string, rowCount: number): Papa.ParseResult<string[]> {
-  return Papa.parse<string[]>(text, { delimiter, newline: "\n", preview: rowCount });
 }
 
 interface CsvOptions {

@@ -61,12 +61,12 @@ function interpretDate(match: RegExpExecArray): PrintedDate {
   if (first && second) {
     return {
       match,
-      dayFirst: formatDate(fullYear, Number(second), Number(first)),
-      monthFirst: formatDate(fullYear, Number(first), Number(second)),
+      dayFirst: buildCalendarDate(fullYear, Number(second), Number(first)),
+      monthFirst: buildCalendarDate(fullYear, Number(first), Number(second)),
     };
   }
   const monthNumber = month ? Number(month) : parseMonthName(monthName);
-  const date = formatDate(fullYear, monthNumber, Number(day.replace("O", "0")));
+  const date = buildCalendarDate(fullYear, monthNumber, Number(day.replace("O", "0")));
   return { match, dayFirst: date, monthFirst: date };
 }
 
@@ -76,7 +76,7 @@ function parseMonthName(word: string): number {
 }
 
 /** Undefined for a date that does not exist. */
-export function formatDate(year: number, month: number, day: number): string | undefined {
+export function buildCalendarDate(year: number, month: number, day: number): string | undefined {
   const date = new Date(Date.UTC(year, month - 1, day));
   const exists = date.getUTCMonth() === month - 1 && date.getUTCDate() === day;
   return exists ? date.toISOString().slice(0, 10) : undefined;

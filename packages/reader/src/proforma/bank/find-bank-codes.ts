@@ -1,6 +1,6 @@
 import { countrySpecs, isValidBIC } from "ibantools";
 import { createReading, doubtIf, type Reading } from "../../evidence";
-import { listSpans, type Layout } from "../../layout/build-layout";
+import { listSpans, type Layout, type Row } from "../../layout/build-layout";
 import { getRight } from "../../layout/geometry";
 import { findLabels, listSpansBelow, readLabelledValues, type Label } from "../../layout/labels";
 import {
@@ -27,6 +27,7 @@ const SWIFT_CODE =
   /^[A-Z\d]{4}[ -]?[A-Z\d]{2}[ -]?[A-Z\d]{2}(?:[ -]?[A-Z\d]{3}(?![:/]| ?:| [A-Z]))?(?![A-Z\d])|^[A-Z\d]{11}\b/;
 /** Under the label "Branch & SWIFT code". */
 const BRANCH_PREFIX = /^[A-Z ]+ & (?=\w{8,11}$)/;
+/** "Nakdong Bank (NKDGKRSE)". The name of a branch can have the same form. */
 const BRACKETED_SWIFT_CODE = /(?<=BANK[^(]{0,40}\()[A-Z\d]{8,11}(?=\))/;
 const MISSPACED_SWIFT_CODE = /^(?:[A-Z\d] ?){8,11}$/;
 /** Digits in groups, after at most a currency and a short prefix: "USD 045.1.37", "NRA1234". */
@@ -44,7 +45,8 @@ export function findSwiftCodes(
   iban: Reading<string> | undefined,
 ): Reading<string>[] {
   const codes = readLabelledCodes(layout, findLabels(layout.rows, SWIFT_LABEL), readSwiftCode);
-  if (!iban) return codes.length > 0 ? codes : findBracketedSwiftCodes(layout);
+  if (!iban)
+    return codes.length > 0 ? codes : findUnlabelledSwiftCodes(layout.rows, BRACKETED_SWIFT_CODE);
 
   const { pageIndex, y, height } = iban.region;
   const domesticCode = new RegExp(String.raw`\b[A-Z]{4}${iban.value.slice(0, 2)}[A-Z\d]{2,5}\b`);
@@ -54,16 +56,12 @@ export function findSwiftCodes(
   const nearbyRows = layout.rows.filter(
     (row) => row.pageIndex === pageIndex && Math.abs(row.y - y) < 2 * height,
   );
-  return listSpans(nearbyRows)
-    .flatMap((span) => findInSpan(span, domesticCode) ?? [])
-    .flatMap((span) => readSwiftCode(span) ?? [])
-    .map((code) => doubtIf(true, code));
+  return findUnlabelledSwiftCodes(nearbyRows, domesticCode);
 }
 
-/** "Nakdong Bank (NKDGKRSE)". The name of a branch can have the same form. */
-function findBracketedSwiftCodes(layout: Layout): Reading<string>[] {
-  return listSpans(layout.rows)
-    .flatMap((span) => findInSpan(span, BRACKETED_SWIFT_CODE) ?? [])
+function findUnlabelledSwiftCodes(rows: Row[], pattern: RegExp): Reading<string>[] {
+  return listSpans(rows)
+    .flatMap((span) => findInSpan(span, pattern) ?? [])
     .flatMap((span) => readSwiftCode(span) ?? [])
     .map((code) => doubtIf(true, code));
 }

@@ -73,12 +73,9 @@ function scoreClause(clause: string, percentage: number): number {
   if (OTHER_RATE.test(clause) || percentage > 100) return -4;
   const isAdvance = ADVANCE.test(clause) || (percentage === 100 && BEFORE_SHIPMENT.test(clause));
   if (isAdvance) return REMAINDER.test(clause) ? 2 : 4;
-  return REMAINDER.test(clause) ||
-    BEFORE_SHIPMENT.test(clause) ||
-    percentage === 100 ||
-    percentage < 10
-    ? -4
-    : 0;
+  const isDueLater = REMAINDER.test(clause) || BEFORE_SHIPMENT.test(clause);
+  const isUnusualDeposit = percentage === 100 || percentage < 10;
+  return isDueLater || isUnusualDeposit ? -4 : 0;
 }
 
 function readSplit(span: Span): Reading<number> | undefined {

@@ -16,6 +16,7 @@ export interface LabelledAmount {
 }
 
 const MAX_LABEL_LENGTH = 140;
+const TOTAL_KINDS: (AmountKind | undefined)[] = ["grandTotal", "total", "subtotal"];
 const ADJUSTMENT_KINDS: (AmountKind | undefined)[] = ["charge", "discount", "packaging"];
 
 export function findLabelledAmounts(layout: Layout, rows: Row[]): LabelledAmount[] {
@@ -43,7 +44,7 @@ function readRowAmounts(layout: Layout, row: Row): LabelledAmount[] {
 }
 
 export function isTotal({ kind }: LabelledAmount): boolean {
-  return kind === "grandTotal" || kind === "total" || kind === "subtotal";
+  return TOTAL_KINDS.includes(kind);
 }
 
 function readAmount(layout: Layout, row: Row, span: Span): LabelledAmount | undefined {
@@ -67,16 +68,17 @@ function readAmount(layout: Layout, row: Row, span: Span): LabelledAmount | unde
 
 /** The nearest known label on the figure's own line, else any text there, else its caption. */
 function chooseLabel(labels: Span[], row: Row): Span | undefined {
-  const isKnown = (label: Span): boolean => classifyAmount(label.folded) !== undefined;
   const levelLabels = labels.filter((label) => getBottom(label) > row.y);
   const [nearest] = levelLabels;
   if (!nearest) return labels[0];
-  const isTotalLabel = (label: Span): boolean => /total/i.test(classifyAmount(label.folded) ?? "");
-  return isKnown(nearest)
-    ? nearest
-    : (levelLabels.find(isTotalLabel) ??
-        labels.slice(levelLabels.length).find(isTotalLabel) ??
-        nearest);
+  if (classifyAmount(nearest.folded) !== undefined) return nearest;
+
+  const otherLabels = labels.slice(levelLabels.length);
+  return levelLabels.find(isTotalLabel) ?? otherLabels.find(isTotalLabel) ?? nearest;
+}
+
+function isTotalLabel({ folded }: Span): boolean {
+  return TOTAL_KINDS.includes(classifyAmount(folded));
 }
 
 function isLabel({ folded }: Span): boolean {

@@ -1,20 +1,14 @@
 import type { CalendarDate } from "@iom/core/dates";
 import type { Decimal } from "@iom/core/money/decimal";
 import { isBlankCell } from "../../tabular/cells";
-import {
-  detectDateOrder,
-  detectDecimalMark,
-  resolveAmount,
-  resolveDate,
-  type Notation,
-} from "../../tabular/notation";
+import { detectNotation, resolveAmount, resolveDate, type Notation } from "../../tabular/notation";
 import { getCell, type TableRow } from "../../tabular/rows";
 import type { PrintedDate } from "../../text/dates";
 import { StatementError } from "../statement-error";
 import type { TableLayout } from "./find-layout";
 import { DAY_FIRST_HEADING, toHeadingKey } from "./vocabulary";
 
-export function detectNotation(layout: TableLayout, answers: Notation): Notation {
+export function detectStatementNotation(layout: TableLayout, answers: Notation): Notation {
   const { preamble, headings, rows, columns } = layout;
   const { date, amount, debit, credit, balance } = columns;
   const amountCells = rows.flatMap((row) =>
@@ -25,14 +19,10 @@ export function detectNotation(layout: TableLayout, answers: Notation): Notation
     ...preamble.flatMap((row) => row.cells),
   ];
 
-  const decimalMark = answers.decimalMark ?? detectDecimalMark(amountCells);
-  const suggestsDayFirst =
-    decimalMark === "," ||
-    headings.some((heading) => DAY_FIRST_HEADING.test(toHeadingKey(heading)));
-  return {
-    decimalMark,
-    dateOrder: answers.dateOrder ?? detectDateOrder(dateCells, suggestsDayFirst),
-  };
+  const hasDayFirstHeading = headings.some((heading) =>
+    DAY_FIRST_HEADING.test(toHeadingKey(heading)),
+  );
+  return detectNotation({ amountCells, dateCells, hasDayFirstHeading }, answers);
 }
 
 /** Undefined for a blank cell. */

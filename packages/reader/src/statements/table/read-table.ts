@@ -8,7 +8,7 @@ import { keepAlphanumerics } from "../../text/fold-text";
 import { AmbiguousColumnsError, isChoiceComplete, type StatementAnswers } from "../questions";
 import { buildLine, type AccountStatement, type LineSource } from "../statement";
 import { previewTable, type TableLayout } from "./find-layout";
-import { detectNotation, readAmount, readDate } from "./notation";
+import { detectStatementNotation, readAmount, readDate } from "./notation";
 import { computeRunningGap } from "./running-balance";
 import { selectRows } from "./select-rows";
 import { createAmountReader } from "./signed-amounts";
@@ -69,7 +69,7 @@ export function readTable(layout: TableLayout, answers: StatementAnswers): Accou
   }
   const { columns, headings, preamble } = layout;
   const { rows, skippedLineCount } = selectRows(layout);
-  const notation = detectNotation(layout, answers);
+  const notation = detectStatementNotation(layout, answers);
   const readSignedAmount = createAmountReader({ ...layout, rows }, notation);
   const headingCurrency = findAmountCurrency(headings, layout);
   const deductsFee = isFeeExcluded(layout);
