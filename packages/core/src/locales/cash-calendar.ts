@@ -107,7 +107,7 @@ export const cashCalendar = defineMessages({
     uncounted: "Non compté",
     assumptions: "Hypothèses",
     limits:
-      "Le plan ne connaît ni vos salaires, loyers, TVA et impôts, ni les ventes pas encore facturées. Des frais comptent jusqu’à ce qu’une ligne bancaire les règle, ou {{days}} jours après leur échéance.",
+      "Le plan ne connaît ni vos salaires, loyers, TVA et impôts, ni les ventes pas encore facturées. Des frais comptent jusqu’à ce qu’une opération bancaire les règle, ou {{days}} jours après leur échéance.",
     weeklyOutgoings: "Autres dépenses par semaine",
     weeklyOutgoingsHint: "Salaires, loyer, impôts",
     balanceAdvanceDays: "Jours entre le paiement du solde et l’arrivée",

@@ -299,7 +299,7 @@ export const spreadsheetImports = defineMessages({
       scientific_notation:
         "Le tableur a changé ce code en nombre arrondi, et des chiffres sont perdus. Mettez la colonne au format texte, puis ressaisissez ou réexportez les codes.",
       formula_error: "La cellule affiche une erreur au lieu d’une valeur.",
-      foreign_currency: "N’est pas dans la devise de l’entreprise : convertissez-le d’abord.",
+      foreign_currency: "N’est pas dans la devise de la société : convertissez-le d’abord.",
       ambiguous_rate: "Ajoutez le signe % : 0,2 peut valoir 0,2 % ou 20 %.",
       extra_cells: "Plus de cellules que d’en-têtes : une valeur contient peut-être le séparateur.",
       unknown_country: "Saisissez le nom du pays, ou ses deux lettres.",
