@@ -3,7 +3,7 @@ import { SALES_DOC_KINDS } from "../lifecycles/sales-lifecycle";
 import { LINK_KINDS } from "../links";
 import { ANY_MEMBER, defineEndpoints } from "./endpoint";
 import { CalendarDateInput, Code, Id, LanguageCode, optional } from "./fields";
-import { definePage, PageQuery } from "./paging";
+import { definePage, PageQuery, SearchQuery } from "./paging";
 import { HiddenMarker } from "./restricted";
 
 export const AUDIT_ACTIONS = ["create", "update", "delete"] as const;
@@ -138,7 +138,7 @@ export const auditEndpoints = defineEndpoints({
     method: "GET",
     path: "/api/activity-records",
     access: ["owner"],
-    input: PageQuery.omit({ direction: true }).extend({ ...InLanguage.shape, kind: RecordKind }),
+    input: SearchQuery.extend({ ...InLanguage.shape, kind: RecordKind }),
     output: definePage(z.object({ id: Id, name: z.string() })),
   },
   listHistory: {

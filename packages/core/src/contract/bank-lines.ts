@@ -19,7 +19,7 @@ import {
   Version,
 } from "./fields";
 import { StoredFile } from "./files";
-import { definePage, PageQuery } from "./paging";
+import { definePage, PageQuery, SearchQuery } from "./paging";
 import { AllowsOverpayment } from "./payments";
 
 export const BANK_LINE_STATUSES = ["unmatched", "matched", "set_aside"] as const;
@@ -139,7 +139,7 @@ export const bankLineEndpoints = defineEndpoints({
     method: "GET",
     path: "/api/bank-lines/:lineId/targets",
     access: ["cash"],
-    input: PageQuery.omit({ direction: true }).extend({ lineId: Id }),
+    input: SearchQuery.extend({ lineId: Id }),
     output: definePage(MatchTarget),
   },
   listCertainMatches: {

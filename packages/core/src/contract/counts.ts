@@ -11,7 +11,7 @@ import {
   QuantityOrZero,
   Saved,
 } from "./fields";
-import { definePage, PageQuery } from "./paging";
+import { definePage, SearchQuery } from "./paging";
 import { ProductIdentity, ProductQuery } from "./products";
 import { restricted } from "./restricted";
 
@@ -52,7 +52,7 @@ export const countEndpoints = defineEndpoints({
     method: "GET",
     path: "/api/stock-counts",
     access: ANY_MEMBER,
-    input: PageQuery.omit({ direction: true }),
+    input: SearchQuery,
     output: definePage(StockCountSummary),
   },
   getStockCount: {

@@ -171,6 +171,12 @@ export const SplitFields = z.object({
     .max(LIMITS.importLotCount),
 });
 
+const StageInput = z.object({
+  id: Id,
+  status: z.enum(OPEN_IMPORT_STATUSES),
+  reachedOn: optional(CalendarDateInput),
+});
+
 export const importEndpoints = defineEndpoints({
   listImports: {
     summary: "List imports, the latest first by default.",
@@ -213,11 +219,7 @@ export const importEndpoints = defineEndpoints({
     method: "PUT",
     path: "/api/imports/:id/stage",
     access: ANY_MEMBER,
-    input: z.object({
-      id: Id,
-      status: z.enum(OPEN_IMPORT_STATUSES),
-      reachedOn: optional(CalendarDateInput),
-    }),
+    input: StageInput,
     output: Saved,
   },
   correctImportStage: {
@@ -225,11 +227,7 @@ export const importEndpoints = defineEndpoints({
     method: "PUT",
     path: "/api/imports/:id/stages/:status",
     access: ANY_MEMBER,
-    input: z.object({
-      id: Id,
-      status: z.enum(OPEN_IMPORT_STATUSES),
-      reachedOn: optional(CalendarDateInput),
-    }),
+    input: StageInput,
     output: Saved,
   },
   cancelImport: {

@@ -2,7 +2,7 @@ import { z } from "zod";
 import { LANDED_COST_RIGHTS } from "../permissions";
 import { defineEndpoints } from "./endpoint";
 import { CalendarDateInput, DecimalText } from "./fields";
-import { definePage, PageQuery } from "./paging";
+import { definePage, PageRange } from "./paging";
 
 export const MARGIN_GROUPINGS = ["month", "product", "family", "store"] as const;
 
@@ -31,7 +31,7 @@ export const marginEndpoints = defineEndpoints({
     method: "GET",
     path: "/api/margins",
     access: LANDED_COST_RIGHTS,
-    input: PageQuery.pick({ offset: true, limit: true }).extend({
+    input: PageRange.extend({
       groupBy: z.enum(MARGIN_GROUPINGS),
       from: CalendarDateInput,
       to: CalendarDateInput,

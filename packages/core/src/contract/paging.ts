@@ -12,6 +12,12 @@ export const PageQuery = z.object({
 });
 export type PageQuery = z.output<typeof PageQuery>;
 
+/** For a list with a fixed direction. */
+export const SearchQuery = PageQuery.omit({ direction: true });
+
+/** For a list with neither search nor sorting. */
+export const PageRange = PageQuery.pick({ offset: true, limit: true });
+
 export const ArchiveFilter = z.enum(["active", "archived"]).default("active");
 
 export interface Page<Item> {

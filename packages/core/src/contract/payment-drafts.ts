@@ -45,7 +45,7 @@ export const TransferFileFields = z.object({
 });
 export type TransferFileFields = z.output<typeof TransferFileFields>;
 
-export const PaymentDraftSummary = z.object({
+const PaymentDraftSummary = z.object({
   id: Id,
   importId: Id,
   importRef: z.string(),
@@ -56,7 +56,6 @@ export const PaymentDraftSummary = z.object({
   preparedOn: DateText,
   status: z.enum(DRAFT_STATUSES),
 });
-export type PaymentDraftSummary = z.output<typeof PaymentDraftSummary>;
 
 export const PaymentDraft = PaymentDraftSummary.extend({
   supplierCountry: z.string(),

@@ -16,12 +16,11 @@ import {
   SignedAmount,
 } from "./fields";
 import { Download } from "./files";
-import { definePage, PageQuery } from "./paging";
+import { definePage, PageRange, SearchQuery } from "./paging";
 
 export const PAYMENT_METHODS = ["transfer", "cheque", "cash", "other"] as const;
 
 const ByStore = z.object({ storeId: Id });
-const PageRange = PageQuery.pick({ offset: true, limit: true });
 
 /** Off by default, so that a payment that two people record at once is not counted twice. */
 export const AllowsOverpayment = z.boolean().default(false);
@@ -143,7 +142,7 @@ export const paymentEndpoints = defineEndpoints({
     method: "GET",
     path: "/api/receivables/stores",
     access: ["cash"],
-    input: PageQuery.omit({ direction: true }),
+    input: SearchQuery,
     output: definePage(StoreBalance),
   },
   getStatement: {

@@ -16,7 +16,7 @@ import {
   UnitPrice,
   Version,
 } from "./fields";
-import { ArchiveFilter, definePage, PageQuery } from "./paging";
+import { ArchiveFilter, definePage, SearchQuery } from "./paging";
 import { ProductIdentity, ProductQuery } from "./products";
 import { restricted } from "./restricted";
 
@@ -67,7 +67,7 @@ export const pricingEndpoints = defineEndpoints({
     method: "GET",
     path: "/api/price-lists",
     access: ANY_MEMBER,
-    input: PageQuery.omit({ direction: true }).extend({ filter: ArchiveFilter }),
+    input: SearchQuery.extend({ filter: ArchiveFilter }),
     output: definePage(PriceList),
   },
   getPriceList: {

@@ -20,7 +20,7 @@ import {
   UnitPrice,
   Version,
 } from "./fields";
-import { definePage, PageQuery } from "./paging";
+import { definePage, PageQuery, SearchQuery } from "./paging";
 import { restricted } from "./restricted";
 import { StockLevels } from "./stock";
 
@@ -61,7 +61,7 @@ export const ProductChanges = z
   .partial();
 
 /** How every list of products is narrowed. */
-export const ProductQuery = PageQuery.omit({ direction: true }).extend({
+export const ProductQuery = SearchQuery.extend({
   family: optional(Name),
   /** A whole barcode or SKU. */
   code: optional(Name),
@@ -122,7 +122,7 @@ export const productEndpoints = defineEndpoints({
     method: "GET",
     path: "/api/families",
     access: ANY_MEMBER,
-    input: PageQuery.omit({ direction: true }),
+    input: SearchQuery,
     output: definePage(z.object({ id: z.string(), productCount: z.int() })),
   },
   getProduct: {

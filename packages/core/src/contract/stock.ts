@@ -2,7 +2,7 @@ import { z } from "zod";
 import { LANDED_COST_RIGHTS } from "../permissions";
 import { ANY_MEMBER, defineEndpoints } from "./endpoint";
 import { DateText, DecimalText, Id, Name, NoOutput, optional, Quantity, UnitPrice } from "./fields";
-import { definePage, PageQuery } from "./paging";
+import { definePage, PageRange } from "./paging";
 import { restricted } from "./restricted";
 
 export const StockLevels = z.object({
@@ -56,7 +56,7 @@ export const stockEndpoints = defineEndpoints({
     method: "GET",
     path: "/api/products/:productId/moves",
     access: ANY_MEMBER,
-    input: PageQuery.pick({ offset: true, limit: true }).extend({
+    input: PageRange.extend({
       productId: Id,
       /** `costs` keeps the moves that bring a cost of their own. */
       filter: z.enum(["all", "costs"]).default("all"),

@@ -17,7 +17,7 @@ import {
 } from "./fields";
 import { Download } from "./files";
 import { ByToken } from "./links";
-import { definePage, PageQuery } from "./paging";
+import { definePage, PageRange } from "./paging";
 import { PORTAL_ROUTES } from "./portal-routes";
 
 // The outputs share nothing with the members' schemas, so no field added to those can reach a link.
@@ -26,7 +26,7 @@ const STORE_LINK = { linkKinds: ["store"] } as const;
 
 const ByTokenAndId = ByToken.extend({ id: Id });
 
-const PortalPageQuery = ByToken.extend(PageQuery.pick({ offset: true, limit: true }).shape);
+const PortalPageQuery = ByToken.extend(PageRange.shape);
 
 export const StoreProduct = CatalogueProduct.extend({
   /** In units: whole cartons, or a part carton when less than one is available. */

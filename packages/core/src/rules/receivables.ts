@@ -7,8 +7,6 @@ export type PaymentStatus = (typeof PAYMENT_STATUSES)[number];
 
 export const AGE_BANDS = ["notDue", "upTo30", "upTo60", "upTo90", "over90"] as const;
 
-export type AgeBand = (typeof AGE_BANDS)[number];
-
 /** The days past the due date at which each band after the first begins. */
 export const AGE_BAND_START_DAYS = [1, 31, 61, 91];
 

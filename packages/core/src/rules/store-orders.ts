@@ -1,5 +1,5 @@
 import { toMoneyString, type Currency } from "../money/currency";
-import { sumDecimals, toDecimal, type DecimalString } from "../money/decimal";
+import { isSameDecimal, sumDecimals, type DecimalString } from "../money/decimal";
 import { computeLineNet } from "./sales-totals";
 
 /** In units. A quantity is null until the order reaches its step. */
@@ -50,7 +50,7 @@ export function computeOrderTotal(
 }
 
 export function isSamePrice(a: DecimalString | null, b: DecimalString | null): boolean {
-  return a === null || b === null ? a === b : toDecimal(a).eq(b);
+  return isSameDecimal(a, b);
 }
 
 export function findUnpricedLine<Line extends PricedQuantity>(

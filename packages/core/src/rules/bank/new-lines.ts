@@ -1,19 +1,10 @@
 import { groupBy } from "../../collections";
-import type { CalendarDate } from "../../dates";
-import { toDecimal, type DecimalString } from "../../money/decimal";
+import { toDecimal } from "../../money/decimal";
 import { toComparisonKey } from "../../text";
+import type { LineIdentity } from "./line-identity";
 import { listRewordedLines } from "./reworded-lines";
 
-export interface LineIdentity {
-  /** The bank's own id. Some banks repeat one, so it counts only within a date and an amount. */
-  id: string | null;
-  date: CalendarDate;
-  amount: DecimalString;
-  reference: string;
-  counterparty: string | null;
-  /** The statement's format, or the bank connection. Ids and wording compare only within one. */
-  source: string | null;
-}
+export type { LineIdentity };
 
 function getGroupKey(line: LineIdentity): string {
   return `${line.date} ${toDecimal(line.amount).toString()}`;
@@ -23,17 +14,27 @@ function getTextKey(line: LineIdentity): string {
   return toComparisonKey(`${line.counterparty ?? ""}${line.reference}`);
 }
 
-/** The pairings, most reliable first. A null key leaves the line out of that pairing. */
-const PAIRINGS: Record<"getStoredKey" | "getIncomingKey", (line: LineIdentity) => string | null>[] =
-  [
-    {
-      getStoredKey: (line) => `${line.id ?? ""} ${getTextKey(line)}`,
-      getIncomingKey: (line) => `${line.id ?? ""} ${getTextKey(line)}`,
-    },
-    { getStoredKey: (line) => line.id, getIncomingKey: (line) => line.id },
-    { getStoredKey: (line) => (line.id ? null : getTextKey(line)), getIncomingKey: getTextKey },
-    { getStoredKey: getTextKey, getIncomingKey: (line) => (line.id ? null : getTextKey(line)) },
-  ];
+function getFullKey(line: LineIdentity): string {
+  return `${line.id ?? ""} ${getTextKey(line)}`;
+}
+
+function getTextKeyUnlessIdentified(line: LineIdentity): string | null {
+  return line.id ? null : getTextKey(line);
+}
+
+/** A null key leaves the line out of the pairing. */
+interface Pairing {
+  getStoredKey: (line: LineIdentity) => string | null;
+  getIncomingKey: (line: LineIdentity) => string | null;
+}
+
+/** The most reliable first. */
+const PAIRINGS: Pairing[] = [
+  { getStoredKey: getFullKey, getIncomingKey: getFullKey },
+  { getStoredKey: (line) => line.id, getIncomingKey: (line) => line.id },
+  { getStoredKey: getTextKeyUnlessIdentified, getIncomingKey: getTextKey },
+  { getStoredKey: getTextKey, getIncomingKey: getTextKeyUnlessIdentified },
+];
 
 /** `lines` less one for each of `stored` that another source gave with the same date and amount. */
 function removeRewordedLines<Line extends LineIdentity>(

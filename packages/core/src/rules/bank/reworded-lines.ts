@@ -1,5 +1,5 @@
 import { toComparisonKey } from "../../text";
-import type { LineIdentity } from "./new-lines";
+import type { LineIdentity } from "./line-identity";
 
 const MIN_WORD_LENGTH = 2;
 // These two keep the work linear when thousands of lines share a date and an amount.
