@@ -9,6 +9,6 @@ export function getChromiumOptions(): { executablePath: string; args: string[] }
     COMMAND_NAMES.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
   if (!executablePath)
     throw new Error("Chromium is not on PATH. Install it, or set CHROMIUM_PATH.");
-  // Nothing under test may leave this machine.
+  // The browser under test may reach only the loopback address.
   return { executablePath, args: ["--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1"] };
 }

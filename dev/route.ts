@@ -5,17 +5,12 @@ import { orderStops } from "@iom/core/rules/order-stops";
 import { z } from "zod";
 
 const MAX_POINT_COUNT = 200;
+/** `Durations` holds 32-bit integers. */
+const MAX_SECONDS = 2 ** 31 - 1;
 
 const RouteFile = z.object({
   durations: z
-    .array(
-      z.array(
-        z
-          .number()
-          .min(0)
-          .max(2 ** 31 - 1),
-      ),
-    )
+    .array(z.array(z.number().min(0).max(MAX_SECONDS)))
     .min(1)
     .max(MAX_POINT_COUNT)
     .refine((rows) => rows.every((row) => row.length === rows.length), "must be a square matrix"),

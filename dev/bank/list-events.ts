@@ -2,6 +2,7 @@ import type { CalendarDate } from "@iom/core/dates";
 import type { Currency } from "@iom/core/money/currency";
 import type { DecimalString } from "@iom/core/money/decimal";
 import type pg from "pg";
+import { BANK_MARGIN } from "./bank-terms";
 
 /** Money that the company's records say has moved, or is about to. */
 export interface MoneyEvent {
@@ -76,8 +77,6 @@ const EVENTS_QUERY = `
     )) end as rate
   from events where amount > 0 order by events.date, id
 `;
-
-const BANK_MARGIN = "1.004";
 
 export async function listMoneyEvents(
   pool: pg.Pool,

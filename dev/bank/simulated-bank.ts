@@ -3,11 +3,11 @@ import { roundMoney, toMoneyString, type Currency } from "@iom/core/money/curren
 import { sumDecimals, toDecimal } from "@iom/core/money/decimal";
 import type { BankProvider, Clock, ProvidedLine } from "@iom/server/ports";
 import type pg from "pg";
+import { TRANSFER_FEE } from "./bank-terms";
 import { drawProof } from "./draw-proof";
 import { listMoneyEvents, type MoneyEvent } from "./list-events";
 
 const OPENING_BALANCE = "185000";
-const TRANSFER_FEE = "24.50";
 const MONTHLY_DEBITS = [
   { counterparty: "SCI DES GARDINOUX", reference: "PRLV LOYER ENTREPOT", amount: "-2400" },
   { counterparty: "DEMO BANK", reference: "ABONNEMENT", amount: "-39" },

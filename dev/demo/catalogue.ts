@@ -121,44 +121,45 @@ async function uploadPicture(api: ApiClient, sku: string, sizePx: number): Promi
   return key;
 }
 
+/** Returns the product's line on the supplier's usual proforma. */
+async function createProduct(
+  api: ApiClient,
+  supplier: SupplierData,
+  row: ProductRow,
+): Promise<UsualOrder["lines"][number]> {
+  const [sku, name, unitsPerCarton, cartonCm3, unitPrice, cartonCount] = row;
+  const packing = { unitsPerCarton, cartonCm3 };
+  const { id: productId } = await api.createProduct({
+    id: randomUUID(),
+    sku,
+    name,
+    family: supplier.family,
+    vatPct: "20",
+    threshold: 12 * unitsPerCarton,
+    barcode: buildBarcode(sku),
+    photoFileKey: await uploadPicture(api, sku, 1000),
+    thumbnailFileKey: await uploadPicture(api, sku, 400),
+    cartonKg: (cartonCm3 / CM3_PER_KG).toFixed(1),
+    ...supplier.customs,
+    ...packing,
+  });
+  return {
+    productId,
+    supplierCode: sku.replace(/\D+/, `${supplier.country}-`),
+    description: name,
+    pricedQty: String(cartonCount * unitsPerCarton),
+    unitPrice,
+    ...packing,
+  };
+}
+
 async function createSupplier(api: ApiClient, data: SupplierData): Promise<UsualOrder> {
-  const { name, country, currency, accountNumber, swift, family } = data;
+  const { name, country, currency, accountNumber, swift } = data;
   const account = { accountNumber, swift, beneficiary: name };
   const supplier = await api.createSupplier({ id: randomUUID(), name, country, currency, account });
 
   const lines = [];
-  for (const [
-    sku,
-    description,
-    unitsPerCarton,
-    cartonCm3,
-    unitPrice,
-    cartonCount,
-  ] of data.products) {
-    const packing = { unitsPerCarton, cartonCm3 };
-    const product = {
-      sku,
-      name: description,
-      family,
-      vatPct: "20",
-      threshold: 12 * unitsPerCarton,
-      barcode: buildBarcode(sku),
-      photoFileKey: await uploadPicture(api, sku, 1000),
-      thumbnailFileKey: await uploadPicture(api, sku, 400),
-      cartonKg: (cartonCm3 / CM3_PER_KG).toFixed(1),
-      ...data.customs,
-    };
-    const { id: productId } = await api.createProduct({ id: randomUUID(), ...product, ...packing });
-    const pricedQty = String(cartonCount * unitsPerCarton);
-    lines.push({
-      productId,
-      supplierCode: sku.replace(/\D+/, `${country}-`),
-      description,
-      pricedQty,
-      unitPrice,
-      ...packing,
-    });
-  }
+  for (const row of data.products) lines.push(await createProduct(api, data, row));
   return { supplierId: supplier.id, currency, bank: account, lines };
 }
 

@@ -2,12 +2,11 @@ import { randomUUID } from "node:crypto";
 import type { ApiClient } from "@iom/core/contract/client";
 import { toMoneyString } from "@iom/core/money/currency";
 import { toDecimal } from "@iom/core/money/decimal";
+import { BANK_MARGIN, TRANSFER_FEE } from "../bank/bank-terms";
 import { toDemoDate } from "./demo-schedule";
 import { drawFactoryPhotos } from "./factory-photos";
 import { getDemoDollarRate } from "./rates";
 import type { Order } from "./shipments";
-
-const BANK_MARGIN = "1.004";
 
 export async function paySupplier(
   api: ApiClient,
@@ -20,7 +19,7 @@ export async function paySupplier(
   const debited = toDecimal(amount).times(getDemoDollarRate(day)).times(BANK_MARGIN);
   const conversion = currency === "USD" && {
     baseAmount: toMoneyString(debited, "EUR"),
-    fee: "24.50",
+    fee: TRANSFER_FEE,
   };
   await api.createSupplierPayment({
     id: randomUUID(),

@@ -3,7 +3,7 @@ import { getRequired, listUnique } from "@iom/core/collections";
 import type { ApiClient } from "@iom/core/contract/client";
 import type { Catalogue } from "./catalogue";
 import type { DemoSchedule } from "./demo-schedule";
-import { payInvoice, PAYMENT_HABITS } from "./sales";
+import { listOffers, payInvoice, PAYMENT_HABITS } from "./sales";
 
 const SALE_DAYS = [-101, -94, -87, -80, -73];
 
@@ -24,7 +24,7 @@ export function scheduleSoldOutShipment(
     const id = randomUUID();
     const paymentDay = day + habit.delayDays;
     schedule.addStep(day, async () => {
-      const offers = await api.findOffers({ storeId, productIds });
+      const offers = await listOffers(api, storeId, productIds);
       const lines = offers.flatMap(({ id: productId, price, onHand }) =>
         price ? { productId, unitPrice: price, qty: onHand / (SALE_DAYS.length - index) } : [],
       );

@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import type { RequestOf } from "@iom/core/contract/api";
 import type { ApiClient } from "@iom/core/contract/client";
+import type { Offer } from "@iom/core/contract/pricing";
 import { toMoneyString } from "@iom/core/money/currency";
 import { applyPercent } from "@iom/core/money/decimal";
 import { omitHidden } from "@iom/core/permissions";
@@ -24,6 +25,16 @@ export const PAYMENT_HABITS = [
 
 const DELIVERY_CHARGE = { description: "Frais de livraison", qty: 1, unitPrice: "18" };
 
+/** Sorted by SKU, because the API's order follows the products' random ids. */
+export async function listOffers(
+  api: ApiClient,
+  storeId: string,
+  productIds: string[],
+): Promise<Offer[]> {
+  const offers = await api.findOffers({ storeId, productIds });
+  return offers.sort((first, second) => first.sku.localeCompare(second.sku));
+}
+
 /** `variant` varies the products and the quantities from one document to the next. */
 async function buildSale(
   api: ApiClient,
@@ -32,7 +43,8 @@ async function buildSale(
 ): Promise<RequestOf<"createSalesDoc">> {
   const { items: products } = await api.listProducts({});
   const chosen = products.filter((_, index) => (index + variant) % 3 === 0);
-  const offers = await api.findOffers({ storeId, productIds: chosen.map((product) => product.id) });
+  const productIds = chosen.map((product) => product.id);
+  const offers = await listOffers(api, storeId, productIds);
 
   const discountPct = variant % 5 === 4 ? "3" : null;
   const goods = offers.flatMap(({ id, name, price, unitsPerCarton, onHand }) => {
