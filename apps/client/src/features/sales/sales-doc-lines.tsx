@@ -78,7 +78,6 @@ export function SalesDocLines({ doc }: { doc: SalesDoc }): ReactNode {
         getTarget={({ productId }) => (productId ? toRecord("Product", productId) : undefined)}
       />
       <BelowFold>
-        {" "}
         <DocFooter notes={doc.notes !== null && <Text color="textMuted">{doc.notes}</Text>}>
           <TotalFacts totals={doc} vatTreatment={doc.vatTreatment} />
           <SettlementFacts invoice={doc} />

@@ -10,10 +10,8 @@ import {
   addImport,
   addInvoice,
   addStockedProduct,
-  addStore,
   addSupplier,
 } from "../../../../server/test/support/builders";
-import { startCount } from "../../../../server/test/support/stock-builders";
 import { mockFiles } from "../support/file-system";
 import { fillField, launchApp, pressButton, signInAsNewOwner } from "../support/phone-actions";
 
@@ -168,6 +166,17 @@ test("an invoice is issued, and its PDF goes to the share sheet", async () => {
   const [uri, options] = jest.mocked(shareAsync).mock.lastCall;
   expect([uri, options.mimeType]).toEqual(["file:///cache/INV-0001.pdf", "application/pdf"]);
   expect(Buffer.from(mockFiles.get(uri)).toString("latin1")).toMatch(/^%PDF-/);
+});
+
+test("an invoice renders no string outside a Text", async () => {
+  const id = await addInvoice(api, [{ productId: await addStockedProduct(api, 10), qty: 1 }]);
+  launchApp(`iom://invoices/${id}`);
+  await screen.findByLabelText("Total");
+
+  const viewsWithStrings = screen.root.findAll(
+    (node) => node.type === "View" && node.children.some((child) => typeof child === "string"),
+  );
+  expect(viewsWithStrings.length).toBe(0);
 });
 
 test("a device that cannot share says so", async () => {
