@@ -1,14 +1,13 @@
 import { BankAccountFields, type BankAccount } from "@iom/core/contract/bank-accounts";
-import { useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useCanCall, useCompany } from "../../data/member";
 import { writes } from "../../data/writes";
-import { runAction } from "../../ui/action";
-import { ConfirmDialog } from "../../ui/confirm";
 import { FormDialog } from "../../ui/form/form-dialog";
 import { CurrencyField } from "../../ui/form/standard-fields";
 import { TextField } from "../../ui/form/text-field";
 import { useRecordForm } from "../../ui/form/use-record-form";
+import { useNestedConfirm } from "../../ui/use-nested-confirm";
 
 interface AccountDialogProps {
   account?: BankAccount;
@@ -19,7 +18,6 @@ export function BankAccountDialog({ account, onClose }: AccountDialogProps): Rea
   const { t } = useTranslation();
   const { baseCurrency } = useCompany();
   const canDelete = useCanCall("deleteBankAccount") && account?.isConnected === false;
-  const [isAsking, setIsAsking] = useState(false);
   const form = useRecordForm({
     schema: BankAccountFields,
     record: account,
@@ -29,18 +27,27 @@ export function BankAccountDialog({ account, onClose }: AccountDialogProps): Rea
     onSaved: onClose,
   });
 
-  function handleAnswer(isConfirmed: boolean): void {
-    setIsAsking(false);
-    if (!isConfirmed || !account) return;
+  async function deleteAccount(): Promise<void> {
+    if (!account) return;
     onClose();
-    void runAction(() => writes.deleteBankAccount({ id: account.id }));
+    await writes.deleteBankAccount({ id: account.id });
   }
+
+  const confirmation = useNestedConfirm(
+    {
+      title: t("bank.deleteTitle"),
+      message: t("bank.deleteMessage"),
+      confirmLabel: t("common.delete"),
+      isDestructive: true,
+    },
+    deleteAccount,
+  );
 
   const { control } = form;
   const deleteAction = {
     label: t("common.delete"),
     isDestructive: true,
-    onPress: () => setIsAsking(true),
+    onPress: confirmation.open,
   };
   return (
     <FormDialog
@@ -58,15 +65,7 @@ export function BankAccountDialog({ account, onClose }: AccountDialogProps): Rea
         label={t("bank.accountNumber")}
         isOptional
       />
-      {isAsking && (
-        <ConfirmDialog
-          title={t("bank.deleteTitle")}
-          message={t("bank.deleteMessage")}
-          confirmLabel={t("common.delete")}
-          isDestructive
-          onAnswer={handleAnswer}
-        />
-      )}
+      {confirmation.dialog}
     </FormDialog>
   );
 }

@@ -3,12 +3,11 @@ import type { BankLine } from "@iom/core/contract/bank-lines";
 import { toDecimal } from "@iom/core/money/decimal";
 import { useTranslation } from "react-i18next";
 import { useDisabledReason } from "../../data/member";
-import type { WriteOutcome } from "../../data/outbox";
 import { writes } from "../../data/writes";
 import { useOpenAction } from "../../navigation/use-open-action";
 import type { Action, OptionalAction } from "../../ui/action";
 import { ArchiveIcon, ArchiveRestoreIcon, FileUpIcon, Undo2Icon } from "../../ui/icons";
-import { showToast, type Toast } from "../../ui/toast";
+import { showWriteOutcome } from "../../ui/show-write-outcome";
 
 interface LineActions {
   confirmMatches: (lines: RequestOf<"confirmBankMatches">["lines"]) => Promise<void>;
@@ -30,13 +29,9 @@ export function useLineActions(): LineActions {
   const { t } = useTranslation();
   const disabledReason = useDisabledReason("confirmBankMatches");
 
-  function showOutcome(outcome: WriteOutcome, toast: Toast): void {
-    showToast(outcome === "saved" ? toast : { text: t("outbox.queued") });
-  }
-
   return {
     async confirmMatches(lines) {
-      showOutcome(await writes.confirmBankMatches({ lines }), {
+      showWriteOutcome(await writes.confirmBankMatches({ lines }), {
         text: t("matching.confirmed", { count: lines.length }),
         onUndo: () => writes.undoBankMatches({ lineIds: lines.map((line) => line.id) }),
       });
@@ -50,7 +45,7 @@ export function useLineActions(): LineActions {
         icon: ArchiveIcon,
         disabledReason,
         async onPress() {
-          showOutcome(await writes.setBankLinesAside({ lineIds, isSetAside: true }), {
+          showWriteOutcome(await writes.setBankLinesAside({ lineIds, isSetAside: true }), {
             text: t("matching.setAsideCount", { count: lineIds.length }),
             onUndo: () => writes.setBankLinesAside({ lineIds, isSetAside: false }),
           });
@@ -77,7 +72,7 @@ export function useLineActions(): LineActions {
         disabledReason: line.hasHiddenMatches ? t("errors.forbidden") : disabledReason,
         async onPress() {
           const outcome = await writes.undoBankMatches({ lineIds: [line.id] });
-          showOutcome(outcome, { text: t("matching.undone") });
+          showWriteOutcome(outcome, { text: t("matching.undone") });
         },
       };
     },

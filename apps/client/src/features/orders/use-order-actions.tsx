@@ -14,7 +14,7 @@ import {
   PackageCheckIcon,
   ReceiptTextIcon,
 } from "../../ui/icons";
-import { showToast } from "../../ui/toast";
+import { showWriteOutcome } from "../../ui/show-write-outcome";
 import { CloseOrdersDialog, ConfirmOrdersDialog, ScheduleOrdersDialog } from "./order-dialogs";
 
 const ICONS = {
@@ -68,9 +68,7 @@ export function useOrderActions(): OrderActions {
 
     function onSaved(outcome: WriteOutcome): void {
       setDialog(null);
-      showToast({
-        text: outcome === "saved" ? t(`orders.${name}.done`, subject) : t("outbox.queued"),
-      });
+      showWriteOutcome(outcome, { text: t(`orders.${name}.done`, subject) });
       onDone?.();
     }
 

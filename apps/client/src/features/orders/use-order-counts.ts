@@ -1,7 +1,6 @@
 import type { OrderCounts } from "@iom/core/contract/orders";
-import { useEffect, useRef } from "react";
-import { refreshQueries } from "../../data/query-cache";
 import { useQuery } from "../../data/use-query";
+import { useRefreshOnChange } from "../../ui/use-refresh-on-change";
 
 const POLL_INTERVAL_MS = 5000;
 
@@ -13,12 +12,6 @@ export function useOrderCounts(): OrderCounts | undefined {
 /** Refetches what is on screen when an order arrives or changes. */
 export function useLiveOrders(): OrderCounts | undefined {
   const counts = useOrderCounts();
-  const revision = counts?.revision;
-  const shownRevision = useRef(revision);
-  useEffect(() => {
-    const isOutdated = shownRevision.current !== undefined && shownRevision.current !== revision;
-    shownRevision.current = revision;
-    if (isOutdated) void refreshQueries();
-  }, [revision]);
+  useRefreshOnChange(counts?.revision);
   return counts;
 }

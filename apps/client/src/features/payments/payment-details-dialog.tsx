@@ -1,18 +1,17 @@
-import { useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useQuery } from "../../data/use-query";
 import { writes } from "../../data/writes";
 import { toRecord } from "../../navigation/routes";
 import { useNavigator } from "../../navigation/use-navigator";
-import { runAction } from "../../ui/action";
 import { Amount } from "../../ui/amount";
 import { Button } from "../../ui/button";
-import { ConfirmDialog } from "../../ui/confirm";
 import { Dialog } from "../../ui/dialog";
 import { Fact } from "../../ui/fact";
 import { QueryPlaceholder } from "../../ui/query-placeholder";
 import { Stack } from "../../ui/stack";
 import { useFormatter } from "../../ui/use-formatter";
+import { useNestedConfirm } from "../../ui/use-nested-confirm";
 
 export function PaymentDetailsDialog({
   id,
@@ -24,15 +23,12 @@ export function PaymentDetailsDialog({
   const { t } = useTranslation();
   const formatter = useFormatter();
   const navigator = useNavigator();
-  const [isAsking, setIsAsking] = useState(false);
   const query = useQuery("getPayment", { id });
   const payment = query.data;
 
-  function handleAnswer(isConfirmed: boolean): void {
-    setIsAsking(false);
-    if (!isConfirmed) return;
+  async function reversePayment(): Promise<void> {
     onClose();
-    void runAction(() => writes.reversePayment({ id }));
+    await writes.reversePayment({ id });
   }
 
   function openBankLine(lineId: string): void {
@@ -40,12 +36,22 @@ export function PaymentDetailsDialog({
     navigator.open(toRecord("BankLine", lineId));
   }
 
+  const confirmation = useNestedConfirm(
+    {
+      title: t("payments.reverseTitle"),
+      message: t("payments.reverseMessage"),
+      confirmLabel: t("payments.reverse"),
+      cancelLabel: t("payments.keep"),
+      isDestructive: true,
+    },
+    reversePayment,
+  );
   const bankLineId = payment?.bankLineId;
   const bankLineButton = bankLineId && (
     <Button label={t("matching.openLine")} onPress={() => openBankLine(bankLineId)} />
   );
   const reverseButton = payment?.isReversed === false && (
-    <Button label={t("payments.reverse")} isDestructive onPress={() => setIsAsking(true)} />
+    <Button label={t("payments.reverse")} isDestructive onPress={confirmation.open} />
   );
   return (
     <Dialog
@@ -71,16 +77,7 @@ export function PaymentDetailsDialog({
           </Fact>
         </Stack>
       )}
-      {isAsking && (
-        <ConfirmDialog
-          title={t("payments.reverseTitle")}
-          message={t("payments.reverseMessage")}
-          confirmLabel={t("payments.reverse")}
-          cancelLabel={t("payments.keep")}
-          isDestructive
-          onAnswer={handleAnswer}
-        />
-      )}
+      {confirmation.dialog}
     </Dialog>
   );
 }

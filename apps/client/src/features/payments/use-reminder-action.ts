@@ -3,7 +3,7 @@ import { useDisabledReason } from "../../data/member";
 import { writes } from "../../data/writes";
 import type { Action } from "../../ui/action";
 import { BellIcon } from "../../ui/icons";
-import { showToast } from "../../ui/toast";
+import { showWriteOutcome } from "../../ui/show-write-outcome";
 
 export function useReminderAction({ id, name }: { id: string; name: string }): Action {
   const { t } = useTranslation();
@@ -13,9 +13,7 @@ export function useReminderAction({ id, name }: { id: string; name: string }): A
     disabledReason: useDisabledReason("sendReminder"),
     async onPress() {
       const outcome = await writes.sendReminder({ storeId: id });
-      showToast({
-        text: outcome === "saved" ? t("payments.reminderSent", { name }) : t("outbox.queued"),
-      });
+      showWriteOutcome(outcome, { text: t("payments.reminderSent", { name }) });
     },
   };
 }

@@ -1,5 +1,5 @@
 import type { Import, ImportLine } from "@iom/core/contract/imports";
-import { isHidden, type Hidden } from "@iom/core/permissions";
+import { omitHidden, type Hidden } from "@iom/core/permissions";
 import { INCOTERMS } from "@iom/core/rules/incoterms";
 import type { ProformaDraft, ProformaLine } from "@iom/reader/proforma/draft";
 import { parseProforma } from "@iom/reader/proforma/parse-proforma";
@@ -111,10 +111,6 @@ type LineContent = Omit<ImportLine, "amount" | "unitPrice"> & { unitPrice: strin
 /** An import whose lines may lack a price. */
 export type ImportContent = Omit<Import, "lines"> & { lines: LineContent[] };
 
-function revealFigure(figure: string | Hidden | null): string | null {
-  return isHidden(figure) ? null : figure;
-}
-
 /** A saved line is as good as typed. Only its carton still follows a corrected unit size. */
 function toSavedFacts(line: LineContent): LineFacts {
   const { productId, sku, description, pricedUnit, unitsPerPricedUnit, unitsPerCarton, cartonCm3 } =
@@ -141,13 +137,16 @@ export function startFromImport(order: ImportContent): ReviewStart {
     ref,
     currency,
     incoterm: INCOTERMS.find((incoterm) => incoterm === order.incoterm) ?? null,
-    depositPct: revealFigure(order.depositPct),
+    depositPct: omitHidden(order.depositPct) ?? null,
     lines: order.lines.map((line) => ({
       ...line,
       isNewProduct: false,
-      unitPrice: revealFigure(line.unitPrice),
+      unitPrice: omitHidden(line.unitPrice) ?? null,
     })),
-    charges: order.charges.map((charge) => ({ ...charge, amount: revealFigure(charge.amount) })),
+    charges: order.charges.map((charge) => ({
+      ...charge,
+      amount: omitHidden(charge.amount) ?? null,
+    })),
     bank,
   };
   const facts = new Map(order.lines.map((line) => [line.id, toSavedFacts(line)]));

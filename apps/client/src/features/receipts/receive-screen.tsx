@@ -13,8 +13,8 @@ import { LineEditor, type LineColumn } from "../../ui/form/line-editor";
 import { NumberField } from "../../ui/form/number-field";
 import { useFieldEdits } from "../../ui/form/use-field-edits";
 import { useForm, type ControlOf } from "../../ui/form/use-form";
+import { showWriteOutcome } from "../../ui/show-write-outcome";
 import { Text } from "../../ui/text";
-import { showToast } from "../../ui/toast";
 import { useFormatter } from "../../ui/use-formatter";
 import { OutstandingLotsLoader, type OutstandingLots } from "../imports/outstanding-lots";
 import { useLotLocation } from "../imports/use-lot-location";
@@ -74,7 +74,7 @@ function ReceiveForm({ order, lots }: OutstandingLots): ReactNode {
     },
     async onSubmit({ lines }) {
       const outcome = await writes.receiveImport({ id: receiptId, importId: order.id, lines });
-      showToast({ text: t(outcome === "saved" ? "receipts.done" : "outbox.queued") });
+      showWriteOutcome(outcome, { text: t("receipts.done") });
       goBack();
     },
   });

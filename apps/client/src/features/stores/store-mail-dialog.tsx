@@ -6,7 +6,7 @@ import type { WriteOutcome } from "../../data/outbox";
 import { FormDialog } from "../../ui/form/form-dialog";
 import { TextField } from "../../ui/form/text-field";
 import { useForm } from "../../ui/form/use-form";
-import { showToast } from "../../ui/toast";
+import { showWriteOutcome } from "../../ui/show-write-outcome";
 
 interface StoreMailDialogProps {
   title: string;
@@ -30,7 +30,7 @@ export function StoreMailDialog(props: StoreMailDialogProps): ReactNode {
     async onSubmit(fields) {
       const outcome = await sendMail(fields);
       onClose();
-      showToast({ text: outcome === "saved" ? getSentText(fields.to) : t("outbox.queued") });
+      showWriteOutcome(outcome, { text: getSentText(fields.to) });
     },
   });
   const { control } = form;

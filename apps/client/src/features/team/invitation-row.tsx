@@ -7,10 +7,10 @@ import { writes } from "../../data/writes";
 import { ActionMenu } from "../../ui/action-menu";
 import { BanIcon, MailIcon, PencilIcon } from "../../ui/icons";
 import { LedgerRow } from "../../ui/ledger-row";
+import { showWriteOutcome } from "../../ui/show-write-outcome";
 import { Row } from "../../ui/stack";
 import { Status } from "../../ui/status";
 import { useFormatter } from "../../ui/use-formatter";
-import { showOutcome } from "./show-outcome";
 
 interface InvitationRowProps {
   invitation: SentInvitation;
@@ -25,11 +25,13 @@ export function InvitationRow({ invitation, onEdit }: InvitationRowProps): React
   const disabledReason = useDisabledReason("resendInvitation");
 
   async function resendInvitation(): Promise<void> {
-    showOutcome(await writes.resendInvitation({ id }), t("team.invitationSent", { email }));
+    const outcome = await writes.resendInvitation({ id });
+    showWriteOutcome(outcome, { text: t("team.invitationSent", { email }) });
   }
 
   async function cancelInvitation(): Promise<void> {
-    showOutcome(await writes.cancelInvitation({ id }), t("team.invitationCancelled"));
+    const outcome = await writes.cancelInvitation({ id });
+    showWriteOutcome(outcome, { text: t("team.invitationCancelled") });
   }
 
   const actions = [

@@ -7,9 +7,9 @@ import { FormDialog } from "../../ui/form/form-dialog";
 import { LanguageField } from "../../ui/form/standard-fields";
 import { TextField } from "../../ui/form/text-field";
 import { useForm } from "../../ui/form/use-form";
+import { showWriteOutcome } from "../../ui/show-write-outcome";
 import { useFormatter } from "../../ui/use-formatter";
 import { AccessEditor } from "./access-editor";
-import { showOutcome } from "./show-outcome";
 
 export function InviteDialog({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation();
@@ -20,7 +20,7 @@ export function InviteDialog({ onClose }: { onClose: () => void }): ReactNode {
     async onSubmit(fields) {
       const outcome = await writes.inviteMember({ ...fields, id: randomUUID() });
       onClose();
-      showOutcome(outcome, t("team.invitationSent", { email: fields.email }));
+      showWriteOutcome(outcome, { text: t("team.invitationSent", { email: fields.email }) });
     },
   });
   const { control } = form;

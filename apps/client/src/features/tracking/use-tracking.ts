@@ -1,9 +1,8 @@
 import type { ContainerSummary } from "@iom/core/contract/containers";
 import type { Tracking } from "@iom/core/contract/tracking";
 import { MINUTE_MS } from "@iom/core/dates";
-import { useEffect, useRef } from "react";
-import { refreshQueries } from "../../data/query-cache";
 import { useQuery } from "../../data/use-query";
+import { useRefreshOnChange } from "../../ui/use-refresh-on-change";
 
 const FIRST_POSITION_INTERVAL_MS = 5000;
 
@@ -22,13 +21,7 @@ export function useTracking({ id, vesselImo, arrivedOn }: ContainerSummary): Tra
   );
 
   // A new ETA also changes the container, which is not polled.
-  const etaCount = data?.etas.length;
-  const knownEtaCount = useRef(etaCount);
-  useEffect(() => {
-    if (knownEtaCount.current !== undefined && knownEtaCount.current !== etaCount)
-      void refreshQueries();
-    knownEtaCount.current = etaCount;
-  }, [etaCount]);
+  useRefreshOnChange(data?.etas.length);
 
   return data;
 }
