@@ -1,5 +1,4 @@
 import { ContainerNumber } from "@iom/core/contract/containers";
-import { hasValidCheckDigit } from "@iom/core/rules/container-number";
 import { randomUUID } from "expo-crypto";
 import { use, type ReactNode } from "react";
 import { useController, useFieldArray, useWatch, type Control } from "react-hook-form";
@@ -7,10 +6,10 @@ import { useTranslation } from "react-i18next";
 import { Banner } from "../../ui/banner";
 import { IconButton } from "../../ui/button";
 import { Checkbox } from "../../ui/checkbox";
-import { TextField } from "../../ui/form/text-field";
 import { PlusIcon, XIcon } from "../../ui/icons";
 import { Section } from "../../ui/section";
 import { Row, Stack } from "../../ui/stack";
+import { ContainerNumberField } from "../containers/container-number-field";
 import { EvidenceContext, SourcedField } from "../documents/sourced-field";
 import type { BillValues } from "./bill-values";
 
@@ -44,20 +43,11 @@ export function BillContainers({ control, target }: BillContainersProps): ReactN
   }
 
   function renderRow({ id, rowId }: (typeof fields)[number], index: number): ReactNode {
-    const number = numbers[index];
     const title = t("billsOfLading.container", { number: index + 1 });
     return (
       <Stack key={id} role="group" aria-label={title}>
         <SourcedField fieldId={rowId ?? id}>
-          <TextField
-            control={control}
-            name={`containers.${index}.number`}
-            kind="code"
-            label={t("containers.number")}
-            warning={
-              number && !hasValidCheckDigit(number) ? t("containers.badCheckDigit") : undefined
-            }
-          />
+          <ContainerNumberField control={control} name={`containers.${index}.number`} />
         </SourcedField>
         {fields.length > 1 && (
           <Row>

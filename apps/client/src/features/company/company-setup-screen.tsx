@@ -6,14 +6,13 @@ import { api } from "../../data/api";
 import { refreshSession, signOut } from "../../data/session";
 import { Button } from "../../ui/button";
 import { NumberField } from "../../ui/form/number-field";
-import { SelectField } from "../../ui/form/select-field";
 import { CurrencyField } from "../../ui/form/standard-fields";
 import { TextField } from "../../ui/form/text-field";
 import { useForm } from "../../ui/form/use-form";
 import { useFormatter } from "../../ui/use-formatter";
 import { EntryForm } from "../auth/entry-form";
 import { EntryLayout } from "../auth/entry-layout";
-import { TIME_ZONE_OPTIONS } from "./time-zones";
+import { TimeZoneField } from "./time-zone-field";
 
 const SetupFields = companyEndpoints.createCompany.input.omit({ language: true });
 
@@ -46,12 +45,7 @@ export function CompanySetupScreen(): ReactNode {
           label={t("company.baseCurrency")}
           hint={t("company.baseCurrencyHint")}
         />
-        <SelectField
-          control={control}
-          name="timeZone"
-          label={t("company.timeZone")}
-          options={TIME_ZONE_OPTIONS}
-        />
+        <TimeZoneField control={control} name="timeZone" />
         <NumberField
           control={control}
           name="markupPct"

@@ -13,7 +13,7 @@ import { writes, type Upload } from "../../data/writes";
 import { useScreenPosition } from "../../navigation/use-screen-position";
 import { FieldRow } from "../../ui/form/field";
 import { FormScreen } from "../../ui/form/form-screen";
-import { CountryField } from "../../ui/form/standard-fields";
+import { PostalAddressFields } from "../../ui/form/postal-address-fields";
 import { TextField } from "../../ui/form/text-field";
 import { useFieldEdits } from "../../ui/form/use-field-edits";
 import type { ControlOf } from "../../ui/form/use-form";
@@ -30,7 +30,7 @@ interface FieldsProps {
 
 function IdentityFields({ control }: FieldsProps): ReactNode {
   const { t } = useTranslation();
-  const renderCode = (name: "siret" | "vatNumber" | "postalCode" | "iban" | "bic"): ReactNode => (
+  const renderCode = (name: "siret" | "vatNumber" | "iban" | "bic"): ReactNode => (
     <TextField control={control} name={name} kind="code" label={t(`company.details.${name}`)} />
   );
   return (
@@ -53,12 +53,7 @@ function IdentityFields({ control }: FieldsProps): ReactNode {
         </FieldRow>
       </Section>
       <Section title={t("company.headOffice")} isPadded>
-        <TextField control={control} name="street" label={t("company.details.street")} />
-        <FieldRow>
-          {renderCode("postalCode")}
-          <TextField control={control} name="city" label={t("company.details.city")} />
-          <CountryField control={control} name="country" />
-        </FieldRow>
+        <PostalAddressFields control={control} />
         <FieldRow>
           <TextField
             control={control}

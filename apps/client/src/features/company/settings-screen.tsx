@@ -7,7 +7,6 @@ import { writes } from "../../data/writes";
 import { FieldRow } from "../../ui/form/field";
 import { FormScreen } from "../../ui/form/form-screen";
 import { NumberField } from "../../ui/form/number-field";
-import { SelectField } from "../../ui/form/select-field";
 import { CurrencyField } from "../../ui/form/standard-fields";
 import { TextField } from "../../ui/form/text-field";
 import { useRecordForm } from "../../ui/form/use-record-form";
@@ -22,7 +21,7 @@ import { OnboardingSection } from "../onboarding/onboarding-section";
 import { AccountSection } from "./account-section";
 import { LegalDetailsSection } from "./legal-details-section";
 import { MemberSettings } from "./member-settings";
-import { TIME_ZONE_OPTIONS } from "./time-zones";
+import { TimeZoneField } from "./time-zone-field";
 
 function SettingsForm({ company }: { company: Company }): ReactNode {
   const { t } = useTranslation();
@@ -60,12 +59,7 @@ function SettingsForm({ company }: { company: Company }): ReactNode {
           isReadOnly={company.isBaseCurrencyLocked}
         />
         <FieldRow>
-          <SelectField
-            control={control}
-            name="timeZone"
-            label={t("company.timeZone")}
-            options={TIME_ZONE_OPTIONS}
-          />
+          <TimeZoneField control={control} name="timeZone" />
           <NumberField
             control={control}
             name="defaultVatPct"

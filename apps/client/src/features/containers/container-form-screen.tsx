@@ -1,12 +1,5 @@
-import {
-  ContainerFields,
-  ContainerNumber,
-  TRANSPORT_MODES,
-  type Container,
-} from "@iom/core/contract/containers";
-import { hasValidCheckDigit } from "@iom/core/rules/container-number";
+import { ContainerFields, type Container } from "@iom/core/contract/containers";
 import type { ReactNode } from "react";
-import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { useQuery } from "../../data/use-query";
 import { writes } from "../../data/writes";
@@ -15,11 +8,12 @@ import { useLeaveForm } from "../../navigation/use-leave-form";
 import { DateField } from "../../ui/form/date-field";
 import { FieldRow } from "../../ui/form/field";
 import { FormScreen } from "../../ui/form/form-screen";
-import { SelectField } from "../../ui/form/select-field";
 import { TextField } from "../../ui/form/text-field";
 import { useRecordForm } from "../../ui/form/use-record-form";
 import { LoadingScreen } from "../../ui/loading-screen";
 import { Section } from "../../ui/section";
+import { ContainerNumberField } from "./container-number-field";
+import { TransportModeField } from "./transport-mode-field";
 
 function ContainerForm({
   container,
@@ -38,28 +32,13 @@ function ContainerForm({
     onSaved: useLeaveForm("Container"),
   });
   const { control } = form;
-  const number = ContainerNumber.safeParse(useWatch({ control, name: "number" })).data;
-  const numberWarning =
-    number && !hasValidCheckDigit(number) ? t("containers.badCheckDigit") : undefined;
-  const modes = TRANSPORT_MODES.map((value) => ({ value, label: t(`containers.mode.${value}`) }));
 
   return (
     <FormScreen title={t(container ? "containers.edit" : "containers.new")} form={form}>
       <Section title={t("common.details")} isPadded>
-        <SelectField
-          control={control}
-          name="mode"
-          label={t("containers.transport")}
-          options={modes}
-        />
+        <TransportModeField control={control} name="mode" />
         <FieldRow>
-          <TextField
-            control={control}
-            name="number"
-            kind="code"
-            label={t("containers.number")}
-            warning={numberWarning}
-          />
+          <ContainerNumberField control={control} name="number" />
           <TextField
             control={control}
             name="billOfLadingNumber"

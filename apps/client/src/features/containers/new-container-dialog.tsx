@@ -1,11 +1,11 @@
-import { ContainerFields, TRANSPORT_MODES } from "@iom/core/contract/containers";
+import { ContainerFields } from "@iom/core/contract/containers";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { writes } from "../../data/writes";
 import { FormDialog } from "../../ui/form/form-dialog";
-import { SelectField } from "../../ui/form/select-field";
-import { TextField } from "../../ui/form/text-field";
 import { useRecordForm } from "../../ui/form/use-record-form";
+import { ContainerNumberField } from "./container-number-field";
+import { TransportModeField } from "./transport-mode-field";
 
 interface NewContainerDialogProps {
   number: string;
@@ -31,22 +31,11 @@ export function NewContainerDialog({
       onClose();
     },
   });
-  const modes = TRANSPORT_MODES.map((value) => ({ value, label: t(`containers.mode.${value}`) }));
+
   return (
     <FormDialog title={t("containers.new")} form={form} onClose={onClose}>
-      <SelectField
-        control={form.control}
-        name="mode"
-        label={t("containers.transport")}
-        options={modes}
-      />
-      <TextField
-        control={form.control}
-        name="number"
-        kind="code"
-        label={t("containers.number")}
-        isOptional
-      />
+      <TransportModeField control={form.control} name="mode" />
+      <ContainerNumberField control={form.control} name="number" isOptional />
     </FormDialog>
   );
 }

@@ -13,7 +13,6 @@ import { pickFiles } from "../../platform/pick-files";
 import { runAction } from "../../ui/action";
 import { Button } from "../../ui/button";
 import { DropZone } from "../../ui/drop-zone";
-import { Icon } from "../../ui/icon";
 import { CameraIcon, ClipboardPasteIcon, FileUpIcon, ScanLineIcon } from "../../ui/icons";
 import { ProgressBar } from "../../ui/progress-bar";
 import { Stack } from "../../ui/stack";
@@ -21,6 +20,7 @@ import { Caption, Text } from "../../ui/text";
 import { useTheme } from "../../ui/theme";
 import { showToast } from "../../ui/toast";
 import { PhotoTray } from "./photo-tray";
+import { PromptHeading } from "./prompt-heading";
 import type { CapturedDocument, ExpectedKind } from "./read-document";
 import { useDocumentReading } from "./use-document-reading";
 
@@ -58,15 +58,11 @@ function SourceChoice({ kind, onFiles, onTakePhoto }: SourceChoiceProps): ReactN
   const photoAction = { label: t("documents.takePhoto"), icon: CameraIcon, onPress: onTakePhoto };
   return (
     <>
-      <Stack gap="sm" align="center">
-        <Icon shape={ScanLineIcon} color="textMuted" size={32} />
-        <Text variant="heading" align="center">
-          {t(`documents.prompt.${kind}`)}
-        </Text>
-        <Text color="textMuted" align="center">
-          {t(isWide ? "documents.dropHint" : "documents.formats")}
-        </Text>
-      </Stack>
+      <PromptHeading
+        icon={ScanLineIcon}
+        title={t(`documents.prompt.${kind}`)}
+        hint={t(isWide ? "documents.dropHint" : "documents.formats")}
+      />
       <Stack gap="sm">
         <Button variant="primary" {...(isWide ? fileAction : photoAction)} />
         <Button {...(isWide ? photoAction : fileAction)} />

@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "../../ui/button";
-import { Icon } from "../../ui/icon";
 import { FileUpIcon } from "../../ui/icons";
 import { Stack } from "../../ui/stack";
-import { Caption, Text } from "../../ui/text";
+import { Caption } from "../../ui/text";
+import { PromptHeading } from "./prompt-heading";
 
 interface FilePromptProps {
   title: string;
@@ -26,15 +26,7 @@ export function FilePrompt({
   const { t } = useTranslation();
   return (
     <>
-      <Stack gap="sm" align="center">
-        <Icon shape={FileUpIcon} color="textMuted" size={32} />
-        <Text variant="heading" align="center">
-          {title}
-        </Text>
-        <Text color="textMuted" align="center">
-          {hint}
-        </Text>
-      </Stack>
+      <PromptHeading icon={FileUpIcon} title={title} hint={hint} />
       <Stack gap="sm">
         <Button variant="primary" label={t("documents.pickFile")} onPress={onChoose} />
         {children}

@@ -15,8 +15,8 @@ import { useLeaveForm } from "../../navigation/use-leave-form";
 import { DateField } from "../../ui/form/date-field";
 import { FieldRow } from "../../ui/form/field";
 import { FormScreen } from "../../ui/form/form-screen";
+import { NotesField } from "../../ui/form/notes-field";
 import { RecordPicker } from "../../ui/form/record-picker";
-import { TextField } from "../../ui/form/text-field";
 import { useForm, type DraftOf, type Form } from "../../ui/form/use-form";
 import { StoreField } from "../stores/store-field";
 import { OrderLineEditor } from "./order-line-editor";
@@ -60,16 +60,7 @@ function NewOrderLines({ form }: { form: Form<DraftOf<typeof OrderFields>> }): R
     append({ productId: product.id, qty, unitPrice: null }, { shouldFocus: qty === 1 });
   }
 
-  const notes = (
-    <TextField
-      control={control}
-      name="notes"
-      kind="multiline"
-      label={t("common.notes")}
-      hint={t("orders.notesHint")}
-      isOptional
-    />
-  );
+  const notes = <NotesField control={control} name="notes" hint={t("orders.notesHint")} />;
   const addAction = { label: t("sales.addProduct"), onPress: () => setIsPicking(true) };
   return (
     <>

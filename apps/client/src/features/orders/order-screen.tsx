@@ -1,7 +1,6 @@
 import type { Order } from "@iom/core/contract/orders";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { useCompany } from "../../data/member";
 import { useQuery } from "../../data/use-query";
 import { TextLink } from "../../navigation/link";
@@ -13,13 +12,12 @@ import { KeyFigure, KeyFigures } from "../../ui/key-figures";
 import { LoadingScreen } from "../../ui/loading-screen";
 import { Screen } from "../../ui/screen";
 import { Columns, Section } from "../../ui/section";
-import { Row } from "../../ui/stack";
-import { Text } from "../../ui/text";
 import { useFormatter } from "../../ui/use-formatter";
 import { HistorySection } from "../audit/record-history";
 import { DeliverySection } from "../deliveries/delivery-section";
 import { useFailedDelivery } from "../deliveries/use-failed-delivery";
 import { MissingDetails } from "../sales/missing-details";
+import { StoreSubtitle } from "../stores/store-subtitle";
 import { OrderLines } from "./order-lines";
 import { DeliveryDate, hasDelivery, OrderStatus } from "./order-status";
 import { useLiveOrders } from "./use-order-counts";
@@ -86,14 +84,7 @@ function OrderView({ order }: { order: Order }): ReactNode {
   const { t } = useTranslation();
   const { dialog, ...actions } = useOrderPageActions(order);
   const subtitle = (
-    <Row gap="md">
-      <Text color="textMuted" numberOfLines={1}>
-        {order.storeName}
-      </Text>
-      <View>
-        <OrderStatus order={order} />
-      </View>
-    </Row>
+    <StoreSubtitle storeName={order.storeName} status={<OrderStatus order={order} />} />
   );
   return (
     <Screen title={order.number} subtitle={subtitle} {...actions}>

@@ -13,7 +13,7 @@ import { useLeaveForm } from "../../navigation/use-leave-form";
 import { useConfirm } from "../../ui/confirm";
 import { EmptyState } from "../../ui/empty-state";
 import { FormScreen } from "../../ui/form/form-screen";
-import { TextField } from "../../ui/form/text-field";
+import { NotesField } from "../../ui/form/notes-field";
 import { useForm } from "../../ui/form/use-form";
 import { CircleCheckIcon } from "../../ui/icons";
 import { LoadingScreen } from "../../ui/loading-screen";
@@ -66,16 +66,7 @@ function CreditNoteEditor({ invoice }: { invoice: Creditable }): ReactNode {
     }
   }
 
-  const notesField = (
-    <TextField
-      control={form.control}
-      name="notes"
-      kind="multiline"
-      label={t("common.notes")}
-      hint={t("sales.notesHint")}
-      isOptional
-    />
-  );
+  const notesField = <NotesField control={form.control} name="notes" hint={t("sales.notesHint")} />;
   return (
     <FormScreen
       title={t("creditNotes.new")}

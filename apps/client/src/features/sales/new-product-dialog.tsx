@@ -8,6 +8,7 @@ import { FormDialog } from "../../ui/form/form-dialog";
 import { NumberField } from "../../ui/form/number-field";
 import { TextField } from "../../ui/form/text-field";
 import { useRecordForm } from "../../ui/form/use-record-form";
+import { ProductField } from "../products/product-field";
 
 interface NewProductDialogProps {
   initialName: string;
@@ -41,13 +42,7 @@ export function NewProductDialog({
       <TextField control={control} name="name" label={t("common.name")} />
       <FieldRow>
         <TextField control={control} name="sku" kind="code" label={t("products.sku")} />
-        <NumberField
-          control={control}
-          name="unitsPerCarton"
-          kind="integer"
-          label={t("products.unitsPerCarton")}
-          isOptional
-        />
+        <ProductField control={control} name="unitsPerCarton" />
       </FieldRow>
       <FieldRow>
         <NumberField
@@ -58,13 +53,7 @@ export function NewProductDialog({
           label={t("products.basePrice")}
           isOptional
         />
-        <NumberField
-          control={control}
-          name="vatPct"
-          kind="decimal"
-          suffix="%"
-          label={t("products.vatRate")}
-        />
+        <ProductField control={control} name="vatPct" />
       </FieldRow>
     </FormDialog>
   );

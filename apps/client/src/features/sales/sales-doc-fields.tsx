@@ -10,7 +10,7 @@ import { useQuery } from "../../data/use-query";
 import { Fact } from "../../ui/fact";
 import { DateField } from "../../ui/form/date-field";
 import { FieldRow } from "../../ui/form/field";
-import { TextField } from "../../ui/form/text-field";
+import { NotesField } from "../../ui/form/notes-field";
 import type { DraftOf } from "../../ui/form/use-form";
 import { Caption } from "../../ui/text";
 import { StoreField } from "../stores/store-field";
@@ -90,16 +90,7 @@ export function SalesDocFormFields({
       ? t("sales.dueOnHint", { count: QUOTE_VALIDITY_DAYS })
       : store && t("sales.dueOnTermHint", { term: describePaymentTerm(store, t) });
 
-  const notesField = (
-    <TextField
-      control={control}
-      name="notes"
-      kind="multiline"
-      label={t("common.notes")}
-      hint={t("sales.notesHint")}
-      isOptional
-    />
-  );
+  const notesField = <NotesField control={control} name="notes" hint={t("sales.notesHint")} />;
   return (
     <>
       {kind === "invoice" && <MissingDetails store={store} />}

@@ -3,7 +3,6 @@ import { SALES_LIFECYCLES } from "@iom/core/lifecycles/sales-lifecycle";
 import { omitHidden } from "@iom/core/permissions";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { useCanCall, useCompany } from "../../data/member";
 import { useQuery } from "../../data/use-query";
 import { TextLink } from "../../navigation/link";
@@ -18,12 +17,11 @@ import { Table } from "../../ui/list/table";
 import { LoadingScreen } from "../../ui/loading-screen";
 import { Screen } from "../../ui/screen";
 import { Columns, Section } from "../../ui/section";
-import { Row } from "../../ui/stack";
-import { Text } from "../../ui/text";
 import { useFormatter } from "../../ui/use-formatter";
 import { HistorySection } from "../audit/record-history";
 import { BalanceFigure } from "../payments/invoice-settlement";
 import { PaymentsSection } from "../payments/payments-section";
+import { StoreSubtitle } from "../stores/store-subtitle";
 import { MarginAmount, useMarginNote } from "./margin-amount";
 import { SalesDocEditor } from "./sales-doc-editor";
 import { SalesDocLines } from "./sales-doc-lines";
@@ -108,14 +106,7 @@ function SalesDocView({ doc }: { doc: SalesDoc }): ReactNode {
   const { t } = useTranslation();
   const { dialog, ...actions } = useSalesDocActions(doc);
   const subtitle = (
-    <Row gap="md">
-      <Text color="textMuted" numberOfLines={1}>
-        {doc.storeName}
-      </Text>
-      <View>
-        <SalesDocStatus doc={doc} />
-      </View>
-    </Row>
+    <StoreSubtitle storeName={doc.storeName} status={<SalesDocStatus doc={doc} />} />
   );
   return (
     <Screen title={doc.number ?? t("sales.state.draft")} subtitle={subtitle} {...actions}>

@@ -4,8 +4,8 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { writes } from "../../data/writes";
 import { FieldRow } from "../../ui/form/field";
+import { PostalAddressFields } from "../../ui/form/postal-address-fields";
 import { SelectField } from "../../ui/form/select-field";
-import { CountryField } from "../../ui/form/standard-fields";
 import { TextField } from "../../ui/form/text-field";
 import type { ControlOf, DraftOf, Form } from "../../ui/form/use-form";
 import { useRecordForm, type SavedRecord } from "../../ui/form/use-record-form";
@@ -49,12 +49,7 @@ export function StoreAddressFields({ control }: StoreFieldsProps): ReactNode {
   return (
     <>
       <TextField control={control} name="name" label={t("common.name")} />
-      <TextField control={control} name="street" label={t("stores.street")} />
-      <FieldRow>
-        <TextField control={control} name="postalCode" kind="code" label={t("stores.postalCode")} />
-        <TextField control={control} name="city" label={t("stores.city")} />
-        <CountryField control={control} name="country" />
-      </FieldRow>
+      <PostalAddressFields control={control} />
     </>
   );
 }

@@ -8,6 +8,7 @@ import type { RouteProps } from "../../navigation/routes";
 import { useLeaveForm } from "../../navigation/use-leave-form";
 import { FieldRow } from "../../ui/form/field";
 import { FormScreen } from "../../ui/form/form-screen";
+import { NotesField } from "../../ui/form/notes-field";
 import { CountryField, CurrencyField } from "../../ui/form/standard-fields";
 import { TextField } from "../../ui/form/text-field";
 import { useRecordForm } from "../../ui/form/use-record-form";
@@ -54,13 +55,7 @@ function SupplierForm({ supplier }: { supplier?: Supplier }): ReactNode {
           label={t("common.email")}
           isOptional
         />
-        <TextField
-          control={control}
-          name="notes"
-          kind="multiline"
-          label={t("common.notes")}
-          isOptional
-        />
+        <NotesField control={control} name="notes" />
       </Section>
       {!supplier && (
         <Section title={t("suppliers.accounts.title")} isPadded>
