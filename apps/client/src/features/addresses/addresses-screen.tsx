@@ -3,8 +3,8 @@ import { useTranslation } from "react-i18next";
 import { MapPinIcon } from "../../ui/icons";
 import { List } from "../../ui/list/list";
 import { Screen } from "../../ui/screen";
-import { usePinEditing } from "./pin-dialog";
 import { PinStatus } from "./pin-status";
+import { usePinEditing } from "./use-pin-editing";
 
 export function AddressesScreen(): ReactNode {
   const { t } = useTranslation();

@@ -78,7 +78,7 @@ interface PinDialogProps {
   onClose: () => void;
 }
 
-function PinDialog({ storeId, onClose }: PinDialogProps): ReactNode {
+export function PinDialog({ storeId, onClose }: PinDialogProps): ReactNode {
   const { t } = useTranslation();
   const query = useSnapshot("getPlace", { storeId });
   const disabledReason = useDisabledReason("setPin");
@@ -117,18 +117,4 @@ function PinDialog({ storeId, onClose }: PinDialogProps): ReactNode {
       )}
     </Dialog>
   );
-}
-
-export interface PinEditing {
-  /** Null is the depot. */
-  open: (storeId: string | null) => void;
-  dialog: ReactNode;
-}
-
-export function usePinEditing(): PinEditing {
-  const [target, setTarget] = useState<{ storeId: string | null } | null>(null);
-  return {
-    open: (storeId) => setTarget({ storeId }),
-    dialog: target && <PinDialog {...target} onClose={() => setTarget(null)} />,
-  };
 }

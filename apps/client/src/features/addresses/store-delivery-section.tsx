@@ -6,8 +6,8 @@ import { useQuery } from "../../data/use-query";
 import { Fact } from "../../ui/fact";
 import { MapPinIcon } from "../../ui/icons";
 import { Section } from "../../ui/section";
-import { usePinEditing } from "./pin-dialog";
 import { PinStatus } from "./pin-status";
+import { usePinEditing } from "./use-pin-editing";
 
 export function StoreDeliverySection({ store }: { store: Store }): ReactNode {
   const { t } = useTranslation();

@@ -36,7 +36,7 @@ function EventSentence({ event, record }: Omit<EventRowProps, "timeText">): Reac
   );
 }
 
-/** One event as a sentence and its main fields. It unfolds to all of its changes. */
+/** One event as a sentence and its main fields. It expands to all of its changes. */
 export function EventRow({ event, timeText, record }: EventRowProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();

@@ -65,7 +65,7 @@ function HistoryList({ record, onLeave }: HistoryListProps): ReactNode {
   );
 }
 
-/** Folded at first, so that it adds no request to its page. */
+/** Collapsed at first, so that it adds no request to its page. */
 export function HistorySection(record: RecordKey): ReactNode {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);

@@ -17,7 +17,7 @@ import { BankAccountDialog } from "./account-dialog";
 import { CashFigures } from "./cash-figures";
 import { ConnectionSection } from "./connection-section";
 import { useBankConnection } from "./use-bank-connection";
-import { useStatementAction } from "./use-line-actions";
+import { useStatementAction } from "./use-statement-action";
 
 function useAccountColumns(): Column<BankAccount>[] {
   const { t } = useTranslation();

@@ -16,9 +16,10 @@ import { CashFigures } from "./cash-figures";
 import { CertainMatchesDialog } from "./certain-matches-dialog";
 import { OutageBanner } from "./connection-section";
 import { useBankConnection, type ConnectionControls } from "./use-bank-connection";
-import { useLineActions, useStatementAction } from "./use-line-actions";
+import { useLineActions } from "./use-line-actions";
 import { useLineColumns } from "./use-line-columns";
 import { useMatchText } from "./use-match-text";
+import { useStatementAction } from "./use-statement-action";
 
 interface LineListProps {
   hasAccounts: boolean;

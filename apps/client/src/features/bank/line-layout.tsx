@@ -9,10 +9,10 @@ import { Status } from "../../ui/status";
 import { Text } from "../../ui/text";
 import { useFormatter } from "../../ui/use-formatter";
 import { HistorySection } from "../audit/record-history";
+import { hasMatches } from "./has-matches";
 import { LineAmount } from "./line-amount";
 import { LineMatches } from "./line-matches";
 import { LineProof } from "./line-proof";
-import { hasMatches } from "./use-line-actions";
 
 const STATUS_TONES = { unmatched: "warning", matched: "success", set_aside: undefined } as const;
 

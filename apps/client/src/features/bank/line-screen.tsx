@@ -14,11 +14,12 @@ import { LoadingScreen } from "../../ui/loading-screen";
 import { Screen } from "../../ui/screen";
 import { Section } from "../../ui/section";
 import { useFormatter } from "../../ui/use-formatter";
+import { hasMatches } from "./has-matches";
 import { LineLayout } from "./line-layout";
 import { MatchParts } from "./match-parts";
 import { MatchSuggestions } from "./match-suggestions";
 import { useCostAction } from "./use-cost-action";
-import { hasMatches, useLineActions } from "./use-line-actions";
+import { useLineActions } from "./use-line-actions";
 import { useMatchForm } from "./use-match-form";
 import { useMatchText } from "./use-match-text";
 

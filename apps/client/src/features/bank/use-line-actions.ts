@@ -1,13 +1,12 @@
 import type { RequestOf } from "@iom/core/contract/api";
 import type { BankLine } from "@iom/core/contract/bank-lines";
-import { toDecimal } from "@iom/core/money/decimal";
 import { useTranslation } from "react-i18next";
 import { useDisabledReason } from "../../data/member";
 import { writes } from "../../data/writes";
-import { useOpenAction } from "../../navigation/use-open-action";
-import type { Action, OptionalAction } from "../../ui/action";
-import { ArchiveIcon, ArchiveRestoreIcon, FileUpIcon, Undo2Icon } from "../../ui/icons";
+import type { OptionalAction } from "../../ui/action";
+import { ArchiveIcon, ArchiveRestoreIcon, Undo2Icon } from "../../ui/icons";
 import { showWriteOutcome } from "../../ui/show-write-outcome";
+import { hasMatches } from "./has-matches";
 
 interface LineActions {
   confirmMatches: (lines: RequestOf<"confirmBankMatches">["lines"]) => Promise<void>;
@@ -15,10 +14,6 @@ interface LineActions {
   getSetAsideAction: (lines: readonly BankLine[]) => OptionalAction;
   getBringBackAction: (lines: readonly BankLine[]) => OptionalAction;
   getUndoAction: (line: BankLine) => OptionalAction;
-}
-
-export function hasMatches(line: BankLine): boolean {
-  return !toDecimal(line.unmatchedAmount).eq(line.amount);
 }
 
 function listIds(lines: readonly BankLine[], status: BankLine["status"]): string[] {
@@ -77,14 +72,4 @@ export function useLineActions(): LineActions {
       };
     },
   };
-}
-
-export function useStatementAction(): Action {
-  const { t } = useTranslation();
-  return useOpenAction({
-    label: t("bank.importStatement"),
-    icon: FileUpIcon,
-    to: { screen: "ImportStatement" },
-    endpoint: "importBankLines",
-  });
 }

@@ -7,8 +7,8 @@ import { Status } from "../../ui/status";
 import { Caption } from "../../ui/text";
 import { SPACE, type Tone } from "../../ui/theme";
 import { useFormatter } from "../../ui/use-formatter";
+import { hasMatches } from "./has-matches";
 import { LineAmount } from "./line-amount";
-import { hasMatches } from "./use-line-actions";
 import { useMatchText } from "./use-match-text";
 
 /** What the line is matched with, or else what is suggested and why. */

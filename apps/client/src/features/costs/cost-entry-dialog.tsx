@@ -1,7 +1,6 @@
 import { CostEntryFields, type CostEntry, type CostSheet } from "@iom/core/contract/costs";
 import { getMinorUnitDigits } from "@iom/core/money/currency";
-import { omitHidden } from "@iom/core/permissions";
-import { COST_TYPES, type CostType } from "@iom/core/rules/cost-sharing";
+import { COST_TYPES } from "@iom/core/rules/cost-sharing";
 import { useState, type ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -25,6 +24,7 @@ import { AttachmentField } from "../files/attachment-field";
 import { RateField } from "../rates/rate-field";
 import type { CostOwner } from "./cost-owner";
 import { CustomsSplits } from "./customs-splits";
+import { listEstimates, suggestType } from "./entry-defaults";
 import { SharingFields } from "./sharing-fields";
 
 type CostForm = Form<DraftOf<typeof CostEntryFields>>;
@@ -66,26 +66,6 @@ function AmountFields({ form }: { form: CostForm }): ReactNode {
       </FieldRow>
     </>
   );
-}
-
-/** The estimates that a new bill of `type` could replace. */
-function listEstimates(
-  sheet: CostSheet,
-  owner: CostOwner,
-  type: CostType | null | undefined,
-): CostEntry[] {
-  const entries = omitHidden(sheet.entries) ?? [];
-  return entries.filter(
-    (entry) => entry.isEstimate && entry.type === type && entry.containerId === owner.containerId,
-  );
-}
-
-/** A container's bills come in this order, so the next is likely the first that is missing. */
-function suggestType(sheet: CostSheet, { containerId }: CostOwner): CostType {
-  if (containerId === null) return "other";
-  const bills = (omitHidden(sheet.entries) ?? []).filter((entry) => !entry.isEstimate);
-  const isMissing = (type: CostType): boolean => bills.every((bill) => bill.type !== type);
-  return (["freight", "forwarder", "customs"] as const).find(isMissing) ?? "other";
 }
 
 export interface CostEntryDialogProps {

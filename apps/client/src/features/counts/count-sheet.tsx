@@ -63,7 +63,7 @@ function useDiscardAction(id: string): Action {
   };
 }
 
-/** It does not show the expected quantities, which would sway whoever counts. */
+/** It does not show the expected quantities, which would bias the count. */
 export function CountSheet({ count }: { count: StockCount }): ReactNode {
   const { t } = useTranslation();
   const history = useHistoryDialog({ kind: "stock_counts", recordId: count.id });
@@ -73,7 +73,7 @@ export function CountSheet({ count }: { count: StockCount }): ReactNode {
   const canCount = useDisabledReason("saveCountLine") === undefined;
   const [openLine, setOpenLine] = useState<CountLine>();
 
-  // The network may end at the next aisle.
+  // Cached in advance, because the device may go offline during the count.
   useEffect(
     () => schedulePrefetch(() => prefetchList("listCountLines", { stockCountId: count.id })),
     [count.id],

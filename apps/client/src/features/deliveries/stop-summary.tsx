@@ -21,10 +21,9 @@ interface StopSummaryProps {
 export function StopSummary({ stop, number, timeZone, children }: StopSummaryProps): ReactNode {
   const { t } = useTranslation();
   const { outcome, signerName } = stop;
-  const [time, plannedTime] = [
-    stop.endedAt ?? stop.liveEta ?? stop.plannedEta,
-    stop.plannedEta,
-  ].map((instant) => instant && toClockTime(instant, timeZone));
+  const bestKnownInstant = stop.endedAt ?? stop.liveEta ?? stop.plannedEta;
+  const time = bestKnownInstant && toClockTime(bestKnownInstant, timeZone);
+  const plannedTime = stop.plannedEta && toClockTime(stop.plannedEta, timeZone);
   const outcomeDetails = [
     outcome && t(`deliveries.outcome.${outcome}`),
     signerName && t("deliveries.signedBy", { name: signerName }),

@@ -14,7 +14,7 @@ import { Caption, Text } from "../../ui/text";
 import { createStyles, SPACE, TOUCH_TARGET } from "../../ui/theme";
 import { Touchable } from "../../ui/touchable";
 import { useFormatter } from "../../ui/use-formatter";
-import { findStageDate } from "./stage-dialog";
+import { findStageDate } from "./stage-dates";
 
 interface Step {
   label: string;

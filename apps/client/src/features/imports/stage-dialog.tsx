@@ -1,10 +1,7 @@
 import { importEndpoints, type Import } from "@iom/core/contract/imports";
-import type { CalendarDate } from "@iom/core/dates";
 import {
   importLifecycle,
   isStageReached,
-  OPEN_IMPORT_STATUSES,
-  type ImportStatus,
   type OpenImportStatus,
 } from "@iom/core/lifecycles/import-lifecycle";
 import type { ReactNode } from "react";
@@ -14,19 +11,9 @@ import { writes } from "../../data/writes";
 import { DateField } from "../../ui/form/date-field";
 import { FormDialog } from "../../ui/form/form-dialog";
 import { useForm } from "../../ui/form/use-form";
+import { findPreviousStage, findStageDate } from "./stage-dates";
 
 const StageFields = importEndpoints.correctImportStage.input.pick({ reachedOn: true });
-
-export function findStageDate({ stages }: Import, status: ImportStatus): CalendarDate | undefined {
-  return stages.find((stage) => stage.status === status)?.reachedOn;
-}
-
-/** The last stage before the current one that was not skipped. */
-function findPreviousStage(order: Import): OpenImportStatus | undefined {
-  return OPEN_IMPORT_STATUSES.filter(
-    (status) => status !== order.status && findStageDate(order, status),
-  ).at(-1);
-}
 
 interface StageDialogProps {
   order: Import;
@@ -53,15 +40,13 @@ export function StageDialog({ order, status, onClose }: StageDialogProps): React
   const returnAction = canReturn &&
     returnStatus !== undefined && {
       label: t(isCurrent ? "imports.cancelStage" : "imports.returnToStage"),
-      onPress: () =>
-        writes
-          .setImportStage({
-            id,
-            status: returnStatus,
-            reachedOn: findStageDate(order, returnStatus),
-          })
-          .then(onClose),
+      onPress: () => returnToStage(returnStatus),
     };
+
+  async function returnToStage(stage: OpenImportStatus): Promise<void> {
+    await writes.setImportStage({ id, status: stage, reachedOn: findStageDate(order, stage) });
+    onClose();
+  }
 
   function getHint(): string | undefined {
     if (isReached) return isCurrent ? undefined : t("imports.skippedHint");

@@ -11,7 +11,7 @@ import { Fact } from "../../ui/fact";
 import { LineEditor, type LineColumn } from "../../ui/form/line-editor";
 import type { Form } from "../../ui/form/use-form";
 import { Section } from "../../ui/section";
-import { DocFooter } from "../sales/sales-totals";
+import { DocFooter } from "../sales/doc-footer";
 import {
   CartonsCell,
   PriceCell,

@@ -83,11 +83,8 @@ export function PaymentDialog(props: PaymentDialogProps): ReactNode {
 
   const amount = SignedAmount.safeParse(useWatch({ control, name: "amount" })).data;
   const spreadAmount = useEffectEvent((typedAmount: DecimalString) => {
-    for (const [index, share] of spreadWholePayment(
-      typedAmount,
-      balances,
-      baseCurrency,
-    ).entries()) {
+    const shares = spreadWholePayment(typedAmount, balances, baseCurrency);
+    for (const [index, share] of shares.entries()) {
       form.setValue(`allocations.${index}.amount`, share);
     }
   });

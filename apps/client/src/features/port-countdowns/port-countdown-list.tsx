@@ -36,7 +36,7 @@ function CountdownRow({ countdown }: { countdown: PortCountdown }): ReactNode {
   );
 }
 
-/** The countdowns that no alert sums up: it ends with the arrival, and can be dismissed. */
+/** The countdowns that no alert shows. An alert ends with the arrival, and can be dismissed. */
 export function PortCountdownList(): ReactNode {
   const { t } = useTranslation();
   const { data: alerts = [] } = useQuery("listPortAlerts", {});

@@ -50,7 +50,7 @@ function getUnitKey(unit: string | null): string | number {
   return getFixedSize(unit) ?? toComparisonKey(unit ?? "").replace(/S$/, "");
 }
 
-/** Stock units in one priced unit. Null has the person asked. */
+/** Stock units in one priced unit. Null when the user must enter it. */
 function deriveUnitSize(unit: string | null, { printed, lastOrder }: LineFacts): number | null {
   const unitKey = getUnitKey(unit);
   const printedSize = unitKey === getUnitKey(printed.unit) ? printed.piecesPerUnit : null;

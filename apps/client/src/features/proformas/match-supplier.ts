@@ -50,8 +50,8 @@ export function matchSupplier(
   const byAccount = selectBest(byName.length > 0 ? byName : suppliers, ({ accounts }) =>
     Number(accounts.some((account) => account.accountNumber === accountNumber)),
   );
-  const [supplier, rival] = byAccount.length > 0 ? byAccount : byName;
-  if (supplier) return { supplier, isDoubtful: rival !== undefined };
+  const [supplier, secondMatch] = byAccount.length > 0 ? byAccount : byName;
+  if (supplier) return { supplier, isDoubtful: secondMatch !== undefined };
 
   const printedKey = toComparisonKey(printedName);
   const [similar] = selectBest(suppliers, ({ name }) => {

@@ -2,7 +2,7 @@ import { useCallback, useEffect, useState } from "react";
 import type { FieldPath } from "react-hook-form";
 import type { ReviewForm, ReviewValues } from "./review-values";
 
-/** Only this many lines are mounted, so that a long proforma is as fluid as a short one. */
+/** Only this many lines are mounted, so that render time does not grow with the proforma. */
 export const LINES_PER_PAGE = 20;
 
 type FieldName = FieldPath<ReviewValues>;

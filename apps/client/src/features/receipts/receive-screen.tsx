@@ -19,9 +19,9 @@ import { useFormatter } from "../../ui/use-formatter";
 import { OutstandingLotsLoader, type OutstandingLots } from "../imports/outstanding-lots";
 import { useLotLocation } from "../imports/use-lot-location";
 import { useCartonText } from "../products/use-carton-text";
+import { listDeliveredLots } from "./delivered-lots";
 
 const CONDITIONS = ["good", "damaged", "missing"] as const;
-const LAST_DATE = "9999-12-31";
 
 interface RemainderProps {
   control: ControlOf<typeof ReceiptFields>;
@@ -39,16 +39,6 @@ function Remainder({ control, lot, index }: RemainderProps): ReactNode {
       {formatter.formatNumber(remainder)}
     </Text>
   );
-}
-
-/** The lots in the containers that have arrived, or else in the one that is due first. */
-function listDeliveredLots({ order, lots }: OutstandingLots): readonly Lot[] {
-  const awaited = order.containers.filter(({ id }) => lots.some((lot) => lot.containerId === id));
-  const arrived = awaited.filter((container) => container.arrivedOn !== null);
-  const byEta = awaited.sort((a, b) => (a.eta ?? LAST_DATE).localeCompare(b.eta ?? LAST_DATE));
-  const delivered = arrived.length > 0 ? arrived : byEta.slice(0, 1);
-  if (delivered.length === 0) return lots;
-  return lots.filter((lot) => delivered.some(({ id }) => id === lot.containerId));
 }
 
 function ReceiveForm({ order, lots }: OutstandingLots): ReactNode {

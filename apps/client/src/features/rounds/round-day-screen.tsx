@@ -18,11 +18,12 @@ import { MapPinIcon, PlusIcon, TruckIcon } from "../../ui/icons";
 import { QueryPlaceholder } from "../../ui/query-placeholder";
 import { Screen } from "../../ui/screen";
 import { useFormatter } from "../../ui/use-formatter";
-import { usePinEditing } from "../addresses/pin-dialog";
+import { usePinEditing } from "../addresses/use-pin-editing";
 import { DayPicker } from "./day-picker";
 import { DepotBanner } from "./depot-banner";
+import { MapColumns } from "./map-columns";
 import { RoundDialog, type RoundValues } from "./round-dialog";
-import { MapColumns, RoundMap } from "./round-map";
+import { RoundMap } from "./round-map";
 import { RoundSummary } from "./round-summary";
 import { UnplannedStores } from "./unplanned-stores";
 

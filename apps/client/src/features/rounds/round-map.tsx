@@ -3,11 +3,9 @@ import type { MapTiles } from "@iom/core/contract/maps";
 import type { Round, UnplannedStore } from "@iom/core/contract/rounds";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import type { MapMarker } from "../../platform/map/map-props";
 import { MapView } from "../../platform/map/map-view";
-import { Stack } from "../../ui/stack";
-import { SPACE, useTheme } from "../../ui/theme";
+import { useTheme } from "../../ui/theme";
 import { OUTCOME_TONES } from "../deliveries/outcome-tones";
 
 interface RoundMapProps {
@@ -61,20 +59,5 @@ export function RoundMap({
       lines={lines}
       minSpan={0.02}
     />
-  );
-}
-
-/** The map beside the lists on wide screens, and above them on phones. */
-export function MapColumns({ map, children }: { map: ReactNode; children: ReactNode }): ReactNode {
-  const { isWide } = useTheme();
-  return (
-    <View style={{ flexDirection: isWide ? "row-reverse" : "column", gap: isWide ? 40 : SPACE.lg }}>
-      <Stack gap="xs" grow={isWide}>
-        {map}
-      </Stack>
-      <Stack gap={isWide ? "xxl" : "xl"} grow={isWide}>
-        {children}
-      </Stack>
-    </View>
   );
 }

@@ -20,7 +20,8 @@ import { LoadingScreen } from "../../ui/loading-screen";
 import { Screen } from "../../ui/screen";
 import { Section } from "../../ui/section";
 import { CreditLines, priceCreditDraft, type CreditForm } from "./credit-lines";
-import { DocFooter, TotalFacts } from "./sales-totals";
+import { DocFooter } from "./doc-footer";
+import { TotalFacts } from "./sales-totals";
 
 function CreditTotals({ form, invoice }: { form: CreditForm; invoice: Creditable }): ReactNode {
   const { baseCurrency } = useCompany();

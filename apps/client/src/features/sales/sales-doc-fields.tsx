@@ -14,12 +14,13 @@ import { NotesField } from "../../ui/form/notes-field";
 import type { DraftOf } from "../../ui/form/use-form";
 import { Caption } from "../../ui/text";
 import { StoreField } from "../stores/store-field";
+import { DocFooter } from "./doc-footer";
 import { MarginAmount, useMarginNote } from "./margin-amount";
 import { MissingDetails } from "./missing-details";
 import { estimateMargin, priceDraftLine } from "./price-draft-lines";
 import { SalesLineEditor } from "./sales-line-editor";
 import type { DraftKind } from "./sales-navigation";
-import { DocFooter, TotalFacts } from "./sales-totals";
+import { TotalFacts } from "./sales-totals";
 import { useOffers, type Offers, type SalesForm } from "./use-offers";
 
 const HEADER_MAX_WIDTH = 640;

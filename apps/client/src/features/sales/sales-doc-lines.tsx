@@ -11,8 +11,9 @@ import { Caption, Text } from "../../ui/text";
 import { useFormatter } from "../../ui/use-formatter";
 import { SettlementFacts } from "../payments/invoice-settlement";
 import { useCartonText } from "../products/use-carton-text";
+import { DocFooter } from "./doc-footer";
 import { MarginAmount } from "./margin-amount";
-import { DocFooter, TotalFacts } from "./sales-totals";
+import { TotalFacts } from "./sales-totals";
 import { UnitPrice } from "./unit-price";
 
 export function SalesDocLines({ doc }: { doc: SalesDoc }): ReactNode {

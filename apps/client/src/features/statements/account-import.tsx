@@ -22,7 +22,7 @@ import { useTheme } from "../../ui/theme";
 import { isOtherAccount, listPossibleAccounts } from "./match-account";
 import { StatementLines, StatementTotals } from "./statement-preview";
 
-const Destination = z.object({ bankAccountId: Id, newAccount: optional(BankAccountFields) });
+const DestinationFields = z.object({ bankAccountId: Id, newAccount: optional(BankAccountFields) });
 
 interface AccountImportProps extends ScreenProps {
   format: string;
@@ -42,7 +42,7 @@ export function AccountImport(props: AccountImportProps): ReactNode {
   const { baseCurrency } = useCompany();
   const [newId] = useState(randomUUID);
   const candidates = accounts.filter(({ currency }) => currency === (printedCurrency ?? currency));
-  const [suggestion, ...rivals] = listPossibleAccounts(candidates, accountNumber);
+  const [suggestion, ...otherMatches] = listPossibleAccounts(candidates, accountNumber);
   const blankAccount = {
     name: accountNumber
       ? t("statements.numberedAccount", { digits: accountNumber.slice(-4) })
@@ -52,9 +52,12 @@ export function AccountImport(props: AccountImportProps): ReactNode {
   };
 
   const form = useForm({
-    schema: Destination,
+    schema: DestinationFields,
     initialValues: suggestion
-      ? { bankAccountId: rivals.length === 0 && !suggestion.isConnected ? suggestion.id : null }
+      ? {
+          bankAccountId:
+            otherMatches.length === 0 && !suggestion.isConnected ? suggestion.id : null,
+        }
       : { bankAccountId: newId, newAccount: blankAccount },
     onSubmit: importLines,
   });
@@ -66,7 +69,7 @@ export function AccountImport(props: AccountImportProps): ReactNode {
   async function importLines({
     bankAccountId,
     newAccount,
-  }: z.output<typeof Destination>): Promise<void> {
+  }: z.output<typeof DestinationFields>): Promise<void> {
     if (newAccount && !account)
       await writes.createBankAccount({ ...newAccount, id: bankAccountId });
     // Not through the outbox, which returns no response: the file is still there to pick again.

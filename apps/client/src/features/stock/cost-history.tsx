@@ -9,7 +9,8 @@ import type { Column } from "../../ui/list/columns";
 import { PagedTable } from "../../ui/list/table";
 import { Section } from "../../ui/section";
 import { MoveCostDialog } from "./move-dialogs";
-import { getMoveSource, useMoveColumns } from "./use-move-table";
+import { getMoveSource } from "./move-source";
+import { useMoveColumns } from "./use-move-columns";
 
 const PAGE_SIZE = 5;
 

@@ -14,7 +14,7 @@ import { Stack } from "../../ui/stack";
 import { Text } from "../../ui/text";
 import { LinkPanel } from "../links/link-panel";
 import { QrCodeDialog } from "../links/qr-code-dialog";
-import { EmailLinkDialog } from "./store-link-dialogs";
+import { EmailLinkDialog } from "./email-link-dialog";
 
 function StoreLink({ store }: { store: Store }): ReactNode {
   const { t } = useTranslation();

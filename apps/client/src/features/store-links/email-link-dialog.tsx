@@ -4,12 +4,12 @@ import { useTranslation } from "react-i18next";
 import { writes } from "../../data/writes";
 import { StoreMailDialog } from "../stores/store-mail-dialog";
 
-interface StoreDialogProps {
+interface EmailLinkDialogProps {
   store: Store;
   onClose: () => void;
 }
 
-export function EmailLinkDialog({ store, onClose }: StoreDialogProps): ReactNode {
+export function EmailLinkDialog({ store, onClose }: EmailLinkDialogProps): ReactNode {
   const { t } = useTranslation();
   return (
     <StoreMailDialog

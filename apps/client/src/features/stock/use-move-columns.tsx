@@ -1,22 +1,8 @@
 import type { StockMove } from "@iom/core/contract/stock";
 import { useTranslation } from "react-i18next";
-import { toRecord, type Destination } from "../../navigation/routes";
 import type { Column } from "../../ui/list/columns";
 import { useFormatter } from "../../ui/use-formatter";
 import { Units } from "./units";
-
-/** The record that caused the move. */
-export function getMoveSource({
-  kind,
-  importId,
-  salesDocId,
-  stockCountId,
-}: StockMove): Destination | undefined {
-  if (importId) return toRecord("Import", importId);
-  if (stockCountId) return toRecord("StockCount", stockCountId);
-  if (salesDocId) return toRecord(kind === "credit" ? "CreditNote" : "Invoice", salesDocId);
-  return undefined;
-}
 
 /** The columns that every table of moves starts with. */
 export function useMoveColumns(): Column<StockMove>[] {
