@@ -38,3 +38,13 @@ test("a picker tells two voyages of one container number apart", async ({ page, 
   await expect(page.getByRole("button", { name: /^MSKU1234565.*4 Mar 2031$/ })).toBeVisible();
   await expect(page.getByRole("button", { name: /^MSKU1234565.*5 Aug 2031$/ })).toBeVisible();
 });
+
+test("a container created from a split warns of a wrong check digit", async ({ page, api }) => {
+  await page.goto(`/imports/${await addImport(api)}/split`);
+  await clickButton(page, /^Move to/);
+  await clickButton(page, "New container");
+
+  await getField(page, "Container number").fill("MSKU1234560");
+
+  await expect(page.getByText("The check digit does not match")).toBeVisible();
+});
