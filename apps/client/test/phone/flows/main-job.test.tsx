@@ -57,6 +57,13 @@ function denyCamera(alertAnswer: string) {
   });
 }
 
+/** React Native reports an error for each of these, and the test renderer does not. */
+function listStringsOutsideText(node): string[] {
+  if (typeof node === "string") return [node];
+  if (Array.isArray(node)) return node.flatMap(listStringsOutsideText);
+  return node.type === "Text" ? [] : listStringsOutsideText(node.children ?? []);
+}
+
 async function shareInvoice() {
   await screen.findByRole("heading", { name: "INV-0001" });
   await pressButton("More actions");
@@ -173,10 +180,7 @@ test("an invoice renders no string outside a Text", async () => {
   launchApp(`iom://invoices/${id}`);
   await screen.findByLabelText("Total");
 
-  const viewsWithStrings = screen.root.findAll(
-    (node) => node.type === "View" && node.children.some((child) => typeof child === "string"),
-  );
-  expect(viewsWithStrings.length).toBe(0);
+  expect(listStringsOutsideText(screen.toJSON())).toEqual([]);
 });
 
 test("a device that cannot share says so", async () => {
