@@ -1,6 +1,6 @@
 import type { InputOf } from "@iom/core/contract/api";
 import type { Context } from "../../context";
-import { lockCosts } from "../costs/value-receipts";
+import { lockCosts } from "../costs/cost-lock";
 import { findStoredFile } from "../files/stored-files";
 import { listMatches } from "./match-rows";
 import { refreshSupplierPayments } from "./match-supplier-payments";

@@ -5,7 +5,7 @@ import { canMatchKind, type MatchKind } from "@iom/core/rules/bank/match-targets
 import { sql } from "kysely";
 import type { Context } from "../../context";
 import { anyOf } from "../../db/any-of";
-import { lockCosts } from "../costs/value-receipts";
+import { lockCosts } from "../costs/cost-lock";
 import { lockPayments } from "../payments/record-payments";
 import { loadReferenceRates } from "../rates/load-reference-rates";
 import { lockInvoices } from "../sales/settle-invoices";

@@ -5,7 +5,7 @@ import type { Context } from "../../context";
 import { anyOf } from "../../db/any-of";
 import { runAsJob } from "../../jobs/company-scope";
 import { enqueueJobs, type Job } from "../../jobs/job";
-import { lockCosts } from "../costs/value-receipts";
+import { lockCosts } from "../costs/cost-lock";
 import { uploadFile } from "../files/stored-files";
 import { attachBankProof } from "./attach-proof";
 import { describeFailure } from "./credentials";

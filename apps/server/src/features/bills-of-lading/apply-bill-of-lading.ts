@@ -8,7 +8,7 @@ import { anyOf } from "../../db/any-of";
 import { updateRows } from "../../db/records";
 import type { Containers } from "../../db/schema.generated";
 import { recordEta } from "../containers/record-eta";
-import { lockCosts } from "../costs/value-receipts";
+import { lockCosts } from "../costs/cost-lock";
 import { findStoredFile } from "../files/stored-files";
 import { assignContainer } from "../imports/assign-container";
 import { recordStages } from "../imports/import-stages";

@@ -2,7 +2,7 @@ import type { InputOf } from "@iom/core/contract/api";
 import type { Saved } from "@iom/core/contract/fields";
 import { assertNotFuture, type Context } from "../../context";
 import { insertRecord, updateVersioned } from "../../db/records";
-import { lockCosts } from "../costs/value-receipts";
+import { lockCosts } from "../costs/cost-lock";
 import { assignContainer } from "../imports/assign-container";
 import { markImportsArrived } from "../imports/mark-imports-arrived";
 import { queueVesselTracking } from "../tracking/track-vessels";

@@ -10,7 +10,8 @@ import { insertRecord, updateVersioned } from "../../db/records";
 import type { CostEntries } from "../../db/schema.generated";
 import { assertNotMatched } from "../bank/matched-records";
 import { checkBill } from "./check-bill";
-import { lockCosts, revalueReceipts } from "./value-receipts";
+import { lockCosts } from "./cost-lock";
+import { revalueReceipts } from "./value-receipts";
 
 async function getEditableEntry(ctx: Context, id: string): Promise<Selectable<CostEntries>> {
   const entry = await ctx.db

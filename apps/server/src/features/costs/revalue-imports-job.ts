@@ -1,6 +1,7 @@
 import { runAsSystem } from "../../jobs/company-scope";
 import type { Job } from "../../jobs/job";
-import { lockCosts, revalueReceipts } from "./value-receipts";
+import { lockCosts } from "./cost-lock";
+import { revalueReceipts } from "./value-receipts";
 
 /** Enqueued by a migration that must correct stock values, which SQL alone cannot compute. */
 export const revalueImportsJob: Job<{ companyId: string; importIds: string[] }> = {

@@ -3,7 +3,6 @@ import { divideRounded, sumIfKnown, type Decimal } from "@iom/core/money/decimal
 import { computeLandedCosts } from "@iom/core/rules/landed-cost";
 import { STOCK_VALUE_SCALE } from "@iom/core/rules/stock-valuation";
 import type { Context } from "../../context";
-import { acquireLock } from "../../db/advisory-lock";
 import { anyOf } from "../../db/any-of";
 import { revalueStock, type MoveValue } from "../stock/revalue-stock";
 import { lockStock } from "../stock/stock-balances";
@@ -11,14 +10,6 @@ import { listReceivedImportIds, loadCostFacts, type CostScope } from "./load-cos
 
 export interface ReceiptLineValue extends MoveValue {
   qty: number;
-}
-
-/**
- * The first step of every write that can change a landed cost. Without it, a bill and a receipt
- * saved at the same moment would each miss the other.
- */
-export function lockCosts(ctx: Context): Promise<void> {
-  return acquireLock(ctx.db, `costs:${ctx.company.id}`);
 }
 
 /** The landed value of the good units of every receipt line of the imports. */

@@ -3,7 +3,7 @@ import { createFieldError } from "@iom/core/errors";
 import { LIMITS } from "@iom/core/limits";
 import { sql } from "kysely";
 import type { Context } from "../../context";
-import { committedOrderLines } from "../stock/stock-levels";
+import { committedOrderLines } from "../stock/reservations";
 import { lockOpenCount } from "./open-count";
 
 /** The units on hand at `instant`, less those that were by then picked but not invoiced. */

@@ -1,9 +1,15 @@
 import type { OutputOf } from "@iom/core/contract/api";
 import type { ExportedListName } from "@iom/core/contract/exports";
 import type { Page } from "@iom/core/contract/paging";
-import { listCashRows, type CashRow } from "./lists/cash-calendar";
-import { listDayRows, listStopRows, type StopRow } from "./lists/rounds";
-import { listTeamRows, type TeamRow } from "./lists/company";
+import {
+  listCashRows,
+  listDayRows,
+  listStopRows,
+  listTeamRows,
+  type CashRow,
+  type StopRow,
+  type TeamRow,
+} from "./nested-rows";
 
 /** The row of each list that is part of a larger response. */
 interface NestedItems {

@@ -11,7 +11,8 @@ import { applyLotMove, type LotMove, type MovableLot } from "@iom/core/rules/mov
 import type { Context } from "../../context";
 import { anyOf } from "../../db/any-of";
 import { updateRows } from "../../db/records";
-import { lockCosts, revalueReceipts } from "../costs/value-receipts";
+import { lockCosts } from "../costs/cost-lock";
+import { revalueReceipts } from "../costs/value-receipts";
 import { listLots } from "../receipts/list-lots";
 import { lockImportStatus } from "./import-stages";
 

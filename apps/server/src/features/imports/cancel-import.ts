@@ -2,7 +2,7 @@ import type { Saved } from "@iom/core/contract/fields";
 import { AppError } from "@iom/core/errors";
 import { importLifecycle } from "@iom/core/lifecycles/import-lifecycle";
 import type { Context } from "../../context";
-import { lockCosts } from "../costs/value-receipts";
+import { lockCosts } from "../costs/cost-lock";
 import { listLots } from "../receipts/list-lots";
 import { assignContainer } from "./assign-container";
 import { lockImportStatus, recordStage, setImportStatus } from "./import-stages";

@@ -14,7 +14,7 @@ import {
   markContainersArrived,
   markContainersUnderway,
 } from "../containers/mark-containers-arrived";
-import { lockCosts } from "../costs/value-receipts";
+import { lockCosts } from "../costs/cost-lock";
 import { listLots } from "../receipts/list-lots";
 
 interface Stage {

@@ -4,8 +4,7 @@ import type { ReviewedLine } from "@iom/core/contract/orders";
 import { AppError, createFieldError } from "@iom/core/errors";
 import { findShortage, findUnpricedLine } from "@iom/core/rules/store-orders";
 import { assertNotPast, type Context } from "../../context";
-import { lockAvailability } from "../stock/stock-levels";
-import { indexShortLines } from "./fulfil-orders";
+import { lockAvailability } from "../stock/reservations";
 import { announceOrders } from "./order-mail";
 import {
   applyOrderAction,
@@ -14,6 +13,7 @@ import {
   type LineChange,
   type StoredOrder,
 } from "./order-rows";
+import { indexShortLines } from "./short-lines";
 
 /** The orders with their reviewed quantities and prices. */
 function applyReview(

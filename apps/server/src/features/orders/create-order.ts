@@ -7,7 +7,7 @@ import { LIMITS } from "@iom/core/limits";
 import { findShortage, isSamePrice } from "@iom/core/rules/store-orders";
 import { assertNotPast, type Context } from "../../context";
 import { listStorePrices, type StorePrice } from "../pricing/store-prices";
-import { lockAvailability } from "../stock/stock-levels";
+import { lockAvailability } from "../stock/reservations";
 import { loadStoreContact, mailStores } from "../store-links/store-contacts";
 import { insertOrder, type NewOrderLine } from "./insert-order";
 import { composeOrderLetter } from "./order-mail";

@@ -10,7 +10,7 @@ import type { Context } from "../../context";
 import { fetchPage, getSortDirection } from "../../db/paging";
 import type { DB, StoreOrders } from "../../db/schema.generated";
 import { buildSearchCondition } from "../../db/search";
-import { readAvailability } from "../stock/stock-levels";
+import { readAvailability } from "../stock/reservations";
 import { loadRemainder } from "./order-remainder";
 import { addOrderLines, listProductIds, type StoredOrder } from "./order-rows";
 

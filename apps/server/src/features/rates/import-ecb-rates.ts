@@ -4,7 +4,7 @@ import { CURRENCIES } from "@iom/core/money/currency";
 import { parseEcbRates, type EcbDay } from "@iom/reader/rates/parse-ecb-rates";
 import { sql } from "kysely";
 import type { Context } from "../../context";
-import { lockCosts } from "../costs/value-receipts";
+import { lockCosts } from "../costs/cost-lock";
 import { revalueConversions } from "./revalue-conversions";
 
 /** Returns the dates that were new or had other rates, in order. */

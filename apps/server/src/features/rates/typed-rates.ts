@@ -1,7 +1,7 @@
 import type { InputOf } from "@iom/core/contract/api";
 import { AppError, createFieldError } from "@iom/core/errors";
 import { assertNotFuture, type Context } from "../../context";
-import { lockCosts } from "../costs/value-receipts";
+import { lockCosts } from "../costs/cost-lock";
 import { loadReferenceRates } from "./load-reference-rates";
 import { listConvertedBills, revalueConversions } from "./revalue-conversions";
 

@@ -4,7 +4,7 @@ import { getTranslator } from "@iom/core/locales/translator";
 import { sql } from "kysely";
 import type { Context } from "../../context";
 import { anyOf } from "../../db/any-of";
-import { lockAvailability } from "../stock/stock-levels";
+import { lockAvailability } from "../stock/reservations";
 import {
   loadStoreContacts,
   mailStores,

@@ -3,7 +3,8 @@ import { addDays, type CalendarDate } from "@iom/core/dates";
 import { PACE_WINDOW_DAYS } from "@iom/core/rules/restock";
 import { sql } from "kysely";
 import type { Context } from "../../context";
-import { awaitedLots, matchesProducts } from "../stock/stock-levels";
+import { matchesProducts } from "../stock/matches-products";
+import { awaitedLots } from "../stock/stock-levels";
 import { orderDate } from "../suppliers/lead-times";
 
 // Each query covers `productIds`, or else every product in one pass.

@@ -14,7 +14,7 @@ import type { Context } from "../../context";
 import { mapInTimeSlices } from "../../time-slices";
 import { isLowOnStock } from "../products/read-products";
 import { buildProductCondition } from "../products/select-products";
-import { sumReservedUnits } from "../stock/stock-levels";
+import { sumReservedUnits } from "../stock/reservations";
 import { loadLeadTimes } from "../suppliers/lead-times";
 import {
   listIncomingLots,

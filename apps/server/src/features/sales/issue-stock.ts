@@ -2,7 +2,7 @@ import { listUnique, sumIntegers } from "@iom/core/collections";
 import { AppError } from "@iom/core/errors";
 import type { Context } from "../../context";
 import { applyStockChanges, type MoveValues, type StockLine } from "../stock/move-stock";
-import { findOverbookedProduct, listReservations } from "../stock/stock-levels";
+import { findOverbookedProduct, listReservations } from "../stock/reservations";
 import { movesStock } from "./line-costs";
 import type { NewSalesLine } from "./sales-lines";
 

@@ -9,7 +9,12 @@ import { toComparisonKey } from "@iom/core/text";
 import { z } from "zod";
 import type { Context } from "../../context";
 import { lockAllRows, type RowChanges } from "../../db/records";
-import { saveSupplierRows, type AccountRow, type SupplierRow } from "../suppliers/create-supplier";
+import {
+  insertAccountRows,
+  saveSupplierRows,
+  type AccountRow,
+  type SupplierRow,
+} from "../suppliers/supplier-rows";
 import type { Importer, ImportPlan } from "./importer";
 import { mergeValues } from "./merge-values";
 import { createUniqueCheck, parseRows, requireFields } from "./parse-rows";
@@ -129,10 +134,8 @@ async function planRows(
   }
   return {
     steps: [
-      ...listChangeSteps(changes, (batch) => saveSupplierRows(ctx, batch, [])),
-      ...splitIntoSteps(newAccounts, (batch) =>
-        saveSupplierRows(ctx, { created: [], updated: [] }, batch),
-      ),
+      ...listChangeSteps(changes, (batch) => saveSupplierRows(ctx, batch)),
+      ...splitIntoSteps(newAccounts, (batch) => insertAccountRows(ctx, batch)),
     ],
   };
 }

@@ -5,7 +5,7 @@ import { getOrderableQty } from "@iom/core/rules/store-orders";
 import { sql } from "kysely";
 import type { LinkContext } from "../../context";
 import { listStorePrices } from "../pricing/store-prices";
-import { sumReservedUnits } from "../stock/stock-levels";
+import { sumReservedUnits } from "../stock/reservations";
 import { getLinkStoreId } from "./link-store";
 
 const RESTOCK_NOTICE_MS = 7 * DAY_MS;

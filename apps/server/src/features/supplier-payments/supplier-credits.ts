@@ -5,7 +5,8 @@ import { assertWholeMinorUnits } from "@iom/core/money/currency";
 import { computeNetLineAmounts } from "@iom/core/rules/goods-value";
 import type { Context } from "../../context";
 import { insertRecord, updateVersioned } from "../../db/records";
-import { lockCosts, revalueReceipts } from "../costs/value-receipts";
+import { lockCosts } from "../costs/cost-lock";
+import { revalueReceipts } from "../costs/value-receipts";
 import { getImportId, loadImportAccount } from "./import-account";
 
 /** Checks a credit once it is saved: with the others, it must leave no line below zero. */

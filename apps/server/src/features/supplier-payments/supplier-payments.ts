@@ -2,7 +2,7 @@ import type { InputOf } from "@iom/core/contract/api";
 import type { Saved } from "@iom/core/contract/fields";
 import type { Context } from "../../context";
 import { assertNotMatched } from "../bank/matched-records";
-import { lockCosts } from "../costs/value-receipts";
+import { lockCosts } from "../costs/cost-lock";
 import { findStoredFile } from "../files/stored-files";
 import { getImportId } from "./import-account";
 import {

@@ -8,7 +8,7 @@ import { runAsJob } from "../../jobs/company-scope";
 import { enqueueJob, type Job } from "../../jobs/job";
 import type { VesselTracker, Voyage } from "../../ports";
 import { recordEta } from "../containers/record-eta";
-import { lockCosts } from "../costs/value-receipts";
+import { lockCosts } from "../costs/cost-lock";
 import { isSameSeaPort } from "./sea-ports";
 
 const REPORT_TIMEOUT_MS = 10_000;

@@ -1,20 +1,4 @@
-import type { CashCalendar, CashItem } from "@iom/core/contract/cash-calendar";
-import type { CalendarDate } from "@iom/core/dates";
-import type { DecimalString } from "@iom/core/money/decimal";
 import type { ColumnsByList } from "../list-declaration";
-
-/** An item that is not counted has no week. */
-export interface CashRow extends CashItem {
-  startsOn?: CalendarDate;
-  closingBalance?: DecimalString;
-}
-
-export function listCashRows({ weeks, uncountedItems }: CashCalendar): CashRow[] {
-  const countedRows = weeks.flatMap(({ startsOn, closingBalance, items }) =>
-    items.map((item) => ({ ...item, startsOn, closingBalance })),
-  );
-  return [...countedRows, ...uncountedItems];
-}
 
 export const cashCalendarColumns = {
   getCashCalendar: [

@@ -1,24 +1,6 @@
-import type { OutputOf } from "@iom/core/contract/api";
-import type { TeamMember } from "@iom/core/contract/team";
 import { describeAccess } from "@iom/core/locales/describe-access";
 import { exportFiles } from "@iom/core/locales/export-files";
 import type { ColumnsByList } from "../list-declaration";
-
-export interface TeamRow extends TeamMember {
-  status: "joined" | "invited" | "expired";
-  joinedAt?: string;
-  expiresAt?: string;
-}
-
-export function listTeamRows({ members, invitations }: OutputOf<"getTeam">): TeamRow[] {
-  return [
-    ...members.map((member): TeamRow => ({ ...member, status: "joined" })),
-    ...invitations.map((invitation): TeamRow => ({
-      ...invitation,
-      status: invitation.isExpired ? "expired" : "invited",
-    })),
-  ];
-}
 
 export const companyColumns = {
   getTeam: [

@@ -1,22 +1,5 @@
-import type { OutputOf } from "@iom/core/contract/api";
-import type { Round, Stop } from "@iom/core/contract/rounds";
 import type { ColumnsByList, ListColumn } from "../list-declaration";
-
-type StoreFields = Pick<Stop, "name" | "address" | "cartonCount" | "orders">;
-
-/** A store that waits for a round has none of a stop's fields. */
-export interface StopRow extends StoreFields, Partial<Omit<Stop, keyof StoreFields>> {
-  round?: Round;
-  stopNumber?: number;
-}
-
-export function listStopRows(round: Round): StopRow[] {
-  return round.stops.map((stop, index) => ({ ...stop, round, stopNumber: index + 1 }));
-}
-
-export function listDayRows({ rounds, unplannedStores }: OutputOf<"getRoundDay">): StopRow[] {
-  return [...rounds.flatMap(listStopRows), ...unplannedStores];
-}
+import type { StopRow } from "../nested-rows";
 
 const STOP_COLUMNS: ListColumn<StopRow, unknown>[] = [
   { field: "round", heading: "date", type: "date", getCell: ({ round }) => round?.date ?? null },
