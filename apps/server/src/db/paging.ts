@@ -24,6 +24,12 @@ export async function fetchPage<Tables, Table extends keyof Tables, Row>(
   return { items: rows.slice(0, limit), nextOffset: rows.length > limit ? offset + limit : null };
 }
 
+/** A page of a list that is computed in memory. */
+export function slicePage<Item>(items: readonly Item[], { offset, limit }: PageRange): Page<Item> {
+  const end = offset + limit;
+  return { items: items.slice(offset, end), nextOffset: items.length > end ? end : null };
+}
+
 /** The sort key "latest" always puts the newest record first. */
 export function getSortDirection(query: PageQuery & { sort: string }): PageQuery["direction"] {
   return query.sort === "latest" ? "desc" : query.direction;

@@ -6,6 +6,7 @@ import { accounting } from "@iom/core/locales/accounting";
 import { getMinorUnitDigits, type Currency } from "@iom/core/money/currency";
 import { maxDecimal, toDecimal, ZERO, type Decimal } from "@iom/core/money/decimal";
 import { LEDGER_ACCOUNT_NUMBERS } from "@iom/core/rules/ledger-accounts";
+import { getSiren } from "@iom/core/rules/legal-identifiers";
 import { toLetterCode } from "@iom/core/text";
 import type { Context } from "../../context";
 import { readBatches } from "../../db/cursor";
@@ -52,7 +53,6 @@ const ENTRY_LABELS = {
   reversal: "Annulation",
 };
 
-const SIREN_LENGTH = 9;
 const STORE_NUMBER_DIGITS = 5;
 
 const formatter = new Formatter("fr");
@@ -111,7 +111,7 @@ async function* writeJournal(ctx: Context, period: Period): AsyncGenerator<strin
 
 export async function exportJournal(ctx: Context, period: Period): Promise<StreamedFile> {
   const { siret } = await ctx.db.selectFrom("companies").select("siret").executeTakeFirstOrThrow();
-  const siren = siret?.slice(0, SIREN_LENGTH) ?? "";
+  const siren = getSiren(siret ?? "");
   return {
     name: `${siren}FEC${formatDate(period.to)}.txt`,
     contentType: "text/plain",

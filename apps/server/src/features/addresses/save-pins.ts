@@ -2,7 +2,7 @@ import type { Pin } from "@iom/core/contract/addresses";
 import type { InputOf } from "@iom/core/contract/api";
 import { parseAddressLine, type PostalAddress } from "@iom/core/rules/postal-address";
 import type { Context } from "../../context";
-import { assertExists, updateRows } from "../../db/records";
+import { assertExists, updateRecord, updateRows } from "../../db/records";
 import { runAsJob } from "../../jobs/company-scope";
 import type { Job } from "../../jobs/job";
 import { mapInTimeSlices } from "../../time-slices";
@@ -16,11 +16,12 @@ function toPinColumns(pin: Pin | null): PinColumns {
 
 async function saveDepotPin(ctx: Context, pin: Pin | null): Promise<void> {
   const { lat, lng, pinPrecision } = toPinColumns(pin);
-  await ctx.db
-    .updateTable("companies")
-    .set({ depotLat: lat, depotLng: lng, depotPinPrecision: pinPrecision })
-    .where("id", "=", ctx.company.id)
-    .execute();
+  await updateRecord(ctx, "companies", {
+    id: ctx.company.id,
+    depotLat: lat,
+    depotLng: lng,
+    depotPinPrecision: pinPrecision,
+  });
   await rescheduleRounds(ctx);
 }
 

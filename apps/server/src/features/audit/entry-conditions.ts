@@ -1,9 +1,10 @@
 import { JOB_ACTORS, type ActivityFilters } from "@iom/core/contract/audit";
-import { addDays, type CalendarDate } from "@iom/core/dates";
+import { addDays } from "@iom/core/dates";
 import { LINK_KINDS } from "@iom/core/links";
 import { hasPermissions } from "@iom/core/permissions";
 import { sql, type Expression } from "kysely";
 import type { Context } from "../../context";
+import { toInstant } from "../../db/to-instant";
 import { listShownColumns, REWRITTEN_TABLE_NAMES, SHOWN_TABLES } from "./audited-tables";
 
 /** A condition on the columns of `audit_entries`. */
@@ -72,12 +73,9 @@ export function buildEventCondition(
   ctx: Context,
   { actor, from, to }: Partial<ActivityFilters>,
 ): Condition {
-  const getDayStart = (date: CalendarDate): Expression<Date> =>
-    sql`(${date}::timestamp at time zone ${ctx.company.timeZone})`;
-
   const conditions: Condition[] = [];
   if (actor) conditions.push(buildActorCondition(actor));
-  if (from) conditions.push(sql`at >= ${getDayStart(from)}`);
-  if (to) conditions.push(sql`at < ${getDayStart(addDays(to, 1))}`);
+  if (from) conditions.push(sql`at >= ${toInstant(ctx, from, "00:00")}`);
+  if (to) conditions.push(sql`at < ${toInstant(ctx, addDays(to, 1), "00:00")}`);
   return joinConditions(conditions);
 }

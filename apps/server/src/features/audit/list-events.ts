@@ -10,6 +10,7 @@ import type { Page } from "@iom/core/contract/paging";
 import type { Language } from "@iom/core/language";
 import { sql } from "kysely";
 import type { Context } from "../../context";
+import { slicePage } from "../../db/paging";
 import { listReferences, SHOWN_TABLES, type RowKey } from "./audited-tables";
 import { findActorKey } from "./describe-actor";
 import { describeChange } from "./describe-change";
@@ -81,18 +82,15 @@ export async function listChanges(
   ctx: Context,
   query: InputOf<"listActivityChanges"> & { recordId?: string },
 ): Promise<Page<AuditChange>> {
-  const { eventId, recordId, language, offset, limit } = query;
+  const { eventId, recordId, language, offset } = query;
   const condition = recordId ? buildRecordCondition(await listRecordIds(ctx, recordId)) : sql`true`;
   const entries = mergeEntries(await listEventEntries(ctx, eventId, condition));
 
-  const end = offset + limit;
-  const pageEntries = sortByImportance(entries, ctx.actor.permissions).slice(offset, end);
-  const reader = await createLogReader(ctx, language, pageEntries.flatMap(listCitedRows));
-  return {
-    items: pageEntries.map((entry, index) => ({
-      ...describeChange(entry, reader),
-      id: String(offset + index),
-    })),
-    nextOffset: entries.length > end ? end : null,
-  };
+  const page = slicePage(sortByImportance(entries, ctx.actor.permissions), query);
+  const reader = await createLogReader(ctx, language, page.items.flatMap(listCitedRows));
+  const items = page.items.map((entry, index) => ({
+    ...describeChange(entry, reader),
+    id: String(offset + index),
+  }));
+  return { ...page, items };
 }

@@ -1,5 +1,6 @@
 import type { InputOf } from "@iom/core/contract/api";
 import type { Context } from "../../context";
+import { updateRecord } from "../../db/records";
 import { lockCosts } from "../costs/cost-lock";
 import { findStoredFile } from "../files/stored-files";
 import { listMatches } from "./match-rows";
@@ -11,11 +12,6 @@ export async function attachBankProof(
 ): Promise<void> {
   await findStoredFile(ctx, fileKey, "proof");
   await lockCosts(ctx);
-  await ctx.db
-    .updateTable("bankLines")
-    .set({ proofFileKey: fileKey, proofDownloadStatus: null })
-    .where("id", "=", id)
-    .returning("id")
-    .executeTakeFirstOrThrow();
+  await updateRecord(ctx, "bankLines", { id, proofFileKey: fileKey, proofDownloadStatus: null });
   await refreshSupplierPayments(ctx, await listMatches(ctx, "bankLineId", [id]));
 }

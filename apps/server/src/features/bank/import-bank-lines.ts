@@ -1,4 +1,4 @@
-import { groupBy } from "@iom/core/collections";
+import { groupBy, listUnique } from "@iom/core/collections";
 import type { OutputOf } from "@iom/core/contract/api";
 import type { BankLineFields } from "@iom/core/contract/bank-accounts";
 import { AppError } from "@iom/core/errors";
@@ -62,7 +62,7 @@ export async function importBankLines(
     .select(["externalId as id", "date", "amount", "reference", "counterparty"])
     .select((eb) => eb.fn.coalesce("proofProvider", "statementFormat").as("source"))
     .where("bankAccountId", "=", bankAccountId)
-    .where("date", "=", anyOf([...new Set(lines.map((line) => line.date))]))
+    .where("date", "=", anyOf(listUnique(lines.map((line) => line.date))))
     .execute();
   const newLines = await findNewLines(incomingLines, storedLines);
 

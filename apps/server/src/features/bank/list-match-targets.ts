@@ -5,6 +5,7 @@ import { toDecimal, type Decimal } from "@iom/core/money/decimal";
 import { isDebit } from "@iom/core/rules/bank/transfer";
 import { toComparisonKey } from "@iom/core/text";
 import type { Context } from "../../context";
+import { slicePage } from "../../db/paging";
 import { loadOpenTargets, type Target } from "./load-targets";
 import { selectLines, type LineRow } from "./select-lines";
 
@@ -42,9 +43,6 @@ export async function listMatchTargets(
     }))
     .sort((a, b) => a.rank - b.rank || a.distance.cmp(b.distance));
 
-  const end = offset + limit;
-  return {
-    items: results.slice(offset, end).map((result) => result.target),
-    nextOffset: results.length > end ? end : null,
-  };
+  const targets = results.map((result) => result.target);
+  return slicePage(targets, { offset, limit });
 }

@@ -1,4 +1,4 @@
-import { indexById } from "@iom/core/collections";
+import { indexById, listUnique } from "@iom/core/collections";
 import type { MatchTarget } from "@iom/core/contract/bank-lines";
 import { addDays, type CalendarDate } from "@iom/core/dates";
 import { toMoneyString, type Currency } from "@iom/core/money/currency";
@@ -72,7 +72,7 @@ export async function loadCitedTargets(
   ctx: Context,
   citations: readonly { kind: MatchKind; targetId: string }[],
 ): Promise<Map<string, Target>> {
-  const kinds = [...new Set(citations.map((citation) => citation.kind))];
+  const kinds = listUnique(citations.map((citation) => citation.kind));
   const ids = citations.map((citation) => citation.targetId);
   return indexById(await loadTargets(ctx, kinds, { ids }));
 }
@@ -93,7 +93,7 @@ export async function loadOpenTargets(
     to: addDays(lastDate, PAYMENT_WINDOW_DAYS),
   });
   const openTargets = targets.filter((target) => toDecimal(target.balance).gt(0));
-  const currencies = [...new Set(openTargets.map((target) => target.currency))];
+  const currencies = listUnique(openTargets.map((target) => target.currency));
   const requests = currencies.map((currency) => ({ currency, date: ctx.today }));
   const findRate = await loadReferenceRates(ctx, requests);
   for (const target of openTargets) {

@@ -7,26 +7,16 @@ import type { Context } from "../../context";
 import { anyOf } from "../../db/any-of";
 import { updateRows } from "../../db/records";
 import type { Containers } from "../../db/schema.generated";
+import { listImportContainers } from "../containers/read-containers";
 import { recordEta } from "../containers/record-eta";
 import { lockCosts } from "../costs/cost-lock";
 import { findStoredFile } from "../files/stored-files";
 import { assignContainer } from "../imports/assign-container";
 import { recordStages } from "../imports/import-stages";
 import { queueVesselTracking } from "../tracking/track-vessels";
-import { matchContainers, type KnownContainer } from "./match-containers";
+import { matchContainers } from "./match-containers";
 
 type BillOfLading = InputOf<"applyBillOfLading">;
-
-function listImportContainers(ctx: Context, importId: string): Promise<KnownContainer[]> {
-  return ctx.db
-    .selectFrom("lots")
-    .innerJoin("importLines", "importLines.id", "importLineId")
-    .innerJoin("containers", "containers.id", "containerId")
-    .select(["containers.id", "number"])
-    .distinct()
-    .where("importId", "=", importId)
-    .execute();
-}
 
 /** A blank field keeps the container's value: an arrival notice prints less than a bill of lading. */
 function toVoyageChanges(bill: BillOfLading): Updateable<Containers> {

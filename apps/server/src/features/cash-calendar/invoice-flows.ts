@@ -7,7 +7,7 @@ import type { CashFlow, Period } from "@iom/core/rules/cash-calendar";
 import { sql } from "kysely";
 import type { Context } from "../../context";
 import { getReceivables } from "../payments/receivables";
-import { isOpenInvoice } from "../sales/list-sales-docs";
+import { isUnpaidInvoice } from "../sales/invoice-conditions";
 
 const INVOICES_PER_WEEK = 20;
 
@@ -28,7 +28,7 @@ async function listLargestInvoices(
 ): Promise<DueInvoice[]> {
   const startDates = periods.map((period) => period.startsOn);
   const endDates = periods.map((period) => period.endsOn);
-  const isDue = sql`${isOpenInvoice} and balance > 0 and due_on between starts_on and ends_on`;
+  const isDue = sql`${isUnpaidInvoice} and due_on between starts_on and ends_on`;
   const { rows } = await sql<DueInvoice>`
     with weeks as materialized (
       select *, (select sum(balance) from sales_docs where ${isDue}) as week_total

@@ -3,7 +3,7 @@ import { MentionsByLanguage, type Company } from "@iom/core/contract/company";
 import { AppError } from "@iom/core/errors";
 import { sql } from "kysely";
 import type { Context } from "../../context";
-import { updateVersioned } from "../../db/records";
+import { updateRecord, updateVersioned } from "../../db/records";
 import { assertPrintableLogo } from "../../pdf/logo";
 import { getDepot } from "../addresses/read-places";
 import { locateDepot } from "../addresses/save-pins";
@@ -53,9 +53,5 @@ export async function dismissChecklist(
   ctx: Context,
   { isDismissed }: InputOf<"dismissChecklist">,
 ): Promise<void> {
-  await ctx.db
-    .updateTable("companies")
-    .set({ isChecklistDismissed: isDismissed })
-    .where("id", "=", ctx.company.id)
-    .execute();
+  await updateRecord(ctx, "companies", { id: ctx.company.id, isChecklistDismissed: isDismissed });
 }

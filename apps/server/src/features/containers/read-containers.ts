@@ -6,6 +6,7 @@ import {
   type ContainerOrder,
   type ContainerSummary,
 } from "@iom/core/contract/containers";
+import type { Import } from "@iom/core/contract/imports";
 import type { Page } from "@iom/core/contract/paging";
 import { addDays } from "@iom/core/dates";
 import { sumDecimals } from "@iom/core/money/decimal";
@@ -40,7 +41,9 @@ export async function listContainers(
   return fetchPage(containers, query);
 }
 
-async function listOrders(ctx: Context, containerId: string): Promise<ContainerOrder[]> {
+const importQty = sql<number>`(select sum(qty) from import_lines line where line.import_id = imports.id)`;
+
+async function listContainerOrders(ctx: Context, containerId: string): Promise<ContainerOrder[]> {
   const lots = await ctx.db
     .selectFrom("lots")
     .innerJoin("importLines", "importLines.id", "lots.importLineId")
@@ -48,11 +51,7 @@ async function listOrders(ctx: Context, containerId: string): Promise<ContainerO
     .innerJoin("suppliers", "suppliers.id", "imports.supplierId")
     .select(["imports.id", "ref", "status", "suppliers.name as supplierName"])
     .select(["lots.qty", "unitsPerCarton", "cartonCm3"])
-    .select(
-      sql<number>`(select sum(qty) from import_lines line where line.import_id = imports.id)`.as(
-        "importQty",
-      ),
-    )
+    .select(importQty.as("importQty"))
     .where("containerId", "=", containerId)
     .orderBy("imports.seq")
     .execute();
@@ -72,5 +71,22 @@ export async function getContainer(ctx: Context, id: string): Promise<Container>
     .select(selectStoredFile("billOfLadingFileKey").as("billOfLadingFile"))
     .where("id", "=", id)
     .executeTakeFirstOrThrow();
-  return { ...container, orders: await listOrders(ctx, id) };
+  return { ...container, orders: await listContainerOrders(ctx, id) };
+}
+
+export function listImportContainers(
+  ctx: Context,
+  importId: string,
+): Promise<Import["containers"]> {
+  const containerIds = ctx.db
+    .selectFrom("lots")
+    .innerJoin("importLines", "importLines.id", "importLineId")
+    .select("containerId")
+    .where("importId", "=", importId);
+  return ctx.db
+    .selectFrom("containers")
+    .selectAll()
+    .where("id", "in", containerIds)
+    .orderBy("createdAt")
+    .execute();
 }

@@ -1,6 +1,7 @@
 import { AppError } from "@iom/core/errors";
 import { sql } from "kysely";
 import type { Context } from "../../context";
+import { updateRecord } from "../../db/records";
 import { moveStock } from "../stock/move-stock";
 import { lockOpenCount } from "./open-count";
 
@@ -19,9 +20,5 @@ export async function postStockCount(ctx: Context, id: string): Promise<void> {
     const isBelowZero = error instanceof AppError && error.code === "insufficient_stock";
     throw isBelowZero ? new AppError("recount_needed", error.params) : error;
   }
-  await ctx.db
-    .updateTable("stockCounts")
-    .set({ postedOn: ctx.today })
-    .where("id", "=", id)
-    .execute();
+  await updateRecord(ctx, "stockCounts", { id, postedOn: ctx.today });
 }

@@ -3,6 +3,7 @@ import type { Saved } from "@iom/core/contract/fields";
 import type { CalendarDate } from "@iom/core/dates";
 import { sql } from "kysely";
 import type { Context } from "../../context";
+import { updateRecord } from "../../db/records";
 
 /** The latest date that an alert has announced for a container. */
 export const announcedEta = sql<CalendarDate>`(
@@ -36,10 +37,5 @@ export async function listPortAlerts(ctx: Context): Promise<PortAlert[]> {
 }
 
 export function dismissPortAlert(ctx: Context, id: string): Promise<Saved> {
-  return ctx.db
-    .updateTable("portAlerts")
-    .set({ isDismissed: true })
-    .where("id", "=", id)
-    .returning("id")
-    .executeTakeFirstOrThrow();
+  return updateRecord(ctx, "portAlerts", { id, isDismissed: true });
 }

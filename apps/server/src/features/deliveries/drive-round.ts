@@ -5,11 +5,12 @@ import { DAY_MS } from "@iom/core/dates";
 import { AppError } from "@iom/core/errors";
 import { needsSignature } from "@iom/core/lifecycles/round-lifecycle";
 import type { LinkContext } from "../../context";
+import { updateRecord } from "../../db/records";
+import { getLinkRoundId } from "../links/link-subject";
 import { recordDelivery, returnUndelivered } from "../orders/fulfil-orders";
 import { lockOrders } from "../orders/order-rows";
 import { endRound, startRound } from "../rounds/advance-round";
 import { listOrderIds, loadRound, lockRound } from "../rounds/load-rounds";
-import { getRoundId } from "./link-round";
 import { storeSignature } from "./signature-file";
 
 /** A device's clock is believed from `earliestMs` to now. Outside that, it is wrong. */
@@ -19,14 +20,14 @@ function resolveDeviceTime(ctx: LinkContext, timestamp: string, earliestMs: numb
 }
 
 export async function getDriverRound(ctx: LinkContext): Promise<DriverRound> {
-  return { ...(await loadRound(ctx, getRoundId(ctx))), timeZone: ctx.company.timeZone };
+  return { ...(await loadRound(ctx, getLinkRoundId(ctx))), timeZone: ctx.company.timeZone };
 }
 
 export async function startLinkRound(
   ctx: LinkContext,
   { startedAt }: InputOf<"startRound">,
 ): Promise<Saved> {
-  const { id, status, departsAt } = await loadRound(ctx, getRoundId(ctx));
+  const { id, status, departsAt } = await loadRound(ctx, getLinkRoundId(ctx));
   // The same link may be open in the browser and in the app.
   if (status === "active") return { id };
   return startRound(ctx, id, resolveDeviceTime(ctx, startedAt, Date.parse(departsAt) - DAY_MS));
@@ -34,7 +35,7 @@ export async function startLinkRound(
 
 export async function endStop(ctx: LinkContext, report: InputOf<"endStop">): Promise<Saved> {
   const { stopId, outcome, signerName, signature, driverNote, lines } = report;
-  const round = await lockRound(ctx, getRoundId(ctx), "drive");
+  const round = await lockRound(ctx, getLinkRoundId(ctx), "drive");
   const stop = round.stops.find(({ id }) => id === stopId);
   if (!stop) throw new AppError("not_found");
   const isLate = stop.outcome === "skipped";
@@ -49,11 +50,7 @@ export async function endStop(ctx: LinkContext, report: InputOf<"endStop">): Pro
 
   const proof = isSigned && { signerName, signatureFileKey: await storeSignature(ctx, signature) };
   const endedAt = resolveDeviceTime(ctx, report.endedAt, Number(round.startedAt));
-  await ctx.db
-    .updateTable("stops")
-    .set({ ...proof, outcome, endedAt, driverNote })
-    .where("id", "=", stopId)
-    .execute();
+  await updateRecord(ctx, "stops", { id: stopId, ...proof, outcome, endedAt, driverNote });
 
   const isLastStop = round.stops.every((other) => other === stop || other.outcome !== null);
   if (isLastStop && !isLate) await endRound(ctx, round);

@@ -3,12 +3,12 @@ import type { PickList } from "@iom/core/contract/deliveries";
 import type { Saved } from "@iom/core/contract/fields";
 import { AppError } from "@iom/core/errors";
 import type { LinkContext } from "../../context";
+import { getLinkRoundId } from "../links/link-subject";
 import { recordPick } from "../orders/fulfil-orders";
 import { listOrderIds, loadRound, lockRound } from "../rounds/load-rounds";
-import { getRoundId } from "./link-round";
 
 export async function getPickList(ctx: LinkContext): Promise<PickList> {
-  const round = await loadRound(ctx, getRoundId(ctx));
+  const round = await loadRound(ctx, getLinkRoundId(ctx));
   const orders = round.stops
     .map((stop, index) =>
       stop.orders.map((order) => ({ ...order, storeName: stop.name, stopNumber: index + 1 })),
@@ -22,7 +22,7 @@ export async function validatePick(
   ctx: LinkContext,
   { orderId, lines }: InputOf<"validatePick">,
 ): Promise<Saved> {
-  const round = await lockRound(ctx, getRoundId(ctx), "pick");
+  const round = await lockRound(ctx, getLinkRoundId(ctx), "pick");
   if (!listOrderIds(round.stops).includes(orderId)) throw new AppError("not_found");
   await recordPick(ctx, orderId, lines);
   return { id: orderId };

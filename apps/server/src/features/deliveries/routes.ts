@@ -1,23 +1,12 @@
 import type { deliveryEndpoints } from "@iom/core/contract/deliveries";
-import type { LinkContext } from "../../context";
 import type { Routes } from "../../http/handler";
+import { getLinkRoundId } from "../links/link-subject";
 import { savePosition } from "../rounds/advance-round";
-import { getLinkStoreId } from "../store-portal/link-store";
+import { assertOwnOrder } from "../store-portal/portal-orders";
 import { endStop, getDriverRound, startLinkRound } from "./drive-round";
 import { getDelivery } from "./get-delivery";
-import { getRoundId } from "./link-round";
 import { getPickList, validatePick } from "./pick-orders";
 import { printDeliveryNote } from "./print-delivery-note";
-
-/** Another store's order is `not_found`. */
-async function assertOwnOrder(ctx: LinkContext, orderId: string): Promise<void> {
-  await ctx.db
-    .selectFrom("storeOrders")
-    .select("id")
-    .where("id", "=", orderId)
-    .where("storeId", "=", getLinkStoreId(ctx))
-    .executeTakeFirstOrThrow();
-}
 
 export const deliveryRoutes: Routes<typeof deliveryEndpoints> = {
   getPickList,
@@ -25,7 +14,7 @@ export const deliveryRoutes: Routes<typeof deliveryEndpoints> = {
   getDriverRound,
   startRound: startLinkRound,
   endStop,
-  reportPosition: (ctx, { position }) => savePosition(ctx, getRoundId(ctx), position),
+  reportPosition: (ctx, { position }) => savePosition(ctx, getLinkRoundId(ctx), position),
   async getStoreDelivery(ctx, { orderId }) {
     await assertOwnOrder(ctx, orderId);
     return getDelivery(ctx, orderId);

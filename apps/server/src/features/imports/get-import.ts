@@ -1,6 +1,7 @@
 import type { Import } from "@iom/core/contract/imports";
 import { checkBankDetails } from "@iom/core/rules/bank-check";
 import type { Context } from "../../context";
+import { listImportContainers } from "../containers/read-containers";
 import { findStoredFile } from "../files/stored-files";
 import { findAcknowledgements } from "../payment-drafts/read-acknowledgements";
 import { getSupplier } from "../suppliers/read-suppliers";
@@ -35,20 +36,6 @@ function listStages(ctx: Context, importId: string): Promise<Import["stages"]> {
     .execute();
 }
 
-function listContainers(ctx: Context, importId: string): Promise<Import["containers"]> {
-  const containerIds = ctx.db
-    .selectFrom("lots")
-    .innerJoin("importLines", "importLines.id", "importLineId")
-    .select("containerId")
-    .where("importId", "=", importId);
-  return ctx.db
-    .selectFrom("containers")
-    .selectAll()
-    .where("id", "in", containerIds)
-    .orderBy("createdAt")
-    .execute();
-}
-
 export async function getImport(ctx: Context, id: string): Promise<Import> {
   const header = await ctx.db
     .selectFrom("imports")
@@ -75,6 +62,6 @@ export async function getImport(ctx: Context, id: string): Promise<Import> {
     lines: await listLines(ctx, id),
     charges: await listCharges(ctx, id),
     stages: await listStages(ctx, id),
-    containers: await listContainers(ctx, id),
+    containers: await listImportContainers(ctx, id),
   };
 }

@@ -9,7 +9,7 @@ import type { Context } from "../../context";
 import { fetchPage } from "../../db/paging";
 import type { DB } from "../../db/schema.generated";
 import { buildSearchCondition } from "../../db/search";
-import { isOpenInvoice } from "../sales/list-sales-docs";
+import { isOpenInvoice, isUnpaidInvoice } from "../sales/invoice-conditions";
 
 export function summarizeUnpaidInvoices(
   ctx: Context,
@@ -21,8 +21,7 @@ export function summarizeUnpaidInvoices(
       sql<number>`count(*) filter (where due_on < ${ctx.today})`.as("overdueInvoiceCount"),
       sql<string>`coalesce(sum(balance), 0)`.as("unpaidAmount"),
     ])
-    .where(isOpenInvoice)
-    .where("balance", ">", "0")
+    .where(isUnpaidInvoice)
     .executeTakeFirstOrThrow();
 }
 

@@ -4,7 +4,7 @@ import type { AccountEntry, Statement } from "@iom/core/contract/payments";
 import { sql } from "kysely";
 import type { Context } from "../../context";
 import { fetchPage } from "../../db/paging";
-import { isOpenInvoice } from "../sales/list-sales-docs";
+import { isOpenInvoice } from "../sales/invoice-conditions";
 import { selectStoreBalances } from "./receivables";
 
 export async function getStatement(ctx: Context, storeId: string): Promise<Statement> {

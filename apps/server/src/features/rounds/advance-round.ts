@@ -4,7 +4,7 @@ import { ROUND_LINK_KINDS } from "@iom/core/contract/rounds";
 import { AppError } from "@iom/core/errors";
 import type { Context } from "../../context";
 import { anyOf } from "../../db/any-of";
-import { updateRows } from "../../db/records";
+import { updateRecord, updateRows } from "../../db/records";
 import { returnUndelivered, startDelivery } from "../orders/fulfil-orders";
 import { listOrderIds, lockRound } from "./load-rounds";
 import { createRoundLink, scheduleLinkExpiry } from "./round-links";
@@ -17,7 +17,7 @@ export async function publishRound(ctx: Context, { id }: Saved): Promise<Saved> 
   if (round.stops.length === 0) throw new AppError("nothing_to_plan");
   // An order may have been cancelled since the draft was timed.
   await rescheduleRound(ctx, id);
-  await ctx.db.updateTable("rounds").set({ status: "published" }).where("id", "=", id).execute();
+  await updateRecord(ctx, "rounds", { id, status: "published" });
   for (const kind of ROUND_LINK_KINDS) await createRoundLink(ctx, round, kind);
   return { id };
 }
@@ -31,11 +31,7 @@ export async function startRound(ctx: Context, id: string, startedAt: Date): Pro
     .where((eb) => eb.not(eb("storeOrderId", "=", anyOf(orderIds))))
     .execute();
   await startDelivery(ctx, orderIds);
-  await ctx.db
-    .updateTable("rounds")
-    .set({ status: "active", startedAt })
-    .where("id", "=", id)
-    .execute();
+  await updateRecord(ctx, "rounds", { id, status: "active", startedAt });
   return { id };
 }
 
@@ -65,11 +61,13 @@ export async function endRound(ctx: Context, { id }: Saved): Promise<Saved> {
   }));
   await returnUndelivered(ctx, listOrderIds(openStops));
   await updateRows(ctx, "stops", rows);
-  await ctx.db
-    .updateTable("rounds")
-    .set({ ...NO_POSITION, status: "done", endedAt: ctx.now, durations: null })
-    .where("id", "=", id)
-    .execute();
+  await updateRecord(ctx, "rounds", {
+    id,
+    ...NO_POSITION,
+    status: "done",
+    endedAt: ctx.now,
+    durations: null,
+  });
   await scheduleLinkExpiry(ctx, id);
   return { id };
 }

@@ -3,8 +3,8 @@ import type { InputOf } from "@iom/core/contract/api";
 import type { Saved } from "@iom/core/contract/fields";
 import { AppError } from "@iom/core/errors";
 import type { Context } from "../../context";
+import { toInstant } from "../../db/to-instant";
 import { lockRound } from "./load-rounds";
-import { toInstant } from "./plan-round";
 import { fetchRoute, optimizeRoute, rescheduleRound, saveRoute } from "./schedule-round";
 
 export async function updateRound(ctx: Context, input: InputOf<"updateRound">): Promise<Saved> {

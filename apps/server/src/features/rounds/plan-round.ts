@@ -2,23 +2,20 @@ import { getRequired } from "@iom/core/collections";
 import type { InputOf } from "@iom/core/contract/api";
 import type { Saved } from "@iom/core/contract/fields";
 import type { UnplannedStore } from "@iom/core/contract/rounds";
-import type { CalendarDate, ClockTime } from "@iom/core/dates";
+import type { CalendarDate } from "@iom/core/dates";
 import { AppError } from "@iom/core/errors";
 import { LIMITS } from "@iom/core/limits";
 import { selectSector } from "@iom/core/rules/round-planning";
-import { sql, type RawBuilder } from "kysely";
+import { sql } from "kysely";
 import { assertNotPast, type Context } from "../../context";
 import { acquireLock } from "../../db/advisory-lock";
 import { anyOf } from "../../db/any-of";
+import { toInstant } from "../../db/to-instant";
 import { getDepot } from "../addresses/read-places";
 import { applyOrderAction, lockOrders } from "../orders/order-rows";
 import { listOrderIds, loadRound, lockRound, type LoadedRound } from "./load-rounds";
 import { fetchRoute, optimizeRoute, rescheduleRound, saveRoute } from "./schedule-round";
 import { listUnplannedStores } from "./unplanned-stores";
-
-export function toInstant(ctx: Context, date: CalendarDate, time: ClockTime): RawBuilder<Date> {
-  return sql`(${date}::date + ${time}::time) at time zone ${ctx.company.timeZone}`;
-}
 
 /** Two people planning at once would otherwise put one order on two rounds. */
 function lockPlanning(ctx: Context): Promise<void> {

@@ -6,9 +6,9 @@ import { canCreateRoundLink } from "@iom/core/lifecycles/round-lifecycle";
 import { LIMITS } from "@iom/core/limits";
 import { buildLinkUrl } from "@iom/core/links";
 import type { Context } from "../../context";
+import { toInstant } from "../../db/to-instant";
 import { createLink, revokeLink } from "../links/links";
 import { lockRound } from "./load-rounds";
-import { toInstant } from "./plan-round";
 
 type RoundLinkKind = InputOf<"replaceRoundLink">["kind"];
 

@@ -8,13 +8,11 @@ import { assertPermissions, type Context } from "../../context";
 import { fetchPage, getSortDirection } from "../../db/paging";
 import type { DB, SalesDocs } from "../../db/schema.generated";
 import { buildSearchCondition } from "../../db/search";
+import { isUnpaidInvoice } from "./invoice-conditions";
 
 type Query = InputOf<"listSalesDocs">;
 
 type SalesDocRow = Selectable<SalesDocs> & Pick<SalesDocSummary, "storeName" | "isConverted">;
-
-/** Still to be paid or refunded. A partial index has this predicate. */
-export const isOpenInvoice = sql<boolean>`(kind = 'invoice' and status = 'sent' and balance <> 0)`;
 
 // Not EXISTS, which the planner would answer by hashing every document of the company.
 const isConverted = sql<boolean>`kind = 'quote' and (
@@ -51,8 +49,7 @@ function buildFilter(ctx: Context, filter: Query["filter"]): Expression<boolean>
   if (filter !== "unpaid" && filter !== "overdue") return sql`status = ${filter}`;
 
   assertPermissions(ctx.actor, ["cash"]);
-  const isUnpaid = sql<boolean>`${isOpenInvoice} and balance > 0`;
-  return filter === "unpaid" ? isUnpaid : sql`${isUnpaid} and due_on < ${ctx.today}`;
+  return filter === "unpaid" ? isUnpaidInvoice : sql`${isUnpaidInvoice} and due_on < ${ctx.today}`;
 }
 
 /** By default drafts come first, since they have no date, and then the latest issued. */

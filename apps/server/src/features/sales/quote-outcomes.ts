@@ -2,6 +2,7 @@ import type { InputOf } from "@iom/core/contract/api";
 import type { Saved } from "@iom/core/contract/fields";
 import { AppError } from "@iom/core/errors";
 import type { Context } from "../../context";
+import { updateRecord } from "../../db/records";
 import { lockSalesDoc, type LockedSalesDoc } from "./lock-sales-doc";
 import { loadLineInputs } from "./sales-lines";
 import { saveSalesDoc } from "./save-sales-doc";
@@ -21,11 +22,7 @@ export async function changeStatus(
     .executeTakeFirst();
   if (invoice) throw new AppError("quote_converted");
 
-  await ctx.db
-    .updateTable("salesDocs")
-    .set("status", doc.nextStatus)
-    .where("id", "=", id)
-    .execute();
+  await updateRecord(ctx, "salesDocs", { id, status: doc.nextStatus });
   return doc;
 }
 

@@ -3,11 +3,10 @@ import type { InputOf } from "@iom/core/contract/api";
 import type { Saved } from "@iom/core/contract/fields";
 import { QUOTE_VALIDITY_DAYS } from "@iom/core/contract/sales";
 import { addDays, type CalendarDate } from "@iom/core/dates";
-import { createFieldError } from "@iom/core/errors";
 import type { SalesDocKind } from "@iom/core/lifecycles/sales-lifecycle";
 import { computeDueDate } from "@iom/core/rules/payment-terms";
 import { computeSalesTotals } from "@iom/core/rules/sales-totals";
-import type { Context } from "../../context";
+import { assertNotPast, type Context } from "../../context";
 import { iterateInTimeSlices } from "../../time-slices";
 import { issueStock } from "./issue-stock";
 import { lockSalesDoc } from "./lock-sales-doc";
@@ -51,7 +50,7 @@ function getDueDate(
   kind: SalesDocKind,
   { dueOn, parties }: PricedDraft,
 ): CalendarDate {
-  if (dueOn !== null && dueOn < ctx.today) throw createFieldError("dueOn", "date_in_past");
+  assertNotPast(ctx, dueOn, "dueOn");
   if (dueOn !== null) return dueOn;
   return kind === "quote"
     ? addDays(ctx.today, QUOTE_VALIDITY_DAYS)

@@ -4,6 +4,7 @@ import { Formatter } from "@iom/core/format";
 import { LIMITS } from "@iom/core/limits";
 import { getTranslator } from "@iom/core/locales/translator";
 import type { Context } from "../../context";
+import { updateRecord } from "../../db/records";
 import { runAsSystem } from "../../jobs/company-scope";
 import { enqueueJob, type Job } from "../../jobs/job";
 import type { QueuedMail } from "../../mail/queue-mail";
@@ -45,6 +46,6 @@ export async function sendSalesDoc(
   });
 
   await enqueueJob(ctx.db, sendSalesDocJob, { companyId: ctx.company.id, id, mail });
-  await ctx.db.updateTable("salesDocs").set("emailedOn", ctx.today).where("id", "=", id).execute();
+  await updateRecord(ctx, "salesDocs", { id, emailedOn: ctx.today });
   return { id };
 }

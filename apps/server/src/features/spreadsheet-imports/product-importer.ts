@@ -10,6 +10,7 @@ import {
 } from "@iom/core/contract/fields";
 import { LIMITS } from "@iom/core/limits";
 import { toDecimal, type DecimalString } from "@iom/core/money/decimal";
+import { CM3_PER_M3 } from "@iom/core/rules/import-totals";
 import type { SpreadsheetRow } from "@iom/core/spreadsheets";
 import { sql } from "kysely";
 import { z } from "zod";
@@ -30,7 +31,6 @@ import {
 import { ProductIndex } from "./product-index";
 import type { NumberedRow, RowLog } from "./row-log";
 
-export const CM3_PER_M3 = 1_000_000;
 const MAX_CARTON_M3 = LIMITS.cartonCm3 / CM3_PER_M3;
 
 /** Six decimals of a cubic metre are whole cubic centimetres. */

@@ -4,9 +4,9 @@ import { DAY_MS } from "@iom/core/dates";
 import { getOrderableQty } from "@iom/core/rules/store-orders";
 import { sql } from "kysely";
 import type { LinkContext } from "../../context";
+import { getLinkStoreId } from "../links/link-subject";
 import { listStorePrices } from "../pricing/store-prices";
 import { sumReservedUnits } from "../stock/reservations";
-import { getLinkStoreId } from "./link-store";
 
 const RESTOCK_NOTICE_MS = 7 * DAY_MS;
 

@@ -6,8 +6,8 @@ import type { NotNull, SelectQueryBuilder } from "kysely";
 import type { LinkContext } from "../../context";
 import { fetchPage } from "../../db/paging";
 import type { DB } from "../../db/schema.generated";
+import { getLinkStoreId } from "../links/link-subject";
 import { printSalesDoc } from "../sales/print/print-sales-doc";
-import { getLinkStoreId } from "./link-store";
 
 /** A carried-over invoice has no PDF to offer. */
 function selectOwnInvoices(ctx: LinkContext): SelectQueryBuilder<DB, "salesDocs", PortalInvoice> {

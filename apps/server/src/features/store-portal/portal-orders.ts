@@ -8,13 +8,13 @@ import type { Selectable, SelectQueryBuilder } from "kysely";
 import type { LinkContext } from "../../context";
 import { fetchPage } from "../../db/paging";
 import type { DB, StoreOrders } from "../../db/schema.generated";
+import { getLinkStoreId } from "../links/link-subject";
 import {
   addOrderLines,
   applyOrderAction,
   lockOrders,
   type StoredOrder,
 } from "../orders/order-rows";
-import { getLinkStoreId } from "./link-store";
 
 function selectOwnOrders(
   ctx: LinkContext,
@@ -48,7 +48,12 @@ export async function getPortalOrder(ctx: LinkContext, id: string): Promise<Port
   return toPortalOrder(ctx, order);
 }
 
-export async function withdrawOrder(ctx: LinkContext, id: string): Promise<void> {
+/** Another store's order is `not_found`. */
+export async function assertOwnOrder(ctx: LinkContext, id: string): Promise<void> {
   await selectOwnOrders(ctx).where("id", "=", id).executeTakeFirstOrThrow();
+}
+
+export async function withdrawOrder(ctx: LinkContext, id: string): Promise<void> {
+  await assertOwnOrder(ctx, id);
   await applyOrderAction(ctx, await lockOrders(ctx, [id], "withdraw"), "withdraw");
 }

@@ -1,9 +1,9 @@
 import type { storePortalEndpoints } from "@iom/core/contract/store-portal";
 import type { Routes } from "../../http/handler";
+import { getLinkStoreId } from "../links/link-subject";
 import { submitOrder } from "../orders/create-order";
 import { deleteWatch, openWatch } from "../restock-watches/restock-watches";
 import { getStoreCatalogue } from "./get-store-catalogue";
-import { getLinkStoreId } from "./link-store";
 import { downloadPortalInvoice, listPortalInvoices } from "./portal-invoices";
 import { getPortalOrder, listPortalOrders, withdrawOrder } from "./portal-orders";
 

@@ -3,7 +3,7 @@ import type { Saved } from "@iom/core/contract/fields";
 import { supplierAccountLifecycle } from "@iom/core/lifecycles/supplier-account-lifecycle";
 import type { Selectable } from "kysely";
 import type { Context } from "../../context";
-import { insertRecord } from "../../db/records";
+import { insertRecord, updateRecord } from "../../db/records";
 import type { SupplierAccounts } from "../../db/schema.generated";
 
 function lockAccount(ctx: Context, id: string): Promise<Selectable<SupplierAccounts>> {
@@ -33,13 +33,13 @@ export async function approveSupplierAccount(ctx: Context, id: string): Promise<
     .set({ status: "retired" })
     .where((eb) => eb.and({ supplierId, currency, status }))
     .execute();
-  await ctx.db.updateTable("supplierAccounts").set({ status }).where("id", "=", id).execute();
+  await updateRecord(ctx, "supplierAccounts", { id, status });
   return { id };
 }
 
 export async function retireSupplierAccount(ctx: Context, id: string): Promise<Saved> {
   const account = await lockAccount(ctx, id);
   const status = supplierAccountLifecycle.getNextStatus(account.status, "retire");
-  await ctx.db.updateTable("supplierAccounts").set({ status }).where("id", "=", id).execute();
+  await updateRecord(ctx, "supplierAccounts", { id, status });
   return { id };
 }

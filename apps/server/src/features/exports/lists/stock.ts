@@ -1,6 +1,6 @@
 import { toMoneyString } from "@iom/core/money/currency";
 import { toNullableDecimal } from "@iom/core/money/decimal";
-import { CM3_PER_M3 } from "../../spreadsheet-imports/product-importer";
+import { CM3_PER_M3 } from "@iom/core/rules/import-totals";
 import type { ColumnsByList } from "../list-declaration";
 
 export const PRODUCT_COLUMNS = [{ field: "sku" }, { field: "name" }, { field: "family" }] as const;
