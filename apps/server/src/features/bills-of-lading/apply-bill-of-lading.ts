@@ -10,7 +10,7 @@ import type { Containers } from "../../db/schema.generated";
 import { listImportContainers } from "../containers/read-containers";
 import { recordEta } from "../containers/record-eta";
 import { lockCosts } from "../costs/cost-lock";
-import { findStoredFile } from "../files/stored-files";
+import { assertStoredFiles } from "../files/stored-files";
 import { assignContainer } from "../imports/assign-container";
 import { recordStages } from "../imports/import-stages";
 import { queueVesselTracking } from "../tracking/track-vessels";
@@ -56,9 +56,7 @@ async function saveContainers(
     .where("id", "=", anyOf(ids))
     .execute();
   const { eta, etaSource: source } = bill;
-  if (eta) {
-    for (const containerId of ids) await recordEta(ctx, { containerId, source, eta });
-  }
+  if (eta) await recordEta(ctx, { containerIds: ids, source, eta });
   return ids;
 }
 
@@ -96,7 +94,7 @@ async function advanceImports(
 export async function applyBillOfLading(ctx: Context, bill: BillOfLading): Promise<Saved> {
   const { importId } = bill;
   await lockCosts(ctx);
-  await findStoredFile(ctx, bill.fileKey, "shipping_document");
+  await assertStoredFiles(ctx, [bill.fileKey], "shipping_document");
 
   const importContainers = importId ? await listImportContainers(ctx, importId) : [];
   const ids = await saveContainers(ctx, bill, await matchContainers(ctx, bill, importContainers));

@@ -15,7 +15,7 @@ async function applyVoyage(
   { id, typedEta, arrivedOn, vesselImo }: VoyageFields,
 ): Promise<void> {
   assertNotFuture(ctx, arrivedOn, "arrivedOn");
-  await recordEta(ctx, { containerId: id, source: "typed", eta: typedEta });
+  await recordEta(ctx, { containerIds: [id], source: "typed", eta: typedEta });
   if (arrivedOn) await markImportsArrived(ctx, id);
   else if (vesselImo) await queueVesselTracking(ctx, [id]);
 }

@@ -5,7 +5,7 @@ import { assertWholeMinorUnits } from "@iom/core/money/currency";
 import { toDecimal, type DecimalString } from "@iom/core/money/decimal";
 import { appliesToLot } from "@iom/core/rules/cost-sharing";
 import type { Context } from "../../context";
-import { findStoredFile } from "../files/stored-files";
+import { assertStoredFiles } from "../files/stored-files";
 import { loadReferenceRates } from "../rates/load-reference-rates";
 import { listLots } from "../receipts/list-lots";
 
@@ -56,6 +56,6 @@ async function assertScope(ctx: Context, bill: BillInput): Promise<void> {
 export async function checkBill(ctx: Context, bill: BillInput): Promise<CheckedBill> {
   assertWholeMinorUnits(bill.amount, bill.currency, "amount");
   await assertScope(ctx, bill);
-  await findStoredFile(ctx, bill.fileKey, "bill");
+  await assertStoredFiles(ctx, [bill.fileKey], "bill");
   return { vatAmount: normalizeVat(bill), referenceRate: await requireRate(ctx, bill) };
 }

@@ -7,7 +7,7 @@ import { describePortAlert } from "@iom/core/rules/container-text";
 import { describePortCountdown } from "@iom/core/rules/port-countdown";
 import { sql } from "kysely";
 import type { Context } from "../../context";
-import { queueMail } from "../../mail/queue-mail";
+import { queueMails } from "../../mail/queue-mail";
 import { renderMail, type MailBlock } from "../../mail/render-mail";
 import type { Mail } from "../../ports";
 import { isContainerDue } from "../containers/read-containers";
@@ -69,9 +69,10 @@ export async function sendPortAlerts(ctx: Context): Promise<number> {
     .where(IS_ACTIVE_MEMBER)
     .execute();
   const countdowns = await listPortCountdowns(ctx);
-  for (const alert of alerts) {
+  const mails = alerts.flatMap((alert) => {
     const countdown = countdowns.find(({ container }) => container.id === alert.container.id);
-    for (const owner of owners) await queueMail(ctx, composeMail(ctx, alert, countdown, owner));
-  }
+    return owners.map((owner) => composeMail(ctx, alert, countdown, owner));
+  });
+  await queueMails(ctx, mails);
   return alerts.length;
 }

@@ -1,4 +1,5 @@
 import { createHash } from "node:crypto";
+import { listUnique } from "@iom/core/collections";
 import type { InputOf } from "@iom/core/contract/api";
 import type { Download, StoredFile } from "@iom/core/contract/files";
 import { AppError } from "@iom/core/errors";
@@ -8,6 +9,7 @@ import { DocumentError } from "@iom/reader/sources/document-error";
 import { inspectFile } from "@iom/reader/sources/inspect-file";
 import { fileTypeFromBuffer } from "file-type";
 import { assertPermissions, type Context } from "../../context";
+import { anyOf } from "../../db/any-of";
 
 /** Named by content, so that no upload can replace the bytes of another. */
 function getStoragePath(ctx: Context, sha256: string): string {
@@ -97,4 +99,21 @@ export async function findStoredFile(
     .select(["id as key", "name", "contentType"])
     .where((eb) => eb.and({ id: key, kind }))
     .executeTakeFirstOrThrow(() => new AppError("invalid_reference"));
+}
+
+/** The check of `findStoredFile`, for any number of keys in one query. A null key cites no file. */
+export async function assertStoredFiles(
+  ctx: Context,
+  keys: readonly (string | null)[],
+  kind: FileKind,
+): Promise<void> {
+  const citedKeys = listUnique(keys);
+  if (citedKeys.length === 0) return;
+  const files = await ctx.db
+    .selectFrom("files")
+    .select("id")
+    .where("id", "=", anyOf(citedKeys))
+    .where("kind", "=", kind)
+    .execute();
+  if (files.length < citedKeys.length) throw new AppError("invalid_reference");
 }

@@ -2,7 +2,7 @@ import type { InputOf } from "@iom/core/contract/api";
 import type { Saved } from "@iom/core/contract/fields";
 import type { Context } from "../../context";
 import { insertRecord } from "../../db/records";
-import { findStoredFile } from "../files/stored-files";
+import { assertStoredFiles } from "../files/stored-files";
 import { saveReviewAssumptions } from "../verdicts/import-assumptions";
 import {
   attachPackingLists,
@@ -23,7 +23,7 @@ async function insertLines(ctx: Context, lines: readonly LineRow[]): Promise<voi
 
 export async function createImport(ctx: Context, input: InputOf<"createImport">): Promise<Saved> {
   const { id, status, proformaFileKey } = input;
-  await findStoredFile(ctx, proformaFileKey, "proforma");
+  await assertStoredFiles(ctx, [proformaFileKey], "proforma");
   await createNewSupplier(ctx, input);
   await insertRecord(ctx, "imports", { ...toHeaderRow(input), proformaFileKey });
   await insertLines(ctx, await prepareLineRows(ctx, input));

@@ -9,8 +9,9 @@ import {
 } from "@iom/core/rules/import-totals";
 import type { Insertable } from "kysely";
 import type { Context } from "../../context";
+import { insertRows } from "../../db/records";
 import type { ImportLines, Imports } from "../../db/schema.generated";
-import { findStoredFile } from "../files/stored-files";
+import { assertStoredFiles } from "../files/stored-files";
 import { createSupplier } from "../suppliers/create-supplier";
 import { linkProducts } from "../suppliers/supplier-products";
 
@@ -80,8 +81,7 @@ export async function attachPackingLists(
   ctx: Context,
   { id: importId, packingListFileKeys }: ImportInput,
 ): Promise<void> {
-  for (const fileKey of packingListFileKeys) {
-    await findStoredFile(ctx, fileKey, "proforma");
-    await ctx.db.insertInto("importFiles").values({ importId, fileKey }).execute();
-  }
+  await assertStoredFiles(ctx, packingListFileKeys, "proforma");
+  const rows = packingListFileKeys.map((fileKey) => ({ importId, fileKey }));
+  await insertRows(ctx, "importFiles", rows);
 }

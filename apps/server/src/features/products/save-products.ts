@@ -14,13 +14,12 @@ import {
   type RowChanges,
 } from "../../db/records";
 import { lockCosts } from "../costs/cost-lock";
-import { findStoredFile } from "../files/stored-files";
+import { assertStoredFiles } from "../files/stored-files";
 import { lockStock } from "../stock/stock-balances";
 import { updateAndRevalue } from "./update-and-revalue";
 
-async function assertPhotos(ctx: Context, product: InputOf<"createProduct">): Promise<void> {
-  await findStoredFile(ctx, product.photoFileKey, "product_photo");
-  await findStoredFile(ctx, product.thumbnailFileKey, "product_photo");
+function assertPhotos(ctx: Context, product: InputOf<"createProduct">): Promise<void> {
+  return assertStoredFiles(ctx, [product.photoFileKey, product.thumbnailFileKey], "product_photo");
 }
 
 export async function createProduct(ctx: Context, input: InputOf<"createProduct">): Promise<Saved> {

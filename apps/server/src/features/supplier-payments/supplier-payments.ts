@@ -3,7 +3,7 @@ import type { Saved } from "@iom/core/contract/fields";
 import type { Context } from "../../context";
 import { assertNotMatched } from "../bank/matched-records";
 import { lockCosts } from "../costs/cost-lock";
-import { findStoredFile } from "../files/stored-files";
+import { assertStoredFiles } from "../files/stored-files";
 import { getImportId } from "./import-account";
 import {
   deleteSupplierPayments,
@@ -16,7 +16,7 @@ export async function createSupplierPayment(
   payment: InputOf<"createSupplierPayment">,
 ): Promise<Saved> {
   await lockCosts(ctx);
-  await findStoredFile(ctx, payment.proofFileKey, "proof");
+  await assertStoredFiles(ctx, [payment.proofFileKey], "proof");
   await insertSupplierPayments(ctx, [payment]);
   return { id: payment.id };
 }
@@ -28,7 +28,7 @@ export async function updateSupplierPayment(
   await lockCosts(ctx);
   await assertNotMatched(ctx, "supplierPaymentId", payment.id);
   const importId = await getImportId(ctx, "supplierPayments", payment.id);
-  await findStoredFile(ctx, payment.proofFileKey, "proof");
+  await assertStoredFiles(ctx, [payment.proofFileKey], "proof");
   await overwriteSupplierPayments(ctx, [{ ...payment, importId }]);
   return { id: payment.id };
 }

@@ -65,7 +65,7 @@ async function saveReport(ctx: Context, voyage: TrackedVoyage, report: Report): 
     .onConflict((conflict) => conflict.doNothing())
     .execute();
   const eta = findDischargeEta(ctx, voyage, report);
-  if (eta) await recordEta(ctx, { containerId, source: "tracked", eta });
+  if (eta) await recordEta(ctx, { containerIds: [containerId], source: "tracked", eta });
 }
 
 /** Returns false when the service failed. Containers on the same voyage share one request. */
