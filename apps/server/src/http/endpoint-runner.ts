@@ -66,8 +66,9 @@ export function createEndpointRunner(
   return async (publicContext) => {
     const { request } = publicContext;
     if (isWrite(endpoint)) getIdempotencyKey(request);
-    if (access === "public")
+    if (access === "public") {
       return callHandler(publicContext, await readRequestInput(endpoint, request));
+    }
     if (isLinkAccess(access)) {
       return callInScope(publicContext, await resolveLink(publicContext, access));
     }

@@ -28,7 +28,9 @@ function findPendingProof(ctx: Context, lineId: string): Promise<PendingProof | 
     .executeTakeFirst();
 }
 
-async function readLimited(chunks: AsyncIterable<Uint8Array>): Promise<Uint8Array<ArrayBuffer>> {
+async function readWithinFileLimit(
+  chunks: AsyncIterable<Uint8Array>,
+): Promise<Uint8Array<ArrayBuffer>> {
   const received: Uint8Array[] = [];
   let byteCount = 0;
   for await (const chunk of chunks) {
@@ -82,7 +84,9 @@ export const downloadProofJob: Job<{ companyId: string; lineId: string }> = {
       }
       const signal = AbortSignal.timeout(LIMITS.proofDownloadSeconds * 1000);
       const access = { companyId, credentials: connection.credentials, signal };
-      const bytes = await readLimited(connection.provider.downloadProof(access, proof.proofUrl));
+      const bytes = await readWithinFileLimit(
+        connection.provider.downloadProof(access, proof.proofUrl),
+      );
       await runAsJob(services, companyId, "bank_sync", (ctx) =>
         storeProof(ctx, lineId, bytes, proof),
       );

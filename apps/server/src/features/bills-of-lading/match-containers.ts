@@ -13,11 +13,12 @@ export interface KnownContainer {
 
 function assertDistinctNumbers(numbers: readonly (string | null)[]): void {
   const index = numbers.findIndex((number, position) => numbers.indexOf(number) < position);
-  if (index !== -1)
+  if (index !== -1) {
     throw createFieldError(
       `containers.${index}.number`,
       numbers[index] ? "already_used" : "required",
     );
+  }
 }
 
 /** Numbers are reused, so a container that has arrived counts only under the same bill. */
@@ -61,8 +62,9 @@ export async function matchContainers(
   );
 
   if (containerId && !ids.includes(containerId)) {
-    if (ids[targetIndex])
+    if (ids[targetIndex]) {
       throw createFieldError(`containers.${targetIndex}.number`, "already_used");
+    }
     ids[targetIndex] = containerId;
   }
   // A container entered before its number was known keeps its costs and its other imports.

@@ -22,8 +22,9 @@ export async function listSupplierFlows(
     { depositDue, balance }: AmountsDue,
   ): Instalment[] {
     const [{ status, isCommitted }] = parts;
-    if (!isCommitted)
+    if (!isCommitted) {
       return [{ kind: "quote", amountDue: balance, date: null, omission: "notOrdered" }];
+    }
     const deposit = isDepositPayable(status) ? depositDue : ZERO;
     const arrivals = parts.map((part) => part.arrival);
     return [

@@ -42,8 +42,9 @@ async function assertScope(ctx: Context, bill: BillInput): Promise<void> {
     throw createFieldError("basis", "invalid");
   }
   if (importId === null) {
-    if (containerId === null || importLineId !== null)
+    if (containerId === null || importLineId !== null) {
       throw createFieldError("importId", "required");
+    }
     return;
   }
   const lots = await listLots(ctx, importId);

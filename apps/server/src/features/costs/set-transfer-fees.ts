@@ -16,8 +16,11 @@ function hasFee(transfer: Transfer): transfer is Transfer & { fee: DecimalString
 
 /** Keeps exactly one cost entry for each transfer's fee, or none. The caller locks and revalues. */
 export async function setTransferFees(ctx: Context, transfers: readonly Transfer[]): Promise<void> {
-  const freeIds = transfers.filter((transfer) => !hasFee(transfer)).map(({ id }) => id);
-  await ctx.db.deleteFrom("costEntries").where("supplierPaymentId", "=", anyOf(freeIds)).execute();
+  const idsWithoutFee = transfers.filter((transfer) => !hasFee(transfer)).map(({ id }) => id);
+  await ctx.db
+    .deleteFrom("costEntries")
+    .where("supplierPaymentId", "=", anyOf(idsWithoutFee))
+    .execute();
 
   const entries = transfers.filter(hasFee).map(({ id, importId, paidOn, fee }) => ({
     supplierPaymentId: id,

@@ -12,8 +12,9 @@ export async function cancelImport(ctx: Context, id: string): Promise<Saved> {
   await lockCosts(ctx);
   const status = importLifecycle.getNextStatus(await lockImportStatus(ctx, id), "cancel");
   const lots = await listLots(ctx, id);
-  if (lots.some((lot) => lot.outstandingQty < lot.qty))
+  if (lots.some((lot) => lot.outstandingQty < lot.qty)) {
     throw new AppError("import_partly_received");
+  }
 
   await assignContainer(ctx, { id, containerId: null });
   await recordStage(ctx, { importId: id, status, reachedOn: ctx.today });

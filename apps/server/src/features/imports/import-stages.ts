@@ -68,11 +68,8 @@ export async function recordStages(
 ): Promise<void> {
   if (dates.length === 0) return;
   const stages = dates.map(({ importId, reachedOn }) => ({ importId, status, reachedOn }));
-  await setImportStatus(
-    ctx,
-    stages.map((stage) => stage.importId),
-    status,
-  );
+  const importIds = stages.map((stage) => stage.importId);
+  await setImportStatus(ctx, importIds, status);
   await saveStageDates(ctx, stages);
 }
 
@@ -107,8 +104,9 @@ export async function correctImportStage(
   const currentStatus = await lockImportStatus(ctx, importId);
   importLifecycle.assertAction(currentStatus, "correctStage");
   if (!isStageReached(currentStatus, status)) throw new AppError("invalid_transition");
-  if (reachedOn === null && status === currentStatus)
+  if (reachedOn === null && status === currentStatus) {
     throw createFieldError("reachedOn", "required");
+  }
 
   if (reachedOn) {
     await saveStageDates(ctx, [{ importId, status, reachedOn }]);

@@ -28,8 +28,9 @@ function applyReview(
     });
     if (lines.every((line) => line.qty === 0)) throw createFieldError("lines", "empty_order");
     const unpriced = findUnpricedLine(lines);
-    if (unpriced)
+    if (unpriced) {
       throw new AppError("price_missing", { number: order.number, name: unpriced.name });
+    }
     return { ...order, lines };
   });
 }

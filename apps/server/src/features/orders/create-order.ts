@@ -41,8 +41,9 @@ function mergeLines(lines: readonly NewOrderLine[]): NewOrderLine[] {
   return [...groupBy(lines, (line) => line.productId).values()].map((group) => {
     const [first] = group;
     const conflict = group.find((line) => !isSamePrice(line.unitPrice, first.unitPrice));
-    if (conflict)
+    if (conflict) {
       throw createFieldError(`lines.${lines.indexOf(conflict)}.unitPrice`, "prices_differ");
+    }
     return { ...first, qty: sumIntegers(group.map((line) => line.qty)) };
   });
 }
@@ -93,8 +94,9 @@ export async function submitOrder(ctx: Context, input: OrderRequest): Promise<Sa
   const products = await loadPrices(ctx, input);
   const pricedLines = input.lines.map((line) => {
     const product = products.get(line.productId);
-    if (!product || !isSamePrice(line.unitPrice, product.price))
+    if (!product || !isSamePrice(line.unitPrice, product.price)) {
       throw new AppError("cart_outdated");
+    }
     return toOrderLine(line, product);
   });
   const lines = mergeLines(pricedLines);

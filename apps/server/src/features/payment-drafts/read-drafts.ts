@@ -77,10 +77,8 @@ export async function listPaymentDrafts(
   query: DraftQuery,
 ): Promise<Page<PaymentDraft>> {
   const { items: rows, nextOffset } = await fetchDraftRows(ctx, query);
-  const acknowledgements = await findAcknowledgements(
-    ctx,
-    rows.map((row) => row.importId),
-  );
+  const importIds = rows.map((row) => row.importId);
+  const acknowledgements = await findAcknowledgements(ctx, importIds);
   const accounts = await ctx.db
     .selectFrom("supplierAccounts")
     .selectAll()

@@ -71,10 +71,8 @@ async function loadOrders(
     .orderBy("seq")
     .execute();
 
-  const amountsDue = await loadAmountsDue(
-    ctx,
-    rows.map((row) => row.id),
-  );
+  const importIds = rows.map((row) => row.id);
+  const amountsDue = await loadAmountsDue(ctx, importIds);
   const orders = rows.map((row) => ({
     ...row,
     balance: toMoneyString(getRequired(amountsDue, row.id).balance, row.currency),
@@ -115,10 +113,8 @@ async function loadCountdowns(
     .execute();
   if (rows.length === 0) return [];
 
-  const ordersByContainer = await loadOrders(
-    ctx,
-    rows.map((row) => row.id),
-  );
+  const containerIds = rows.map((row) => row.id);
+  const ordersByContainer = await loadOrders(ctx, containerIds);
   return rows.map((row) => ({
     ...row,
     ...computeTerms(ctx, row),

@@ -64,11 +64,8 @@ export async function receiveImport(
   // Units lost now change the cost of those that an earlier receipt took from the same line.
   if (hasLosses) await revalueReceipts(ctx, { importIds });
 
-  await markContainersArrived(
-    ctx,
-    listUnique(receivedLots.map((lot) => lot.containerId)),
-    ctx.today,
-  );
+  const containerIds = listUnique(receivedLots.map((lot) => lot.containerId));
+  await markContainersArrived(ctx, containerIds, ctx.today);
   const outstandingQty = sumIntegers(lots.map((lot) => lot.outstandingQty));
   if (sumIntegers(lines.map(countUnits)) === outstandingQty) {
     await recordStage(ctx, { importId, status: finalStatus, reachedOn: ctx.today });

@@ -37,8 +37,9 @@ function computeLiveEtas(
 
   let departure = { origin: 0, leavesAt: round.startedAt };
   for (const { position, endedAt } of stops) {
-    if (endedAt && endedAt >= departure.leavesAt)
+    if (endedAt && endedAt >= departure.leavesAt) {
       departure = { origin: position + 1, leavesAt: endedAt };
+    }
   }
   const openStops = stops.filter((stop) => stop.outcome === null);
   const points = openStops.map((stop) => stop.position + 1);

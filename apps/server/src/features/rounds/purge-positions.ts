@@ -9,11 +9,11 @@ export const purgePositionsJob: Job = {
   retryCount: 3,
   schedule: "37 * * * *",
   async run({ database, ports }) {
-    const limit = new Date(ports.clock.now().getTime() - LIMITS.positionHours * HOUR_MS);
+    const cutoff = new Date(ports.clock.now().getTime() - LIMITS.positionHours * HOUR_MS);
     await database
       .updateTable("rounds")
       .set(NO_POSITION)
-      .where("driverLocatedAt", "<", limit)
+      .where("driverLocatedAt", "<", cutoff)
       .execute();
   },
 };

@@ -8,7 +8,7 @@ import { loadLineInputs } from "./sales-lines";
 import { saveSalesDoc } from "./save-sales-doc";
 
 /** A quote that has an invoice keeps its status, unless that invoice is discarded as a draft. */
-export async function changeStatus(
+export async function changeSalesDocStatus(
   ctx: Context,
   id: string,
   action: "accept" | "convert" | "void",
@@ -30,7 +30,7 @@ export async function convertQuote(
   ctx: Context,
   { id, quoteId }: InputOf<"convertQuote">,
 ): Promise<Saved> {
-  const quote = await changeStatus(ctx, quoteId, "convert");
+  const quote = await changeSalesDocStatus(ctx, quoteId, "convert");
   return saveSalesDoc(ctx, {
     id,
     kind: "invoice",

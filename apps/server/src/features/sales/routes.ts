@@ -6,7 +6,7 @@ import { getSalesDoc } from "./get-sales-doc";
 import { issueCreditNote } from "./issue-credit-note";
 import { listSalesDocs } from "./list-sales-docs";
 import { printSalesDoc } from "./print/print-sales-doc";
-import { changeStatus, convertQuote } from "./quote-outcomes";
+import { changeSalesDocStatus, convertQuote } from "./quote-outcomes";
 import { issueSalesDoc, saveSalesDoc, updateSalesDoc } from "./save-sales-doc";
 import { sendSalesDoc } from "./send-sales-doc";
 
@@ -16,8 +16,8 @@ export const salesRoutes: Routes<typeof salesEndpoints> = {
   createSalesDoc: saveSalesDoc,
   updateSalesDoc,
   issueSalesDoc,
-  voidSalesDoc: (ctx, { id }) => changeStatus(ctx, id, "void"),
-  acceptQuote: (ctx, { id }) => changeStatus(ctx, id, "accept"),
+  voidSalesDoc: (ctx, { id }) => changeSalesDocStatus(ctx, id, "void"),
+  acceptQuote: (ctx, { id }) => changeSalesDocStatus(ctx, id, "accept"),
   convertQuote,
   setNextInvoiceNumber,
   getCreditable: (ctx, { id }) => getCreditable(ctx, id),

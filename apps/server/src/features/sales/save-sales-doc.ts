@@ -25,14 +25,10 @@ type PricedDraft = PricedDoc & Pick<Draft, "dueOn" | "takesReservedStock">;
 
 /** Prices each draft for its store as it is now. */
 async function priceDrafts(ctx: Context, drafts: readonly Draft[]): Promise<PricedDraft[]> {
-  const partiesByStore = await loadPartiesByStore(
-    ctx,
-    listUnique(drafts.map((draft) => draft.storeId)),
-  );
-  const products = await loadSoldProducts(
-    ctx,
-    drafts.flatMap((draft) => draft.lines),
-  );
+  const storeIds = listUnique(drafts.map((draft) => draft.storeId));
+  const partiesByStore = await loadPartiesByStore(ctx, storeIds);
+  const allLines = drafts.flatMap((draft) => draft.lines);
+  const products = await loadSoldProducts(ctx, allLines);
 
   const docs = [];
   for await (const { lines: inputs, ...fields } of iterateInTimeSlices(drafts)) {

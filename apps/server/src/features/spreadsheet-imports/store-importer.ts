@@ -123,8 +123,9 @@ async function createRowSearch(
     const streetKey = toNameKey(row.street);
     const sameStreet = namesakes.filter((store) => streetKeys.get(store) === streetKey);
     const isOnlyRow = rowsByKey.get(toStoreKey(row.name, row.city))?.length === 1;
-    if (sameStreet.length > 0 || namesakes.length > 1 || !isOnlyRow)
+    if (sameStreet.length > 0 || namesakes.length > 1 || !isOnlyRow) {
       return preferActive(sameStreet);
+    }
     return namesakes.filter((store) => hasSamePostalCode(row, store));
   };
 }

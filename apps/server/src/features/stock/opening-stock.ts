@@ -98,10 +98,8 @@ export async function correctOpeningStocks(
     value: qty === 0 ? ZERO : value,
   }));
   await revalueStock(ctx, changes);
-  await notifyWatchers(
-    ctx,
-    openings.map(({ productId }) => productId),
-  );
+  const productIds = openings.map(({ productId }) => productId);
+  await notifyWatchers(ctx, productIds);
 }
 
 /** Gives products that have never moved a cost, from which a markup can price them. */

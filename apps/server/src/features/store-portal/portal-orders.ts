@@ -40,10 +40,8 @@ export async function listPortalOrders(
 }
 
 export async function getPortalOrder(ctx: LinkContext, id: string): Promise<PortalOrder> {
-  const [order] = await addOrderLines(
-    ctx,
-    await selectOwnOrders(ctx).where("id", "=", id).execute(),
-  );
+  const rows = await selectOwnOrders(ctx).where("id", "=", id).execute();
+  const [order] = await addOrderLines(ctx, rows);
   if (!order) throw new AppError("not_found");
   return toPortalOrder(ctx, order);
 }

@@ -105,7 +105,7 @@ export async function finishLetter(
   const pageCount = document.bufferedPageRange().count;
 
   for await (const index of iterateInTimeSlices(Array(pageCount).keys())) {
-    const folio: Paragraph = [
+    const pageLabel: Paragraph = [
       "caption",
       t("salesPrint.page", { title, page: index + 1, pageCount }),
     ];
@@ -119,7 +119,7 @@ export async function finishLetter(
           x: identityWidth,
           width: PAGE_NUMBER_WIDTH,
           align: "right",
-          paragraphs: [folio],
+          paragraphs: [pageLabel],
           ruleAbove: "hairline",
         },
       ],
