@@ -1,4 +1,5 @@
 import { acceptSuggestion } from "@iom/core/contract/bank-suggestions";
+import { LIMITS } from "@iom/core/limits";
 import { HIDDEN } from "@iom/core/permissions";
 import { expect } from "vitest";
 import { test } from "./support/api-test";
@@ -35,6 +36,18 @@ test("one line settles several invoices with one payment", async ({ api }) => {
       allocations: [{ amount: "60.00" }, { amount: "40.00" }],
     },
   ]);
+});
+
+test("a payment's reference is truncated before an emoji that straddles its limit", async ({
+  api,
+}) => {
+  const invoiceId = await addInvoiceOf(api, "100");
+  const prefix = "x".repeat(LIMITS.nameLength - 1);
+  const lineId = await addBankLine(api, { reference: `${prefix}😀` });
+
+  await matchLine(api, lineId, [toPart(invoiceId, "100")]);
+
+  expect(await listPayments(api)).toMatchObject([{ reference: prefix }]);
 });
 
 test("a line settles part of an invoice, until it is undone", async ({ api }) => {

@@ -62,6 +62,18 @@ test("a payment in an unsupported currency keeps its amount", async ({ server, a
   expect(await listLines(api)).toMatchObject([{ amount: "-8.00", foreignAmount: null }]);
 });
 
+test.for([
+  { field: "reference", maxLength: LIMITS.textLength },
+  { field: "counterparty", maxLength: LIMITS.nameLength },
+])(
+  "a $field is truncated before an emoji that straddles its limit",
+  async ({ field, maxLength }, { server, api }) => {
+    const prefix = "x".repeat(maxLength - 1);
+    await connectBank(server, api, createTestBank([{ [field]: `${prefix}😀` }]));
+    expect(await listLines(api)).toMatchObject([{ [field]: prefix }]);
+  },
+);
+
 test("the bank is never called inside a transaction", async ({ server, api }) => {
   const openTransactions = [];
   async function listLinesAndTransactions() {

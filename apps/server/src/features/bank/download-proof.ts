@@ -5,6 +5,7 @@ import type { Context } from "../../context";
 import { anyOf } from "../../db/any-of";
 import { runAsJob } from "../../jobs/company-scope";
 import { enqueueJobs, type Job } from "../../jobs/job";
+import { truncateText } from "../../truncate-text";
 import { lockCosts } from "../costs/cost-lock";
 import { uploadFile } from "../files/stored-files";
 import { attachBankProof } from "./attach-proof";
@@ -50,7 +51,8 @@ async function storeProof(
   { date, reference }: PendingProof,
 ): Promise<void> {
   const stem = `${date} ${reference}`.trim().replace(/[^\p{L}\p{N}]+/gu, "-");
-  const name = `${stem.slice(0, MAX_NAME_STEM_LENGTH)}.${(await fileTypeFromBuffer(bytes))?.ext}`;
+  const fileType = await fileTypeFromBuffer(bytes);
+  const name = `${truncateText(stem, MAX_NAME_STEM_LENGTH)}.${fileType?.ext}`;
   const { key } = await uploadFile(ctx, { key: randomUUID(), kind: "proof", name, bytes });
 
   await lockCosts(ctx);

@@ -4,6 +4,7 @@ import type { InputOf } from "@iom/core/contract/api";
 import { LIMITS } from "@iom/core/limits";
 import { sumDecimals } from "@iom/core/money/decimal";
 import type { Context } from "../../context";
+import { truncateText } from "../../truncate-text";
 import { recordPayments, reversePayments } from "../payments/record-payments";
 import { insertMatches, type RecordedMatch, type StoredMatch } from "./match-rows";
 import type { PlannedMatch } from "./plan-matches";
@@ -22,7 +23,7 @@ function buildPayment(
     storeId,
     paidOn,
     method: "transfer",
-    reference: line.reference.slice(0, LIMITS.nameLength) || null,
+    reference: truncateText(line.reference, LIMITS.nameLength) || null,
     amount: sumDecimals(allocations.map((allocation) => allocation.amount)).toString(),
     allocations,
     // `resolveParts` has checked each amount, under the invoices' locks.

@@ -6,6 +6,7 @@ import { roundDecimal } from "@iom/core/money/decimal";
 import { RATE_SCALE } from "@iom/core/rules/exchange-rates";
 import type { z } from "zod";
 import type { ProvidedAccount, ProvidedLine } from "../../ports";
+import { truncateText } from "../../truncate-text";
 import type { IncomingLine } from "./import-bank-lines";
 
 const CheckedAccount = BankAccountFields.extend({ id: Name, balance: optional(SignedAmount) });
@@ -23,8 +24,8 @@ function parseLine(line: ProvidedLine): BankLineFields {
   const hasForeignAmount = isCurrency(line.foreignCurrency ?? "");
   return BankLineFields.parse({
     ...line,
-    reference: line.reference.slice(0, LIMITS.textLength),
-    counterparty: line.counterparty?.trim().slice(0, LIMITS.nameLength) || null,
+    reference: truncateText(line.reference, LIMITS.textLength),
+    counterparty: truncateText(line.counterparty?.trim() ?? "", LIMITS.nameLength) || null,
     foreignAmount: hasForeignAmount ? line.foreignAmount : null,
     foreignCurrency: hasForeignAmount ? line.foreignCurrency : null,
     fxRate: line.fxRate && roundDecimal(line.fxRate, RATE_SCALE).toString(),

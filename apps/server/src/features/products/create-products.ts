@@ -1,6 +1,7 @@
 import { LIMITS } from "@iom/core/limits";
 import { sql } from "kysely";
 import type { Context } from "../../context";
+import { truncateText } from "../../truncate-text";
 
 export interface NewProduct {
   id: string;
@@ -15,7 +16,7 @@ const GENERATED_SKU_STEM = "ART";
 const SUFFIX_LENGTH = 7;
 
 function getSkuStem({ preferredSku }: NewProduct): string {
-  return preferredSku?.slice(0, LIMITS.codeLength - SUFFIX_LENGTH) ?? GENERATED_SKU_STEM;
+  return truncateText(preferredSku ?? GENERATED_SKU_STEM, LIMITS.codeLength - SUFFIX_LENGTH);
 }
 
 /** The SKUs, in upper case, that equal one of `stems` with or without a numeric suffix. */
@@ -47,7 +48,7 @@ export async function createProducts(ctx: Context, products: readonly NewProduct
     return {
       id: product.id,
       sku,
-      name: product.name.slice(0, LIMITS.nameLength),
+      name: truncateText(product.name, LIMITS.nameLength),
       unitsPerCarton: product.unitsPerCarton,
       cartonCm3: product.cartonCm3,
       vatPct: ctx.company.defaultVatPct,
