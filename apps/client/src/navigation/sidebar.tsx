@@ -52,7 +52,7 @@ export function Sidebar({ routeName }: { routeName: RouteName }): ReactNode {
           <Caption numberOfLines={1}>{email}</Caption>
         </Stack>
       </Row>
-      <ScrollView contentContainerStyle={styles.groups}>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.groups}>
         {getMenu(permissions).map(({ titleKey, items }, index) => (
           <View key={index}>
             {titleKey && <Caption style={styles.groupTitle}>{t(titleKey)}</Caption>}

@@ -10,6 +10,9 @@ function openPath(path: string): void {
 }
 
 /** The path lives in the URL's fragment, so that back, reload and emailed links keep the page. */
-export function usePortalPath(): [path: string, openPath: (path: string) => void] {
-  return [useSyncExternalStore(subscribeToHash, () => location.hash.slice(1)), openPath];
+export function usePortalPath(
+  defaultPath: string,
+): [path: string, openPath: (path: string) => void] {
+  const path = useSyncExternalStore(subscribeToHash, () => location.hash.slice(1));
+  return [path || defaultPath, openPath];
 }

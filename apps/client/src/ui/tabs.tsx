@@ -29,6 +29,8 @@ export function Tabs<Value extends string>({
     <ScrollView
       horizontal={!isWrapping}
       showsHorizontalScrollIndicator={false}
+      // After a search, the first tap would otherwise only close the keyboard.
+      keyboardShouldPersistTaps="handled"
       style={styles.scroller}
     >
       <Row role="tablist" wrap={isWrapping}>

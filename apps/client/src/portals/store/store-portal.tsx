@@ -27,7 +27,7 @@ function StorePages(): ReactNode {
   const styles = useStyles();
   const { isWide } = useTheme();
   const { storeName } = useShop();
-  const [path, openPath] = usePortalPath();
+  const [path, openPath] = usePortalPath("products");
   const [section, detail] = path.split("/");
   const tab = TABS.find((name) => name === section) ?? "products";
   const tabs = TABS.map((value) => ({ value, label: t(`storePortal.tabs.${value}`) }));
