@@ -96,6 +96,38 @@ test("the picker records a short pick with its reason", async ({ page, api }) =>
     .toMatchObject({ lines: [{ pickedQty: 48 }, { pickedQty: 48, shortPickReason: "Damaged" }] });
 });
 
+test("a short quantity keeps a digit typed before the page's timers run", async ({ page, api }) => {
+  const { picker } = await addTwoLineRound(api);
+  await page.clock.install();
+  await page.goto(picker.path);
+  await clickButton(page, "Short pick: Bowl");
+  const field = page.getByRole("dialog").getByRole("textbox");
+  await expect(field).toBeVisible();
+  await page.clock.pauseAt(Date.now() + 60_000);
+
+  await field.focus();
+  await page.keyboard.press("1");
+  await page.clock.runFor(10);
+  await page.keyboard.press("0");
+
+  await expect(field).toHaveValue("10");
+});
+
+test("closing a typed delivery asks first, in an accessible dialog", async ({ page, api }) => {
+  const { driver } = await addActiveRound(api);
+  await page.goto(driver.path);
+  await clickButton(page, "Delivered");
+  await getField(page, "Signer’s name").fill("Inès Marchal");
+
+  await clickButton(page.getByRole("dialog"), "Close");
+  await expect(page.getByRole("dialog")).toHaveCount(2);
+  await page.evaluate(() => document.getAnimations().forEach((animation) => animation.finish()));
+  await expectAccessible(page);
+  await clickButton(page, "Keep editing");
+
+  await expect(getField(page, "Signer’s name")).toHaveValue("Inès Marchal");
+});
+
 test("acceptance 10: Navigate opens Waze, and the store sees the delivery", async ({
   page,
   context,

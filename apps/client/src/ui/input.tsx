@@ -1,6 +1,7 @@
 import type { ReactNode, Ref } from "react";
 import { useTranslation } from "react-i18next";
 import { TextInput, View, type TextInputProps } from "react-native";
+import { SELECT_ON_FOCUS } from "../platform/select-on-focus";
 import { Icon, type IconShape } from "./icon";
 import { SearchIcon } from "./icons";
 import { Text, useTextStyles } from "./text";
@@ -25,6 +26,7 @@ export function Input({
   icon,
   suffix,
   accessory,
+  selectTextOnFocus,
   style,
   ...props
 }: InputProps): ReactNode {
@@ -50,6 +52,7 @@ export function Input({
           },
           style,
         ]}
+        {...(selectTextOnFocus && SELECT_ON_FOCUS)}
         {...props}
       />
       {icon && (

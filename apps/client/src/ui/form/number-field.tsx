@@ -2,7 +2,6 @@ import { parseTypedDecimal, parseTypedInteger } from "@iom/core/money/parse-numb
 import { isHidden } from "@iom/core/permissions";
 import { useState, type ReactNode } from "react";
 import { useController, type FieldValues } from "react-hook-form";
-import { SELECT_ON_FOCUS } from "../../platform/select-on-focus";
 import { HIDDEN_TEXT } from "../amount";
 import { useFormatter } from "../use-formatter";
 import type { FieldProps } from "./field";
@@ -57,7 +56,7 @@ export function NumberField<Values extends FieldValues>(
         onBlur: () => setTypedText(null),
         inputMode: INPUT_MODES[kind],
         readOnly: isHidden(field.value),
-        ...SELECT_ON_FOCUS,
+        selectTextOnFocus: true,
         autoFocus,
         suffix,
         style: { textAlign: "right" },
