@@ -91,10 +91,5 @@ async function encodePdfjsFiles(): Promise<Record<string, string>> {
   return files;
 }
 
-async function buildVendor(): Promise<void> {
-  await copyData();
-  await Promise.all([bundleBrowserReaders(), bundleWebViewPage()]);
-}
-
-// This workspace is CommonJS, which has no top-level await; Node exits non-zero on a rejection.
-void buildVendor();
+await copyData();
+await Promise.all([bundleBrowserReaders(), bundleWebViewPage()]);

@@ -1,17 +1,16 @@
 import type { Member } from "@iom/core/contract/auth";
-import type { AppError } from "@iom/core/errors";
 import { addMessages } from "@iom/core/locales/i18n";
 import { shellMessages } from "@iom/core/locales/shell-messages";
 import { useEffect, useMemo, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { AppState } from "react-native";
 import { SWRConfig, type SWRConfiguration } from "swr";
 import { MemberContext } from "./data/member";
 import { getCacheScope } from "./data/member-cache";
 import { useIsReadOnly } from "./data/offline-status";
-import { refreshQueries } from "./data/query-cache";
+import { isRetryableError } from "./data/query-cache";
 import { useSession } from "./data/session";
 import { useBackgroundSync } from "./data/use-background-sync";
+import { useForegroundRefresh } from "./data/use-foreground-refresh";
 import { openOutbox } from "./data/writes";
 import { EntryLayout } from "./features/auth/entry-layout";
 import { ServerSetting } from "./features/auth/server-setting";
@@ -30,9 +29,9 @@ const QUERY_OPTIONS: SWRConfiguration = {
   provider: () => new Map(),
   // A screen opened just after a write must not reuse the response from before it.
   dedupingInterval: 0,
-  // Done through AppState, which also exists on phones.
+  // `useForegroundRefresh` does it, on phones too.
   revalidateOnFocus: false,
-  shouldRetryOnError: (error: AppError) => error.status >= 500,
+  shouldRetryOnError: isRetryableError,
 };
 
 function MemberApp({ email, member }: { email: string; member: Member }): ReactNode {
@@ -43,12 +42,7 @@ function MemberApp({ email, member }: { email: string; member: Member }): ReactN
   useEffect(() => openOutbox(member.id, () => setIsOutboxLoaded(true)), [member.id]);
   useBackgroundSync();
   useRightsRefresh();
-  useEffect(() => {
-    const subscription = AppState.addEventListener("change", (state) => {
-      if (state === "active") void refreshQueries();
-    });
-    return () => subscription.remove();
-  }, []);
+  useForegroundRefresh();
 
   // A form must start from the unsent changes of its record.
   if (!isOutboxLoaded) return null;

@@ -169,8 +169,9 @@ export class Outbox {
     } catch (cause) {
       const error = cause instanceof AppError ? cause : new AppError("internal");
       if (TRANSIENT_ERROR_CODES.includes(error.code)) throw error;
-      if (error.code === "internal" && ++this.internalErrorCount < MAX_INTERNAL_ERROR_COUNT)
+      if (error.code === "internal" && ++this.internalErrorCount < MAX_INTERNAL_ERROR_COUNT) {
         throw error;
+      }
       return error;
     }
   }

@@ -1,7 +1,13 @@
+import type { AppError } from "@iom/core/errors";
 import { useEffect } from "react";
 
 /** For a query that updates by itself while the page is in view. */
 export const LIVE_QUERY = { refreshInterval: 10_000 };
+
+/** The server failed or was unreachable, so the same request may succeed later. */
+export function isRetryableError(error: AppError): boolean {
+  return error.status >= 500;
+}
 
 type Refresh = () => Promise<unknown>;
 

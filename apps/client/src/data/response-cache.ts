@@ -3,7 +3,7 @@ import { endpoints, type ReadName } from "@iom/core/contract/api";
 import type { Endpoint } from "@iom/core/contract/endpoint";
 import { isObject, type Fields } from "./fields";
 
-export const MAX_RESPONSE_COUNT = 1000;
+const MAX_RESPONSE_COUNT = 1000;
 export const MAX_TOTAL_LENGTH = 12_000_000;
 
 /** Keeps storage writes out of the render that a response triggers. */

@@ -65,8 +65,9 @@ async function submitWrite(
   input: Fields,
   uploads: readonly Upload[] = [],
 ): Promise<WriteOutcome> {
-  if (uploads.some(({ file }) => file.size > LIMITS.fileBytes))
+  if (uploads.some(({ file }) => file.size > LIMITS.fileBytes)) {
     throw new AppError("payload_too_large");
+  }
   const current = getMemberCache();
   if (!current) throw new AppError("unauthenticated");
 

@@ -7,7 +7,7 @@ async function requestPermission(): Promise<boolean> {
   return (await Location.requestForegroundPermissionsAsync()).granted;
 }
 
-/** Asks for the permission if needed. "unavailable" is a passing failure, as in a tunnel. */
+/** Asks for the permission if needed. "unavailable" is a transient failure, as in a tunnel. */
 export async function readPosition(): Promise<Coordinates | "denied" | "unavailable"> {
   const isAllowed = (await requestPermission()) && (await Location.hasServicesEnabledAsync());
   if (!isAllowed) return "denied";

@@ -4,7 +4,7 @@ import type { AppError } from "@iom/core/errors";
 import { use } from "react";
 import useSWR, { mutate, type SWRConfiguration } from "swr";
 import useSWRImmutable from "swr/immutable";
-import { useRefreshAfterWrites } from "../data/query-cache";
+import { isRetryableError, useRefreshAfterWrites } from "../data/query-cache";
 import type { Query } from "../data/use-query";
 import { deleteValue, listKeys, readValue, writeValue } from "../platform/device-storage";
 import { callPortal, LinkTokenContext } from "./portal-api";
@@ -64,7 +64,7 @@ export function useOfflineQuery<Name extends OfflineQueryName>(
   const stored = useSWRImmutable([key], () => readCopy<OutputOf<Name>>(key));
   const fetched = useSWR<OutputOf<Name>, AppError>(key, () => fetchAndStore(token, name), {
     ...options,
-    shouldRetryOnError: ({ status }) => status >= 500,
+    shouldRetryOnError: isRetryableError,
   });
   useRefreshAfterWrites(fetched.mutate);
   return { data: fetched.data ?? stored.data, error: fetched.error };

@@ -7,7 +7,7 @@ import { randomUUID } from "expo-crypto";
 import type { ImageSource } from "expo-image";
 import { createContext, use, useMemo } from "react";
 import useSWR, { type SWRConfiguration } from "swr";
-import { refreshQueries, useRefreshAfterWrites } from "../data/query-cache";
+import { isRetryableError, refreshQueries, useRefreshAfterWrites } from "../data/query-cache";
 import type { Query } from "../data/use-query";
 import { getLinkOrigin } from "../platform/connection";
 
@@ -58,7 +58,7 @@ export function usePortalQuery<Name extends PortalEndpointName>(
   const { data, error, mutate } = useSWR<OutputOf<Name>, AppError>(
     [name, { ...fields, token: use(LinkTokenContext) }],
     () => sendPortalRequest(name, fields),
-    { ...options, shouldRetryOnError: ({ status }) => status >= 500 },
+    { ...options, shouldRetryOnError: isRetryableError },
   );
   useRefreshAfterWrites(mutate);
   return { data, error };

@@ -2,25 +2,16 @@ import type { PortalCompany } from "@iom/core/contract/links";
 import { LANGUAGE_NAMES } from "@iom/core/language";
 import { useEffect, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Linking } from "react-native";
 import { chooseLanguage } from "../data/language";
 import { setPageTitle } from "../platform/page";
-import { runAction } from "../ui/action";
 import { IconButton } from "../ui/button";
 import { LanguagesIcon, MailIcon, PhoneIcon, XIcon } from "../ui/icons";
 import { Picture } from "../ui/picture";
 import { Row, Stack } from "../ui/stack";
 import { Text } from "../ui/text";
 import { createStyles, SPACE } from "../ui/theme";
+import { callPhone, composeEmail } from "./contact-links";
 import { usePortalImage } from "./portal-api";
-
-function openUrl(url: string): void {
-  void runAction(() => Linking.openURL(url));
-}
-
-export function callPhone(phone: string): void {
-  openUrl(`tel:${phone.replace(/[^+\d]/g, "")}`);
-}
 
 function CompanyIdentity({ company }: { company: PortalCompany }): ReactNode {
   const { t } = useTranslation();
@@ -48,7 +39,7 @@ function CompanyIdentity({ company }: { company: PortalCompany }): ReactNode {
         <IconButton
           label={t("portal.write", { email })}
           icon={MailIcon}
-          onPress={() => openUrl(`mailto:${email}`)}
+          onPress={() => composeEmail(email)}
         />
       )}
     </>

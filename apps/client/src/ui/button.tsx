@@ -24,8 +24,8 @@ export function Button(props: ButtonProps): ReactNode {
     void runAction(onPress).finally(() => setIsBusy(false));
   }
 
-  const ink: ColorName = isDestructive ? "danger" : "text";
-  const color = variant === "primary" ? "background" : ink;
+  const accentColor: ColorName = isDestructive ? "danger" : "text";
+  const color = variant === "primary" ? "background" : accentColor;
   const button = (
     <Touchable
       aria-busy={isBusy}
@@ -36,7 +36,7 @@ export function Button(props: ButtonProps): ReactNode {
         styles.button,
         styles[variant],
         props.isLarge && styles.large,
-        variant === "primary" && { backgroundColor: colors[ink] },
+        variant === "primary" && { backgroundColor: colors[accentColor] },
         disabledReason !== undefined && styles.disabled,
       ]}
     >

@@ -30,12 +30,13 @@ export function KeyFigure({ label, note, to, onPress, children }: KeyFigureProps
       {note !== undefined && <Caption>{note}</Caption>}
     </>
   );
-  if (to)
+  if (to) {
     return (
       <Link to={to} style={styles.figure}>
         {content}
       </Link>
     );
+  }
   return (
     <View role="group" aria-label={label} style={styles.figure}>
       {onPress ? (

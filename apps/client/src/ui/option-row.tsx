@@ -30,12 +30,12 @@ export function OptionRow({
   onPress,
 }: OptionRowProps): ReactNode {
   const styles = useStyles();
-  const ink = isDisabled ? "textMuted" : color;
+  const labelColor = isDisabled ? "textMuted" : color;
   return (
     <Touchable disabled={isDisabled} onPress={() => onPress()} style={styles.row}>
-      {icon && <Icon shape={icon} color={ink} />}
+      {icon && <Icon shape={icon} color={labelColor} />}
       <Stack grow>
-        <Text variant={isSelected ? "strong" : "body"} color={ink}>
+        <Text variant={isSelected ? "strong" : "body"} color={labelColor}>
           {label}
         </Text>
         {detail !== undefined && <Caption>{detail}</Caption>}

@@ -1,11 +1,12 @@
-import { useSyncExternalStore, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { WebView } from "react-native-webview";
-import { getPdfRequests, subscribeToPdfRequests } from "./pdf-requests";
+import { useObservable } from "../../data/use-observable";
+import { pdfRequests } from "./pdf-requests";
 
 /** Mount this on a screen that reads documents. It holds a hidden WebView while a PDF is read. */
 export function DocumentReaderHost(): ReactNode {
-  const requests = useSyncExternalStore(subscribeToPdfRequests, getPdfRequests);
+  const requests = useObservable(pdfRequests);
   return requests.map(({ id, pageUri, script, onMessage, onError }) => (
     <View key={id} style={styles.hidden} aria-hidden>
       <WebView

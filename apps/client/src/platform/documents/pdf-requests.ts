@@ -1,11 +1,12 @@
 import type { Outcome } from "@iom/reader/sources/outcome";
 import type { PdfPage } from "@iom/reader/sources/pdf-document";
+import { Observable } from "../../data/observable";
 
 /** What the WebView's page posts to the app, as JSON. Each image is a JPEG data URL. */
 export type PdfWebViewMessage = Outcome<PdfPage<string>[]>;
 
 /** A PDF waiting for `DocumentReaderHost` to read it in a WebView. */
-export interface PdfRequest {
+interface PdfRequest {
   id: string;
   pageUri: string;
   script: string;
@@ -13,27 +14,12 @@ export interface PdfRequest {
   onError: (error: Error) => void;
 }
 
-let requests: PdfRequest[] = [];
-const listeners = new Set<() => void>();
-
-export function getPdfRequests(): PdfRequest[] {
-  return requests;
-}
-
-export function subscribeToPdfRequests(listener: () => void): () => void {
-  listeners.add(listener);
-  return () => listeners.delete(listener);
-}
+export const pdfRequests = new Observable<readonly PdfRequest[]>([]);
 
 export function addPdfRequest(request: PdfRequest): void {
-  publishRequests([...requests, request]);
+  pdfRequests.setValue([...pdfRequests.getValue(), request]);
 }
 
 export function removePdfRequest(id: string): void {
-  publishRequests(requests.filter((request) => request.id !== id));
-}
-
-function publishRequests(nextRequests: PdfRequest[]): void {
-  requests = nextRequests;
-  for (const listener of listeners) listener();
+  pdfRequests.setValue(pdfRequests.getValue().filter((request) => request.id !== id));
 }

@@ -28,12 +28,13 @@ export function PdfView({ uri, title, onError }: PdfViewProps): ReactNode {
   }, [uri]);
 
   if (rendering?.uri !== uri) return <ActivityIndicator style={styles.fill} aria-label={title} />;
-  if (rendering.pageUris.length === 0)
+  if (rendering.pageUris.length === 0) {
     return (
       <a href={uri} download={title}>
         {title}
       </a>
     );
+  }
   return (
     <ScrollView
       style={styles.fill}

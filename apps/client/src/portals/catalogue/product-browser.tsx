@@ -4,9 +4,10 @@ import type { AppError } from "@iom/core/errors";
 import { useMemo, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { EmptyState } from "../../ui/empty-state";
-import { PackageIcon, SearchIcon } from "../../ui/icons";
+import { PackageIcon } from "../../ui/icons";
 import { SearchInput } from "../../ui/input";
 import { ListToolbar } from "../../ui/list/list-toolbar";
+import { NoResults } from "../../ui/list/no-results";
 import { QueryPlaceholder } from "../../ui/query-placeholder";
 import { Stack } from "../../ui/stack";
 import { Tabs } from "../../ui/tabs";
@@ -63,11 +64,7 @@ export function ProductBrowser<Product extends CatalogueProduct>(
     if (matches.length === 0) {
       return (
         <Stack grow>
-          <EmptyState
-            icon={SearchIcon}
-            title={t("common.noResults")}
-            hint={t("common.noResultsHint")}
-          />
+          <NoResults />
         </Stack>
       );
     }
@@ -83,8 +80,9 @@ export function ProductBrowser<Product extends CatalogueProduct>(
     );
   }
 
-  if (products.length === 0)
+  if (products.length === 0) {
     return <EmptyState icon={PackageIcon} title={t("portal.noProducts")} />;
+  }
   return (
     <>
       <ListToolbar search={<SearchInput onFocus={remainder?.load} onChangeText={setSearch} />}>

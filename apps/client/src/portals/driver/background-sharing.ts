@@ -60,7 +60,8 @@ defineTask<{ locations: Location.LocationObject[] } | null>(TASK_NAME, async ({ 
   setLinkOrigin(token, origin);
   const position = { lat: coords.latitude, lng: coords.longitude };
   return callPortal(token, "reportPosition", { position }).catch(async ({ code }: AppError) => {
-    if (code === "invalid_transition" || code === "link_invalid")
+    if (code === "invalid_transition" || code === "link_invalid") {
       await stopBackgroundSharing(token);
+    }
   });
 });

@@ -13,7 +13,7 @@ import { LedgerRow } from "../../ui/ledger-row";
 import { Row, Stack } from "../../ui/stack";
 import { Text } from "../../ui/text";
 import { createStyles, SPACE } from "../../ui/theme";
-import { callPhone } from "../portal-header";
+import { callPhone } from "../contact-links";
 import { useQuantityText } from "../round/use-quantity-text";
 
 const OTHER_OUTCOMES = ["partly_delivered", "refused", "closed"] as const;

@@ -10,12 +10,12 @@ import { CheckIcon, NavigationIcon, TruckIcon } from "../../ui/icons";
 import { QueryPlaceholder } from "../../ui/query-placeholder";
 import { Stack } from "../../ui/stack";
 import { Caption } from "../../ui/text";
+import type { RoundWrite } from "../round/round-outbox";
 import { RoundHeading, RoundPage } from "../round/round-page";
 import { OfflineBar, RefusedWrites } from "../round/unsent-writes";
 import {
   useOfflineRound,
   type OfflineRound,
-  type RoundWrite,
   type RoundPortalProps,
 } from "../round/use-offline-round";
 import { CurrentStop } from "./current-stop";

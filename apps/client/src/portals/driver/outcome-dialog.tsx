@@ -4,14 +4,13 @@ import { LIMITS } from "@iom/core/limits";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "../../ui/button";
-import { ConfirmDialog } from "../../ui/confirm";
 import { Dialog } from "../../ui/dialog";
-import { getDiscardQuestion } from "../../ui/form/discard-question";
 import { FieldFrame } from "../../ui/form/field";
+import { useDiscardGuard } from "../../ui/form/use-discard-guard";
 import { Input } from "../../ui/input";
 import { Text } from "../../ui/text";
 import { ShortQuantity } from "../round/short-quantity";
-import type { RoundWrite } from "../round/use-offline-round";
+import type { RoundWrite } from "../round/round-outbox";
 import { SignaturePad } from "./signature-pad";
 
 interface OutcomeDialogProps {
@@ -32,7 +31,6 @@ export function OutcomeDialog({
   const [signature, setSignature] = useState("");
   const [driverNote, setDriverNote] = useState("");
   const [qtyByLine, setQtyByLine] = useState<Record<string, number>>({});
-  const [isAsking, setIsAsking] = useState(false);
 
   const isSigned = needsSignature(outcome);
   const isPartial = outcome === "partly_delivered";
@@ -41,11 +39,14 @@ export function OutcomeDialog({
     .filter((line) => line.qty > 0)
     .map((line) => ({ line, qty: qtyByLine[line.id] ?? line.qty }));
   const shortRows = rows.filter(({ line, qty }) => qty < line.qty);
+  const hasUnsavedWork = Boolean(signerName || signature || driverNote) || shortRows.length > 0;
+  const { requestClose, confirmation } = useDiscardGuard(hasUnsavedWork, onClose);
 
   function findMissingInput(): string | undefined {
     if (isPartial && shortRows.length === 0) return t("roundPortals.driver.needsShortLine");
-    if (isPartial && rows.every(({ qty }) => qty === 0))
+    if (isPartial && rows.every(({ qty }) => qty === 0)) {
       return t("roundPortals.driver.needsDeliveredLine");
+    }
     if (isSigned && signerName.trim() === "") return t("roundPortals.driver.needsName");
     if (isSigned && !signature.includes("L")) return t("roundPortals.driver.needsSignature");
     return undefined;
@@ -64,11 +65,7 @@ export function OutcomeDialog({
     onClose();
   }
 
-  function requestClose(): void {
-    if (signerName || signature || driverNote || shortRows.length > 0) setIsAsking(true);
-    else onClose();
-  }
-
+  const cartonsText = t("common.cartons", { count: stop.cartonCount });
   const footer = (
     <Button
       variant="primary"
@@ -80,7 +77,7 @@ export function OutcomeDialog({
   );
   return (
     <Dialog title={t(`deliveries.outcome.${outcome}`)} onClose={requestClose} footer={footer}>
-      <Text variant="strong">{`${stop.name} · ${t("common.cartons", { count: stop.cartonCount })}`}</Text>
+      <Text variant="strong">{`${stop.name} · ${cartonsText}`}</Text>
       {isPartial &&
         rows.map(({ line, qty }) => (
           <ShortQuantity
@@ -116,12 +113,7 @@ export function OutcomeDialog({
           onChangeText={setDriverNote}
         />
       </FieldFrame>
-      {isAsking && (
-        <ConfirmDialog
-          {...getDiscardQuestion(t)}
-          onAnswer={(isConfirmed) => (isConfirmed ? onClose() : setIsAsking(false))}
-        />
-      )}
+      {confirmation}
     </Dialog>
   );
 }

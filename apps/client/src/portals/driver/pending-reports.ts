@@ -1,6 +1,6 @@
 import type { DriverRound } from "@iom/core/contract/deliveries";
 import type { OutboxEntry } from "../../data/outbox-entry";
-import { listPendingWrites } from "../round/use-offline-round";
+import { listPendingWrites } from "../round/round-outbox";
 
 /** The round as it will be once the writes that wait on this device are sent. */
 export function applyPendingReports(

@@ -28,12 +28,12 @@ export function SignaturePad({ path, onChange }: SignaturePadProps): ReactNode {
   const [scale, setScale] = useState(1);
 
   function addPoint(command: "M" | "L", { x, y }: DragPoint): void {
-    const segment = `${command}${toBoxCoordinate(x * scale, width)} ${toBoxCoordinate(y * scale, height)}`;
+    const boxX = toBoxCoordinate(x * scale, width);
+    const boxY = toBoxCoordinate(y * scale, height);
     onChange((drawn) => {
-      const extended = drawn + segment;
-      return extended.startsWith("M") && extended.length <= LIMITS.signatureLength
-        ? extended
-        : drawn;
+      const extended = `${drawn}${command}${boxX} ${boxY}`;
+      const isValid = extended.startsWith("M") && extended.length <= LIMITS.signatureLength;
+      return isValid ? extended : drawn;
     });
   }
 

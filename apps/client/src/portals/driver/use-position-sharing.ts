@@ -12,7 +12,7 @@ export interface PositionSharing {
   sharePosition: () => Promise<void>;
 }
 
-/** Returns what it learnt of the permission. */
+/** Returns the permission's status, or null when no position was available. */
 async function reportPosition(token: string): Promise<"granted" | "denied" | null> {
   const reading = await readPosition();
   if (reading === "unavailable") return null;

@@ -10,7 +10,7 @@ import { Row, Stack } from "../../ui/stack";
 import { Status } from "../../ui/status";
 import { Caption, Text } from "../../ui/text";
 import { createStyles, SPACE } from "../../ui/theme";
-import type { RoundWrite } from "../round/use-offline-round";
+import type { RoundWrite } from "../round/round-outbox";
 import { PickLine } from "./pick-line";
 import type { Ticks } from "./use-ticks";
 

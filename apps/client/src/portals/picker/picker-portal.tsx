@@ -8,13 +8,10 @@ import { EmptyState } from "../../ui/empty-state";
 import { PackageIcon } from "../../ui/icons";
 import { QueryPlaceholder } from "../../ui/query-placeholder";
 import { Text } from "../../ui/text";
+import { listPendingWrites } from "../round/round-outbox";
 import { RoundHeading, RoundPage } from "../round/round-page";
 import { OfflineBar, RefusedWrites } from "../round/unsent-writes";
-import {
-  listPendingWrites,
-  useOfflineRound,
-  type RoundPortalProps,
-} from "../round/use-offline-round";
+import { useOfflineRound, type RoundPortalProps } from "../round/use-offline-round";
 import { PickOrder } from "./pick-order";
 import { useTicks } from "./use-ticks";
 

@@ -17,10 +17,11 @@ export function LazyRoundPortal({ name, roundId }: LazyRoundPortalProps): ReactN
     mutate,
   } = useSWRImmutable("round-portals", () => import("./round-portals"));
   useRefreshAfterWrites(mutate);
-  if (!pages)
+  if (!pages) {
     return (
       error && <QueryPlaceholder query={{ data: pages, error: new AppError("unreachable") }} />
     );
+  }
   const Page = pages[name];
   return <Page roundId={roundId} />;
 }

@@ -1,6 +1,5 @@
 import type { StoreProduct } from "@iom/core/contract/store-portal";
 import { LIMITS } from "@iom/core/limits";
-import type { DecimalString } from "@iom/core/money/decimal";
 import type { CheckedCartLine } from "@iom/core/rules/cart";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -11,11 +10,11 @@ import { Input } from "../../ui/input";
 import { Stack } from "../../ui/stack";
 import { Caption } from "../../ui/text";
 import { SPACE } from "../../ui/theme";
-import { useFormatter } from "../../ui/use-formatter";
 import { CartonStepper } from "./carton-stepper";
 import { OrderLineRow } from "./order-summary";
 import { useCartLines, useShop } from "./shop";
 import { useCartQty } from "./use-cart-qty";
+import { usePriceText } from "./use-price-text";
 
 const STEPPER_WIDTH = 152;
 
@@ -31,19 +30,16 @@ function LineStepper({ product }: { product: StoreProduct }): ReactNode {
 function CartLineRow({ line }: { line: CheckedCartLine }): ReactNode {
   const { product, accepted, qty } = line;
   const { t } = useTranslation();
-  const formatter = useFormatter();
-  const { currency } = useShop();
-
-  function formatPrice(price: DecimalString | null): string {
-    return price === null ? t("portal.onRequest") : formatter.formatUnitPrice(price, currency);
-  }
+  const getPriceText = usePriceText();
 
   const warnings = [];
-  if (qty === 0) warnings.push(t("storePortal.cart.unavailable"));
-  else if (line.isReduced)
+  if (qty === 0) {
+    warnings.push(t("storePortal.cart.unavailable"));
+  } else if (line.isReduced) {
     warnings.push(t("storePortal.cart.reduced", { qty, requested: accepted.qty }));
+  }
   if (line.isRepriced) {
-    const prices = { from: formatPrice(accepted.unitPrice), to: formatPrice(line.unitPrice) };
+    const prices = { from: getPriceText(accepted.unitPrice), to: getPriceText(line.unitPrice) };
     warnings.push(t("storePortal.cart.repriced", prices));
   }
 

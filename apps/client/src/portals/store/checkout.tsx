@@ -3,6 +3,7 @@ import { acceptChanges, getCartQty } from "@iom/core/rules/cart";
 import { randomUUID } from "expo-crypto";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { isRetryableError } from "../../data/query-cache";
 import { Banner } from "../../ui/banner";
 import { Button } from "../../ui/button";
 import { describeError } from "../../ui/describe-error";
@@ -69,13 +70,12 @@ export function Checkout({ onSent }: CheckoutProps): ReactNode {
       </Stack>
     );
   }
-  const isRetryable = failure !== null && failure.status >= 500;
   return (
     <Stack gap="sm">
       {failure && (
         <Banner
           tone="danger"
-          title={isRetryable ? t("storePortal.cart.notSent") : describeError(failure)}
+          title={isRetryableError(failure) ? t("storePortal.cart.notSent") : describeError(failure)}
         />
       )}
       <OrderTotal lines={lines} />

@@ -26,8 +26,9 @@ function VanMap({ van, destination, mapTiles }: Delivery): ReactNode {
   const markers: MapMarker[] = [
     { ...van, id: "van", kind: "vehicle", tone: "info", label: t("deliveries.van") },
   ];
-  if (destination)
+  if (destination) {
     markers.push({ ...destination, id: "store", kind: "place", label: t("deliveries.you") });
+  }
 
   return (
     <Stack gap="xs">

@@ -14,6 +14,7 @@ import { createStyles, SPACE } from "../../ui/theme";
 import { useFormatter } from "../../ui/use-formatter";
 import { usePortalImage } from "../portal-api";
 import { useShop } from "./shop";
+import { usePriceText } from "./use-price-text";
 
 interface OrderLineRowProps {
   line: PricedQuantity & PackedQuantity & { name: string; thumbnailFileKey: string | null };
@@ -23,16 +24,13 @@ interface OrderLineRowProps {
 
 /** A line of the cart or of an order. */
 export function OrderLineRow({ line, warnings, children }: OrderLineRowProps): ReactNode {
-  const { t } = useTranslation();
   const styles = useStyles();
   const formatter = useFormatter();
   const { currency } = useShop();
+  const getPriceText = usePriceText();
   const thumbnail = usePortalImage(line.thumbnailFileKey);
   const net = computeOrderLineNet(line, currency);
-  const price =
-    line.unitPrice === null
-      ? t("portal.onRequest")
-      : formatter.formatUnitPrice(line.unitPrice, currency);
+  const price = getPriceText(line.unitPrice);
 
   return (
     <Row role="listitem" gap="md" align="flex-start" style={styles.row}>

@@ -25,6 +25,10 @@ export function DateInput({
   const isTime = mode === "time";
   const shownDate = new Date(isTime ? `${today}T${value ?? "08:00"}Z` : (value ?? today));
 
+  function formatValue(text: string): string {
+    return isTime ? text : formatter.formatDate(text);
+  }
+
   function changeDate(date: Date): void {
     const timestamp = date.toISOString();
     onChange(isTime ? timestamp.slice(11, 16) : timestamp.slice(0, 10));
@@ -70,7 +74,7 @@ export function DateInput({
       <Stack grow>
         <PickerButton
           label={label}
-          valueText={value === null || isTime ? (value ?? undefined) : formatter.formatDate(value)}
+          valueText={value === null ? undefined : formatValue(value)}
           icon={isTime ? ChevronDownIcon : CalendarIcon}
           isInvalid={isInvalid}
           onPress={openPicker}

@@ -1,14 +1,13 @@
-import { use, useState, type ReactNode } from "react";
+import { use, type ReactNode } from "react";
 import { useFormState, type FieldValues } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import type { OptionalAction } from "../action";
 import { Banner } from "../banner";
 import { Button } from "../button";
-import { ConfirmDialog } from "../confirm";
 import { Dialog } from "../dialog";
-import { getDiscardQuestion } from "./discard-question";
 import { EnterKeyContext, IsInTableContext } from "./field";
 import { ReadOnlyReasonContext } from "./read-only-context";
+import { useDiscardGuard } from "./use-discard-guard";
 import type { Form } from "./use-form";
 
 interface FormDialogProps<Values extends FieldValues> {
@@ -26,17 +25,8 @@ export function FormDialog<Values extends FieldValues>(props: FormDialogProps<Va
   const { t } = useTranslation();
   const { dirtyFields } = useFormState({ control: form.control });
   const disabledReason = use(ReadOnlyReasonContext);
-  const [isAsking, setIsAsking] = useState(false);
-
-  function requestClose(): void {
-    if (Object.keys(dirtyFields).length > 0) setIsAsking(true);
-    else onClose();
-  }
-
-  function handleAnswer(isConfirmed: boolean): void {
-    setIsAsking(false);
-    if (isConfirmed) onClose();
-  }
+  const hasUnsavedWork = Object.keys(dirtyFields).length > 0;
+  const { requestClose, confirmation } = useDiscardGuard(hasUnsavedWork, onClose);
 
   const footer = (
     <>
@@ -55,7 +45,7 @@ export function FormDialog<Values extends FieldValues>(props: FormDialogProps<Va
       <IsInTableContext value={false}>
         <EnterKeyContext value={form.submit}>{children}</EnterKeyContext>
       </IsInTableContext>
-      {isAsking && <ConfirmDialog {...getDiscardQuestion(t)} onAnswer={handleAnswer} />}
+      {confirmation}
     </Dialog>
   );
 }

@@ -1,9 +1,7 @@
 import type { InputOf, RequestOf } from "@iom/core/contract/api";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { usePagedQuery, type ItemOf, type ListName } from "../../data/use-paged-query";
 import { EmptyState, type EmptyStateProps } from "../empty-state";
-import { SearchIcon } from "../icons";
 import { QueryPlaceholder } from "../query-placeholder";
 import { ScrollArea } from "../scroll-area";
 import { Tabs, type Option } from "../tabs";
@@ -11,7 +9,9 @@ import { useTheme } from "../theme";
 import { ExportButton } from "./export-button";
 import { ListSearch } from "./list-search";
 import { ListToolbar } from "./list-toolbar";
-import { SelectionBar, useSelection, type BulkActions } from "./selection";
+import { NoResults } from "./no-results";
+import { useSelection, type BulkActions } from "./selection";
+import { SelectionBar } from "./selection-bar";
 import type { TableDefinition } from "./table";
 import { useListParams } from "./use-list-params";
 import { VirtualTable } from "./virtual-table";
@@ -40,7 +40,6 @@ interface ListProps<Name extends ListName> extends TableDefinition<ItemOf<Name>>
 /** A screen's list, with its search, filters, sorting, paging and states. Needs a fixed Screen. */
 export function List<Name extends ListName>(props: ListProps<Name>): ReactNode {
   const { endpoint, input, filters = [], controls, onSubmitSearch, bulk, empty, ...table } = props;
-  const { t } = useTranslation();
   const { gutter } = useTheme();
   const [params, setParams] = useListParams(endpoint);
   const defaultFilter = filters[0]?.value;
@@ -49,11 +48,7 @@ export function List<Name extends ListName>(props: ListProps<Name>): ReactNode {
   const { selection, selectionColumns } = useSelection(query.data ?? [], bulk);
 
   const isFiltered = Boolean(params.search ?? params.family) || filter !== defaultFilter;
-  const noResults = {
-    icon: SearchIcon,
-    title: t("common.noResults"),
-    hint: t("common.noResultsHint"),
-  };
+  const emptyState = isFiltered ? <NoResults /> : <EmptyState {...empty} />;
   const searchField = (
     <ListSearch
       defaultValue={params.search}
@@ -92,11 +87,7 @@ export function List<Name extends ListName>(props: ListProps<Name>): ReactNode {
         />
       ) : (
         <ScrollArea isRefreshable contentContainerStyle={{ paddingHorizontal: gutter }}>
-          {query.data ? (
-            <EmptyState {...(isFiltered ? noResults : empty)} />
-          ) : (
-            <QueryPlaceholder query={query} />
-          )}
+          {query.data ? emptyState : <QueryPlaceholder query={query} />}
         </ScrollArea>
       )}
       {bulk && <SelectionBar selection={selection} bulk={bulk} />}

@@ -67,12 +67,13 @@ export function TableRow<Item>({ item, columns, target }: RowProps<Item>): React
     );
   });
 
-  if (!target)
+  if (!target) {
     return (
       <View role="row" style={styles.row}>
         {cells}
       </View>
     );
+  }
 
   // The whole row takes clicks. The keyboard and screen readers use the link in its title cell.
   const openTarget = typeof target === "function" ? target : () => navigator.open(target);
