@@ -17,7 +17,7 @@ test("acceptance 5: a shared container's costs are split by volume", async ({ pa
   await getField(page, "Amount").fill("4,000");
   await clickButton(page, "Save");
 
-  const orders = getGroup(page, "Orders");
+  const orders = getGroup(page, "Imports");
   await expect(getRow(orders, "ORDER-A").getByRole("cell")).toContainText(["10 m³", "€1,000.00"]);
   await expect(getRow(orders, "ORDER-B").getByRole("cell")).toContainText(["30 m³", "€3,000.00"]);
 });

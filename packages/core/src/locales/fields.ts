@@ -104,7 +104,7 @@ export const fields = defineMessages({
     line_has_costs: "« {{name}} » porte des frais ou un avoir : retirez-les avant sa ligne",
     below_received: "{{minimum, number}} unités ont déjà été réceptionnées",
     fixed_by_receipt: "Ne peut plus changer après la réception",
-    fixed_by_payment: "Ne peut plus changer après un paiement ou un avoir",
+    fixed_by_payment: "Ne peut plus changer après un règlement ou un avoir",
     already_used: "Déjà utilisée",
     already_in_team: "Cette adresse est déjà dans l’équipe, ou invitée",
     vat_exceeds_amount: "Ne peut pas dépasser le montant",

@@ -112,7 +112,7 @@ export const matching = defineMessages({
       invoice: "Facture {{label}}",
       payment: "Règlement saisi, {{label}}",
       import: "Import {{label}}",
-      supplier_payment: "Paiement saisi, {{label}}",
+      supplier_payment: "Règlement saisi, {{label}}",
       transfer_fee: "Frais de virement, {{label}}",
     },
     due: "{{amount}} à régler",

@@ -70,7 +70,7 @@ export const outbox = defineMessages({
     conflict: "Aussi modifié par un collègue",
     unsent: "Non envoyé",
     unsentImport:
-      "Ses étapes, ses paiements, ses coûts et le contrôle bancaire s’affichent après l’envoi.",
+      "Ses étapes, ses règlements, ses coûts et le contrôle bancaire s’affichent après l’envoi.",
     readOnly: "Hors ligne depuis plus de 24 h : lecture seule",
     change: "Modification",
     field: "{{label}} : {{text}}",

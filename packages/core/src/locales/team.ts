@@ -118,7 +118,7 @@ export const team = defineMessages({
       purchasePrices:
         "Voir les prix, totaux et proformas des fournisseurs. Créer et modifier les imports.",
       costs: "Voir et saisir le fret, la douane et les autres factures des conteneurs.",
-      cash: "Voir la banque, les paiements et les soldes. Saisir et rapprocher les paiements.",
+      cash: "Voir la banque, les règlements et les soldes. Saisir et rapprocher les règlements.",
       sell: "Gérer commandes, devis, factures, magasins, prix de vente et tournées.",
       stock: "Modifier les produits, réceptionner, compter et ajuster le stock.",
     },
@@ -128,7 +128,7 @@ export const team = defineMessages({
         "Prix de revient, marges et valeur du stock demandent à la fois Prix d’achat et Frais.",
     },
     supplierPayments: {
-      granted: "Prépare et saisit les paiements aux fournisseurs.",
+      granted: "Prépare et saisit les règlements aux fournisseurs.",
       missing: "Payer les fournisseurs demande à la fois Prix d’achat et Trésorerie.",
     },
     allRights: "Tous les droits",
