@@ -1,5 +1,6 @@
 import type { StoreProduct } from "../contract/store-portal";
-import { isSamePrice, type PricedQuantity } from "./store-orders";
+import { isSameDecimal } from "../money/decimal";
+import type { PricedQuantity } from "./store-orders";
 
 /** `unitPrice` is the price that the store last saw and accepted. */
 export interface CartLine extends PricedQuantity {
@@ -23,7 +24,7 @@ export function checkCart(lines: readonly CartLine[], products: ProductsById): C
     const product = products.get(accepted.productId);
     const qty = Math.min(accepted.qty, product?.orderableQty ?? 0);
     const unitPrice = product?.price ?? null;
-    const isRepriced = qty > 0 && !isSamePrice(unitPrice, accepted.unitPrice);
+    const isRepriced = qty > 0 && !isSameDecimal(unitPrice, accepted.unitPrice);
     return {
       ...accepted,
       qty,

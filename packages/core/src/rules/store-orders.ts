@@ -1,5 +1,5 @@
 import { toMoneyString, type Currency } from "../money/currency";
-import { isSameDecimal, sumDecimals, type DecimalString } from "../money/decimal";
+import { sumDecimals, type DecimalString } from "../money/decimal";
 import { computeLineNet } from "./sales-totals";
 
 /** In units. A quantity is null until the order reaches its step. */
@@ -47,10 +47,6 @@ export function computeOrderTotal(
 ): DecimalString {
   const nets = lines.map((line) => computeOrderLineNet(line, currency) ?? 0);
   return toMoneyString(sumDecimals(nets), currency);
-}
-
-export function isSamePrice(a: DecimalString | null, b: DecimalString | null): boolean {
-  return isSameDecimal(a, b);
 }
 
 export function findUnpricedLine<Line extends PricedQuantity>(

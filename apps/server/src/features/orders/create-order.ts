@@ -4,7 +4,8 @@ import type { Saved } from "@iom/core/contract/fields";
 import type { OrderLineInput } from "@iom/core/contract/orders";
 import { AppError, createFieldError } from "@iom/core/errors";
 import { LIMITS } from "@iom/core/limits";
-import { findShortage, isSamePrice } from "@iom/core/rules/store-orders";
+import { isSameDecimal } from "@iom/core/money/decimal";
+import { findShortage } from "@iom/core/rules/store-orders";
 import { assertNotPast, type Context } from "../../context";
 import { listStorePrices, type StorePrice } from "../pricing/store-prices";
 import { lockAvailability } from "../stock/reservations";
@@ -40,7 +41,7 @@ function toOrderLine(
 function mergeLines(lines: readonly NewOrderLine[]): NewOrderLine[] {
   return [...groupBy(lines, (line) => line.productId).values()].map((group) => {
     const [first] = group;
-    const conflict = group.find((line) => !isSamePrice(line.unitPrice, first.unitPrice));
+    const conflict = group.find((line) => !isSameDecimal(line.unitPrice, first.unitPrice));
     if (conflict) {
       throw createFieldError(`lines.${lines.indexOf(conflict)}.unitPrice`, "prices_differ");
     }
@@ -94,7 +95,7 @@ export async function submitOrder(ctx: Context, input: OrderRequest): Promise<Sa
   const products = await loadPrices(ctx, input);
   const pricedLines = input.lines.map((line) => {
     const product = products.get(line.productId);
-    if (!product || !isSamePrice(line.unitPrice, product.price)) {
+    if (!product || !isSameDecimal(line.unitPrice, product.price)) {
       throw new AppError("cart_outdated");
     }
     return toOrderLine(line, product);

@@ -4,8 +4,6 @@ import { toComparisonKey } from "../../text";
 import type { LineIdentity } from "./line-identity";
 import { listRewordedLines } from "./reworded-lines";
 
-export type { LineIdentity };
-
 function getGroupKey(line: LineIdentity): string {
   return `${line.date} ${toDecimal(line.amount).toString()}`;
 }
