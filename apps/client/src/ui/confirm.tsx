@@ -62,7 +62,7 @@ export function ConfirmProvider({ children }: { children: ReactNode }): ReactNod
 }
 
 /**
- * For what cannot be undone. Inside a Dialog, render a ConfirmDialog instead: iOS shows a second
+ * For what cannot be undone. Inside a Dialog, call `useNestedConfirm` instead: iOS shows a second
  * modal only when it is nested in the first.
  */
 export function useConfirm(): AskConfirmation {
