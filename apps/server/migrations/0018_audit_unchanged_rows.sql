@@ -35,6 +35,8 @@ begin
       coalesce((v.before ->> parents.record_column)::uuid, v.id), (v.before ->> parents.related_column)::uuid
     from versions v;
   else
+    -- A row's seq never changes, and orders the entries.
+    omitted := array_remove(omitted, 'seq');
     omitted_as_nulls := jsonb_object(omitted, array_fill(null::text, array[cardinality(omitted)]));
     -- A full join rules out a nested loop, which a plan cached for one row would reuse for thousands.
     with versions as materialized (
@@ -46,7 +48,7 @@ begin
       company_id, event_id, starts_statement, action, entity, entity_id, before, after,
       record_id, related_id, former_related_id
     )
-    select v.company_id, current_event_id, row_number() over () = 1, 'update', tg_table_name, v.id,
+    select v.company_id, current_event_id, row_number() over oldest_first = 1, 'update', tg_table_name, v.id,
       changed.before, changed.after,
       coalesce((v.after ->> parents.record_column)::uuid, v.id), (v.after ->> parents.related_column)::uuid,
       (changed.before ->> parents.related_column)::uuid
@@ -55,7 +57,9 @@ begin
       from jsonb_each(v.after)
       where value <> v.before -> key
     ) changed
-    where v.before <> v.after;
+    where v.before <> v.after
+    -- Otherwise the update's plan would decide which record an event is named after.
+    window oldest_first as (order by v.after -> 'seq');
   end if;
   return null;
 end $$;

@@ -1,4 +1,4 @@
-import { getRequired, groupBy, indexById } from "@iom/core/collections";
+import { getRequired, groupBy } from "@iom/core/collections";
 import { divideRounded, sumIfKnown, type Decimal } from "@iom/core/money/decimal";
 import { computeLandedCosts } from "@iom/core/rules/landed-cost";
 import { STOCK_VALUE_SCALE } from "@iom/core/rules/stock-valuation";
@@ -12,27 +12,28 @@ export interface ReceiptLineValue extends MoveValue {
   qty: number;
 }
 
-/** The landed value of the good units of every receipt line of the imports. */
+/** The landed value of the good units of every receipt line of the imports, in the order of their lines. */
 export async function valueReceiptLines(
   ctx: Context,
   importIds: readonly string[],
 ): Promise<ReceiptLineValue[]> {
   const facts = await loadCostFacts(ctx, { importIds });
   const valuedImportIds = new Set(importIds);
-  const lotsById = indexById(facts.lots.filter((lot) => valuedImportIds.has(lot.importId)));
+  const lots = facts.lots.filter((lot) => valuedImportIds.has(lot.importId));
   const lines = await ctx.db
     .selectFrom("receiptLines")
     .innerJoin("receipts", "receipts.id", "receiptId")
     .select(["receiptId", "lotId", "goodQty"])
-    .where("lotId", "=", anyOf([...lotsById.keys()]))
+    .where("lotId", "=", anyOf(lots.map((lot) => lot.id)))
     .where("goodQty", ">", 0)
     .orderBy("receipts.seq")
     .execute();
   if (lines.length === 0) return [];
 
   const { costsByLot } = computeLandedCosts(facts, ctx.company.baseCurrency);
-  return [...groupBy(lines, (line) => line.lotId)].flatMap(([lotId, lotLines]) => {
-    const { productId, qty: lotQty, lostQty } = getRequired(lotsById, lotId);
+  const linesByLot = groupBy(lines, (line) => line.lotId);
+  return lots.flatMap(({ id: lotId, productId, qty: lotQty, lostQty }) => {
+    const lotLines = linesByLot.get(lotId) ?? [];
     const { total } = getRequired(costsByLot, lotId);
     const prorate = (value: Decimal, qty: number): Decimal =>
       divideRounded(value.times(qty), lotQty - lostQty, STOCK_VALUE_SCALE);
