@@ -10,8 +10,10 @@ import {
   addImport,
   addInvoice,
   addStockedProduct,
+  addStore,
   addSupplier,
 } from "../../../../server/test/support/builders";
+import { startCount } from "../../../../server/test/support/stock-builders";
 import { mockFiles } from "../support/file-system";
 import { fillField, launchApp, pressButton, signInAsNewOwner } from "../support/phone-actions";
 
