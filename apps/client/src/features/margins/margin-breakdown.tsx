@@ -10,7 +10,7 @@ import { usePagedQuery } from "../../data/use-paged-query";
 import { toRecord, type Destination } from "../../navigation/routes";
 import { Amount } from "../../ui/amount";
 import type { Column } from "../../ui/list/columns";
-import { PagedTable } from "../../ui/list/table";
+import { PagedTable } from "../../ui/list/paged-table";
 import { Section } from "../../ui/section";
 import { Tabs } from "../../ui/tabs";
 import { useFormatter } from "../../ui/use-formatter";

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { usePagedQuery } from "../../data/use-paged-query";
-import { PagedTable } from "../../ui/list/table";
+import { PagedTable } from "../../ui/list/paged-table";
 import { Section } from "../../ui/section";
 import { useNewOrderAction } from "./use-new-order-action";
 import { useOrderTable } from "./use-order-table";

@@ -7,7 +7,7 @@ import { toRecord } from "../../navigation/routes";
 import { Amount } from "../../ui/amount";
 import { LedgerRow } from "../../ui/ledger-row";
 import type { Column } from "../../ui/list/columns";
-import { TruncatedTable } from "../../ui/list/table";
+import { TruncatedTable } from "../../ui/list/truncated-table";
 import { Stack } from "../../ui/stack";
 import { useFormatter } from "../../ui/use-formatter";
 

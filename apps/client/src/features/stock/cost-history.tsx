@@ -6,7 +6,7 @@ import { useDisabledReason } from "../../data/member";
 import { usePagedQuery } from "../../data/use-paged-query";
 import { Amount } from "../../ui/amount";
 import type { Column } from "../../ui/list/columns";
-import { PagedTable } from "../../ui/list/table";
+import { PagedTable } from "../../ui/list/paged-table";
 import { Section } from "../../ui/section";
 import { MoveCostDialog } from "./move-dialogs";
 import { getMoveSource } from "./move-source";

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { usePagedQuery } from "../../data/use-paged-query";
 import { Amount } from "../../ui/amount";
 import type { Column } from "../../ui/list/columns";
-import { PagedTable } from "../../ui/list/table";
+import { PagedTable } from "../../ui/list/paged-table";
 import { Section } from "../../ui/section";
 import { Units } from "./units";
 import { getMoveSource } from "./move-source";

@@ -4,7 +4,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Amount } from "../../ui/amount";
 import type { Column } from "../../ui/list/columns";
-import { TruncatedTable } from "../../ui/list/table";
+import { TruncatedTable } from "../../ui/list/truncated-table";
 import { Caption } from "../../ui/text";
 import { LineMargin } from "./line-margin";
 import { useVerdictTexts } from "./use-verdict-texts";

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 import { PickerButton } from "../form/picker-button";
-import { OptionDialog } from "../form/select-field";
+import { OptionDialog } from "../option-dialog";
 import type { Option } from "../tabs";
 import { useTheme } from "../theme";
 
