@@ -1,4 +1,4 @@
-import { expect } from "@playwright/test";
+import { expect, type Page } from "@playwright/test";
 import {
   addImport,
   addProduct,
@@ -81,6 +81,35 @@ test("leaving a form with typed text asks first", async ({ page, api }) => {
   await clickButton(page, "Keep editing");
 
   await expect(getField(page, "Name")).toHaveValue("Half typed");
+});
+
+async function closeHalfTypedDialog(page: Page) {
+  await page.goto("/price-lists");
+  await clickButton(page, "New price list");
+  await getField(page, "Name").fill("Half typed");
+  await page.keyboard.press("Escape");
+}
+
+test("closing a dialog with typed text asks first, and can keep the text", async ({
+  page,
+  api,
+}) => {
+  await closeHalfTypedDialog(page);
+
+  await clickButton(page, "Keep editing");
+  await clickButton(page, "Save");
+
+  await expect(page.getByRole("dialog")).toHaveCount(0);
+  expect((await api.listPriceLists({ search: "Half typed" })).items).toHaveLength(1);
+});
+
+test("leaving a dialog with typed text saves nothing", async ({ page, api }) => {
+  await closeHalfTypedDialog(page);
+
+  await clickButton(page, "Leave");
+
+  await expect(page.getByRole("dialog")).toHaveCount(0);
+  expect((await api.listPriceLists({ search: "Half typed" })).items).toEqual([]);
 });
 
 test("after a conflict, saving again keeps both people's changes", async ({ page, api }) => {
