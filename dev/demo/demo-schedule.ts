@@ -1,4 +1,4 @@
-import { addDays, DAY_MS, toCalendarDate, type CalendarDate } from "@iom/core/dates";
+import { addDays, toCalendarDate, type CalendarDate } from "@iom/core/dates";
 import type { MovableClock } from "../movable-clock";
 
 export const DEMO_TIME_ZONE = "Europe/Paris";
@@ -20,7 +20,7 @@ export class DemoSchedule {
 
   async runSteps(): Promise<void> {
     for (const { day, run } of this.steps.sort((a, b) => a.day - b.day)) {
-      this.clock.offsetMs = day * DAY_MS;
+      this.clock.moveToDay(day, DEMO_TIME_ZONE);
       await run();
     }
     this.clock.offsetMs = 0;

@@ -1,4 +1,3 @@
-import { DAY_MS } from "@iom/core/dates";
 import { groupBy } from "@iom/core/collections";
 import { sumDecimals, toDecimal } from "@iom/core/money/decimal";
 import fc from "fast-check";
@@ -13,6 +12,7 @@ import {
   addStockedProduct,
   addStore,
   getDate,
+  TIME_ZONE,
 } from "./support/builders";
 import { readCsv, readText } from "./support/read-exports";
 import { readPdf } from "./support/read-pdf";
@@ -128,7 +128,7 @@ test("a reversal is posted on its own day, and leaves the payment's day as it wa
 }) => {
   const paymentId = await addPayment(api, await addInvoice(api, ONE_RATE_LINES), "50");
   const linesBefore = await readJournal(api);
-  clock.offsetMs = 2 * DAY_MS;
+  clock.moveToDay(2, TIME_ZONE);
 
   await api.reversePayment({ id: paymentId });
 
@@ -253,7 +253,7 @@ test("a period that ends before it starts is refused", async ({ api }) => {
 
 test("stock is valued as it stood at the end of the day", async ({ api, clock }) => {
   const productId = await addStockedProduct(api, 10, "2.5");
-  clock.offsetMs = 2 * DAY_MS;
+  clock.moveToDay(2, TIME_ZONE);
   await addInvoice(api, [{ productId, qty: 4 }]);
 
   const summaries = await Promise.all(
@@ -301,7 +301,7 @@ test("the archive holds the Factur-X PDF of each invoice and credit note of the 
 }) => {
   await addCreditNote(api, await addInvoice(api, ONE_RATE_LINES), [{ qty: 1 }]);
   await addCarriedInvoice(api, { issuedOn: getDate(), number: "OLD-1" });
-  clock.offsetMs = 2 * DAY_MS;
+  clock.moveToDay(2, TIME_ZONE);
   await addInvoice(api, ONE_RATE_LINES);
 
   const files = unzipSync((await api.exportInvoiceArchive(getDay())).bytes);

@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { DAY_MS, getMonthStart } from "@iom/core/dates";
+import { getMonthStart } from "@iom/core/dates";
 import { expect } from "vitest";
 import { test } from "./support/api-test";
 import {
@@ -11,6 +11,7 @@ import {
   addProduct,
   addStockedProduct,
   getDate,
+  TIME_ZONE,
 } from "./support/builders";
 import { addSale } from "./support/sales-builders";
 
@@ -48,7 +49,7 @@ test("families come largest margin first, without charges, quotes or drafts", as
 
 test("a credit note counts in its own month", async ({ api, clock }) => {
   const { id } = await addSale(api);
-  clock.offsetMs = 40 * DAY_MS;
+  clock.moveToDay(40, TIME_ZONE);
   const creditNote = await api.getSalesDoc({ id: await addCreditNote(api, id, [{ qty: 1 }]) });
   expect(await listMargins(api, "month")).toMatchObject([
     { id: getMonthStart(getDate()), margin: "60.00" },
@@ -117,7 +118,7 @@ test("a lot is lost in the month of the receipt that closes it", async ({ api, c
   await receiveLot({ missingQty: 30 });
   expect(await listMargins(api, "month")).toEqual([]);
 
-  clock.offsetMs = 40 * DAY_MS;
+  clock.moveToDay(40, TIME_ZONE);
   await receiveLot({ missingQty: 70 });
   expect(await listMargins(api, "month")).toMatchObject([
     { id: getMonthStart(getDate(40)), loss: "250.00" },

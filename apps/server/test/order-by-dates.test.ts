@@ -1,4 +1,3 @@
-import { DAY_MS } from "@iom/core/dates";
 import { expect } from "vitest";
 import { test } from "./support/api-test";
 import {
@@ -8,6 +7,7 @@ import {
   addSupplier,
   getDate,
   receiveAll,
+  TIME_ZONE,
 } from "./support/builders";
 import { addShipment, dateOrder, editContainer } from "./support/forecast-builders";
 import { addLinkedStore } from "./support/order-builders";
@@ -83,11 +83,11 @@ test("without a lead time, an order has no date and nothing is guessed", async (
 });
 
 test("days out of stock do not lower the pace", async ({ api, clock }) => {
-  clock.offsetMs = -120 * DAY_MS;
+  clock.moveToDay(-120, TIME_ZONE);
   const { id } = await addSellingProduct(api, 400);
-  clock.offsetMs = -60 * DAY_MS;
+  clock.moveToDay(-60, TIME_ZONE);
   await addInvoice(api, [{ productId: id, qty: 400 }]);
-  clock.offsetMs = -10 * DAY_MS;
+  clock.moveToDay(-10, TIME_ZONE);
   await api.adjustStock({ productId: id, reason: "found", qty: 100 });
   clock.offsetMs = 0;
   await addInvoice(api, [{ productId: id, qty: 80 }]);

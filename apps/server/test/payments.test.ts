@@ -1,8 +1,7 @@
-import { DAY_MS } from "@iom/core/dates";
 import { HIDDEN } from "@iom/core/permissions";
 import { expect } from "vitest";
 import { test } from "./support/api-test";
-import { addCreditNote, addPayment, addStore, getDate } from "./support/builders";
+import { addCreditNote, addPayment, addStore, getDate, TIME_ZONE } from "./support/builders";
 import { raceBehindLock } from "./support/race";
 import { readPdf } from "./support/read-pdf";
 import { addSale } from "./support/sales-builders";
@@ -135,7 +134,7 @@ test("a reminder lists what is overdue, with the statement", async ({ server, ap
   const billingEmail = createEmail();
   const storeId = await addStore(api, { email: createEmail(), billingEmail });
   await addPayment(api, (await addSale(api, {}, { storeId })).id, "20");
-  clock.offsetMs = 40 * DAY_MS;
+  clock.moveToDay(40, TIME_ZONE);
   await addSale(api, {}, { storeId });
 
   const [mail] = await Promise.all([

@@ -1,7 +1,6 @@
-import { DAY_MS } from "@iom/core/dates";
 import { expect } from "vitest";
 import { test } from "./support/api-test";
-import { addContainer, getDate } from "./support/builders";
+import { addContainer, getDate, TIME_ZONE } from "./support/builders";
 
 const NUMBER = "MSKU1234565";
 
@@ -51,7 +50,7 @@ test("the scheduled job, run by two servers at once, emails the owner once", asy
 test("a day of downtime does not lose the alert", async ({ api, clock }) => {
   await addDueContainer(api, 16);
   await api.runDailyChecks({});
-  clock.offsetMs = 2 * DAY_MS;
+  clock.moveToDay(2, TIME_ZONE);
   expect(await countNewAlerts(api)).toBe(1);
 });
 
@@ -86,7 +85,7 @@ test("a long delay is announced when the container is due again", async ({ api, 
   await api.runDailyChecks({});
   await moveEta(api, id, 20);
   expect(await countNewAlerts(api)).toBe(0);
-  clock.offsetMs = 6 * DAY_MS;
+  clock.moveToDay(6, TIME_ZONE);
   expect(await countNewAlerts(api)).toBe(1);
 });
 

@@ -1,8 +1,13 @@
-import { DAY_MS } from "@iom/core/dates";
 import { HIDDEN } from "@iom/core/permissions";
 import { expect } from "vitest";
 import { test } from "./support/api-test";
-import { addSupplierCredit, addSupplierPayment, getDate, receiveAll } from "./support/builders";
+import {
+  addSupplierCredit,
+  addSupplierPayment,
+  getDate,
+  receiveAll,
+  TIME_ZONE,
+} from "./support/builders";
 import { addShipment, editContainer } from "./support/forecast-builders";
 
 async function getCountdown(api, id) {
@@ -62,7 +67,7 @@ test.for([
 test("leaving the port ends the countdown and its charge", async ({ api, clock }) => {
   const { id } = await addShipmentWithTerms(api, { arrivedOn: getDate(-9) });
   await api.setPortExit({ id, leftPortOn: getDate(-1) });
-  clock.offsetMs = 20 * DAY_MS;
+  clock.moveToDay(20, TIME_ZONE);
 
   expect((await getCountdown(api, id)).charge.total).toBe("171.00");
   expect(await api.listPortCountdowns({})).toEqual([]);

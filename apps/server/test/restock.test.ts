@@ -1,7 +1,12 @@
-import { DAY_MS } from "@iom/core/dates";
 import { expect } from "vitest";
 import { test } from "./support/api-test";
-import { addInvoice, addProduct, addStockedProduct, addSupplier } from "./support/builders";
+import {
+  addInvoice,
+  addProduct,
+  addStockedProduct,
+  addSupplier,
+  TIME_ZONE,
+} from "./support/builders";
 import { addOrderedImport } from "./support/stock-builders";
 
 async function listSuggestions(api) {
@@ -12,7 +17,7 @@ test("a suggestion follows the last 90 days of sales, less goods on order, in ca
   api,
   clock,
 }) => {
-  clock.offsetMs = -120 * DAY_MS;
+  clock.moveToDay(-120, TIME_ZONE);
   const productId = await addStockedProduct(api, 1000, "1", { unitsPerCarton: 24, threshold: 50 });
   await addInvoice(api, [{ productId, qty: 600 }]);
   clock.offsetMs = 0;

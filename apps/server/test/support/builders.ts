@@ -6,6 +6,8 @@ import { addDays, toCalendarDate } from "@iom/core/dates";
 
 export const PDF_BYTES = new TextEncoder().encode("%PDF-1.4\n%%EOF\n");
 
+export const TIME_ZONE = "Europe/Paris";
+
 export const SUPPLIER_FIELDS = { name: "Ningbo Trading", country: "CN", currency: "USD" } as const;
 
 export const STORE_FIELDS = {
@@ -27,7 +29,7 @@ export const IMPORT_LINE = {
 };
 
 export function getDate(daysFromToday = 0) {
-  return addDays(toCalendarDate(new Date(), "Europe/Paris"), daysFromToday);
+  return addDays(toCalendarDate(new Date(), TIME_ZONE), daysFromToday);
 }
 
 export function createCode() {

@@ -17,6 +17,7 @@ import { jobs } from "../../src/features/jobs";
 import { createDiskStorage } from "../../src/files/disk-storage";
 import { createSmtpMailer } from "../../src/mail/smtp-mailer";
 import type { Ports } from "../../src/ports";
+import { TIME_ZONE } from "./builders";
 import { startSmtpInbox } from "./smtp-inbox";
 
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
@@ -26,7 +27,7 @@ export const COMPANY_FIELDS = {
   name: "Test Imports",
   baseCurrency: "EUR",
   depotAddress: "1 rue du Port, 93300 Aubervilliers",
-  timeZone: "Europe/Paris",
+  timeZone: TIME_ZONE,
   language: "en",
   markupPct: "40",
 } as const;
