@@ -1,4 +1,5 @@
 import { setImmediate } from "node:timers/promises";
+import { sumDecimals, type Decimal, type DecimalSource } from "@iom/core/money/decimal";
 
 const TIME_SLICE_MS = 5;
 
@@ -50,4 +51,9 @@ export async function mapInTimeSlices<Item, Result>(
     for (const item of batch) results.push(mapItem(item, results.length));
   }
   return results;
+}
+
+/** `sumDecimals`, for thousands of values. */
+export async function sumInTimeSlices(values: readonly DecimalSource[]): Promise<Decimal> {
+  return sumDecimals(await mapBatchesInTimeSlices(values, sumDecimals));
 }

@@ -1,7 +1,7 @@
 import { afterEach, expect, test, vi } from "vitest";
 import { z } from "zod";
 import { parseBulkInput } from "../src/http/parse-bulk-input";
-import { mapInTimeSlices } from "../src/time-slices";
+import { mapInTimeSlices, sumInTimeSlices } from "../src/time-slices";
 
 const ITEMS = Array.from({ length: 1050 }, (_, index) => index);
 const BulkInput = z.object({ rows: z.array(z.object({ name: z.string().trim() })).max(300) });
@@ -45,4 +45,9 @@ test("a bulk input with too many rows is refused", async () => {
   await expect(parseBulkInput(BulkInput, { rows: buildRows(301) })).rejects.toMatchObject({
     fields: { rows: { code: "too_many_lines" } },
   });
+});
+
+test("a sum in slices is exact across batches", async () => {
+  const total = await sumInTimeSlices(ITEMS.map(() => "0.07"));
+  expect(total.toFixed(2)).toBe("73.50");
 });

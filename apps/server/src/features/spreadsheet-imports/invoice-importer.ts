@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { toMoneyString } from "@iom/core/money/currency";
-import { sumDecimals, toDecimal, type DecimalString } from "@iom/core/money/decimal";
+import { toDecimal, type DecimalString } from "@iom/core/money/decimal";
 import { findCounter } from "@iom/core/rules/number-series";
 import { computeDueDate } from "@iom/core/rules/payment-terms";
 import type { SpreadsheetRow } from "@iom/core/spreadsheets";
@@ -8,7 +8,7 @@ import { sql, type NotNull } from "kysely";
 import type { Context } from "../../context";
 import { anyOf } from "../../db/any-of";
 import type { RowChanges } from "../../db/records";
-import { iterateInTimeSlices, mapBatchesInTimeSlices, mapInTimeSlices } from "../../time-slices";
+import { iterateInTimeSlices, mapInTimeSlices, sumInTimeSlices } from "../../time-slices";
 import {
   listFixedSeries,
   lockCarriedInvoices,
@@ -127,12 +127,9 @@ async function planRows(
     }
   }
 
-  const subtotals = await mapBatchesInTimeSlices(
-    rows.map((row) => row.amountDue),
-    sumDecimals,
-  );
+  const totalDue = await sumInTimeSlices(rows.map((row) => row.amountDue));
   return {
-    amountDue: toMoneyString(sumDecimals(subtotals), ctx.company.baseCurrency),
+    amountDue: toMoneyString(totalDue, ctx.company.baseCurrency),
     steps: listChangeSteps(changes, (batch) => saveCarriedInvoices(ctx, batch)),
   };
 }

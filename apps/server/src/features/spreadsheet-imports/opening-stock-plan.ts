@@ -5,7 +5,6 @@ import { toMoneyString } from "@iom/core/money/currency";
 import {
   isSameDecimal,
   roundDecimal,
-  sumDecimals,
   toDecimal,
   toNullableDecimal,
   type Decimal,
@@ -16,7 +15,7 @@ import type { SpreadsheetField } from "@iom/core/spreadsheets";
 import { sql } from "kysely";
 import type { Context } from "../../context";
 import type { RowChanges } from "../../db/records";
-import { mapBatchesInTimeSlices } from "../../time-slices";
+import { sumInTimeSlices } from "../../time-slices";
 import { saveProductRows, type ProductRow } from "../products/save-products";
 import {
   addOpeningStocks,
@@ -94,10 +93,10 @@ class OpeningStockPlan {
     if (this.openings.length === 0) return null;
     const stocked = this.openings.filter(({ qty }) => qty > 0);
     const values = stocked.flatMap(({ value }) => value ?? []);
-    const subtotals = await mapBatchesInTimeSlices(values, sumDecimals);
+    const totalValue = await sumInTimeSlices(values);
     return {
       qty: sumIntegers(stocked.map(({ qty }) => qty)),
-      value: toMoneyString(sumDecimals(subtotals), this.ctx.company.baseCurrency),
+      value: toMoneyString(totalValue, this.ctx.company.baseCurrency),
       missingCostCount: stocked.length - values.length,
     };
   }
