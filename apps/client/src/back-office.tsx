@@ -8,6 +8,7 @@ import { MemberContext } from "./data/member";
 import { getCacheScope } from "./data/member-cache";
 import { useIsReadOnly } from "./data/offline-status";
 import { isRetryableError } from "./data/query-cache";
+import { ReadOnlyReasonContext } from "./data/read-only-context";
 import { useSession } from "./data/session";
 import { useBackgroundSync } from "./data/use-background-sync";
 import { useForegroundRefresh } from "./data/use-foreground-refresh";
@@ -19,7 +20,6 @@ import { JoinScreen } from "./features/team/join-screen";
 import { useRightsRefresh } from "./features/team/use-rights-refresh";
 import { loadScreens } from "./navigation/screen-loader";
 import { Shell } from "./navigation/shell";
-import { ReadOnlyReasonContext } from "./ui/form/read-only-context";
 import { QueryPlaceholder } from "./ui/query-placeholder";
 
 addMessages(shellMessages);

@@ -12,3 +12,8 @@ export function useMinutesSince(timestamp: string): number {
     Math.floor((Date.now() - Date.parse(timestamp)) / MINUTE_MS),
   );
 }
+
+/** Whole hours elapsed, kept current. */
+export function useHoursSince(timestamp: string): number {
+  return Math.floor(useMinutesSince(timestamp) / 60);
+}

@@ -5,9 +5,9 @@ import { toCalendarDate, type CalendarDate } from "@iom/core/dates";
 import { hasPermissions } from "@iom/core/permissions";
 import { createContext, use, useSyncExternalStore } from "react";
 import { useTranslation } from "react-i18next";
-import { ReadOnlyReasonContext } from "../ui/form/read-only-context";
-import { subscribeToMinutes, useMinutesSince } from "./clock";
+import { subscribeToMinutes } from "./clock";
 import { useIsOffline } from "./offline-status";
+import { ReadOnlyReasonContext } from "./read-only-context";
 
 export type SignedInMember = Member & { email: string };
 
@@ -34,11 +34,6 @@ export function useCanCall(name: EndpointName): boolean {
   const { permissions } = useMember();
   const { access }: Endpoint = endpoints[name];
   return hasPermissions(permissions, listRequiredPermissions(access));
-}
-
-/** Whole hours elapsed, kept current. */
-export function useHoursSince(timestamp: string): number {
-  return Math.floor(useMinutesSince(timestamp) / 60);
 }
 
 /** Why the member cannot call the endpoint now, for a button's `disabledReason`. */

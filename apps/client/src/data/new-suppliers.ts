@@ -1,7 +1,7 @@
 import type { Supplier } from "@iom/core/contract/suppliers";
 import { AppError } from "@iom/core/errors";
-import { matchSupplier } from "../features/proformas/match-supplier";
 import { isObject, type Fields } from "./fields";
+import { matchSupplier } from "./match-supplier";
 import type { OutboxEntry } from "./outbox-entry";
 import type { OutboxQueue } from "./outbox-queue";
 

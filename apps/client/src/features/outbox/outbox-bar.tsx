@@ -1,10 +1,10 @@
 import { use, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useIsOffline } from "../../data/offline-status";
+import { ReadOnlyReasonContext } from "../../data/read-only-context";
 import { useObservable } from "../../data/use-observable";
 import { outboxEntries } from "../../data/writes";
 import { Link } from "../../navigation/link";
-import { ReadOnlyReasonContext } from "../../ui/form/read-only-context";
 import { Icon } from "../../ui/icon";
 import { CloudOffIcon } from "../../ui/icons";
 import { Text } from "../../ui/text";

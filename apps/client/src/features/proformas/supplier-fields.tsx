@@ -4,13 +4,13 @@ import { randomUUID } from "expo-crypto";
 import { use, useEffect, useEffectEvent, useState, type ReactNode } from "react";
 import { useController, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { matchSupplier } from "../../data/match-supplier";
 import type { Query } from "../../data/use-query";
 import { FieldFrame, FieldRow } from "../../ui/form/field";
 import { PickerButton } from "../../ui/form/picker-button";
 import { CountryField } from "../../ui/form/standard-fields";
 import { TextField } from "../../ui/form/text-field";
 import { EvidenceContext, SourcedField } from "../documents/sourced-field";
-import { matchSupplier } from "./match-supplier";
 import type { ReviewForm } from "./review-values";
 import { SupplierPicker } from "./supplier-picker";
 

@@ -4,7 +4,7 @@ import type { Tracking } from "@iom/core/contract/tracking";
 import { getContainerName, getContainerRoute } from "@iom/core/rules/container-text";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { useHoursSince } from "../../data/member";
+import { useHoursSince } from "../../data/clock";
 import { alignLongitude, unwrapPath } from "../../platform/map/map-geometry";
 import type { MapMarker } from "../../platform/map/map-props";
 import { MapView } from "../../platform/map/map-view";

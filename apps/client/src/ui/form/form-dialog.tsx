@@ -1,12 +1,12 @@
 import { use, type ReactNode } from "react";
 import { useFormState, type FieldValues } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { ReadOnlyReasonContext } from "../../data/read-only-context";
 import type { OptionalAction } from "../action";
 import { Banner } from "../banner";
 import { Button } from "../button";
 import { Dialog } from "../dialog";
 import { EnterKeyContext, IsInTableContext } from "./field";
-import { ReadOnlyReasonContext } from "./read-only-context";
 import { useDiscardGuard } from "./use-discard-guard";
 import type { Form } from "./use-form";
 

@@ -2,6 +2,7 @@ import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { use, type ReactNode } from "react";
 import { useFormState, type FieldValues } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { ReadOnlyReasonContext } from "../../data/read-only-context";
 import { useUnloadWarning } from "../../platform/page";
 import type { Action } from "../action";
 import { Banner } from "../banner";
@@ -10,7 +11,6 @@ import { Screen, type ScreenProps } from "../screen";
 import { Stack } from "../stack";
 import { getDiscardQuestion } from "./discard-question";
 import { EnterKeyContext } from "./field";
-import { ReadOnlyReasonContext } from "./read-only-context";
 import type { Form } from "./use-form";
 
 export const FORM_MAX_WIDTH = 640;

@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { matchSupplier } from "../../../src/features/proformas/match-supplier";
+import { matchSupplier } from "../../src/data/match-supplier";
 
 const SUPPLIERS = [
   "Li",
