@@ -76,12 +76,14 @@ async function loadOrdersByStop(
 /** A stop whose orders were all cancelled or moved to another date is left out. */
 export async function loadRounds(
   ctx: Context,
-  filter: { id: string } | { date: CalendarDate },
+  filter: { ids: readonly string[] } | { date: CalendarDate },
 ): Promise<LoadedRound[]> {
   const rounds = await ctx.db
     .selectFrom("rounds")
     .selectAll()
-    .where((eb) => eb.and(filter))
+    .where((eb) =>
+      "ids" in filter ? eb("id", "=", anyOf(filter.ids)) : eb("date", "=", filter.date),
+    )
     .orderBy("number")
     .execute();
   const roundIds = rounds.map((round) => round.id);
@@ -124,7 +126,7 @@ export async function loadRounds(
 }
 
 export async function loadRound(ctx: Context, id: string): Promise<LoadedRound> {
-  const [round] = await loadRounds(ctx, { id });
+  const [round] = await loadRounds(ctx, { ids: [id] });
   if (!round) throw new AppError("not_found");
   return round;
 }

@@ -10,7 +10,7 @@ import { anyOf } from "../../db/any-of";
 import { updateRows } from "../../db/records";
 import type { Routing } from "../../ports";
 import { getDepot } from "../addresses/read-places";
-import { loadRound, type LoadedRound, type LoadedStop } from "./load-rounds";
+import { loadRound, loadRounds, type LoadedRound, type LoadedStop } from "./load-rounds";
 
 const ROUTING_TIMEOUT_MS = 5000;
 
@@ -31,11 +31,15 @@ async function fetchDurations(
 }
 
 /** A round can be driven without times, so a failure only sets the reason that the screen gives. */
-export async function fetchRoute(ctx: Context, stops: readonly LoadedStop[]): Promise<Route> {
+async function fetchRouteFrom(
+  ctx: Context,
+  depot: Place,
+  stops: readonly LoadedStop[],
+): Promise<Route> {
   const { routing } = ctx.ports;
   if (!routing) return { stops, timing: "no_routing", durations: null };
 
-  const places: Place[] = [await getDepot(ctx), ...stops];
+  const places: Place[] = [depot, ...stops];
   const points = places.flatMap(({ pin }) => (pin ? [{ lat: pin.lat, lng: pin.lng }] : []));
   if (points.length < places.length) return { stops, timing: "pin_missing", durations: null };
 
@@ -47,6 +51,10 @@ export async function fetchRoute(ctx: Context, stops: readonly LoadedStop[]): Pr
   } catch {
     return { stops, timing: "routing_failed", durations: null };
   }
+}
+
+export async function fetchRoute(ctx: Context, stops: readonly LoadedStop[]): Promise<Route> {
+  return fetchRouteFrom(ctx, await getDepot(ctx), stops);
 }
 
 export function optimizeRoute(route: Route): Route {
@@ -62,33 +70,52 @@ export function optimizeRoute(route: Route): Route {
   };
 }
 
-/** Saves the sequence and the planned ETAs of a locked round. Stops not in `route` are deleted. */
-export async function saveRoute(ctx: Context, round: LoadedRound, route: Route): Promise<void> {
-  const { stops, timing, durations } = route;
+interface RoutedRound {
+  round: LoadedRound;
+  route: Route;
+}
+
+/** The arrival at each stop, then the return to the depot. Empty without durations. */
+function computePlannedEtas({ round, route: { stops, durations } }: RoutedRound): Date[] {
+  if (!durations) return [];
   const points = [...stops.map((_, index) => index + 1), 0];
-  const itinerary = { ...round, points, origin: 0, leavesAt: new Date(round.departsAt) };
-  const etas = durations ? computeEtas({ ...itinerary, durations }) : [];
+  return computeEtas({
+    ...round,
+    durations,
+    points,
+    origin: 0,
+    leavesAt: new Date(round.departsAt),
+  });
+}
+
+async function saveRoutes(ctx: Context, routedRounds: readonly RoutedRound[]): Promise<void> {
+  const schedules = routedRounds.map((routedRound) => ({
+    id: routedRound.round.id,
+    ...routedRound.route,
+    etas: computePlannedEtas(routedRound),
+  }));
+  const stopRows = schedules.flatMap(({ stops, etas }) =>
+    stops.map(({ id }, position) => ({ id, position, plannedEta: etas[position] ?? null })),
+  );
+  const roundRows = schedules.map(({ id, timing, durations, etas }) => ({
+    id,
+    timing,
+    durations: durations?.map((row) => [...row]) ?? null,
+    returnsAt: etas.at(-1) ?? null,
+  }));
 
   await ctx.db
     .deleteFrom("stops")
-    .where("roundId", "=", round.id)
-    .where((eb) => eb.not(eb("id", "=", anyOf(stops.map((stop) => stop.id)))))
+    .where("roundId", "=", anyOf(roundRows.map((round) => round.id)))
+    .where((eb) => eb.not(eb("id", "=", anyOf(stopRows.map((stop) => stop.id)))))
     .execute();
-  const rows = stops.map(({ id }, position) => ({
-    id,
-    position,
-    plannedEta: etas[position] ?? null,
-  }));
-  await updateRows(ctx, "stops", rows);
-  await ctx.db
-    .updateTable("rounds")
-    .set({
-      timing,
-      durations: durations && JSON.stringify(durations),
-      returnsAt: etas.at(-1) ?? null,
-    })
-    .where("id", "=", round.id)
-    .execute();
+  await updateRows(ctx, "stops", stopRows);
+  await updateRows(ctx, "rounds", roundRows);
+}
+
+/** Saves the sequence and the planned ETAs of a locked round. Stops not in `route` are deleted. */
+export function saveRoute(ctx: Context, round: LoadedRound, route: Route): Promise<void> {
+  return saveRoutes(ctx, [{ round, route }]);
 }
 
 /** Times a locked round again, in its current sequence. */
@@ -103,7 +130,7 @@ export async function rescheduleRounds(ctx: Context, storeIds?: readonly string[
     .selectFrom("stops")
     .select("roundId")
     .where("storeId", "=", anyOf(storeIds ?? []));
-  const rounds = await ctx.db
+  const lockedRows = await ctx.db
     .selectFrom("rounds")
     .select("id")
     .where("date", ">=", ctx.today)
@@ -112,5 +139,12 @@ export async function rescheduleRounds(ctx: Context, storeIds?: readonly string[
     .orderBy("id")
     .forNoKeyUpdate()
     .execute();
-  for (const { id } of rounds) await rescheduleRound(ctx, id);
+  if (lockedRows.length === 0) return;
+
+  const rounds = await loadRounds(ctx, { ids: lockedRows.map((row) => row.id) });
+  const depot = await getDepot(ctx);
+  const routedRounds = await Promise.all(
+    rounds.map(async (round) => ({ round, route: await fetchRouteFrom(ctx, depot, round.stops) })),
+  );
+  await saveRoutes(ctx, routedRounds);
 }
