@@ -1,5 +1,4 @@
 import type { ListedPrice, PriceList } from "@iom/core/contract/pricing";
-import { UNIT_PRICE_SCALE } from "@iom/core/money/decimal";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useDisabledReason } from "../../data/member";
@@ -14,6 +13,7 @@ import { Screen } from "../../ui/screen";
 import { Status } from "../../ui/status";
 import { useArchiving } from "../../ui/use-archiving";
 import { useHistoryDialog } from "../audit/record-history";
+import { ListedCost } from "../products/listed-cost";
 import { FamilyFilter } from "../products/product-controls";
 import { useProductColumns } from "../products/use-product-columns";
 import { OverrideDialog } from "./override-dialog";
@@ -46,7 +46,7 @@ function useColumns(): Column<ListedPrice>[] {
       width: 110,
       align: "right",
       slot: "detail",
-      render: (row) => <Amount value={row.unitCost} minScale={UNIT_PRICE_SCALE} isUnitPrice />,
+      render: (row) => <ListedCost value={row.unitCost} />,
     },
     {
       title: t("pricing.price"),

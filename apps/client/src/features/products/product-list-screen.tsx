@@ -1,5 +1,4 @@
 import type { ProductSummary } from "@iom/core/contract/products";
-import { UNIT_PRICE_SCALE } from "@iom/core/money/decimal";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useCanCall } from "../../data/member";
@@ -8,7 +7,6 @@ import { toRecord } from "../../navigation/routes";
 import { useNavigator } from "../../navigation/use-navigator";
 import { useOpenAction } from "../../navigation/use-open-action";
 import type { Action } from "../../ui/action";
-import { Amount } from "../../ui/amount";
 import { ClipboardListIcon, PackageIcon, PlusIcon, RefreshCwIcon } from "../../ui/icons";
 import type { Column } from "../../ui/list/columns";
 import { List } from "../../ui/list/list";
@@ -17,6 +15,7 @@ import { Status } from "../../ui/status";
 import { useTheme } from "../../ui/theme";
 import { useSpreadsheetAction } from "../spreadsheet-imports/use-spreadsheet-action";
 import { Units } from "../stock/units";
+import { ListedCost } from "./listed-cost";
 import { ProductControls } from "./product-controls";
 import { useBulkEditing } from "./use-bulk-editing";
 import { useProductColumns } from "./use-product-columns";
@@ -72,9 +71,7 @@ function useColumns(): Column<ProductSummary>[] {
       align: "right",
       // A product that was never in stock has no cost to miss.
       render: (row) =>
-        (row.unitCost !== null || row.onHand > 0) && (
-          <Amount value={row.unitCost} minScale={UNIT_PRICE_SCALE} isUnitPrice />
-        ),
+        (row.unitCost !== null || row.onHand > 0) && <ListedCost value={row.unitCost} />,
     },
   ];
 }
