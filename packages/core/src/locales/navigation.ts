@@ -41,7 +41,7 @@ export const navigation = defineMessages({
       restock: "Réassort",
       rounds: "Tournées",
       stores: "Magasins",
-      receivables: "Encaissements",
+      receivables: "Encours clients",
     },
     notFound: "Cette page n’existe pas",
     notFoundHint: "Le lien est peut-être incomplet ou périmé.",

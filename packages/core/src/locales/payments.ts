@@ -57,7 +57,7 @@ export const payments = defineMessages({
     remindedOn: "Last reminder",
   },
   fr: {
-    receivables: "Encaissements",
+    receivables: "Encours clients",
     title: "Règlements",
     latest: "Derniers règlements",
     empty: "Aucun règlement pour l’instant.",
