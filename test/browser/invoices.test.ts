@@ -66,7 +66,7 @@ test("an invoice that takes reserved stock names the order and asks first", asyn
   await clickButton(page, "Issue the invoice");
   await clickButton(page, "Issue");
   await expect(page.getByRole("dialog")).toContainText(
-    "Mug: order ORD-0001 from Bazar has 72 reserved, and only 28 are free.",
+    /ORD-0001 · Bazar · delivery .+\sMug: takes 12 of the 72 reserved/,
   );
   await clickButton(page, "Invoice anyway");
 

@@ -148,9 +148,12 @@ export interface FieldError {
 /** Keyed by the field's path in the input: "lines.2.qty". */
 export type FieldErrors = Record<string, FieldError>;
 
+/** A refusal that concerns several records may also list them. */
+export type RefusalParams = Record<string, ErrorParams[string] | ErrorParams[]>;
+
 export interface ErrorBody {
   code: ErrorCode;
-  params: ErrorParams;
+  params: RefusalParams;
   fields: FieldErrors;
 }
 
@@ -160,7 +163,7 @@ export class AppError extends Error {
 
   constructor(
     readonly code: ErrorCode,
-    readonly params: ErrorParams = {},
+    readonly params: RefusalParams = {},
     readonly fields: FieldErrors = {},
   ) {
     super(`${code} ${JSON.stringify({ ...params, ...fields })}`);

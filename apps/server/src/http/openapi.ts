@@ -17,7 +17,7 @@ const Params = z.record(z.string(), z.union([z.string(), z.number()]));
 
 const ErrorBody = z.object({
   code: z.enum(Object.keys(ERROR_STATUS)),
-  params: Params,
+  params: z.record(z.string(), z.union([z.string(), z.number(), z.array(Params)])),
   fields: z.record(
     z.string(),
     z.object({ code: z.enum(FIELD_ERROR_CODES), params: Params.optional() }),

@@ -54,6 +54,21 @@ export type SalesDocFields = z.output<typeof SalesDocFields>;
 
 export const QUOTE_VALIDITY_DAYS = 30;
 
+/** An entry of `params.reservations` in a `stock_reserved` error: one product of one order. */
+export const TakenReservation = z.object({
+  storeOrderId: Id,
+  orderNumber: z.string(),
+  storeName: z.string(),
+  deliveryDate: z.iso.date().optional(),
+  /** The product's name. */
+  name: z.string(),
+  reserved: z.int(),
+  taken: z.int(),
+  /** The units of the product that no order had reserved. */
+  available: z.int(),
+});
+export type TakenReservation = z.infer<typeof TakenReservation>;
+
 /** Without it, an invoice that needs units reserved for an order fails with `stock_reserved`. */
 const TakesReservedStock = z.boolean().default(false);
 

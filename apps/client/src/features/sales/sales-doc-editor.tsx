@@ -8,14 +8,13 @@ import type { WriteOutcome } from "../../data/outbox";
 import { writes } from "../../data/writes";
 import { useLeaveForm } from "../../navigation/use-leave-form";
 import { useConfirm } from "../../ui/confirm";
-import { describeError } from "../../ui/describe-error";
 import { FormScreen } from "../../ui/form/form-screen";
 import type { DraftOf } from "../../ui/form/use-form";
 import { useRecordForm } from "../../ui/form/use-record-form";
-import { useFormatter } from "../../ui/use-formatter";
 import { HistorySection } from "../audit/record-history";
 import { SalesDocFormFields } from "./sales-doc-fields";
 import { RECORD_SCREENS, type DraftKind } from "./sales-navigation";
+import { useReservedStockQuestion } from "./use-reserved-stock-question";
 
 type Values = DraftOf<typeof SalesDocFields>;
 
@@ -44,7 +43,7 @@ interface SalesDocEditorProps {
 
 export function SalesDocEditor({ kind, draft, blankValues }: SalesDocEditorProps): ReactNode {
   const { t } = useTranslation();
-  const formatter = useFormatter();
+  const getReservedStockQuestion = useReservedStockQuestion();
   const askConfirmation = useConfirm();
   const leaveForm = useLeaveForm(RECORD_SCREENS[kind]);
   const disabledReason = useDisabledReason("issueSalesDoc");
@@ -59,24 +58,12 @@ export function SalesDocEditor({ kind, draft, blankValues }: SalesDocEditorProps
     onSaved: (saved) => (draft && shouldIssue.current ? undefined : leaveForm(saved)),
   });
 
-  function confirmReservedStock(refusal: AppError): Promise<boolean> {
-    const { deliveryDate } = refusal.params;
-    const delivery =
-      typeof deliveryDate === "string" &&
-      t("sales.reservedDelivery", { date: formatter.formatDate(deliveryDate) });
-    return askConfirmation({
-      title: t("sales.reservedTitle"),
-      message: [describeError(refusal), delivery].filter(Boolean).join(" "),
-      confirmLabel: t("sales.reservedConfirm"),
-    });
-  }
-
   async function sendWrite(write: Write): Promise<WriteOutcome> {
     try {
       return await write({ shouldIssue: shouldIssue.current, takesReservedStock: false });
     } catch (error) {
       const isReserved = error instanceof AppError && error.code === "stock_reserved";
-      if (!isReserved || !(await confirmReservedStock(error))) throw error;
+      if (!isReserved || !(await askConfirmation(getReservedStockQuestion(error)))) throw error;
       return write({ shouldIssue: true, takesReservedStock: true });
     }
   }

@@ -1,30 +1,8 @@
-import { listUnique, sumIntegers } from "@iom/core/collections";
-import { AppError } from "@iom/core/errors";
 import type { Context } from "../../context";
 import { applyStockChanges, type MoveValues, type StockLine } from "../stock/move-stock";
-import { findOverbookedProduct, listReservations } from "../stock/reservations";
 import { movesStock } from "./line-costs";
 import type { NewSalesLine } from "./sales-lines";
-
-/** Runs after `outgoing` has left the stock. Names the order that is delivered last. */
-async function assertReservationsKept(ctx: Context, outgoing: readonly StockLine[]): Promise<void> {
-  const productIds = listUnique(outgoing.map((line) => line.productId));
-  const product = await findOverbookedProduct(ctx, productIds);
-  const lastOrder = product && (await listReservations(ctx, [product.id])).at(-1);
-  if (!lastOrder) return;
-
-  const soldLines = outgoing.filter((line) => line.productId === product.id);
-  const soldQty = -sumIntegers(soldLines.map((line) => line.qty));
-  throw new AppError("stock_reserved", {
-    name: product.name,
-    available: Math.max(soldQty - product.shortfall, 0),
-    reserved: lastOrder.qty,
-    storeOrderId: lastOrder.storeOrderId,
-    orderNumber: lastOrder.orderNumber,
-    storeName: lastOrder.storeName,
-    ...(lastOrder.deliveryDate && { deliveryDate: lastOrder.deliveryDate }),
-  });
-}
+import { assertReservationsKept } from "./taken-reservations";
 
 interface Invoice {
   id: string;

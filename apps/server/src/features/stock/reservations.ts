@@ -46,28 +46,28 @@ export async function listReservations(
     join store_orders on store_orders.id = store_order_id
     join stores on stores.id = store_id
     where product_id = any(${productIds}) and qty > 0
-    order by delivery_date, store_order_id
+    order by delivery_date, store_orders.seq
   `.execute(ctx.db);
   return rows;
 }
 
-interface OverbookedProduct {
+export interface OverbookedProduct {
   id: string;
   name: string;
-  /** The reserved units that are not on hand. */
-  shortfall: number;
+  onHand: number;
 }
 
-export async function findOverbookedProduct(
+/** Those of `productIds` with more units reserved than on hand. */
+export async function listOverbookedProducts(
   ctx: Context,
   productIds: readonly string[],
-): Promise<OverbookedProduct | undefined> {
+): Promise<OverbookedProduct[]> {
   const { rows } = await sql<OverbookedProduct>`
-    select id, name, ${reservedQty} - on_hand as shortfall from products
+    select id, name, on_hand from products
     where id = any(${productIds}) and ${reservedQty} > on_hand
-    order by id
+    order by name, id
   `.execute(ctx.db);
-  return rows[0];
+  return rows;
 }
 
 /** The reserved units by product id, for `productIds` or else for every product. */
