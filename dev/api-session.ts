@@ -24,15 +24,31 @@ export async function fetchSignInCode(
   return mail.subject.replace(/\D/g, "");
 }
 
+export interface ApiSession {
+  token: string;
+  headers: Record<string, string>;
+  api: ApiClient;
+}
+
+/** Signs in with the emailed code. Only the sign-in requests carry `signInHeaders`. */
+export async function openSession(
+  baseUrl: string,
+  inbox: Inbox,
+  email: string,
+  signInHeaders: Record<string, string> = {},
+): Promise<ApiSession> {
+  const visitor = connectApi(baseUrl, signInHeaders);
+  const code = await fetchSignInCode(visitor, inbox, email);
+  const { token } = await visitor.signIn({ email, code });
+  if (token === null) throw new Error(`signIn returned no token for ${email}`);
+  const headers = { authorization: `Bearer ${token}` };
+  return { token, headers, api: connectApi(baseUrl, headers) };
+}
+
 export async function connectSignedIn(
   baseUrl: string,
   inbox: Inbox,
   email: string,
 ): Promise<ApiClient> {
-  const visitor = connectApi(baseUrl);
-  const { token } = await visitor.signIn({
-    email,
-    code: await fetchSignInCode(visitor, inbox, email),
-  });
-  return connectApi(baseUrl, { authorization: `Bearer ${token}` });
+  return (await openSession(baseUrl, inbox, email)).api;
 }

@@ -1,7 +1,8 @@
 import { toClockTime } from "@iom/core/dates";
 import { expect, onTestFinished, vi } from "vitest";
 import { test } from "../../apps/server/test/support/api-test";
-import { countOpenTransactions, replacePort } from "../../apps/server/test/support/ports";
+import { countOpenTransactions } from "../../apps/server/test/support/open-transactions";
+import { replacePort } from "../../apps/server/test/support/ports";
 import {
   addActiveRound,
   addDraftRound,

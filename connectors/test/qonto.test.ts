@@ -2,7 +2,8 @@ import { expect, onTestFinished, vi } from "vitest";
 import { test } from "../../apps/server/test/support/api-test";
 import { PDF_BYTES } from "../../apps/server/test/support/builders";
 import { startHttpStub } from "../../apps/server/test/support/http-stub";
-import { countOpenTransactions, replacePort } from "../../apps/server/test/support/ports";
+import { countOpenTransactions } from "../../apps/server/test/support/open-transactions";
+import { replacePort } from "../../apps/server/test/support/ports";
 import { createQontoBank } from "../qonto/qonto";
 import { ACCOUNT, QONTO_CREDENTIALS, startQontoStub } from "./support/qonto-stub";
 

@@ -1,7 +1,8 @@
 import { expect, onTestFinished, vi } from "vitest";
 import { test } from "../../apps/server/test/support/api-test";
 import { addContainer } from "../../apps/server/test/support/builders";
-import { countOpenTransactions, replacePort } from "../../apps/server/test/support/ports";
+import { countOpenTransactions } from "../../apps/server/test/support/open-transactions";
+import { replacePort } from "../../apps/server/test/support/ports";
 import { createVesselFinderTracker } from "../vesselfinder";
 import { startVesselFinderStub, VESSELFINDER_KEY, VOYAGE } from "./support/vesselfinder-stub";
 

@@ -21,7 +21,7 @@ const SIGNATURE = Array.from({ length: 150 }, (_, step) => {
   return `${step === 0 ? "M" : "L"}${Math.round(x)} ${Math.round(y)}`;
 }).join("");
 
-async function placeStores(api: ApiClient): Promise<void> {
+async function setStorePins(api: ApiClient): Promise<void> {
   await api.setPin(DEPOT_PIN);
   for (const store of (await api.listStores({})).items) {
     const site = STORE_SITES.get(store.name);
@@ -73,7 +73,7 @@ async function driveRound(api: ApiClient): Promise<void> {
 }
 
 export function scheduleRounds(schedule: DemoSchedule, api: ApiClient): void {
-  schedule.addStep(-14, () => placeStores(api));
+  schedule.addStep(-14, () => setStorePins(api));
   schedule.addStep(0, () => driveRound(api));
   schedule.addStep(0, () => planRound(api, 1, "08:00"));
 }

@@ -26,11 +26,11 @@ async function shareCatalogue(api: ApiClient): Promise<void> {
   await api.createCatalogueLink({ id: randomUUID() });
   for (const { id: priceListId, isDefault } of (await api.listPriceLists({})).items) {
     if (isDefault) await api.createCatalogueLink({ id: randomUUID(), priceListId });
-    else await fixPrices(api, priceListId);
+    else await setPriceOverrides(api, priceListId);
   }
 }
 
-async function fixPrices(api: ApiClient, priceListId: string): Promise<void> {
+async function setPriceOverrides(api: ApiClient, priceListId: string): Promise<void> {
   for (const [sku, price] of Object.entries(FIXED_PRICES)) {
     await api.setPriceOverride({ priceListId, productId: await findProductId(api, sku), price });
   }

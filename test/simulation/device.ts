@@ -44,7 +44,7 @@ export class Device {
     this.outbox = this.openOutbox();
   }
 
-  /** Sends what is left over a sound network, and discards what is refused. */
+  /** Sends what is left without network faults, and discards what is refused. */
   async drainOutbox() {
     this.network.pendingFaults.length = 0;
     await this.flushOutbox();

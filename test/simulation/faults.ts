@@ -6,11 +6,11 @@ import type { World } from "./world";
 export interface Fault {
   /** How many times it is drawn for each company. */
   weight: number;
-  /** For a fault that leaves caches cold: it strikes the first of every so many companies. */
+  /** For a fault that leaves caches cold: it is injected once in this many companies, from the first. */
   companyInterval?: number;
   /** Must not overlap another such fault: a server refuses to start without its database. */
   isExclusive?: boolean;
-  /** Calls `onEffect` when the fault strikes, which may be later, or never. */
+  /** Calls `onEffect` when the fault takes effect, which may be later, or never. */
   inject(world: World, random: Random, onEffect: () => void): unknown;
 }
 

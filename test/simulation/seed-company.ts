@@ -6,7 +6,8 @@ import {
   addSupplier,
   getDate,
 } from "../../apps/server/test/support/builders";
-import { connectApi, fetchSignInCode } from "../../dev/api-session";
+import { COMPANY_FIELDS } from "../../apps/server/test/support/test-server";
+import { openSession } from "../../dev/api-session";
 import type { Cluster } from "./cluster/cluster";
 import type { Random } from "./random";
 
@@ -22,11 +23,7 @@ async function signIn({ servers: [{ url }], inbox }: Cluster, random: Random) {
   const email = `${random.drawUuid()}@example.com`;
   // Sign-in codes are limited per client address.
   const address = `127.1.${random.drawInteger(0, 255)}.${random.drawInteger(1, 254)}`;
-  const visitor = connectApi(url, { "x-forwarded-for": address });
-  const code = await fetchSignInCode(visitor, inbox, email);
-  const { token } = await visitor.signIn({ email, code });
-  const headers = { authorization: `Bearer ${token}` };
-  return { email, headers, api: connectApi(url, headers) };
+  return { email, ...(await openSession(url, inbox, email, { "x-forwarded-for": address })) };
 }
 
 async function addColleague(cluster: Cluster, api, companyId: string, random: Random) {
@@ -69,14 +66,7 @@ export async function seedCompany(cluster: Cluster, random: Random) {
   }
 
   const { api, headers } = await signIn(cluster, random);
-  await api.createCompany({
-    name: "Simulated Imports",
-    baseCurrency: "EUR",
-    depotAddress: "1 rue du Port, 93300 Aubervilliers",
-    timeZone: "Europe/Paris",
-    language: "en",
-    markupPct: "40",
-  });
+  await api.createCompany(COMPANY_FIELDS);
   const { id } = await api.getCompany({});
   await api.setRate({ currency: "USD", date: getDate(-10), rate: "0.9" });
   const account = await api.createBankAccount({ id: random.drawUuid(), ...BANK_ACCOUNT_FIELDS });

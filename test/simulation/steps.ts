@@ -13,7 +13,7 @@ export interface Step {
   random: Random;
 }
 
-/** One company's life: every action and fault, as many times as its weight, shuffled. */
+/** One company's steps: every action and fault, as many times as its weight, shuffled. */
 export function drawSteps(random: Random, companyNumber: number): Step[] {
   const dueFaults = Object.entries(faults).filter(
     ([, { companyInterval = 1 }]) => (companyNumber - 1) % companyInterval === 0,

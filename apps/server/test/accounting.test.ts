@@ -185,7 +185,7 @@ const saleArbitrary = fc.record({
   isCredited: fc.boolean(),
 });
 
-async function playSale(
+async function recordSale(
   api,
   storeId: string,
   { lines, method, isPaidInFull, isReversed, isCredited },
@@ -204,7 +204,7 @@ test("every entry and every letter balances, and the customers' account is what 
 }) => {
   const storeId = await addStore(api);
   for (const sale of fc.sample(saleArbitrary, { seed: 47, numRuns: 30 }))
-    await playSale(api, storeId, sale);
+    await recordSale(api, storeId, sale);
 
   const lines = await readJournal(api);
 

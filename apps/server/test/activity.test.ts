@@ -17,19 +17,16 @@ import {
 } from "./support/builders";
 import { addSubmittedOrder } from "./support/order-builders";
 import { addActiveRound, addDraftRound, buildStopReport } from "./support/round-builders";
+import { editProduct } from "./support/stock-builders";
 
 async function getLatestEvent(api, query = {}) {
   return (await api.listActivity({ ...query, limit: 1 })).items[0];
 }
 
-async function updateProduct(api, id: string, fields) {
-  await api.updateProduct({ ...(await api.getProduct({ id })), ...fields });
-}
-
 describe("sentences", () => {
   test("an edit gives its author, its record and both values", async ({ api, company }) => {
     const id = await addProduct(api, { name: "Mug 33 cl", threshold: 20 });
-    await updateProduct(api, id, { threshold: 48 });
+    await editProduct(api, id, { threshold: 48 });
 
     const event = await getLatestEvent(api);
     expect(toSentence(event)).toBe(`${company.email} changed the product Mug 33 cl`);
@@ -139,7 +136,7 @@ describe("filters", () => {
   });
 
   test("by kind and action", async ({ api }) => {
-    await updateProduct(api, await addProduct(api), { threshold: 5 });
+    await editProduct(api, await addProduct(api), { threshold: 5 });
     await addStore(api);
     const page = await api.listActivity({ kind: "products", action: "create" });
     expect(listPredicates(page)).toEqual(["created the product Mug"]);

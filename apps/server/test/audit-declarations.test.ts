@@ -25,9 +25,9 @@ test("every audited table and column is declared", async ({ server }) => {
     .filter(({ entity, name }) => !SHOWN_TABLES.get(entity)?.columns[name])
     .map(({ entity, name }) => `${entity}.${name}`);
 
-  const advice =
+  const failureMessage =
     "declare each in apps/server/src/features/audit/tables, with its label and rights, or as INTERNAL (see docs/architecture.md)";
-  expect(undeclared, advice).toEqual([]);
+  expect(undeclared, failureMessage).toEqual([]);
 });
 
 test("every declared column is audited", async ({ server }) => {

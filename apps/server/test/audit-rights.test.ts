@@ -17,7 +17,7 @@ import {
 
 const SECRET = "731";
 
-/** Each plants SECRET in a record's history, where reading it needs every one of `rights`. */
+/** Each writes SECRET in a record's history, where reading it needs every one of `rights`. */
 const CASES = [
   {
     name: "an import's prices",
@@ -157,7 +157,11 @@ test("a hidden field reads the same whether or not it is set", async ({ server, 
   expect(change.fields).toContainEqual({ label: "Deposit", before: null, after: HIDDEN });
 });
 
-test("an unreadable event takes no place in a page", async ({ server, company, api }) => {
+test("an unreadable event does not count toward a page's limit", async ({
+  server,
+  company,
+  api,
+}) => {
   const recordId = await addContainer(api, [], { number: "MSKU1234565" });
   await addCost(api, recordId, "250");
   const member = await server.addMember(company, []);

@@ -27,13 +27,13 @@ async function countAccepted(requests: Promise<unknown>[]) {
 }
 
 describe("sign-in codes", () => {
-  test("known and unknown addresses get the same answer", async ({ server, company }) => {
-    const answers = [];
+  test("known and unknown addresses get the same response", async ({ server, company }) => {
+    const responses = [];
     for (const email of [company.email, createEmail()]) {
       const response = await postJson(`${server.url}/api/sign-in-codes`, { email });
-      answers.push([response.status, await response.text()]);
+      responses.push([response.status, await response.text()]);
     }
-    expect(answers).toEqual([
+    expect(responses).toEqual([
       [200, "null"],
       [200, "null"],
     ]);

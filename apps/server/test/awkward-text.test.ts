@@ -25,7 +25,7 @@ import type { TestServer } from "./support/test-server";
 
 const PERIOD = { from: getDate(-60), to: getDate() };
 
-async function plantAwkwardText(server: TestServer) {
+async function seedAwkwardText(server: TestServer) {
   const name = AWKWARD_LINES;
   const company = await server.createCompany({ name });
   const { api } = company;
@@ -48,9 +48,9 @@ async function plantAwkwardText(server: TestServer) {
   return { ...company, store, invoiceId, draftId, fileKey, orderId: round.stops[0].orderId };
 }
 
-const test = apiTest.extend<{ planted: Awaited<ReturnType<typeof plantAwkwardText>> }>({
-  planted: [
-    async ({ server }, provide) => provide(await plantAwkwardText(server)),
+const test = apiTest.extend<{ seeded: Awaited<ReturnType<typeof seedAwkwardText>> }>({
+  seeded: [
+    async ({ server }, provide) => provide(await seedAwkwardText(server)),
     { scope: "file" },
   ],
 });
@@ -62,8 +62,8 @@ function listXmlTexts(xml: string, name: string) {
 }
 
 test.for(["sendSalesDoc", "sendReminder", "sendStoreLink"])(
-  "%s keeps it as text in the subject and the body, and adds no recipient",
-  async (name, { server, planted: { api, store, invoiceId } }) => {
+  "%s keeps special characters as text in the subject and the body, and adds no recipient",
+  async (name, { server, seeded: { api, store, invoiceId } }) => {
     const input = { ...store, id: invoiceId, to: store.email, message: AWKWARD_LINES };
     const [mail] = await Promise.all([server.inbox.waitForMail(store.email), api[name](input)]);
 
@@ -74,37 +74,37 @@ test.for(["sendSalesDoc", "sendReminder", "sendStoreLink"])(
   },
 );
 
-test("an invitation keeps the company's name as text", async ({ server, planted }) => {
-  const { mail } = await server.inviteMember(planted);
+test("an invitation keeps the company's name as text", async ({ server, seeded }) => {
+  const { mail } = await server.inviteMember(seeded);
   expect(mail.subject).toContain(AWKWARD_TEXT);
   expect(mail.html).toContain(escapeHtml(AWKWARD_TEXT));
 });
 
 test.for(["downloadSalesDoc", "downloadStatement", "downloadDeliveryNote"])(
-  "%s prints it as typed",
-  async (name, { planted: { api, store, invoiceId, orderId } }) => {
+  "%s prints special characters as typed",
+  async (name, { seeded: { api, store, invoiceId, orderId } }) => {
     const pdf = await api[name]({ id: invoiceId, storeId: store.storeId, orderId });
     const { text } = await readPdf(pdf);
     expect(text.replaceAll(" ", "")).toContain(AWKWARD_TEXT.replaceAll(" ", ""));
   },
 );
 
-test("Factur-X holds it as text", async ({ planted: { api, invoiceId } }) => {
+test("Factur-X holds special characters as text", async ({ seeded: { api, invoiceId } }) => {
   const { xml } = await readPdf(await api.downloadSalesDoc({ id: invoiceId }));
   expect(listXmlTexts(xml, "Name")).toEqual(Array(4).fill(expect.stringContaining(AWKWARD_TEXT)));
 });
 
-test("a transfer file holds only the banks' characters", async ({ planted: { api, draftId } }) => {
+test("a transfer file holds only the banks' characters", async ({ seeded: { api, draftId } }) => {
   const xml = readText(await api.downloadTransferFile({ id: draftId, ...FILE_FIELDS }));
   const texts = ["Nm", "EndToEndId", "Ustrd"].flatMap((name) => listXmlTexts(xml, name));
   expect(texts).toEqual(Array(5).fill(expect.stringMatching(/^[A-Za-z\d/?:().,'+ -]+$/)));
 });
 
-test("a file's name comes back whole from its header", async ({ planted: { api, fileKey } }) => {
+test("a file's name comes back whole from its header", async ({ seeded: { api, fileKey } }) => {
   expect(await api.downloadFile({ key: fileKey })).toMatchObject({ name: AWKWARD_LINES });
 });
 
-test("no CSV export has a cell that starts a formula", async ({ planted: { api } }) => {
+test("no CSV export has a cell that starts a formula", async ({ seeded: { api } }) => {
   const names = EXPORTED_LIST_NAMES.map(getExportName).filter(
     (name) => endpoints[name].input.safeParse({}).success,
   );
@@ -115,13 +115,13 @@ test("no CSV export has a cell that starts a formula", async ({ planted: { api }
   expect(cells.filter((cell) => cell.startsWith("="))).toEqual([]);
 });
 
-test("a workbook holds it in a text cell", async ({ planted: { api } }) => {
+test("a workbook holds special characters in a text cell", async ({ seeded: { api } }) => {
   const cells = Object.values(readWorksheet(await api.exportProducts({ format: "xlsx" })));
   expect(cells).toContainEqual(expect.objectContaining({ t: "s", v: AWKWARD_TEXT }));
   expect(cells.filter((cell) => cell.f)).toEqual([]);
 });
 
-test("the FEC keeps 18 columns on each line, and no formula", async ({ planted: { api } }) => {
+test("the FEC keeps 18 columns on each line, and no formula", async ({ seeded: { api } }) => {
   const journal = readText(await api.exportJournal(PERIOD));
   const lines = journal.split("\r\n").slice(0, -1);
   expect(lines.map((line) => line.split("\t").length)).toEqual([18, 18, 18, 18]);
@@ -131,7 +131,7 @@ test("the FEC keeps 18 columns on each line, and no formula", async ({ planted: 
 
 test.for(["exportCompany", "exportInvoiceArchive"])(
   "%s names its entries with safe characters only",
-  async (name, { planted: { api } }) => {
+  async (name, { seeded: { api } }) => {
     const paths = Object.keys(unzipSync((await api[name](PERIOD)).bytes));
     expect(paths).toContainEqual(expect.stringContaining("1_1"));
     expect(paths.filter((path) => !/^([\w-]+\/)*[\p{L}\d_-]+\.\w+$/u.test(path))).toEqual([]);

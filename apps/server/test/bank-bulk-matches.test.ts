@@ -13,7 +13,7 @@ import {
 } from "./support/builders";
 import { countQueries } from "./support/count-queries";
 
-async function addOrder(api) {
+async function addDollarImport(api) {
   const lines = [{ productId: await addProduct(api), pricedQty: "100", unitPrice: "10" }];
   return addImport(api, { currency: "USD", depositPct: "30", lines });
 }
@@ -25,7 +25,7 @@ async function addLineFor(api, part, fields) {
 
 /** One line for each kind of target, with fees and bank rates, on goods that were received. */
 async function addLinesOfEveryKind(api, date: string) {
-  const importId = await addOrder(api);
+  const importId = await addDollarImport(api);
   const containerId = await addContainer(api, [importId]);
   const billId = await addCost(api, containerId, "100", { currency: "USD", fxRate: "0.8" });
   const transferId = await addSupplierPayment(api, importId, "300");
@@ -101,7 +101,7 @@ test("two lines confirmed together settle one invoice in parts", async ({ api })
 });
 
 test("a deposit confirmed with its balance dates its stage", async ({ api }) => {
-  const targetId = await addOrder(api);
+  const targetId = await addDollarImport(api);
   const deposit = { amount: "-270", date: getDate(-20) };
   const lines = [
     await addLineFor(api, { kind: "import", targetId, amount: "700" }, { amount: "-630" }),
@@ -114,7 +114,7 @@ test("a deposit confirmed with its balance dates its stage", async ({ api }) => 
 });
 
 test("undoing a deposit with its later balance makes the import a quote again", async ({ api }) => {
-  const targetId = await addOrder(api);
+  const targetId = await addDollarImport(api);
   const depositId = await addBankLine(api, { amount: "-270" });
   const balanceId = await addBankLine(api, { amount: "-630" });
   await matchLine(api, depositId, [{ kind: "import", targetId, amount: "300" }]);

@@ -218,16 +218,26 @@ test("a bill paid in two transfers takes their weighted rate", async ({ api }) =
   expect(entries[1]).toMatchObject({ fxRate: "0.94", cost: "2820.00" });
 });
 
-test("a matched bill keeps its amount, and can still be shared differently", async ({ api }) => {
+async function addMatchedBill(api) {
   const { containerId } = await addExample(api);
   await addCost(api, containerId, "2875", { currency: "USD" });
   await addMatchedLine(api, FREIGHT);
   const [, bill, fee] = (await api.getContainerCostSheet({ id: containerId })).entries;
+  return { bill, fee };
+}
+
+test("a matched bill keeps its amount and its fee", async ({ api }) => {
+  const { bill, fee } = await addMatchedBill(api);
 
   const refusal = { code: "bank_matched" };
   await expect(api.updateCostEntry({ ...bill, amount: "1" })).rejects.toMatchObject(refusal);
   await expect(api.deleteCostEntry(bill)).rejects.toMatchObject(refusal);
   await expect(api.deleteCostEntry(fee)).rejects.toMatchObject(refusal);
+});
+
+test("a matched bill can still be shared differently", async ({ api }) => {
+  const { bill } = await addMatchedBill(api);
+
   await expect(api.updateCostEntry({ ...bill, basis: "value" })).resolves.toEqual({ id: bill.id });
 });
 

@@ -5,10 +5,7 @@ import { expect } from "vitest";
 import { test } from "./support/api-test";
 import { addBankLine, addInvoiceOf, addMatchedLine, matchLine } from "./support/bank-builders";
 import { addCreditNote, addPayment, addStore, getDate } from "./support/builders";
-
-async function getBalance(api, id) {
-  return (await api.getSalesDoc({ id })).settlement.balance;
-}
+import { getBalance } from "./support/sales-builders";
 
 async function listPayments(api) {
   return (await api.listPayments({})).items.filter((payment) => !payment.isReversed);

@@ -13,6 +13,7 @@ import {
 } from "./support/bank-builders";
 import { addImport, getDate, PDF_BYTES } from "./support/builders";
 import { snapshotCompany } from "./support/company-snapshot";
+import { countOpenTransactions } from "./support/open-transactions";
 
 const TRANSFER = { reference: "PI-7", amount: "-100", proofUrl: "test:proof/1" };
 
@@ -77,11 +78,7 @@ test.for([
 test("the bank is never called inside a transaction", async ({ server, api }) => {
   const openTransactions = [];
   async function listLinesAndTransactions() {
-    const rows = await server.query(
-      `select from pg_stat_activity
-       where datname = current_database() and state = 'idle in transaction'`,
-    );
-    openTransactions.push(rows.length);
+    openTransactions.push(await countOpenTransactions(server));
     return [];
   }
   await connectBank(server, api, createTestBank([], { listLines: listLinesAndTransactions }));

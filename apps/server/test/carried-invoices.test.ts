@@ -2,13 +2,12 @@ import { expect } from "vitest";
 import { test } from "./support/api-test";
 import { addInvoiceOf, addMatchedLine } from "./support/bank-builders";
 import { addPayment, addStore, getDate } from "./support/builders";
+import { getBalance } from "./support/sales-builders";
 import { addCarriedInvoice, checkRecords, importRecords } from "./support/spreadsheet-builders";
 
-async function getBalance(api, id) {
-  return (await api.getSalesDoc({ id })).settlement.balance;
-}
-
-test("it keeps its number, and is due by the store's terms", async ({ api }) => {
+test("a carried-over invoice keeps its number, and is due by the store's terms", async ({
+  api,
+}) => {
   const { storeId } = await addCarriedInvoice(api);
   expect(await api.getStatement({ storeId })).toMatchObject({
     overdue: "120.00",
@@ -34,7 +33,7 @@ test("a blank amount due does not fall back to the total", async ({ api }) => {
   expect(errors).toMatchObject([{ rowNumber: 3, field: "amountDue", code: "required" }]);
 });
 
-test("it is no sale, and has no VAT", async ({ api }) => {
+test("a carried-over invoice is no sale, and has no VAT", async ({ api }) => {
   const { id } = await addCarriedInvoice(api);
 
   const margins = await api.listMargins({ from: getDate(-60), to: getDate(), groupBy: "month" });
@@ -47,7 +46,7 @@ test("it is no sale, and has no VAT", async ({ api }) => {
   });
 });
 
-test("it is neither printed nor emailed as our own", async ({ api }) => {
+test("a carried-over invoice is neither printed nor emailed as our own", async ({ api }) => {
   const { id } = await addCarriedInvoice(api);
   await expect(api.downloadSalesDoc({ id })).rejects.toMatchObject({ code: "not_found" });
   await expect(api.sendSalesDoc({ id, to: "a@example.com" })).rejects.toMatchObject({
@@ -55,7 +54,7 @@ test("it is neither printed nor emailed as our own", async ({ api }) => {
   });
 });
 
-test("it can be reminded", async ({ api }) => {
+test("a carried-over invoice can be reminded", async ({ api }) => {
   const { id, storeId } = await addCarriedInvoice(api);
   await api.sendReminder({ storeId });
   expect((await api.getSalesDoc({ id })).settlement.remindedOn).toBe(getDate());
@@ -99,7 +98,7 @@ test.for(["120", "70"])(
   },
 );
 
-test("its amount is fixed once a payment is recorded", async ({ api }) => {
+test("a carried-over invoice's amount is fixed once a payment is recorded", async ({ api }) => {
   const { id, record } = await addCarriedInvoice(api);
   await addPayment(api, id, "50");
 
@@ -122,7 +121,9 @@ test("a name that several stores have is not guessed", async ({ api }) => {
   expect(errors).toMatchObject([{ rowNumber: 2, code: "ambiguous_store" }]);
 });
 
-test("it cannot take a number that is or will be issued here", async ({ api }) => {
+test("a carried-over invoice cannot take a number that is or will be issued here", async ({
+  api,
+}) => {
   const { record } = await addCarriedInvoice(api);
   await addInvoiceOf(api, "60");
   const records = ["INV-0001", "INV-0007", "CRN-0001"].map((number) => ({ ...record, number }));

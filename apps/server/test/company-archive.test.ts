@@ -7,6 +7,7 @@ import { afterEach, expect, vi } from "vitest";
 import { test } from "./support/api-test";
 import { connectBank } from "./support/bank-builders";
 import { addFile, addProduct, addStockedProduct, addSupplier, PDF_BYTES } from "./support/builders";
+import { countOpenTransactions } from "./support/open-transactions";
 import { addLinkedStore } from "./support/order-builders";
 import { readCsv } from "./support/read-exports";
 
@@ -19,13 +20,6 @@ async function readArchive(api) {
     text: Buffer.concat(Object.values(files)).toString(),
     readTable: (name: string) => readCsv({ bytes: files[`tables/${name}.csv`] }),
   };
-}
-
-async function countOpenTransactions(server) {
-  const rows = await server.query(
-    "select from pg_stat_activity where datname = current_database() and state = 'idle in transaction'",
-  );
-  return rows.length;
 }
 
 /** Files that storage reads as 8 MB each, which is more than the sockets can buffer of them all. */
@@ -77,13 +71,13 @@ test("a new table joins by itself, without its secret columns", async ({
     create table pallets (like internal.company_record including all, weight numeric, api_token text);
     call internal.scope_table('pallets');
     insert into pallets (company_id, weight, api_token)
-    select '${company.id}', -1.50, 'hush' from generate_series(1, 1200)
+    select '${company.id}', -1.50, 'pallet-secret' from generate_series(1, 1200)
   `);
 
   const { readTable, text } = await readArchive(api);
 
   expect(readTable("pallets").map(({ weight }) => weight)).toEqual(Array(1200).fill("-1.50"));
-  expect(text).not.toContain("hush");
+  expect(text).not.toContain("pallet-secret");
 });
 
 test("link tokens and bank credentials are left out", async ({ server, company, api }) => {

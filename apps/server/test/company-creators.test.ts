@@ -2,15 +2,10 @@ import { expect } from "vitest";
 import { canCreateCompany } from "../src/features/company/company-creators";
 import { readSettings } from "../src/settings";
 import { test } from "./support/api-test";
+import { REQUIRED_SETTINGS } from "./support/required-settings";
 
 function readCreators(setting: string | undefined) {
-  return readSettings({
-    DATABASE_URL: "postgres://127.0.0.1/iom",
-    SMTP_URL: "smtp://127.0.0.1",
-    MAIL_FROM: "app@example.com",
-    PUBLIC_URL: "http://127.0.0.1",
-    COMPANY_CREATORS: setting,
-  }).companyCreators;
+  return readSettings({ ...REQUIRED_SETTINGS, COMPANY_CREATORS: setting }).companyCreators;
 }
 
 test.for([

@@ -18,13 +18,13 @@ import {
 } from "./support/round-builders";
 
 const NOT_FOUND = { code: "not_found" };
-const ON_THE_ROAD = { lat: 48.87123, lng: 2.39876 };
+const VAN_POSITION = { lat: 48.87123, lng: 2.39876 };
 
 async function getFirstOrder(api, round) {
   return (await api.getDriverRound(round.driver)).stops[0].orders[0];
 }
 
-async function followDelivery(api, { storeId, orderId }) {
+async function getStoreDelivery(api, { storeId, orderId }) {
   const { token } = await addStoreLink(api, storeId);
   return api.getStoreDelivery({ token, orderId });
 }
@@ -182,23 +182,23 @@ describe("a report sent after the office ended the round", () => {
 describe("the van's position", () => {
   test("is refused before the round starts", async ({ api }) => {
     const { driver } = await addPublishedRound(api);
-    const report = api.reportPosition({ ...driver, position: ON_THE_ROAD });
+    const report = api.reportPosition({ ...driver, position: VAN_POSITION });
     await expect(report).rejects.toMatchObject({ code: "invalid_transition" });
   });
 
   test("is in no table once the round ends", async ({ server, company, api }) => {
     const round = await addActiveRound(api);
-    await api.reportPosition({ ...round.driver, position: ON_THE_ROAD });
-    expect((await snapshotCompany(server, company.id)).join()).toContain(ON_THE_ROAD.lat);
+    await api.reportPosition({ ...round.driver, position: VAN_POSITION });
+    expect((await snapshotCompany(server, company.id)).join()).toContain(VAN_POSITION.lat);
 
     await api.endStop(buildStopReport(round, 0));
 
-    expect((await snapshotCompany(server, company.id)).join()).not.toContain(ON_THE_ROAD.lat);
+    expect((await snapshotCompany(server, company.id)).join()).not.toContain(VAN_POSITION.lat);
   });
 
   test("is dropped from a round that nobody ended", async ({ server, api, clock }) => {
     const { id, driver } = await addActiveRound(api);
-    await api.reportPosition({ ...driver, position: ON_THE_ROAD });
+    await api.reportPosition({ ...driver, position: VAN_POSITION });
 
     clock.offsetMs = 13 * HOUR_MS;
     await server.query("select enqueue_job('purge-positions', '{}', 1)");
@@ -209,15 +209,15 @@ describe("the van's position", () => {
 
   test("is exact only for the next store, away from the others", async ({ api }) => {
     const round = await addActiveRound(api, ["A", "B", "C"]);
-    const getVan = async (index) => (await followDelivery(api, round.stops[index])).van;
+    const getVan = async (index) => (await getStoreDelivery(api, round.stops[index])).van;
     await api.endStop(buildStopReport(round, 0));
 
     await api.reportPosition({ ...round.driver, position: round.stops[0].pin });
     expect(await getVan(1)).toMatchObject({ lat: 48.88, lng: 2.37 });
 
-    await api.reportPosition({ ...round.driver, position: ON_THE_ROAD });
+    await api.reportPosition({ ...round.driver, position: VAN_POSITION });
     expect(await getVan(0)).toBeNull();
-    expect(await getVan(1)).toMatchObject(ON_THE_ROAD);
+    expect(await getVan(1)).toMatchObject(VAN_POSITION);
     expect(await getVan(2)).toMatchObject({ lat: 48.87, lng: 2.4 });
   });
 });
@@ -226,7 +226,7 @@ describe("a store's link", () => {
   test("counts the stops before its own, and names none", async ({ api }) => {
     const { stops } = await addActiveRound(api, ["Rival", "Rival", "Own"]);
 
-    const delivery = await followDelivery(api, stops[2]);
+    const delivery = await getStoreDelivery(api, stops[2]);
 
     expect(delivery).toMatchObject({ stopsBeforeCount: 2, destination: stops[2].pin });
     expect(JSON.stringify(delivery)).not.toMatch(/Rival|"lat":48.881|"lat":48.861/);
@@ -234,7 +234,7 @@ describe("a store's link", () => {
 
   test("shows nothing of a draft", async ({ api }) => {
     const { stops } = await addDraftRound(api);
-    expect(await followDelivery(api, stops[0])).toBeNull();
+    expect(await getStoreDelivery(api, stops[0])).toBeNull();
   });
 
   test.for(["getStoreDelivery", "downloadStoreDeliveryNote"])(

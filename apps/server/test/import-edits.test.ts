@@ -1,4 +1,3 @@
-import { randomUUID } from "node:crypto";
 import { expect } from "vitest";
 import { test } from "./support/api-test";
 import {
@@ -9,6 +8,7 @@ import {
   addSupplier,
   IMPORT_LINE,
   receiveAll,
+  receiveFirstLot,
 } from "./support/builders";
 
 async function editFirstLine(api, id: string, changes: object) {
@@ -23,8 +23,7 @@ async function getUnitCost(api, importId: string) {
 
 async function addPartlyReceivedImport(api, goodQty: number) {
   const importId = await addImport(api);
-  const [lot] = await api.listLots({ importId });
-  await api.receiveImport({ id: randomUUID(), importId, lines: [{ lotId: lot.id, goodQty }] });
+  await receiveFirstLot(api, importId, { goodQty });
   return importId;
 }
 

@@ -1,7 +1,6 @@
-import { randomUUID } from "node:crypto";
 import { expect } from "vitest";
 import { test } from "./support/api-test";
-import { addContainer, addCost, addImport, getDate } from "./support/builders";
+import { addContainer, addCost, addImport, getDate, receiveFirstLot } from "./support/builders";
 
 async function addShippedImport(api) {
   const id = await addImport(api);
@@ -79,8 +78,7 @@ test("a reopened import returns to its last stage", async ({ api }) => {
 
 test("an import partly in stock cannot be cancelled", async ({ api }) => {
   const importId = await addImport(api);
-  const [lot] = await api.listLots({ importId });
-  await api.receiveImport({ id: randomUUID(), importId, lines: [{ lotId: lot.id, goodQty: 1 }] });
+  await receiveFirstLot(api, importId, { goodQty: 1 });
   await expect(api.cancelImport({ id: importId })).rejects.toMatchObject({
     code: "import_partly_received",
   });

@@ -1,16 +1,20 @@
-import { randomUUID } from "node:crypto";
 import { expect } from "vitest";
 import { test } from "./support/api-test";
 import { addBankLine, matchLine } from "./support/bank-builders";
-import { addContainer, addImport, addInvoice, addProduct, addStore } from "./support/builders";
+import {
+  addContainer,
+  addImport,
+  addInvoice,
+  addProduct,
+  addStore,
+  receiveFirstLot,
+} from "./support/builders";
 import { raceBehindLock } from "./support/race";
 
 /** An import of 100 units, of which 50 are received. */
 async function addOpenImport(api, productId: string) {
   const importId = await addImport(api, { lines: [{ productId }] });
-  const [{ id: lotId }] = await api.listLots({ importId });
-  const receiveUnits = (quantities) =>
-    api.receiveImport({ id: randomUUID(), importId, lines: [{ lotId, ...quantities }] });
+  const receiveUnits = (quantities) => receiveFirstLot(api, importId, quantities);
   await receiveUnits({ goodQty: 50 });
   return { productId, importId, receiveUnits };
 }

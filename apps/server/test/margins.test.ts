@@ -1,4 +1,3 @@
-import { randomUUID } from "node:crypto";
 import { getMonthStart } from "@iom/core/dates";
 import { expect } from "vitest";
 import { test } from "./support/api-test";
@@ -11,6 +10,7 @@ import {
   addProduct,
   addStockedProduct,
   getDate,
+  receiveFirstLot,
   TIME_ZONE,
 } from "./support/builders";
 import { addSale } from "./support/sales-builders";
@@ -84,13 +84,7 @@ async function addLot(api) {
   const lines = [{ productId, pricedQty: "100", unitPrice: "2", ...packing }];
   const importId = await addImport(api, { lines });
   await addCost(api, await addContainer(api, [importId]), "50");
-  const [lot] = await api.listLots({ importId });
-  return (quantities) =>
-    api.receiveImport({
-      id: randomUUID(),
-      importId,
-      lines: [{ lotId: lot.id, goodQty: 0, ...quantities }],
-    });
+  return (quantities) => receiveFirstLot(api, importId, quantities);
 }
 
 test.for(["month", "product", "family"])(

@@ -9,7 +9,7 @@ import {
   receiveAll,
   TIME_ZONE,
 } from "./support/builders";
-import { addShipment, dateOrder, editContainer } from "./support/forecast-builders";
+import { addShipment, setDepositDate, editContainer } from "./support/forecast-builders";
 import { addLinkedStore } from "./support/order-builders";
 import { addOrderedImport } from "./support/stock-builders";
 
@@ -26,7 +26,7 @@ async function addSellingProduct(api, availableQty: number) {
 
 async function addReceivedOrder(api, supplierId: string, leadDays: number) {
   const id = await addOrderedImport(api, { supplierId });
-  await dateOrder(api, id, -leadDays);
+  await setDepositDate(api, id, -leadDays);
   await receiveAll(api, id);
 }
 
@@ -59,7 +59,7 @@ test("a later ETA opens a gap and moves the run-out", async ({ api }) => {
 
 test("an order without an ETA arrives one lead time after its deposit", async ({ api }) => {
   const { id, supplierId } = await addSellingProduct(api, 200);
-  await dateOrder(
+  await setDepositDate(
     api,
     await addOrderedImport(api, { supplierId, lines: [{ productId: id }] }),
     -10,

@@ -12,7 +12,7 @@ import {
 import { raceBehindLock } from "./support/race";
 
 /** Two submitted orders of 48 units each, for a product that has 72. */
-async function addRivalOrders(api) {
+async function addCompetingOrders(api) {
   const productId = await addCartonProduct(api, 72);
   const { token } = await addLinkedStore(api);
   const lines = [{ productId, qty: 48 }];
@@ -59,7 +59,7 @@ describe("an order typed by a member", () => {
 
 describe("confirming", () => {
   test("lets only one of two racing orders reserve the last units", async ({ server, api }) => {
-    const { productId, ids } = await addRivalOrders(api);
+    const { productId, ids } = await addCompetingOrders(api);
 
     const outcomes = await raceBehindLock(
       server,
@@ -75,15 +75,15 @@ describe("confirming", () => {
   });
 
   test("in bulk confirms none when one does not fit, and names it", async ({ api }) => {
-    const { ids } = await addRivalOrders(api);
+    const { ids } = await addCompetingOrders(api);
     await expect(api.confirmOrders({ ids })).rejects.toMatchObject({
       params: { number: "ORD-0002", requested: 48, available: 24 },
     });
     expect(await api.countOrders({})).toMatchObject({ submitted: 2, toDeliver: 0 });
   });
 
-  test("one order flags the rival that no longer fits", async ({ api }) => {
-    const { ids } = await addRivalOrders(api);
+  test("one order flags the competing order that no longer fits", async ({ api }) => {
+    const { ids } = await addCompetingOrders(api);
     await api.confirmOrders({ ids: [ids[0]] });
     const { items } = await api.listOrders({ filter: "submitted" });
     expect(items).toMatchObject([{ id: ids[1], obstacle: "not_available" }]);

@@ -1,5 +1,3 @@
-import { once } from "node:events";
-import { createServer } from "node:http";
 import getPort from "get-port";
 import pg from "pg";
 import { expect } from "vitest";
@@ -7,6 +5,7 @@ import { connectApi } from "../../../dev/api-session";
 import { isOutage } from "../src/http/outages";
 import { test } from "./support/api-test";
 import { addSupplier } from "./support/builders";
+import { startHttpStub } from "./support/http-stub";
 
 test.for(["immediate", "deferred"])(
   "a connection lost in a trigger (%s) is reported as unreachable",
@@ -32,10 +31,9 @@ test("a faulty query is not an outage", async ({ server }) => {
 });
 
 test("a gateway's JSON error is reported as unreachable", async ({ onTestFinished }) => {
-  const gateway = createServer((_, response) => response.writeHead(502).end('{"error":"down"}'));
-  await once(gateway.listen(0, "127.0.0.1"), "listening");
-  onTestFinished(() => gateway.close());
-  const api = connectApi(`http://127.0.0.1:${gateway.address().port}`);
+  const gateway = await startHttpStub(() => ({ status: 502, body: { error: "down" } }));
+  onTestFinished(gateway.stop);
+  const api = connectApi(gateway.url);
 
   await expect(addSupplier(api)).rejects.toMatchObject({ code: "unreachable" });
 });

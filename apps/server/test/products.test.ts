@@ -9,7 +9,7 @@ import {
   addProduct,
   receiveAll,
 } from "./support/builders";
-import { addPhoto } from "./support/stock-builders";
+import { addPhoto, editProduct } from "./support/stock-builders";
 
 /** Two imports of 100 units at 1.00 that share a container and a customs bill of 100. */
 async function receiveSharedBill(api, basis: string, firstProductFields = {}) {
@@ -27,10 +27,6 @@ async function receiveSharedBill(api, basis: string, firstProductFields = {}) {
 
 async function listUnitCosts(api) {
   return (await api.listProducts({})).items.map((product) => product.unitCost);
-}
-
-async function editProduct(api, id: string, changes) {
-  await api.updateProduct({ ...(await api.getProduct({ id })), ...changes });
 }
 
 describe.for([

@@ -4,12 +4,7 @@ import getPort from "get-port";
 import { expect } from "vitest";
 import { test } from "./support/api-test";
 import { createEmptyDatabase, startExtraServer } from "./support/extra-server";
-
-const SETTINGS = {
-  SMTP_URL: "smtp://127.0.0.1",
-  MAIL_FROM: "app@example.com",
-  PUBLIC_URL: "http://127.0.0.1",
-};
+import { REQUIRED_SETTINGS } from "./support/required-settings";
 
 function runMain(env: Record<string, string>) {
   return spawnSync(process.execPath, ["--import", "tsx", "apps/server/main.ts"], {
@@ -51,7 +46,7 @@ test("the OpenAPI document describes every endpoint", async ({ server }) => {
 
 test("an unreachable database stops the server with one line that says what to do", async () => {
   const { status, stderr } = runMain({
-    ...SETTINGS,
+    ...REQUIRED_SETTINGS,
     DATABASE_URL: `postgres://app@127.0.0.1:${await getPort()}/app`,
   });
   expect(status).toBe(1);
@@ -61,5 +56,7 @@ test("an unreachable database stops the server with one line that says what to d
 });
 
 test("a missing setting is named", () => {
-  expect(runMain(SETTINGS).stderr).toMatch(/^Invalid settings: DATABASE_URL is required/);
+  const { DATABASE_URL: _omitted, ...settings } = REQUIRED_SETTINGS;
+
+  expect(runMain(settings).stderr).toMatch(/^Invalid settings: DATABASE_URL is required/);
 });

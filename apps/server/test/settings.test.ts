@@ -2,13 +2,7 @@ import { readFile } from "node:fs/promises";
 import { expect, test } from "vitest";
 import { CONNECTOR_SETTING_NAMES, createConnectors } from "../../../connectors/create-connectors";
 import { readSettings, SETTING_NAMES } from "../src/settings";
-
-const REQUIRED = {
-  DATABASE_URL: "postgres://app@127.0.0.1/app",
-  SMTP_URL: "smtp://127.0.0.1",
-  MAIL_FROM: "app@example.com",
-  PUBLIC_URL: "http://127.0.0.1",
-};
+import { REQUIRED_SETTINGS } from "./support/required-settings";
 
 const S3 = {
   S3_BUCKET_URL: "http://127.0.0.1/files/",
@@ -30,7 +24,7 @@ test("the table in the docs lists each setting once", async () => {
 
 test("the table marks the required settings", async () => {
   const rows = (await readDocumentedSettings()).filter((row) => row.defaultText === "required");
-  expect(rows.map(({ name }) => name)).toEqual(Object.keys(REQUIRED));
+  expect(rows.map(({ name }) => name)).toEqual(Object.keys(REQUIRED_SETTINGS));
 });
 
 test("the table gives the real defaults", async () => {
@@ -38,24 +32,27 @@ test("the table gives the real defaults", async () => {
     .filter(({ defaultText }) => defaultText.startsWith("`"))
     .map(({ name, defaultText }) => [name, defaultText.replaceAll("`", "")]);
   expect(defaults).toContainEqual(["PORT", "3000"]);
-  expect(readSettings({ ...REQUIRED, ...Object.fromEntries(defaults) })).toEqual(
-    readSettings(REQUIRED),
+  expect(readSettings({ ...REQUIRED_SETTINGS, ...Object.fromEntries(defaults) })).toEqual(
+    readSettings(REQUIRED_SETTINGS),
   );
 });
 
-test.for(Object.keys(REQUIRED))("an empty %s is missing", (name) => {
-  expect(() => readSettings({ ...REQUIRED, [name]: " " })).toThrow(`${name} is required`);
+test.for(Object.keys(REQUIRED_SETTINGS))("an empty %s is missing", (name) => {
+  expect(() => readSettings({ ...REQUIRED_SETTINGS, [name]: " " })).toThrow(`${name} is required`);
 });
 
 test("empty optional settings take their defaults, and an empty MAP_TILE_URL means no tiles", () => {
   const names = [...SETTING_NAMES, ...CONNECTOR_SETTING_NAMES];
-  const environment = { ...Object.fromEntries(names.map((name) => [name, ""])), ...REQUIRED };
-  expect(readSettings(environment)).toEqual({ ...readSettings(REQUIRED), mapTiles: null });
+  const environment = {
+    ...Object.fromEntries(names.map((name) => [name, ""])),
+    ...REQUIRED_SETTINGS,
+  };
+  expect(readSettings(environment)).toEqual({ ...readSettings(REQUIRED_SETTINGS), mapTiles: null });
   expect(createConnectors(environment)).toEqual({});
 });
 
 test("the S3 settings replace the disk", () => {
-  expect(readSettings({ ...REQUIRED, ...S3 }).storage).toEqual({
+  expect(readSettings({ ...REQUIRED_SETTINGS, ...S3 }).storage).toEqual({
     bucketUrl: "http://127.0.0.1/files",
     region: "fr-par",
     accessKeyId: "id",
@@ -74,7 +71,7 @@ test.for([
   [{ ...S3, S3_BUCKET_URL: "s3://files" }, "S3_BUCKET_URL must be an http or https URL"],
   [{ ...S3, FILES_DIRECTORY: "/srv/files" }, "FILES_DIRECTORY cannot be set with S3_*"],
 ])("refuses %o", ([environment, message]) => {
-  expect(() => readSettings({ ...REQUIRED, ...environment })).toThrow(message);
+  expect(() => readSettings({ ...REQUIRED_SETTINGS, ...environment })).toThrow(message);
 });
 
 test.for([

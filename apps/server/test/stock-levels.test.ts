@@ -1,7 +1,12 @@
-import { randomUUID } from "node:crypto";
 import { expect } from "vitest";
 import { test } from "./support/api-test";
-import { addImport, addInvoice, addProduct, addStockedProduct } from "./support/builders";
+import {
+  addImport,
+  addInvoice,
+  addProduct,
+  addStockedProduct,
+  receiveFirstLot,
+} from "./support/builders";
 import { addOrderedImport, insertStoreOrder, markOrderInvoiced } from "./support/stock-builders";
 
 test.for([
@@ -50,12 +55,8 @@ test("a quote is not incoming", async ({ api }) => {
 test("after a part receipt, only what is still to come is incoming", async ({ api }) => {
   const productId = await addProduct(api);
   const importId = await addOrderedImport(api, { lines: [{ productId, pricedQty: "100" }] });
-  const [lot] = await api.listLots({ importId });
-  await api.receiveImport({
-    id: randomUUID(),
-    importId,
-    lines: [{ lotId: lot.id, goodQty: 60, damagedQty: 5 }],
-  });
+
+  await receiveFirstLot(api, importId, { goodQty: 60, damagedQty: 5 });
 
   expect(await api.getProduct({ id: productId })).toMatchObject({ onHand: 60, incoming: 35 });
 });

@@ -3,7 +3,8 @@ import { expect, onTestFinished, vi } from "vitest";
 import { openStorage } from "../src/files/open-storage";
 import { test } from "./support/api-test";
 import { addFile, PDF_BYTES } from "./support/builders";
-import { countOpenTransactions, replacePort } from "./support/ports";
+import { countOpenTransactions } from "./support/open-transactions";
+import { replacePort } from "./support/ports";
 import { startS3Stub } from "./support/s3-stub";
 
 async function openS3() {

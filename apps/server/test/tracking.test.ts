@@ -1,7 +1,4 @@
-import { HOUR_MS } from "@iom/core/dates";
 import { expect } from "vitest";
-import { createSimulatedTracker } from "../../../dev/vessels/simulated-tracker";
-import { findSeaPort } from "../src/features/tracking/sea-ports";
 import { test } from "./support/api-test";
 import { addContainer, getDate } from "./support/builders";
 import { replacePort } from "./support/ports";
@@ -76,29 +73,4 @@ test("an invalid report is a failure that does not stop the port alert", async (
 }) => {
   await addTrackedContainer({ server, api }, { lat: 91 }, { typedEta: getDate(3) });
   expect(await api.runDailyChecks({})).toEqual({ alertCount: 1, trackingFailureCount: 1 });
-});
-
-test("the simulated vessel sails from Ningbo to Le Havre through the Red Sea", async () => {
-  const voyage = { ...VOYAGE, imo: VOYAGE.vesselImo, etd: "2027-01-01", eta: "2027-01-31" };
-  function fetchReportAfter(dayCount) {
-    const now = () => new Date(Date.parse(voyage.etd) + (dayCount * 24 + 12) * HOUR_MS);
-    return createSimulatedTracker({ now }).fetchReport(voyage);
-  }
-
-  expect(await fetchReportAfter(0)).toMatchObject({ lat: 29.93, lng: 121.85 });
-  expect(await fetchReportAfter(19)).toMatchObject({
-    lat: expect.closeTo(21, -1),
-    lng: expect.closeTo(38, -1),
-  });
-  expect(await fetchReportAfter(31)).toMatchObject({ lat: 49.47, lng: 0.14 });
-});
-
-test.for([
-  ["LE HAVRE, FRANCE", "FRLEH"],
-  ["Yantian (Shenzhen)", "CNYTN"],
-  ["Port of Hai Phong", "VNHPH"],
-  ["anvers", "BEANR"],
-  ["Atlantis", undefined],
-])("%s is the port %s", ([text, code]) => {
-  expect(findSeaPort(text)?.code).toBe(code);
 });

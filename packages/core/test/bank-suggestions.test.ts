@@ -48,7 +48,7 @@ function buildLine({ amount = "100", ...fields }) {
 }
 
 /** Each suggestion as "clue fit: target amount + target amount". */
-function suggest(targets, lineFields) {
+function listSuggestions(targets, lineFields) {
   return createSuggester(targets)(buildLine(lineFields)).map(({ clue, fit, parts }) => {
     const texts = parts.map(({ target, amount }) => `${target.targetId} ${amount}`);
     return `${clue} ${fit}: ${texts.join(" + ")}`;
@@ -65,19 +65,19 @@ test.for(["VIR inv 10 DUPONT", "INV10", "/RFB/inv.10/", "INV-0010", "INV10DUPONT
   "%s cites INV-10, and neither INV-1 nor INV-100",
   (reference) => {
     const invoices = ["INV-1", "INV-10", "INV-100"].map((number) => buildInvoice(number));
-    expect(suggest(invoices, { reference })).toEqual(["reference exact: INV-10 100.00"]);
+    expect(listSuggestions(invoices, { reference })).toEqual(["reference exact: INV-10 100.00"]);
   },
 );
 
 test.for(["INV-101", "INV-10A", "XINV-10", "10"])("%s does not cite INV-10", (reference) => {
-  expect(suggest([buildInvoice("INV-10")], { reference, amount: "5" })).toEqual([]);
+  expect(listSuggestions([buildInvoice("INV-10")], { reference, amount: "5" })).toEqual([]);
 });
 
 test.for([
   ["PI-2026/0412", "pi20260412"],
   ["PI20260412", "PI 2026-0412"],
 ])("%s is cited as %s", ([number, reference]) => {
-  expect(suggest([buildInvoice(number)], { reference, amount: "5" })).toHaveLength(1);
+  expect(listSuggestions([buildInvoice(number)], { reference, amount: "5" })).toHaveLength(1);
 });
 
 test("a reference comes before an amount and a name", () => {
@@ -85,7 +85,7 @@ test("a reference comes before an amount and a name", () => {
     buildInvoice("INV-1", "100.00", { party: "Dupont" }),
     buildInvoice("INV-2", "300.00"),
   ];
-  expect(suggest(invoices, { reference: "DUPONT INV-2" })).toEqual([
+  expect(listSuggestions(invoices, { reference: "DUPONT INV-2" })).toEqual([
     "reference different: INV-2 100.00",
     "name exact: INV-1 100.00",
   ]);
@@ -96,13 +96,13 @@ test("a shortened name tells apart two invoices of the same amount", () => {
     buildInvoice("INV-1", "100.00", { party: "Épicerie Martin" }),
     buildInvoice("INV-2", "100.00", { party: "SARL Épicerie Dupont et Fils" }),
   ];
-  expect(suggest(invoices, { counterparty: "EPICERIE DUPONT" })).toEqual([
+  expect(listSuggestions(invoices, { counterparty: "EPICERIE DUPONT" })).toEqual([
     "name exact: INV-2 100.00",
   ]);
 });
 
 test("an amount alone gives a choice", () => {
-  expect(suggest([buildInvoice("INV-1"), buildInvoice("INV-2")], {})).toEqual([
+  expect(listSuggestions([buildInvoice("INV-1"), buildInvoice("INV-2")], {})).toEqual([
     "amount exact: INV-1 100.00",
     "amount exact: INV-2 100.00",
   ]);
@@ -112,7 +112,7 @@ test("a store's oldest invoices are suggested together when they add up", () => 
   const invoices = ["30.00", "70.00", "15.00"].map((balance, index) =>
     buildInvoice(`INV-${index}`, balance, { party: "Dupont" }),
   );
-  expect(suggest(invoices, { counterparty: "DUPONT" })).toEqual([
+  expect(listSuggestions(invoices, { counterparty: "DUPONT" })).toEqual([
     "name exact: INV-0 30.00 + INV-1 70.00",
   ]);
 });
@@ -123,7 +123,7 @@ test("a recent typed payment is suggested in place of its invoice", () => {
     targetId: "typed",
     paidIds: ["INV-1"],
   });
-  expect(suggest([buildInvoice("INV-1"), payment], { reference: "INV-1" })).toEqual([
+  expect(listSuggestions([buildInvoice("INV-1"), payment], { reference: "INV-1" })).toEqual([
     "reference exact: typed 100.00",
   ]);
 });
@@ -131,7 +131,7 @@ test("a recent typed payment is suggested in place of its invoice", () => {
 test("an older typed payment of the same amount is a choice", () => {
   const fields = { kind: "payment", targetId: "typed", paidIds: ["INV-1"], date: "2026-04-01" };
   const targets = [buildInvoice("INV-1"), buildInvoice("INV-1", "100.00", fields)];
-  expect(suggest(targets, { reference: "INV-1" })).toHaveLength(2);
+  expect(listSuggestions(targets, { reference: "INV-1" })).toHaveLength(2);
 });
 
 test.for([
@@ -148,9 +148,9 @@ test.for([
   },
   { title: "a part with no rate", amount: "-800", expected: "different: PI-1 null" },
 ])("a dollar import paid in euros: $title", ({ expected, ...line }) => {
-  expect(suggest([buildImport("PI-1")], { reference: "PI-1", amount: "-2760", ...line })).toEqual([
-    `reference ${expected}`,
-  ]);
+  expect(
+    listSuggestions([buildImport("PI-1")], { reference: "PI-1", amount: "-2760", ...line }),
+  ).toEqual([`reference ${expected}`]);
 });
 
 test.for([
@@ -168,19 +168,21 @@ test("an exact amount hides a merely close one", () => {
     targetId: "duty",
     isDebit: true,
   });
-  expect(suggest([buildImport("PI-1"), customs], { reference: "PI-1", amount: "-2760" })).toEqual([
-    "reference exact: duty 2760.00",
-  ]);
+  expect(
+    listSuggestions([buildImport("PI-1"), customs], { reference: "PI-1", amount: "-2760" }),
+  ).toEqual(["reference exact: duty 2760.00"]);
 });
 
 test("a fee that cites an import is not suggested as a payment of it", () => {
-  expect(suggest([buildImport("PI-1")], { reference: "FRAIS PI-1", amount: "-25" })).toEqual([]);
+  expect(
+    listSuggestions([buildImport("PI-1")], { reference: "FRAIS PI-1", amount: "-25" }),
+  ).toEqual([]);
 });
 
 test("two imports that share a reference are a choice, and not certain", () => {
   const imports = [buildImport("PI-1"), buildImport("PI-1", { targetId: "other" })];
   const line = { reference: "PI-1", amount: "-2760", fxRate: "0.92" };
-  expect(suggest(imports, line)).toHaveLength(2);
+  expect(listSuggestions(imports, line)).toHaveLength(2);
   expect(countCertain(imports, [line])).toBe(0);
 });
 

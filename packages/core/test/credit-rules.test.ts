@@ -14,7 +14,7 @@ test("however a line is credited in parts, none is negative and they add up to i
     discountPct: fc.constantFrom(null, "3", "12.5"),
     vatPct: fc.constantFrom("20", "5.5"),
   });
-  const addsUp = fc.property(sales, ({ quantities, vatPct, ...price }) => {
+  const property = fc.property(sales, ({ quantities, vatPct, ...price }) => {
     const qty = quantities.reduce((a, b) => a + b);
     const net = computeLineNet({ ...price, qty }, "EUR");
     const invoice = computeSalesTotals([{ net, vatPct }], "EUR");
@@ -38,7 +38,7 @@ test("however a line is credited in parts, none is negative and they add up to i
     expect(JSON.stringify(credits)).not.toContain("-");
     expect(sumDecimals(credits.map((credit) => credit.total)).toFixed(2)).toBe(invoice.total);
   });
-  fc.assert(addsUp, { seed: 5, numRuns: 300 });
+  fc.assert(property, { seed: 5, numRuns: 300 });
 });
 
 test.each([

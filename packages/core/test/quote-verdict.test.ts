@@ -40,7 +40,7 @@ const PAST_COSTS = {
   containerCosts: { ft20: null, ft40: null, ft40HighCube: null },
 };
 
-function judgeQuote(lines, { typed = {}, charges = [], ...sources } = {}) {
+function computeVerdict(lines, { typed = {}, charges = [], ...sources } = {}) {
   const assumptions = resolveAssumptions(
     {
       currency: "USD",
@@ -57,14 +57,14 @@ function judgeQuote(lines, { typed = {}, charges = [], ...sources } = {}) {
 }
 
 /** With decimals as strings. */
-function judgeFirstLine(lines, options = {}) {
-  const line = judgeQuote(lines, options).lines.find(({ id }) => id === lines[0].id);
+function computeFirstLine(lines, options = {}) {
+  const line = computeVerdict(lines, options).lines.find(({ id }) => id === lines[0].id);
   return JSON.parse(JSON.stringify(line));
 }
 
 describe("expected cost", () => {
   test("is goods, freight and fees, plus duty on goods and freight", () => {
-    expect(judgeFirstLine([MUG, PAN])).toMatchObject({
+    expect(computeFirstLine([MUG, PAN])).toMatchObject({
       goods: "1080",
       freight: "500",
       fees: "200",
@@ -74,30 +74,30 @@ describe("expected cost", () => {
   });
 
   test("takes past customs per m³ only for a line without a duty rate", () => {
-    expect(judgeFirstLine([{ ...MUG, product: null }, PAN]).customs).toBe("150");
+    expect(computeFirstLine([{ ...MUG, product: null }, PAN]).customs).toBe("150");
   });
 
   test("prefers a typed fallback duty rate to past customs", () => {
     const options = { typed: { dutyPct: "20" } };
-    expect(judgeFirstLine([{ ...MUG, product: null }], options).customs).toBe("316");
+    expect(computeFirstLine([{ ...MUG, product: null }], options).customs).toBe("316");
   });
 
   test("prefers a line's typed duty rate to the product's", () => {
-    expect(judgeFirstLine([{ ...MUG, typed: { dutyPct: "0" } }]).customs).toBe("0");
+    expect(computeFirstLine([{ ...MUG, typed: { dutyPct: "0" } }]).customs).toBe("0");
   });
 
   test.each([
     ["CIF", "1388"],
     ["DDP", "1280"],
   ])("leaves out what the supplier pays under %s", (incoterm, total) => {
-    expect(judgeFirstLine([MUG], { incoterm }).total).toBe(total);
+    expect(computeFirstLine([MUG], { incoterm }).total).toBe(total);
   });
 
   test.each([
     ["USD", "960"],
     ["CNY", "1080"],
   ])("applies a rate typed for %s only to that currency", (rateCurrency, goods) => {
-    expect(judgeFirstLine([MUG], { typed: { exchangeRate: "0.8", rateCurrency } }).goods).toBe(
+    expect(computeFirstLine([MUG], { typed: { exchangeRate: "0.8", rateCurrency } }).goods).toBe(
       goods,
     );
   });
@@ -108,7 +108,7 @@ describe("expected cost", () => {
     ["past freight", {}, { pastCosts: { ...PAST_COSTS, freightPerM3: null } }],
     ["any customs", { product: null }, { pastCosts: { ...PAST_COSTS, customsPerM3: null } }],
   ])("is unknown without %s", (_, line, options) => {
-    expect(judgeFirstLine([{ ...MUG, ...line }], options)).toMatchObject({
+    expect(computeFirstLine([{ ...MUG, ...line }], options)).toMatchObject({
       outcome: "noCost",
       total: null,
       highestPrice: null,
@@ -118,7 +118,7 @@ describe("expected cost", () => {
 
 describe("margin", () => {
   test("puts the losing line first", () => {
-    expect(judgeQuote([MUG, PAN])).toMatchObject({
+    expect(computeVerdict([MUG, PAN])).toMatchObject({
       lines: [
         { id: "pan", outcome: "loss", margin: { amount: "-90.00", pct: "-2.8" } },
         { id: "mug", outcome: "onTarget", margin: { amount: "1062.00", pct: "35.4" } },
@@ -128,35 +128,37 @@ describe("margin", () => {
   });
 
   test("of 35.4% is below the 37.5% that a markup of 60% gives", () => {
-    expect(judgeFirstLine([MUG], { typed: { targetMarginPct: null } }).outcome).toBe("belowTarget");
+    expect(computeFirstLine([MUG], { typed: { targetMarginPct: null } }).outcome).toBe(
+      "belowTarget",
+    );
   });
 
   test("leaves out a new product, which has no selling price", () => {
-    const { lines, margin } = judgeQuote([{ ...PAN, product: null }, MUG]);
+    const { lines, margin } = computeVerdict([{ ...PAN, product: null }, MUG]);
     expect([lines[0].outcome, margin.amount]).toEqual(["noPrice", "1062.00"]);
   });
 
   test("takes a typed selling price", () => {
     const line = { ...MUG, product: null, typed: { sellingPrice: "2" } };
-    expect(judgeFirstLine([line]).margin.amount).toBe("470.00");
+    expect(computeFirstLine([line]).margin.amount).toBe("470.00");
   });
 });
 
 describe("highest price", () => {
   test("is in the supplier's currency and priced unit, rounded down", () => {
     // ((3,000 × 0.7 − 200) / 1.1 − 500) / 0.9 / 100 dozen = 13.636…
-    expect(judgeFirstLine([MUG, PAN]).highestPrice).toBe("13.63");
+    expect(computeFirstLine([MUG, PAN]).highestPrice).toBe("13.63");
   });
 
   test("is zero when shipping alone takes the margin", () => {
-    expect(judgeFirstLine([{ ...MUG, typed: { sellingPrice: "0.5" } }]).highestPrice).toBe("0");
+    expect(computeFirstLine([{ ...MUG, typed: { sellingPrice: "0.5" } }]).highestPrice).toBe("0");
   });
 
   test.each(["600", "-600"])("is the last to keep the margin with charges of %s", (amount) => {
     const options = { charges: [{ amount }] };
     const getTotalAt = (unitPrice) =>
-      Number(judgeFirstLine([{ ...MUG, unitPrice }, PAN], options).total);
-    const { highestPrice } = judgeFirstLine([MUG, PAN], options);
+      Number(computeFirstLine([{ ...MUG, unitPrice }, PAN], options).total);
+    const { highestPrice } = computeFirstLine([MUG, PAN], options);
 
     expect(getTotalAt(highestPrice)).toBeLessThanOrEqual(2100);
     expect(getTotalAt(toDecimal(highestPrice).plus("0.01").toString())).toBeGreaterThan(2100);
@@ -164,7 +166,7 @@ describe("highest price", () => {
 });
 
 describe("container fill", () => {
-  const { cargo } = judgeQuote([MUG, PAN]);
+  const { cargo } = computeVerdict([MUG, PAN]);
 
   test.each([
     ["ft20", "0.536", 1473],
@@ -194,6 +196,6 @@ describe("container fill", () => {
   });
 
   test("is unknown while a line lacks its volume", () => {
-    expect(judgeQuote([MUG, { ...PAN, cartonCm3: null }]).cargo).toBeNull();
+    expect(computeVerdict([MUG, { ...PAN, cartonCm3: null }]).cargo).toBeNull();
   });
 });

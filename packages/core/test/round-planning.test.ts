@@ -17,18 +17,18 @@ function measureTour(durations, tour) {
 /** Held–Karp: exact, and exponential in the number of points. */
 function findShortestDuration(durations) {
   const cache = new Map();
-  function finishFrom(from, visited) {
+  function measureRemainingTour(from, visited) {
     if (visited === 2 ** durations.length - 1) return durations[from][0];
     const key = visited * durations.length + from;
     if (!cache.has(key)) {
       const totals = durations[from].map((seconds, to) =>
-        visited & (1 << to) ? Infinity : seconds + finishFrom(to, visited | (1 << to)),
+        visited & (1 << to) ? Infinity : seconds + measureRemainingTour(to, visited | (1 << to)),
       );
       cache.set(key, Math.min(...totals));
     }
     return cache.get(key);
   }
-  return finishFrom(0, 1);
+  return measureRemainingTour(0, 1);
 }
 
 describe("orderStops", () => {

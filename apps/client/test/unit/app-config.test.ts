@@ -66,14 +66,19 @@ test("Android opens the iom scheme and the server's links", () => {
 
 test("a store build without an https server is refused", async () => {
   const variables = { ...STORE_BUILD, EXPO_PUBLIC_SERVER_URL: "http://app.example.com" };
-  await expect(runForJson("expo config", variables)).rejects.toThrow();
+  await expect(runForJson("expo config", variables)).rejects.toMatchObject({
+    stderr: expect.stringContaining("EXPO_PUBLIC_SERVER_URL is required"),
+  });
 });
 
 test.each([
   ["without", "", false],
   ["with", "google-services.json", true],
-])("Crashlytics is linked or not in a build %s a Firebase project", async (_, path, isLinked) => {
-  const command = "expo-modules-autolinking react-native-config --platform ios";
-  const { dependencies } = await runForJson(command, { GOOGLE_SERVICES_JSON: path });
-  expect("@react-native-firebase/crashlytics" in dependencies).toBe(isLinked);
-});
+])(
+  "in a build %s a Firebase project (%j), Crashlytics is linked: %s",
+  async (_, path, isLinked) => {
+    const command = "expo-modules-autolinking react-native-config --platform ios";
+    const { dependencies } = await runForJson(command, { GOOGLE_SERVICES_JSON: path });
+    expect("@react-native-firebase/crashlytics" in dependencies).toBe(isLinked);
+  },
+);

@@ -1,6 +1,5 @@
-import { once } from "node:events";
-import { createServer } from "node:http";
 import { expect, onTestFinished, test } from "vitest";
+import { startHttpStub } from "../../../server/test/support/http-stub";
 import { findServerProblem, ServerOrigin } from "../../src/features/auth/server-address";
 
 test.each([
@@ -29,9 +28,8 @@ test.each([
   [404, "", "server_unrecognized"],
   [502, "", "server_unavailable"],
 ])("a health check that answers %i %j means %s", async (status, body, code) => {
-  const server = createServer((_, response) => response.writeHead(status).end(body));
-  await once(server.listen(0, "127.0.0.1"), "listening");
-  onTestFinished(() => void server.close());
+  const server = await startHttpStub(() => ({ status, body }));
+  onTestFinished(server.stop);
 
-  expect(await findServerProblem(`http://127.0.0.1:${server.address().port}`)).toBe(code);
+  expect(await findServerProblem(server.url)).toBe(code);
 });

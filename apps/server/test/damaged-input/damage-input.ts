@@ -3,16 +3,33 @@ import { LIMITS } from "@iom/core/limits";
 import { z } from "zod";
 import {
   damageBytes,
-  ODD_DATES,
-  ODD_DECIMALS,
-  ODD_TEXTS,
+  EDGE_CASE_DATES,
+  EDGE_CASE_DECIMALS,
+  EDGE_CASE_TEXTS,
   type Pick,
 } from "../../../../packages/core/test/support/damage";
 import { listIds, mapLeaves } from "../support/map-values";
 
-const ODD_NUMBERS = [0, 1, -1, 0.5, 1e-320, LIMITS.quantity, 2 ** 31 - 1, 2 ** 31, 2 ** 53, 1e308];
+const EDGE_CASE_NUMBERS = [
+  0,
+  1,
+  -1,
+  0.5,
+  1e-320,
+  LIMITS.quantity,
+  2 ** 31 - 1,
+  2 ** 31,
+  2 ** 53,
+  1e308,
+];
 const WRONG_TYPES = [undefined, null, true, false, [], [[]], [null], {}, { hidden: true }];
-const ODD_VALUES = [...ODD_TEXTS, ...ODD_DECIMALS, ...ODD_DATES, ...ODD_NUMBERS, ...WRONG_TYPES];
+const EDGE_CASE_VALUES = [
+  ...EDGE_CASE_TEXTS,
+  ...EDGE_CASE_DECIMALS,
+  ...EDGE_CASE_DATES,
+  ...EDGE_CASE_NUMBERS,
+  ...WRONG_TYPES,
+];
 
 function isContainer(value) {
   return Array.isArray(value) || value?.constructor === Object;
@@ -53,7 +70,12 @@ function listVariants(value, pick: Pick) {
  */
 export function damageInput(schema: z.ZodType, sample, pick: Pick) {
   const mustFitSchema = pick([true, true, true, false]);
-  const values = [...ODD_VALUES, ...listDeclaredValues(schema), ...listIds(sample), randomUUID()];
+  const values = [
+    ...EDGE_CASE_VALUES,
+    ...listDeclaredValues(schema),
+    ...listIds(sample),
+    randomUUID(),
+  ];
   // Parsing adds the optional fields that the sample leaves out.
   let input = schema.parse(sample);
 

@@ -85,7 +85,7 @@ function buildDamagedRequest(name: string, input, pick) {
   return encodeRequest(endpoint, damageInput(endpoint.input, input, pick));
 }
 
-async function expectAnswer(headers: object, request) {
+async function expectHandled(headers: object, request) {
   const outcome = await sendRawRequest(server, headers, request);
   expect.soft(outcome, describeRequest(request)).toMatch(/^(accepted|refused)$/);
   return outcome;
@@ -102,7 +102,7 @@ async function listReadInputs(name: string, records, links) {
     .flatMap(({ token }) => inputs.map((linkInput) => ({ ...linkInput, token })));
 }
 
-/** Returns the names of the reads that found something to answer. */
+/** Returns the names of the reads that accepted at least one request. */
 async function expectReadable({ id, headers, damagedIds }) {
   const records = (await listRecords(server, id)).filter((row) => damagedIds.includes(row.id));
   const links = await server.query(
@@ -110,20 +110,20 @@ async function expectReadable({ id, headers, damagedIds }) {
      where company_id = $1 and revoked_at is null order by kind, created_at desc`,
     [id],
   );
-  const answeredNames = [];
+  const acceptedNames = [];
   for (const name of READ_NAMES) {
     const inputs = await listReadInputs(name, records, links);
     const requests = inputs.map((input) => encodeRequest(endpoints[name], input));
-    const outcomes = await Promise.all(requests.map((request) => expectAnswer(headers, request)));
-    if (outcomes.includes("accepted")) answeredNames.push(name);
+    const outcomes = await Promise.all(requests.map((request) => expectHandled(headers, request)));
+    if (outcomes.includes("accepted")) acceptedNames.push(name);
   }
-  return answeredNames;
+  return acceptedNames;
 }
 
-test.for(READ_NAMES)("%s answers or refuses a damaged request", FUZZ_OPTIONS, async (name) => {
+test.for(READ_NAMES)("%s accepts or refuses a damaged request", FUZZ_OPTIONS, async (name) => {
   const { headers, input } = await getReadSample(name);
   await checkProperty(name, RUN_COUNT, (pick) =>
-    expectAnswer(headers, buildDamagedRequest(name, input, pick)),
+    expectHandled(headers, buildDamagedRequest(name, input, pick)),
   );
 });
 
@@ -134,7 +134,7 @@ test.for(WRITE_NAMES)("%s accepts a damaged request or writes nothing", FUZZ_OPT
     const { company, headers, input, snapshot } = sample;
     const request = buildDamagedRequest(name, input, pick);
 
-    if ((await expectAnswer(headers, request)) === "accepted") {
+    if ((await expectHandled(headers, request)) === "accepted") {
       company.damagedIds.push(company.id, ...listIds(input));
       sample = undefined;
     } else {
@@ -148,7 +148,7 @@ test.for(WRITE_NAMES.filter((name) => "lines" in endpoints[name].input.shape))(
   async (name) => {
     const { company, headers, input } = await prepareSample(name);
     const lines = buildOverflowingLines(input.lines?.[0]);
-    await expectAnswer(headers, encodeRequest(endpoints[name], { ...input, lines }));
+    await expectHandled(headers, encodeRequest(endpoints[name], { ...input, lines }));
     company.damagedIds.push(...listIds(input));
   },
 );

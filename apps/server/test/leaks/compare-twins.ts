@@ -1,5 +1,5 @@
-// Two companies are planted alike, except for the secrets that a viewer may not read. If the viewer
-// gets the same answers from both, then no figure, sort order, filter, file, email or error text
+// Two companies are seeded alike, except for the secrets that a viewer may not read. If the viewer
+// gets the same responses from both, then no figure, sort order, filter, file, email or error text
 // gives those secrets away. An endpoint joins through its sample request in test/samples.
 import { endpoints } from "@iom/core/contract/api";
 import { isWrite } from "@iom/core/contract/endpoint";
@@ -11,7 +11,7 @@ import {
   prepareSampleRequest,
 } from "../samples/sample-requests";
 import { test as apiTest } from "../support/api-test";
-import { overrideMugPrice, plantSecrets } from "./plant-secrets";
+import { overrideMugPrice, seedSecrets } from "./seed-secrets";
 import { readMailText, readResponseText } from "./readable-text";
 import { listInputVariants, listRecords, retargetInput } from "./request-variants";
 import {
@@ -51,14 +51,14 @@ function listSubsets(items: readonly string[]): string[][] {
   );
 }
 
-export async function createPlantedCompany(server, clearances: Clearance[]) {
+export async function createSeededCompany(server, clearances: Clearance[]) {
   const company = await server.createCompany();
-  const tokens = await plantSecrets(company.api, selectSecrets(clearances));
+  const tokens = await seedSecrets(company.api, selectSecrets(clearances));
   await server.drainJobs();
   return { ...company, tokens, records: await listRecords(server, company.id) };
 }
 
-/** The text of each answer that `viewers` get from the endpoints `names`. */
+/** The text of each response that `viewers` get from the endpoints `names`. */
 export async function collectResponses(samples, company, viewers, names: string[]) {
   const responses = [];
   for (const name of names) {
@@ -86,7 +86,7 @@ export async function collectResponses(samples, company, viewers, names: string[
 async function collectOutputs({ server, samples }, clearances: Clearance[], createViewers) {
   await server.drainJobs();
   const earlierMailCount = server.inbox.mails.length;
-  const company = await createPlantedCompany(server, clearances);
+  const company = await createSeededCompany(server, clearances);
   const viewers = await createViewers(company);
   const reads = await collectResponses(samples, company, viewers, READ_NAMES);
   await overrideMugPrice(company.api);

@@ -4,14 +4,14 @@ import { RIGHTS } from "@iom/core/permissions";
 import { expect } from "vitest";
 import { test } from "../support/api-test";
 import { listAllChanges } from "../support/audit-readers";
-import { plantSecrets } from "./plant-secrets";
+import { seedSecrets } from "./seed-secrets";
 import { readResponseText } from "./readable-text";
 import { listRecords } from "./request-variants";
 import { ALL_CLEARANCES, findSecrets, listMemberClearances, selectSecrets } from "./secrets";
 
 async function readHistories(server, clearances, rights: string[]) {
   const company = await server.createCompany();
-  await plantSecrets(company.api, selectSecrets(clearances));
+  await seedSecrets(company.api, selectSecrets(clearances));
   await server.drainJobs();
   const { api } = await server.addMember(company, rights);
 

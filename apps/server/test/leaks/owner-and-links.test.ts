@@ -3,15 +3,15 @@ import { expect } from "vitest";
 import { connectApi } from "../../../../dev/api-session";
 import {
   collectResponses,
-  createPlantedCompany,
+  createSeededCompany,
   expectNoLeak,
   READ_NAMES,
   test,
 } from "./compare-twins";
 import { ALL_CLEARANCES, findSecrets, selectSecrets } from "./secrets";
 
-test("the owner reads every planted secret", async ({ server, samples }) => {
-  const company = await createPlantedCompany(server, ALL_CLEARANCES);
+test("the owner reads every seeded secret", async ({ server, samples }) => {
+  const company = await createSeededCompany(server, ALL_CLEARANCES);
   const responses = await collectResponses(samples, company, [company], READ_NAMES);
 
   const text = responses.map((response) => response.text).join();

@@ -5,7 +5,7 @@ import { listIds, mapIds, mapLeaves } from "../support/map-values";
 import type { TestServer } from "../support/test-server";
 import { SEARCH_TERMS } from "./secrets";
 
-/** A company's records in order of creation, which is the same in two companies planted alike. */
+/** A company's records in order of creation, which is the same in two companies seeded alike. */
 export function listRecords(server: TestServer, companyId: string) {
   return server.query(
     `select entity as "table", entity_id as id from audit_entries

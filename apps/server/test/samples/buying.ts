@@ -28,7 +28,7 @@ async function addPendingAccount(api, { server, company }) {
   return member.api.addSupplierAccount(await prepareAccount(api));
 }
 
-export async function addShipment(api) {
+export async function addBilledShipment(api) {
   const importId = await addImport(api);
   const containerId = await addContainer(api, [importId]);
   return { importId, containerId, costId: await addCost(api, containerId, "500") };
@@ -59,7 +59,7 @@ export const buyingSamples = {
   },
 
   listImports: (api) => addImport(api).then(() => ({})),
-  getImport: async (api) => ({ id: (await addShipment(api)).importId }),
+  getImport: async (api) => ({ id: (await addBilledShipment(api)).importId }),
   createImport: async (api) => ({
     id: randomUUID(),
     supplierId: await addSupplier(api),
@@ -75,13 +75,13 @@ export const buyingSamples = {
   }),
   listLots: async (api) => ({ importId: await addImport(api) }),
   async receiveImport(api) {
-    const { importId } = await addShipment(api);
+    const { importId } = await addBilledShipment(api);
     const [lot] = await api.listLots({ importId });
     return { id: randomUUID(), importId, lines: [{ lotId: lot.id, goodQty: 10 }] };
   },
 
-  listContainers: (api) => addShipment(api).then(() => ({})),
-  getContainer: async (api) => ({ id: (await addShipment(api)).containerId }),
+  listContainers: (api) => addBilledShipment(api).then(() => ({})),
+  getContainer: async (api) => ({ id: (await addBilledShipment(api)).containerId }),
   createContainer: async (api) => ({ id: randomUUID(), importId: await addImport(api) }),
   updateContainer: async (api) => ({
     id: await addContainer(api, []),
@@ -91,17 +91,17 @@ export const buyingSamples = {
 
   getReferenceRate: () => ({ currency: "USD", date: getDate() }),
   setRate: () => ({ currency: "USD", date: getDate(), rate: "0.9" }),
-  getContainerCostSheet: async (api) => ({ id: (await addShipment(api)).containerId }),
-  getImportCostSheet: async (api) => ({ id: (await addShipment(api)).importId }),
+  getContainerCostSheet: async (api) => ({ id: (await addBilledShipment(api)).containerId }),
+  getImportCostSheet: async (api) => ({ id: (await addBilledShipment(api)).importId }),
   createCostEntry: async (api) => ({
     id: randomUUID(),
-    containerId: (await addShipment(api)).containerId,
+    containerId: (await addBilledShipment(api)).containerId,
     ...COST_FIELDS,
   }),
   updateCostEntry: async (api) => ({
-    id: (await addShipment(api)).costId,
+    id: (await addBilledShipment(api)).costId,
     version: 1,
     ...COST_FIELDS,
   }),
-  deleteCostEntry: async (api) => ({ id: (await addShipment(api)).costId }),
+  deleteCostEntry: async (api) => ({ id: (await addBilledShipment(api)).costId }),
 };

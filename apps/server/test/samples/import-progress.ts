@@ -7,7 +7,7 @@ import {
   addSupplierPayment,
   getDate,
 } from "../support/builders";
-import { addShipment, COST_FIELDS } from "./buying";
+import { addBilledShipment, COST_FIELDS } from "./buying";
 
 const PAYMENT_FIELDS = { paidOn: getDate(), amount: "30", fee: "5" };
 const CREDIT_FIELDS = { creditedOn: getDate(), amount: "20", label: "Breakage" };
@@ -56,7 +56,7 @@ export const importProgressSamples = {
     return { id, containerId: await addContainer(api, []), lines: [{ lotId: lot.id, qty: 10 }] };
   },
   async removeFromContainer(api) {
-    const { importId, containerId } = await addShipment(api);
+    const { importId, containerId } = await addBilledShipment(api);
     return { id: importId, containerId };
   },
 
@@ -90,7 +90,7 @@ export const importProgressSamples = {
   deleteSupplierCredit: async (api) => ({ id: (await addPaidImport(api)).creditId }),
 
   compareCustomsSplits: async (api) => ({
-    containerId: (await addShipment(api)).containerId,
+    containerId: (await addBilledShipment(api)).containerId,
     ...COST_FIELDS,
   }),
   listRates: (api) => addImport(api, { currency: "CNY" }).then(() => ({ date: getDate() })),

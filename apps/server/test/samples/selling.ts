@@ -8,12 +8,9 @@ import {
   getDate,
   STORE_FIELDS,
 } from "../support/builders";
+import { addPriceList } from "../support/stock-builders";
 
 const PRICE_LIST_FIELDS = { name: "Key accounts", markupPct: "25" };
-
-async function addPriceList(api) {
-  return (await api.createPriceList({ id: randomUUID(), ...PRICE_LIST_FIELDS })).id;
-}
 
 async function prepareStoreFields(api) {
   return { ...STORE_FIELDS, priceListId: await addPriceList(api) };
@@ -24,7 +21,7 @@ async function prepareInvoiceFields(api) {
   return { storeId: await addStore(api), lines: [line], shouldIssue: true };
 }
 
-async function addDraft(api) {
+async function addDraftInvoice(api) {
   const { lines } = await prepareInvoiceFields(api);
   return { id: await addInvoice(api, lines, { shouldIssue: false }) };
 }
@@ -71,16 +68,16 @@ export const sellingSamples = {
     productIds: [await addStockedProduct(api, 10)],
   }),
 
-  listSalesDocs: (api) => addDraft(api).then(() => ({})),
-  getSalesDoc: async (api) => api.issueSalesDoc(await addDraft(api)),
+  listSalesDocs: (api) => addDraftInvoice(api).then(() => ({})),
+  getSalesDoc: async (api) => api.issueSalesDoc(await addDraftInvoice(api)),
   createSalesDoc: async (api) => ({ id: randomUUID(), ...(await prepareInvoiceFields(api)) }),
   updateSalesDoc: async (api) => ({
-    ...(await addDraft(api)),
+    ...(await addDraftInvoice(api)),
     version: 1,
     ...(await prepareInvoiceFields(api)),
   }),
-  issueSalesDoc: addDraft,
-  voidSalesDoc: addDraft,
+  issueSalesDoc: addDraftInvoice,
+  voidSalesDoc: addDraftInvoice,
   acceptQuote: async (api) => ({ id: (await addIssuedDoc(api, "quote")).id }),
   convertQuote: async (api) => ({
     id: randomUUID(),

@@ -109,6 +109,13 @@ export async function receiveAll(api: ApiClient, importId: string) {
   return (await api.receiveImport({ id: randomUUID(), importId, lines })).id;
 }
 
+/** Receives `quantities` of the import's first lot. */
+export async function receiveFirstLot(api: ApiClient, importId: string, quantities) {
+  const [{ id: lotId }] = await api.listLots({ importId });
+  const lines = [{ lotId, goodQty: 0, ...quantities }];
+  return (await api.receiveImport({ id: randomUUID(), importId, lines })).id;
+}
+
 /** A new product with `qty` units on hand at `unitCost`. */
 export async function addStockedProduct(api: ApiClient, qty: number, unitCost = "1", fields = {}) {
   const productId = await addProduct(api, fields);

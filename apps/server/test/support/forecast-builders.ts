@@ -11,6 +11,6 @@ export async function editContainer(api: ApiClient, id: string, changes) {
   await api.updateContainer({ ...(await api.getContainer({ id })), ...changes });
 }
 
-export function dateOrder(api: ApiClient, id: string, daysFromToday: number) {
+export function setDepositDate(api: ApiClient, id: string, daysFromToday: number) {
   return api.correctImportStage({ id, status: "deposit_paid", reachedOn: getDate(daysFromToday) });
 }

@@ -10,12 +10,3 @@ export function replacePort(server: TestServer, name: keyof Ports, port) {
     server.ports[name] = original;
   });
 }
-
-/** The server takes locks and keeps connections only inside transactions. */
-export async function countOpenTransactions(server: TestServer) {
-  const sessions = await server.query(`
-    select from pg_stat_activity
-    where datname = current_database() and state like 'idle in transaction%'
-  `);
-  return sessions.length;
-}

@@ -56,3 +56,7 @@ export async function addTwoRateSale(api: ApiClient) {
   ]);
   return { invoiceId, creditNoteId, productIds };
 }
+
+export async function getBalance(api: ApiClient, invoiceId: string) {
+  return (await api.getSalesDoc({ id: invoiceId })).settlement.balance;
+}

@@ -10,6 +10,10 @@ export function addPhoto(api: ApiClient, kind = "product_photo") {
   return addFile(api, { kind, name: "photo.png", bytes });
 }
 
+export async function editProduct(api: ApiClient, id: string, changes) {
+  await api.updateProduct({ ...(await api.getProduct({ id })), ...changes });
+}
+
 export async function addPriceList(api: ApiClient, markupPct: string | null = "25") {
   return (await api.createPriceList({ id: randomUUID(), name: "Key accounts", markupPct })).id;
 }

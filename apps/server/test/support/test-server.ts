@@ -8,7 +8,7 @@ import type { MapTiles } from "@iom/core/contract/maps";
 import type { FastifyPluginAsync } from "fastify";
 import pg from "pg";
 import { levels, pino } from "pino";
-import { connectApi, fetchSignInCode } from "../../../../dev/api-session";
+import { connectApi, openSession } from "../../../../dev/api-session";
 import { createTemporaryDatabase } from "../../../../dev/local-database";
 import { MovableClock } from "../../../../dev/movable-clock";
 import { straightLineRouting } from "../../../../dev/straight-line-routing";
@@ -34,6 +34,12 @@ export const COMPANY_FIELDS = {
 
 export function createEmail() {
   return `${randomUUID().slice(0, 13)}@example.com`;
+}
+
+/** A client address of its own gives each visitor its own rate limit. */
+function createAddressHeaders() {
+  const address = ["127", randomInt(1, 255), randomInt(255), randomInt(255)].join(".");
+  return { "x-forwarded-for": address };
 }
 
 /** The real server on loopback, with a database, file directory and SMTP server of its own. */
@@ -85,20 +91,12 @@ export async function startTestServer(
     return (await pool.query(text, values)).rows;
   }
 
-  /** Each visitor has a client address of its own, and so its own rate limit. */
   function createVisitor() {
-    const address = ["127", randomInt(1, 255), randomInt(255), randomInt(255)].join(".");
-    return connectApi(url, { "x-forwarded-for": address });
+    return connectApi(url, createAddressHeaders());
   }
 
   async function signIn(email = createEmail()) {
-    const visitor = createVisitor();
-    const { token } = await visitor.signIn({
-      email,
-      code: await fetchSignInCode(visitor, inbox, email),
-    });
-    const headers = { authorization: `Bearer ${token}` };
-    return { email, token, headers, api: connectApi(url, headers) };
+    return { email, ...(await openSession(url, inbox, email, createAddressHeaders())) };
   }
 
   async function createCompany(fields = {}) {

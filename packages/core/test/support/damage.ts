@@ -22,7 +22,7 @@ export function checkProperty(name: string, runCount: number, check: (pick: Pick
   });
 }
 
-export const ODD_TEXTS = [
+export const EDGE_CASE_TEXTS = [
   ["", " ", "\r\n", "\0", "a\0b", "\ud83d", "a\udc00", "\u0007\u001b", "\u202e", "\uffff"],
   ["'", '"', "\\", "%", "_", "(", "[a-", "a:*|&!", "{a,b}", "../..", "-", ".", ",", ";"],
   ["<b>&amp;", "]]>", "=1+1", "{{count}}", "$t(x)", "$&", "😀", "茶碗", "İß", "ﷺ".repeat(60)],
@@ -30,19 +30,19 @@ export const ODD_TEXTS = [
   [64, 200, 2000, 2001].map((length) => "W".repeat(length)),
 ].flat();
 
-export const ODD_DECIMALS = [
+export const EDGE_CASE_DECIMALS = [
   ["0", "-0", "0.00", "-1", "0.001", "0.01", "0.000001", "0.0000000001", "007", "1e9", "1,5"],
   ["99.99", "100", "10000", "100000000", "2147483648", "10000000000"],
   ["9999999999999", "-9999999999999", "9999999999999.99", "9".repeat(30), "9".repeat(400)],
 ].flat();
 
-export const ODD_DATES = [
+export const EDGE_CASE_DATES = [
   ["0000-00-00", "0001-01-01", "1999-01-01", "2024-02-29", "2026-02-30", "2099-12-31"],
   ["9999-12-31", "31/02/2026", "00:00", "02:30", "23:59", "24:00", "Pacific/Kiritimati"],
   ["0000-01-01", "1999-01-01", "2099-12-31", "9999-12-31"].map((day) => `${day}T23:59:59.999Z`),
 ].flat();
 
-const ODD_TOKENS = [...ODD_TEXTS, ...ODD_DECIMALS, ...ODD_DATES];
+const EDGE_CASE_TOKENS = [...EDGE_CASE_TEXTS, ...EDGE_CASE_DECIMALS, ...EDGE_CASE_DATES];
 
 function pickIndex(pick: Pick, items: ArrayLike<unknown>) {
   return pick([...Array(Math.max(items.length, 1)).keys()]);
@@ -55,7 +55,7 @@ export function damageText(text: string, pick: Pick) {
     const index = pickIndex(pick, parts);
     const part = parts[index] ?? "";
     const otherPart = parts[pickIndex(pick, parts)];
-    const token = pick(ODD_TOKENS);
+    const token = pick(EDGE_CASE_TOKENS);
     parts[index] = pick([token, token, part + token, "", otherPart, part.slice(0, 200).repeat(50)]);
   }
   const isTruncated = pick([true, false, false, false, false]);

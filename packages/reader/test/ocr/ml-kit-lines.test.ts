@@ -4,9 +4,14 @@ import { convertMlKitLine } from "../../src/ocr/ml-kit-lines";
 import { findTextArea } from "../../src/ocr/text-area";
 
 function createLine(angle: number) {
-  const locate = (x: number, y: number) => transformPoint(createRotation(angle), { x, y });
+  const rotatePoint = (x: number, y: number) => transformPoint(createRotation(angle), { x, y });
   const listCorners = (left: number, right: number) =>
-    [locate(left, 200), locate(right, 200), locate(right, 220), locate(left, 220)] as const;
+    [
+      rotatePoint(left, 200),
+      rotatePoint(right, 200),
+      rotatePoint(right, 220),
+      rotatePoint(left, 220),
+    ] as const;
   return {
     cornerPoints: listCorners(0, 200),
     elements: [

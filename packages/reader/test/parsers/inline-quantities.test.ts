@@ -1,8 +1,5 @@
-import { parseProforma } from "@iom/reader/proforma/parse-proforma";
 import { expect, test } from "vitest";
-import { drawPage } from "./draw-page";
-
-const parseLines = (layout: string) => parseProforma([drawPage(layout)]).lines;
+import { parseLines } from "./parse-layout";
 
 test.each([
   "1,200 x Stoneware mug 350 ml",

@@ -1,9 +1,7 @@
 import { parseProforma } from "@iom/reader/proforma/parse-proforma";
 import { expect, test } from "vitest";
 import { drawPage } from "./draw-page";
-
-const parseText = (layout: string) => parseProforma([drawPage(layout)]);
-const parsePhoto = (layout: string) => parseProforma([drawPage(layout, "ocr")]);
+import { parsePhoto, parseText } from "./parse-layout";
 
 test("bank details are read and normalised", () => {
   const { bank } = parseText(`

@@ -1,9 +1,5 @@
-import { parseProforma } from "@iom/reader/proforma/parse-proforma";
 import { describe, expect, test } from "vitest";
-import { drawPage } from "./draw-page";
-
-const parseLines = (...layouts: string[]) =>
-  parseProforma(layouts.map((layout) => drawPage(layout))).lines;
+import { parseLines } from "./parse-layout";
 
 describe("at a page break", () => {
   const listDescriptions = (firstRow: string) =>

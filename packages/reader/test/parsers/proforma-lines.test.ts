@@ -1,9 +1,7 @@
 import { parseProforma } from "@iom/reader/proforma/parse-proforma";
 import { describe, expect, test } from "vitest";
 import { CHARACTER_WIDTH, drawPage, LINE_PITCH } from "./draw-page";
-
-const parseText = (layout: string) => parseProforma([drawPage(layout)]);
-const parsePhoto = (layout: string) => parseProforma([drawPage(layout, "ocr")]);
+import { parsePhoto, parseText } from "./parse-layout";
 
 describe("columns", () => {
   test("every field of a line is read", () => {

@@ -105,7 +105,7 @@ test("deeply nested elements are too large", () => {
   expect(readText(xml)).toEqual({ failure: { reason: "too_large" } });
 });
 
-test("a declared entity is refused, not expanded", () => {
+test("nested entities are refused, not expanded", () => {
   const doctype = '<!DOCTYPE Document [<!ENTITY a "text"><!ENTITY b "&a;&a;&a;">]>';
   expect(readText(doctype + buildCamt("&b;"))).toMatchObject({ failure: { reason: "malformed" } });
 });

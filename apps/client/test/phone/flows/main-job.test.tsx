@@ -150,7 +150,7 @@ test("a scanned product is counted", async () => {
   expect(await screen.findByText(/1 product counted/)).toBeOnTheScreen();
 });
 
-test("a scanner without a camera offers the settings and a typed code", async () => {
+test("a scanner without a camera leads to the system settings", async () => {
   jest.mocked(Camera.requestCameraPermissionsAsync).mockResolvedValueOnce({ granted: false });
   launchApp(`iom://stock-counts/${await startCount(api)}`);
 

@@ -8,7 +8,7 @@ import { computePriceChange } from "../../../src/features/proformas/line-figures
 
 const PRODUCT = { productId: "mug", unitsPerCarton: 24, cartonCm3: 50_000 };
 
-function complete(printed, facts = {}, line = {}) {
+function completePrintedLine(printed, facts = {}, line = {}) {
   return completeLine(line, {
     ...BLANK_FACTS,
     ...facts,
@@ -17,18 +17,20 @@ function complete(printed, facts = {}, line = {}) {
 }
 
 test("50 dozen a carton are 600 pieces", () => {
-  expect(complete({ unit: "DOZ", piecesPerUnit: 12, unitsPerCarton: 50 })).toMatchObject({
-    unitsPerPricedUnit: 12,
-    unitsPerCarton: 600,
-  });
+  expect(completePrintedLine({ unit: "DOZ", piecesPerUnit: 12, unitsPerCarton: 50 })).toMatchObject(
+    {
+      unitsPerPricedUnit: 12,
+      unitsPerCarton: 600,
+    },
+  );
 });
 
 test.each(["SET", "CTNS", "KG"])("the size of a %s is asked for", (unit) => {
-  expect(complete({ unit }).unitsPerPricedUnit).toBeNull();
+  expect(completePrintedLine({ unit }).unitsPerPricedUnit).toBeNull();
 });
 
 test("the carton follows a typed unit size", () => {
-  const line = complete(
+  const line = completePrintedLine(
     { unit: "SET", unitsPerCarton: 8 },
     { typedFields: ["unitsPerPricedUnit"] },
     { unitsPerPricedUnit: 3 },
@@ -44,7 +46,7 @@ test.each([
   [{ unit: "SET" }, { pricedUnit: "PCS", unitsPerPricedUnit: 1 }, null],
   [{ unit: "CTN", piecesPerUnit: 24 }, { pricedUnit: "CTNS", unitsPerPricedUnit: 12 }, null],
 ])("printed %j after an order of %j has unit size %s", (printed, lastOrder, expected) => {
-  expect(complete(printed, { lastOrder }).unitsPerPricedUnit).toBe(expected);
+  expect(completePrintedLine(printed, { lastOrder }).unitsPerPricedUnit).toBe(expected);
 });
 
 test("changing pieces to dozens replaces a typed unit size", () => {
@@ -55,14 +57,14 @@ test("changing pieces to dozens replaces a typed unit size", () => {
 });
 
 test("packing that is not printed comes from the product", () => {
-  expect(complete({}, { product: PRODUCT })).toMatchObject({
+  expect(completePrintedLine({}, { product: PRODUCT })).toMatchObject({
     unitsPerCarton: 24,
     cartonCm3: 50_000,
   });
 });
 
 test("the product's volume is not used for a carton of another size", () => {
-  expect(complete({ unitsPerCarton: 48 }, { product: PRODUCT }).cartonCm3).toBeNull();
+  expect(completePrintedLine({ unitsPerCarton: 48 }, { product: PRODUCT }).cartonCm3).toBeNull();
 });
 
 test("prices are compared per stock unit", () => {

@@ -33,7 +33,7 @@ function addSecretFile(api: ApiClient, kind: string, text: string) {
   return addFile(api, { kind, name: `${text}.pdf`, bytes });
 }
 
-async function plantProducts(api: ApiClient, secrets) {
+async function seedProducts(api: ApiClient, secrets) {
   const fields = { family: "Tableware", unitsPerCarton: 10, threshold: 2000, dutyPct: "12" };
   await addProduct(api, { ...fields, id: MUG_ID, sku: "MUG", name: "Mug" });
   await addProduct(api, { ...fields, id: BOWL_ID, sku: "BOWL", name: "Bowl" });
@@ -41,7 +41,7 @@ async function plantProducts(api: ApiClient, secrets) {
   await api.addOpeningStock({ productId: TRAY_ID, qty: 300, unitCost: secrets.openingCost });
 }
 
-async function plantAssumptions(api: ApiClient, secrets, id: string) {
+async function seedAssumptions(api: ApiClient, secrets, id: string) {
   const { lines } = await api.getImport({ id });
   await api.setImportAssumptions({
     id,
@@ -55,7 +55,7 @@ async function plantAssumptions(api: ApiClient, secrets, id: string) {
 }
 
 /** One import at sea, one that is only quoted, and one that is received, whose id is returned. */
-async function plantImports(api: ApiClient, secrets) {
+async function seedImports(api: ApiClient, secrets) {
   const supplierId = await addSupplier(api, { name: secrets.supplierName, account: USUAL_BANK });
   const addSecretImport = async (suffix: string, status: string) =>
     addImport(api, {
@@ -98,7 +98,7 @@ async function plantImports(api: ApiClient, secrets) {
 
   const quotedId = await addSecretImport("C", "quoted");
   await addDraft(api, quotedId, { amount: secrets.typedDeposit });
-  await plantAssumptions(api, secrets, quotedId);
+  await seedAssumptions(api, secrets, quotedId);
   return receivedId;
 }
 
@@ -108,7 +108,7 @@ async function addSecretBankLine(api: ApiClient, bankAccountId: string, fields) 
   return items.find((line) => line.reference === fields.reference).id;
 }
 
-async function plantSupplierTransfers(api: ApiClient, secrets, bankAccountId, importId: string) {
+async function seedSupplierTransfers(api: ApiClient, secrets, bankAccountId, importId: string) {
   const lineId = await addSecretBankLine(api, bankAccountId, {
     reference: `${secrets.bankText} deposit`,
     amount: toDecimal(secrets.supplierTransfer).times(BANK_RATE).neg().toFixed(2),
@@ -131,7 +131,7 @@ async function plantSupplierTransfers(api: ApiClient, secrets, bankAccountId, im
  * Selling prices are no secret, so they must not vary with the costs. The mug's comes from a markup
  * that is chosen to give `MUG_SELLING_PRICE`, and the others are overridden.
  */
-async function fixSellingPrices(api: ApiClient) {
+async function setSellingPrices(api: ApiClient) {
   const [priceList] = (await api.listPriceLists({})).items;
   const { unitCost } = await api.getProduct({ id: MUG_ID });
   const markupPct = toDecimal(MUG_SELLING_PRICE).div(unitCost).minus("1").times("100").toFixed(2);
@@ -149,7 +149,7 @@ export async function overrideMugPrice(api: ApiClient) {
   await api.setPriceOverride({ priceListId, productId: MUG_ID, price: MUG_SELLING_PRICE });
 }
 
-async function plantSales(api: ApiClient, secrets, bankAccountId: string, storeId: string) {
+async function seedSales(api: ApiClient, secrets, bankAccountId: string, storeId: string) {
   const lines = [MUG_ID, BOWL_ID, TRAY_ID].map((productId) => ({
     productId,
     qty: 50,
@@ -166,12 +166,12 @@ async function plantSales(api: ApiClient, secrets, bankAccountId: string, storeI
   await matchLine(api, lineId, [{ kind: "invoice", targetId: invoiceId, amount }]);
 }
 
-async function plantCashAssumptions(api: ApiClient, { typedBalance, weeklyOutgoings, feesPerM3 }) {
+async function seedCashAssumptions(api: ApiClient, { typedBalance, weeklyOutgoings, feesPerM3 }) {
   await api.setCashBalance({ balance: typedBalance, balanceOn: getDate() });
   await api.setCashAssumptions({ weeklyOutgoings, feesPerM3 });
 }
 
-async function plantCount(api: ApiClient) {
+async function seedCount(api: ApiClient) {
   await api.adjustStock({ productId: MUG_ID, reason: "damaged", qty: 3 });
   const stockCountId = await startCount(api);
   await api.saveCountLine({ stockCountId, productId: BOWL_ID, countedQty: 540 });
@@ -180,7 +180,7 @@ async function plantCount(api: ApiClient) {
 }
 
 /** A round under way, whose first stop is delivered. */
-async function plantRound(api: ApiClient, stores) {
+async function seedRound(api: ApiClient, stores) {
   await api.setPin(DEPOT_PIN);
   for (const [index, { storeId, token }] of stores.entries()) {
     await api.setPin({ storeId, lat: 48.88 - index / 10, lng: 2.37 });
@@ -205,21 +205,21 @@ async function plantRound(api: ApiClient, stores) {
 }
 
 /** Fills a company with every kind of record, built on `secrets`. Returns its link tokens by kind. */
-export async function plantSecrets(api: ApiClient, secrets: Record<string, string>) {
+export async function seedSecrets(api: ApiClient, secrets: Record<string, string>) {
   await setLegalDetails(api);
   const bankAccountId = await addBankAccount(api);
-  await plantProducts(api, secrets);
-  const receivedId = await plantImports(api, secrets);
-  await plantSupplierTransfers(api, secrets, bankAccountId, receivedId);
-  const priceListId = await fixSellingPrices(api);
+  await seedProducts(api, secrets);
+  const receivedId = await seedImports(api, secrets);
+  await seedSupplierTransfers(api, secrets, bankAccountId, receivedId);
+  const priceListId = await setSellingPrices(api);
 
   const store = await addLinkedStore(api, { name: "Corner Shop" });
   const otherStore = await addLinkedStore(api, { name: "Market Hall", city: "Pantin" });
-  await plantSales(api, secrets, bankAccountId, store.storeId);
-  await plantCashAssumptions(api, secrets);
-  await plantCount(api);
+  await seedSales(api, secrets, bankAccountId, store.storeId);
+  await seedCashAssumptions(api, secrets);
+  await seedCount(api);
   return {
-    ...(await plantRound(api, [store, otherStore])),
+    ...(await seedRound(api, [store, otherStore])),
     store: store.token,
     catalogue: (await addCatalogueLink(api, priceListId)).token,
   };
