@@ -3,10 +3,10 @@ import type { OutputOf } from "@iom/core/contract/api";
 import type { BankLineFields } from "@iom/core/contract/bank-accounts";
 import { AppError } from "@iom/core/errors";
 import { assertWholeMinorUnits, toMoneyString, type Currency } from "@iom/core/money/currency";
-import type { LineIdentity } from "@iom/core/rules/bank/line-identity";
+import { toDecimal } from "@iom/core/money/decimal";
+import type { LineIdentity, StatementPeriod } from "@iom/core/rules/bank/line-identity";
 import { selectNewLines } from "@iom/core/rules/bank/new-lines";
 import type { Context } from "../../context";
-import { anyOf } from "../../db/any-of";
 import { insertRows } from "../../db/records";
 import { iterateInTimeSlices, mapInTimeSlices } from "../../time-slices";
 
@@ -29,15 +29,27 @@ function assertLineFits(line: BankLineFields, index: number, currency: Currency)
   assertWholeMinorUnits(line.amount, currency, `lines.${index}.amount`);
 }
 
-/** Lines pair within a date only, so the dates can be compared in time slices. */
+function findPeriod(lines: readonly BankLineFields[]): StatementPeriod | null {
+  const dates = listUnique(lines.map((line) => line.date)).sort();
+  const [from, to] = [dates[0], dates.at(-1)];
+  return from && to ? { from, to } : null;
+}
+
+function getAmountKey(line: LineIdentity): string {
+  return toDecimal(line.amount).toString();
+}
+
+/** Lines pair within an amount only, so the amounts can be compared in time slices. */
 async function findNewLines<Line extends LineIdentity>(
   incoming: readonly Line[],
   stored: readonly LineIdentity[],
+  period: StatementPeriod,
 ): Promise<Line[]> {
-  const storedByDate = groupBy(stored, (line) => line.date);
+  const storedByAmount = groupBy(stored, getAmountKey);
   const newLines = new Set<Line>();
-  for await (const [date, lines] of iterateInTimeSlices(groupBy(incoming, (line) => line.date))) {
-    for (const line of selectNewLines(lines, storedByDate.get(date) ?? [])) newLines.add(line);
+  for await (const [amount, lines] of iterateInTimeSlices(groupBy(incoming, getAmountKey))) {
+    const storedLines = storedByAmount.get(amount) ?? [];
+    for (const line of selectNewLines(lines, storedLines, period)) newLines.add(line);
   }
   return incoming.filter((line) => newLines.has(line));
 }
@@ -58,14 +70,17 @@ export async function importBankLines(
     return { source: line.proofProvider ?? format, ...line };
   });
 
+  const period = findPeriod(lines);
+  if (!period) return { addedLineCount: 0 };
+
   const storedLines = await ctx.db
     .selectFrom("bankLines")
     .select(["externalId as id", "date", "amount", "reference", "counterparty"])
     .select((eb) => eb.fn.coalesce("proofProvider", "statementFormat").as("source"))
     .where("bankAccountId", "=", bankAccountId)
-    .where("date", "=", anyOf(listUnique(lines.map((line) => line.date))))
+    .where((eb) => eb.between("date", period.from, period.to))
     .execute();
-  const newLines = await findNewLines(incomingLines, storedLines);
+  const newLines = await findNewLines(incomingLines, storedLines, period);
 
   const rows = await mapInTimeSlices(newLines, ({ id, source: _source, amount, ...line }) => ({
     bankAccountId,

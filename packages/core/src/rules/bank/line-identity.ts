@@ -12,3 +12,15 @@ export interface LineIdentity {
   /** The statement's format, or the bank connection. Ids and wording compare only within one. */
   source: string | null;
 }
+
+/** An incoming line, and the stored line that it repeats. */
+export interface LinePair {
+  incoming: LineIdentity;
+  stored: LineIdentity;
+}
+
+/** The dates of a statement's first and last lines. */
+export interface StatementPeriod {
+  from: CalendarDate;
+  to: CalendarDate;
+}

@@ -1,12 +1,8 @@
 import { groupBy } from "../../collections";
-import { toDecimal } from "../../money/decimal";
 import { toComparisonKey } from "../../text";
-import type { LineIdentity } from "./line-identity";
-import { listRewordedLines } from "./reworded-lines";
-
-function getGroupKey(line: LineIdentity): string {
-  return `${line.date} ${toDecimal(line.amount).toString()}`;
-}
+import type { LineIdentity, LinePair, StatementPeriod } from "./line-identity";
+import { pairRedatedLines } from "./redated-lines";
+import { pairRewordedLines } from "./reworded-lines";
 
 function getTextKey(line: LineIdentity): string {
   return toComparisonKey(`${line.counterparty ?? ""}${line.reference}`);
@@ -34,42 +30,52 @@ const PAIRINGS: Pairing[] = [
   { getStoredKey: getTextKey, getIncomingKey: getTextKeyUnlessIdentified },
 ];
 
-/** `lines` less one for each of `stored` that another source gave with the same date and amount. */
-function removeRewordedLines<Line extends LineIdentity>(
-  lines: readonly Line[],
-  stored: Iterable<LineIdentity>,
-): Line[] {
-  const storedGroups = groupBy(stored, getGroupKey);
-  const rewordedLines = new Set(
-    [...groupBy(lines, getGroupKey)].flatMap(([key, group]) =>
-      listRewordedLines(group, storedGroups.get(key) ?? []),
-    ),
+function pairEqualLines(
+  incoming: readonly LineIdentity[],
+  stored: readonly LineIdentity[],
+  { getStoredKey, getIncomingKey }: Pairing,
+): LinePair[] {
+  const groups = groupBy(stored, (line) => JSON.stringify([line.date, getStoredKey(line)]));
+  return incoming.flatMap((line) => {
+    const key = getIncomingKey(line);
+    const storedLine = key !== null && groups.get(JSON.stringify([line.date, key]))?.pop();
+    return storedLine ? [{ incoming: line, stored: storedLine }] : [];
+  });
+}
+
+function pairRewordedLinesByDate(
+  incoming: readonly LineIdentity[],
+  stored: readonly LineIdentity[],
+): LinePair[] {
+  const storedByDate = groupBy(stored, (line) => line.date);
+  return [...groupBy(incoming, (line) => line.date)].flatMap(([date, lines]) =>
+    pairRewordedLines(lines, storedByDate.get(date) ?? []),
   );
-  return lines.filter((line) => !rewordedLines.has(line));
 }
 
 /**
- * The `incoming` lines that are not stored yet. A stored line accounts for one incoming line at
- * most, so two identical payments both stay.
+ * Among lines of one amount, the `incoming` ones that are not stored yet. A stored line accounts
+ * for one incoming line at most, so two identical payments both stay.
  */
 export function selectNewLines<Line extends LineIdentity>(
   incoming: readonly Line[],
   stored: readonly LineIdentity[],
+  period: StatementPeriod,
 ): Line[] {
+  const newLines = new Set<LineIdentity>(incoming);
   const unpaired = new Set(stored);
-  let newLines = [...incoming];
 
-  for (const { getStoredKey, getIncomingKey } of PAIRINGS) {
-    const groups = groupBy(unpaired, (line) =>
-      JSON.stringify([getGroupKey(line), getStoredKey(line)]),
-    );
-    newLines = newLines.filter((line) => {
-      const key = getIncomingKey(line);
-      if (key === null) return true;
-      const storedLine = groups.get(JSON.stringify([getGroupKey(line), key]))?.pop();
-      if (storedLine) unpaired.delete(storedLine);
-      return !storedLine;
-    });
+  function removePairs(pairs: readonly LinePair[]): void {
+    for (const pair of pairs) {
+      newLines.delete(pair.incoming);
+      unpaired.delete(pair.stored);
+    }
   }
-  return removeRewordedLines(newLines, unpaired);
+
+  for (const pairing of PAIRINGS) {
+    removePairs(pairEqualLines([...newLines], [...unpaired], pairing));
+  }
+  removePairs(pairRewordedLinesByDate([...newLines], [...unpaired]));
+  removePairs(pairRedatedLines([...newLines], [...unpaired], period));
+  return incoming.filter((line) => newLines.has(line));
 }
