@@ -43,24 +43,33 @@ export async function saveProvidedAccounts(
   provider: string,
   providedAccounts: readonly CheckedAccount[],
 ): Promise<ConnectedAccount[]> {
-  const storedAccounts = await listBankAccounts(ctx);
-  const accounts: ConnectedAccount[] = [];
+  const unpaired = new Set(await listBankAccounts(ctx));
+  const providedById = new Map(providedAccounts.map((account) => [account.id, account]));
 
-  for (const provided of providedAccounts) {
-    const { id: externalId, balance } = provided;
+  const rows = [...providedById].map(([externalId, provided]) => {
     const stored =
-      storedAccounts.find((row) => row.provider === provider && row.externalId === externalId) ??
-      storedAccounts.find((row) => !row.isConnected && hasSameNumber(row, provided));
+      [...unpaired].find((row) => row.provider === provider && row.externalId === externalId) ??
+      [...unpaired].find((row) => !row.isConnected && hasSameNumber(row, provided));
+    if (stored) unpaired.delete(stored);
     const id = stored?.id ?? randomUUID();
     const syncFrom = stored?.syncFrom ?? stored?.lastLineOn ?? addDays(ctx.today, -FIRST_SYNC_DAYS);
-    const link = { provider, externalId, balance, syncFrom, isConnected: true };
+    return { ...provided, id, provider, externalId, syncFrom, isConnected: true };
+  });
+  if (rows.length > 0) {
     await ctx.db
       .insertInto("bankAccounts")
-      .values({ ...provided, ...link, id })
-      .onConflict((conflict) => conflict.columns(["companyId", "id"]).doUpdateSet(link))
+      .values(rows)
+      .onConflict((conflict) =>
+        conflict.columns(["companyId", "id"]).doUpdateSet((eb) => ({
+          provider,
+          externalId: eb.ref("excluded.externalId"),
+          balance: eb.ref("excluded.balance"),
+          syncFrom: eb.ref("excluded.syncFrom"),
+          isConnected: true,
+        })),
+      )
       .execute();
-    accounts.push({ id, externalId, syncFrom });
   }
-  await disconnectAccounts(ctx, { exceptIds: accounts.map((account) => account.id) });
-  return accounts;
+  await disconnectAccounts(ctx, { exceptIds: rows.map((row) => row.id) });
+  return rows.map(({ id, externalId, syncFrom }) => ({ id, externalId, syncFrom }));
 }

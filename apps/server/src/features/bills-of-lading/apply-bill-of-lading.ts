@@ -8,7 +8,7 @@ import { anyOf } from "../../db/any-of";
 import { updateRows } from "../../db/records";
 import type { Containers } from "../../db/schema.generated";
 import { listImportContainers } from "../containers/read-containers";
-import { recordEta } from "../containers/record-eta";
+import { recordEtas } from "../containers/record-etas";
 import { lockCosts } from "../costs/cost-lock";
 import { assertStoredFiles } from "../files/stored-files";
 import { assignContainer } from "../imports/assign-container";
@@ -55,8 +55,9 @@ async function saveContainers(
     .set((eb) => ({ ...toVoyageChanges(bill), version: eb("version", "+", 1) }))
     .where("id", "=", anyOf(ids))
     .execute();
-  const { eta, etaSource: source } = bill;
-  if (eta) await recordEta(ctx, { containerIds: ids, source, eta });
+  const { eta, etaSource } = bill;
+  const etas = eta ? ids.map((containerId) => ({ containerId, eta })) : [];
+  await recordEtas(ctx, etaSource, etas);
   return ids;
 }
 

@@ -6,7 +6,7 @@ import { lockCosts } from "../costs/cost-lock";
 import { assignContainer } from "../imports/assign-container";
 import { markImportsArrived } from "../imports/mark-imports-arrived";
 import { queueVesselTracking } from "../tracking/track-vessels";
-import { recordEta } from "./record-eta";
+import { recordEtas } from "./record-etas";
 
 type VoyageFields = Pick<InputOf<"createContainer">, "id" | "typedEta" | "arrivedOn" | "vesselImo">;
 
@@ -15,7 +15,7 @@ async function applyVoyage(
   { id, typedEta, arrivedOn, vesselImo }: VoyageFields,
 ): Promise<void> {
   assertNotFuture(ctx, arrivedOn, "arrivedOn");
-  await recordEta(ctx, { containerIds: [id], source: "typed", eta: typedEta });
+  await recordEtas(ctx, "typed", [{ containerId: id, eta: typedEta }]);
   if (arrivedOn) await markImportsArrived(ctx, id);
   else if (vesselImo) await queueVesselTracking(ctx, [id]);
 }

@@ -7,7 +7,7 @@ import { anyOf } from "../../db/any-of";
 import { runAsJob } from "../../jobs/company-scope";
 import { enqueueJob, type Job } from "../../jobs/job";
 import type { VesselTracker, Voyage } from "../../ports";
-import { recordEta } from "../containers/record-eta";
+import { recordEtas } from "../containers/record-etas";
 import { lockCosts } from "../costs/cost-lock";
 import { isSameSeaPort } from "./sea-ports";
 
@@ -25,6 +25,14 @@ type Report = z.output<typeof Report>;
 
 interface TrackedVoyage extends Voyage {
   containerId: string;
+}
+
+interface TrackingResult {
+  containerId: string;
+  voyage: Voyage;
+  /** Null when the service failed, or does not know the vessel. */
+  report: Report | null;
+  hasFailed: boolean;
 }
 
 /** From departure to arrival: before its ETD, the vessel is on another voyage. */
@@ -56,39 +64,56 @@ function findDischargeEta(
   return eta instanceof Date ? toCalendarDate(eta, ctx.company.timeZone) : eta;
 }
 
-async function saveReport(ctx: Context, voyage: TrackedVoyage, report: Report): Promise<void> {
-  const { containerId, imo: vesselImo } = voyage;
-  const { lat, lng, updatedAt: reportedAt } = report;
-  await ctx.db
-    .insertInto("vesselPositions")
-    .values({ containerId, vesselImo, lat, lng, reportedAt })
-    .onConflict((conflict) => conflict.doNothing())
-    .execute();
-  const eta = findDischargeEta(ctx, voyage, report);
-  if (eta) await recordEta(ctx, { containerIds: [containerId], source: "tracked", eta });
-}
-
-/** Returns false when the service failed. Containers on the same voyage share one request. */
+/** Containers on the same voyage share one request. */
 async function trackVoyage(
   ctx: Context,
   tracker: VesselTracker,
-  trackedVoyage: TrackedVoyage,
-): Promise<boolean> {
-  const { containerId, ...voyage } = trackedVoyage;
-  let report: Report | null;
+  { containerId, ...voyage }: TrackedVoyage,
+): Promise<TrackingResult> {
   try {
-    report = await ctx.callExternal("vessels", voyage, () => fetchReport(tracker, voyage));
+    const report = await ctx.callExternal("vessels", voyage, () => fetchReport(tracker, voyage));
+    return { containerId, voyage, report, hasFailed: false };
   } catch {
-    await ctx.db
-      .insertInto("trackingFailures")
-      .values({ containerId })
-      .onConflict((conflict) => conflict.doNothing())
-      .execute();
-    return false;
+    return { containerId, voyage, report: null, hasFailed: true };
   }
-  await ctx.db.deleteFrom("trackingFailures").where("containerId", "=", containerId).execute();
-  if (report) await saveReport(ctx, trackedVoyage, report);
-  return true;
+}
+
+async function saveFailures(ctx: Context, results: readonly TrackingResult[]): Promise<void> {
+  const answeredIds = results.filter(({ hasFailed }) => !hasFailed).map((row) => row.containerId);
+  await ctx.db
+    .deleteFrom("trackingFailures")
+    .where("containerId", "=", anyOf(answeredIds))
+    .execute();
+
+  const failures = results.filter(({ hasFailed }) => hasFailed);
+  if (failures.length === 0) return;
+  await ctx.db
+    .insertInto("trackingFailures")
+    .values(failures.map(({ containerId }) => ({ containerId })))
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+}
+
+async function savePositions(ctx: Context, results: readonly TrackingResult[]): Promise<void> {
+  const positions = results.flatMap(({ containerId, voyage, report }) => {
+    if (!report) return [];
+    const { lat, lng, updatedAt: reportedAt } = report;
+    return [{ containerId, vesselImo: voyage.imo, lat, lng, reportedAt }];
+  });
+  if (positions.length === 0) return;
+  await ctx.db
+    .insertInto("vesselPositions")
+    .values(positions)
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+}
+
+function saveEtas(ctx: Context, results: readonly TrackingResult[]): Promise<void> {
+  const etas = results.flatMap(({ containerId, voyage, report }) => {
+    const eta = report && findDischargeEta(ctx, voyage, report);
+    return eta ? [{ containerId, eta }] : [];
+  });
+  return recordEtas(ctx, "tracked", etas);
 }
 
 /** Tracks every container under way by default. Returns how many of them failed. */
@@ -101,11 +126,12 @@ export async function trackVessels(
 
   // Taken by every write to several containers.
   await lockCosts(ctx);
-  let failureCount = 0;
-  for (const voyage of await listVoyages(ctx, containerIds)) {
-    if (!(await trackVoyage(ctx, tracker, voyage))) failureCount++;
-  }
-  return failureCount;
+  const voyages = await listVoyages(ctx, containerIds);
+  const results = await Promise.all(voyages.map((voyage) => trackVoyage(ctx, tracker, voyage)));
+  await saveFailures(ctx, results);
+  await savePositions(ctx, results);
+  await saveEtas(ctx, results);
+  return results.filter(({ hasFailed }) => hasFailed).length;
 }
 
 export const trackVesselsJob: Job<{ companyId: string; containerIds?: readonly string[] }> = {
