@@ -1,5 +1,5 @@
 import type { PaymentDraft } from "@iom/core/contract/payment-drafts";
-import { findTransferFileRefusal, isSepaTransfer } from "@iom/core/rules/payment-drafts";
+import { findTransferFileRefusal, isSepaTransfer } from "@iom/core/rules/transfer-formats";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useDisabledReason } from "../../data/member";

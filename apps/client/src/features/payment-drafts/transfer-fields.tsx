@@ -3,7 +3,7 @@ import { getCountryName } from "@iom/core/locales/countries";
 import { getMinorUnitDigits } from "@iom/core/money/currency";
 import { formatAccountNumber } from "@iom/core/rules/bank-codes";
 import type { Payee } from "@iom/core/rules/payee";
-import { isSepaTransfer } from "@iom/core/rules/payment-drafts";
+import { isSepaTransfer } from "@iom/core/rules/transfer-formats";
 import { setStringAsync } from "expo-clipboard";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";

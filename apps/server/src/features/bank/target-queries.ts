@@ -3,6 +3,7 @@ import type { CalendarDate } from "@iom/core/dates";
 import type { DecimalString } from "@iom/core/money/decimal";
 import type { MatchKind } from "@iom/core/rules/bank/match-targets";
 import { sql, type RawBuilder } from "kysely";
+import { creditedTotal, paidTotal } from "../supplier-payments/import-totals";
 
 /** Given records in any state, or all that are open, with the payments dated within a period. */
 export type TargetScope = { ids: readonly string[] } | { from: CalendarDate; to: CalendarDate };
@@ -65,6 +66,7 @@ function selectPayments(scope: TargetScope): RawBuilder<TargetRow> {
 function selectImports(scope: TargetScope): RawBuilder<TargetRow> {
   // Positive when the supplier owes a refund, as in `computeRefundDue`.
   const amount = sql`case when status = 'cancelled' then paid else paid + credited - total end`;
+  // `offset 0` keeps the planner from running the sums again wherever they are named.
   return sql`
     select imports.id as target_id, ref as label, suppliers.name as party, imports.currency,
       coalesce(
@@ -78,8 +80,7 @@ function selectImports(scope: TargetScope): RawBuilder<TargetRow> {
         'paid', paid::text, 'credited', credited::text
       ) as terms
     from imports join suppliers on suppliers.id = supplier_id,
-      lateral (select coalesce(sum(amount), 0) as paid from supplier_payments where import_id = imports.id) p,
-      lateral (select coalesce(sum(amount), 0) as credited from supplier_credits where import_id = imports.id) c
+      lateral (select ${paidTotal} as paid, ${creditedTotal} as credited offset 0) totals
     where ${"ids" in scope ? sql`imports.id = any(${scope.ids})` : sql`${amount} <> 0`}
     order by imports.seq
   `;

@@ -6,7 +6,7 @@ import {
   isSepaTransfer,
   toTransferText,
   TRANSFER_TEXT_LENGTHS,
-} from "@iom/core/rules/payment-drafts";
+} from "@iom/core/rules/transfer-formats";
 import { isValidBIC, isValidIBAN } from "ibantools";
 import { serializeXml, type XmlElement } from "../../xml/serialize-xml";
 

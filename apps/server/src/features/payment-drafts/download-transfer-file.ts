@@ -5,7 +5,7 @@ import {
   findTransferFileRefusal,
   hasLatinLetters,
   isSepaTransfer,
-} from "@iom/core/rules/payment-drafts";
+} from "@iom/core/rules/transfer-formats";
 import type { Context } from "../../context";
 import { buildPain001 } from "./build-pain-001";
 import { getPaymentDraft } from "./read-drafts";

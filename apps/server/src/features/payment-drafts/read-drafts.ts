@@ -9,17 +9,15 @@ import { toMoneyString } from "@iom/core/money/currency";
 import type { DecimalString } from "@iom/core/money/decimal";
 import { checkBankDetails, type BankDetails } from "@iom/core/rules/bank-check";
 import { resolvePayee } from "@iom/core/rules/payee";
-import {
-  buildTransferReference,
-  getDraftStatus,
-  type DraftFacts,
-} from "@iom/core/rules/payment-drafts";
+import { getDraftStatus, type DraftFacts } from "@iom/core/rules/payment-drafts";
+import { buildTransferReference } from "@iom/core/rules/transfer-formats";
 import { sql } from "kysely";
 import { jsonBuildObject } from "kysely/helpers/postgres";
 import type { Context } from "../../context";
 import { anyOf } from "../../db/any-of";
 import { fetchPage } from "../../db/paging";
 import { buildSearchCondition } from "../../db/search";
+import { creditedTotal, paidTotal, sentTotal } from "../supplier-payments/import-totals";
 import { findAcknowledgements } from "./read-acknowledgements";
 
 type DraftQuery = Partial<InputOf<"listPaymentDrafts">> & { id?: string };
@@ -32,10 +30,7 @@ interface DraftRow
   bank: BankDetails;
 }
 
-const paidTotal = sql`(select coalesce(sum(amount), 0) from supplier_payments where import_id = imports.id)`;
-const creditedTotal = sql`(select coalesce(sum(amount), 0) from supplier_credits where import_id = imports.id)`;
 // Refunds are left out, so that a draft that was paid stays so.
-const sentTotal = sql`(select coalesce(sum(amount), 0) from supplier_payments where import_id = imports.id and amount > 0)`;
 const paidSince = sql<DecimalString>`${sentTotal} - draft.paid_before`;
 const importBalance = sql<DecimalString>`imports.total - ${paidTotal} - ${creditedTotal}`;
 
