@@ -1,10 +1,10 @@
-import { toComparisonKey } from "@iom/core/text";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Dialog } from "./dialog";
 import { EmptyNote } from "./empty-state";
 import { SearchInput } from "./input";
 import { OptionRow } from "./option-row";
+import { searchOptions } from "./search-options";
 import { Stack } from "./stack";
 import type { Option } from "./tabs";
 
@@ -27,9 +27,7 @@ export function OptionDialog<Value>({
 }: OptionDialogProps<Value>): ReactNode {
   const { t } = useTranslation();
   const [search, setSearch] = useState("");
-  const matches = options.filter((option) =>
-    toComparisonKey(option.label).includes(toComparisonKey(search)),
-  );
+  const matches = searchOptions(options, search);
 
   function selectOption(option: Option<Value> | undefined): void {
     if (!option) return;
@@ -51,6 +49,7 @@ export function OptionDialog<Value>({
           <OptionRow
             key={String(option.value)}
             label={option.label}
+            detail={option.detail}
             isSelected={option.value === value}
             onPress={() => selectOption(option)}
           />

@@ -8,6 +8,8 @@ import { Touchable } from "./touchable";
 export interface Option<Value> {
   value: Value;
   label: string;
+  /** Shown under the label in a picker, and searched with it. */
+  detail?: string;
 }
 
 interface TabsProps<Value> {

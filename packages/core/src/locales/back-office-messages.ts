@@ -12,6 +12,7 @@ import { containers } from "./containers";
 import { costs } from "./costs";
 import { counts } from "./counts";
 import { creditNotes } from "./credit-notes";
+import { currencies } from "./currencies";
 import { dailyChecks } from "./daily-checks";
 import { dashboard } from "./dashboard";
 import { deliveries } from "./deliveries";
@@ -72,6 +73,7 @@ export const backOfficeMessages = {
   costs,
   counts,
   creditNotes,
+  currencies,
   dailyChecks,
   dashboard,
   deliveries,

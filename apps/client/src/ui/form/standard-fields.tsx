@@ -1,6 +1,6 @@
 import { LANGUAGE_NAMES, LANGUAGES } from "@iom/core/language";
 import { COUNTRY_CODES, getCountryName } from "@iom/core/locales/countries";
-import { CURRENCIES } from "@iom/core/money/currency";
+import { CURRENCIES, type Currency } from "@iom/core/money/currency";
 import { useMemo, type ReactNode } from "react";
 import type { FieldValues } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -14,10 +14,7 @@ type StandardFieldProps<Values extends FieldValues> = Omit<
   label?: string;
 };
 
-const CURRENCY_OPTIONS = [...new Set(["EUR", "USD", "CNY", ...CURRENCIES])].map((value) => ({
-  value,
-  label: value,
-}));
+const ORDERED_CURRENCIES = [...new Set<Currency>(["EUR", "USD", "CNY", ...CURRENCIES])];
 
 export const LANGUAGE_OPTIONS = LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }));
 
@@ -25,7 +22,13 @@ export function CurrencyField<Values extends FieldValues>(
   props: StandardFieldProps<Values>,
 ): ReactNode {
   const { t } = useTranslation();
-  return <SelectField label={t("common.currency")} options={CURRENCY_OPTIONS} {...props} />;
+  // The names are not in a browser's first load, so company setup may open without them.
+  const options = ORDERED_CURRENCIES.map((value) => ({
+    value,
+    label: value,
+    detail: t(`currencies.${value}`, { defaultValue: "" }) || undefined,
+  }));
+  return <SelectField label={t("common.currency")} options={options} {...props} />;
 }
 
 export function LanguageField<Values extends FieldValues>(
