@@ -6,7 +6,7 @@ import {
   addStore,
   getDate,
 } from "../../apps/server/test/support/builders";
-import { test, VIEWPORTS } from "./support/browser-test";
+import { setSessionCookie, test, VIEWPORTS } from "./support/browser-test";
 import {
   chooseOption,
   clickButton,
@@ -81,7 +81,7 @@ test("a member sees a dash for a cost in a history", async ({
 }) => {
   const id = await addStockedProduct(api, 10, "7.31");
   const { token } = await server.addMember(company, ["stock"]);
-  await context.addCookies([{ name: "iom_session", value: token, url: `${server.url}/api/` }]);
+  await setSessionCookie(context, server, token);
   await page.goto(`/products/${id}`);
 
   const history = getGroup(page, "History");

@@ -8,7 +8,9 @@ import {
   getDate,
 } from "../../apps/server/test/support/builders";
 import { test } from "./support/browser-test";
+import { createFile } from "./support/document-actions";
 import {
+  chooseFiles,
   chooseOption,
   clickButton,
   expectAccessible,
@@ -95,15 +97,8 @@ test("the ECB's file updates the rates", async ({ page, api }) => {
   await addImport(api, { currency: "USD" });
   await page.goto("/rates");
 
-  const [chooser] = await Promise.all([
-    page.waitForEvent("filechooser"),
-    clickButton(page, "Import the ECB’s file"),
-  ]);
-  await chooser.setFiles({
-    name: "eurofxref.csv",
-    mimeType: "text/csv",
-    buffer: Buffer.from(`Date,USD,\n${getDate()},1.25,\n`),
-  });
+  const file = createFile("eurofxref.csv", `Date,USD,\n${getDate()},1.25,\n`, "text/csv");
+  await chooseFiles(page, "Import the ECB’s file", [file]);
 
   await expect(getRow(page, "USD").getByRole("cell")).toContainText(["ECB", "Up to date", "0.8"]);
 });

@@ -13,6 +13,7 @@ import {
   publishRound,
 } from "../../apps/server/test/support/round-builders";
 import { test, VIEWPORTS } from "./support/browser-test";
+import { captureDownload } from "./support/document-actions";
 import { reloadOffline } from "./support/offline-actions";
 import {
   clickButton,
@@ -325,10 +326,7 @@ test("the delivery note is downloaded from the order's page", async ({ page, api
   await api.endStop(buildStopReport(round, 0));
   await page.goto(`/orders/${round.stops[0].orderId}`);
 
-  const [download] = await Promise.all([
-    page.waitForEvent("download"),
-    clickButton(page, "Delivery note"),
-  ]);
+  const download = await captureDownload(page, () => clickButton(page, "Delivery note"));
 
-  expect(download.suggestedFilename()).toMatch(/^Bon de livraison .+\.pdf$/);
+  expect(download.name).toMatch(/^Bon de livraison .+\.pdf$/);
 });

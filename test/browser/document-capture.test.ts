@@ -4,7 +4,7 @@ import { expect } from "@playwright/test";
 import { addSupplier } from "../../apps/server/test/support/builders";
 import { test } from "./support/browser-test";
 import { createFile, pickFiles, readSample, saveImport } from "./support/document-actions";
-import { clickButton, getField, pickSamples } from "./support/page-actions";
+import { chooseFiles, clickButton, getField, pickSamples } from "./support/page-actions";
 
 async function createPdf(pageCount: number, userPassword?: string) {
   const pdf = await PDFDocument.create();
@@ -88,11 +88,7 @@ test("several photos are stored as one PDF", async ({ page, api }) => {
     "image/jpeg",
   );
   for (const buttonName of ["Take a photo", "Add a page"]) {
-    const [chooser] = await Promise.all([
-      page.waitForEvent("filechooser"),
-      clickButton(page, buttonName),
-    ]);
-    await chooser.setFiles(photo);
+    await chooseFiles(page, buttonName, [photo]);
   }
   await clickButton(page, "Read these 2 pages");
 

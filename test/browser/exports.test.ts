@@ -1,4 +1,3 @@
-import { readFile } from "node:fs/promises";
 import { expect } from "@playwright/test";
 import { addBankAccount } from "../../apps/server/test/support/bank-builders";
 import {
@@ -10,6 +9,7 @@ import {
 } from "../../apps/server/test/support/builders";
 import { readCsv, readXlsx } from "../../apps/server/test/support/read-exports";
 import { test, VIEWPORTS } from "./support/browser-test";
+import { captureDownload } from "./support/document-actions";
 import {
   clickButton,
   clickOption,
@@ -17,11 +17,6 @@ import {
   getGroup,
   getRow,
 } from "./support/page-actions";
-
-async function captureDownload(page, startDownload) {
-  const [download] = await Promise.all([page.waitForEvent("download"), startDownload()]);
-  return { name: download.suggestedFilename(), bytes: await readFile(await download.path()) };
-}
 
 for (const [name, viewport] of Object.entries(VIEWPORTS)) {
   test.describe(name, () => {

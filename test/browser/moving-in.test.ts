@@ -2,7 +2,7 @@ import { expect, type Page } from "@playwright/test";
 import { addInvoiceOf } from "../../apps/server/test/support/bank-builders";
 import { addProduct } from "../../apps/server/test/support/builders";
 import { test, VIEWPORTS } from "./support/browser-test";
-import { createFile, pickFiles } from "./support/document-actions";
+import { captureDownload, createFile, pickFiles } from "./support/document-actions";
 import {
   chooseOption,
   clickButton,
@@ -115,9 +115,6 @@ test("a hidden checklist stays in Settings, and offers templates", async ({ page
   await page.goto("/settings");
   await clickButton(getGroup(page, "Moving in"), "Open");
   await page.getByRole("link", { name: "Bring in stores" }).click();
-  const [download] = await Promise.all([
-    page.waitForEvent("download"),
-    clickButton(page, "Blank template"),
-  ]);
-  expect(download.suggestedFilename()).toBe("stores.xlsx");
+  const download = await captureDownload(page, () => clickButton(page, "Blank template"));
+  expect(download.name).toBe("stores.xlsx");
 });

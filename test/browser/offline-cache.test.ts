@@ -1,7 +1,7 @@
 import { DAY_MS, MINUTE_MS } from "@iom/core/dates";
 import { expect, type Page } from "@playwright/test";
 import { addImport, addProduct, addSupplier } from "../../apps/server/test/support/builders";
-import { test } from "./support/browser-test";
+import { setSessionCookie, test } from "./support/browser-test";
 import { reviewSample } from "./support/document-actions";
 import { prepareDevice, readStoredResponses, reopenOffline } from "./support/offline-actions";
 import { clickButton, getField, getRow } from "./support/page-actions";
@@ -118,9 +118,7 @@ test("a revoked session clears the cache, and keeps the queue for the same perso
   expect(await readStoredResponses(page)).toBe("");
 
   const owner = await server.signIn(email);
-  await context.addCookies([
-    { name: "iom_session", value: owner.token, url: `${server.url}/api/` },
-  ]);
+  await setSessionCookie(context, server, owner.token);
   await page.reload();
   await expect.poll(() => owner.api.getSupplier({ id })).toMatchObject({ name: "Renamed" });
 });

@@ -1,4 +1,3 @@
-import { readFile } from "node:fs/promises";
 import { expect } from "@playwright/test";
 import { addSupplier } from "../../apps/server/test/support/builders";
 import {
@@ -11,7 +10,12 @@ import {
   USUAL_BANK,
 } from "../../apps/server/test/support/draft-builders";
 import { test, VIEWPORTS } from "./support/browser-test";
-import { GLASS_SUPPLIER, reviewSample, saveImport } from "./support/document-actions";
+import {
+  captureDownload,
+  GLASS_SUPPLIER,
+  reviewSample,
+  saveImport,
+} from "./support/document-actions";
 import {
   chooseOption,
   clickButton,
@@ -67,15 +71,10 @@ test("a draft downloads as a pain.001 file", async ({ page, api }) => {
   await clickButton(page, "File for the bank");
   await getField(page, "IBAN to debit").fill(FILE_FIELDS.debtorIban);
   await getField(page, "Beneficiary’s town").fill("Ningbo");
-  const [download] = await Promise.all([
-    page.waitForEvent("download"),
-    clickButton(page, "Download the file"),
-  ]);
+  const download = await captureDownload(page, () => clickButton(page, "Download the file"));
 
-  expect(download.suggestedFilename()).toBe("PI-77-deposit.xml");
-  expect(await readFile(await download.path(), "utf8")).toContain(
-    "<Ustrd>PI/77 deposit for goods</Ustrd>",
-  );
+  expect(download.name).toBe("PI-77-deposit.xml");
+  expect(download.bytes.toString()).toContain("<Ustrd>PI/77 deposit for goods</Ustrd>");
 });
 
 test("a supplier's next file starts from the town of the last one", async ({ page, api }) => {
@@ -83,7 +82,7 @@ test("a supplier's next file starts from the town of the last one", async ({ pag
   await clickButton(page, "File for the bank");
   await getField(page, "IBAN to debit").fill(FILE_FIELDS.debtorIban);
   await getField(page, "Beneficiary’s town").fill("Ningbo");
-  await Promise.all([page.waitForEvent("download"), clickButton(page, "Download the file")]);
+  await captureDownload(page, () => clickButton(page, "Download the file"));
 
   await page.reload();
   await clickButton(page, "File for the bank");

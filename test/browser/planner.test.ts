@@ -2,7 +2,6 @@ import { expect, type Page } from "@playwright/test";
 import { addStore } from "../../apps/server/test/support/builders";
 import { addOrder } from "../../apps/server/test/support/order-builders";
 import { addDraftRound, addStopOrders } from "../../apps/server/test/support/round-builders";
-import { straightLineRouting } from "../../dev/straight-line-routing";
 import { test } from "./support/browser-test";
 import { clickButton, getField, getGroup, getRow } from "./support/page-actions";
 
@@ -15,10 +14,6 @@ function getStops(page: Page) {
 function pollStopNames(api, id: string) {
   return expect.poll(async () => (await api.getRound({ id })).stops.map((stop) => stop.name));
 }
-
-test.afterEach(({ server }) => {
-  server.ports.routing = straightLineRouting;
-});
 
 test("acceptance 9: each ETA includes 15 minutes for each preceding stop", async ({
   page,

@@ -10,7 +10,7 @@ import { COMPANY_FIELDS, createEmail } from "../../apps/server/test/support/test
 import { startOsrmStub } from "../../connectors/test/support/osrm-stub";
 import { QONTO_CREDENTIALS, startQontoStub } from "../../connectors/test/support/qonto-stub";
 import { VESSELFINDER_KEY, VOYAGE } from "../../connectors/test/support/vesselfinder-stub";
-import { connectApi, fetchSignInCode } from "../../dev/api-session";
+import { connectApi, openSession } from "../../dev/api-session";
 import { setSessionCookie } from "./support/browser-test";
 import { runMainJob } from "./support/main-job-steps";
 import { test } from "./support/production-test";
@@ -19,16 +19,9 @@ const t = getTranslator("en");
 const CREDENTIALS_KEY = "5e".repeat(32);
 
 async function createCompany(url: string, inbox) {
-  const email = createEmail();
-  const visitor = connectApi(url);
-  const { token } = await visitor.signIn({
-    email,
-    code: await fetchSignInCode(visitor, inbox, email),
-  });
-  const headers = { authorization: `Bearer ${token}` };
-  const api = connectApi(url, headers);
-  await api.createCompany(COMPANY_FIELDS);
-  return { api, token, headers };
+  const session = await openSession(url, inbox, createEmail());
+  await session.api.createCompany(COMPANY_FIELDS);
+  return session;
 }
 
 test("the production build does the main job on an empty database", async ({

@@ -67,7 +67,10 @@ test("a failed checksum and a foreign bank add to the mismatch banner", async ({
   );
 });
 
-test("a field keeps its place on the page when a line above is removed", async ({ page, api }) => {
+test("a field keeps its position in the document when a line above is removed", async ({
+  page,
+  api,
+}) => {
   await addSupplier(api, GLASS_SUPPLIER);
   await reviewSample(page, "proforma-changed-iban.pdf");
   const highlight = getGroup(page, "Document").getByTestId("source-highlight");

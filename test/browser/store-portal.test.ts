@@ -7,6 +7,7 @@ import {
   addOrder,
 } from "../../apps/server/test/support/order-builders";
 import { test, VIEWPORTS } from "./support/browser-test";
+import { captureDownload } from "./support/document-actions";
 import {
   clickButton,
   expectAccessible,
@@ -84,7 +85,7 @@ test("a changed price must be accepted before the order is sent", async ({ page,
   expect((await api.listOrders({})).items).toMatchObject([{ netTotal: "36.00" }]);
 });
 
-test.describe("after the answer to a submission is lost", () => {
+test.describe("after the response to a submission is lost", () => {
   test.beforeEach(async ({ page, api }) => {
     await addCartonProduct(api);
     await page.goto((await addLinkedStore(api)).path);
@@ -122,11 +123,8 @@ test("a past order gives its invoice and fills the cart again", async ({ page, a
   await page.goto(`${path}#orders`);
   await page.getByRole("button", { name: "ORD-0001" }).click();
 
-  const [download] = await Promise.all([
-    page.waitForEvent("download"),
-    clickButton(page, "Download the invoice"),
-  ]);
-  expect(download.suggestedFilename()).toBe("INV-0001.pdf");
+  const download = await captureDownload(page, () => clickButton(page, "Download the invoice"));
+  expect(download.name).toBe("INV-0001.pdf");
 
   await clickButton(page, "Order again");
   await expect(page.getByRole("complementary")).toContainText("2 cartons × 24 = 48");

@@ -179,10 +179,6 @@ test("a member of another company leaves it to accept", async ({
 });
 
 test.describe("where nobody may create a company", () => {
-  test.afterEach(({ server }) => {
-    server.settings.companyCreators = ["*"];
-  });
-
   test("a newcomer is told to ask for an invitation, which then appears", async ({
     page,
     context,

@@ -12,6 +12,8 @@ import { createSimulatedBank } from "../../../dev/bank/simulated-bank";
 import { DEMO_EMAIL, seedDemoCompany } from "../../../dev/demo/seed-demo-company";
 import { createSimulatedTracker } from "../../../dev/vessels/simulated-tracker";
 
+type DemoOwner = Pick<TestCompany, "id" | "api" | "token">;
+
 export const WEB_ROOT = fileURLToPath(new URL("../../../apps/client/dist", import.meta.url));
 
 export const VIEWPORTS = {
@@ -25,8 +27,8 @@ export function setSessionCookie(context: BrowserContext, server: TestServer, to
 
 /** Runs the production web build. Asking for `company` or `api` signs the page in as a new owner. */
 export const test = baseTest.extend<
-  { company: TestCompany; api: ApiClient },
-  { server: TestServer; demo: Pick<TestCompany, "id" | "api" | "token">; mapTiles: MapTiles | null }
+  { company: TestCompany; api: ApiClient; demo: DemoOwner; restoreServer: void },
+  { server: TestServer; seededDemo: DemoOwner; mapTiles: MapTiles | null }
 >({
   mapTiles: [null, { scope: "worker", option: true }],
   server: [
@@ -37,7 +39,19 @@ export const test = baseTest.extend<
     },
     { scope: "worker" },
   ],
-  demo: [
+  // A worker's tests share its server, so none may inherit what another has changed.
+  restoreServer: [
+    async ({ server }, provide) => {
+      const ports = { ...server.ports, bank: undefined, vessels: undefined };
+      const settings = { ...server.settings };
+      await provide();
+      Object.assign(server.ports, ports);
+      Object.assign(server.settings, settings);
+      server.clock.offsetMs = 0;
+    },
+    { auto: true },
+  ],
+  seededDemo: [
     async ({ server }, provide) => {
       server.ports.vessels = createSimulatedTracker(server.clock);
       server.ports.bank = createSimulatedBank(server.pool, server.clock);
@@ -48,6 +62,10 @@ export const test = baseTest.extend<
     },
     { scope: "worker" },
   ],
+  async demo({ server, seededDemo }, provide) {
+    server.ports.bank = createSimulatedBank(server.pool, server.clock);
+    await provide(seededDemo);
+  },
   baseURL: ({ server }, provide) => provide(server.url),
   async company({ server, context }, provide) {
     const company = await server.createCompany();

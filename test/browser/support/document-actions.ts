@@ -1,6 +1,6 @@
 import { readFile } from "node:fs/promises";
 import type { Page } from "@playwright/test";
-import { clickButton, getGroup, pickSamples } from "./page-actions";
+import { chooseFiles, clickButton, getGroup, pickSamples } from "./page-actions";
 
 /** The supplier of `proforma-changed-iban.pdf`, with its usual IBAN. */
 export const GLASS_SUPPLIER = {
@@ -23,11 +23,12 @@ export function readSample(name: string) {
 }
 
 export async function pickFiles(page: Page, ...files: ReturnType<typeof createFile>[]) {
-  const [chooser] = await Promise.all([
-    page.waitForEvent("filechooser"),
-    clickButton(page, "Choose a file"),
-  ]);
-  await chooser.setFiles(files);
+  await chooseFiles(page, "Choose a file", files);
+}
+
+export async function captureDownload(page: Page, startDownload: () => Promise<unknown>) {
+  const [download] = await Promise.all([page.waitForEvent("download"), startDownload()]);
+  return { name: download.suggestedFilename(), bytes: await readFile(await download.path()) };
 }
 
 export async function reviewSample(page: Page, name: string) {

@@ -31,16 +31,20 @@ export async function chooseOption(page: Page, label: string, option: string) {
   await page.getByRole("dialog", { name: label }).getByRole("button", { name: option }).click();
 }
 
-export async function pickSamples(page: Page, buttonName: string, ...fileNames: string[]) {
+/** Clicks the button that opens the file chooser. Each of `files` is a path or a file in memory. */
+export async function chooseFiles(page: Page, buttonName: string, files) {
   const [chooser] = await Promise.all([
     page.waitForEvent("filechooser"),
     clickButton(page, buttonName),
   ]);
-  await chooser.setFiles(
-    fileNames.map((name) =>
-      fileURLToPath(new URL(`../../../dev/samples/${name}`, import.meta.url)),
-    ),
+  await chooser.setFiles(files);
+}
+
+export function pickSamples(page: Page, buttonName: string, ...fileNames: string[]) {
+  const paths = fileNames.map((name) =>
+    fileURLToPath(new URL(`../../../dev/samples/${name}`, import.meta.url)),
   );
+  return chooseFiles(page, buttonName, paths);
 }
 
 /** The id in the first link of the list on screen. */
