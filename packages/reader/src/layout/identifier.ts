@@ -6,7 +6,7 @@ import { findInSpan, removePrefix, truncateSpan, type Span } from "./span";
 const LABEL_TRANSLATION = /^(?:[A-Z.' /]+: ?|[A-Z ]* (?:NO|NR|N°)\.? )/;
 /** One word with a digit, after at most a short series code: "PI-266323", "FP 2026/114". */
 const IDENTIFIER =
-  /^(?:[A-Z]{1,4} (?=(?:[A-Z]\/?)?\d))?(?=[A-Z./_-]*\d)[A-Z\d](?:[A-Z\d./_-]*[A-Z\d])?(?: ?\/ ?\d{2,6}(?![\d./-]))?/;
+  /^(?:[A-Z]{1,4}(?:[-/][A-Z]{1,4})? (?=(?:[A-Z]\/?)?\d))?(?=[A-Z./_-]*\d)[A-Z\d](?:[A-Z\d./_-]*[A-Z\d])?(?: ?\/ ?\d{2,6}(?![\d./-]))?/;
 const NOT_AN_IDENTIFIER = /^(?:TEL|FAX|DATE|PAGE|VAT|ROOM|PLOT|LOT|UNIT|BOX|NO)\b/;
 const APPENDED_DATE = /[/,]\d\d?\.\d\d\.20\d\d|[.,]\d\d? [A-Z]{3}/;
 const STREET_ADDRESS = /^\d{1,5},? (?!DATE|DT|DEL |DU |VOM |OF )[A-Z]{3}/;

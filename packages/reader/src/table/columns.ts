@@ -19,6 +19,10 @@ export interface Column extends Extent {
   kind: ColumnKind | undefined;
 }
 
+export function getFullHeading(column: Column | undefined): string {
+  return column ? `${column.heading} ${column.groupHeading}` : "";
+}
+
 /** Recognition may lose the space after a serial number: "1WGM193". */
 const WORD = /^\d{1,3}(?=[A-Z])|\S+/;
 

@@ -99,6 +99,11 @@ export const HEADINGS = {
 
 export type ColumnKind = keyof typeof HEADINGS;
 
+/** Says that a size or a volume is a carton's. */
+export const CARTON_HEADING = terms`
+  ${CARTON_UNITS}, ${HEADINGS.packing}, KARTON\w+, MASTER, OUTER, MEAS\w*
+`;
+
 /** "Quantities and descriptions" heads one column of text. */
 export const QUANTIFIED_DESCRIPTION = terms`
   ${QUANTITY} (?:AND|&) ${HEADINGS.description}, ${HEADINGS.description} (?:AND|&) ${QUANTITY}

@@ -38,6 +38,35 @@ describe("packing on a proforma", () => {
     expect(line.cartonCm3).toBe(expected);
   });
 
+  test.each([
+    ["CBM", "T.CBM"],
+    ["CBM", "Volume"],
+  ])("of %s and %s, the one that the cartons multiply is a carton's", (first, second) => {
+    const { lines, doubts } = parseProforma([
+      drawPage(`
+      Description     Ctns   Qty   Price   Amount   ${first}     ${second}
+      Stoneware mug   2      720   0.62    446.40   0.120   0.240
+    `),
+    ]);
+    expect(lines[0].cartonCm3).toBe(120_000);
+    expect(doubts).not.toContain("lines.0.cartonCm3");
+  });
+
+  test.each([
+    [2, "0.120", true],
+    [1, "0.120", false],
+    [50, "0.060", false],
+    [50, "3.000", false],
+  ])("with %s cartons, a lone CBM of %s is doubted: %s", (cartonCount, volume, isDoubted) => {
+    const { doubts } = parseProforma([
+      drawPage(`
+      Description     Qty     Price   Amount    CBM     Ctns
+      Stoneware mug   1,800   0.62    1116.00   ${volume}   ${cartonCount}
+    `),
+    ]);
+    expect(doubts.includes("lines.0.cartonCm3")).toBe(isDoubted);
+  });
+
   test("packing is read from a note under the description", () => {
     const line = parseLine(`
       Description                        Qty     Price   Amount

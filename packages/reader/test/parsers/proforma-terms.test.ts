@@ -150,6 +150,7 @@ describe("less usual wording", () => {
 
   test.each([
     ["Proforma Invoice No. ( EX-837-26 )", "EX-837-26"],
+    ["Proforma Invoice No. SF-PI 6901-007", "SF-PI 6901-007"],
     ["Contribuinte N.º 509441720\nFatura Pró-Forma FP 2026A/674", "FP 2026A/674"],
   ])("%s has the reference %s", (text, expected) => {
     expect(parseHead(text).ref).toBe(expected);

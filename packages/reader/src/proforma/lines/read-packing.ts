@@ -1,11 +1,11 @@
 import { confirmReading, createReading, doubtIf, type Reading } from "../../evidence";
 import { listSpans } from "../../layout/build-layout";
 import { hasWording, joinSpans, type Span } from "../../layout/span";
-import type { Column } from "../../table/columns";
+import { getFullHeading, type Column } from "../../table/columns";
 import { CARTON_NUMBERS } from "../../table/headings";
 import { getCell, getFigure, type TableRecord } from "../../table/table";
 import { computeBoxCm3, convertToCm3, parseSides } from "./dimensions";
-import { getFullHeading, type PackingColumns } from "./packing-columns";
+import type { PackingColumns } from "./packing-columns";
 import { mentionsPacking, readPackingNote, type PackingNote } from "./packing-text";
 import type { PricingColumns } from "./pricing-columns";
 import { countPieces, isCartonUnit } from "./read-unit";
@@ -136,7 +136,8 @@ function readCartonCm3(
     // No volume reaches a thousands separator, so "1,250" is one and a quarter.
     const volume = Math.min(...(figure?.approximations ?? []));
     const unitHint = figure?.unit ?? getFullHeading(column);
-    return figure && createReading(convertToCm3(volume, unitHint) / count, figure.span);
+    const reading = figure && createReading(convertToCm3(volume, unitHint) / count, figure.span);
+    return reading && doubtIf(columns.isVolumeAmbiguous, reading);
   };
   const [best, ...others] = [
     readSize(line) ?? note.cartonCm3,
