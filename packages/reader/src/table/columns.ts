@@ -1,15 +1,8 @@
-import { listSpans, type Row } from "../layout/build-layout";
-import {
-  getCenterX,
-  getRight,
-  isOverlapping,
-  measureOverlap,
-  type Extent,
-} from "../layout/geometry";
+import { getRight, measureOverlap, type Extent } from "../layout/geometry";
 import { sliceMatch, sliceSpan, type Span } from "../layout/span";
 import { findBest, sortBy } from "../statistics";
 import { findMatches } from "../text/terms";
-import { classifyColumn, type ColumnKind } from "./headings";
+import type { ColumnKind } from "./headings";
 
 export interface Column extends Extent {
   /** The folded text of the column's own heading. */
@@ -97,72 +90,6 @@ export function splitAcrossColumns<Key extends Extent>(
   return firstWords.flatMap(({ column, index }, order): [Key, Span][] =>
     column ? [[column, sliceSpan(span, index, firstWords[order + 1]?.index)]] : [],
   );
-}
-
-export function nameColumns(extents: Extent[], headerRows: Row[]): Column[] {
-  const headings = new Map(extents.map((extent): [Extent, Span[]] => [extent, []]));
-  const spans = listSpans(headerRows);
-  const groupSpans = spans.filter((span) => isGroupHeading(span, spans, extents));
-  const ownSpans = spans.filter((span) => !groupSpans.includes(span));
-  const isAboveColumn = (span: Span): boolean =>
-    extents.some((extent) => isOverlapping(extent, span));
-
-  for (const span of ownSpans.filter(isAboveColumn)) {
-    for (const [extent, part] of splitAcrossColumns(span, extents))
-      headings.get(extent)?.push(part);
-  }
-  // A heading aligned left may miss figures aligned right. Any other heads an empty column.
-  const unnamedExtents = extents.filter((extent) => headings.get(extent)?.length === 0);
-  for (const span of ownSpans.filter((candidate) => !isAboveColumn(candidate))) {
-    const neighbours = listAdjacentExtents(span, extents);
-    const extent =
-      neighbours.find((each) => headings.get(each)?.some((other) => isOverlapping(other, span))) ??
-      findNearestColumn(
-        neighbours.filter((each) => unnamedExtents.includes(each)),
-        span,
-      );
-    if (extent) headings.get(extent)?.push(span);
-  }
-
-  return extents.map((extent) => {
-    const heading = joinHeadings(headings.get(extent) ?? []);
-    const groupHeading = joinHeadings(
-      groupSpans.filter((span) => measureOverlap(span, extent) > -span.height),
-    );
-    const kind = classifyColumn(heading, groupHeading);
-    return { ...extent, heading, groupHeading, kind };
-  });
-}
-
-function isGroupHeading(span: Span, headerSpans: Span[], extents: Extent[]): boolean {
-  if (span.origin === "sheet")
-    return extents.filter((extent) => isOverlapping(extent, span)).length > 1;
-  const spansBelow = headerSpans.filter(
-    (other) => other.y > span.y + span.height / 2 && isOverlapping(other, span),
-  );
-  return spansBelow.some((first) => spansBelow.some((second) => !isOverlapping(first, second)));
-}
-
-function listAdjacentExtents(span: Span, extents: Extent[]): Extent[] {
-  const leftCount = extents.filter((extent) => getCenterX(extent) < getCenterX(span)).length;
-  return extents.slice(Math.max(0, leftCount - 1), leftCount + 1);
-}
-
-function joinHeadings(spans: Span[]): string {
-  return sortBy(spans, (span) => span.y)
-    .map((span) => span.folded)
-    .join(" ");
-}
-
-/** Names the columns of a continuation page that does not repeat the header. */
-export function inheritColumns(extents: Extent[], previousColumns: Column[]): Column[] {
-  return extents.map((extent, index) => {
-    const source =
-      extents.length === previousColumns.length
-        ? previousColumns[index]
-        : findNearestColumn(previousColumns, extent);
-    return { heading: "", groupHeading: "", kind: undefined, ...source, ...extent };
-  });
 }
 
 /** A column that the page implies without printing it. */

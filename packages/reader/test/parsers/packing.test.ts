@@ -67,6 +67,19 @@ describe("packing on a proforma", () => {
     expect(doubts.includes("lines.0.cartonCm3")).toBe(isDoubted);
   });
 
+  test.each([
+    ["Quantity", true],
+    ["Qty (pcs)", false],
+  ])("under %s, a description's case of 6 is doubted: %s", (heading, isDoubted) => {
+    const { doubts } = parseProforma([
+      drawPage(`
+      Description            Price   Amount     ${heading}
+      Earl Grey, case of 6   11.40   1,368.00   120
+    `),
+    ]);
+    expect(doubts.includes("lines.0.unitsPerCarton")).toBe(isDoubted);
+  });
+
   test("packing is read from a note under the description", () => {
     const line = parseLine(`
       Description                        Qty     Price   Amount

@@ -237,3 +237,26 @@ test("an amount can carry the mark of a taxable line", () => {
   `);
   expect(lines[0].amount).toBe("384.00");
 });
+
+test("headings aligned left name the figures aligned right of a printed spreadsheet", () => {
+  const { lines } = parseText(`
+    Name          Qty           Price          Total           Pcs/ctn         Ctns
+    Dog bed               400            4.6            1840              20            20
+    Cat tree              100           23.5            2350               1           100
+  `);
+  expect(lines).toMatchObject([
+    { qty: 400, unitPrice: "4.6", unitsPerCarton: 20 },
+    { qty: 100, unitPrice: "23.5", unitsPerCarton: 1 },
+  ]);
+});
+
+test("a fee for a container's pallets is a charge, not goods", () => {
+  const { lines, charges } = parseText(`
+    Description   Qty   Price   Amount
+    Floor tile    960   7.70    7,392.00
+    Pallet fee    24    10.00   240.00
+    Total                       7,632.00
+  `);
+  expect(lines).toHaveLength(1);
+  expect(charges).toMatchObject([{ amount: "240.00" }]);
+});

@@ -22,11 +22,13 @@ const CARTON = terms`
   (?:(?:AN?|ONE|EACH|1) )?(?:(?:MASTER|OUTER|EXPORT|M) )?${CARTON_UNITS}, MASTER, OUTER
 `;
 
+export const CARTON_OF_PHRASE = terms`${CARTON} (?:OF|DE|DA|A|MIT|COM|CON|VAN|PO|C/) ${COUNT}(?! [X*] \d)(?: ${UNITS})?`;
+
 /** Each captures the number of units in a carton. */
 const PACK_PHRASES = [
   terms`${COUNT} (?:${UNITS} )?${PER} ${CARTON}`,
   terms`(?:${UNITS}|QTY) ${PER} ${CARTON} [:=]? ${COUNT}`,
-  terms`${CARTON} (?:OF|DE|DA|A|MIT|COM|CON|VAN|PO|C/) ${COUNT}(?! [X*] \d)(?: ${UNITS})?`,
+  CARTON_OF_PHRASE,
   terms`
     (?:(?:CASE|MASTER|CARTON|CTN) (?:PACK|QTY)|PCB|COLISAGE|VP?E(?!\d*-)|KOLI ICI|装箱数|装箱量|入数) [:=]? ${COUNT}
   `,

@@ -19,8 +19,8 @@ export interface LineReading extends Partial<Identity>, Pricing, Packing {
   rows: Row[];
 }
 
-/** Moulds and printing plates are charged by the piece, but never by the hundred. */
-const MAX_SERVICE_COUNT = 20;
+/** Moulds, plates and a lorry's 33 pallets are charged by the piece, but never by the hundred. */
+const MAX_SERVICE_COUNT = 40;
 
 /** The goods of one page's table. Its subtotals and charges are left to the totals. */
 export function readLines(printedTable: Table): LineReading[] {

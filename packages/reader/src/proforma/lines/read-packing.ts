@@ -6,7 +6,12 @@ import { CARTON_NUMBERS } from "../../table/headings";
 import { getCell, getFigure, type TableRecord } from "../../table/table";
 import { computeBoxCm3, convertToCm3, parseSides } from "./dimensions";
 import type { PackingColumns } from "./packing-columns";
-import { mentionsPacking, readPackingNote, type PackingNote } from "./packing-text";
+import {
+  CARTON_OF_PHRASE,
+  mentionsPacking,
+  readPackingNote,
+  type PackingNote,
+} from "./packing-text";
 import type { PricingColumns } from "./pricing-columns";
 import { countPieces, isCartonUnit } from "./read-unit";
 
@@ -52,7 +57,11 @@ export function readPacking(line: Line): Packing {
     readNumber(record, line.columns.cartons) ?? note.cartonCount ?? countNumberedCartons(record);
   const unitsPerCarton = reconcilePack(scaledPack, cartons, line);
   const isDerivedFromPackages = !pack && PACKAGE_HEADING.test(getFullHeading(line.columns.cartons));
-  const isDoubtful = Boolean(line.columns.isCountGuessed) || isDerivedFromPackages;
+  // "120 × Tea, case of 6" may count cases as well as units.
+  const mayCountCartons =
+    !unit && !cartons && !line.columns.pack && CARTON_OF_PHRASE.test(packPhrase);
+  const isDoubtful =
+    Boolean(line.columns.isCountGuessed) || isDerivedFromPackages || mayCountCartons;
   return {
     piecesPerUnit: pieceCount ? { ...unit, value: pieceCount } : undefined,
     unitsPerCarton: unitsPerCarton && doubtIf(isDoubtful, unitsPerCarton),
