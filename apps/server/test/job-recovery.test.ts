@@ -1,4 +1,4 @@
-import { expect } from "vitest";
+import { expect, onTestFinished } from "vitest";
 import { test } from "./support/api-test";
 import { createEmail } from "./support/test-server";
 
@@ -41,6 +41,8 @@ test("jobs still run after a connection was lost while one was being completed",
     create trigger drop_connection after delete on graphile_worker._private_jobs
       execute function drop_connection();
     select graphile_worker.add_job('purge-expired')`);
+  // The job stays locked, and another test's `drainJobs` would wait for it.
+  onTestFinished(() => server.query("delete from graphile_worker._private_jobs"));
   await expect
     .poll(() => server.logLines.join(), { timeout: 20_000 })
     .toContain("Failed to complete jobs");
