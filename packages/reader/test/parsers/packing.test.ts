@@ -80,6 +80,24 @@ describe("packing on a proforma", () => {
     expect(doubts.includes("lines.0.unitsPerCarton")).toBe(isDoubted);
   });
 
+  test("bottles a case are the pack size", () => {
+    const line = parseLine(`
+      Artículo        Cajas   Bot./Caja   Cantidad   Precio   Importe
+      Rioja Crianza   300     6           1.800      3,95     7.110,00
+    `);
+    expect(line.unitsPerCarton).toBe(6);
+  });
+
+  test("a pack size is doubted where both counts are headed as cartons", () => {
+    const { doubts } = parseProforma([
+      drawPage(`
+      Description     Cases   Magnums/case   Qty     Price   Amount
+      Rioja Crianza   300     6              1,800   3.95    7,110.00
+    `),
+    ]);
+    expect(doubts).toContain("lines.0.unitsPerCarton");
+  });
+
   test("packing is read from a note under the description", () => {
     const line = parseLine(`
       Description                        Qty     Price   Amount

@@ -243,3 +243,22 @@ test.each([
 ])("the beneficiary in %s is %s", (line, expected) => {
   expect(parseText(line).bank.beneficiary).toBe(expected);
 });
+
+test("of a contract's two accounts, the one under the buyer's name is left out", () => {
+  const { bank } = parseText(`
+    SELLER: VIET NATURE FOODS CO., LTD.
+    Account No.: 19134471188027 - Swift: VTCXVNVX
+
+    BUYER: SAVEURS D'ASIE
+    IBAN: FR76 3000 4008 2800 0104 4711 876 - Swift: BNPAFRPP
+  `);
+  expect(bank).toMatchObject({ iban: null, accountNumber: "19134471188027", swift: "VTCXVNVX" });
+});
+
+test("the only account is read even if it follows the buyer's address", () => {
+  const { bank } = parseText(`
+    BUYER: SAVEURS D'ASIE
+    Account No.: 19134471188027 - Swift: VTCXVNVX
+  `);
+  expect(bank).toMatchObject({ accountNumber: "19134471188027", swift: "VTCXVNVX" });
+});

@@ -260,3 +260,12 @@ test("a fee for a container's pallets is a charge, not goods", () => {
   expect(lines).toHaveLength(1);
   expect(charges).toMatchObject([{ amount: "240.00" }]);
 });
+
+test("a price per Mpcs is for a thousand, and is not doubted", () => {
+  const { lines, doubts } = parseText(`
+    Description   Qty (pcs)   USD/Mpcs   Amount
+    Hex bolt      15,000      4.20       63.00
+  `);
+  expect(lines[0].unitPrice).toBe("0.0042");
+  expect(doubts).not.toContain("lines.0.unitPrice");
+});

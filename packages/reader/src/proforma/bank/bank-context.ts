@@ -6,12 +6,15 @@ import type { PageRegion } from "../../positioned-text";
 import { findBest } from "../../statistics";
 import { CURRENCY_MARK, parseCurrencyMark } from "../../text/currencies";
 import { findMatches } from "../../text/terms";
-import { OWN_PARTY, THIRD_PARTY } from "./bank-vocabulary";
+import { BUYER_BLOCK, OWN_PARTY, SELLER_BLOCK, THIRD_PARTY } from "./bank-vocabulary";
+
+/** The buyer's address block may hold the buyer's account, or merely stand above the seller's. */
+export type Party = "seller" | "thirdParty" | "buyerBlock";
 
 /** Whose account a code belongs to, and in which currency, by the text that leads up to it. */
 export interface BankContext {
-  /** Undefined if the text names no party. */
-  isThirdParty: boolean | undefined;
+  /** The nearest party that the text names. */
+  party: Party | undefined;
   currency: Currency | undefined;
   /** Where `currency` is printed. */
   currencyMark: Span | undefined;
@@ -28,9 +31,7 @@ export function readBankContext(layout: Layout, region: PageRegion): BankContext
   const lines = listLeadingLines(layout, region);
   const currencyMark = lines.map((line) => findNearestCurrencyMark(line, region)).find(Boolean);
   return {
-    isThirdParty: lines
-      .map((line) => namesThirdParty(line, region))
-      .find((verdict) => verdict !== undefined),
+    party: lines.map((line) => findParty(line, region)).find(Boolean),
     currency: currencyMark && parseCurrencyMark(currencyMark.folded.replace("STERLING", "GBP")),
     currencyMark,
   };
@@ -65,16 +66,18 @@ function listLeadingLines(layout: Layout, region: PageRegion): Span[][] {
 }
 
 /** Undefined if the line names no party before the region. */
-function namesThirdParty(line: Span[], region: PageRegion): boolean | undefined {
+function findParty(line: Span[], region: PageRegion): Party | undefined {
   const findLastMention = (pattern: RegExp): Span | undefined =>
     listMentions(line, pattern)
       .filter((mention) => mention.x <= region.x || mention.y < region.y - region.height / 2)
       .at(-1);
   const thirdParty = findLastMention(THIRD_PARTY);
   const ownParty = findLastMention(OWN_PARTY);
-  if (!thirdParty) return ownParty && false;
   // "Intermediary bank details" is one phrase, not a change of party.
-  return !ownParty || ownParty.x < getRight(thirdParty) + 2 * region.height;
+  if (thirdParty && (!ownParty || ownParty.x < getRight(thirdParty) + 2 * region.height))
+    return "thirdParty";
+  if (ownParty ?? findLastMention(SELLER_BLOCK)) return "seller";
+  return findLastMention(BUYER_BLOCK) && "buyerBlock";
 }
 
 function findNearestCurrencyMark(line: Span[], region: PageRegion): Span | undefined {

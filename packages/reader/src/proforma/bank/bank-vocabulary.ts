@@ -1,6 +1,6 @@
 import { NUMBER_WORD } from "../../text/codes";
 import { terms } from "../../text/terms";
-import { BANK, SELLER } from "../terms/party-vocabulary";
+import { BANK, BUYER, SELLER } from "../terms/party-vocabulary";
 
 const ACCOUNT = terms`ACCOUNT, ACCT, ACC, (?<!S\.)A[/.I]C, AC(?= N)`;
 const BENEFICIARY = terms`BENEFICIARY(?: S)?, BENEFICIAIRE, BENEFICIARIO, BENEF, BNF`;
@@ -58,5 +58,9 @@ export const OWN_PARTY = terms`
   ${ACCOUNT} (?:WITH|NAME|HOLDER), (?:FURTHER|FINAL|FOR) CREDIT, IN FAVOU?R
   BANK(?:ING)? (?:DETAILS|INFO\w*), (?:NS|NOSTRA|NOTRE|UNSERE) BAN\w+, 收款, 开户
 `;
+
+/** A contract lists each party's account with its address. */
+export const SELLER_BLOCK = terms`^(?:THE )?${SELLER}(?= :|$)`;
+export const BUYER_BLOCK = terms`^(?:THE )?${BUYER}(?= :|$)`;
 
 export const BANK_DETAILS = terms`${BANK}, ${IBAN_LABEL}, ${SWIFT_LABEL}, ${BENEFICIARY_LABEL}`;

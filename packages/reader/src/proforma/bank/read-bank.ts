@@ -33,6 +33,13 @@ interface Candidate extends Reading<string> {
   context: BankContext;
 }
 
+interface Choice {
+  layout: Layout;
+  currency: Currency | undefined;
+  /** If so, the codes under the buyer's name are the buyer's. */
+  hasSellerAccount: boolean;
+}
+
 const BENEFICIARY_END = terms`
   (?:(?:BENEFICIARY(?: S)?|BANK|USD|EUR) )?(?:${ACCOUNT_LABEL}|${IBAN_LABEL}|${SWIFT_LABEL}|ADDRESS|ADD(?= :))
   (?:BENEFICIARY(?: S)? )?BANK(?: NAME)?(?= :)
@@ -46,10 +53,18 @@ const MAX_HOLDER_DISTANCE = 15;
 /** The account to pay in the invoice's currency: never the buyer's or an intermediary's. */
 export function readBank(layout: Layout, currency: Currency | undefined): BankReading {
   const prose = joinParagraphs(layout);
-  const iban = chooseCode(layout, findIbans(prose), currency);
-  const accountNumber = chooseCode(layout, findAccountNumbers(prose), currency, iban?.region);
+  const ibans = listCandidates(layout, findIbans(prose));
+  const accountNumbers = listCandidates(layout, findAccountNumbers(prose));
+  const hasSellerAccount = [...ibans, ...accountNumbers].some(
+    ({ context }) => context.party === "seller",
+  );
+  const choice = { layout, currency, hasSellerAccount };
+
+  const iban = chooseCode(choice, ibans);
+  const accountNumber = chooseCode(choice, accountNumbers, iban?.region);
   const accountRegion = (iban ?? accountNumber)?.region;
-  const swift = chooseCode(layout, findSwiftCodes(prose, iban), currency, accountRegion);
+  const swiftCodes = listCandidates(layout, findSwiftCodes(prose, iban));
+  const swift = chooseCode(choice, swiftCodes, accountRegion);
   return {
     beneficiary: readBeneficiary(prose, accountRegion),
     iban,
@@ -58,17 +73,22 @@ export function readBank(layout: Layout, currency: Currency | undefined): BankRe
   };
 }
 
+function listCandidates(layout: Layout, codes: Reading<string>[]): Candidate[] {
+  return codes
+    .slice(0, MAX_CANDIDATE_COUNT)
+    .map((code) => ({ ...code, context: readBankContext(layout, code.region) }));
+}
+
 /** A choice between codes that the document ranks equally is a guess, and so is doubtful. */
 function chooseCode(
-  layout: Layout,
-  codes: Reading<string>[],
-  currency: Currency | undefined,
+  { layout, currency, hasSellerAccount }: Choice,
+  codes: Candidate[],
   accountRegion?: PageRegion,
 ): Reading<string> | undefined {
-  const ownCodes = codes
-    .slice(0, MAX_CANDIDATE_COUNT)
-    .map((code) => ({ ...code, context: readBankContext(layout, code.region) }))
-    .filter(({ context }) => !context.isThirdParty);
+  const ownCodes = codes.filter(
+    ({ context: { party } }) =>
+      party !== "thirdParty" && !(party === "buyerBlock" && hasSellerAccount),
+  );
   const tiers = [
     ownCodes.filter(({ context }) => currency !== undefined && context.currency === currency),
     ownCodes.filter(({ context }) => context.currency === undefined),
@@ -76,9 +96,7 @@ function chooseCode(
   ];
   const finalists = tiers.find((tier) => tier.length > 0) ?? [];
   const code = findBest(finalists, ({ region, context }) =>
-    accountRegion
-      ? -measureDistance(region, accountRegion)
-      : Number(context.isThirdParty === false),
+    accountRegion ? -measureDistance(region, accountRegion) : Number(context.party === "seller"),
   );
   if (!code) return undefined;
 
@@ -86,7 +104,7 @@ function chooseCode(
   const isContested = [...finalists, ...neighbours].some(({ value }) => value !== code.value);
   // A third party is named, yet no code was found to be its own: this one may be.
   const mayBeThirdParty =
-    code.context.isThirdParty === undefined &&
+    code.context.party !== "seller" &&
     ownCodes.length === codes.length &&
     layout.rows.some((row) => THIRD_PARTY.test(row.folded));
   const accountCurrency = code.context.currency;

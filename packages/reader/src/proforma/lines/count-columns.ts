@@ -78,8 +78,13 @@ function findCountsByArithmetic(
     const packSizes = records.map((record) => getNumber(record, candidate.pack));
     return countNamedRoles(records, candidate) + computeRoundShare(packSizes) / 2;
   });
+  if (!best) return undefined;
   // The product holds in either order, so arithmetic does not tell the two columns apart.
-  return best && { ...best, isCountGuessed: countNamedRoles(records, best) === 0 };
+  const swapped = { pack: best.cartons, cartons: best.pack };
+  return {
+    ...best,
+    isCountGuessed: countNamedRoles(records, best) <= countNamedRoles(records, swapped),
+  };
 }
 
 function countNamedRoles(records: TableRecord[], { pack, cartons }: CountColumns): number {

@@ -16,7 +16,7 @@ export interface PriceAdjustment {
 }
 
 const PRICE_BASE_NAMES: Record<string, RegExp> = {
-  1000: terms`(?<![\d.,])1[.,\s]?000(?![\d.,]), THOUSAND, MILLE, ‰, /\s?[MK]`,
+  1000: terms`(?<![\d.,])1[.,\s]?000(?![\d.,]), THOUSAND, MILLE, ‰, /\s?[MK](?:PCS)?`,
   100: terms`(?<![\d.,])100(?![\d.,]), HUNDRED, /\s?C`,
   12: DOZEN_UNITS,
 };
