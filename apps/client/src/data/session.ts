@@ -6,6 +6,12 @@ import { subscribeToOtherTabs } from "../platform/browser-tabs";
 import { isSignedOut, SESSION_TRANSPORT, storeSessionToken } from "../platform/connection";
 import { api, serverStatus } from "./api";
 import { useRefreshAfterWrites } from "./query-cache";
+import {
+  isRevocationPending,
+  revokeSession,
+  sendPendingRevocation,
+  startRevocationRetries,
+} from "./session-revocation";
 import { restoreSession, SESSION_TOPIC, storeSession } from "./stored-session";
 import { useObservable } from "./use-observable";
 import type { Query } from "./use-query";
@@ -18,7 +24,7 @@ const START_TIMEOUT_MS = 5000;
 let signOutCount = 0;
 
 async function fetchSession(): Promise<Session | null> {
-  if (isSignedOut()) return null;
+  if (isSignedOut() || (await isRevocationPending())) return null;
   try {
     return await api.getSession({});
   } catch (error) {
@@ -66,24 +72,22 @@ export function useSession(): Query<Session | null> {
   useEffect(() => {
     if (isRevoked) void refreshSession();
   }, [isRevoked]);
+
+  const hasNoSession = data === null;
+  useEffect(() => (hasNoSession ? startRevocationRetries() : undefined), [hasNoSession]);
   return { data, error };
 }
 
 export async function signIn(credentials: { email: string; code: string }): Promise<void> {
+  // The new cookie replaces the previous one, whose session could then no longer be revoked.
+  await sendPendingRevocation();
   const { token } = await api.signIn({ ...credentials, transport: SESSION_TRANSPORT });
   await storeSessionToken(token);
   await refreshSession();
 }
 
-/** A phone can destroy its token. Only the server can clear a browser's cookie. */
-export const CAN_SIGN_OUT_OFFLINE = SESSION_TRANSPORT === "token";
-
 export async function signOut(): Promise<void> {
-  try {
-    await api.signOut({});
-  } catch (error) {
-    if ((error as AppError).code !== "unreachable" || !CAN_SIGN_OUT_OFFLINE) throw error;
-  }
+  await revokeSession();
   signOutCount++;
   await storeSessionToken(null);
   await storeSession(null);

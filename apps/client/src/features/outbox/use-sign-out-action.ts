@@ -1,6 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { useIsOffline } from "../../data/offline-status";
-import { CAN_SIGN_OUT_OFFLINE, signOut } from "../../data/session";
+import { signOut } from "../../data/session";
 import { outboxEntries } from "../../data/writes";
 import type { Action } from "../../ui/action";
 import { useConfirm } from "../../ui/confirm";
@@ -21,11 +20,5 @@ export function useSignOutAction(): Action {
     if (count === 0 || (await askConfirmation(question))) await signOut();
   }
 
-  return {
-    label: t("auth.signOut"),
-    icon: LogOutIcon,
-    onPress: confirmSignOut,
-    disabledReason:
-      useIsOffline() && !CAN_SIGN_OUT_OFFLINE ? t("outbox.needsConnection") : undefined,
-  };
+  return { label: t("auth.signOut"), icon: LogOutIcon, onPress: confirmSignOut };
 }
