@@ -16,17 +16,22 @@ export async function createTeam(api: ApiClient, url: string, inbox: Inbox): Pro
     ]);
   }
 
-  async function addMember(email: string, rights: Right[]): Promise<ApiClient> {
+  async function addMember(name: string, email: string, rights: Right[]): Promise<ApiClient> {
     await inviteMember(email, rights);
     const memberApi = await connectSignedIn(url, inbox, email);
     await memberApi.acceptInvitation({ companyId, language: "fr" });
+    await memberApi.setMemberName({ name });
     return memberApi;
   }
 
   await inviteMember("hugo@example.com", ["sell", "stock"]);
   return {
-    seller: await addMember("camille@example.com", ["sell"]),
-    storekeeper: await addMember("karim@example.com", ["stock"]),
-    accountant: await addMember("mei@example.com", ["purchasePrices", "costs", "cash"]),
+    seller: await addMember("Camille Roux", "camille@example.com", ["sell"]),
+    storekeeper: await addMember("Karim Benali", "karim@example.com", ["stock"]),
+    accountant: await addMember("Mei Lambert", "mei@example.com", [
+      "purchasePrices",
+      "costs",
+      "cash",
+    ]),
   };
 }

@@ -32,9 +32,11 @@ test.for([
 });
 
 test("an acknowledgement names who gave it and how", async ({ api }) => {
+  await api.setMemberName({ name: "Claire Morel" });
   const { acknowledgement } = await api.getImport({ id: await addAcknowledgedImport(api) });
   expect(acknowledgement).toEqual({
     ...CHANGED_BANK,
+    ownerName: "Claire Morel",
     ownerEmail: (await api.getSession({})).email,
     checkMethod: "known_phone",
     note: "Mrs Chen",

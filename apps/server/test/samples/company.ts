@@ -11,6 +11,7 @@ import { addLogo } from "../support/sales-builders";
 
 export const companySamples = {
   setLanguage: () => ({ language: "fr" }),
+  setMemberName: () => ({ name: "Camille Roux" }),
   getCompany: () => ({}),
   updateCompany: async (api) => ({ ...(await api.getCompany({})), name: "Renamed" }),
   updateLegalDetails: async (api) => ({

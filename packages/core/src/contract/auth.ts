@@ -3,7 +3,7 @@ import { PERMISSIONS } from "../permissions";
 import { Company } from "./company";
 import { ANY_MEMBER, defineEndpoints } from "./endpoint";
 import { toIssue } from "./field-errors";
-import { ById, Email, Id, LanguageCode, NoInput, NoOutput, optional } from "./fields";
+import { ById, Email, Id, LanguageCode, Name, NoInput, NoOutput, optional } from "./fields";
 
 export const SIGN_IN_CODE_LENGTH = 6;
 
@@ -14,6 +14,7 @@ const SignInCode = z
 
 export const Member = z.object({
   id: Id,
+  name: optional(z.string()),
   language: LanguageCode,
   permissions: z.array(z.enum(PERMISSIONS)),
   company: Company.pick({
@@ -117,6 +118,14 @@ export const authEndpoints = defineEndpoints({
     path: "/api/session/language",
     access: ANY_MEMBER,
     input: z.object({ language: LanguageCode }),
+    output: NoOutput,
+  },
+  setMemberName: {
+    summary: "Set or clear the name under which the member appears to the team.",
+    method: "PUT",
+    path: "/api/session/name",
+    access: ANY_MEMBER,
+    input: z.object({ name: optional(Name) }),
     output: NoOutput,
   },
 });

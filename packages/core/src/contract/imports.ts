@@ -106,6 +106,7 @@ const BankDetails = z.object({
 export const BankAcknowledgement = BankDetails.extend({
   accountNumber: z.string(),
   ownerEmail: z.string(),
+  ownerName: optional(z.string()),
   checkMethod: z.enum(CHECK_METHODS),
   note: z.string().nullable(),
   checkedOn: DateText,

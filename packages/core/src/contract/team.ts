@@ -16,7 +16,12 @@ export type AccessFields = z.output<typeof AccessFields>;
 
 export const InvitationFields = AccessFields.extend({ email: Email, language: LanguageCode });
 
-export const TeamMember = AccessFields.extend({ id: Id, version: Version, email: z.string() });
+export const TeamMember = AccessFields.extend({
+  id: Id,
+  version: Version,
+  email: z.string(),
+  name: z.string().nullable(),
+});
 export type TeamMember = z.output<typeof TeamMember>;
 
 export const JoinedMember = TeamMember.extend({ joinedAt: z.string() });

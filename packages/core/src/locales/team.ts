@@ -4,7 +4,7 @@ export const team = defineMessages({
   en: {
     title: "Team",
     members: "Members",
-    you: "{{email}} (you)",
+    you: "{{name}} (you)",
     joinedOn: "Joined on",
     readOnly: "Only an owner can invite people and change their rights.",
     settingsReadOnly: "Only an owner can change the company’s settings.",
@@ -94,7 +94,7 @@ export const team = defineMessages({
   fr: {
     title: "Équipe",
     members: "Membres",
-    you: "{{email}} (vous)",
+    you: "{{name}} (vous)",
     joinedOn: "Depuis le",
     readOnly: "Seul un propriétaire peut inviter quelqu’un et modifier ses droits.",
     settingsReadOnly: "Seul un propriétaire peut modifier les réglages de la société.",

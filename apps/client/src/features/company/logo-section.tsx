@@ -14,7 +14,7 @@ import { Row } from "../../ui/stack";
 import { StoredImage } from "../files/stored-image";
 
 /** On white in both themes, as it prints. */
-const PREVIEW_STYLE = { width: 190, height: 64, backgroundColor: "white" };
+const PREVIEW_STYLE = { width: 160, height: 56, backgroundColor: "white" };
 
 function measureLongerSide({ uri }: LocalFile): Promise<number> {
   return new Promise((resolve, reject) => {
@@ -49,15 +49,13 @@ export function LogoSection({ fileKey, upload, onChange }: LogoSectionProps): Re
     if (file) onChange(createUpload("logo", await toPrintableLogo(file)));
   }
 
+  const deleteAction = { label: t("common.delete"), onPress: () => onChange(null) };
   return (
-    <Section title={t("company.logo")} isPadded>
+    <Section title={t("company.logo")} action={fileKey !== null && deleteAction} isPadded>
       <Row gap="md" wrap>
         {upload && <Picture source={{ uri: upload.file.uri }} {...preview} />}
         {!upload && fileKey !== null && <StoredImage fileKey={fileKey} {...preview} />}
         <Button label={t("company.chooseLogo")} onPress={pickLogo} />
-        {fileKey !== null && (
-          <Button variant="quiet" label={t("common.delete")} onPress={() => onChange(null)} />
-        )}
       </Row>
     </Section>
   );

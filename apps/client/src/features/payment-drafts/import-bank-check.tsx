@@ -55,7 +55,7 @@ function AcknowledgedBanner({ order, acknowledgement }: AcknowledgedProps): Reac
   }
 
   const title = t("paymentDrafts.check.done", {
-    owner: acknowledgement.ownerEmail,
+    owner: acknowledgement.ownerName ?? acknowledgement.ownerEmail,
     date: formatter.formatDate(acknowledgement.checkedOn),
   });
   return (

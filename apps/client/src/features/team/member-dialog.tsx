@@ -6,9 +6,9 @@ import { writes } from "../../data/writes";
 import { FormDialog } from "../../ui/form/form-dialog";
 import { useRecordForm } from "../../ui/form/use-record-form";
 import { showWriteOutcome } from "../../ui/show-write-outcome";
-import { Text } from "../../ui/text";
 import { useNestedConfirm } from "../../ui/use-nested-confirm";
 import { AccessEditor } from "./access-editor";
+import { MemberIdentity } from "./member-identity";
 
 interface MemberDialogProps {
   /** A member, or a pending invitation. */
@@ -54,7 +54,7 @@ export function MemberDialog({ member, isRemovable, onClose }: MemberDialogProps
       secondaryAction={isRemovable && removeAction}
       onClose={onClose}
     >
-      <Text>{email}</Text>
+      <MemberIdentity member={member} />
       <AccessEditor control={form.control} roleName="role" rightsName="rights" />
       {confirmation.dialog}
     </FormDialog>

@@ -18,18 +18,19 @@ import { useFormatter } from "../../ui/use-formatter";
 import { InvitationRow } from "./invitation-row";
 import { InviteDialog } from "./invite-dialog";
 import { MemberDialog } from "./member-dialog";
+import { MemberIdentity } from "./member-identity";
 import { useLeaveAction } from "./use-membership-actions";
 
 function useMemberColumns(): Column<JoinedMember>[] {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const { id: ownId, company } = useMember();
+  const { company } = useMember();
   return [
     {
-      title: t("common.email"),
+      title: t("common.name"),
       flex: 2,
       slot: "title",
-      render: ({ id, email }) => (id === ownId ? t("team.you", { email }) : email),
+      render: (member) => <MemberIdentity member={member} />,
     },
     {
       title: t("team.role"),

@@ -2,7 +2,6 @@ import { JOB_ACTORS } from "@iom/core/contract/audit";
 import { LINK_KINDS } from "@iom/core/links";
 import type { RowKey } from "./audited-tables";
 import type { View } from "./declaration";
-import { getRowName } from "./log-reader";
 import type { Entry } from "./read-entries";
 
 /** The label that `resolveLink` gives its actor. */
@@ -24,7 +23,7 @@ export function describeActor(entry: Entry, view: View): string {
 
   const row = view.getRow(key.entity, key.entityId);
   const linkKind = LINK_KINDS.find((kind) => kind === row.kind);
-  if (!linkKind) return getRowName(key.entity, row, view) ?? entry.actor;
+  if (!linkKind) return row.name ?? row.email ?? entry.actor;
   return view.t(`audit.actors.${linkKind}`, {
     name: view.getRow("stores", row.store_id).name,
     number: view.getRow("rounds", row.round_id).number,

@@ -15,22 +15,29 @@ export async function getActivityOptions(
   const view = reader.getView();
   const { t } = view;
 
+  function compareLabels(a: { label: string }, b: { label: string }): number {
+    return a.label.localeCompare(b.label, input.language);
+  }
+
   // Removed members are listed too, since their entries stay.
   const members = await ctx.db
     .selectFrom("users")
-    .select(["id as value", "email as label"])
+    .select(["id", "name", "email"])
     .where("joinedAt", "is not", null)
-    .orderBy("label")
     .execute();
+  const memberOptions = members.map(({ id, name, email }) => ({
+    value: id,
+    label: name ? `${name} (${email})` : email,
+  }));
   const kinds = [...SHOWN_TABLES].map(([value, table]) => ({ value, label: t(table.title) }));
 
   return {
     actors: [
-      ...members,
+      ...memberOptions.sort(compareLabels),
       ...LINK_KINDS.map((value) => ({ value, label: t(`audit.linkActors.${value}`) })),
       ...JOB_ACTORS.map((value) => ({ value, label: t(`audit.actors.${value}`) })),
     ],
-    kinds: kinds.sort((a, b) => a.label.localeCompare(b.label, input.language)),
+    kinds: kinds.sort(compareLabels),
     recordName: key ? getRowName(key.entity, reader.rows.getRow(key), view) : null,
   };
 }

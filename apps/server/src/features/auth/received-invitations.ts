@@ -16,7 +16,7 @@ export async function listReceivedInvitations(
     .selectFrom("users")
     .innerJoin("companies", "companies.id", "users.companyId")
     .select(["users.id as userId", "role", "rights", "invitedAt", "invitedBy"])
-    .select(["companies.id", "name", "baseCurrency", "timeZone", "defaultVatPct"])
+    .select(["companies.id", "companies.name", "baseCurrency", "timeZone", "defaultVatPct"])
     .where("users.email", "=", email)
     .where(IS_PENDING_INVITATION)
     .orderBy("invitedAt", "desc")

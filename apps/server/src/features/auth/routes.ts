@@ -30,4 +30,8 @@ export const authRoutes: Routes<typeof authEndpoints> = {
       .where("id", "=", ctx.actor.userId)
       .execute();
   },
+
+  async setMemberName(ctx, { name }) {
+    await ctx.db.updateTable("users").set({ name }).where("id", "=", ctx.actor.userId).execute();
+  },
 };

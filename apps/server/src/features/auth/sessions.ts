@@ -74,7 +74,8 @@ async function findSession(
 ): Promise<StoredSession | undefined> {
   const { rows } = await sql<StoredSession>`
     select id, email, last_active_at, (
-      select json_build_object('id', users.id, 'role', role, 'rights', rights, 'language', language, 'company', (
+      select json_build_object('id', users.id, 'name', users.name, 'role', role, 'rights', rights,
+        'language', language, 'company', (
         select json_build_object('id', id, 'name', name, 'baseCurrency', base_currency,
           'timeZone', time_zone, 'defaultVatPct', default_vat_pct::text)
         from companies where id = users.company_id

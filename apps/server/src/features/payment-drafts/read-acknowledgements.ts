@@ -19,6 +19,7 @@ export async function findAcknowledgements(
     .selectAll("acknowledgement")
     .select((eb) => [
       "users.email as ownerEmail",
+      "users.name as ownerName",
       eb
         .exists(
           eb

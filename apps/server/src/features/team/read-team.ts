@@ -7,7 +7,7 @@ import { getInvitationExpiry, IS_ACTIVE_MEMBER, IS_PENDING_INVITATION } from "./
 export async function getTeam(ctx: Context): Promise<OutputOf<"getTeam">> {
   const users = ctx.db
     .selectFrom("users")
-    .select(["id", "version", "email", "role", "rights", "joinedAt", "invitedAt"])
+    .select(["id", "version", "email", "name", "role", "rights", "joinedAt", "invitedAt"])
     .$narrowType<{ rights: Right[] }>()
     .orderBy("role")
     .orderBy("createdAt");

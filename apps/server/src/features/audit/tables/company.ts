@@ -108,9 +108,11 @@ export const companyTables: Tables = {
     title: "audit.titles.member",
     rights: ["owner"],
     noun: "member",
+    // The email, so that the log tells who took which name.
     getName: (row) => row.email,
     getVerb: getMemberVerb,
     columns: {
+      name: text("common.name"),
       email: text("common.email"),
       role: choice("audit.fields.role", "team.roles"),
       rights: { label: "team.rightsTitle", format: formatRights },

@@ -13,6 +13,7 @@ export const companyColumns = {
     },
     { field: "joinedAt", type: "dateTime" },
     { field: "expiresAt", type: "dateTime" },
+    { field: "name" },
   ],
   listRates: [
     { field: "currency" },

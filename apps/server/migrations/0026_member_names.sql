@@ -1,0 +1,2 @@
+-- Null until the member gives one. Their email stands in for it.
+alter table users add column name text;

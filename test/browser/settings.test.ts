@@ -1,0 +1,31 @@
+import { expect } from "@playwright/test";
+import { addLogo } from "../../apps/server/test/support/sales-builders";
+import { test, VIEWPORTS } from "./support/browser-test";
+import { clickButton, getField, getGroup, getRow } from "./support/page-actions";
+
+test("a name given in Settings shows in the team", async ({ page, company }) => {
+  await page.goto("/settings");
+  await page.getByRole("button", { name: "Add your name" }).click();
+  const dialog = page.getByRole("dialog", { name: "Your name" });
+  await getField(dialog, "Name").fill("Claire Morel");
+  await clickButton(dialog, "Save");
+  await expect(getGroup(page, "Your account")).toContainText("Claire Morel");
+
+  await page.getByRole("link", { name: "Team" }).click();
+
+  await expect(getRow(page, company.email)).toContainText("Claire Morel (you)");
+});
+
+test("on a phone, no button of the logo wraps below its preview", async ({ page, api }) => {
+  await api.updateLegalDetails({ ...(await api.getCompany({})), logoFileKey: await addLogo(api) });
+  await page.setViewportSize(VIEWPORTS.phone);
+  await page.goto("/settings/invoices");
+
+  const section = getGroup(page, "Logo");
+  const preview = await section.getByRole("img", { name: "Logo" }).boundingBox();
+  const buttons = section.getByRole("button");
+  await expect(buttons).toHaveCount(2);
+  for (const button of await buttons.all()) {
+    expect((await button.boundingBox()).y).toBeLessThan(preview.y + preview.height);
+  }
+});
