@@ -10,6 +10,8 @@ import { Touchable } from "./touchable";
 interface ButtonProps extends Action {
   variant?: "primary" | "secondary" | "quiet";
   isLarge?: boolean;
+  /** For a row of buttons that shows their `disabledReason` once. */
+  isReasonHidden?: boolean;
 }
 
 export function Button(props: ButtonProps): ReactNode {
@@ -47,7 +49,17 @@ export function Button(props: ButtonProps): ReactNode {
       {isBusy && <ActivityIndicator aria-hidden color={colors[color]} style={styles.spinner} />}
     </Touchable>
   );
-  if (disabledReason === undefined) return button;
+  if (disabledReason === undefined || props.isReasonHidden) return button;
+  if (variant === "quiet") {
+    return (
+      <Stack align="flex-end">
+        {button}
+        <Caption align="right" style={styles.quietReason}>
+          {disabledReason}
+        </Caption>
+      </Stack>
+    );
+  }
   return (
     <Stack gap="xs">
       {button}
@@ -83,6 +95,7 @@ const useStyles = createStyles(({ colors, controlHeight, isWide }) => ({
   primary: { minHeight: isWide ? controlHeight : 48, paddingHorizontal: SPACE.lg },
   secondary: { paddingHorizontal: SPACE.md, borderWidth: 1, borderColor: colors.borderStrong },
   quiet: { paddingHorizontal: SPACE.sm },
+  quietReason: { paddingHorizontal: SPACE.sm, paddingBottom: SPACE.xs },
   large: { minHeight: LARGE_TOUCH_TARGET },
   square: { width: controlHeight },
   disabled: { opacity: 0.4 },

@@ -1,3 +1,4 @@
+import { listUnique } from "@iom/core/collections";
 import { useIsFocused, useNavigation } from "@react-navigation/native";
 import { startTransition, useEffect, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -10,7 +11,7 @@ import { Button, IconButton } from "./button";
 import { ArrowLeftIcon } from "./icons";
 import { ScrollArea } from "./scroll-area";
 import { Row, Stack } from "./stack";
-import { Text, TextOrNode } from "./text";
+import { Caption, Text, TextOrNode } from "./text";
 import { createStyles, SPACE, useTheme } from "./theme";
 import { UnsentRouteMark } from "./unsent-route-mark";
 import { useBackButton } from "./use-back-button";
@@ -65,12 +66,30 @@ function BackButton({ onPress }: { onPress: () => void }): ReactNode {
   );
 }
 
+function WideActions({ primaryAction, buttons, menu }: ActionLayout): ReactNode {
+  const reasons = [...buttons, primaryAction].flatMap((action) => action?.disabledReason ?? []);
+  return (
+    <Stack gap="xs" align="flex-end">
+      <Row gap="sm">
+        <ActionMenu actions={menu} />
+        {buttons.map((action) => (
+          <Button key={action.label} {...action} isReasonHidden />
+        ))}
+        {primaryAction && <Button variant="primary" {...primaryAction} isReasonHidden />}
+      </Row>
+      {listUnique(reasons).map((reason) => (
+        <Caption key={reason}>{reason}</Caption>
+      ))}
+    </Stack>
+  );
+}
+
 function ScreenHeader(props: ScreenProps): ReactNode {
   const { title, subtitle } = props;
   const styles = useStyles();
   const { isWide } = useTheme();
   const { isRoot, goBack } = useScreenPosition();
-  const { primaryAction, buttons, menu } = layOutActions(props, isWide);
+  const layout = layOutActions(props, isWide);
 
   return (
     <Row gap="sm" style={styles.header}>
@@ -84,11 +103,7 @@ function ScreenHeader(props: ScreenProps): ReactNode {
         </TextOrNode>
         <UnsentRouteMark />
       </Stack>
-      <ActionMenu actions={menu} />
-      {buttons.map((action) => (
-        <Button key={action.label} {...action} />
-      ))}
-      {isWide && primaryAction && <Button variant="primary" {...primaryAction} />}
+      {isWide ? <WideActions {...layout} /> : <ActionMenu actions={layout.menu} />}
     </Row>
   );
 }

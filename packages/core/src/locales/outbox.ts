@@ -16,7 +16,7 @@ export const outbox = defineMessages({
     conflict: "A colleague changed it too",
     unsent: "Not sent",
     unsentImport: "Its stages, payments, costs and bank check appear once it is sent.",
-    readOnly: "Offline for over 24 hours: read-only",
+    readOnly: "Offline, read-only",
     change: "Change",
     field: "{{label}}: {{text}}",
     previous: "Was: {{text}}",
@@ -71,7 +71,7 @@ export const outbox = defineMessages({
     unsent: "Non envoyé",
     unsentImport:
       "Ses étapes, ses règlements, ses coûts et le contrôle bancaire s’affichent après l’envoi.",
-    readOnly: "Hors ligne depuis plus de 24 h : lecture seule",
+    readOnly: "Hors ligne, lecture seule",
     change: "Modification",
     field: "{{label}} : {{text}}",
     previous: "Avant : {{text}}",

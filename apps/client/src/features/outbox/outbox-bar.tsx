@@ -6,7 +6,7 @@ import { useObservable } from "../../data/use-observable";
 import { outboxEntries } from "../../data/writes";
 import { Link } from "../../navigation/link";
 import { Icon } from "../../ui/icon";
-import { CloudOffIcon } from "../../ui/icons";
+import { ChevronRightIcon, CloudOffIcon, TriangleAlertIcon } from "../../ui/icons";
 import { Text } from "../../ui/text";
 import { createStyles, SPACE } from "../../ui/theme";
 
@@ -29,10 +29,11 @@ export function OutboxBar(): ReactNode {
 
   return (
     <Link to={{ screen: "Outbox" }} style={styles.bar}>
-      <Icon shape={CloudOffIcon} color="warning" />
+      <Icon shape={parkedCount > 0 ? TriangleAlertIcon : CloudOffIcon} color="warning" />
       <Text variant="strong" color="warning">
         {notes.join(" · ")}
       </Text>
+      <Icon shape={ChevronRightIcon} color="warning" />
     </Link>
   );
 }

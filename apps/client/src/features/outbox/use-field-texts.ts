@@ -86,6 +86,7 @@ export function useFieldTexts(entry: OutboxEntry): FieldTexts {
   function listFields(fields: Fields): FieldText[] {
     return Object.entries(fields)
       .filter(([name]) => name in FIELD_LABEL_KEYS)
+      .filter(([name, value]) => name !== "isCorrection" || value === true)
       .filter(([name]) => name !== "supplierId" || !fields.newSupplier)
       .map(([name, value]) => ({ name, label: getLabel(name), text: formatValue(name, value) }))
       .filter(({ text }) => text !== "");
