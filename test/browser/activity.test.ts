@@ -97,3 +97,13 @@ test("a price list's history opens over its prices", async ({ page, api }) => {
   await clickButton(page, "History");
   await expect(page.getByRole("dialog")).toContainText("Markup 40% → 55%");
 });
+
+test("on a phone, the filters and the export take one row", async ({ page, api }) => {
+  await addProduct(api);
+  await page.setViewportSize(VIEWPORTS.phone);
+  await page.goto("/activity");
+
+  const first = await page.getByRole("button", { name: "Person" }).boundingBox();
+  const last = await page.getByRole("button", { name: "Export" }).boundingBox();
+  expect(last.y).toBeLessThan(first.y + first.height);
+});

@@ -44,3 +44,13 @@ test("the chosen language survives a reload", async ({ page, api }) => {
 
   await expect(page.getByRole("heading", { name: "Réglages" })).toBeVisible();
 });
+
+test("a mistyped address gets one error, at its field", async ({ page }) => {
+  await page.goto("/");
+  await page.getByRole("textbox", { name: "Email" }).fill("claire");
+
+  await clickButton(page, "Send the code");
+
+  await expect(page.getByText("Enter an address like")).toBeVisible();
+  await expect(page.getByText("Some fields need correcting.")).toBeHidden();
+});

@@ -5,7 +5,7 @@ import { clickButton, getField, getGroup, getRow } from "./support/page-actions"
 
 test("a name given in Settings shows in the team", async ({ page, company }) => {
   await page.goto("/settings");
-  await page.getByRole("button", { name: "Add your name" }).click();
+  await clickButton(page, "Edit your name");
   const dialog = page.getByRole("dialog", { name: "Your name" });
   await getField(dialog, "Name").fill("Claire Morel");
   await clickButton(dialog, "Save");
@@ -28,4 +28,23 @@ test("on a phone, no button of the logo wraps below its preview", async ({ page,
   for (const button of await buttons.all()) {
     expect((await button.boundingBox()).y).toBeLessThan(preview.y + preview.height);
   }
+});
+
+test("Enter in a field saves the settings", async ({ page, api }) => {
+  await page.goto("/settings");
+  await getField(page, "Company name").fill("Maison Morel");
+
+  await page.keyboard.press("Enter");
+
+  await expect.poll(() => api.getCompany({})).toMatchObject({ name: "Maison Morel" });
+});
+
+test("the list of time zones starts with the company's", async ({ page, api }) => {
+  const { timeZone } = await api.getCompany({});
+  await page.goto("/settings");
+
+  await clickButton(page, `Time zone, ${timeZone}`);
+
+  const zones = page.getByRole("dialog").getByRole("button", { name: "/" });
+  await expect(zones.first()).toHaveText(timeZone);
 });

@@ -3,7 +3,7 @@ import { defineMessages } from "./define-messages";
 export const company = defineMessages({
   en: {
     setupTitle: "Set up your company",
-    setupHint: "You can change all of this later in the settings.",
+    setupHint: "A few details, and you can start your first import.",
     create: "Create the company",
     name: "Company name",
     baseCurrency: "Base currency",
@@ -15,7 +15,8 @@ export const company = defineMessages({
     settings: "Settings",
     account: "Your account",
     yourName: "Your name",
-    addYourName: "Add your name",
+    editName: "Edit your name",
+    noName: "Not given",
     yourNameHint: "Your team sees it in place of your email address.",
     legalDetails: "Invoice details",
     legalDetailsHint: "Logo, legal identity, bank account and mandatory mentions",
@@ -55,7 +56,7 @@ export const company = defineMessages({
   },
   fr: {
     setupTitle: "Créez votre société",
-    setupHint: "Vous pourrez modifier ces informations dans les réglages.",
+    setupHint: "Quelques informations, et vous pourrez saisir votre premier import.",
     create: "Créer la société",
     name: "Nom de la société",
     baseCurrency: "Devise de base",
@@ -68,7 +69,8 @@ export const company = defineMessages({
     settings: "Réglages",
     account: "Votre compte",
     yourName: "Votre nom",
-    addYourName: "Ajouter votre nom",
+    editName: "Modifier votre nom",
+    noName: "Non renseigné",
     yourNameHint: "Votre équipe le voit à la place de votre adresse e-mail.",
     legalDetails: "Mentions des factures",
     legalDetailsHint: "Logo, identité légale, compte bancaire et mentions obligatoires",

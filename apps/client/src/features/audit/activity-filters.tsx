@@ -1,12 +1,13 @@
 import { AUDIT_ACTIONS, RecordKind } from "@iom/core/contract/audit";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { ScrollView } from "react-native";
 import { useQuery } from "../../data/use-query";
 import type { ActivityParams } from "../../navigation/routes";
 import { FilterButton } from "../../ui/list/filter-button";
 import { Row } from "../../ui/stack";
 import type { Option } from "../../ui/tabs";
-import { createStyles, SPACE } from "../../ui/theme";
+import { createStyles, SPACE, useTheme } from "../../ui/theme";
 import { useFormatter } from "../../ui/use-formatter";
 import { PeriodFilter } from "./period-filter";
 import { RecordFilter } from "./record-filter";
@@ -40,6 +41,7 @@ export function ActivityFilters({ params, onChange, children }: ActivityFiltersP
   const { kind, recordId, from, to } = params;
   const { t } = useTranslation();
   const styles = useStyles();
+  const { isWide } = useTheme();
   const { language } = useFormatter();
   const { data: options } = useQuery(
     "getActivityOptions",
@@ -49,34 +51,38 @@ export function ActivityFilters({ params, onChange, children }: ActivityFiltersP
   const recordKind = RecordKind.safeParse(kind).data;
 
   return (
-    <Row gap="sm" wrap style={styles.filters}>
-      <ChoiceFilter
-        label={t("audit.filters.actor")}
-        options={options?.actors}
-        value={params.actor}
-        onChange={(actor) => onChange({ actor })}
-      />
-      <ChoiceFilter
-        label={t("audit.filters.kind")}
-        options={options?.kinds}
-        value={kind}
-        onChange={(value) => onChange({ kind: value, recordId: undefined })}
-      />
-      {recordKind && (
-        <RecordFilter
-          kind={recordKind}
-          recordId={recordId}
-          recordName={options?.recordName ?? undefined}
-          onChange={(value) => onChange({ recordId: value })}
-        />
-      )}
-      <ChoiceFilter
-        label={t("audit.filters.action")}
-        options={AUDIT_ACTIONS.map((value) => ({ value, label: t(`audit.actions.${value}`) }))}
-        value={params.action}
-        onChange={(action) => onChange({ action })}
-      />
-      <PeriodFilter period={{ from, to }} onChange={onChange} />
+    <Row gap="sm" style={styles.filters}>
+      <ScrollView horizontal={!isWide} showsHorizontalScrollIndicator={false}>
+        <Row gap="sm" wrap={isWide}>
+          <ChoiceFilter
+            label={t("audit.filters.actor")}
+            options={options?.actors}
+            value={params.actor}
+            onChange={(actor) => onChange({ actor })}
+          />
+          <ChoiceFilter
+            label={t("audit.filters.kind")}
+            options={options?.kinds}
+            value={kind}
+            onChange={(value) => onChange({ kind: value, recordId: undefined })}
+          />
+          {recordKind && (
+            <RecordFilter
+              kind={recordKind}
+              recordId={recordId}
+              recordName={options?.recordName ?? undefined}
+              onChange={(value) => onChange({ recordId: value })}
+            />
+          )}
+          <ChoiceFilter
+            label={t("audit.filters.action")}
+            options={AUDIT_ACTIONS.map((value) => ({ value, label: t(`audit.actions.${value}`) }))}
+            value={params.action}
+            onChange={(action) => onChange({ action })}
+          />
+          <PeriodFilter period={{ from, to }} onChange={onChange} />
+        </Row>
+      </ScrollView>
       {children}
     </Row>
   );

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import type { FieldValues } from "react-hook-form";
+import { useFormState, type FieldValues } from "react-hook-form";
 import { Banner } from "../../ui/banner";
 import { Button } from "../../ui/button";
 import { EnterKeyContext } from "../../ui/form/field";
@@ -22,6 +22,9 @@ export function EntryForm<Values extends FieldValues>({
   submitLabel,
   children,
 }: EntryFormProps<Values>): ReactNode {
+  const { errors } = useFormState({ control: form.control });
+  // These forms are short enough for an error at its field to be seen.
+  const errorText = Object.keys(errors).length === 0 ? form.errorText : null;
   return (
     <Stack gap="lg">
       <Stack gap="xs">
@@ -29,7 +32,7 @@ export function EntryForm<Values extends FieldValues>({
         <Text color="textMuted">{hint}</Text>
       </Stack>
       <EnterKeyContext value={form.submit}>{children}</EnterKeyContext>
-      {form.errorText !== null && <Banner tone="danger" title={form.errorText} />}
+      {errorText !== null && <Banner tone="danger" title={errorText} />}
       <Button variant="primary" label={submitLabel} onPress={form.submit} />
     </Stack>
   );

@@ -5,13 +5,15 @@ import { chooseLanguage } from "../../data/language";
 import { useMember } from "../../data/member";
 import { writes } from "../../data/writes";
 import { runAction } from "../../ui/action";
+import { IconButton } from "../../ui/button";
 import { Fact } from "../../ui/fact";
 import { LANGUAGE_OPTIONS } from "../../ui/form/standard-fields";
-import { LedgerRow } from "../../ui/ledger-row";
+import { PencilIcon } from "../../ui/icons";
 import { Section } from "../../ui/section";
 import { Row } from "../../ui/stack";
 import { Tabs } from "../../ui/tabs";
 import { Text } from "../../ui/text";
+import { createStyles } from "../../ui/theme";
 import { useFormatter } from "../../ui/use-formatter";
 import { useSignOutAction } from "../outbox/use-sign-out-action";
 import { MemberNameDialog } from "./member-name-dialog";
@@ -23,6 +25,7 @@ async function changeLanguage(language: Language): Promise<void> {
 
 export function AccountSection(): ReactNode {
   const { t } = useTranslation();
+  const styles = useStyles();
   const { email, name } = useMember();
   const { language } = useFormatter();
   const signOutAction = useSignOutAction();
@@ -30,9 +33,19 @@ export function AccountSection(): ReactNode {
   return (
     <Section title={t("company.account")} action={signOutAction}>
       <Fact label={t("common.email")}>{email}</Fact>
-      <LedgerRow label={t("company.yourName")} onPress={() => setIsEditingName(true)}>
-        {name ?? <Text color="textMuted">{t("company.addYourName")}</Text>}
-      </LedgerRow>
+      <Row gap="lg" justify="space-between" style={styles.nameRow}>
+        <Text color="textMuted">{t("common.name")}</Text>
+        <Row grow justify="flex-end" gap="xs">
+          <Text color={name ? "text" : "textMuted"} align="right">
+            {name ?? t("company.noName")}
+          </Text>
+          <IconButton
+            label={t("company.editName")}
+            icon={PencilIcon}
+            onPress={() => setIsEditingName(true)}
+          />
+        </Row>
+      </Row>
       <Row justify="space-between">
         <Text color="textMuted">{t("common.language")}</Text>
         <Tabs
@@ -45,3 +58,7 @@ export function AccountSection(): ReactNode {
     </Section>
   );
 }
+
+const useStyles = createStyles(({ colors }) => ({
+  nameRow: { borderBottomWidth: 1, borderColor: colors.border },
+}));

@@ -4,7 +4,8 @@ import { useTranslation } from "react-i18next";
 import { useCanCall, useDisabledReason } from "../../data/member";
 import { useQuery } from "../../data/use-query";
 import { writes } from "../../data/writes";
-import { FieldRow } from "../../ui/form/field";
+import { Columns } from "../../ui/columns";
+import { EnterKeyContext, FieldRow } from "../../ui/form/field";
 import { FormScreen } from "../../ui/form/form-screen";
 import { NumberField } from "../../ui/form/number-field";
 import { CurrencyField } from "../../ui/form/standard-fields";
@@ -35,47 +36,61 @@ function SettingsForm({ company }: { company: Company }): ReactNode {
   const { control } = form;
 
   return (
-    <FormScreen title={t("company.settings")} form={form} submitAction={{ disabledReason }}>
-      <Section title={t("navigation.company")} isPadded>
-        <TextField control={control} name="name" label={t("company.name")} />
-        <TextField control={control} name="depotAddress" label={t("company.depotAddress")} />
-        <NumberField
-          control={control}
-          name="unloadMinutes"
-          kind="integer"
-          suffix="min"
-          label={t("rounds.unloadMinutes")}
-          hint={t("rounds.unloadHint")}
-        />
-        <CurrencyField
-          control={control}
-          name="baseCurrency"
-          label={t("company.baseCurrency")}
-          hint={t(
-            company.isBaseCurrencyLocked
-              ? "errors.base_currency_locked"
-              : "company.baseCurrencyHint",
-          )}
-          isReadOnly={company.isBaseCurrencyLocked}
-        />
-        <FieldRow>
-          <TimeZoneField control={control} name="timeZone" />
-          <NumberField
-            control={control}
-            name="defaultVatPct"
-            kind="decimal"
-            suffix="%"
-            label={t("company.defaultVat")}
-          />
-        </FieldRow>
-      </Section>
-      <LegalDetailsSection company={company} />
-      <OnboardingSection />
-      <CompanyArchiveSection />
-      <DailyChecksSection />
-      <HistorySection kind="companies" recordId={company.id} />
-      <AccountSection />
-      <DevicesSection />
+    <FormScreen
+      title={t("company.settings")}
+      form={form}
+      submitAction={{ disabledReason }}
+      isFullWidth
+    >
+      <Columns
+        aside={
+          <>
+            <AccountSection />
+            <DevicesSection />
+          </>
+        }
+      >
+        <Section title={t("navigation.company")} isPadded>
+          <EnterKeyContext value={form.submit}>
+            <TextField control={control} name="name" label={t("company.name")} />
+            <TextField control={control} name="depotAddress" label={t("company.depotAddress")} />
+            <NumberField
+              control={control}
+              name="unloadMinutes"
+              kind="integer"
+              suffix="min"
+              label={t("rounds.unloadMinutes")}
+              hint={t("rounds.unloadHint")}
+            />
+            <CurrencyField
+              control={control}
+              name="baseCurrency"
+              label={t("company.baseCurrency")}
+              hint={t(
+                company.isBaseCurrencyLocked
+                  ? "errors.base_currency_locked"
+                  : "company.baseCurrencyHint",
+              )}
+              isReadOnly={company.isBaseCurrencyLocked}
+            />
+            <FieldRow>
+              <TimeZoneField control={control} name="timeZone" />
+              <NumberField
+                control={control}
+                name="defaultVatPct"
+                kind="decimal"
+                suffix="%"
+                label={t("company.defaultVat")}
+              />
+            </FieldRow>
+          </EnterKeyContext>
+        </Section>
+        <LegalDetailsSection company={company} />
+        <OnboardingSection />
+        <CompanyArchiveSection />
+        <DailyChecksSection />
+        <HistorySection kind="companies" recordId={company.id} />
+      </Columns>
     </FormScreen>
   );
 }
