@@ -9,7 +9,7 @@ const BILL = terms`
 const PORT = terms`(?:SEA )?PORT(?: \(?AIRPORT\)?)?`;
 
 export const HOUSE_NUMBER_LABEL = terms`
-  (?:${NUMBER} )?(?:(?:HOUSE|H) ${BILL}|${BILL} (?:HOUSE|HIJO|FILHOTE))(?: ${NUMBER})?
+  (?:${NUMBER} )?(?:(?:HOUSE|H) ${BILL}|HOUSE BILL|${BILL} (?:HOUSE|HIJO|FILHOTE))(?: ${NUMBER})?
 `;
 export const MASTER_NUMBER_LABEL = terms`
   (?:${NUMBER} )?(?:(?:MASTER|OCEAN|CARRIER S?|M|O) ${BILL}|${BILL} MASTER)(?: ${NUMBER})?

@@ -48,9 +48,14 @@ describe("layouts", () => {
   });
 });
 
-test("the house number wins over the master number", () => {
-  expect(parseText("Master B/L No.: CRMD873880    HB/L No.: SZOW260819").number).toBe("SZOW260819");
-});
+test.each(["HB/L No.", "House Bill"])(
+  "the number after %s wins over the master number",
+  (label) => {
+    expect(parseText(`Master B/L No.: CRMD873880    ${label}: SZOW260819`).number).toBe(
+      "SZOW260819",
+    );
+  },
+);
 
 describe("vessel", () => {
   test.each([

@@ -98,6 +98,14 @@ describe("packing on a proforma", () => {
     expect(doubts).toContain("lines.0.unitsPerCarton");
   });
 
+  test("a packing of 12/144PCS is 144 a carton", () => {
+    const line = parseLine(`
+      Description   Packing     Qty      Price   Amount
+      Notebook A5   12/144PCS   14,400   0.34    4,896.00
+    `);
+    expect(line.unitsPerCarton).toBe(144);
+  });
+
   test("packing is read from a note under the description", () => {
     const line = parseLine(`
       Description                        Qty     Price   Amount

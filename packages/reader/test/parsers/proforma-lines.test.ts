@@ -269,3 +269,11 @@ test("a price per Mpcs is for a thousand, and is not doubted", () => {
   expect(lines[0].unitPrice).toBe("0.0042");
   expect(doubts).not.toContain("lines.0.unitPrice");
 });
+
+test("a Mexican tax classification is not the product's code", () => {
+  const { lines } = parseText(`
+    Cantidad   Clave SAT   Código   Descripción    Precio   Importe
+    600        50202206    MZ-750   Mezcal joven   14.50    8,700.00
+  `);
+  expect(lines[0].sku).toBe("MZ-750");
+});

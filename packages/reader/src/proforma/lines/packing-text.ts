@@ -35,6 +35,8 @@ const PACK_PHRASES = [
   // "CAR" and "C/T" mean cartons only between two counts: "48 CAR @ 36 PC".
   terms`(?:${CARTON}|(?<=\d )(?:CAR|C/T)) [X@] ${COUNT}(?! [X*] \d)(?: ${UNITS})?`,
   terms`${CARTON} [:=] ${COUNT} ${UNITS}`,
+  // An inner box of 12 in a carton of 144: "12/144PCS".
+  terms`^(?:\d{1,4}/){1,2}${COUNT} ${UNITS}$`,
 ];
 const CARTON_COUNT_PHRASE = terms`
   ${COUNT} (?:CARTONS?|CTNS?|KARTONS?|COLIS|COLLI|CAJAS|CAIXAS|KOLI|箱)
