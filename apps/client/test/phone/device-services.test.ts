@@ -1,8 +1,11 @@
 import * as Location from "expo-location";
 import { getItem } from "expo-secure-store";
+import { Platform } from "react-native";
+import BlobUtil from "react-native-blob-util";
 import { createOutboxPorts } from "../../src/data/outbox-ports";
 import { isSignedOut, storeServerOrigin } from "../../src/platform/connection";
 import { startCrashReports } from "../../src/platform/crash-reports";
+import { excludeDataFromBackup } from "../../src/platform/device-backup";
 import { readPosition } from "../../src/platform/location";
 
 jest.mock("@react-native-firebase/crashlytics", () => {
@@ -11,6 +14,13 @@ jest.mock("@react-native-firebase/crashlytics", () => {
 
 test("a build without a Firebase project does not load Crashlytics", async () => {
   await expect(startCrashReports()).resolves.toBeUndefined();
+});
+
+test("the documents directory is excluded from backups on iOS alone", async () => {
+  await excludeDataFromBackup();
+
+  const expectedCalls = Platform.OS === "ios" ? [["/app/Documents"]] : [];
+  expect(jest.mocked(BlobUtil.ios).excludeFromBackupKey.mock.calls).toEqual(expectedCalls);
 });
 
 test("an unreadable secure store counts as signed out", () => {

@@ -52,6 +52,11 @@ jest.mock("@react-native-community/datetimepicker", () => ({
   DateTimePickerAndroid: { open: jest.fn() },
 }));
 
+jest.mock("react-native-blob-util", () => ({
+  fs: { dirs: { DocumentDir: "/app/Documents" } },
+  ios: { excludeFromBackupKey: jest.fn(async () => {}) },
+}));
+
 jest.mock("react-native-pdf", () => () => null);
 
 jest.mock("react-native-webview", () => ({ WebView: () => null }));
