@@ -109,6 +109,8 @@ export const MatchFields = z.object({
     .max(LIMITS.matchPartCount),
   /** Lets a part exceed what is due on its invoice, which then owes the store the excess. */
   allowsOverpayment: AllowsOverpayment,
+  /** Lets a part pay an invoice again. Without it, one that was paid meanwhile is refused. */
+  allowsPaidInvoices: z.boolean().default(false),
 });
 
 export const LineMatchInput = MatchFields.extend({ id: Id, version: Version });

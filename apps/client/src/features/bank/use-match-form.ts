@@ -6,7 +6,7 @@ import {
 } from "@iom/core/contract/bank-lines";
 import { toMatchValues, type MatchDraft } from "@iom/core/contract/bank-suggestions";
 import { NonNegativeAmount, PositiveAmount } from "@iom/core/contract/fields";
-import { overpaysInvoice } from "@iom/core/rules/bank/match-targets";
+import { isPaidInvoice, overpaysInvoice } from "@iom/core/rules/bank/match-targets";
 import { proposeAddition } from "@iom/core/rules/bank/propose-addition";
 import { getUnmatchedPart, type Transfer } from "@iom/core/rules/bank/transfer";
 import { useState } from "react";
@@ -37,7 +37,8 @@ export function useMatchForm(line: BankLine): MatchForm {
       const allowsOverpayment = targets.some((target, index) =>
         overpaysInvoice(target, fields.parts[index]?.amount),
       );
-      return confirmMatches([{ ...fields, allowsOverpayment, id, version }]);
+      const allowsPaidInvoices = targets.some(isPaidInvoice);
+      return confirmMatches([{ ...fields, allowsOverpayment, allowsPaidInvoices, id, version }]);
     },
   });
 

@@ -1,5 +1,5 @@
 import type { BankLine, MatchSuggestion, MatchTarget } from "@iom/core/contract/bank-lines";
-import { isTypedPayment } from "@iom/core/rules/bank/match-targets";
+import { isPaidInvoice, isTypedPayment } from "@iom/core/rules/bank/match-targets";
 import { useTranslation } from "react-i18next";
 import { useFormatter } from "../../ui/use-formatter";
 
@@ -26,10 +26,13 @@ export function useMatchText(): MatchText {
     const amount = formatter.formatMoney(balance, currency);
     const isPaid = isTypedPayment(target) || kind === "transfer_fee";
     const isOwedBack = kind === "import" && !target.isDebit;
+    const dueText = isPaidInvoice(target)
+      ? t("matching.alreadyPaid")
+      : t(isOwedBack ? "matching.owedBack" : "matching.due", { amount });
     const details = [
       party,
       kind !== "import" && formatter.formatDate(date),
-      isPaid ? amount : t(isOwedBack ? "matching.owedBack" : "matching.due", { amount }),
+      isPaid ? amount : dueText,
       depositDue &&
         t("matching.depositDue", { amount: formatter.formatMoney(depositDue, currency) }),
     ];

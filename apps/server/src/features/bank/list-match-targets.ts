@@ -7,6 +7,7 @@ import { toComparisonKey } from "@iom/core/text";
 import type { Context } from "../../context";
 import { slicePage } from "../../db/paging";
 import { loadOpenTargets, type Target } from "./load-targets";
+import { searchPaidInvoices } from "./search-paid-invoices";
 import { selectLines, type LineRow } from "./select-lines";
 
 function hasWords(target: Target, words: readonly string[]): boolean {
@@ -44,5 +45,7 @@ export async function listMatchTargets(
     .sort((a, b) => a.rank - b.rank || a.distance.cmp(b.distance));
 
   const targets = results.map((result) => result.target);
-  return slicePage(targets, { offset, limit });
+  const offersPaidInvoices = words.length > 0 && !isDebit(line);
+  const paidInvoices = offersPaidInvoices ? await searchPaidInvoices(ctx, search) : [];
+  return slicePage([...targets, ...paidInvoices], { offset, limit });
 }

@@ -1,18 +1,17 @@
 import { randomUUID } from "node:crypto";
 import { getRequired, groupBy, indexById, listUnique } from "@iom/core/collections";
-import type { InputOf } from "@iom/core/contract/api";
 import { LIMITS } from "@iom/core/limits";
 import { sumDecimals } from "@iom/core/money/decimal";
 import type { Context } from "../../context";
 import { truncateText } from "../../truncate-text";
-import { recordPayments, reversePayments } from "../payments/record-payments";
+import { recordPayments, reversePayments, type PaymentInput } from "../payments/record-payments";
 import { insertMatches, type RecordedMatch, type StoredMatch } from "./match-rows";
 import type { PlannedMatch } from "./plan-matches";
 
 function buildPayment(
   storeId: string,
   matches: readonly [PlannedMatch, ...PlannedMatch[]],
-): InputOf<"recordPayment"> {
+): PaymentInput {
   const [{ line, paidOn }] = matches;
   const allocations = matches.map(({ target, figures }) => ({
     invoiceId: target.targetId,
@@ -28,6 +27,7 @@ function buildPayment(
     allocations,
     // `resolveParts` has checked each amount, under the invoices' locks.
     allowsOverpayment: true,
+    allowsPaidInvoices: true,
   };
 }
 

@@ -3,7 +3,7 @@ import type { InputOf } from "@iom/core/contract/api";
 import { AppError, createFieldError } from "@iom/core/errors";
 import { assertWholeMinorUnits } from "@iom/core/money/currency";
 import { toDecimal, type Decimal, type DecimalString } from "@iom/core/money/decimal";
-import { getTargetKey } from "@iom/core/rules/bank/match-targets";
+import { getTargetKey, isPaidInvoice } from "@iom/core/rules/bank/match-targets";
 import { getPartCurrency } from "@iom/core/rules/bank/transfer";
 import { linkTypedPayments } from "@iom/core/rules/bank/typed-payments";
 import type { Context } from "../../context";
@@ -35,6 +35,7 @@ class Balances {
   }
 
   assertAmountFits(input: LineInput, target: Target, amount: DecimalString, path: string): void {
+    if (input.allowsPaidInvoices && isPaidInvoice(target)) return;
     const remainder = this.getRemainder(target);
     if (remainder.lte(0) || (isCapped(input, target) && remainder.lt(amount))) {
       throw createFieldError(path, "exceeds_balance");

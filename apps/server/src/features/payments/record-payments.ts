@@ -14,7 +14,10 @@ import type { SalesDocs } from "../../db/schema.generated";
 import { assertNotMatched } from "../bank/matched-records";
 import { lockInvoices, settleInvoices } from "../sales/settle-invoices";
 
-type PaymentInput = InputOf<"recordPayment">;
+export interface PaymentInput extends InputOf<"recordPayment"> {
+  /** For a bank line, which proves that the store has paid an invoice a second time. */
+  allowsPaidInvoices?: boolean;
+}
 
 /** Takes each allocation off its invoice's balance, so that the next payment is checked against the rest. */
 function applyAllocations(
@@ -33,7 +36,9 @@ function applyAllocations(
 
     const path = `allocations.${index}.amount`;
     assertWholeMinorUnits(amount, ctx.company.baseCurrency, path);
-    const isAllowedExcess = payment.allowsOverpayment && isOverpayment(amount, invoice.balance);
+    const isAllowedExcess = toDecimal(invoice.balance).eq(0)
+      ? payment.allowsPaidInvoices && toDecimal(amount).gt(0)
+      : payment.allowsOverpayment && isOverpayment(amount, invoice.balance);
     if (!isAllowedExcess && !fitsBalance(amount, invoice.balance)) {
       throw createFieldError(path, "exceeds_balance");
     }

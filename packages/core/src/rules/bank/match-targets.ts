@@ -1,6 +1,6 @@
 import { countDaysBetween, type CalendarDate } from "../../dates";
 import type { Currency } from "../../money/currency";
-import type { DecimalString } from "../../money/decimal";
+import { toDecimal, type DecimalString } from "../../money/decimal";
 import { hasPermissions, type Permission } from "../../permissions";
 import { isOverpayment } from "../receivables";
 
@@ -65,9 +65,15 @@ export function isTypedPayment({ kind }: { kind: MatchKind }): boolean {
   return kind === "payment" || kind === "supplier_payment";
 }
 
+/** A line can only pay such an invoice a second time. */
+export function isPaidInvoice(target: Payable): boolean {
+  return target.kind === "invoice" && toDecimal(target.balance).eq(0);
+}
+
 export function overpaysInvoice(target: Payable, amount: DecimalString | null = null): boolean {
   const isOwedByStore = target.kind === "invoice" && !target.isDebit;
-  return isOwedByStore && amount !== null && isOverpayment(amount, target.balance);
+  if (!isOwedByStore || amount === null) return false;
+  return isPaidInvoice(target) || isOverpayment(amount, target.balance);
 }
 
 export function getTargetKey({ kind, targetId }: { kind: MatchKind; targetId: string }): string {

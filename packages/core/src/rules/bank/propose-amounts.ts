@@ -8,7 +8,7 @@ import {
 } from "../../money/decimal";
 import { isRateUnusual } from "../exchange-rates";
 import { spreadPayment } from "../receivables";
-import type { Payable } from "./match-targets";
+import { isPaidInvoice, type Payable } from "./match-targets";
 import {
   findForeignAmount,
   getPrincipal,
@@ -85,6 +85,11 @@ export function proposeAmounts(
   const [first] = targets;
   if (first.kind === "transfer_fee") {
     const amount = toMoneyString(toDecimal(transfer.amount).abs(), transfer.currency);
+    return { fit: "different", fee: ZERO, amounts: [amount] };
+  }
+
+  if (isPaidInvoice(first)) {
+    const amount = first.currency === transfer.currency ? transfer.amount : null;
     return { fit: "different", fee: ZERO, amounts: [amount] };
   }
 
