@@ -7,7 +7,7 @@ import { VAT_TREATMENTS } from "../rules/sales-totals";
 import { DateText, DecimalText, Id, Version } from "./fields";
 import { restricted } from "./restricted";
 
-/** Null where no goods were sold: on drafts, quotes and lines without stock. */
+/** Null on drafts, converted quotes and lines without stock. A quote's is at today's cost. */
 const Margin = restricted(
   LANDED_COST_RIGHTS,
   z

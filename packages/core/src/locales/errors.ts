@@ -49,8 +49,7 @@ export const errors = defineMessages({
     count_in_progress: "A stock count is already in progress.",
     price_list_in_use: "This list is the default, or a store or a catalogue link uses it.",
     link_invalid: "Link no longer valid",
-    stock_reserved:
-      "{{name}}: order {{orderNumber}} from {{storeName}} has {{reserved, number}} reserved, and only {{available, number}} are free.",
+    stock_reserved: "Not issued: this invoice needs units reserved for {{orderNumbers}}.",
     not_available:
       "Not enough of {{name}}: {{requested, number}} asked, {{available, number}} available.",
     order_not_available:
@@ -152,8 +151,7 @@ export const errors = defineMessages({
     price_list_in_use:
       "Ce tarif est celui par défaut, ou sert à un magasin ou à un lien de catalogue.",
     link_invalid: "Ce lien n’est plus valide",
-    stock_reserved:
-      "{{name}} : la commande {{orderNumber}} de {{storeName}} en réserve {{reserved, number}}, et il n’en reste que {{available, number}} de libres.",
+    stock_reserved: "Facture non émise : elle prend des unités réservées pour {{orderNumbers}}.",
     not_available: "{{name}} : {{requested, number}} demandés, {{available, number}} disponibles.",
     order_not_available:
       "{{name}} : la commande {{number}} en demande {{requested, number}}, et il en resterait {{available, number}}.",

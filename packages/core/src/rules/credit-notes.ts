@@ -1,3 +1,4 @@
+import { createFieldError } from "../errors";
 import { toMoneyString, type Currency } from "../money/currency";
 import {
   roundDecimal,
@@ -59,6 +60,22 @@ export function priceCreditLine(
   const net = computeLineNet(priced, currency);
   const takesRemainder = qty === line.remainingQty || net.gt(line.remainingNet);
   return { ...priced, net: toMoneyString(takesRemainder ? line.remainingNet : net, currency) };
+}
+
+/** Throws a field error under `path` when `request` credits more than is left of `line`. */
+export function assertCreditable(
+  line: CreditableLine,
+  request: CreditRequest,
+  path: string,
+  currency: Currency,
+): void {
+  if (request.qty === 0) return;
+  if (request.qty > line.remainingQty) {
+    throw createFieldError(`${path}.qty`, "exceeds_creditable_qty", { maximum: line.remainingQty });
+  }
+  if (toDecimal(priceCreditLine(line, request, currency).net).gt(line.remainingNet)) {
+    throw createFieldError(`${path}.unitReduction`, "exceeds_creditable_amount");
+  }
 }
 
 /** What is left of each of an invoice's rates after `creditedGroups`. */

@@ -1,6 +1,6 @@
 import { CreditNoteFields, type CreditLineInput } from "@iom/core/contract/sales";
 import type { Creditable } from "@iom/core/contract/sales-docs";
-import { computeCreditTotals } from "@iom/core/rules/credit-notes";
+import { assertCreditable, computeCreditTotals } from "@iom/core/rules/credit-notes";
 import { randomUUID } from "expo-crypto";
 import { useState, type ReactNode } from "react";
 import { useWatch } from "react-hook-form";
@@ -35,6 +35,7 @@ function CreditTotals({ form, invoice }: { form: CreditForm; invoice: Creditable
 
 function CreditNoteEditor({ invoice }: { invoice: Creditable }): ReactNode {
   const { t } = useTranslation();
+  const { baseCurrency } = useCompany();
   const askConfirmation = useConfirm();
   const leaveForm = useLeaveForm("CreditNote");
   const disabledReason = useDisabledReason("issueCreditNote");
@@ -50,6 +51,10 @@ function CreditNoteEditor({ invoice }: { invoice: Creditable }): ReactNode {
       })),
     },
     async onSubmit(fields) {
+      for (const [index, line] of invoice.lines.entries()) {
+        const request = fields.lines[index];
+        if (request) assertCreditable(line, request, `lines.${index}`, baseCurrency);
+      }
       const isConfirmed = await askConfirmation({
         title: t("creditNotes.issueTitle"),
         message: t("creditNotes.issueMessage"),

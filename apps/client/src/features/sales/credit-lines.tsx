@@ -3,12 +3,13 @@ import type { Creditable } from "@iom/core/contract/sales-docs";
 import { getMinorUnitDigits, type Currency } from "@iom/core/money/currency";
 import { CREDIT_REASONS, getCreditedPrice, priceCreditLine } from "@iom/core/rules/credit-notes";
 import type { TaxedLine } from "@iom/core/rules/sales-totals";
-import { useMemo, type ReactNode } from "react";
+import { use, useMemo, type ReactNode } from "react";
 import { useController, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { useCompany } from "../../data/member";
 import { Amount } from "../../ui/amount";
 import { ComputedCell } from "../../ui/form/computed-cell";
+import { IsInTableContext } from "../../ui/form/field";
 import { LineEditor, type LineColumn } from "../../ui/form/line-editor";
 import { NumberField } from "../../ui/form/number-field";
 import { SelectField } from "../../ui/form/select-field";
@@ -70,6 +71,7 @@ function ReasonCell({ control, line, index }: CellProps): ReactNode {
 function PriceCell({ control, line, index }: CellProps): ReactNode {
   const { t } = useTranslation();
   const { baseCurrency } = useCompany();
+  const isInTable = use(IsInTableContext);
   if (useWatch({ control, name: `lines.${index}.reason` }) !== "price_only") {
     return (
       <ComputedCell title={t("sales.unitPrice")} align="right">
@@ -84,6 +86,8 @@ function PriceCell({ control, line, index }: CellProps): ReactNode {
       kind="decimal"
       minScale={getMinorUnitDigits(baseCurrency)}
       label={t("creditNotes.unitReduction")}
+      // In a table, the column's title would call it the price.
+      hint={isInTable ? t("creditNotes.unitReduction") : undefined}
     />
   );
 }

@@ -27,12 +27,17 @@ export function MarginShare({ margin }: { margin: Margin | Hidden }): ReactNode 
 }
 
 /** The margin's share of the price, and the lines that it leaves out. */
-export function useMarginNote(margin: Margin | Hidden | null): string | undefined {
+export function useMarginNote(
+  margin: Margin | Hidden | null,
+  showsShare = true,
+): string | undefined {
   const { t } = useTranslation();
   const formatter = useFormatter();
   if (margin === null || isHidden(margin) || margin.pct === null) return undefined;
 
-  const share = t("sales.marginShare", { share: formatter.formatPercent(margin.pct) });
-  if (margin.missingCostCount === 0) return share;
-  return `${share} · ${t("sales.marginLeftOut", { count: margin.missingCostCount })}`;
+  const notes = [
+    showsShare && t("sales.marginShare", { share: formatter.formatPercent(margin.pct) }),
+    margin.missingCostCount > 0 && t("sales.marginLeftOut", { count: margin.missingCostCount }),
+  ];
+  return notes.filter(Boolean).join(" · ") || undefined;
 }

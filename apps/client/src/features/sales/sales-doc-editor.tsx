@@ -87,9 +87,9 @@ export function SalesDocEditor({ kind, draft, blankValues }: SalesDocEditorProps
 
   async function voidDraft(id: string): Promise<void> {
     const question = {
-      title: t("sales.void"),
+      title: t("sales.voidTitle"),
       message: t("sales.voidMessage"),
-      confirmLabel: t("common.delete"),
+      confirmLabel: t("sales.void"),
       isDestructive: true,
     };
     if (await askConfirmation(question)) await writes.voidSalesDoc({ id });

@@ -56,7 +56,7 @@ export function SalesDocLines({ doc }: { doc: SalesDoc }): ReactNode {
       slot: "detail",
       render: ({ onHand }) => onHand !== null && formatter.formatNumber(onHand),
     },
-    doc.kind !== "quote" && {
+    !doc.isConverted && {
       title: t("sales.margin"),
       width: 100,
       align: "right",

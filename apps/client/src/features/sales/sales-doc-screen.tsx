@@ -34,8 +34,14 @@ function SalesDocFigures({ doc }: { doc: SalesDoc }): ReactNode {
   const { t } = useTranslation();
   const net = useFormatter().formatMoney(doc.netTotal, useCompany().baseCurrency);
   const { margin, marginAtIssue } = doc;
-  const marginNote = useMarginNote(margin);
+  // A credit note's share of the price would be positive beside a negative amount.
+  const marginNote = useMarginNote(margin, doc.kind !== "credit");
   const isCredited = doc.relatedDocs.some((related) => related.kind === "credit");
+  const marginLabels = {
+    quote: t("sales.expectedMargin"),
+    invoice: t(isCredited ? "sales.marginBeforeCredits" : "sales.margin"),
+    credit: t("sales.marginEffect"),
+  };
   const isRevalued = omitHidden(margin)?.amount !== omitHidden(marginAtIssue)?.amount;
   const totalText = doc.isCarriedOver
     ? { label: t("spreadsheetImports.carriedAmount") }
@@ -46,11 +52,8 @@ function SalesDocFigures({ doc }: { doc: SalesDoc }): ReactNode {
         <Amount variant="figure" value={doc.total} />
       </KeyFigure>
       <BalanceFigure invoice={doc} />
-      {margin && doc.kind !== "quote" && (
-        <KeyFigure
-          label={t(isCredited ? "sales.marginBeforeCredits" : "sales.margin")}
-          note={marginNote}
-        >
+      {margin && (
+        <KeyFigure label={marginLabels[doc.kind]} note={marginNote}>
           <MarginAmount variant="figure" margin={margin} />
         </KeyFigure>
       )}

@@ -32,7 +32,7 @@ export function useQuoteActions(
 
   async function declineQuote(): Promise<void> {
     const isConfirmed = await askConfirmation({
-      title: t("sales.decline"),
+      title: t("sales.declineTitle"),
       message: t("sales.declineMessage"),
       confirmLabel: t("sales.decline"),
       isDestructive: true,

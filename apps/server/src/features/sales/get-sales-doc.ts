@@ -1,11 +1,13 @@
-import { listUnique } from "@iom/core/collections";
+import { getRequired, indexById, listUnique } from "@iom/core/collections";
 import { VatGroups, type SalesDoc } from "@iom/core/contract/sales-docs";
 import { toNullableDecimal, ZERO, type Decimal } from "@iom/core/money/decimal";
 import { computeMargin, type CostedSale, type Margin } from "@iom/core/rules/margin";
+import { computeAverageValue } from "@iom/core/rules/stock-valuation";
 import type { Selectable } from "kysely";
 import type { Context } from "../../context";
 import { anyOf } from "../../db/any-of";
 import type { SalesDocs, SalesLines } from "../../db/schema.generated";
+import { parseBalance } from "../stock/stock-balances";
 import { computeLineCosts } from "./line-costs";
 import { addSettlement, selectSalesDocs } from "./list-sales-docs";
 
@@ -36,6 +38,26 @@ async function loadLineCosts(
   return new Map(costedLines.map(({ id }) => [id, costs.get(id) ?? ZERO]));
 }
 
+/** What each line of a quote would cost if it were sold now, by line id. */
+async function estimateLineCosts(
+  ctx: Context,
+  lines: readonly Line[],
+): Promise<Map<string, Decimal>> {
+  const products = await ctx.db
+    .selectFrom("products")
+    .select(["id", "onHand", "stockValue", "unitCost"])
+    .where("id", "=", anyOf(listUnique(lines.map((line) => line.productId))))
+    .execute();
+  const productsById = indexById(products);
+  const entries = lines.flatMap(({ id, productId, qty }) => {
+    if (productId === null) return [];
+    const balance = parseBalance(getRequired(productsById, productId));
+    const cost = computeAverageValue(balance, qty, ctx.company.baseCurrency);
+    return cost ? [[id, cost] as const] : [];
+  });
+  return new Map(entries);
+}
+
 export async function getSalesDoc(ctx: Context, id: string): Promise<SalesDoc> {
   const doc = await selectSalesDocs(ctx)
     .select((eb) => eb.fn.coalesce("billingEmail", "email").as("storeEmail"))
@@ -59,11 +81,14 @@ export async function getSalesDoc(ctx: Context, id: string): Promise<SalesDoc> {
     const goods = sales
       .filter((line) => line.productId !== null)
       .map(({ net, cost }) => ({ net: doc.kind === "credit" ? ZERO.minus(net) : net, cost }));
-    const isSale = doc.kind !== "quote" && doc.issuedOn !== null && goods.length > 0;
-    return isSale ? computeMargin(goods, ctx.company.baseCurrency) : null;
+    const hasMargin = doc.issuedOn !== null && !doc.isConverted && goods.length > 0;
+    return hasMargin ? computeMargin(goods, ctx.company.baseCurrency) : null;
   }
 
-  const costs = await loadLineCosts(ctx, doc, lines);
+  const costs =
+    doc.kind === "quote"
+      ? await estimateLineCosts(ctx, lines)
+      : await loadLineCosts(ctx, doc, lines);
   const linesNow = lines.map((line) => ({ ...line, cost: costs.get(line.id) ?? null }));
   const linesAtIssue = lines.map((line) => ({ ...line, cost: line.costAtIssue }));
   return {

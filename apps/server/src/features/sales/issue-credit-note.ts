@@ -6,8 +6,11 @@ import type { CreditLineInput } from "@iom/core/contract/sales";
 import type { Creditable } from "@iom/core/contract/sales-docs";
 import { AppError, createFieldError } from "@iom/core/errors";
 import type { Currency } from "@iom/core/money/currency";
-import { toDecimal } from "@iom/core/money/decimal";
-import { computeCreditTotals, priceCreditLine } from "@iom/core/rules/credit-notes";
+import {
+  assertCreditable,
+  computeCreditTotals,
+  priceCreditLine,
+} from "@iom/core/rules/credit-notes";
 import type { Context } from "../../context";
 import { returnStock } from "../stock/return-stock";
 import { getCreditable } from "./get-creditable";
@@ -35,15 +38,9 @@ function priceCreditLines(
     }
     creditedIds.add(line.id);
 
-    if (request.qty > line.remainingQty) {
-      const maximum = line.remainingQty;
-      throw createFieldError(`lines.${index}.qty`, "exceeds_creditable_qty", { maximum });
-    }
-    const priced = priceCreditLine(line, request, currency);
-    if (toDecimal(priced.net).gt(line.remainingNet)) {
-      throw createFieldError(`lines.${index}.unitReduction`, "exceeds_creditable_amount");
-    }
+    assertCreditable(line, request, `lines.${index}`, currency);
 
+    const priced = priceCreditLine(line, request, currency);
     const { productId, sku, description, unitsPerCarton, vatPct } = line;
     const credit = { id: randomUUID(), creditedLineId: line.id, creditReason: request.reason };
     return { ...credit, ...priced, productId, sku, description, unitsPerCarton, vatPct };

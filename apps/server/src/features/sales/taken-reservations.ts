@@ -1,4 +1,4 @@
-import { getRequired, groupBy, sumIntegers } from "@iom/core/collections";
+import { getRequired, groupBy, listUnique, sumIntegers } from "@iom/core/collections";
 import type { TakenReservation } from "@iom/core/contract/sales";
 import { AppError } from "@iom/core/errors";
 import type { Context } from "../../context";
@@ -61,5 +61,7 @@ export async function assertReservationsKept(
     return listTakenReservations(product, reservationsByProduct.get(product.id) ?? [], soldQty);
   });
   const lastReservation = reservations.at(-1);
-  if (lastReservation) throw new AppError("stock_reserved", { ...lastReservation, reservations });
+  if (!lastReservation) return;
+  const orderNumbers = listUnique(reservations.map(({ orderNumber }) => orderNumber)).join(", ");
+  throw new AppError("stock_reserved", { ...lastReservation, orderNumbers, reservations });
 }
