@@ -8,6 +8,9 @@ import { Row } from "../../ui/stack";
 import { Caption } from "../../ui/text";
 import { useFormatter } from "../../ui/use-formatter";
 
+/** Keeps the amounts of a column aligned, whether a share has a decimal or not. */
+const PERCENT_WIDTH = 40;
+
 interface UnitMarginProps {
   price: DecimalString;
   unitCost: DecimalString | Hidden;
@@ -23,7 +26,11 @@ export function UnitMargin({ price, unitCost }: UnitMarginProps): ReactNode {
   return (
     <Row gap="sm" align="baseline">
       <Amount value={amount} color={toDecimal(price).lt(unitCost) ? "danger" : "success"} />
-      {pct !== null && <Caption>{formatter.formatPercent(pct)}</Caption>}
+      {pct !== null && (
+        <Caption align="right" style={{ minWidth: PERCENT_WIDTH }}>
+          {formatter.formatPercent(pct)}
+        </Caption>
+      )}
     </Row>
   );
 }

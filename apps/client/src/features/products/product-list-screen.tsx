@@ -24,7 +24,21 @@ const LEVEL_LAYOUT = { width: 68, align: "right" } as const;
 
 function useColumns(): Column<ProductSummary>[] {
   const { t } = useTranslation();
+  const { isWide } = useTheme();
   const { name, sku } = useProductColumns();
+  const thresholdColumn: Column<ProductSummary> = {
+    ...LEVEL_LAYOUT,
+    title: t("products.thresholdColumn"),
+    isOptional: true,
+    render: ({ threshold }) => threshold !== null && <Units value={threshold} />,
+  };
+  // On a phone, the status of a low product gives its threshold.
+  const thresholdSubtitle: Column<ProductSummary> = {
+    ...thresholdColumn,
+    slot: "subtitle",
+    render: ({ threshold, isLow }) =>
+      threshold !== null && !isLow && t("products.thresholdOf", { threshold }),
+  };
   return [
     { ...name, sort: "name" },
     { ...sku, sort: "sku" },
@@ -39,7 +53,13 @@ function useColumns(): Column<ProductSummary>[] {
       title: t("common.status"),
       width: 124,
       slot: "status",
-      render: (row) => row.isLow && <Status tone="warning" label={t("products.low")} />,
+      render: ({ threshold, isLow }) =>
+        isLow && (
+          <Status
+            tone="warning"
+            label={isWide ? t("products.low") : t("products.below", { threshold })}
+          />
+        ),
     },
     {
       ...LEVEL_LAYOUT,
@@ -48,6 +68,7 @@ function useColumns(): Column<ProductSummary>[] {
       slot: "value",
       render: (row) => <Units value={row.onHand} />,
     },
+    isWide ? thresholdColumn : thresholdSubtitle,
     {
       ...LEVEL_LAYOUT,
       title: t("stock.reserved"),

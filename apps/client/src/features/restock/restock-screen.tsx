@@ -101,7 +101,7 @@ export function RestockScreen({ route }: RouteProps<"Restock">): ReactNode {
   const coverMonths =
     COVER_MONTH_CHOICES.find((months) => String(months) === route.params?.months) ??
     DEFAULT_COVER_MONTHS;
-  const sort = route.params?.sort === "family" ? "family" : "urgency";
+  const sort = route.params?.sort === "urgency" ? "urgency" : "family";
 
   const orderAction = {
     label: t("restock.startImport"),
