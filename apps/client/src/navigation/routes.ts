@@ -193,8 +193,9 @@ export function isTabName(name: string): name is TabName {
   return TAB_NAMES.some((tabName) => tabName === name);
 }
 
-/** The first segment of the screen's path. */
+/** The first segment of the screen's path. The delivery addresses are reached from the rounds. */
 export function getSectionPath(name: RouteName): string | undefined {
+  if (name === "Addresses") return ROUTE_PATHS.Rounds;
   return ROUTE_PATHS[name].split("/")[0];
 }
 

@@ -9,3 +9,5 @@ export function getOffscreenStyle(_estimatedHeight: number): ViewStyle {
 export const COVERED_STYLE: ViewStyle = {};
 
 export const SCROLLER_STYLE: ViewStyle = {};
+
+export const STICKY_STYLE: ViewStyle = {};

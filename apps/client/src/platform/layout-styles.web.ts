@@ -18,3 +18,10 @@ export const COVERED_STYLE = { contentVisibility: "hidden" } as ViewStyle;
  * would make Chromium lay out all its content again at each keystroke.
  */
 export const SCROLLER_STYLE = { display: "block" } as unknown as ViewStyle;
+
+/** Keeps a column in view while a longer one scrolls beside it. */
+export const STICKY_STYLE = {
+  position: "sticky",
+  top: 0,
+  alignSelf: "flex-start",
+} as unknown as ViewStyle;

@@ -10,8 +10,14 @@ import { Popover } from "./popover";
 import { Stack } from "./stack";
 import { useTheme } from "./theme";
 
+interface ActionMenuProps {
+  actions: readonly Action[];
+  /** Names the row that the actions apply to, which the sheet may cover. */
+  title?: string;
+}
+
 /** A sheet on phones, and a panel against its button on wide screens. */
-export function ActionMenu({ actions }: { actions: readonly Action[] }): ReactNode {
+export function ActionMenu({ actions, title }: ActionMenuProps): ReactNode {
   const { t } = useTranslation();
   const { isWide } = useTheme();
   const buttonRef = useRef<View>(null);
@@ -56,7 +62,7 @@ export function ActionMenu({ actions }: { actions: readonly Action[] }): ReactNo
         <IconButton label={label} icon={EllipsisIcon} onPress={openMenu} />
       </View>
       {isOpen && !isWide && (
-        <Dialog title={label} onClose={closeMenu}>
+        <Dialog title={title ?? label} onClose={closeMenu}>
           {rows}
         </Dialog>
       )}

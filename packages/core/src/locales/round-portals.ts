@@ -19,7 +19,7 @@ export const roundPortals = defineMessages({
       short: "Short",
       shortOf: "Short pick: {{name}}",
       instead: "{{reason}} · {{quantity}} ordered",
-      picked: "Picked",
+      picked: "How many were picked?",
       reason: "Reason",
       reasons: { missing: "Not on the shelf", damaged: "Damaged", noRoom: "No room in the van" },
       needsReason: "Choose a reason.",
@@ -84,7 +84,7 @@ export const roundPortals = defineMessages({
       short: "Manque",
       shortOf: "Manquant : {{name}}",
       instead: "{{reason}} · commande de {{quantity}}",
-      picked: "Prélevé",
+      picked: "Quelle quantité est prélevée ?",
       reason: "Motif",
       reasons: {
         missing: "Absent du stock",

@@ -57,6 +57,7 @@ export const storePortal = defineMessages({
     deliveryOn: "delivery {{date}}",
     message: "Message",
     insteadOf: "Instead of {{orderedQty, number}} ordered",
+    undelivered: "Your order is kept for another delivery: there is no need to order it again.",
     notSupplied: "Not supplied",
     reorder: "Order again",
     reorderShort_one: "{{count, number}} product is not fully available.",
@@ -131,6 +132,8 @@ export const storePortal = defineMessages({
     deliveryOn: "livraison le {{date}}",
     message: "Message",
     insteadOf: "Au lieu de {{orderedQty, number}}",
+    undelivered:
+      "Votre commande est conservée pour une prochaine livraison : inutile de la repasser.",
     notSupplied: "Non fourni",
     reorder: "Commander à nouveau",
     reorderShort_one: "{{count, number}} produit n’est pas disponible en totalité.",

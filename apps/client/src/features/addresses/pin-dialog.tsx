@@ -52,7 +52,7 @@ function PinEditor({ place, text, isInvalid, onChange }: PinEditorProps): ReactN
           minSpan={SPANS[place.pin?.precision ?? "none"]}
           onPress={(pressed) => onChange(formatCoordinates(pressed))}
         />
-        <Caption>{t("addresses.hint")}</Caption>
+        <Caption>{t(place.mapTiles ? "addresses.hint" : "addresses.noStreetsHint")}</Caption>
       </Stack>
       <FieldFrame
         label={t("addresses.coordinates")}

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { STICKY_STYLE } from "../../platform/layout-styles";
 import { Stack } from "../../ui/stack";
 import { SPACE, useTheme } from "../../ui/theme";
 
@@ -8,7 +9,7 @@ export function MapColumns({ map, children }: { map: ReactNode; children: ReactN
   const { isWide } = useTheme();
   return (
     <View style={{ flexDirection: isWide ? "row-reverse" : "column", gap: isWide ? 40 : SPACE.lg }}>
-      <Stack gap="xs" grow={isWide}>
+      <Stack gap="xs" grow={isWide} style={isWide && STICKY_STYLE}>
         {map}
       </Stack>
       <Stack gap={isWide ? "xxl" : "xl"} grow={isWide}>

@@ -121,6 +121,7 @@ function RoundView({ round }: { round: OutputOf<"getRound"> }): ReactNode {
           date={date}
           stores={day?.unplannedStores ?? []}
           onPlacePin={pinEditing.open}
+          round={round}
           onAdd={(storeId) => writes.addStop({ id, storeId })}
         />
         {status !== "published" && links}

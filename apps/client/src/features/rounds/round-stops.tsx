@@ -76,7 +76,7 @@ export function RoundStops({ round, isEditable, onPlacePin }: RoundStopsProps): 
             <Caption color="warning">{t(`addresses.precision.${precision}`)}</Caption>
           )}
         </StopSummary>
-        <ActionMenu actions={listStopActions(stop, index)} />
+        <ActionMenu title={stop.name} actions={listStopActions(stop, index)} />
       </Row>
     );
   }

@@ -1,8 +1,10 @@
-import type { UnplannedStore } from "@iom/core/contract/rounds";
+import type { Round, UnplannedStore } from "@iom/core/contract/rounds";
 import type { CalendarDate } from "@iom/core/dates";
+import { LIMITS } from "@iom/core/limits";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "../../ui/button";
+import { EmptyNote } from "../../ui/empty-state";
 import { MapPinIcon, PlusIcon } from "../../ui/icons";
 import { LedgerRow } from "../../ui/ledger-row";
 import { Section } from "../../ui/section";
@@ -13,6 +15,8 @@ interface UnplannedStoresProps {
   stores: readonly UnplannedStore[];
   onPlacePin: (storeId: string) => void;
   onAdd?: (storeId: string) => Promise<unknown>;
+  /** The round to add to. Once it is full, only a store that it already visits can be added. */
+  round?: Round;
 }
 
 export function UnplannedStores({
@@ -20,13 +24,17 @@ export function UnplannedStores({
   stores,
   onPlacePin,
   onAdd,
+  round,
 }: UnplannedStoresProps): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
   if (stores.length === 0) return null;
 
+  const visitedIds = round?.stops.map((stop) => stop.storeId) ?? [];
+  const isFull = visitedIds.length >= LIMITS.roundStopCount;
   return (
     <Section title={t("rounds.unplanned")}>
+      {isFull && <EmptyNote>{t("rounds.overflow", { maximum: LIMITS.roundStopCount })}</EmptyNote>}
       {stores.map(({ id, name, address, pin, dueOn, cartonCount }) => (
         <LedgerRow
           key={id}
@@ -40,7 +48,7 @@ export function UnplannedStores({
           {!pin && (
             <Button label={t("addresses.place")} icon={MapPinIcon} onPress={() => onPlacePin(id)} />
           )}
-          {pin && onAdd && (
+          {pin && onAdd && (!isFull || visitedIds.includes(id)) && (
             <Button label={t("common.add")} icon={PlusIcon} onPress={() => onAdd(id)} />
           )}
         </LedgerRow>

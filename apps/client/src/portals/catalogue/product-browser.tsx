@@ -86,14 +86,16 @@ export function ProductBrowser<Product extends CatalogueProduct>(
   return (
     <>
       <ListToolbar search={<SearchInput onFocus={remainder?.load} onChangeText={setSearch} />}>
-        <Tabs
-          options={[
-            { value: ALL_FAMILIES, label: t("common.all") },
-            ...families.map((value) => ({ value, label: value })),
-          ]}
-          value={family}
-          onChange={chooseFamily}
-        />
+        {families.length > 0 && (
+          <Tabs
+            options={[
+              { value: ALL_FAMILIES, label: t("common.all") },
+              ...families.map((value) => ({ value, label: value })),
+            ]}
+            value={family}
+            onChange={chooseFamily}
+          />
+        )}
       </ListToolbar>
       {renderMatches()}
       {openProduct && (

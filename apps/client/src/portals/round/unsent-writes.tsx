@@ -27,6 +27,7 @@ export function OfflineBar({ query, entries }: OfflineRound<unknown>): ReactNode
       gap="sm"
       justify="center"
       style={{
+        marginBottom: SPACE.sm,
         paddingHorizontal: gutter,
         paddingVertical: SPACE.sm,
         backgroundColor: colors.warningSurface,

@@ -1,4 +1,5 @@
 import type { Delivery } from "@iom/core/contract/deliveries";
+import type { PortalOrder } from "@iom/core/contract/store-portal";
 import { toCalendarDate, toClockTime } from "@iom/core/dates";
 import { deliveries } from "@iom/core/locales/deliveries";
 import { addMessages } from "@iom/core/locales/i18n";
@@ -71,7 +72,8 @@ function ExpectedDelivery(delivery: Delivery): ReactNode {
 }
 
 /** Where the store's order is on its round. It updates by itself, and shows nothing before publication. */
-export function DeliveryPanel({ orderId }: { orderId: string }): ReactNode {
+export function DeliveryPanel({ order }: { order: PortalOrder }): ReactNode {
+  const { id: orderId, status } = order;
   const { t } = useTranslation();
   const formatter = useFormatter();
   const sendRequest = usePortalRequest();
@@ -90,6 +92,7 @@ export function DeliveryPanel({ orderId }: { orderId: string }): ReactNode {
   return (
     <Banner tone={OUTCOME_TONES[outcome]} title={titleParts.filter(Boolean).join(" · ")}>
       <Text>{`${day} · ${toClockTime(endedAt, timeZone)}`}</Text>
+      {status === "prepared" && <Text>{t("storePortal.undelivered")}</Text>}
       {delivery.hasNote && (
         <Row>
           <Button

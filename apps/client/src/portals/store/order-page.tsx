@@ -47,6 +47,8 @@ function OrderActions({
   const askConfirmation = useConfirm();
   const sendRequest = usePortalRequest();
   const downloadInvoice = useInvoiceDownload();
+  // A store that still waits for its goods is not prompted to order them twice.
+  const isAwaited = storeOrderLifecycle.allowsAction(order.status, "deliver");
   const Layout = useTheme().isWide ? Row : Stack;
   // Ordering again needs the current offer of any product.
   useEffect(loadAllProducts, [loadAllProducts]);
@@ -79,7 +81,7 @@ function OrderActions({
         <Button label={t("storePortal.withdraw")} isDestructive onPress={withdrawOrder} />
       ) : (
         <Button
-          variant="primary"
+          variant={isAwaited ? undefined : "primary"}
           label={t("storePortal.reorder")}
           icon={RepeatIcon}
           disabledReason={isComplete ? undefined : t("common.loading")}
@@ -118,7 +120,7 @@ export function OrderPage({ id, openPath }: OrderPageProps): ReactNode {
         <PortalOrderStatus status={order.status} />
       </Row>
       {order.closingReason !== null && <Banner tone="info" title={order.closingReason} />}
-      <DeliveryPanel orderId={id} />
+      <DeliveryPanel order={order} />
       <Stack>
         <Fact label={t("storePortal.orderedOn")}>{formatter.formatDate(order.orderedOn)}</Fact>
         <Fact label={t("storePortal.delivery")} isStrong>
