@@ -58,7 +58,8 @@ export const orders = defineMessages({
     notesHint: "The store can read them.",
     closingReason: "Reason",
     closingReasonHint: "The store will read it.",
-    mailHint: "Stores that have an email address are told.",
+    mailHint_one: "The store is told, if it has an email address.",
+    mailHint_other: "Stores that have an email address are told.",
     sourceOrder: "Remainder of",
     remainderOrder: "Remainder",
     needsCredit: "Less was delivered than invoiced. Make a credit note from the invoice.",
@@ -111,7 +112,9 @@ export const orders = defineMessages({
       label: "Invoice",
       title_one: "Invoice {{number}}?",
       title_other: "Invoice {{count, number}} orders?",
-      message:
+      message_one:
+        "The invoice is for what was delivered, or else picked. Only a credit note can correct it.",
+      message_other:
         "Each order gets an invoice for what was delivered, or else picked. Only a credit note can correct it.",
       done_one: "Invoice issued",
       done_other: "{{count, number}} invoices issued",
@@ -176,7 +179,8 @@ export const orders = defineMessages({
     notesHint: "Le magasin peut les lire.",
     closingReason: "Motif",
     closingReasonHint: "Le magasin le lira.",
-    mailHint: "Les magasins qui ont une adresse e-mail sont prévenus.",
+    mailHint_one: "Le magasin est prévenu, s’il a une adresse e-mail.",
+    mailHint_other: "Les magasins qui ont une adresse e-mail sont prévenus.",
     sourceOrder: "Reliquat de",
     remainderOrder: "Reliquat",
     needsCredit: "La livraison est inférieure à la facture. Établissez un avoir depuis la facture.",
@@ -230,7 +234,9 @@ export const orders = defineMessages({
       label: "Facturer",
       title_one: "Facturer {{number}} ?",
       title_other: "Facturer {{count, number}} commandes ?",
-      message:
+      message_one:
+        "La facture reprend les quantités livrées, ou à défaut préparées. Seul un avoir pourra la corriger.",
+      message_other:
         "Chaque commande reçoit une facture des quantités livrées, ou à défaut préparées. Seul un avoir pourra la corriger.",
       done_one: "Facture émise",
       done_other: "{{count, number}} factures émises",

@@ -33,7 +33,7 @@ export function ConfirmOrdersDialog({ ids, onSaved, ...dialog }: OrderDialogProp
         label={t("orders.deliveryDate")}
         isOptional
       />
-      <Caption>{t("orders.mailHint")}</Caption>
+      <Caption>{t("orders.mailHint", { count: ids.length })}</Caption>
     </FormDialog>
   );
 }
@@ -51,7 +51,7 @@ export function ScheduleOrdersDialog(
   return (
     <FormDialog {...dialog} form={form}>
       <DateField control={form.control} name="deliveryDate" label={t("orders.deliveryDate")} />
-      <Caption>{t("orders.mailHint")}</Caption>
+      <Caption>{t("orders.mailHint", { count: ids.length })}</Caption>
     </FormDialog>
   );
 }
@@ -67,7 +67,7 @@ export function CloseOrdersDialog(
     onSubmit: async (fields) => onSaved(await writes[`${action}Orders`]({ ...fields, ids })),
   });
   return (
-    <FormDialog {...dialog} form={form} submitLabel={t(`orders.${action}.label`)}>
+    <FormDialog {...dialog} form={form} submitLabel={t(`orders.${action}.label`)} isDestructive>
       <TextField
         control={form.control}
         name="reason"

@@ -1,4 +1,5 @@
 import type { Order } from "@iom/core/contract/orders";
+import { storeOrderLifecycle } from "@iom/core/lifecycles/store-order-lifecycle";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useCompany } from "../../data/member";
@@ -26,7 +27,8 @@ import { useOrderPageActions } from "./use-order-page-actions";
 
 function OrderNotices({ order }: { order: Order }): ReactNode {
   const { t } = useTranslation();
-  const isToInvoice = order.status === "delivered" && order.invoiceId === null;
+  const isToInvoice =
+    storeOrderLifecycle.allowsAction(order.status, "invoice") && order.invoiceId === null;
   const { data: store } = useQuery("getStore", isToInvoice ? { id: order.storeId } : null);
   const failedDelivery = useFailedDelivery(order);
   return (

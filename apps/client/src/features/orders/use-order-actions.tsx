@@ -87,7 +87,7 @@ export function useOrderActions(): OrderActions {
       case "invoice": {
         const question = {
           title,
-          message: t(`orders.${name}.message`),
+          message: t(`orders.${name}.message`, subject),
           confirmLabel: t(`orders.${name}.label`),
         };
         if (await askConfirmation(question)) onSaved(await writes[`${name}Orders`]({ ids }));

@@ -32,6 +32,7 @@ export function useStoreForm({
       language,
       paymentTermDays: DEFAULT_PAYMENT_TERM_DAYS,
       isEndOfMonthTerm: false,
+      vatTreatment: "domestic",
     },
     create: writes.createStore,
     update: writes.updateStore,

@@ -14,6 +14,7 @@ interface FormDialogProps<Values extends FieldValues> {
   title: string;
   form: Form<Values>;
   submitLabel?: string;
+  isDestructive?: boolean;
   secondaryAction?: OptionalAction;
   onClose: () => void;
   children: ReactNode;
@@ -21,7 +22,7 @@ interface FormDialogProps<Values extends FieldValues> {
 
 /** A dialog that saves a short form, and asks before closing would lose what was typed. */
 export function FormDialog<Values extends FieldValues>(props: FormDialogProps<Values>): ReactNode {
-  const { title, form, submitLabel, secondaryAction, onClose, children } = props;
+  const { title, form, submitLabel, isDestructive, secondaryAction, onClose, children } = props;
   const { t } = useTranslation();
   const { dirtyFields } = useFormState({ control: form.control });
   const disabledReason = use(ReadOnlyReasonContext);
@@ -34,6 +35,7 @@ export function FormDialog<Values extends FieldValues>(props: FormDialogProps<Va
       <Button
         variant="primary"
         label={submitLabel ?? t("common.save")}
+        isDestructive={isDestructive}
         disabledReason={disabledReason}
         onPress={form.submit}
       />
