@@ -20,7 +20,7 @@ import {
   buildStopReport,
   planRound,
 } from "../../apps/server/test/support/round-builders";
-import { addSale } from "../../apps/server/test/support/sales-builders";
+import { addSale, addTwoRateSale } from "../../apps/server/test/support/sales-builders";
 import { addCatalogueLink } from "../../apps/server/test/support/stock-builders";
 import { test, VIEWPORTS } from "./support/browser-test";
 import { clickButton, clickOption, getField, getGroup, getRow } from "./support/page-actions";
@@ -190,4 +190,15 @@ test("without map tiles, the pin's dialog says that a tap is approximate", async
   await clickButton(page, "Place the pin");
 
   await expect(page.getByRole("dialog")).toContainText("This map has no streets");
+});
+
+test("on a phone, the error banner does not cover the field at fault", async ({ page, api }) => {
+  const { invoiceId } = await addTwoRateSale(api);
+  await page.setViewportSize(VIEWPORTS.phone);
+  await page.goto(`/invoices/${invoiceId}/credit`);
+  await getField(page, "Quantity").last().fill("24");
+
+  await clickButton(page, "Issue the credit note");
+
+  await expect(page.getByText("Only 23 left to credit")).toBeInViewport();
 });
