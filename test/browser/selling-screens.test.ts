@@ -16,6 +16,7 @@ import { addOrder, addStoreLink } from "../../apps/server/test/support/order-bui
 import {
   addActiveRound,
   addDraftRound,
+  addPublishedRound,
   addStopOrders,
   buildStopReport,
   planRound,
@@ -140,26 +141,22 @@ test("a full round lists the stores left over, and offers to add none", async ({
   await expect(leftOver.getByRole("button")).toHaveCount(0);
 });
 
-test.describe("after a store was found closed", () => {
-  let stop;
-  test.beforeEach(async ({ api }) => {
-    const round = await addActiveRound(api);
-    await api.endStop(buildStopReport(round, 0, { outcome: "closed" }));
-    [stop] = round.stops;
-  });
+test("a store that was found closed reads that its order is kept", async ({ page, api }) => {
+  const round = await addActiveRound(api);
+  await api.endStop(buildStopReport(round, 0, { outcome: "closed" }));
+  const [{ storeId, orderId }] = round.stops;
+  await page.goto(`${(await addStoreLink(api, storeId)).path}#orders/${orderId}`);
 
-  test("the store reads that its order is kept", async ({ page, api }) => {
-    const { path } = await addStoreLink(api, stop.storeId);
-    await page.goto(`${path}#orders/${stop.orderId}`);
+  await expect(page.getByText("Your order is kept for another delivery")).toBeVisible();
+});
 
-    await expect(page.getByText("Your order is kept for another delivery")).toBeVisible();
-  });
+test("a prepared order says what its invoice would lack", async ({ page, api }) => {
+  const { picker, stops } = await addPublishedRound(api);
+  const [{ orderId }] = stops;
+  await api.validatePick({ token: picker.token, orderId, lines: [] });
+  await page.goto(`/orders/${orderId}`);
 
-  test("its prepared order says what an invoice would lack", async ({ page }) => {
-    await page.goto(`/orders/${stop.orderId}`);
-
-    await expect(page.getByText("This invoice would lack mandatory details")).toBeVisible();
-  });
+  await expect(page.getByText("This invoice would lack mandatory details")).toBeVisible();
 });
 
 test("on a phone, a stop's menu names its store", async ({ page, api }) => {

@@ -27,10 +27,12 @@ import { useOrderPageActions } from "./use-order-page-actions";
 
 function OrderNotices({ order }: { order: Order }): ReactNode {
   const { t } = useTranslation();
-  const isToInvoice =
-    storeOrderLifecycle.allowsAction(order.status, "invoice") && order.invoiceId === null;
-  const { data: store } = useQuery("getStore", isToInvoice ? { id: order.storeId } : null);
   const failedDelivery = useFailedDelivery(order);
+  const isToInvoice =
+    storeOrderLifecycle.allowsAction(order.status, "invoice") &&
+    order.invoiceId === null &&
+    failedDelivery === null;
+  const { data: store } = useQuery("getStore", isToInvoice ? { id: order.storeId } : null);
   return (
     <>
       {failedDelivery?.outcome && (
