@@ -4,10 +4,10 @@ import { common } from "./common";
 import { cashCalendar } from "./cash-calendar";
 import { company } from "./company";
 import { containers } from "./containers";
+import { currencies } from "./currencies";
 import { dailyChecks } from "./daily-checks";
 import { dashboard } from "./dashboard";
 import { errors } from "./errors";
-import { dataExports } from "./exports";
 import { fields } from "./fields";
 import { imports } from "./imports";
 import { margins } from "./margins";
@@ -30,10 +30,10 @@ export const shellMessages = {
   cashCalendar,
   company,
   containers,
+  currencies,
   dailyChecks,
   dashboard,
   errors,
-  exports: dataExports,
   fields,
   imports,
   margins,
