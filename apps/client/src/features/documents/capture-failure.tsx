@@ -29,7 +29,7 @@ export function CaptureFailure<Values extends FieldValues>({
   return (
     <FailureBanner
       document={capture.document}
-      onRetry={() => void discardFields(capture.restartCapture)}
+      onRestart={(files) => void discardFields(() => capture.restartCapture(files))}
       onReadAnyway={(document) => void discardFields(() => capture.replaceDocument(document))}
     />
   );

@@ -1,5 +1,6 @@
 import { Fragment, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import type { LocalFile } from "../../platform/local-file";
 import type { Action } from "../../ui/action";
 import { Button } from "../../ui/button";
 import { PencilIcon } from "../../ui/icons";
@@ -13,7 +14,8 @@ export interface Capture {
   document: CapturedDocument | null;
   /** Restarts the review with `document`. */
   replaceDocument: (document: CapturedDocument) => void;
-  restartCapture: () => void;
+  /** Reads `files` at once, or else asks for a document. */
+  restartCapture: (files?: LocalFile[]) => void;
 }
 
 interface CaptureFlowProps {
@@ -33,9 +35,14 @@ export function CaptureFlow({
 }: CaptureFlowProps): ReactNode {
   const { t } = useTranslation();
   const [document, setDocument] = useState<CapturedDocument | null>();
+  const [initialFiles, setInitialFiles] = useState<LocalFile[]>();
+
+  function restartCapture(files?: LocalFile[]): void {
+    setInitialFiles(files);
+    setDocument(undefined);
+  }
 
   if (document !== undefined) {
-    const restartCapture = (): void => setDocument(undefined);
     return (
       <Fragment key={document?.failure}>
         {renderReview({ document, replaceDocument: setDocument, restartCapture })}
@@ -44,7 +51,7 @@ export function CaptureFlow({
   }
   return (
     <Screen title={title}>
-      <DocumentCapture kind={kind} onRead={setDocument} />
+      <DocumentCapture kind={kind} initialFiles={initialFiles} onRead={setDocument} />
       <Row gap="sm" justify="center" wrap>
         <Button
           variant="quiet"

@@ -1,7 +1,7 @@
 import { DOCUMENT_TYPES } from "@iom/core/file-kinds";
 import { useIsFocused } from "@react-navigation/native";
 import { getStringAsync } from "expo-clipboard";
-import { useState, type ReactNode } from "react";
+import { useEffect, useEffectEvent, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { capturePhoto } from "../../platform/documents/capture-photo";
 import { DocumentReaderHost } from "../../platform/documents/document-reader-host";
@@ -77,16 +77,22 @@ function SourceChoice({ kind, onFiles, onTakePhoto }: SourceChoiceProps): ReactN
 
 interface DocumentCaptureProps {
   kind: ExpectedKind;
+  /** Read without asking for a document. */
+  initialFiles?: LocalFile[];
   /** Also called when the document could not be read, with its `failure` set. */
   onRead: (document: CapturedDocument) => void;
 }
 
 /** Takes a document from the camera, a file, a drop or the clipboard, and reads it on this device. */
-export function DocumentCapture({ kind, onRead }: DocumentCaptureProps): ReactNode {
+export function DocumentCapture({ kind, initialFiles, onRead }: DocumentCaptureProps): ReactNode {
   const { t } = useTranslation();
   const [photos, setPhotos] = useState<LocalFile[]>([]);
   const { progress, readFiles, cancelReading } = useDocumentReading(kind, onRead);
   const isIdle = progress === null;
+  const startReading = useEffectEvent((files: LocalFile[]) => runAction(() => readFiles(files)));
+  useEffect(() => {
+    if (initialFiles) void startReading(initialFiles);
+  }, [initialFiles]);
   const { isDragging } = useDroppedFiles({
     enabled: useIsFocused() && isIdle,
     onFiles: (files) => void runAction(() => readFiles(files)),

@@ -18,6 +18,8 @@ export interface CapturedDocument {
   attachment: LocalFile | null;
   pages: DocumentPage[];
   failure: ReadingFailure | null;
+  /** The source files, when the failure was the reader's and another attempt may succeed. */
+  retryFiles?: LocalFile[];
 }
 
 async function extractAllPages(
@@ -53,8 +55,9 @@ export async function readDocument(
     return { name, attachment, pages, failure: kind === expectedKind ? null : kind };
   } catch (error) {
     if (options.signal.aborted) throw error;
-    const failure = error instanceof DocumentError ? error.reason : "reader_unavailable";
-    return { name, attachment, pages: [], failure };
+    if (error instanceof DocumentError)
+      return { name, attachment, pages: [], failure: error.reason };
+    return { name, attachment, pages: [], failure: "reader_unavailable", retryFiles: files };
   }
 }
 
