@@ -1,7 +1,7 @@
 import { AUDIT_ACTIONS, RecordKind } from "@iom/core/contract/audit";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView } from "react-native";
+import { ScrollView, View } from "react-native";
 import { useQuery } from "../../data/use-query";
 import type { ActivityParams } from "../../navigation/routes";
 import { FilterButton } from "../../ui/list/filter-button";
@@ -33,11 +33,9 @@ function ChoiceFilter({ options = [], ...props }: ChoiceFilterProps): ReactNode 
 interface ActivityFiltersProps {
   params: ActivityParams;
   onChange: (changes: ActivityParams) => void;
-  /** After the filters. */
-  children: ReactNode;
 }
 
-export function ActivityFilters({ params, onChange, children }: ActivityFiltersProps): ReactNode {
+export function ActivityFilters({ params, onChange }: ActivityFiltersProps): ReactNode {
   const { kind, recordId, from, to } = params;
   const { t } = useTranslation();
   const styles = useStyles();
@@ -51,8 +49,12 @@ export function ActivityFilters({ params, onChange, children }: ActivityFiltersP
   const recordKind = RecordKind.safeParse(kind).data;
 
   return (
-    <Row gap="sm" style={styles.filters}>
-      <ScrollView horizontal={!isWide} showsHorizontalScrollIndicator={false}>
+    <View>
+      <ScrollView
+        horizontal={!isWide}
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.filters}
+      >
         <Row gap="sm" wrap={isWide}>
           <ChoiceFilter
             label={t("audit.filters.actor")}
@@ -83,16 +85,12 @@ export function ActivityFilters({ params, onChange, children }: ActivityFiltersP
           <PeriodFilter period={{ from, to }} onChange={onChange} />
         </Row>
       </ScrollView>
-      {children}
-    </Row>
+      <View style={styles.rule} />
+    </View>
   );
 }
 
 const useStyles = createStyles(({ colors, gutter }) => ({
-  filters: {
-    marginHorizontal: gutter,
-    paddingBottom: SPACE.sm,
-    borderBottomWidth: 1,
-    borderColor: colors.text,
-  },
+  filters: { paddingHorizontal: gutter, paddingBottom: SPACE.sm },
+  rule: { marginHorizontal: gutter, borderBottomWidth: 1, borderColor: colors.text },
 }));

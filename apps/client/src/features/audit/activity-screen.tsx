@@ -4,9 +4,9 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { usePagedQuery } from "../../data/use-paged-query";
 import type { ActivityParams } from "../../navigation/routes";
+import { useListExport } from "../../ui/download/use-export";
 import { EmptyState } from "../../ui/empty-state";
 import { SearchIcon, XIcon } from "../../ui/icons";
-import { ExportButton } from "../../ui/list/export-button";
 import { useListParams } from "../../ui/list/use-list-params";
 import { QueryPlaceholder } from "../../ui/query-placeholder";
 import { Screen } from "../../ui/screen";
@@ -24,6 +24,7 @@ export function ActivityScreen(): ReactNode {
   const [params, setParams] = useListParams<ActivityParams>("listActivity");
   const input = { ...params, language, limit: PAGE_SIZE } as RequestOf<"listActivity">;
   const query = usePagedQuery("listActivity", input);
+  const listExport = useListExport("listActivity", input, t("exports.listHint"));
 
   const clearAction = Object.values(params).some(Boolean) && {
     label: t("audit.filters.clear"),
@@ -36,10 +37,9 @@ export function ActivityScreen(): ReactNode {
   );
 
   return (
-    <Screen title={t("audit.title")} actions={[clearAction]} isFixed>
-      <ActivityFilters params={params} onChange={setParams}>
-        <ExportButton query={query} />
-      </ActivityFilters>
+    <Screen title={t("audit.title")} actions={[clearAction, listExport.action]} isFixed>
+      <ActivityFilters params={params} onChange={setParams} />
+      {listExport.dialog}
       {query.data?.length ? (
         <ActivityFeed
           key={JSON.stringify(params)}
