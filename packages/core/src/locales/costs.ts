@@ -38,7 +38,7 @@ export const costs = defineMessages({
     withoutVat: "{{amount}} of VAT left out",
     basisLabel: "Shared",
     order: "Borne by",
-    wholeContainer: "The whole container",
+    wholeContainer: "All imports",
     allProducts: "All products",
     isEstimate: "This is an estimate",
     estimateHint: "When the real bill comes, enter its amount and untick this.",
@@ -75,8 +75,10 @@ export const costs = defineMessages({
       duty: "By duty rate",
     },
     complete: "Complete",
-    orderRate: "{{ref}}: the {{currency}} not yet debited count at the reference rate, {{rate}}.",
+    orderRate:
+      "{{refs}}: {{currency}} not yet debited is converted at the reference rate, {{rate}}.",
     estimatedBills: "Still estimates: {{types}}.",
+    billsAtReferenceRate: "At the reference rate until the real one is known: {{types}}.",
   },
   fr: {
     title: "Frais",
@@ -116,7 +118,7 @@ export const costs = defineMessages({
     withoutVat: "hors {{amount}} de TVA",
     basisLabel: "Répartition",
     order: "Affecté à",
-    wholeContainer: "Tout le conteneur",
+    wholeContainer: "Tous les imports",
     allProducts: "Tous les produits",
     isEstimate: "C’est une estimation",
     estimateHint: "À réception de la facture, saisissez son montant et décochez cette case.",
@@ -155,7 +157,8 @@ export const costs = defineMessages({
     },
     complete: "Compléter",
     orderRate:
-      "{{ref}} : les {{currency}} pas encore débités comptent au taux de référence, {{rate}}.",
+      "{{refs}} : les {{currency}} pas encore débités comptent au taux de référence, {{rate}}.",
     estimatedBills: "Encore estimés : {{types}}.",
+    billsAtReferenceRate: "Au taux de référence en attendant le taux réel : {{types}}.",
   },
 });

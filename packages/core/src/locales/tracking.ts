@@ -13,7 +13,8 @@ export const tracking = defineMessages({
     unavailable: "Vessel tracking is not answering",
     unavailableHint:
       "The position and ETA may be out of date. The app tries again every hour, and you can type an ETA meanwhile.",
-    needsImo: "Enter the vessel’s IMO number to follow it.",
+    needsImo: "The vessel is followed by its IMO number.",
+    enterImo: "Enter the IMO number",
     noPosition: "No position yet. The vessel is followed from its departure.",
     history: "ETA history",
     shift: "{{days}} d",
@@ -39,7 +40,8 @@ export const tracking = defineMessages({
     unavailable: "Le suivi des navires ne répond pas",
     unavailableHint:
       "La position et l’ETA ne sont peut-être plus à jour. L’application réessaie toutes les heures, et vous pouvez saisir une ETA en attendant.",
-    needsImo: "Saisissez le numéro OMI du navire pour le suivre.",
+    needsImo: "Le navire est suivi grâce à son numéro OMI.",
+    enterImo: "Saisir le numéro OMI",
     noPosition: "Pas encore de position. Le navire est suivi dès son départ.",
     history: "Historique de l’ETA",
     shift: "{{days}} j",

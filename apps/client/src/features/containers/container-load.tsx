@@ -40,6 +40,7 @@ export function ContainerLoad({ container }: { container: Container }): ReactNod
   const capacityCm3 = size ? CONTAINER_CAPACITIES[size].usableM3 * CM3_PER_M3 : loadedCm3;
   const volume = formatter.formatVolume(loadedCm3);
   const percent = formatter.formatPercent(Math.round((100 * loadedCm3) / capacityCm3));
+  const loadKey = loadedCm3 >= capacityCm3 ? "containers.fullLoad" : "containers.load";
 
   return (
     <Stack gap="sm" style={{ paddingVertical: SPACE.lg }}>
@@ -56,9 +57,7 @@ export function ContainerLoad({ container }: { container: Container }): ReactNod
       </View>
       <Row wrap gap="xs" justify="space-between">
         <Legend items={loads} />
-        <Caption>
-          {sizeName ? t("containers.load", { volume, percent, size: sizeName }) : volume}
-        </Caption>
+        <Caption>{sizeName ? t(loadKey, { volume, percent, size: sizeName }) : volume}</Caption>
       </Row>
     </Stack>
   );

@@ -99,7 +99,7 @@ function ContainerView({ container }: { container: Container }): ReactNode {
       <Columns aside={aside}>
         <PortCountdownSection containerId={container.id} />
         <VoyageSection container={container} />
-        {hasOrders && <PaybackSection containerId={container.id} />}
+        {hasOrders && <PaybackSection container={container} />}
         <ContainerOrders container={container} costSheet={sheet} />
         {sheet && (
           <Section title={t("costs.title")}>

@@ -1,5 +1,5 @@
-import { listUnique } from "@iom/core/collections";
-import type { CostSheet, CostSheetLine, CostSheetOrder } from "@iom/core/contract/costs";
+import { groupBy, listUnique } from "@iom/core/collections";
+import type { CostEntry, CostSheet, CostSheetLine, CostSheetOrder } from "@iom/core/contract/costs";
 import { omitHidden } from "@iom/core/permissions";
 import type { CostBasis } from "@iom/core/rules/cost-sharing";
 import { useState, type ReactNode } from "react";
@@ -21,6 +21,11 @@ interface NoteProps {
   text: string;
   isWarning?: boolean;
   action?: OptionalAction;
+}
+
+interface BillNoteProps {
+  textKey: "costs.estimatedBills" | "costs.billsAtReferenceRate";
+  entries: readonly CostEntry[];
 }
 
 function Note({ text, isWarning, action }: NoteProps): ReactNode {
@@ -64,13 +69,14 @@ function MeasureNotes({ lines }: Pick<CostSheet, "lines">): ReactNode {
   );
 }
 
-function RateNote({ order }: { order: CostSheetOrder }): ReactNode {
-  const { ref, currency, referenceRate, rateDate } = order;
+/** `orders` share a currency and a rate date, and so a reference rate. */
+function RateNote({ orders }: { orders: [CostSheetOrder, ...CostSheetOrder[]] }): ReactNode {
+  const { currency, referenceRate, rateDate } = orders[0];
+  const refs = orders.map((order) => order.ref).join(", ");
   const { t } = useTranslation();
   const getRateText = useRateText();
   const canType = useCanCall("setRate");
   const [isTyping, setIsTyping] = useState(false);
-  if (order.rate !== null && !referenceRate) return null;
 
   const needsRate = !referenceRate || referenceRate.isStale;
   return (
@@ -78,7 +84,7 @@ function RateNote({ order }: { order: CostSheetOrder }): ReactNode {
       <Note
         text={
           referenceRate
-            ? t("costs.orderRate", { ref, currency, rate: getRateText(referenceRate) })
+            ? t("costs.orderRate", { refs, currency, rate: getRateText(referenceRate) })
             : t("costs.missing.rate", { currency })
         }
         isWarning={needsRate}
@@ -93,23 +99,28 @@ function RateNote({ order }: { order: CostSheetOrder }): ReactNode {
   );
 }
 
-function EstimateNote({ entries }: Pick<CostSheet, "entries">): ReactNode {
+function BillNote({ textKey, entries }: BillNoteProps): ReactNode {
   const { t } = useTranslation();
-  const estimates = (omitHidden(entries) ?? []).filter(
-    (entry) => entry.isEstimate || entry.referenceRate,
-  );
-  const types = listUnique(estimates.map((entry) => t(`costs.type.${entry.type}`))).join(", ");
-  return estimates.length > 0 && <Note text={t("costs.estimatedBills", { types })} />;
+  const types = listUnique(entries.map((entry) => t(`costs.type.${entry.type}`))).join(", ");
+  return entries.length > 0 && <Note text={t(textKey, { types })} />;
 }
 
 /** Says what makes the sheet incomplete or estimated, with a way to put it right. */
 export function CostNotes({ sheet }: { sheet: CostSheet }): ReactNode {
+  const entries = omitHidden(sheet.entries) ?? [];
+  const estimates = entries.filter((entry) => entry.isEstimate);
+  const unconvertedBills = entries.filter((entry) => !entry.isEstimate && entry.referenceRate);
+  const unconvertedOrders = sheet.orders.filter(
+    (order) => order.referenceRate || order.rate === null,
+  );
+  const ordersByRate = groupBy(unconvertedOrders, (order) => `${order.currency} ${order.rateDate}`);
   return (
     <>
       <MeasureNotes lines={sheet.lines} />
-      <EstimateNote entries={sheet.entries} />
-      {sheet.orders.map((order) => (
-        <RateNote key={order.id} order={order} />
+      <BillNote textKey="costs.estimatedBills" entries={estimates} />
+      <BillNote textKey="costs.billsAtReferenceRate" entries={unconvertedBills} />
+      {[...ordersByRate].map(([key, orders]) => (
+        <RateNote key={key} orders={orders} />
       ))}
     </>
   );

@@ -38,7 +38,15 @@ export function useCostColumns(
         line.qty === 0 ? (
           <Text color="warning">{t("costs.lost")}</Text>
         ) : (
-          <Amount variant="strong" value={line.unitCost} minScale={UNIT_PRICE_SCALE} isUnitPrice />
+          // The total alone says that the cost is missing.
+          line.unitCost !== null && (
+            <Amount
+              variant="strong"
+              value={line.unitCost}
+              minScale={UNIT_PRICE_SCALE}
+              isUnitPrice
+            />
+          )
         ),
     },
     {
@@ -47,7 +55,7 @@ export function useCostColumns(
       align: "right",
       slot: "detail",
       render: (line) =>
-        line.qty > 0 && line.unitsPerCarton !== null && <Amount value={line.cartonCost} />,
+        line.qty > 0 && line.cartonCost !== null && <Amount value={line.cartonCost} />,
     },
     {
       title: t("costs.landedTotal"),

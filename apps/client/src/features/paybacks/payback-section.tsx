@@ -1,4 +1,5 @@
 import { sumIntegers } from "@iom/core/collections";
+import type { ContainerSummary } from "@iom/core/contract/containers";
 import type { ContainerPayback } from "@iom/core/contract/paybacks";
 import { toDecimal, type DecimalString } from "@iom/core/money/decimal";
 import { isHidden, type Hidden } from "@iom/core/permissions";
@@ -8,7 +9,6 @@ import { useCanCall } from "../../data/member";
 import { useQuery } from "../../data/use-query";
 import { Amount } from "../../ui/amount";
 import { useListExport } from "../../ui/download/use-export";
-import { EmptyNote } from "../../ui/empty-state";
 import { KeyFigure, KeyFigures } from "../../ui/key-figures";
 import { QueryPlaceholder } from "../../ui/query-placeholder";
 import { Section } from "../../ui/section";
@@ -63,28 +63,26 @@ function PaybackView({ payback }: { payback: ContainerPayback }): ReactNode {
   );
 }
 
-export function PaybackSection({ containerId }: { containerId: string }): ReactNode {
+/** Nothing shows before the first receipt, when the orders and their costs matter more. */
+export function PaybackSection({ container }: { container: ContainerSummary }): ReactNode {
   const { t } = useTranslation();
   const isAllowed = useCanCall("getContainerPayback");
-  const query = useQuery("getContainerPayback", isAllowed ? { id: containerId } : null);
-  const listExport = useListExport("getContainerPayback", { id: containerId });
+  const query = useQuery("getContainerPayback", isAllowed ? { id: container.id } : null);
+  const listExport = useListExport("getContainerPayback", { id: container.id });
   if (!isAllowed) return null;
 
   const payback = query.data;
   const hasReceipts = payback?.products.some(
     ({ soldQty, inStockQty, lostQty }) => soldQty + inStockQty + lostQty > 0,
   );
-  if (!payback || !hasReceipts) {
+  if (!payback && container.arrivedOn !== null) {
     return (
       <Section title={t("paybacks.title")}>
-        {payback ? (
-          <EmptyNote>{t("paybacks.notReceived")}</EmptyNote>
-        ) : (
-          <QueryPlaceholder query={query} />
-        )}
+        <QueryPlaceholder query={query} />
       </Section>
     );
   }
+  if (!payback || !hasReceipts) return null;
   return (
     <Section
       title={t("paybacks.title")}

@@ -102,10 +102,12 @@ function DraftView({ draft }: { draft: PaymentDraft }): ReactNode {
       primaryAction={payee ? fileAction : openImportAction}
       actions={[discardAction]}
     >
-      <Stack gap="xs" align="flex-start">
-        <DraftStatusLabel status={status} />
-        <Amount variant="figure" value={draft.amount} currency={draft.currency} />
-        {payee && <Text color="textMuted">{t("paymentDrafts.neverPays")}</Text>}
+      <Stack gap="md" align="flex-start">
+        <Stack gap="xs">
+          <DraftStatusLabel status={status} />
+          <Amount variant="figure" value={draft.amount} currency={draft.currency} />
+          {payee && <Text color="textMuted">{t("paymentDrafts.neverPays")}</Text>}
+        </Stack>
         {recording.action && <Button {...recording.action} />}
       </Stack>
       <Columns aside={<DraftDetails draft={draft} />}>

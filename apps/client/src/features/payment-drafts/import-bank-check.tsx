@@ -1,5 +1,6 @@
 import type { BankAcknowledgement, Import } from "@iom/core/contract/imports";
 import { areSameBankDetails } from "@iom/core/rules/payee";
+import { formatAccountNumber } from "@iom/core/rules/bank-codes";
 import { randomUUID } from "expo-crypto";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -44,7 +45,7 @@ function AcknowledgedBanner({ order, acknowledgement }: AcknowledgedProps): Reac
       title: t("paymentDrafts.check.makeUsualTitle"),
       message: t("paymentDrafts.check.makeUsualMessage", {
         supplier: supplierName,
-        account: accountNumber,
+        account: formatAccountNumber(accountNumber),
       }),
       confirmLabel: t("paymentDrafts.check.makeUsual"),
     });

@@ -6,7 +6,7 @@ import { useController, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { matchSupplier } from "../../data/match-supplier";
 import type { Query } from "../../data/use-query";
-import { FieldFrame, FieldRow } from "../../ui/form/field";
+import { FieldFrame } from "../../ui/form/field";
 import { PickerButton } from "../../ui/form/picker-button";
 import { CountryField } from "../../ui/form/standard-fields";
 import { TextField } from "../../ui/form/text-field";
@@ -85,12 +85,12 @@ export function SupplierFields({ form, directory, draft }: SupplierFieldsProps):
         </FieldFrame>
       </SourcedField>
       {isNew && (
-        <FieldRow>
+        <>
           <SourcedField fieldId="newSupplier.name">
             <TextField control={control} name="newSupplier.name" label={t("common.name")} />
           </SourcedField>
           <CountryField control={control} name="newSupplier.country" />
-        </FieldRow>
+        </>
       )}
       {isPicking && (
         <SupplierPicker

@@ -40,7 +40,7 @@ export function RateField<Values extends FieldValues>({
     <NumberField
       {...field}
       kind="decimal"
-      suffix={`${baseCurrency}/${currency}`}
+      suffix={t("rates.unit", { baseCurrency, currency })}
       label={t("rates.one")}
       hint={rate && t(hasDefault ? "rates.defaultHint" : "rates.referenceHint", { rate })}
       warning={isUnusual ? t("rates.unusual", { rate }) : undefined}

@@ -22,6 +22,10 @@ import { RateDialog, type RateDraft } from "./rate-dialog";
 import { useEcbImportAction } from "./use-ecb-import-action";
 import { useRateColumns } from "./use-rate-columns";
 
+function isOwnCurrency({ isUsed, reference }: CurrencyRate): boolean {
+  return isUsed || reference?.source === "typed";
+}
+
 export function RatesScreen({ route }: RouteProps<"Rates">): ReactNode {
   const { t } = useTranslation();
   const { baseCurrency } = useCompany();
@@ -37,8 +41,8 @@ export function RatesScreen({ route }: RouteProps<"Rates">): ReactNode {
 
   const rows = query.data?.map((rate) => ({ ...rate, id: rate.currency })) ?? [];
   const groups = [
-    { title: t("rates.used"), items: rows.filter((row) => row.isUsed) },
-    { title: t("rates.others"), items: rows.filter((row) => !row.isUsed) },
+    { title: t("rates.used"), items: rows.filter(isOwnCurrency) },
+    { title: t("rates.others"), items: rows.filter((row) => !isOwnCurrency(row)) },
   ].filter((group) => group.items.length > 0);
 
   function getTarget(rate: CurrencyRate): RowTarget | undefined {

@@ -20,7 +20,12 @@ export function useRateColumns(): Column<CurrencyRate>[] {
   const formatter = useFormatter();
   const { baseCurrency } = useCompany();
   return [
-    { title: t("common.currency"), width: 70, slot: "title", render: (row) => row.currency },
+    {
+      title: t("common.currency"),
+      flex: 2,
+      slot: "title",
+      render: ({ currency }) => `${currency} · ${t(`currencies.${currency}`)}`,
+    },
     {
       title: t("rates.sourceLabel"),
       slot: "subtitle",

@@ -4,6 +4,7 @@ import {
   type SupplierAccount,
 } from "@iom/core/contract/suppliers";
 import { supplierAccountLifecycle } from "@iom/core/lifecycles/supplier-account-lifecycle";
+import { formatAccountNumber } from "@iom/core/rules/bank-codes";
 import { randomUUID } from "expo-crypto";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -58,7 +59,9 @@ function AccountDetails({ account }: { account: SupplierAccount }): ReactNode {
   async function retireAccount(): Promise<void> {
     const isConfirmed = await askConfirmation({
       title: t("suppliers.accounts.retireTitle"),
-      message: t("suppliers.accounts.retireMessage", { accountNumber }),
+      message: t("suppliers.accounts.retireMessage", {
+        accountNumber: formatAccountNumber(accountNumber),
+      }),
       confirmLabel: t("suppliers.accounts.retire"),
       isDestructive: true,
     });

@@ -8,11 +8,14 @@ import { useHoursSince } from "../../data/clock";
 import { alignLongitude, unwrapPath } from "../../platform/map/map-geometry";
 import type { MapMarker } from "../../platform/map/map-props";
 import { MapView } from "../../platform/map/map-view";
+import { toRecord } from "../../navigation/routes";
+import { useOpenAction } from "../../navigation/use-open-action";
 import { Banner } from "../../ui/banner";
+import { Button } from "../../ui/button";
 import { Section } from "../../ui/section";
 import { Stack } from "../../ui/stack";
 import { Status } from "../../ui/status";
-import { Caption } from "../../ui/text";
+import { Caption, Text } from "../../ui/text";
 import { useTheme } from "../../ui/theme";
 import { useTracking } from "./use-tracking";
 
@@ -41,13 +44,29 @@ function PositionAge({ reportedAt }: { reportedAt: string }): ReactNode {
   );
 }
 
+function ImoPrompt({ containerId }: { containerId: string }): ReactNode {
+  const { t } = useTranslation();
+  const editAction = useOpenAction({
+    label: t("tracking.enterImo"),
+    to: toRecord("EditContainer", containerId),
+    endpoint: "updateContainer",
+  });
+  return (
+    <Stack gap="sm" align="flex-start">
+      <Text color="textMuted">{t("tracking.needsImo")}</Text>
+      <Button {...editAction} />
+    </Stack>
+  );
+}
+
 function TrackingState({ container, tracking }: VoyageProps): ReactNode {
   const { t } = useTranslation();
   const position = tracking.positions.at(-1);
   if (position) return <PositionAge reportedAt={position.reportedAt} />;
   if (tracking.isUnavailable) return null;
   if (!tracking.isConnected) return <Caption>{t("tracking.notConnected")}</Caption>;
-  return <Caption>{t(container.vesselImo ? "tracking.noPosition" : "tracking.needsImo")}</Caption>;
+  if (container.vesselImo) return <Caption>{t("tracking.noPosition")}</Caption>;
+  return <ImoPrompt containerId={container.id} />;
 }
 
 function VoyageMap({ container, tracking }: VoyageProps): ReactNode {
