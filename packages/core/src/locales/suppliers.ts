@@ -14,7 +14,7 @@ export const suppliers = defineMessages({
       empty: "None yet, so every proforma is flagged as having new details.",
       add: "Add an account",
       replaceHint: "It replaces the usual account in this currency.",
-      pending: "Waiting for the owner’s approval",
+      pending: "Account in {{currency}}, waiting for an owner’s approval",
       approved: "Usual account in {{currency}}",
       approve: "Approve",
       retire: "Remove",
@@ -24,6 +24,7 @@ export const suppliers = defineMessages({
     bank: {
       title: "Bank details",
       accountNumber: "IBAN or account number",
+      account: "Account",
       swift: "SWIFT code",
       beneficiary: "Beneficiary",
       usual: "Usual",
@@ -38,10 +39,11 @@ export const suppliers = defineMessages({
       new: "New bank details",
       unreadable: "No bank account could be read",
     },
+    noAccountEntered: "No bank account was entered",
     verdictHint: {
       changed: "Do not pay before calling the supplier on a number you already know.",
       new: "This supplier has no usual account yet. Confirm this one by phone before paying.",
-      unreadable: "It has not been compared with the usual account.",
+      unreadable: "There is nothing to compare with the usual account.",
     },
   },
   fr: {
@@ -59,7 +61,7 @@ export const suppliers = defineMessages({
         "Aucune pour l’instant : chaque proforma sera signalée comme portant de nouvelles coordonnées.",
       add: "Ajouter un compte",
       replaceHint: "Il remplace le compte habituel dans cette devise.",
-      pending: "En attente de l’approbation d’un propriétaire",
+      pending: "Compte en {{currency}}, à approuver par un propriétaire",
       approved: "Compte habituel en {{currency}}",
       approve: "Approuver",
       retire: "Retirer",
@@ -69,6 +71,7 @@ export const suppliers = defineMessages({
     bank: {
       title: "Coordonnées bancaires",
       accountNumber: "IBAN ou numéro de compte",
+      account: "Compte",
       swift: "Code SWIFT",
       beneficiary: "Bénéficiaire",
       usual: "Habituel",
@@ -83,11 +86,12 @@ export const suppliers = defineMessages({
       new: "Nouvelles coordonnées bancaires",
       unreadable: "Aucun compte bancaire n’a pu être lu",
     },
+    noAccountEntered: "Aucun compte bancaire n’a été saisi",
     verdictHint: {
       changed:
         "Ne payez pas avant d’avoir appelé le fournisseur à un numéro que vous connaissez déjà.",
       new: "Ce fournisseur n’a pas encore de compte habituel. Confirmez celui-ci par téléphone avant de payer.",
-      unreadable: "Il n’a pas été comparé au compte habituel.",
+      unreadable: "Il n’y a rien à comparer au compte habituel.",
     },
   },
 });

@@ -97,7 +97,8 @@ export const verdicts = defineMessages({
       saving: "Filling it saves {{saving}} a unit",
       savingDetail: "With {{units}} more, shipping falls from {{before}} to {{after}} a unit.",
       containerCost: "{{cost}} a container. {{source}}.",
-      noCost: "No past container of this size: enter its cost to see the saving.",
+      noCost:
+        "Enter the cost of a size that you have not shipped yet to see what filling it saves.",
       basis: "Freight and fees, if this quote travels alone and grows in the same mix of products.",
       enterCosts: "Enter container costs",
     },
@@ -200,7 +201,7 @@ export const verdicts = defineMessages({
       savingDetail:
         "Avec {{units}} de plus, le transport passe de {{before}} à {{after}} par unité.",
       containerCost: "{{cost}} le conteneur. {{source}}.",
-      noCost: "Aucun conteneur passé de cette taille : saisissez son coût pour voir l’économie.",
+      noCost: "Saisissez le coût d’une taille jamais expédiée pour voir l’économie à la remplir.",
       basis: "Fret et frais, si cette proforma voyage seule et grossit dans les mêmes proportions.",
       enterCosts: "Saisir le coût des conteneurs",
     },

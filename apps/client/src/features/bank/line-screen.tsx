@@ -102,7 +102,6 @@ export function BankLineScreen({ route }: RouteProps<"BankLine">): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const navigator = useNavigator();
-  const { getLineTitle } = useMatchText();
   const query = useQuery("getBankLine", { id: route.params.id });
   const line = query.data;
   if (!line) return <LoadingScreen title={t("matching.line")} query={query} />;
@@ -110,7 +109,8 @@ export function BankLineScreen({ route }: RouteProps<"BankLine">): ReactNode {
   const { nextUnmatchedId } = line;
   const view = {
     line,
-    title: getLineTitle(line),
+    // The reference is shown whole under the amount.
+    title: line.counterparty ?? t("matching.line"),
     subtitle: formatter.formatDate(line.date),
     nextAction: nextUnmatchedId !== null && {
       label: t("matching.next"),

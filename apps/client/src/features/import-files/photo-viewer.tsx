@@ -57,16 +57,20 @@ export function PhotoViewer({
           <Text variant="heading">{t("importFiles.photo", { number: index + 1, total })}</Text>
           <Caption>{formatter.formatDate(photo.addedOn)}</Caption>
         </Stack>
-        <IconButton
-          label={t("importFiles.previous")}
-          icon={ChevronLeftIcon}
-          onPress={() => showPhoto(-1)}
-        />
-        <IconButton
-          label={t("importFiles.next")}
-          icon={ChevronRightIcon}
-          onPress={() => showPhoto(1)}
-        />
+        {total > 1 && (
+          <>
+            <IconButton
+              label={t("importFiles.previous")}
+              icon={ChevronLeftIcon}
+              onPress={() => showPhoto(-1)}
+            />
+            <IconButton
+              label={t("importFiles.next")}
+              icon={ChevronRightIcon}
+              onPress={() => showPhoto(1)}
+            />
+          </>
+        )}
         <IconButton
           label={t("common.delete")}
           icon={TrashIcon}

@@ -18,25 +18,28 @@ const StageFields = importEndpoints.correctImportStage.input.pick({ reachedOn: t
 interface StageDialogProps {
   order: Import;
   status: OpenImportStatus;
+  /** The stage is still to do, even if the import has moved past it. */
+  isPending?: boolean;
   onClose: () => void;
 }
 
 /** Dates a stage to come, or corrects or cancels one that was reached. */
-export function StageDialog({ order, status, onClose }: StageDialogProps): ReactNode {
+export function StageDialog({ order, status, isPending, onClose }: StageDialogProps): ReactNode {
   const { id } = order;
   const { t } = useTranslation();
   const today = useToday();
   const isReached = isStageReached(order.status, status);
+  const isCorrection = isReached && !isPending;
   const isCurrent = order.status === status;
   const saveStage = isReached ? writes.correctImportStage : writes.setImportStage;
   const form = useForm({
     schema: StageFields,
-    initialValues: { reachedOn: isReached ? findStageDate(order, status) : today },
+    initialValues: { reachedOn: isCorrection ? findStageDate(order, status) : today },
     onSubmit: ({ reachedOn }) => saveStage({ id, status, reachedOn }).then(onClose),
   });
 
   const returnStatus = isCurrent ? findPreviousStage(order) : status;
-  const canReturn = isReached && importLifecycle.allowsAction(order.status, "setStage");
+  const canReturn = isCorrection && importLifecycle.allowsAction(order.status, "setStage");
   const returnAction = canReturn &&
     returnStatus !== undefined && {
       label: t(isCurrent ? "imports.cancelStage" : "imports.returnToStage"),
@@ -49,7 +52,7 @@ export function StageDialog({ order, status, onClose }: StageDialogProps): React
   }
 
   function getHint(): string | undefined {
-    if (isReached) return isCurrent ? undefined : t("imports.skippedHint");
+    if (isCorrection) return isCurrent ? undefined : t("imports.skippedHint");
     return status === "arrived" && order.containers.length > 0
       ? t("imports.arrivedHint")
       : undefined;
@@ -59,7 +62,7 @@ export function StageDialog({ order, status, onClose }: StageDialogProps): React
     <FormDialog
       title={t(`imports.status.${status}`)}
       form={form}
-      submitLabel={isReached ? undefined : t("imports.markReached")}
+      submitLabel={isCorrection ? undefined : t("imports.markReached")}
       secondaryAction={returnAction}
       onClose={onClose}
     >

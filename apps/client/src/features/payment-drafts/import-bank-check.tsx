@@ -90,7 +90,12 @@ export function ImportBankCheck({ order }: { order: Import }): ReactNode {
   }
   return (
     <>
-      <BankVerdict check={bankCheck} details={bank} supplierCountry={order.supplierCountry}>
+      <BankVerdict
+        check={bankCheck}
+        details={bank}
+        supplierCountry={order.supplierCountry}
+        hasDocument={order.proformaFile !== null}
+      >
         {bankCheck.verdict !== "unreadable" && (
           <BannerButton
             label={t("paymentDrafts.check.open")}

@@ -12,6 +12,7 @@ import { FormDialog } from "../../ui/form/form-dialog";
 import { NumberField } from "../../ui/form/number-field";
 import { useForm } from "../../ui/form/use-form";
 import { QueryPlaceholder } from "../../ui/query-placeholder";
+import { findStageDate } from "../imports/stage-dates";
 import { StageDialog } from "../imports/stage-dialog";
 
 interface PortDialogProps {
@@ -113,8 +114,13 @@ export function TelexDialog({
 }): ReactNode {
   const { t } = useTranslation();
   const query = useSnapshot("getImport", { id: importId });
-  if (query.data)
-    return <StageDialog order={query.data} status="telex_released" onClose={onClose} />;
+  const order = query.data;
+  if (order) {
+    const isPending = !findStageDate(order, "telex_released");
+    return (
+      <StageDialog order={order} status="telex_released" isPending={isPending} onClose={onClose} />
+    );
+  }
   if (!query.error) return null;
   return (
     <Dialog title={t("portCountdowns.telex")} onClose={onClose}>

@@ -31,6 +31,7 @@ export function ReviewBankCheck({
     <BankVerdict
       check={checkBankDetails(details, supplier?.accounts ?? [], currency ?? null)}
       details={details}
+      hasDocument={hasDocument}
       supplierCountry={supplier?.country ?? newSupplier?.country ?? null}
     />
   );

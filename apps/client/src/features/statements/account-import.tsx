@@ -2,6 +2,7 @@ import { BankAccountFields, type BankAccount } from "@iom/core/contract/bank-acc
 import { Id, optional } from "@iom/core/contract/fields";
 import type { Currency } from "@iom/core/money/currency";
 import type { AccountStatement } from "@iom/reader/statements/statement";
+import { formatAccountNumber } from "@iom/core/rules/bank-codes";
 import { randomUUID } from "expo-crypto";
 import { useState, type ReactNode } from "react";
 import { useWatch } from "react-hook-form";
@@ -20,6 +21,7 @@ import { useForm } from "../../ui/form/use-form";
 import { Screen, type ScreenProps } from "../../ui/screen";
 import { Section } from "../../ui/section";
 import { useTheme } from "../../ui/theme";
+import type { Option } from "../../ui/tabs";
 import { isOtherAccount, listPossibleAccounts } from "./match-account";
 import { StatementLines, StatementTotals } from "./statement-preview";
 
@@ -32,6 +34,12 @@ interface AccountImportProps extends ScreenProps {
   printedCurrency: Currency | null;
   accounts: readonly BankAccount[];
   onImported: (addedLineCount: number) => void;
+}
+
+/** The number tells apart accounts of one name: the wrong one would hold every line a second time. */
+function toAccountOption({ id, name, accountNumber }: BankAccount): Option<string> {
+  const detail = accountNumber === null ? undefined : formatAccountNumber(accountNumber);
+  return { value: id, label: name, detail };
 }
 
 /** The preview of one account's lines, with the choice of the account that they go to. */
@@ -98,7 +106,7 @@ export function AccountImport(props: AccountImportProps): ReactNode {
         label={t("statements.importInto")}
         warning={account && getWarning(account)}
         options={[
-          ...candidates.map(({ id, name }) => ({ value: id, label: name })),
+          ...candidates.map(toAccountOption),
           { value: newId, label: t("statements.newAccount") },
         ]}
         onSelect={resetNewAccount}

@@ -74,7 +74,6 @@ function PaymentRow({ payment, currency, onPress }: PaymentRowProps): ReactNode 
 function BalanceRow({ order, account }: AccountProps): ReactNode {
   const { t } = useTranslation();
   const balance = isHidden(account.balance) ? null : toDecimal(account.balance);
-  if (order.status === "cancelled") return null;
   return (
     <LedgerRow
       label={t(balance?.lt(0) ? "supplierPayments.overpaid" : "supplierPayments.balance")}
@@ -104,6 +103,7 @@ export function SupplierPaymentsSection({ order, account }: AccountProps): React
       percent: formatter.formatPercent(depositPct),
       amount: formatter.formatMoney(deposit, currency),
     });
+  const isCancelled = order.status === "cancelled";
   const canPay = payments && importLifecycle.allowsAction(order.status, "pay");
   const balance = omitHidden(account.balance);
   const refundDue =
@@ -144,7 +144,12 @@ export function SupplierPaymentsSection({ order, account }: AccountProps): React
           <Amount value={toDecimal(credit.amount).neg()} currency={currency} />
         </LedgerRow>
       ))}
-      <BalanceRow order={order} account={account} />
+      {!isCancelled && <BalanceRow order={order} account={account} />}
+      {isCancelled && refundDue.gt(0) && (
+        <LedgerRow label={t("supplierPayments.refundDue")} isStrong>
+          <Amount variant="strong" value={refundDue} currency={currency} />
+        </LedgerRow>
+      )}
       {credits && (
         <Row wrap gap="sm" style={{ paddingTop: SPACE.md }}>
           {refundDue.gt(0) && (

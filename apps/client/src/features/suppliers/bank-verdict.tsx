@@ -59,6 +59,8 @@ interface BankVerdictProps {
   check: BankCheck;
   details: BankDetails;
   supplierCountry: string | null;
+  /** False when the details were typed, not read from a proforma. */
+  hasDocument: boolean;
   children?: ReactNode;
 }
 
@@ -67,6 +69,7 @@ export function BankVerdict({
   check,
   details,
   supplierCountry,
+  hasDocument,
   children,
 }: BankVerdictProps): ReactNode {
   const { t } = useTranslation();
@@ -77,9 +80,13 @@ export function BankVerdict({
     supplierCountry === null ? null : findForeignBankCountry(details, supplierCountry);
   const hasInvalidIban = isInvalidIban(details.accountNumber);
   const tone = verdict === "same" && hasInvalidIban ? "warning" : TONES[verdict];
+  const title =
+    verdict === "unreadable" && !hasDocument
+      ? t("suppliers.noAccountEntered")
+      : t(`suppliers.verdict.${verdict}`);
 
   return (
-    <Banner tone={tone} title={t(`suppliers.verdict.${verdict}`)}>
+    <Banner tone={tone} title={title}>
       {verdict !== "same" && <Text>{t(`suppliers.verdictHint.${verdict}`)}</Text>}
       {usual &&
         changedFields.map((field) => (

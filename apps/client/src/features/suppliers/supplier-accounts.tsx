@@ -7,6 +7,7 @@ import { supplierAccountLifecycle } from "@iom/core/lifecycles/supplier-account-
 import { formatAccountNumber } from "@iom/core/rules/bank-codes";
 import { randomUUID } from "expo-crypto";
 import { useState, type ReactNode } from "react";
+import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { useDisabledReason } from "../../data/member";
 import { writes } from "../../data/writes";
@@ -37,13 +38,17 @@ function AccountDialog({
     initialValues: { id: randomUUID(), supplierId: supplier.id, currency: supplier.currency },
     onSubmit: (account) => writes.addSupplierAccount(account).then(onClose),
   });
+  const currency = useWatch({ control: form.control, name: "currency" });
+  const replacesAccount = supplier.accounts.some(
+    (account) => account.status === "approved" && account.currency === currency,
+  );
   return (
     <FormDialog title={t("suppliers.accounts.add")} form={form} onClose={onClose}>
       <BankFields control={form.control} getName={(field) => field} />
       <CurrencyField
         control={form.control}
         name="currency"
-        hint={t("suppliers.accounts.replaceHint")}
+        hint={replacesAccount ? t("suppliers.accounts.replaceHint") : undefined}
       />
     </FormDialog>
   );
@@ -73,7 +78,7 @@ function AccountDetails({ account }: { account: SupplierAccount }): ReactNode {
       <Row gap="sm">
         <Stack grow>
           {isPending ? (
-            <Status tone="warning" label={t("suppliers.accounts.pending")} />
+            <Status tone="warning" label={t("suppliers.accounts.pending", { currency })} />
           ) : (
             <Status tone="success" label={t("suppliers.accounts.approved", { currency })} />
           )}

@@ -29,7 +29,7 @@ function FillSaving({ cargo, fill, containerCost }: FillProps): ReactNode {
   const formatter = useFormatter();
   const { baseCurrency } = useCompany();
   const { describeSource, formatUnitCost } = useVerdictTexts();
-  if (!containerCost) return <Caption color="warning">{t("verdicts.fill.noCost")}</Caption>;
+  if (!containerCost) return null;
 
   const saving = computeFillSaving(cargo, fill, containerCost.value);
   return (
@@ -123,6 +123,9 @@ export function FillDialog({
           containerCost={containerCosts[size]}
         />
       ))}
+      {CONTAINER_SIZES.some((size) => !containerCosts[size]) && (
+        <Caption color="warning">{t("verdicts.fill.noCost")}</Caption>
+      )}
       <Caption>{t("verdicts.fill.basis")}</Caption>
     </Dialog>
   );
