@@ -6,7 +6,8 @@ import { api } from "../../data/api";
 import { refreshSession, signOut } from "../../data/session";
 import { Button } from "../../ui/button";
 import { NumberField } from "../../ui/form/number-field";
-import { CurrencyField } from "../../ui/form/standard-fields";
+import { CURRENCY_OPTIONS } from "../../ui/form/currency-options";
+import { SelectField } from "../../ui/form/select-field";
 import { TextField } from "../../ui/form/text-field";
 import { useForm } from "../../ui/form/use-form";
 import { useFormatter } from "../../ui/use-formatter";
@@ -39,7 +40,8 @@ export function CompanySetupScreen(): ReactNode {
       >
         <TextField control={control} name="name" label={t("company.name")} />
         <TextField control={control} name="depotAddress" label={t("company.depotAddress")} />
-        <CurrencyField
+        <SelectField
+          options={CURRENCY_OPTIONS}
           control={control}
           name="baseCurrency"
           label={t("company.baseCurrency")}

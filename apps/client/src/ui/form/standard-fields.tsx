@@ -1,10 +1,10 @@
 import { LANGUAGE_NAMES, LANGUAGES } from "@iom/core/language";
 import { COUNTRY_CODES, getCountryName } from "@iom/core/locales/countries";
-import { CURRENCIES, type Currency } from "@iom/core/money/currency";
 import { useMemo, type ReactNode } from "react";
 import type { FieldValues } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { useFormatter } from "../use-formatter";
+import { CURRENCY_OPTIONS } from "./currency-options";
 import { SelectField, type SelectFieldProps } from "./select-field";
 
 type StandardFieldProps<Values extends FieldValues> = Omit<
@@ -14,19 +14,15 @@ type StandardFieldProps<Values extends FieldValues> = Omit<
   label?: string;
 };
 
-const ORDERED_CURRENCIES = [...new Set<Currency>(["EUR", "USD", "CNY", ...CURRENCIES])];
-
 export const LANGUAGE_OPTIONS = LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }));
 
 export function CurrencyField<Values extends FieldValues>(
   props: StandardFieldProps<Values>,
 ): ReactNode {
   const { t } = useTranslation();
-  // The names are not in a browser's first load, so company setup may open without them.
-  const options = ORDERED_CURRENCIES.map((value) => ({
-    value,
-    label: value,
-    detail: t(`currencies.${value}`, { defaultValue: "" }) || undefined,
+  const options = CURRENCY_OPTIONS.map((option) => ({
+    detail: t(`currencies.${option.value}`),
+    ...option,
   }));
   return <SelectField label={t("common.currency")} options={options} {...props} />;
 }
