@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { chooseLanguage } from "../../data/language";
-import { LANGUAGE_OPTIONS } from "../../ui/form/standard-fields";
+import { LANGUAGE_OPTIONS } from "../../ui/form/language-options";
 import { Logo } from "../../ui/logo";
 import { ScrollArea } from "../../ui/scroll-area";
 import { Row, Stack } from "../../ui/stack";

@@ -7,7 +7,7 @@ import { writes } from "../../data/writes";
 import { runAction } from "../../ui/action";
 import { IconButton } from "../../ui/button";
 import { Fact } from "../../ui/fact";
-import { LANGUAGE_OPTIONS } from "../../ui/form/standard-fields";
+import { LANGUAGE_OPTIONS } from "../../ui/form/language-options";
 import { PencilIcon } from "../../ui/icons";
 import { Section } from "../../ui/section";
 import { Row } from "../../ui/stack";

@@ -1,10 +1,10 @@
-import { LANGUAGE_NAMES, LANGUAGES } from "@iom/core/language";
 import { COUNTRY_CODES, getCountryName } from "@iom/core/locales/countries";
 import { useMemo, type ReactNode } from "react";
 import type { FieldValues } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { useFormatter } from "../use-formatter";
 import { CURRENCY_OPTIONS } from "./currency-options";
+import { LANGUAGE_OPTIONS } from "./language-options";
 import { SelectField, type SelectFieldProps } from "./select-field";
 
 type StandardFieldProps<Values extends FieldValues> = Omit<
@@ -13,8 +13,6 @@ type StandardFieldProps<Values extends FieldValues> = Omit<
 > & {
   label?: string;
 };
-
-export const LANGUAGE_OPTIONS = LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }));
 
 export function CurrencyField<Values extends FieldValues>(
   props: StandardFieldProps<Values>,
