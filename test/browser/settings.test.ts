@@ -1,4 +1,9 @@
 import { expect } from "@playwright/test";
+import {
+  acknowledgeDetails,
+  addPayableImport,
+  CHANGED_BANK,
+} from "../../apps/server/test/support/draft-builders";
 import { addLogo } from "../../apps/server/test/support/sales-builders";
 import { test, VIEWPORTS } from "./support/browser-test";
 import { clickButton, getField, getGroup, getRow } from "./support/page-actions";
@@ -14,6 +19,16 @@ test("a name given in Settings shows in the team", async ({ page, company }) => 
   await page.getByRole("link", { name: "Team" }).click();
 
   await expect(getRow(page, company.email)).toContainText("Claire Morel (you)");
+});
+
+test("an acknowledgement shows the owner's name", async ({ page, api }) => {
+  await api.setMemberName({ name: "Claire Morel" });
+  const id = await addPayableImport(api, { bank: CHANGED_BANK });
+  await acknowledgeDetails(api, id, CHANGED_BANK);
+
+  await page.goto(`/imports/${id}`);
+
+  await expect(page.getByRole("main")).toContainText("Claire Morel");
 });
 
 test("on a phone, no button of the logo wraps below its preview", async ({ page, api }) => {

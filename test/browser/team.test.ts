@@ -196,3 +196,13 @@ test.describe("where nobody may create a company", () => {
     await expect(getHeading(page, "You are invited")).toBeVisible();
   });
 });
+
+test("on a phone, an invitation's menu names its address", async ({ page, server, company }) => {
+  const { email } = await server.inviteMember(company);
+  await page.setViewportSize(VIEWPORTS.phone);
+  await page.goto("/team");
+
+  await clickButton(getGroup(page, "Pending invitations"), "More actions");
+
+  await expect(page.getByRole("dialog", { name: email })).toBeVisible();
+});

@@ -56,7 +56,7 @@ export function InvitationRow({ invitation, onEdit }: InvitationRowProps): React
     >
       <Row gap="sm">
         {isExpired && <Status tone="warning" label={t("team.expired")} />}
-        {canManage && <ActionMenu actions={actions} />}
+        {canManage && <ActionMenu actions={actions} title={email} />}
       </Row>
     </LedgerRow>
   );
