@@ -16,12 +16,15 @@ test("a member without rights sets their own name only", async ({ server, compan
   expect((await member.api.getSession({})).member.name).toBe("Karim Benali");
 });
 
-test("the activity log gives the author's name, for earlier events too", async ({ api }) => {
+test("the activity log gives the author's name and email, for earlier events too", async ({
+  api,
+  company,
+}) => {
   await addProduct(api);
   await api.setMemberName({ name: "Claire Morel" });
 
   const { items } = await api.listActivity({ kind: "products" });
-  expect(items).toMatchObject([{ actor: "Claire Morel" }]);
+  expect(items).toMatchObject([{ actor: `Claire Morel (${company.email})` }]);
 });
 
 test("the activity log falls back to the email once the name is cleared", async ({

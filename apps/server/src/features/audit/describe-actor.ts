@@ -14,6 +14,11 @@ export function findActorKey({ userId, actor }: Entry): RowKey | undefined {
   return linkId ? { entity: "links", entityId: linkId } : undefined;
 }
 
+/** Members choose their own names, so only the email tells them apart. */
+export function describeMember({ name, email }: { name?: string | null; email: string }): string {
+  return name ? `${name} (${email})` : email;
+}
+
 export function describeActor(entry: Entry, view: View): string {
   const key = findActorKey(entry);
   if (!key) {
@@ -23,7 +28,7 @@ export function describeActor(entry: Entry, view: View): string {
 
   const row = view.getRow(key.entity, key.entityId);
   const linkKind = LINK_KINDS.find((kind) => kind === row.kind);
-  if (!linkKind) return row.name ?? row.email ?? entry.actor;
+  if (!linkKind) return describeMember({ name: row.name, email: row.email ?? entry.actor });
   return view.t(`audit.actors.${linkKind}`, {
     name: view.getRow("stores", row.store_id).name,
     number: view.getRow("rounds", row.round_id).number,

@@ -3,6 +3,7 @@ import { JOB_ACTORS, RecordKey } from "@iom/core/contract/audit";
 import { LINK_KINDS } from "@iom/core/links";
 import type { Context } from "../../context";
 import { SHOWN_TABLES } from "./audited-tables";
+import { describeMember } from "./describe-actor";
 import { createLogReader, getRowName } from "./log-reader";
 
 export async function getActivityOptions(
@@ -25,9 +26,9 @@ export async function getActivityOptions(
     .select(["id", "name", "email"])
     .where("joinedAt", "is not", null)
     .execute();
-  const memberOptions = members.map(({ id, name, email }) => ({
-    value: id,
-    label: name ? `${name} (${email})` : email,
+  const memberOptions = members.map((member) => ({
+    value: member.id,
+    label: describeMember(member),
   }));
   const kinds = [...SHOWN_TABLES].map(([value, table]) => ({ value, label: t(table.title) }));
 
