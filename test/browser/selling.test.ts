@@ -3,7 +3,7 @@ import { Formatter } from "@iom/core/format";
 import { getTranslator } from "@iom/core/locales/translator";
 import { expect } from "@playwright/test";
 import { addStockedProduct, addStore } from "../../apps/server/test/support/builders";
-import { addSale } from "../../apps/server/test/support/sales-builders";
+import { addSale, setLegalDetails } from "../../apps/server/test/support/sales-builders";
 import { createEmail } from "../../apps/server/test/support/test-server";
 import { test, VIEWPORTS } from "./support/browser-test";
 import {
@@ -117,4 +117,12 @@ test("an overdue store is reminded in one tap, then pays over two invoices", asy
 
   await expect(getGroup(page, "Balance")).toContainText("€90.00");
   await expect(getGroup(page, "Overdue")).toContainText("€0.00");
+});
+
+test("a new store is in the company's country by default", async ({ page, api }) => {
+  await setLegalDetails(api, { country: "BE", siret: null, vatNumber: null });
+
+  await page.goto("/stores/new");
+
+  await expect(page.getByRole("button", { name: "Country, Belgium" })).toBeVisible();
 });

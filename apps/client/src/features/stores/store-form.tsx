@@ -1,7 +1,8 @@
 import { DEFAULT_PAYMENT_TERM_DAYS, StoreFields, type Store } from "@iom/core/contract/stores";
 import { VAT_TREATMENTS } from "@iom/core/rules/sales-totals";
-import type { ReactNode } from "react";
+import { useEffect, useEffectEvent, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { useQuery } from "../../data/use-query";
 import { writes } from "../../data/writes";
 import { FieldRow } from "../../ui/form/field";
 import { PostalAddressFields } from "../../ui/form/postal-address-fields";
@@ -23,12 +24,13 @@ export function useStoreForm({
   onSaved,
 }: StoreFormOptions): Form<DraftOf<typeof StoreFields>> {
   const { language } = useFormatter();
-  return useRecordForm({
+  const companyCountry = useQuery("getCompany", {}).data?.country;
+  const form = useRecordForm({
     schema: StoreFields,
     record: store,
     blankValues: {
       name: initialName,
-      country: "FR",
+      country: companyCountry ?? "FR",
       language,
       paymentTermDays: DEFAULT_PAYMENT_TERM_DAYS,
       isEndOfMonthTerm: false,
@@ -38,6 +40,17 @@ export function useStoreForm({
     update: writes.updateStore,
     onSaved,
   });
+
+  // The company may load after the form has opened.
+  const adoptCompanyCountry = useEffectEvent((country: Store["country"]) => {
+    if (store || form.getFieldState("country").isDirty) return;
+    form.resetField("country", { defaultValue: country });
+  });
+  useEffect(() => {
+    if (companyCountry) adoptCompanyCountry(companyCountry);
+  }, [companyCountry]);
+
+  return form;
 }
 
 interface StoreFieldsProps {
