@@ -50,6 +50,12 @@ interface MenuGroup {
 }
 
 /** The sidebar. On phones, the More tab lists the items that have no tab. */
+export const SETTINGS_ITEM: MenuItem = {
+  screen: "Settings",
+  labelKey: "company.settings",
+  icon: SettingsIcon,
+};
+
 const MENU: readonly MenuGroup[] = [
   { items: [{ screen: "Home", labelKey: "navigation.home", icon: HouseIcon }] },
   {
@@ -93,7 +99,7 @@ const MENU: readonly MenuGroup[] = [
       { screen: "Accounting", labelKey: "navigation.menu.accounting", icon: CalculatorIcon },
       { screen: "Team", labelKey: "team.title", icon: UsersIcon },
       { screen: "Activity", labelKey: "navigation.menu.audit", icon: HistoryIcon },
-      { screen: "Settings", labelKey: "company.settings", icon: SettingsIcon },
+      SETTINGS_ITEM,
     ],
   },
 ];

@@ -9,7 +9,7 @@ import { Row, Stack } from "../ui/stack";
 import { Caption, Text } from "../ui/text";
 import { createStyles, RADIUS, SPACE } from "../ui/theme";
 import { Link } from "./link";
-import { getMenu, type MenuItem } from "./menu";
+import { getMenu, SETTINGS_ITEM, type MenuItem } from "./menu";
 import { getSectionPath, ROUTE_PATHS, type RouteName } from "./routes";
 
 const SidebarLink = memo(function SidebarLink({
@@ -41,6 +41,11 @@ export function Sidebar({ routeName }: { routeName: RouteName }): ReactNode {
   const { email, company, permissions } = useMember();
   const currentSection = getSectionPath(routeName);
 
+  function renderLink(item: MenuItem): ReactNode {
+    const isCurrent = ROUTE_PATHS[item.screen] === currentSection;
+    return <SidebarLink key={item.screen} item={item} isCurrent={isCurrent} />;
+  }
+
   return (
     <View role="navigation" style={styles.sidebar}>
       <Row gap="md" style={styles.identity}>
@@ -56,16 +61,11 @@ export function Sidebar({ routeName }: { routeName: RouteName }): ReactNode {
         {getMenu(permissions).map(({ titleKey, items }, index) => (
           <View key={index}>
             {titleKey && <Caption style={styles.groupTitle}>{t(titleKey)}</Caption>}
-            {items.map((item) => (
-              <SidebarLink
-                key={item.screen}
-                item={item}
-                isCurrent={ROUTE_PATHS[item.screen] === currentSection}
-              />
-            ))}
+            {items.filter((item) => item !== SETTINGS_ITEM).map(renderLink)}
           </View>
         ))}
       </ScrollView>
+      <View style={styles.footer}>{renderLink(SETTINGS_ITEM)}</View>
     </View>
   );
 }
@@ -79,6 +79,7 @@ const useStyles = createStyles(({ colors }) => ({
   },
   identity: { height: 92, paddingHorizontal: SPACE.lg },
   groups: { gap: SPACE.md, paddingHorizontal: SPACE.sm, paddingBottom: SPACE.lg },
+  footer: { padding: SPACE.sm, borderTopWidth: 1, borderColor: colors.border },
   groupTitle: { paddingHorizontal: SPACE.sm, paddingVertical: SPACE.xs },
   item: {
     minHeight: 28,

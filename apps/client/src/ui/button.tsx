@@ -1,6 +1,7 @@
-import { useState, type ReactNode } from "react";
+import { use, useState, type ReactNode } from "react";
 import { ActivityIndicator } from "react-native";
 import { runAction, type Action } from "./action";
+import { IsConfirmingContext } from "./confirming-context";
 import { Icon, type IconShape } from "./icon";
 import { Stack } from "./stack";
 import { Caption, Text } from "./text";
@@ -12,6 +13,13 @@ interface ButtonProps extends Action {
   isLarge?: boolean;
   /** For a row of buttons that shows their `disabledReason` once. */
   isReasonHidden?: boolean;
+}
+
+/** Hidden while the action waits for the person's answer, and not for the app. */
+function Spinner({ color }: { color: string }): ReactNode {
+  const styles = useStyles();
+  if (use(IsConfirmingContext)) return null;
+  return <ActivityIndicator aria-hidden color={color} style={styles.spinner} />;
 }
 
 export function Button(props: ButtonProps): ReactNode {
@@ -46,7 +54,7 @@ export function Button(props: ButtonProps): ReactNode {
       <Text variant="strong" color={color} align="center" style={isBusy && styles.disabled}>
         {label}
       </Text>
-      {isBusy && <ActivityIndicator aria-hidden color={colors[color]} style={styles.spinner} />}
+      {isBusy && <Spinner color={colors[color]} />}
     </Touchable>
   );
   if (disabledReason === undefined || props.isReasonHidden) return button;

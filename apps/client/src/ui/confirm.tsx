@@ -1,6 +1,7 @@
 import { createContext, use, useCallback, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "./button";
+import { IsConfirmingContext } from "./confirming-context";
 import { Dialog } from "./dialog";
 import { Text } from "./text";
 
@@ -55,7 +56,7 @@ export function ConfirmProvider({ children }: { children: ReactNode }): ReactNod
 
   return (
     <ConfirmContext value={askConfirmation}>
-      {children}
+      <IsConfirmingContext value={openQuestion !== null}>{children}</IsConfirmingContext>
       {openQuestion && <ConfirmDialog {...openQuestion} />}
     </ConfirmContext>
   );
