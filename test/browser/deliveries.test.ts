@@ -330,3 +330,22 @@ test("the delivery note is downloaded from the order's page", async ({ page, api
 
   expect(download.name).toMatch(/^Bon de livraison .+\.pdf$/);
 });
+
+test("the driver's page sends a position on returning from another app", async ({
+  page,
+  context,
+  api,
+}) => {
+  const { driver } = await addActiveRound(api);
+  await context.grantPermissions(["geolocation"]);
+  await context.setGeolocation({ latitude: 48.89, longitude: 2.38 });
+  await page.clock.install();
+  await Promise.all([page.waitForResponse("**/position"), page.goto(driver.path)]);
+  // Stops the periodic report, which would pass for this one.
+  await page.clock.pauseAt(Date.now() + 10_000);
+  const report = page.waitForResponse("**/position");
+
+  await page.evaluate(() => document.dispatchEvent(new Event("visibilitychange")));
+
+  expect((await report).status()).toBe(200);
+});
