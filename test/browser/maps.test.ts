@@ -45,3 +45,17 @@ test("the vessel and its ports show on the outline when tiles fail", async ({
   await expect(map.locator(".leaflet-outline-pane path").nth(1)).toBeVisible();
   await expect(page.getByText("Last position: less than an hour ago")).toBeVisible();
 });
+
+test.describe("without a service worker", () => {
+  test.use({ serviceWorkers: "block" });
+
+  test("a map waits for its stylesheet, which is retried", async ({ page, server, api }) => {
+    await page.route("**/leaflet.css", (route) => route.abort(), { times: 1 });
+
+    await openVoyage({ page, server, api });
+
+    const map = getGroup(page, "Map of the voyage: Ningbo – Le Havre");
+    await expect(map.locator(".leaflet-container")).toHaveCSS("overflow", "hidden");
+    await expect(map.getByText("Heron")).toBeInViewport();
+  });
+});

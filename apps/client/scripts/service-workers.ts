@@ -43,7 +43,13 @@ export async function buildBackOfficeWorker(directory: string): Promise<void> {
   await buildWorker({
     globDirectory: directory,
     swDest: join(directory, "back-office-worker.js"),
-    globPatterns: ["index.html", "_expo/**/*.js", "assets/**/*.woff2", "vendor/barcode/*.wasm"],
+    globPatterns: [
+      "index.html",
+      "_expo/**/*.js",
+      "assets/**/*.woff2",
+      "vendor/barcode/*.wasm",
+      "vendor/leaflet/*.css",
+    ],
     importScripts: ["worker-routes.js"],
     navigateFallback: "/index.html",
     navigateFallbackDenylist: [/^\/api\//, /^\/\.well-known\//, /^\/p\//],
