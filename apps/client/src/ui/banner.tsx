@@ -35,7 +35,11 @@ export function Banner({ tone, title, children }: BannerProps): ReactNode {
         <Text variant="strong" color={tone}>
           {title}
         </Text>
-        <TextOrNode>{children}</TextOrNode>
+        {Boolean(children) && (
+          <Stack gap="sm">
+            <TextOrNode>{children}</TextOrNode>
+          </Stack>
+        )}
       </Stack>
     </Row>
   );
