@@ -1,9 +1,10 @@
+import { randomUUID } from "node:crypto";
 import { expect, type Page } from "@playwright/test";
 import { canOpenRoute } from "../../apps/client/src/navigation/route-access";
 import { ROUTE_NAMES, ROUTE_PATHS } from "../../apps/client/src/navigation/routes";
-import { addStockedProduct } from "../../apps/server/test/support/builders";
+import { addStockedProduct, addSupplier } from "../../apps/server/test/support/builders";
 import { setSessionCookie, test } from "./support/browser-test";
-import { clickButton, readFirstId } from "./support/page-actions";
+import { clickButton, getGroup, readFirstId } from "./support/page-actions";
 
 // One worker, so that the demo company is built once.
 test.describe.configure({ mode: "default" });
@@ -103,4 +104,24 @@ test("a forbidden action has no button, and the menu says why", async ({
 
   await expect(editButton).toBeDisabled();
   await expect(editButton).toContainText("Not allowed");
+});
+
+test("a member sees a supplier's pending account without the owner's buttons", async ({
+  page,
+  context,
+  server,
+  company,
+  api,
+}) => {
+  const supplierId = await addSupplier(api);
+  const member = await server.addMember(company, ["purchasePrices"]);
+  const account = { id: randomUUID(), supplierId, currency: "USD", accountNumber: "1234567890" };
+  await member.api.addSupplierAccount(account);
+  await setSessionCookie(context, server, member.token);
+
+  await page.goto(`/suppliers/${supplierId}`);
+
+  const section = getGroup(page, "Bank details");
+  await expect(section).toContainText("waiting for an owner’s approval");
+  await expect(section.getByRole("button")).toHaveText(["Add"]);
 });

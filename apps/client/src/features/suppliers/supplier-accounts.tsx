@@ -9,7 +9,7 @@ import { randomUUID } from "expo-crypto";
 import { useState, type ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { useDisabledReason } from "../../data/member";
+import { useCanCall, useDisabledReason } from "../../data/member";
 import { writes } from "../../data/writes";
 import { Button } from "../../ui/button";
 import { useConfirm } from "../../ui/confirm";
@@ -57,6 +57,8 @@ function AccountDialog({
 function AccountDetails({ account }: { account: SupplierAccount }): ReactNode {
   const { t } = useTranslation();
   const askConfirmation = useConfirm();
+  const canApprove = useCanCall("approveSupplierAccount");
+  // The section's own action shows this reason.
   const disabledReason = useDisabledReason("approveSupplierAccount");
   const { id, accountNumber, currency } = account;
   const isPending = supplierAccountLifecycle.allowsAction(account.status, "approve");
@@ -83,19 +85,23 @@ function AccountDetails({ account }: { account: SupplierAccount }): ReactNode {
             <Status tone="success" label={t("suppliers.accounts.approved", { currency })} />
           )}
         </Stack>
-        {isPending && (
+        {canApprove && isPending && (
           <Button
             label={t("suppliers.accounts.approve")}
             disabledReason={disabledReason}
+            isReasonHidden
             onPress={() => writes.approveSupplierAccount({ id })}
           />
         )}
-        <Button
-          variant="quiet"
-          label={t("suppliers.accounts.retire")}
-          disabledReason={disabledReason}
-          onPress={retireAccount}
-        />
+        {canApprove && (
+          <Button
+            variant="quiet"
+            label={t("suppliers.accounts.retire")}
+            disabledReason={disabledReason}
+            isReasonHidden
+            onPress={retireAccount}
+          />
+        )}
       </Row>
       <BankFacts details={account} />
     </Stack>
