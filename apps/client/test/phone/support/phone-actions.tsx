@@ -3,7 +3,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, fireEvent, render, screen, userEvent } from "@testing-library/react-native";
 import { getLinkingURL } from "expo-linking";
 import { DeviceEventEmitter, Modal, Platform, RefreshControl } from "react-native";
-import { SWRConfig } from "swr";
+import { mutate, SWRConfig } from "swr";
 import { App } from "../../../src/app";
 import { storeServerOrigin, storeSessionToken } from "../../../src/platform/connection";
 import { currentToast } from "../../../src/ui/toast";
@@ -25,6 +25,8 @@ beforeEach(async () => {
   globalThis.fetch = jest.fn(fetchWithoutKeepAlive);
   await AsyncStorage.clear();
   await storeServerOrigin(server.url);
+  // Discards the previous test's requests in flight, whose session would reach the cache later.
+  await mutate(() => true, undefined);
   SWRConfig.defaultValue.cache.clear();
   currentToast.setValue(null);
 });
