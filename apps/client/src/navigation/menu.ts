@@ -49,13 +49,14 @@ interface MenuGroup {
   items: readonly MenuItem[];
 }
 
-/** The sidebar. On phones, the More tab lists the items that have no tab. */
+/** The sidebar pins it under the other items, which scroll. */
 export const SETTINGS_ITEM: MenuItem = {
   screen: "Settings",
   labelKey: "company.settings",
   icon: SettingsIcon,
 };
 
+/** The sidebar. On phones, the More tab lists the items that have no tab. */
 const MENU: readonly MenuGroup[] = [
   { items: [{ screen: "Home", labelKey: "navigation.home", icon: HouseIcon }] },
   {
