@@ -4,7 +4,6 @@ import { common } from "./common";
 import { cashCalendar } from "./cash-calendar";
 import { company } from "./company";
 import { containers } from "./containers";
-import { currencies } from "./currencies";
 import { dailyChecks } from "./daily-checks";
 import { dashboard } from "./dashboard";
 import { errors } from "./errors";
@@ -30,7 +29,6 @@ export const shellMessages = {
   cashCalendar,
   company,
   containers,
-  currencies,
   dailyChecks,
   dashboard,
   errors,
