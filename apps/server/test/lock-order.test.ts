@@ -7,6 +7,7 @@ import {
   addInvoice,
   addProduct,
   addStore,
+  addSupplier,
   receiveFirstLot,
 } from "./support/builders";
 import { raceBehindLock } from "./support/race";
@@ -54,3 +55,23 @@ test.for(Object.keys(WRITES))(
     expect(outcomes).toMatchObject([{ status: "fulfilled" }, { status: "fulfilled" }]);
   },
 );
+
+test("two imports with a supplier's items in opposite orders do not deadlock", async ({
+  server,
+  api,
+}) => {
+  const supplierId = await addSupplier(api);
+  const lines = [{ supplierCode: "A" }, { supplierCode: "B" }];
+  await addImport(api, { supplierId, lines });
+
+  const outcomes = await raceBehindLock(
+    server,
+    `select from supplier_products where supplier_id = '${supplierId}' and item_key = 'A' for update`,
+    [
+      () => addImport(api, { supplierId, lines }),
+      () => addImport(api, { supplierId, lines: lines.toReversed() }),
+    ],
+  );
+
+  expect(outcomes).toMatchObject([{ status: "fulfilled" }, { status: "fulfilled" }]);
+});

@@ -59,6 +59,8 @@ async function rememberLinks(
     lastUnitPrice: line.unitPrice,
     lastCurrency: order.currency,
   }));
+  // Locked in one order, so that two imports saved at once cannot deadlock.
+  rows.sort((a, b) => (a.itemKey < b.itemKey ? -1 : 1));
   await ctx.db
     .insertInto("supplierProducts")
     .values(rows)

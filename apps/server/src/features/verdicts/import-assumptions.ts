@@ -38,9 +38,12 @@ async function upsertLineAssumptions(
     .execute();
   if (importLines.length < lines.length) throw new AppError("invalid_reference");
 
+  const rows = lines.map((line) => ({ ...line, importId }));
+  // Locked in one order, so that two edits at once cannot deadlock.
+  rows.sort((a, b) => (a.importLineId < b.importLineId ? -1 : 1));
   await ctx.db
     .insertInto("importLineAssumptions")
-    .values(lines.map((line) => ({ ...line, importId })))
+    .values(rows)
     .onConflict((conflict) =>
       conflict.columns(["companyId", "importLineId"]).doUpdateSet((eb) => ({
         sellingPrice: eb.ref("excluded.sellingPrice"),
